@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import type { Position } from '../geo/position';
+
+export const airfieldSchema = z.object({
+  /** Unique key: the OurAirports `ident`, or a generated id for a user airfield. */
+  id: z.string().min(1),
+  /** The code that pilots use (ICAO, else GPS or local code). It is not unique worldwide. */
+  ident: z.string().min(1),
+  name: z.string(),
+  town: z.string(),
+  country: z.string(),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  elevationFt: z.number().nullable(),
+  size: z.enum(['small', 'medium', 'large']),
+  userAdded: z.boolean(),
+});
+export type Airfield = z.infer<typeof airfieldSchema>;
+
+export interface NearbyAirfield {
+  airfield: Airfield;
+  distanceNm: number;
+}
+
+/** Returns at most `maxCount` airfields within `maxDistanceNm` (default: unlimited) of `position`, nearest first. */
+export type FindNearestAirfields = (
+  position: Position,
+  maxCount: number,
+  maxDistanceNm?: number,
+) => NearbyAirfield[];

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import { AIRCRAFT_CLASSES } from '../aircraft/aircraft';
+import { logbookDetailsSchema } from './logbookDetails';
+
+const optionalInstant = z.iso.datetime().nullable().default(null);
+const optionalText = z.string().nullable().default(null);
+const optionalMinutes = z.int().nonnegative().nullable().default(null);
+const count = z.int().nonnegative().default(0);
+
+const groundPositionSchema = z.object({
+  lat: z.number(),
+  lon: z.number(),
+  elevationFt: z.number().nullable(),
+});
+export type GroundPosition = z.infer<typeof groundPositionSchema>;
+
+const runwayEventSchema = z.object({
+  /** A stop-and-go or taxi-back is a `full-stop` followed by a `take-off`. */
+  type: z.enum(['take-off', 'touch-and-go', 'full-stop', 'go-around']),
+  /** Null if the event happened while no fixes arrived. */
+  time: optionalInstant,
+  /** Null at an unlisted airfield. */
+  ident: optionalText,
+  /** True while the classification is doubtful and the pilot has not confirmed it. */
+  needsReview: z.boolean().default(false),
+});
+export type RunwayEvent = z.infer<typeof runwayEventSchema>;
+export type RunwayEventType = RunwayEvent['type'];
+
+export const REVIEW_REASONS = [
+  'block-off-unobserved',
+  'take-off-unobserved',
+  'landing-unobserved',
+  'block-on-unobserved',
+  'recording-gap',
+  'doubtful-event',
+  'unlisted-airfield',
+  'aircraft-unconfirmed',
+  'incomplete-import',
+] as const;
+export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+/** The part of a log entry that detection derives from GPS fixes. */
+export const detectedFlightSchema = z.object({
+  /** UTC date on which the flight began, or the stated date of an entry without clock times. */
+  date: z.iso.date(),
+  depIdent: optionalText,
+  arrIdent: optionalText,
+  /** Distinguishes airfields with equal idents, and locates an unlisted airfield. */
+  depPosition: groundPositionSchema.nullable().default(null),
+  arrPosition: groundPositionSchema.nullable().default(null),
+  /** Airfields of intermediate landings. */
+  viaIdents: z.array(z.string()).default([]),
+  blockOff: optionalInstant,
+  takeOff: optionalInstant,
+  landing: optionalInstant,
+  blockOn: optionalInstant,
+  landingCount: count,
+  goAroundCount: count,
+  distanceNm: z.number().nonnegative().default(0),
+  events: z.array(runwayEventSchema).default([]),
+  reviewReasons: z.array(z.enum(REVIEW_REASONS)).default([]),
+  /** Bounds of the recording gap that contains the unobserved times. */
+  unobservedInterval: z.object({ start: z.iso.datetime(), end: optionalInstant }).nullable().default(null),
+});
+export type DetectedFlight = z.infer<typeof detectedFlightSchema>;
+
+export const flightSchema = detectedFlightSchema.extend({
+  id: z.string().min(1),
+  /** May refer to a deleted aircraft; the next four fields are a snapshot that outlives it. */
+  aircraftId: optionalText,
+  tailNumber: z.string(),
+  aircraftType: z.string().default(''),
+  aircraftClass: z.enum(AIRCRAFT_CLASSES).nullable().default(null),
+  tailwheel: z.boolean().default(false),
+  /** Local time minus UTC when the flight began. Local times use it, so they survive a time zone change. */
+  utcOffsetMinutes: z.int().default(0),
+  /** Name of a departure or arrival location that has no ident. */
+  depName: optionalText,
+  arrName: optionalText,
+  manualBlockMinutes: optionalMinutes,
+  manualFlightMinutes: optionalMinutes,
+  remarks: z.string().default(''),
+  /** Path of the recorded track, relative to the document directory. */
+  trackPath: optionalText,
+  editedByHand: z.boolean().default(false),
+  details: logbookDetailsSchema.prefault({}),
+});
+export type Flight = z.infer<typeof flightSchema>;
+
+/** Validates `fields` and fills every omitted field with its default. */
+export function createFlight(fields: z.input<typeof flightSchema>): Flight {
+  return flightSchema.parse(fields);
+}
+
+export function needsReview(flight: Pick<DetectedFlight, 'reviewReasons'>): boolean {
+  return flight.reviewReasons.length > 0;
+}

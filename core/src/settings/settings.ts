@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { DISTANCE_UNITS } from '../geo/units';
+import { DURATION_FORMATS } from '../time/duration';
+
+const count = z.int().nonnegative().default(0);
+
+export const settingsSchema = z.object({
+  units: z.enum(DISTANCE_UNITS).default('nm'),
+  checkmarksEnabled: z.boolean().default(true),
+  readAloudEnabled: z.boolean().default(false),
+  appearance: z.enum(['automatic', 'day', 'night']).default('automatic'),
+
+  timerMode: z.enum(['off', 'interval', 'alternating']).default('interval'),
+  timerIntervalMinutes: z.int().positive().default(30),
+  firstSwitchMinutes: z.int().positive().default(15),
+  /** Shows the tank timer for aircraft that are not low-wing. */
+  timerForcedOn: z.boolean().default(false),
+
+  movingMapAppId: z.string().nullable().default(null),
+  movingMapCustomUrl: z.string().default(''),
+
+  /** Detection thresholds that the pilot changed, by threshold name. Empty means defaults. */
+  detectionOverrides: z.record(z.string(), z.number()).default({}),
+
+  homeEmail: z.string().default(''),
+  baseFlightMinutes: count,
+  baseBlockMinutes: count,
+  baseLandingCount: count,
+  timeReference: z.enum(['utc', 'local']).default('utc'),
+  durationFormat: z.enum(DURATION_FORMATS).default('hoursMinutes'),
+  recencyRules: z.enum(['easa', 'faa']).default('easa'),
+
+  lastUsedAircraftId: z.string().nullable().default(null),
+  introductionCompleted: z.boolean().default(false),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

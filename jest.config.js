@@ -1,0 +1,38 @@
+const esmPackages = ['kdbush', 'geokdbush', 'tinyqueue'];
+const reactNativePackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'react-error-boundary',
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{core,server,dev,test,scripts,bench}/**/*.test.ts'],
+      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')}))`],
+      setupFiles: ['<rootDir>/test/setup/propertyTests.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver',
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${[...reactNativePackages, ...esmPackages].join('|')}))`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/propertyTests.ts'],
+    },
+  ],
+};
