@@ -1,0 +1,18 @@
+import { InputError } from '../errors';
+
+/** Decimal megabytes, as the file pickers of iOS and Android display them. */
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
+/** Throws an InputError that states both sizes if `byteCount` exceeds `maxByteCount`. */
+export function assertFileSize(byteCount: number, maxByteCount: number): void {
+  if (byteCount > maxByteCount) {
+    throw new InputError(
+      `This file is too large: ${formatMegabytes(byteCount)}. The limit is ${formatMegabytes(maxByteCount)}.`,
+    );
+  }
+}
+
+/** Rounds up, so that a file just over the limit is not displayed as equal to it. */
+export function formatMegabytes(byteCount: number): string {
+  return `${Math.ceil((byteCount * 10) / BYTES_PER_MEGABYTE) / 10} MB`;
+}
