@@ -1,0 +1,33 @@
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  /** Reads up to `length` bytes at `offset`, so that a large file is never in memory as a whole. */
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  /** Produces the content by passing consecutive chunks to `writeChunk`. */
+  writeContent(writeChunk: (bytes: Uint8Array) => void): Promise<void>;
+}
+
+export interface PrintableDocument {
+  /** File name, including `.pdf`. */
+  name: string;
+  html: string;
+  orientation: 'portrait' | 'landscape';
+}
+
+/** Moves files into and out of the app through the system's picker and share sheet. */
+export interface FileExchange {
+  /** Returns null if the pilot cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareFile(file: OutgoingFile): Promise<void>;
+  /** Renders `document` as an A4 PDF and opens the share sheet, which offers printing. */
+  sharePdf(document: PrintableDocument): Promise<void>;
+}
+
+export function createTextFile(name: string, mimeType: string, text: string): OutgoingFile {
+  return { name, mimeType, writeContent: async (writeChunk) => writeChunk(new TextEncoder().encode(text)) };
+}

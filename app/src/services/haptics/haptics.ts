@@ -1,0 +1,4 @@
+export interface Haptics {
+  /** Plays one short warning vibration. */
+  playWarning(): void;
+}
