@@ -1,0 +1,34 @@
+import type { Clock } from '@chockmark/app/src/services/clock/clock';
+import type { SpeechOutcome, SpeechSynthesizer } from '@chockmark/app/src/services/speech/speechSynthesizer';
+
+export interface RecordingSpeech extends SpeechSynthesizer {
+  readonly spokenTexts: string[];
+  /** Clock time that an utterance takes. With 0 it finishes without a tick. */
+  utteranceDurationMs: number;
+}
+
+export function createRecordingSpeech(clock: Clock): RecordingSpeech {
+  const utterances = new Set<{ endTimeMs: number; resolve(outcome: SpeechOutcome): void }>();
+
+  function endUtterances(maxEndTimeMs: number, outcome: SpeechOutcome): void {
+    for (const utterance of utterances) {
+      if (utterance.endTimeMs > maxEndTimeMs) continue;
+      utterances.delete(utterance);
+      utterance.resolve(outcome);
+    }
+  }
+
+  const speech: RecordingSpeech = {
+    spokenTexts: [],
+    utteranceDurationMs: 0,
+    speakText: (text) =>
+      new Promise((resolve) => {
+        speech.spokenTexts.push(text);
+        utterances.add({ endTimeMs: clock.getNowMs() + speech.utteranceDurationMs, resolve });
+        endUtterances(clock.getNowMs(), 'finished');
+      }),
+    stopSpeaking: () => endUtterances(Infinity, 'stopped'),
+  };
+  clock.subscribeToTicks(() => endUtterances(clock.getNowMs(), 'finished'));
+  return speech;
+}
