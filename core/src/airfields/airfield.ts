@@ -29,3 +29,13 @@ export type FindNearestAirfields = (
   maxCount: number,
   maxDistanceNm?: number,
 ) => NearbyAirfield[];
+
+/** Returns the comparison key of a typed or imported airfield code. */
+export function normalizeIdent(ident: string): string {
+  return ident.trim().toUpperCase();
+}
+
+/** True for the flight plan codes that name no airfield: ZZZZ (no code assigned) and AFIL (filed in the air). */
+export function isPlaceholderIdent(ident: string): boolean {
+  return ['ZZZZ', 'AFIL'].includes(normalizeIdent(ident));
+}

@@ -1,0 +1,79 @@
+import { getDistanceNm, type Position } from '../geo/position';
+import { type Airfield, type FindNearestAirfields, type NearbyAirfield, normalizeIdent } from './airfield';
+import type { AirfieldData } from './airfieldData';
+import { AirfieldTable } from './AirfieldTable';
+import { createSearchLine, getRankedPatterns, getSearchWords } from './searchText';
+
+/** Queries over the bundled and the user's airfields. The functions can be passed on without binding. */
+export interface AirfieldIndex {
+  findNearest: FindNearestAirfields;
+  /**
+   * Returns the airfield with the code `ident`, in any case; local and IATA codes count too (`PAO` gives
+   * KPAO). Codes are not unique: the match closest to `near` is returned. Without `near`, a user airfield
+   * comes first, then the largest airfield that displays this code, then the largest with it as an alias.
+   */
+  findByIdent: (ident: string, near?: Position) => Airfield | null;
+  /**
+   * Returns airfields whose code, name or town contain every word of `query`, ignoring case and accents.
+   * Exact codes rank first, then whole words, word starts and other substrings; within a rank, user
+   * airfields and then larger airfields come first.
+   */
+  search: (query: string, maxCount: number) => Airfield[];
+}
+
+const tablesByData = new WeakMap<AirfieldData, AirfieldTable>();
+
+function getTable(data: AirfieldData): AirfieldTable {
+  const table = tablesByData.get(data) ?? new AirfieldTable(data);
+  tablesByData.set(data, table);
+  return table;
+}
+
+function sortByDistance(airfields: readonly Airfield[], position: Position): NearbyAirfield[] {
+  return airfields
+    .map((airfield) => ({ airfield, distanceNm: getDistanceNm(position, airfield) }))
+    .sort((first, second) => first.distanceNm - second.distanceNm);
+}
+
+/** `data` is decoded once, so a further call with other `userAirfields` costs only their preparation. */
+export function createAirfieldIndex(data: AirfieldData, userAirfields: readonly Airfield[]): AirfieldIndex {
+  const table = getTable(data);
+  const userSearchLines = userAirfields.map(({ ident, name, town }) =>
+    createSearchLine(getSearchWords(`${ident} ${name} ${town}`)),
+  );
+
+  function findAllByIdent(ident: string): Airfield[] {
+    const code = normalizeIdent(ident);
+    return userAirfields.filter((airfield) => airfield.ident === code).concat(table.findByCode(code));
+  }
+
+  function findByPatterns(patterns: readonly string[], maxCount: number): Airfield[] {
+    return userAirfields
+      .filter((_, index) => patterns.every((pattern) => userSearchLines[index]?.includes(pattern)))
+      .concat(table.findByPatterns(patterns, maxCount));
+  }
+
+  return {
+    findNearest(position, maxCount, maxDistanceNm = Infinity) {
+      // geokdbush treats a count of 0 as unlimited.
+      if (maxCount < 1) return [];
+      return sortByDistance(userAirfields.concat(table.findNearest(position, maxCount)), position).filter(
+        ({ distanceNm }, index) => index < maxCount && distanceNm <= maxDistanceNm,
+      );
+    },
+
+    findByIdent(ident, near) {
+      const matches = findAllByIdent(ident);
+      return (near && matches.length > 1 ? sortByDistance(matches, near)[0]?.airfield : matches[0]) ?? null;
+    },
+
+    search(query, maxCount) {
+      const results = new Set(findAllByIdent(query));
+      for (const patterns of getRankedPatterns(query)) {
+        if (results.size >= maxCount) break;
+        for (const airfield of findByPatterns(patterns, maxCount)) results.add(airfield);
+      }
+      return [...results].slice(0, maxCount);
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { fromByteArray } from 'base64-js';
+import KDBush from 'kdbush';
+
+import type { Airfield } from './airfield';
+import { type AirfieldData, CODE_WIDTH, encodeAirfieldRow } from './airfieldData';
+import { createSearchLine, getSearchWords } from './searchText';
+
+export interface SourceAirfield extends Airfield {
+  /** Other codes that identify the airfield, such as `PAO` for `KPAO`. */
+  aliases?: string[];
+  /** Other names that the search matches, such as `München` for Munich. */
+  keywords?: string;
+}
+
+const MAX_ROW_COUNT = 2 ** 16;
+/** A query evaluates every point of a leaf, so leaves smaller than kdbush's default of 64 are faster. */
+const SPATIAL_NODE_SIZE = 8;
+
+function encodeBuffer(buffer: ArrayBufferLike): string {
+  return fromByteArray(new Uint8Array(buffer));
+}
+
+function packSpatialIndex(airfields: readonly Airfield[]): string {
+  const spatialIndex = new KDBush(airfields.length, SPATIAL_NODE_SIZE);
+  for (const { lat, lon } of airfields) spatialIndex.add(lon, lat);
+  return encodeBuffer(spatialIndex.finish().data);
+}
+
+function packCodes(airfields: readonly SourceAirfield[]): Pick<AirfieldData, 'codes' | 'codeRowIndexes'> {
+  const entries = [
+    ...airfields.map(({ ident }, rowIndex) => ({ code: ident, rowIndex })),
+    ...airfields.flatMap(({ aliases = [] }, rowIndex) => aliases.map((code) => ({ code, rowIndex }))),
+  ].map(({ code, rowIndex }) => {
+    if (code.length > CODE_WIDTH) {
+      throw new RangeError(`code must have at most ${CODE_WIDTH} characters, got "${code}"`);
+    }
+    return { code: code.padEnd(CODE_WIDTH), rowIndex };
+  });
+  entries.sort((first, second) => Number(first.code > second.code) - Number(first.code < second.code));
+  return {
+    codes: entries.map(({ code }) => code).join(''),
+    codeRowIndexes: encodeBuffer(Uint16Array.from(entries, ({ rowIndex }) => rowIndex).buffer),
+  };
+}
+
+function packSearchText(
+  airfields: readonly SourceAirfield[],
+): Pick<AirfieldData, 'searchText' | 'searchLineOffsets'> {
+  const lineOffsets = new Uint32Array(airfields.length);
+  let searchText = '';
+  airfields.forEach(({ ident, name, town, keywords = '' }, rowIndex) => {
+    const words = getSearchWords(`${ident} ${name} ${town} ${keywords}`);
+    lineOffsets[rowIndex] = searchText.length;
+    // A single non-ASCII character would make the engine store the whole text with two bytes per character.
+    searchText += createSearchLine(words.filter((word) => /^[a-z0-9]+$/.test(word)));
+  });
+  return { searchText, searchLineOffsets: encodeBuffer(lineOffsets.buffer) };
+}
+
+/** Packs `airfields` for `createAirfieldIndex`. Their order ranks equally good search results. */
+export function packAirfields(airfields: readonly SourceAirfield[]): AirfieldData {
+  if (airfields.length > MAX_ROW_COUNT) {
+    throw new RangeError(`airfields.length must be at most ${MAX_ROW_COUNT}, got ${airfields.length}`);
+  }
+  return {
+    rows: airfields.map(encodeAirfieldRow),
+    spatialIndex: packSpatialIndex(airfields),
+    ...packCodes(airfields),
+    ...packSearchText(airfields),
+  };
+}
