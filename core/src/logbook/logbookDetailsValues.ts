@@ -1,0 +1,93 @@
+import type { Flight, RunwayEvent } from './flight';
+import { getBlockMinutes } from './flightTimes';
+import type { NightValues, PilotFunction } from './logbookDetails';
+
+export function isLandingEvent(event: RunwayEvent): boolean {
+  return event.type === 'touch-and-go' || event.type === 'full-stop';
+}
+
+/** Returns the time logged as `pilotFunction`, or null if unknown. Instructor time is also PIC time. */
+export function getFunctionMinutes(flight: Flight, pilotFunction: PilotFunction): number | null {
+  const { pilotFunction: ownFunction, manualFunctionMinutes } = flight.details;
+  const manualMinutes = manualFunctionMinutes?.[pilotFunction];
+  if (manualMinutes !== undefined) return manualMinutes;
+  if (ownFunction === null) return null;
+  const isLogged = ownFunction === pilotFunction || (ownFunction === 'instructor' && pilotFunction === 'pic');
+  return isLogged ? getBlockMinutes(flight) : 0;
+}
+
+/** Returns the landings that the pilot flew. `flight.landingCount` is the aircraft's. */
+export function getPilotLandingCount(flight: Flight): number {
+  return Math.max(0, flight.landingCount - flight.details.otherPilotLandingCount);
+}
+
+/** Unless stated, the pilot is credited with one take-off for each own landing. */
+export function getPilotTakeOffCount(flight: Flight): number {
+  return flight.details.manualTakeOffCount ?? getPilotLandingCount(flight);
+}
+
+/** Returns the pilot's proven full stops. Without recorded events, only the last landing is certain to be one. */
+export function getPilotFullStopCount(flight: Flight): number {
+  const { manualFullStopCount, manualNight, otherPilotLandingCount } = flight.details;
+  const recordedCount = flight.events.filter((event) => event.type === 'full-stop').length;
+  const derivedCount = Math.max(
+    Math.max(1, recordedCount) - otherPilotLandingCount,
+    manualNight.fullStopCount ?? manualNight.faaFullStopCount ?? 0,
+  );
+  return Math.min(manualFullStopCount ?? derivedCount, getPilotLandingCount(flight));
+}
+
+function applyUpperBound(value: number | null, bound: number | null): number | null {
+  return value === null || bound === null ? value : Math.min(value, bound);
+}
+
+type NightCountField = Exclude<keyof NightValues, 'minutes'>;
+
+/** `subsetFields` count a part of `field`, so a manual value in one of them is a lower bound. */
+function getPilotNightCount(
+  flight: Flight,
+  field: NightCountField,
+  ...subsetFields: NightCountField[]
+): number | null {
+  const { computedNight, manualNight, otherPilotLandingCount } = flight.details;
+  if (manualNight[field] !== null) return manualNight[field];
+  const lowerBound = Math.max(0, ...subsetFields.map((subsetField) => manualNight[subsetField] ?? 0));
+  if (manualNight.minutes === 0) return lowerBound;
+  if (computedNight.minutes === null) return lowerBound > 0 ? lowerBound : null;
+  // The entry does not say which circuits the other pilot flew, so they may be the night ones.
+  return Math.max(lowerBound, computedNight[field] - otherPilotLandingCount);
+}
+
+/** Returns the pilot's night time and counts: manual, else computed, else null. No part exceeds its whole. */
+export function getNightValues(flight: Flight): NightValues {
+  const { computedNight, manualNight } = flight.details;
+  const takeOffCount = applyUpperBound(
+    getPilotNightCount(flight, 'takeOffCount', 'faaTakeOffCount'),
+    getPilotTakeOffCount(flight),
+  );
+  const landingCount = applyUpperBound(
+    getPilotNightCount(flight, 'landingCount', 'fullStopCount', 'faaFullStopCount'),
+    getPilotLandingCount(flight),
+  );
+  const fullStopCount = applyUpperBound(
+    getPilotNightCount(flight, 'fullStopCount', 'faaFullStopCount'),
+    landingCount,
+  );
+  return {
+    minutes: manualNight.minutes ?? applyUpperBound(computedNight.minutes, getBlockMinutes(flight)),
+    takeOffCount,
+    landingCount,
+    fullStopCount,
+    faaTakeOffCount: applyUpperBound(getPilotNightCount(flight, 'faaTakeOffCount'), takeOffCount),
+    faaFullStopCount: applyUpperBound(getPilotNightCount(flight, 'faaFullStopCount'), fullStopCount),
+  };
+}
+
+/** Returns the pilot's take-offs and landings by day, each null if its night count is unknown. */
+export function getDayValues(flight: Flight): Pick<NightValues, 'takeOffCount' | 'landingCount'> {
+  const { takeOffCount, landingCount } = getNightValues(flight);
+  return {
+    takeOffCount: takeOffCount === null ? null : getPilotTakeOffCount(flight) - takeOffCount,
+    landingCount: landingCount === null ? null : getPilotLandingCount(flight) - landingCount,
+  };
+}

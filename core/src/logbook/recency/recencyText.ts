@@ -1,0 +1,30 @@
+import type { AircraftClass } from '../../aircraft/aircraft';
+import { formatCount } from '../../text/formatCount';
+import { formatDate } from '../../time/calendarDate';
+import type { ClassRecency, RecencyStatus } from './recency';
+
+export const AIRCRAFT_CLASS_LABELS: Record<AircraftClass, string> = {
+  'single-engine-piston': 'Single-engine piston',
+  'multi-engine-piston': 'Multi-engine piston',
+  'single-engine-turbine': 'Single-engine turbine',
+  'multi-engine-turbine': 'Multi-engine turbine',
+  microlight: 'Microlight',
+};
+
+export function describeRecencyClass({ aircraftClass, tailwheel }: ClassRecency): string {
+  return AIRCRAFT_CLASS_LABELS[aircraftClass] + (tailwheel ? ', tailwheel' : '');
+}
+
+/** Returns `Current until 10 Apr 2026`, or what is missing: `Needs 1 take-off and 2 landings`. */
+export function describeRecencyStatus(status: RecencyStatus): string {
+  if (status.validUntil !== null) return `Current until ${formatDate(status.validUntil)}`;
+  const missingParts: string[] = [];
+  if (status.missingTakeOffCount > 0) missingParts.push(formatCount(status.missingTakeOffCount, 'take-off'));
+  if (status.missingLandingCount > 0) {
+    missingParts.push(
+      formatCount(status.missingLandingCount, status.requiresFullStop ? 'full-stop landing' : 'landing'),
+    );
+  }
+  if (missingParts.length === 0) return 'Needs day recency first';
+  return `Needs ${missingParts.join(' and ')}${status.requiresNight ? ' at night' : ''}`;
+}
