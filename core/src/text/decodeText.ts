@@ -11,3 +11,8 @@ export function decodeText(bytes: Uint8Array): string {
     );
   }
 }
+
+/** Decodes a format that is defined as Latin-1, whose bytes equal their Unicode code points. */
+export function decodeLatin1(bytes: Uint8Array): string {
+  return Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+}
