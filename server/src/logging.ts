@@ -1,0 +1,32 @@
+import type { FastifyServerOptions } from 'fastify';
+import { isNativeError } from 'node:util/types';
+
+/** Properties of Node, pg and nodemailer errors that hold identifiers, never input. */
+const LOGGED_ERROR_PROPERTIES = ['code', 'originalCode', 'syscall', 'command', 'responseCode'];
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+interface SerializedError {
+  [property: string]: unknown;
+  type: string;
+  message: string;
+  stack: string;
+}
+
+export function createLoggerOptions(stream: LogStream): FastifyServerOptions['logger'] {
+  return { stream, serializers: { err: serializeError, req: ({ method }) => ({ method }) } };
+}
+
+/** Omits the message, because SMTP replies quote the recipient and database errors quote values. */
+function serializeError(error: Error): SerializedError {
+  const properties = Object.entries(error).filter(([name]) => LOGGED_ERROR_PROPERTIES.includes(name));
+  return {
+    type: error.name,
+    message: '[redacted]',
+    stack: (error.stack?.match(/^ {4}at .*/gm) ?? []).join('\n'),
+    ...Object.fromEntries(properties),
+    cause: isNativeError(error.cause) ? serializeError(error.cause) : undefined,
+  };
+}

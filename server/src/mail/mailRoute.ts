@@ -1,0 +1,62 @@
+import {
+  IDEMPOTENCY_KEY_HEADER,
+  idempotencyKeySchema,
+  MAIL_LIMITS,
+  MAIL_PATH,
+  type MailRequest,
+  mailRequestSchema,
+  type MailResponse,
+} from '@chockmark/core/api/mail';
+import type { FastifyInstance } from 'fastify';
+
+import { parseInput } from '../http/parseInput';
+import { computeKeyedHash } from '../keyedHash';
+import { runWithRateLimits } from '../limits/rateLimiter';
+import { ALL_CLIENTS, getClientNetwork, normalizeMailbox } from '../limits/subjects';
+import type { UploadHooks } from '../limits/uploadLimit';
+import type { ServerContext } from '../serverContext';
+import { deliverOnce, SEND_TIMEOUT_MS } from './idempotentDelivery';
+import type { MailMessage } from './mailTransport';
+
+export function registerMailRoute(
+  server: FastifyInstance,
+  context: ServerContext,
+  uploadHooks: UploadHooks,
+): void {
+  server.post(MAIL_PATH, { ...uploadHooks, bodyLimit: MAIL_LIMITS.maxBodyBytes }, async (request) => {
+    const mail = parseInput(mailRequestSchema, request.body, 'body');
+    const headerValue = request.headers[IDEMPOTENCY_KEY_HEADER.toLowerCase()];
+    const idempotencyKey = parseInput(idempotencyKeySchema, headerValue, IDEMPOTENCY_KEY_HEADER);
+    const clientNetwork = getClientNetwork(request);
+    const deliver = (): Promise<void> => sendLog(context, mail, clientNetwork);
+
+    if (idempotencyKey === undefined) {
+      await deliver();
+    } else {
+      // The hash covers the content, so a reused key never suppresses a different mail.
+      const parts = ['delivery', idempotencyKey, mail.to, mail.summary, mail.csv];
+      await deliverOnce(context, computeKeyedHash(context.storage.hashKey, parts), deliver);
+    }
+    return { status: 'sent' } satisfies MailResponse;
+  });
+}
+
+function sendLog(context: ServerContext, mail: MailRequest, clientNetwork: string): Promise<void> {
+  const limits = [
+    ['mailPerClient', clientNetwork],
+    ['mailPerRecipient', normalizeMailbox(mail.to)],
+    ['mailOverall', ALL_CLIENTS],
+  ] as const;
+  return runWithRateLimits(context, limits, () =>
+    context.mailTransport.sendMail(createMessage(mail), AbortSignal.timeout(SEND_TIMEOUT_MS)),
+  );
+}
+
+function createMessage({ to, csv, summary }: MailRequest): MailMessage {
+  return {
+    to,
+    subject: 'Flight log from Chockmark',
+    text: summary,
+    attachment: { filename: 'flight-log.csv', contentType: 'text/csv; charset=utf-8', content: csv },
+  };
+}

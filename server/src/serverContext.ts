@@ -1,0 +1,13 @@
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { RateLimits } from './limits/rateLimits';
+import type { MailTransport } from './mail/mailTransport';
+import type { ServerStorage } from './storage/storage';
+
+/** The dependencies of the routes. */
+export interface ServerContext {
+  storage: ServerStorage;
+  mailTransport: MailTransport;
+  rateLimits: RateLimits;
+  logger: FastifyBaseLogger;
+}

@@ -1,0 +1,44 @@
+import { Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
+import { Pool } from 'pg';
+
+import { type DeliveryStatus, StorageUnavailableError } from '../storage';
+
+interface Tables {
+  shares: { code: string; content: string };
+  rate_limits: { key: string; event_count: number; expires_at: Date };
+  deliveries: { key: string; status: DeliveryStatus; expires_at: Date };
+  hash_key: { secret: Buffer };
+}
+export type Database = Kysely<Tables>;
+
+/** Their sum is below the app's timeout of 10 s, so an unresponsive database still yields a 503. */
+const CONNECTION_TIMEOUT_MS = 4000;
+const QUERY_TIMEOUT_MS = 5000;
+
+/** Expiry uses the database's clock, which all instances share. */
+export const CURRENT_TIME = sql<Date>`now()`;
+
+export function createExpiryTime(durationMs: number): RawBuilder<Date> {
+  return sql`now() + ${durationMs} * interval '1 millisecond'`;
+}
+
+export function createDatabase(databaseUrl: string): Database {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    // In pipeline mode pg closes the connection of a timed-out query. Otherwise the pool would keep reusing it.
+    pipeline: true,
+  });
+  // An 'error' event without a listener terminates the process. The pool discards a broken connection by
+  // itself, and the query that was using it rejects.
+  const ignoreError = (): void => undefined;
+  pool.on('error', ignoreError);
+  pool.on('connect', (client) => client.on('error', ignoreError));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+/** Rejection handler for queries. Their input is validated, so a failure is never the client's fault. */
+export function throwUnavailableError(cause: unknown): never {
+  throw new StorageUnavailableError('Database query failed', { cause });
+}

@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+
+import type { ServerStorage } from '../storage';
+import { createDatabase, CURRENT_TIME, type Database, throwUnavailableError } from './database';
+import { createDeliveryRepository } from './deliveryRepository';
+import { migrateDatabase } from './migrateDatabase';
+import { createRateLimitRepository } from './rateLimitRepository';
+import { createShareRepository } from './shareRepository';
+
+export interface PostgresStorage extends ServerStorage {
+  close(): Promise<void>;
+}
+
+/** Connects to `databaseUrl` and applies pending migrations. */
+export async function openPostgresStorage(databaseUrl: string): Promise<PostgresStorage> {
+  const database = createDatabase(databaseUrl);
+  try {
+    await migrateDatabase(database);
+    const { secret } = await database.selectFrom('hash_key').select('secret').executeTakeFirstOrThrow();
+    return createStorage(database, secret);
+  } catch (cause) {
+    await database.destroy();
+    throw new Error('Cannot open the database at DATABASE_URL', { cause });
+  }
+}
+
+function createStorage(database: Database, hashKey: Buffer): PostgresStorage {
+  return {
+    hashKey,
+    shares: createShareRepository(database),
+    rateLimits: createRateLimitRepository(database),
+    deliveries: createDeliveryRepository(database),
+
+    async checkConnection() {
+      await sql`select 1`.execute(database).catch(throwUnavailableError);
+    },
+
+    async deleteExpiredRecords() {
+      for (const table of ['rate_limits', 'deliveries'] as const) {
+        await database
+          .deleteFrom(table)
+          .where('expires_at', '<=', CURRENT_TIME)
+          .execute()
+          .catch(throwUnavailableError);
+      }
+    },
+
+    close: () => database.destroy(),
+  };
+}

@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+
+import type { RateLimitRepository } from '../storage';
+import { type Database, throwUnavailableError } from './database';
+
+export function createRateLimitRepository(database: Database): RateLimitRepository {
+  return {
+    async consumeToken({ key, maxCount, windowMs }) {
+      const { retryAfterMs } = await database
+        .selectNoFrom(
+          sql<number | null>`check_rate_limit(${key}, ${maxCount}, ${windowMs}, true)`.as('retryAfterMs'),
+        )
+        .executeTakeFirstOrThrow()
+        .catch(throwUnavailableError);
+      return retryAfterMs;
+    },
+
+    async refundToken({ key }) {
+      await database
+        .updateTable('rate_limits')
+        .set({ event_count: sql`greatest(event_count - 1, 0)` })
+        .where('key', '=', key)
+        .execute()
+        .catch(throwUnavailableError);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { CompiledQuery } from 'kysely';
+
+import type { ShareLookup, ShareRepository } from '../storage';
+import { type Database, throwUnavailableError } from './database';
+
+/** Returns one row, also for an unknown code. Parameters: code, bucket key, maximum count, window in ms. */
+export const FIND_SHARE_SQL = `
+  select content::text as "contentJson", check_rate_limit($2, $3, $4, content is null) as "retryAfterMs"
+  from (select) as request left join shares on code = $1`;
+
+export function createShareRepository(database: Database): ShareRepository {
+  return {
+    async insertShare(code, contentJson) {
+      const insertedRow = await database
+        .insertInto('shares')
+        .values({ code, content: contentJson })
+        .onConflict((conflict) => conflict.column('code').doNothing())
+        .returning('code')
+        .executeTakeFirst()
+        .catch(throwUnavailableError);
+      return insertedRow !== undefined;
+    },
+
+    async findShare(code, { key, maxCount, windowMs }) {
+      const { rows } = await database
+        .executeQuery<ShareLookup>(CompiledQuery.raw(FIND_SHARE_SQL, [code, key, maxCount, windowMs]))
+        .catch(throwUnavailableError);
+      return rows[0] ?? { contentJson: null, retryAfterMs: null };
+    },
+  };
+}
