@@ -1,0 +1,119 @@
+import { InputError } from '../../errors';
+import { CHECKLIST_LIMITS, type ChecklistContent, type ChecklistPhase, type ItemContent } from '../checklist';
+import { proposePhase } from './proposePhase';
+
+export interface ImportedChecklist extends ChecklistContent {
+  /** Title of the group that holds the checklist in the file, or ''. */
+  groupTitle: string;
+  /** False if `phase` is only a guess, which the pilot should check. */
+  isPhaseRecognized: boolean;
+}
+
+export interface SourceLine {
+  /** One-based. */
+  lineNumber: number;
+  text: string;
+}
+
+export interface SkippedLine extends SourceLine {
+  /** Displayed as is. */
+  reason: string;
+}
+
+export interface ChecklistImport {
+  checklists: ImportedChecklist[];
+  /** Every line whose text is in no checklist, in source order. */
+  skippedLines: SkippedLine[];
+}
+
+export interface ItemDraft extends ItemContent {
+  lineNumber: number;
+}
+
+export interface ChecklistDraft {
+  lineNumber: number;
+  /** Empty if the file gives the checklist no title. */
+  title: string;
+  groupTitle: string;
+  /** Set only if the file states the phase. */
+  phase?: ChecklistPhase;
+  items: ItemDraft[];
+}
+
+/** The output of a format's reader, before limits and phases are applied. */
+export interface ImportDraft {
+  checklists: ChecklistDraft[];
+  skippedLines: SkippedLine[];
+}
+
+const { maxTitleLength, maxChallengeLength, maxResponseLength, maxItemCount, maxChecklistCount } =
+  CHECKLIST_LIMITS;
+
+/** Applies `CHECKLIST_LIMITS` to `draft` and proposes phases. Throws an InputError if no checklist remains. */
+export function completeImport(draft: ImportDraft, defaultTitle: string): ChecklistImport {
+  const checklists: ImportedChecklist[] = [];
+  const skippedLines = [...draft.skippedLines];
+  for (const checklistDraft of draft.checklists) {
+    const { lineNumber, groupTitle, phase } = checklistDraft;
+    const title = checklistDraft.title || defaultTitle;
+    const items = collectItems(checklistDraft, skippedLines);
+    if (items.length === 0 && phase === undefined) {
+      skippedLines.push({ lineNumber, text: title, reason: 'A title without items of its own' });
+      continue;
+    }
+    assertChecklistLimits({ ...checklistDraft, title });
+    const proposal = phase
+      ? { phase, isPhaseRecognized: true }
+      : proposePhase(title, groupTitle, checklists.at(-1)?.phase ?? null);
+    checklists.push({ title, groupTitle, ...proposal, items });
+    if (checklists.length > maxChecklistCount) {
+      throw new InputError(`There are too many checklists to import. The limit is ${maxChecklistCount}.`);
+    }
+  }
+  if (checklists.length === 0) {
+    throw new InputError(
+      'No checklist was found. Write a title, then one item per line, such as “Fuel selector - BOTH”.',
+    );
+  }
+  return { checklists, skippedLines: skippedLines.sort((a, b) => a.lineNumber - b.lineNumber) };
+}
+
+/** Returns the items within the length limits, and appends the others to `skippedLines`. */
+function collectItems(draft: ChecklistDraft, skippedLines: SkippedLine[]): ItemContent[] {
+  const items: ItemContent[] = [];
+  for (const { lineNumber, kind, challenge, response } of draft.items) {
+    // An export, which states the phase, is read back as it was written.
+    const isIncomplete = challenge === '' && draft.phase === undefined;
+    const reason = isIncomplete
+      ? 'The challenge or text is missing'
+      : findLengthViolation(challenge, response);
+    if (reason === null) items.push({ kind, challenge, response });
+    else
+      skippedLines.push({
+        lineNumber,
+        text: `${challenge} ${response}`.trim() || kind.toUpperCase(),
+        reason,
+      });
+  }
+  return items;
+}
+
+function findLengthViolation(challenge: string, response: string): string | null {
+  if (challenge.length > maxChallengeLength) return `Longer than ${maxChallengeLength} characters`;
+  if (response.length > maxResponseLength)
+    return `The response is longer than ${maxResponseLength} characters`;
+  return null;
+}
+
+function assertChecklistLimits({ lineNumber, title, items }: ChecklistDraft): void {
+  if (title.length > maxTitleLength) {
+    throw new InputError(
+      `The title on line ${lineNumber} is too long. The limit is ${maxTitleLength} characters.`,
+    );
+  }
+  if (items.length > maxItemCount) {
+    throw new InputError(
+      `“${title}” on line ${lineNumber} has ${items.length} items. The limit is ${maxItemCount} per checklist.`,
+    );
+  }
+}

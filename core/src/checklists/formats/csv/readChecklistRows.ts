@@ -1,0 +1,146 @@
+import { normalizeColumnName } from '../../../csv/csvColumns';
+import { type CsvRow, getCell } from '../../../csv/csvRows';
+import {
+  CHECKLIST_LIMITS,
+  CHECKLIST_PHASES,
+  type ChecklistPhase,
+  type ItemContent,
+  type ItemKind,
+} from '../../checklist';
+import type { ChecklistDraft, ImportDraft, ItemDraft, SkippedLine } from '../checklistImport';
+import { recognizePhase } from '../proposePhase';
+import { buildOutline } from '../text/buildOutline';
+import { parseCheck, parseNotice, type TextLine } from '../text/parseLine';
+import type { ChecklistColumns } from './checklistColumns';
+
+/** Normalised values of the kind column: Chockmark's and efis-editor's. A `space` is a blank line. */
+const KINDS_BY_NAME = new Map<string, ItemKind>([
+  ['check', 'check'],
+  ['challenge', 'check'],
+  ['heading', 'heading'],
+  ['title', 'heading'],
+  ['titlebar', 'heading'],
+  ['note', 'note'],
+  ['information', 'note'],
+  ['space', 'note'],
+  ['warning', 'warning'],
+  ['caution', 'warning'],
+]);
+
+/** Reads data rows whose columns are known. */
+export function readChecklistRows(rows: readonly CsvRow[], columns: ChecklistColumns): ImportDraft {
+  const columnIndices = Object.values(columns);
+  const skippedLines = rows
+    .filter((row) => columnIndices.every((columnIndex) => getCell(row, columnIndex) === ''))
+    .map((row) => skipRow(row, 'Nothing in the challenge column'));
+  const checklists =
+    columns.checklist === null
+      ? buildOutline(convertToTextLines(rows, columns))
+      : groupByChecklistColumn(rows, columns);
+  return { checklists, skippedLines };
+}
+
+export function getFilledCells(row: CsvRow): string[] {
+  return row.cells.map((_, columnIndex) => getCell(row, columnIndex)).filter(Boolean);
+}
+
+export function skipRow(row: CsvRow, reason: string): SkippedLine {
+  return { lineNumber: row.lineNumber, text: getFilledCells(row).join(', '), reason };
+}
+
+/** Returns the ascending indices of the columns that hold more than item numbers, bullets and checkboxes. */
+export function findTextColumns(rows: readonly CsvRow[]): number[] {
+  const columnIndices = new Set<number>();
+  for (const { cells } of rows) {
+    cells.forEach((cell, columnIndex) => {
+      if (!/^(?:[\d.)]*|[^A-Za-z])$/.test(cell.trim())) columnIndices.add(columnIndex);
+    });
+  }
+  return [...columnIndices].sort((a, b) => a - b);
+}
+
+export function followsBlankRow(row: CsvRow, previous: CsvRow | undefined): boolean {
+  return !previous || row.lineNumber > previous.lineNumber + previous.cells.join().split('\n').length;
+}
+
+/** An empty group or checklist cell repeats the one above. Rows with equal values form one checklist. */
+function groupByChecklistColumn(rows: readonly CsvRow[], columns: ChecklistColumns): ChecklistDraft[] {
+  const checklistsByKey = new Map<string, ChecklistDraft>();
+  let [checklistNumber, group, title, phaseText] = ['', '', '', ''];
+  for (const row of rows) {
+    const items = readItems(row, columns);
+    const titleCell = getLabel(row, columns.checklist);
+    if (titleCell !== '' && titleCell !== title) phaseText = '';
+    checklistNumber = getLabel(row, columns.checklistNumber) || checklistNumber;
+    group = getLabel(row, columns.group) || group;
+    phaseText = getLabel(row, columns.phase) || readCategory(row, columns) || phaseText;
+    title = titleCell || title;
+    if (titleCell === '' && items.length === 0) continue;
+
+    const key = JSON.stringify([checklistNumber, group, title, phaseText]);
+    let checklist = checklistsByKey.get(key);
+    if (!checklist) {
+      // In other tables, "Cruise" beside "Engine fire" says when the emergency occurs.
+      const isProposed = checklistNumber === '' && recognizePhase(`${group} ${title}`) === 'emergency';
+      const phase = isProposed ? undefined : parsePhase(phaseText);
+      const groupTitle = [group, phase ? '' : phaseText].filter(Boolean).join(', ');
+      checklist = { lineNumber: row.lineNumber, title, groupTitle, phase, items: [] };
+      checklistsByKey.set(key, checklist);
+    }
+    checklist.items.push(...items);
+  }
+  return [...checklistsByKey.values()];
+}
+
+/** Bounds the cost of a cell that later rows repeat. An overlong title still exceeds the limit afterwards. */
+function getLabel(row: CsvRow, columnIndex: number | null): string {
+  return getCell(row, columnIndex).slice(0, CHECKLIST_LIMITS.maxTitleLength + 1);
+}
+
+/** Some spreadsheets use a column named `Type` for the category and not for the kind of item. */
+function readCategory(row: CsvRow, columns: ChecklistColumns): string {
+  const text = getCell(row, columns.kind);
+  return /^(?:normal|abnormal|emergency)$/i.test(text) ? text : '';
+}
+
+function parsePhase(text: string): ChecklistPhase | undefined {
+  const name = normalizeColumnName(text);
+  return CHECKLIST_PHASES.find((phase) => phase.replaceAll('-', '') === name);
+}
+
+/** Without a checklist column, titles are rows without a response, as they are lines in plain text. */
+function convertToTextLines(rows: readonly CsvRow[], columns: ChecklistColumns): TextLine[] {
+  return rows.flatMap((row, rowIndex) =>
+    readItems(row, columns).map((item, itemIndex) => ({
+      ...item,
+      text: item.challenge,
+      indent: 0,
+      // A stated kind rules out a title, as a bullet does.
+      marker: getCell(row, columns.kind) === '' ? '' : '•',
+      followsBlankLine: itemIndex === 0 && followsBlankRow(row, rows[rowIndex - 1]),
+      titleLevel: null,
+    })),
+  );
+}
+
+/** Returns the row's item, followed by a note if the row has a remark. */
+function readItems(row: CsvRow, columns: ChecklistColumns): ItemDraft[] {
+  const items: ItemContent[] = [
+    readItem(row, columns),
+    { kind: 'note', challenge: getCell(row, columns.note), response: '' },
+  ];
+  return items
+    .filter((item) => item.challenge !== '' || item.response !== '')
+    .map((item) => ({ ...item, lineNumber: row.lineNumber }));
+}
+
+function readItem(row: CsvRow, columns: ChecklistColumns): ItemContent {
+  const challenge = getCell(row, columns.challenge);
+  const response = getCell(row, columns.response);
+  const kind = KINDS_BY_NAME.get(normalizeColumnName(getCell(row, columns.kind)));
+  if (kind) return { kind, challenge, response };
+  const notice = parseNotice(challenge);
+  if (notice && (notice.challenge === '') !== (response === ''))
+    return { ...notice, challenge: notice.challenge || response };
+  return columns.response === null ? parseCheck(challenge) : { kind: 'check', challenge, response };
+}

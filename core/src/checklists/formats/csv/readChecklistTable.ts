@@ -1,0 +1,72 @@
+import { normalizeColumnName } from '../../../csv/csvColumns';
+import { type CsvRow, getCell } from '../../../csv/csvRows';
+import type { CsvTable } from '../../../csv/csvTable';
+import type { ImportDraft, SkippedLine } from '../checklistImport';
+import { recognizePhase } from '../proposePhase';
+import { type ChecklistColumns, FORMATTING_COLUMN_NAMES, resolveColumns } from './checklistColumns';
+import { findTextColumns, getFilledCells, readChecklistRows, skipRow } from './readChecklistRows';
+
+/** Reads a table with a header: a pilot's own spreadsheet, Chockmark's export or the efis-editor layout. */
+export function readChecklistTable(table: CsvTable): ImportDraft {
+  const columns = selectColumns(table);
+  const titleRow = columns.checklist === null ? table.preambleRows.filter(isPhaseTitleRow).at(-1) : undefined;
+  const skippedLines = [
+    ...table.preambleRows
+      .filter((row) => row !== titleRow)
+      .map((row) => skipRow(row, 'Above the column names')),
+    ...reportUnreadColumns(table, columns),
+  ];
+  const rows = titleRow ? [moveToTitleColumn(titleRow, columns)] : [];
+  for (const row of table.rows) {
+    if (table.header.cells.every((_, index) => getCell(row, index) === getCell(table.header, index))) {
+      skippedLines.push(skipRow(row, 'Column names'));
+    } else if (row.cells.slice(table.header.cells.length).some((cell) => cell.trim() !== '')) {
+      skippedLines.push(
+        skipRow(
+          row,
+          'More cells than column names. Put quotation marks around text that contains the separator',
+        ),
+      );
+    } else {
+      rows.push(isBannerRow(row, columns) ? moveToTitleColumn(row, columns) : row);
+    }
+  }
+  const draft = readChecklistRows(rows, columns);
+  return { checklists: draft.checklists, skippedLines: [...skippedLines, ...draft.skippedLines] };
+}
+
+/** In `Item, Description, Action`, the column `Item` may hold only the item numbers. */
+function selectColumns({ columns, rows }: CsvTable): ChecklistColumns {
+  const preferred = resolveColumns(columns);
+  const alternative = resolveColumns(
+    new Map([...columns].filter(([, index]) => index !== preferred.challenge)),
+  );
+  if (alternative.challenge === null) return preferred;
+  return findTextColumns(rows).some((index) => index === preferred.challenge) ? preferred : alternative;
+}
+
+function isPhaseTitleRow(row: CsvRow): boolean {
+  const cells = getFilledCells(row);
+  return cells.length === 1 && recognizePhase(cells.join()) !== null;
+}
+
+/** A title in a cell that is merged across the row is saved in the first column, which may hold the numbers. */
+function isBannerRow(row: CsvRow, columns: ChecklistColumns): boolean {
+  return (
+    !Object.values(columns).includes(0) && getFilledCells(row).length === 1 && findTextColumns([row])[0] === 0
+  );
+}
+
+function moveToTitleColumn(row: CsvRow, columns: ChecklistColumns): CsvRow {
+  const columnIndex = columns.checklist ?? columns.challenge ?? 0;
+  return { ...row, cells: [...new Array<string>(columnIndex).fill(''), ...getFilledCells(row)] };
+}
+
+function reportUnreadColumns({ header, rows }: CsvTable, columns: ChecklistColumns): SkippedLine[] {
+  const readIndices = new Set(Object.values(columns));
+  return findTextColumns(rows)
+    .filter((index) => index < header.cells.length && !readIndices.has(index))
+    .map((index) => getCell(header, index) || `Column ${index + 1}`)
+    .filter((name) => !FORMATTING_COLUMN_NAMES.includes(normalizeColumnName(name)))
+    .map((name) => ({ lineNumber: header.lineNumber, text: name, reason: 'This column is not imported' }));
+}

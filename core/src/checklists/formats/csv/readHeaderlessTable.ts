@@ -1,0 +1,62 @@
+import { type CsvRow, getCell, readCsvRows } from '../../../csv/csvRows';
+import { InputError } from '../../../errors';
+import type { ImportDraft, SourceLine } from '../checklistImport';
+import { isPhaseName } from '../proposePhase';
+import { readPlainText } from '../text/readPlainText';
+import { splitChallenge } from '../text/splitChallenge';
+import { type ChecklistColumns, resolveColumns } from './checklistColumns';
+import { findTextColumns, followsBlankRow, getFilledCells, readChecklistRows } from './readChecklistRows';
+
+const COLUMN_ORDER = ['checklist', 'challenge', 'response', 'note'];
+/** The columns above, an item number and a checkbox. */
+const MAX_FILLED_CELL_COUNT = COLUMN_ORDER.length + 2;
+
+/** Returns the delimiter that divides at least half of `lines` into cells, or null for plain text. */
+export function findHeaderlessDelimiter(lines: readonly string[], isCsvFile: boolean): string | null {
+  const filledLines = lines.filter((line) => line.trim() !== '');
+  const isCommon = (predicate: (line: string) => boolean): boolean =>
+    filledLines.filter(predicate).length * 2 >= filledLines.length;
+  // Neither typed text nor a spreadsheet's clipboard escapes a leading quotation mark: `"Clear prop" call`.
+  if (!isCsvFile && filledLines.some((line) => /(?:^|\t)"[^"\t]*" /.test(line))) return null;
+  if (isCommon((line) => line.trimStart().includes('\t'))) return '\t';
+  // Commas and semicolons are also punctuation: `Seats, belts - SECURE`.
+  if (!isCsvFile && isCommon((line) => splitChallenge(line) !== null || /, /.test(line))) return null;
+  return [';', '|', ','].find((delimiter) => isCommon((line) => line.includes(delimiter))) ?? null;
+}
+
+/** Reads cells without column names: challenge and response, optionally after a checklist column. */
+export function readHeaderlessTable(text: string, delimiter: string): ImportDraft {
+  const rows = readCsvRows(text, delimiter);
+  if (rows.some((row) => getFilledCells(row).length > MAX_FILLED_CELL_COUNT)) {
+    throw new InputError(
+      'No checklist was found in this table. Name its columns “Checklist”, “Challenge” and “Response”.',
+    );
+  }
+  const columns = inferColumns(rows);
+  return columns ? readChecklistRows(rows, columns) : readPlainText(convertToSourceLines(rows));
+}
+
+/** Returns the columns if the first of at least three holds checklist titles, and otherwise null. */
+function inferColumns(rows: readonly CsvRow[]): ChecklistColumns | null {
+  const textIndices = findTextColumns(rows);
+  if (textIndices.length < 3 || textIndices.length > COLUMN_ORDER.length) return null;
+  const columns = resolveColumns(
+    new Map(textIndices.map((columnIndex, index) => [COLUMN_ORDER[index] ?? '', columnIndex])),
+  );
+  const itemRows = rows.filter((row) => getCell(row, columns.challenge) !== '');
+  const titles = [...new Set(itemRows.map((row) => getCell(row, columns.checklist)))].filter(Boolean);
+  // In text that is aligned with several tabs, the third cell is a response to the first.
+  const isAligned = rows.some(
+    (row) => getCell(row, columns.challenge) === '' && getCell(row, columns.response) !== '',
+  );
+  return !isAligned && (titles.length <= itemRows.length / 2 || titles.every(isPhaseName)) ? columns : null;
+}
+
+function convertToSourceLines(rows: readonly CsvRow[]): SourceLine[] {
+  return rows.flatMap((row, rowIndex) => {
+    const line = { lineNumber: row.lineNumber, text: getFilledCells(row).join('\t') };
+    return followsBlankRow(row, rows[rowIndex - 1])
+      ? [{ lineNumber: row.lineNumber - 1, text: '' }, line]
+      : line;
+  });
+}

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { CHECKLIST_PHASES, ITEM_KINDS } from '../../checklist';
+import { getTemplates } from '../../templates';
+import { readChecklistFile } from '../readChecklists';
+import { writeChecklistCsv } from './writeChecklistCsv';
+
+const textArbitrary = fc
+  .array(
+    fc.constantFrom(...'aZ1°✈=+-@\'",;|\t\n <', 'NOTE: ', ' .... ', 'Checklist', 'Engine fire', '|---'),
+    { maxLength: 6 },
+  )
+  .map((parts) => parts.join('').trim());
+const itemArbitrary = fc
+  .record({ kind: fc.constantFrom(...ITEM_KINDS), challenge: textArbitrary, response: textArbitrary })
+  .filter(({ challenge, response }) => challenge + response !== '');
+const checklistArbitrary = fc.record({
+  title: fc.oneof(fc.constant('Taxi'), textArbitrary.filter(Boolean)),
+  phase: fc.constantFrom(...CHECKLIST_PHASES),
+  items: fc.array(itemArbitrary, { maxLength: 4 }),
+});
+
+function expectRoundTrip(checklists) {
+  const bytes = Buffer.from(writeChecklistCsv(checklists));
+  expect(readChecklistFile(bytes, 'export.csv')).toMatchObject({ checklists, skippedLines: [] });
+}
+
+describe('writeChecklistCsv', () => {
+  it('writes one row per item, without formulas', () => {
+    const items = [{ kind: 'check', challenge: 'Flaps', response: '-6°' }];
+    expect(writeChecklistCsv([{ title: 'Cruise', phase: 'cruise', items }])).toBe(
+      '\uFEFFChecklist number,Checklist,Phase,Kind,Challenge,Response\r\n1,Cruise,cruise,check,Flaps,"\'-6°"\r\n',
+    );
+  });
+
+  it('writes any checklists so that they import unchanged', () => {
+    fc.assert(fc.property(fc.array(checklistArbitrary, { minLength: 1 }), expectRoundTrip), { numRuns: 300 });
+  });
+
+  it('writes every template so that it imports unchanged', () => {
+    getTemplates().forEach(({ checklists }) => expectRoundTrip(checklists));
+  });
+});

@@ -1,0 +1,47 @@
+import { InputError } from '../../errors';
+import { MAX_CHECKLIST_FILE_BYTES, readChecklistFile, readChecklistText } from './readChecklists';
+
+const OVERSIZED_TEXT = 'a'.repeat(MAX_CHECKLIST_FILE_BYTES + 1);
+
+describe('readChecklistFile', () => {
+  it.each([
+    ['large.txt', 'The limit is 2 MB', OVERSIZED_TEXT],
+    ['photo.jpg', 'This file is a photo', `\xFF\xD8\xFF${OVERSIZED_TEXT}`],
+    ['manual.pdf', 'This file is a PDF', '%PDF-1.4'],
+    ['lists.xlsx', 'spreadsheet workbook', 'PK\x03\x04xl/workbook.xml'],
+    ['lists.fmd', 'encrypt', '\x93\x01'],
+    ['renamed.ace', 'does not start like a Garmin', 'Fuel - ON'],
+    ['latin1.txt', 'not UTF-8', 'Flaps - 10°'],
+    ['empty.txt', 'empty', ''],
+    ['blank.txt', 'No checklist was found', ' \n\n-----\n'],
+    ['header.csv', 'No checklist was found', 'Challenge,Response\n'],
+    ['logbook.csv', 'Name its columns', 'Date,Aircraft,From,To,Off,On,Landings\n'],
+    ['track.gpx', 'data of another program', '<?xml version="1.0"?>\n<gpx/>'],
+    ['quote.csv', 'Line 2 has a cell', 'Item,Action\n"Fuel,ON\n'],
+    ['items.txt', 'has 501 items. The limit is 500', 'Fuel - ON\n'.repeat(501)],
+    ['checklists.txt', 'The limit is 200', '# Taxi\nFuel - ON\n'.repeat(201)],
+    ['lines.txt', 'too many lines', '\n'.repeat(20_001)],
+    ['title.txt', 'title on line 1 is too long', `# ${'a'.repeat(121)}\nFuel - ON`],
+  ])('rejects %s with %j', (fileName, expectedMessage, content) => {
+    const readFile = () => readChecklistFile(Buffer.from(content, 'latin1'), fileName);
+    expect(readFile).toThrow(InputError);
+    expect(readFile).toThrow(expectedMessage);
+  });
+});
+
+describe('readChecklistText', () => {
+  it('rejects text over the size limit', () => {
+    expect(() => readChecklistText(OVERSIZED_TEXT)).toThrow('The limit is 2 MB');
+  });
+
+  it('reports overlong items and imports the others', () => {
+    const text = `Taxi\n${'A'.repeat(1001)} - ON\nFuel - ${'A'.repeat(501)}\nBrakes - TEST`;
+    expect(readChecklistText(text)).toMatchObject({
+      checklists: [{ items: [{ challenge: 'Brakes' }] }],
+      skippedLines: [
+        { lineNumber: 2, reason: 'Longer than 1000 characters' },
+        { lineNumber: 3, reason: 'The response is longer than 500 characters' },
+      ],
+    });
+  });
+});

@@ -1,0 +1,96 @@
+import type { ChecklistDraft } from '../checklistImport';
+import { isEmergencyCategory, recognizePhase } from '../proposePhase';
+import { isNextNumber, markTitles } from './markTitles';
+import type { TextLine } from './parseLine';
+
+interface Section extends ChecklistDraft {
+  titleLevel: number;
+}
+
+interface Group {
+  title: string;
+  /** A title of this level or a more prominent one ends the group. */
+  closingLevel: number;
+}
+
+const CONDITION_PATTERN = /^(?:if|when|once|otherwise|wenn|falls|si)\b/i;
+const CIRCUMSTANCE_PATTERN = /^(?:during|on|in|beim?|im|am|au|en|durante)\b/i;
+
+/**
+ * Divides `lines` into checklists at their titles. A title that is directly followed by another names a
+ * group, and is returned as a checklist without items. Items above the first title get an empty title.
+ */
+export function buildOutline(lines: readonly TextLine[]): ChecklistDraft[] {
+  const sections: Section[] = [];
+  let groups: Group[] = [];
+  markTitles(lines).forEach(({ lineNumber, kind, challenge, response, titleLevel }, lineIndex) => {
+    const section = sections.at(-1);
+    const item = { lineNumber, kind, challenge, response };
+    if (titleLevel === null) {
+      if (section) section.items.push(item);
+      else sections.push({ lineNumber, title: '', groupTitle: '', titleLevel: Infinity, items: [item] });
+    } else if (section && isHeading(challenge, titleLevel, section, interruptsNumbering(lines, lineIndex))) {
+      section.items.push({ ...item, kind: 'heading' });
+    } else {
+      groups = updateGroups(groups, section, challenge, titleLevel);
+      sections.push({
+        lineNumber,
+        title: challenge,
+        groupTitle: selectGroupTitle(groups),
+        titleLevel,
+        items: [],
+      });
+    }
+  });
+  return sections;
+}
+
+/** Returns whether `title` subdivides `section` instead of starting a checklist. */
+function isHeading(title: string, titleLevel: number, section: Section, isWithinNumbering: boolean): boolean {
+  if (CONDITION_PATTERN.test(title)) return true;
+  if (isWithinNumbering && (recognizePhase(title) === null || isEmergencyCategory(title))) return true;
+  if (titleLevel <= section.titleLevel || isEmergencyCategory(section.title)) return false;
+  const sectionPhase = recognizePhase(section.title);
+  if (sectionPhase === 'emergency' && CIRCUMSTANCE_PATTERN.test(title)) return true;
+  return recognizePhase(title) === null && (sectionPhase !== null || section.items.length > 0);
+}
+
+function interruptsNumbering(lines: readonly TextLine[], lineIndex: number): boolean {
+  const previous = lines[lineIndex - 1];
+  const next = lines[lineIndex + 1];
+  return (
+    previous !== undefined &&
+    next !== undefined &&
+    !lines[lineIndex]?.followsBlankLine &&
+    isNextNumber(previous, next)
+  );
+}
+
+/** Returns the groups that enclose `title`, innermost first. */
+function updateGroups(
+  groups: readonly Group[],
+  previous: Section | undefined,
+  title: string,
+  titleLevel: number,
+): Group[] {
+  if (previous?.items.length === 0) {
+    // A group that is styled like its checklists cannot be ended by their level, only by the next group.
+    const closingLevel = Math.min(previous.titleLevel, titleLevel - 1);
+    return [
+      { title: previous.title, closingLevel },
+      ...groups.filter((group) => group.closingLevel < closingLevel),
+    ];
+  }
+  return groups.filter((group) => group.closingLevel < titleLevel && !isOtherPhase(group, title));
+}
+
+function isOtherPhase(group: Group, title: string): boolean {
+  const groupPhase = recognizePhase(group.title);
+  return (
+    groupPhase !== null && groupPhase !== 'emergency' && (recognizePhase(title) ?? groupPhase) !== groupPhase
+  );
+}
+
+function selectGroupTitle(groups: readonly Group[]): string {
+  return (groups.find((group) => recognizePhase(group.title) === 'emergency') ?? groups[0])?.title ?? '';
+}

@@ -1,0 +1,119 @@
+import type { ItemContent, ItemKind } from '../../checklist';
+import type { SourceLine } from '../checklistImport';
+import { collapseWhitespace, splitChallenge } from './splitChallenge';
+
+/** A non-blank line, read as an item, with the layout that may show it to be a title instead. */
+export interface TextLine extends SourceLine, ItemContent {
+  indent: number;
+  /** Leading number, bullet or checkbox, or ''. */
+  marker: string;
+  followsBlankLine: boolean;
+  /** Rank of a title's style, where 1 is the most prominent. Null for an item. */
+  titleLevel: number | null;
+}
+
+/** Markdown headings take the levels 1 to 6. */
+export const TITLE_LEVELS = {
+  doubleUnderline: 1,
+  underline: 2,
+  decorated: 7,
+  upperCase: 8,
+  plain: 9,
+  leadIn: 10,
+} as const;
+
+const MARKER_PATTERNS = [
+  /\[[ xX✓]?\]|\( ?\)|_{1,3}(?=\s)/,
+  // The private use range holds the Wingdings and Symbol bullets of text copied from Word or a PDF.
+  /[•◦‣⁃■-◿☐-☒✓✔✅❏-❒➢➤\uF000-\uF0FF]\uFE0F?(?!•)/,
+  /(?:--|[-–—*+·>o])(?=\s)|[-*](?=[A-Za-z])/,
+  /\(?\d{1,3}(?:\.\d{1,2})*(?:\.?\)|\.(?![\d.]))/,
+  /^\d{1,2}(?:\.\d{1,2})*(?:(?=\t| {2})| ?[-–:](?= \D))/,
+  /\(?[a-zA-Z]\)|[a-z]\.(?=\s)/,
+];
+const MARKER_PATTERN = new RegExp(`^(?:(?:${MARKER_PATTERNS.map(({ source }) => source).join('|')})\\s*)+`);
+/** A number or capital letter that may equally belong to the challenge: `2 Magnetos`, `L. Tank`. */
+const AMBIGUOUS_MARKER_PATTERN = /^(?:\d{1,3}(?:\.\d{1,2})*|[A-H]\.) (?=\D)/;
+const NOTICE_PATTERN =
+  /^(?:(notes?|nb|n\.b\.|hinweis|anmerkung|remarque|nota)|warning|caution|danger|warnung|achtung|vorsicht|attention|avertissement|advertencia|precauci[oó]n|atenci[oó]n)(\s*[:!—\t]|\s*[-–]+(?=\s|$)|\s*$|\s+)/i;
+
+export function parseLine(source: SourceLine, followsBlankLine: boolean, previousMarker = ''): TextLine {
+  const text = normalizeCharacters(source.text);
+  const layout = { ...source, indent: text.search(/\S/), followsBlankLine };
+  const { content, titleLevel } = parseTitleMarkup(text.trim());
+  const marker = findMarker(content, previousMarker);
+  const itemText = content.slice(marker.length);
+  const notice = parseNotice(itemText);
+  if (titleLevel !== null && notice === null) {
+    return {
+      ...layout,
+      marker: '',
+      titleLevel,
+      kind: 'heading',
+      challenge: collapseWhitespace(itemText).replace(/:$/, ''),
+      response: '',
+    };
+  }
+  return { ...layout, marker: marker.trim(), titleLevel: null, ...(notice ?? parseCheck(itemText)) };
+}
+
+export function parseCheck(text: string): ItemContent {
+  return {
+    kind: 'check',
+    ...(splitChallenge(text) ?? { challenge: collapseWhitespace(text), response: '' }),
+  };
+}
+
+/** Reads `NOTE: text`, `CAUTION - text` and the like. The challenge is empty if the label stands alone. */
+export function parseNotice(text: string): ItemContent | null {
+  const match = NOTICE_PATTERN.exec(text);
+  if (!match) return null;
+  const [label, noteLabel, punctuation = ''] = match;
+  const body = text.slice(label.length).trim();
+  // Without punctuation the word may start a challenge: `Warning lights - TEST`, `CAUTION PANEL`.
+  const isChallenge =
+    /^ +$/.test(punctuation) && (!isUpperCase(label) || isUpperCase(body) || splitChallenge(body) !== null);
+  return isChallenge
+    ? null
+    : { kind: noteLabel ? 'note' : 'warning', challenge: collapseWhitespace(body), response: '' };
+}
+
+export function isUpperCase(text: string): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+/** Returns the last number in a list marker, or null. */
+export function getMarkerNumber(marker: string): number | null {
+  const digits = marker.match(/\d+/g)?.at(-1);
+  return digits === undefined ? null : Number(digits);
+}
+
+function findMarker(content: string, previousMarker: string): string {
+  const marker = MARKER_PATTERN.exec(content)?.[0];
+  if (marker !== undefined) return marker;
+  const candidate = AMBIGUOUS_MARKER_PATTERN.exec(content)?.[0] ?? '';
+  const number = getMarkerNumber(candidate) ?? 1;
+  return number === 1 || number - 1 === getMarkerNumber(previousMarker) ? candidate : '';
+}
+
+/** Replaces typographic spaces and ligatures, and removes zero-width characters and soft hyphens. */
+function normalizeCharacters(text: string): string {
+  return text
+    .replace(/[\f\u00AD\u200B\uFEFF]/g, '')
+    .replace(/[^\S\t]/g, ' ')
+    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
+}
+
+function parseTitleMarkup(text: string): { content: string; titleLevel: number | null } {
+  const content = text.replaceAll('**', '').trim();
+  if (text.startsWith('|')) return { content: content.replaceAll('|', '\t').trim(), titleLevel: null };
+  const hashes = /^#{1,6}(?![#\d])/.exec(content)?.[0];
+  if (hashes) return { content: content.replace(/^#+|\s#+$/g, '').trim(), titleLevel: hashes.length };
+  const match = /^([-=*_~])\1+(?!\1)(.*?[^-=*_~])\1{2,}:?$|^\[([^\]]{2,})\]$/.exec(text);
+  const title = (match?.[2] ?? match?.[3])?.trim();
+  // A bold line with a response is a memory item.
+  const isBoldItem = match?.[1] === '*' && parseCheck(content).response !== '';
+  return title && !isBoldItem
+    ? { content: title, titleLevel: TITLE_LEVELS.decorated }
+    : { content, titleLevel: null };
+}

@@ -1,0 +1,283 @@
+import fc from 'fast-check';
+import { getTemplates } from '../../templates';
+import { readChecklistText } from '../readChecklists';
+
+const formatItem = ({ kind, challenge, response }) =>
+  kind === 'check' ? `${challenge}=${response}` : `${kind}:${challenge}`;
+const readOutline = (text) =>
+  readChecklistText(text).checklists.map(({ title, items }) => [title, ...items.map(formatItem)]);
+const readPhases = (text) => readChecklistText(text).checklists.map(({ phase }) => phase);
+
+describe('items', () => {
+  it.each([
+    ' ..... ',
+    '..',
+    ' . . . . . ',
+    '……….',
+    ' … ',
+    ' ····· ',
+    ' ____ ',
+    ' ----- ',
+    ' -- ',
+    ' - ',
+    '-',
+    ' – ',
+    '—',
+    ': ',
+    ':',
+    ' : ',
+    ': .... ',
+    '\t',
+    '\t\t',
+    '\t- ',
+    '  ',
+    '      - ',
+    ' = ',
+    ' -> ',
+    ' | ',
+    '\u00A0-\u00A0',
+  ])('splits at %j', (separator) => {
+    expect(readOutline(`Cruise\nFuel shut-off${separator}OPEN\nTrim${separator}SET`)).toEqual([
+      ['Cruise', 'Fuel shut-off=OPEN', 'Trim=SET'],
+    ]);
+  });
+
+  it.each([
+    'N. ',
+    'N.',
+    'N) ',
+    '(N) ',
+    'N ',
+    'N\t',
+    'N - ',
+    '4.N ',
+    'a. ',
+    '- ',
+    '-',
+    '* ',
+    '• ',
+    '\uF0B7\t',
+    '☐ ',
+    '- [ ] ',
+    '[x] ',
+    '    ',
+  ])('removes the marker %j', (marker) => {
+    const text = `Cruise\n${marker.replace('N', '1')}Fuel - BOTH\n${marker.replace('N', '2')}Look out`;
+    expect(readOutline(text)).toEqual([['Cruise', 'Fuel=BOTH', 'Look out=']]);
+  });
+
+  it.each([
+    ['Flaps: 0 - 10°', 'Flaps=0 - 10°'],
+    ['Airspeed - Vy: 74', 'Airspeed=Vy: 74'],
+    ['COM 1 - 121.5', 'COM 1=121.5'],
+    ['121.5 - MONITOR', '121.5=MONITOR'],
+    ['Magnetos L - R ..... CHECK', 'Magnetos L - R=CHECK'],
+    ['Primer (2 - 6 strokes) - LOCKED', 'Primer (2 - 6 strokes)=LOCKED'],
+    ['Flaps ..... -6°', 'Flaps=-6°'],
+    ['3 greens - CONFIRM', '3 greens=CONFIRM'],
+    ['L. tank - FULL', 'L. tank=FULL'],
+    ['"Clear prop" call\tMADE', '"Clear prop" call=MADE'],
+    ['**Mixture - CUT-OFF**', 'Mixture=CUT-OFF'],
+    ['Cowl ﬂaps - OPEN', 'Cowl flaps=OPEN'],
+    ['Landing light', 'Landing light='],
+    ['ATIS', 'ATIS='],
+    ['QNH ____', 'QNH='],
+    ['WARNING LIGHTS - TEST', 'WARNING LIGHTS=TEST'],
+    ['Note the time', 'Note the time='],
+    ['NOTE: Lean - slowly', 'note:Lean - slowly'],
+    ['Caution - hot exhaust', 'warning:hot exhaust'],
+    ['WARNING Propeller is live', 'warning:Propeller is live'],
+    [
+      '\nCAUTION\n\nDo not crank for more than\nten seconds.\nLet it cool.\n',
+      'warning:Do not crank for more than ten seconds. Let it cool.',
+    ],
+    ['Magnetos .... CHECK (drop below\n150 RPM)', 'Magnetos=CHECK (drop below 150 RPM)'],
+    ['Throttle .......\n800', 'Throttle=800'],
+    ['Seats and belts\n....... SECURE', 'Seats and belts=SECURE'],
+    ['Radios, lights and\nAutopilot .... OFF', 'Radios, lights and Autopilot=OFF'],
+  ])('reads %j as %j', (line, expectedItem) => {
+    expect(readOutline(`Cruise\nFuel - ON\n${line}\nTrim - SET`)).toEqual([
+      ['Cruise', 'Fuel=ON', expectedItem, 'Trim=SET'],
+    ]);
+  });
+
+  it('rejoins lines that were wrapped at the edge of a narrow column', () => {
+    const text =
+      'Walkaround\nTyres and brakes : CHECK wear and\npressure\nFuel level in both tanks : CHECK\nVISUALLY\nBeacon, Strobes, Taxi and Landing\nlights : TEST';
+    expect(readOutline(text)).toEqual([
+      [
+        'Walkaround',
+        'Tyres and brakes=CHECK wear and pressure',
+        'Fuel level in both tanks=CHECK VISUALLY',
+        'Beacon, Strobes, Taxi and Landing lights=TEST',
+      ],
+    ]);
+  });
+});
+
+describe('titles', () => {
+  it.each([
+    '\nT',
+    '\nT\n',
+    'T:',
+    '## T',
+    '**T**',
+    '=== T ===',
+    '[T]',
+    '\nT\n-----',
+    '\nT\n=====',
+    '=====\nT\n=====',
+    '\n1. T',
+  ])('recognises the style %j', (style) => {
+    const text = `${style.replace('T', 'Hangar')}\nDoor - OPEN\nBar - OFF\n${style.replace('T', 'Refuelling')}\nCap - ON`;
+    expect(readOutline(text)).toEqual([
+      ['Hangar', 'Door=OPEN', 'Bar=OFF'],
+      ['Refuelling', 'Cap=ON'],
+    ]);
+  });
+
+  it.each([
+    ['no title', 'Fuel - ON\nTrim - SET', [['Imported checklist', 'Fuel=ON', 'Trim=SET']]],
+    [
+      'no responses',
+      'My list\nBrakes on\nBefore take-off\nFlaps set',
+      [
+        ['My list', 'Brakes on='],
+        ['Before take-off', 'Flaps set='],
+      ],
+    ],
+    [
+      'double spacing',
+      'Taxi\n\nBrakes - TEST\n\nGyros - CHECK\n\nLook out\n\nLights - ON',
+      [['Taxi', 'Brakes=TEST', 'Gyros=CHECK', 'Look out=', 'Lights=ON']],
+    ],
+    [
+      'a separator in a title',
+      'ENGINE FIRE - IN FLIGHT\nFuel - OFF',
+      [['ENGINE FIRE - IN FLIGHT', 'Fuel=OFF']],
+    ],
+    [
+      'an item that names a checklist',
+      'BEFORE START\n\nPreflight inspection - COMPLETE\nFuel - ON',
+      [['BEFORE START', 'Preflight inspection=COMPLETE', 'Fuel=ON']],
+    ],
+    [
+      'subtitles',
+      '## Preflight\n### Cabin\nLock - OFF\n### Nose\nOil - CHECK',
+      [['Preflight', 'heading:Cabin', 'Lock=OFF', 'heading:Nose', 'Oil=CHECK']],
+    ],
+    [
+      'a condition',
+      'Engine fire\nStarter - CRANK\n\nIf the engine starts:\nPower - 1700',
+      [['Engine fire', 'Starter=CRANK', 'heading:If the engine starts', 'Power=1700']],
+    ],
+    [
+      'an emphasised line',
+      'WING FIRE\nLights - OFF\nLAND AT ONCE\nFlaps - UP',
+      [['WING FIRE', 'Lights=OFF', 'heading:LAND AT ONCE', 'Flaps=UP']],
+    ],
+    [
+      'a Markdown table',
+      '# Taxi\n| Item | Action |\n|---|---|\n| Brakes | TEST |',
+      [['Taxi', 'Brakes=TEST']],
+    ],
+  ])('reads text with %s', (_, text, expectedOutline) => {
+    expect(readOutline(text)).toEqual(expectedOutline);
+  });
+
+  it.each([
+    '# Emergencies\n## Door\nSpeed - LOW\n## Bird\nLand - SOON\n# Taxi\nBrakes - TEST',
+    'EMERGENCIES\n\nDOOR\nSpeed - LOW\n\nBIRD\nLand - SOON\n\nNORMAL PROCEDURES\n\nTAXI\nBrakes - TEST',
+  ])('applies a group title until the group ends in %j', (text) => {
+    expect(readPhases(text)).toEqual(['emergency', 'emergency', 'before-taxi']);
+  });
+
+  it.each([
+    'Club Cessna\n\n',
+    'D-EABC checklist\n',
+    'Cessna 172 - D-EABC\n\n',
+    'Club Cessna\nUpdated: 2026-05-01\n\n',
+  ])('reports the document title %j', (preamble) => {
+    const text = `${preamble}Taxi\nBrakes - TEST\nGyros - CHECK`;
+    expect(readOutline(text)).toEqual([['Taxi', 'Brakes=TEST', 'Gyros=CHECK']]);
+    expect(readChecklistText(text).skippedLines.map((line) => line.text)).toEqual(
+      preamble.trim().split('\n'),
+    );
+  });
+
+  it.each([
+    ['dashes', (title) => `\n${title}`, (item) => `${item.challenge} - ${item.response}`],
+    [
+      'numbers and leaders',
+      (title) => title,
+      (item, index) => `${index + 1}. ${item.challenge} . . . . ${item.response}`,
+    ],
+    ['tabs', (title) => `\n${title}\t`, (item) => `${item.challenge}\t${item.response}`],
+  ])('reads the checks of every template typed with %s', (_, formatTitle, formatCheck) => {
+    for (const template of getTemplates()) {
+      const checklists = template.checklists.map(({ title, items }) => ({
+        title,
+        items: items.filter(({ kind }) => kind === 'check'),
+      }));
+      const text = checklists
+        .flatMap(({ title, items }) => [formatTitle(title), ...items.map(formatCheck)])
+        .join('\n');
+      expect(readChecklistText(text)).toMatchObject({ checklists, skippedLines: [] });
+    }
+  });
+});
+
+describe('skipped lines', () => {
+  it('continues a checklist across a page break and reports the page layout', () => {
+    const text =
+      'Flying Club Manual\nTAXI\n1. Brakes .... TEST\n(Continued on next page)\n4-11\n\fFlying Club Manual\nTAXI (Continued)\n2. Gyros .... CHECK\nPage 2 of 2';
+    expect(readOutline(text)).toEqual([['TAXI', 'Brakes=TEST', 'Gyros=CHECK']]);
+    expect(readChecklistText(text).skippedLines.map(({ lineNumber }) => lineNumber)).toEqual([
+      1, 4, 5, 6, 7, 9,
+    ]);
+  });
+
+  it('reports a line that spans two printed columns', () => {
+    const text = 'Fuel .... BOTH Flaps .... UP';
+    expect(readChecklistText(`Taxi\nBrakes .... TEST\n${text}`).skippedLines).toEqual([
+      { lineNumber: 3, text, reason: expect.stringContaining('side by side') },
+    ]);
+  });
+
+  it('imports or reports every word', () => {
+    const lineArbitrary = fc
+      .tuple(
+        fc.constantFrom('', '', '', '  ', '1. ', '2. ', '- ', '# ', 'NOTE: ', '.... ', '\f'),
+        fc.constantFrom(
+          '',
+          '',
+          'W@',
+          'w@',
+          'W@ - W@',
+          'W@ .... W@',
+          'W@\tW@',
+          'W@\tW@\tW@',
+          'W@:',
+          'W@ ....',
+          'W@ (w@',
+          'Taxi W@',
+          'Item\tAction',
+          'WARNING',
+          '-----',
+          '12',
+        ),
+      )
+      .map((parts) => parts.join(''));
+    fc.assert(
+      fc.property(fc.array(lineArbitrary, { maxLength: 20 }), (lines) => {
+        let wordCount = 0;
+        const text = [...lines, '', 'Cruise', '1. Trim .... SET']
+          .join('\n')
+          .replace(/@/g, () => `Q${wordCount++}Q`);
+        const output = JSON.stringify(readChecklistText(text));
+        expect((text.match(/Q\d+Q/g) ?? []).filter((word) => !output.includes(word))).toEqual([]);
+      }),
+      { numRuns: 1000 },
+    );
+  });
+});
