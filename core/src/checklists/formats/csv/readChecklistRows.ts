@@ -113,7 +113,7 @@ function convertToTextLines(rows: readonly CsvRow[], columns: ChecklistColumns):
   return rows.flatMap((row, rowIndex) =>
     readItems(row, columns).map((item, itemIndex) => ({
       ...item,
-      text: item.challenge,
+      text: `${item.challenge}\t${item.response}`,
       indent: 0,
       // A stated kind rules out a title, as a bullet does.
       marker: getCell(row, columns.kind) === '' ? '' : '•',

@@ -87,7 +87,8 @@ function isCompoundTitle(
   line: TextLine,
   { previous, next, startsParagraph, endsParagraph }: LineContext,
 ): boolean {
-  if (line.marker !== '' || COMPLETION_PATTERN.test(line.response)) return false;
+  if (line.marker !== '' || line.text.trim().includes('\t') || COMPLETION_PATTERN.test(line.response))
+    return false;
   const text = `${line.challenge} ${line.response}`;
   const precedesTitle = !isItem(next) && (endsParagraph || isPhaseName(next.challenge));
   if (!previous && (precedesTitle || /check ?list/i.test(text))) return true;
