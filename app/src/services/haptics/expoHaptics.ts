@@ -1,0 +1,12 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import { logServiceFailure } from '../logServiceFailure';
+import type { Haptics } from './haptics';
+
+export const expoHaptics: Haptics = {
+  playWarning() {
+    notificationAsync(NotificationFeedbackType.Warning).catch((error: unknown) =>
+      logServiceFailure('Haptics.notificationAsync', error),
+    );
+  },
+};

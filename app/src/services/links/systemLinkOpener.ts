@@ -1,0 +1,22 @@
+import { openApplication } from 'expo-intent-launcher';
+import { openSettings, openURL } from 'expo-linking';
+
+import type { LinkOpener } from './linkOpener';
+
+/** Both platforms report a missing app by throwing. */
+async function tryToOpen(openTarget: () => unknown): Promise<boolean> {
+  try {
+    await openTarget();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const systemLinkOpener: LinkOpener = {
+  // `canOpenURL` works only for schemes declared at build time, which would exclude a custom link.
+  openUrl: (url) => tryToOpen(() => openURL(url)),
+  // `packageName` must be listed in app.config.ts, or Android 11 and later hide the app.
+  openAndroidApp: (packageName) => tryToOpen(() => openApplication(packageName)),
+  openSystemSettings: () => openSettings(),
+};

@@ -1,0 +1,47 @@
+import { setAudioModeAsync } from 'expo-audio';
+import * as Speech from 'expo-speech';
+
+import { logServiceFailure } from '../logServiceFailure';
+import type { SpeechOutcome, SpeechSynthesizer } from './speechSynthesizer';
+
+/**
+ * expo-speech sets no audio session category, so the silent switch of an iPhone would mute it.
+ * Other apps are not ducked, because the moving map's traffic and airspace warnings must stay audible.
+ */
+function configureAudioSession(): Promise<void> {
+  return setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(
+    (error: unknown) => logServiceFailure('Audio.setAudioModeAsync', error),
+  );
+}
+
+export function createExpoSpeechSynthesizer(): SpeechSynthesizer {
+  const pendingUtterances = new Set<(outcome: SpeechOutcome) => void>();
+  let audioSessionSetup: Promise<void> | undefined;
+
+  return {
+    speakText: (text) =>
+      new Promise((resolve) => {
+        function endUtterance(outcome: SpeechOutcome): void {
+          pendingUtterances.delete(endUtterance);
+          resolve(outcome);
+        }
+        function startUtterance(): void {
+          if (!pendingUtterances.has(endUtterance)) return;
+          Speech.speak(text, {
+            onDone: () => endUtterance('finished'),
+            onStopped: () => endUtterance('stopped'),
+            onError: () => endUtterance('failed'),
+          });
+        }
+        pendingUtterances.add(endUtterance);
+        audioSessionSetup ??= configureAudioSession();
+        audioSessionSetup.then(startUtterance).catch(() => endUtterance('failed'));
+      }),
+
+    stopSpeaking() {
+      // An utterance that has not started yet gets no native callback.
+      pendingUtterances.forEach((endUtterance) => endUtterance('stopped'));
+      Speech.stop().catch((error: unknown) => logServiceFailure('Speech.stop', error));
+    },
+  };
+}

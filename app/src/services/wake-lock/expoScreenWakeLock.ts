@@ -1,0 +1,20 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { logServiceFailure } from '../logServiceFailure';
+import type { ScreenWakeLock } from './screenWakeLock';
+
+function logFailure(error: unknown): void {
+  logServiceFailure('KeepAwake', error);
+}
+
+export function createExpoScreenWakeLock(): ScreenWakeLock {
+  let lockCount = 0;
+  return {
+    acquireLock() {
+      const tag = `screen-${++lockCount}`;
+      const activation = activateKeepAwakeAsync(tag).catch(logFailure);
+      // A release that overtook its activation would leave the screen on.
+      return () => void activation.then(() => deactivateKeepAwake(tag)).catch(logFailure);
+    },
+  };
+}
