@@ -1,0 +1,101 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.chockmark';
+const BRAND_COLOR = '#0077CC';
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+
+/** Android 11 and later hide every other installed app from `LinkOpener.openAndroidApp`. */
+const MOVING_MAP_PACKAGES = [
+  'com.apps4av.avaremp',
+  'com.digcy.pilot',
+  'com.ds.avare',
+  'com.xample.airnavigation',
+  'de.akaflieg_freiburg.enroute',
+];
+
+const config: ExpoConfig = {
+  name: 'Chockmark',
+  slug: 'chockmark',
+  version,
+  scheme: 'chockmark',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Lets a tank reminder through a Focus such as Do Not Disturb.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // AsyncStorage excludes itself from device backups by default, and it holds the flight log.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: [
+      // expo-task-manager schedules persisted jobs, and does not declare the permission that they need.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Without it, the system may defer a tank reminder.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    // Mods run in reverse order, so the first plugin sees what all others have added.
+    './plugins/withMinimalCapabilities.ts',
+    // A limit, not an allocation. It holds 20,000 flights twice, as a restore requires, many times over.
+    ['./plugins/withAsyncStorageSize.ts', { maxSizeMb: 256 }],
+    ['./plugins/withPackageQueries.ts', { packageNames: MOVING_MAP_PACKAGES }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Chockmark uses your position to bring up the right checklist, show the nearest airfield, and log your times and landings.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Chockmark uses the camera to take a photo of your aircraft.',
+        photosPermission: 'Chockmark uses the photo that you choose as the picture of your aircraft.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#FAF8F5',
+        dark: { image: './assets/splash-icon.png', backgroundColor: '#111111' },
+      },
+    ],
+  ],
+};
+
+export default config;
