@@ -1,0 +1,99 @@
+import type { GpsFix } from '@chockmark/core/geo/fix';
+import { Mutex } from 'async-mutex';
+import { createStore, get, set } from 'idb-keyval';
+
+import { fetchMailbox, postFailureMode } from './fakeBackendControl';
+import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
+import type { SimulatorApi, SimulatorState } from './simulatorApi';
+import { createSimulatorStore } from './simulatorStore';
+import { createTrack, type Track } from './track';
+import { TrackPlayer } from './TrackPlayer';
+import { readTrackFixes, SCENARIOS } from './trackSources';
+
+const REAL_TIME_STEP_MS = 200;
+/** Browsers throttle timers in a hidden tab and stop them in standby. The excess is not simulated. */
+const MAX_REAL_TIME_STEP_MS = 2000;
+const TRACK_KEY = 'track';
+
+/** `?startTime=2026-05-02T09:00:00Z` starts a new browser profile paused at that time. */
+function readStartTimeMs(): number | null {
+  const startTime = new URLSearchParams(window.location.search).get('startTime');
+  if (startTime === null) return null;
+  const startTimeMs = Date.parse(startTime);
+  if (Number.isNaN(startTimeMs)) throw new RangeError(`startTime must be an ISO 8601 time, got ${startTime}`);
+  return startTimeMs;
+}
+
+function readState(device: SimulatedDevice, player: TrackPlayer): SimulatorState {
+  const { clock, haptics, linkOpener, location, notifications, speech, wakeLock } = device.services;
+  return {
+    nowMs: clock.getNowMs(),
+    playback: player.getPlaybackState(),
+    switches: device.getSwitches(),
+    backendUrl: device.getBackendUrl(),
+    locationMode: location.getMode(),
+    isWakeLockHeld: wakeLock.isHeld(),
+    vibrationCount: haptics.vibrationCount,
+    spokenTexts: [...speech.spokenTexts],
+    openedLinks: [...linkOpener.openedLinks],
+    notifications: {
+      pending: [...notifications.pending.values()],
+      displayed: [...notifications.displayed.values()],
+      delivered: [...notifications.delivered],
+    },
+    printedDocuments: [...device.printedDocuments],
+  };
+}
+
+function startRealTimeLoop(player: TrackPlayer, mutex: Mutex): void {
+  let previousTimeMs = performance.now();
+  setInterval(() => {
+    if (mutex.isLocked()) return;
+    const realMs = Math.min(performance.now() - previousTimeMs, MAX_REAL_TIME_STEP_MS);
+    previousTimeMs = performance.now();
+    void mutex.runExclusive(() => player.followRealTime(realMs));
+  }, REAL_TIME_STEP_MS);
+}
+
+export function createSimulator(): { api: SimulatorApi; device: SimulatedDevice } {
+  const store = createSimulatorStore(localStorage, readStartTimeMs());
+  // A clock that follows real time catches up with the time during which the page was closed.
+  store.setState(({ status, nowMs }) => ({
+    nowMs: status === 'standing' ? Math.max(nowMs, Date.now()) : nowMs,
+  }));
+  const device = createSimulatedDevice(store);
+  const player = new TrackPlayer(store, device);
+  // A long track would exhaust localStorage, which also holds the app's data.
+  const trackStore = createStore('chockmark-simulator', 'tracks');
+  const mutex = new Mutex();
+
+  function loadFixes(fixes: readonly GpsFix[], trackName = 'Custom track'): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const track = createTrack(trackName, fixes);
+      await set(TRACK_KEY, track, trackStore);
+      player.loadTrack(track);
+    });
+  }
+
+  void mutex.runExclusive(async () => player.restoreTrack((await get<Track>(TRACK_KEY, trackStore)) ?? null));
+  startRealTimeLoop(player, mutex);
+
+  const api: SimulatorApi = {
+    loadFixes,
+    loadScenario: async (name) => loadFixes(SCENARIOS[name].createFixes(), SCENARIOS[name].label),
+    loadTrackCsv: async (text, altitudeDatum, trackName) =>
+      loadFixes(readTrackFixes(text, altitudeDatum), trackName),
+    play: () => mutex.runExclusive(() => player.play()),
+    pause: () => mutex.runExclusive(() => player.pause()),
+    setSpeedFactor: (speedFactor) => player.setSpeedFactor(speedFactor),
+    advance: (simulatedMs) => mutex.runExclusive(() => player.advance(simulatedMs)),
+    advanceToEnd: () => mutex.runExclusive(() => player.advanceToEnd()),
+    skipTime: (simulatedMs) => mutex.runExclusive(() => player.skipTime(simulatedMs)),
+    setSwitches: device.setSwitches,
+    setBackendUrl: (backendUrl) => store.setState({ backendUrl }),
+    getState: () => readState(device, player),
+    getMailbox: () => fetchMailbox(device.getBackendUrl()),
+    setMailFailureMode: (failureMode) => postFailureMode(device.getBackendUrl(), failureMode),
+  };
+  return { api, device };
+}
