@@ -8,14 +8,14 @@ const optionalText = z.string().nullable().default(null);
 const optionalMinutes = z.int().nonnegative().nullable().default(null);
 const count = z.int().nonnegative().default(0);
 
-const groundPositionSchema = z.object({
+export const groundPositionSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   elevationFt: z.number().nullable(),
 });
 export type GroundPosition = z.infer<typeof groundPositionSchema>;
 
-const runwayEventSchema = z.object({
+export const runwayEventSchema = z.object({
   /** A stop-and-go or taxi-back is a `full-stop` followed by a `take-off`. */
   type: z.enum(['take-off', 'touch-and-go', 'full-stop', 'go-around']),
   /** Null if the event happened while no fixes arrived. */
@@ -33,6 +33,7 @@ export const REVIEW_REASONS = [
   'take-off-unobserved',
   'landing-unobserved',
   'block-on-unobserved',
+  'airfield-unobserved',
   'recording-gap',
   'doubtful-event',
   'unlisted-airfield',

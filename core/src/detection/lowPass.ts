@@ -1,0 +1,97 @@
+import type { AirborneState, Sample } from './detectorState';
+import {
+  type AltitudeSample,
+  findLastSample,
+  getMedian,
+  getRecentSamples,
+  getSamplesBetween,
+  hasAltitude,
+  hasClimbed,
+  interpolateTimeMs,
+  mapIntervals,
+} from './sampleHistory';
+
+/** The measured shape of a descent that turned into a climb. */
+export interface LowPass {
+  /** The last sample of the descent that is `PASS_HEIGHT_FT` above `lowest`. */
+  entry: AltitudeSample;
+  lowest: AltitudeSample;
+  exit: AltitudeSample;
+  /** Bounds of the time spent within `LEVEL_BAND_FT` of `lowest`. */
+  levelStartMs: number;
+  levelEndMs: number;
+  minSpeedKt: number;
+  /** Loss from the speed at `entry` to `minSpeedKt`. Being relative, it holds for any aircraft and wind. */
+  speedLossPercent: number;
+  /** Height lost before the pass, excluding the largest single step, which may be an altitude jump. */
+  sustainedDescentFt: number;
+  /** The longest interval between samples, in which the speed minimum may have been missed. */
+  maxIntervalMs: number;
+}
+
+/** A reversal of this size is a manoeuvre and not noise. At this height the flare has not begun. */
+export const PASS_HEIGHT_FT = 100;
+const LEVEL_BAND_FT = 20;
+const APPROACH_SPEED_DURATION_MS = 8000;
+const DESCENT_DURATION_MS = 60_000;
+
+/** Returns the ground speed on short final, as the median of the samples that lead up to `entry`. */
+export function getApproachSpeedKt(samples: readonly Sample[], entry: Sample): number {
+  const approach = getSamplesBetween(samples, entry.timeMs - APPROACH_SPEED_DURATION_MS, entry.timeMs);
+  return getMedian(approach.map(({ speedKt }) => speedKt));
+}
+
+function getSustainedDescentFt(descent: readonly AltitudeSample[], lowest: AltitudeSample): number {
+  const topFt = Math.max(...descent.map(({ altitudeFt }) => altitudeFt));
+  const largestStepFt = Math.max(0, ...mapIntervals(descent, (from, to) => from.altitudeFt - to.altitudeFt));
+  return topFt - lowest.altitudeFt - largestStepFt;
+}
+
+function measureLowPass(samples: readonly Sample[], lowestFt: number): LowPass | null {
+  const profile = getRecentSamples(samples, Infinity).filter(hasAltitude);
+  const lowest = findLastSample(profile, ({ altitudeFt }) => altitudeFt <= lowestFt);
+  const exit = profile.at(-1);
+  if (!lowest || !exit) return null;
+  const entry = findLastSample(
+    profile,
+    ({ timeMs, altitudeFt }) => timeMs < lowest.timeMs && altitudeFt >= lowestFt + PASS_HEIGHT_FT,
+  );
+  if (!entry) return null;
+
+  const bandTopFt = lowestFt + LEVEL_BAND_FT;
+  const level = profile.filter(({ timeMs, altitudeFt }) => timeMs > entry.timeMs && altitudeFt <= bandTopFt);
+  const [firstLevel, lastLevel] = [level[0] ?? lowest, level.at(-1) ?? lowest];
+  const beforeLevel = profile[profile.indexOf(firstLevel) - 1] ?? entry;
+  const afterLevel = profile[profile.indexOf(lastLevel) + 1] ?? exit;
+  // Phone altitude lags the speed by several seconds, so the search for the minimum starts at the entry.
+  const deceleration = getSamplesBetween(samples, entry.timeMs, lastLevel.timeMs);
+  const minSpeedKt = Math.min(...deceleration.map(({ speedKt }) => speedKt));
+  const approachSpeedKt = getApproachSpeedKt(samples, entry);
+  const descent = getSamplesBetween(profile, entry.timeMs - DESCENT_DURATION_MS, lowest.timeMs);
+  const levelSamples = getSamplesBetween(samples, beforeLevel.timeMs, afterLevel.timeMs);
+  return {
+    entry,
+    lowest,
+    exit,
+    levelStartMs: interpolateTimeMs(beforeLevel, firstLevel, bandTopFt),
+    levelEndMs: interpolateTimeMs(lastLevel, afterLevel, bandTopFt),
+    minSpeedKt,
+    speedLossPercent: approachSpeedKt > 0 ? 100 * (1 - minSpeedKt / approachSpeedKt) : 0,
+    sustainedDescentFt: getSustainedDescentFt(descent, lowest),
+    maxIntervalMs: Math.max(...mapIntervals(levelSamples, (from, to) => to.timeMs - from.timeMs)),
+  };
+}
+
+/** Advances `airborne.extremum` to the newest altitude, and returns the low pass that this completes. */
+export function trackLowPass(airborne: AirborneState, samples: readonly Sample[], altitudeFt: number): LowPass | null {
+  const { extremum } = airborne;
+  if (extremum?.type !== 'minimum') {
+    if (!extremum || altitudeFt > extremum.altitudeFt) airborne.extremum = { type: 'maximum', altitudeFt };
+    else if (altitudeFt <= extremum.altitudeFt - PASS_HEIGHT_FT) airborne.extremum = { type: 'minimum', altitudeFt };
+    return null;
+  }
+  if (altitudeFt < extremum.altitudeFt) airborne.extremum = { type: 'minimum', altitudeFt };
+  if (!hasClimbed(samples, extremum.altitudeFt, PASS_HEIGHT_FT)) return null;
+  airborne.extremum = { type: 'maximum', altitudeFt };
+  return measureLowPass(samples, extremum.altitudeFt);
+}

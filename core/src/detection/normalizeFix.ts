@@ -1,0 +1,86 @@
+import { type GpsFix, isFixAccurate } from '../geo/fix';
+import { METERS_PER_FOOT, MPS_PER_KT } from '../geo/units';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
+import type { Sample } from './detectorState';
+import {
+  findLastSample,
+  getMeanSpeedKt,
+  getMedian,
+  getRecentSamples,
+  getVerticalSpeedFpm,
+  hasAltitude,
+  mapIntervals,
+  MAX_CONTINUOUS_INTERVAL_MS,
+} from './sampleHistory';
+
+/** Keeps every second fix of a 1 Hz receiver despite jitter. The shortest runway event lasts 10 s. */
+const MIN_SAMPLE_INTERVAL_MS = 1750;
+/** With the new interval this covers three, whose median is immune to one wrong position or timestamp. */
+const SPEED_MEDIAN_DURATION_MS = 3500;
+/** Android reports a missing speed as 0. It is false if the position moves faster than jitter can. */
+const ZERO_SPEED_KT = 1;
+const MAX_JITTER_SPEED_KT = 8;
+/** Android reports a missing altitude as 0 too. It is credible only after an altitude this near sea level. */
+const SEA_LEVEL_TOLERANCE_FT = 100;
+/** A manoeuvre deviates from the extrapolated altitude by less than the noise plus the rate times the interval. */
+const ALTITUDE_NOISE_FT = 40;
+const MAX_ALTITUDE_DEVIATION_FT_PER_S = 35;
+/** A spike decays within this time, so an altitude that persists longer is accepted. */
+const MAX_SPIKE_DURATION_MS = 12_000;
+/** Values beyond these bounds are receiver faults. */
+const MAX_SPEED_MPS = 1000;
+const MAX_ALTITUDE_M = 30_000;
+
+/** Rounding keeps the serialised state small. Adding 0 turns -0, which JSON cannot represent, into 0. */
+function roundToFraction(value: number, denominator: number): number {
+  return Math.round(value * denominator) / denominator + 0;
+}
+
+function isAltitudeSpike(samples: readonly Sample[], timeMs: number, altitudeFt: number): boolean {
+  const recent = getRecentSamples(samples, MAX_SPIKE_DURATION_MS).filter(hasAltitude);
+  const [beforeLast, last] = [recent.at(-2), recent.at(-1)];
+  if (!beforeLast || !last || timeMs - last.timeMs > MAX_SPIKE_DURATION_MS) return false;
+  // An interval this long may contain an accepted jump, which is no trend to extrapolate.
+  if (last.timeMs - beforeLast.timeMs > MAX_SPIKE_DURATION_MS) return false;
+  const trendFt = (getVerticalSpeedFpm(beforeLast, last) * (timeMs - last.timeMs)) / MS_PER_MINUTE;
+  const changeFt = altitudeFt - last.altitudeFt;
+  const intervalS = (timeMs - (samples.at(-1) ?? last).timeMs) / MS_PER_SECOND;
+  const deviationFt = Math.min(Math.abs(changeFt), Math.abs(changeFt - trendFt));
+  return deviationFt > ALTITUDE_NOISE_FT + MAX_ALTITUDE_DEVIATION_FT_PER_S * intervalS;
+}
+
+function getAltitudeFt(samples: readonly Sample[], { altitudeM, vAccM, timestamp }: GpsFix): number | null {
+  if (altitudeM === null || !(Math.abs(altitudeM) < MAX_ALTITUDE_M) || (vAccM ?? 0) < 0) return null;
+  if (altitudeM === 0 && samples.length > 0) {
+    const lastAltitudeFt = findLastSample(samples, hasAltitude)?.altitudeFt ?? Infinity;
+    if (Math.abs(lastAltitudeFt) > SEA_LEVEL_TOLERANCE_FT) return null;
+  }
+  const altitudeFt = roundToFraction(altitudeM / METERS_PER_FOOT, 1);
+  return isAltitudeSpike(samples, timestamp, altitudeFt) ? null : altitudeFt;
+}
+
+function getSpeedKt(samples: readonly Sample[], point: Omit<Sample, 'speedKt'>, speedMps: number | null): number {
+  const reportedKt = speedMps !== null && speedMps >= 0 && speedMps < MAX_SPEED_MPS ? speedMps / MPS_PER_KT : null;
+  const previous = samples.at(-1);
+  if (!previous || (reportedKt !== null && reportedKt >= ZERO_SPEED_KT)) return reportedKt ?? 0;
+
+  const intervalMs = point.timeMs - previous.timeMs;
+  const meanSpeedKt = getMeanSpeedKt(previous, point);
+  if (intervalMs > MAX_CONTINUOUS_INTERVAL_MS) return reportedKt ?? meanSpeedKt;
+  const earlierSamples = intervalMs > SPEED_MEDIAN_DURATION_MS ? [] : getRecentSamples(samples, SPEED_MEDIAN_DURATION_MS);
+  const derivedKt = getMedian([...mapIntervals(earlierSamples, getMeanSpeedKt), meanSpeedKt]);
+  return reportedKt === null || derivedKt > MAX_JITTER_SPEED_KT ? derivedKt : reportedKt;
+}
+
+/** Returns the sample that `fix` adds to `samples`, or null if it is inaccurate, invalid or too soon. */
+export function normalizeFix(samples: readonly Sample[], fix: GpsFix): Sample | null {
+  if (fix.timestamp - (samples.at(-1)?.timeMs ?? -Infinity) < MIN_SAMPLE_INTERVAL_MS) return null;
+  if (!isFixAccurate(fix) || !(Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180)) return null;
+  const point = {
+    lat: roundToFraction(fix.lat, 1e6),
+    lon: roundToFraction(fix.lon, 1e6),
+    timeMs: fix.timestamp,
+    altitudeFt: getAltitudeFt(samples, fix),
+  };
+  return { ...point, speedKt: roundToFraction(getSpeedKt(samples, point, fix.speedMps), 10) };
+}

@@ -1,0 +1,59 @@
+import { getDistanceNm } from '../geo/position';
+import { createLeg, type Sample } from './detectorState';
+import { addUnobservedInterval } from './leg';
+import { closeLeg } from './legLifecycle';
+import { isParked } from './motion';
+import { hasAltitude, hasHeldFor, isLookupDue } from './sampleHistory';
+import { getSurroundings } from './sites';
+import { MAX_ROAD_SPEED_KT } from './takeOffEvidence';
+import { requestStop, type Transition } from './transition';
+
+/** No taxi leads further from its start, even at the largest airport. */
+export const MAX_AIRFIELD_EXTENT_NM = 4;
+/** No taxi on an unlisted strip leads further from its start. */
+const MAX_STRIP_EXTENT_NM = 1.2;
+const MIN_ROAD_DURATION_MS = 20_000;
+
+/** A wrong answer would stop the recording in flight, so the speed must fit a car too. */
+function hasLeftOrigin(transition: Transition, sample: Sample, distanceNm: number): boolean {
+  const { state, settings } = transition;
+  if (distanceNm <= MAX_STRIP_EXTENT_NM || !isLookupDue(state.samples)) return false;
+  const isFar = distanceNm > MAX_AIRFIELD_EXTENT_NM;
+  // Only a movement that was observed from its start is known to contain no take-off.
+  const isObserved = isFar && hasAltitude(sample) && state.motion.movement?.isStartObserved === true;
+  const maxSpeedKt = isObserved ? MAX_ROAD_SPEED_KT : settings.landingSpeedKt;
+  if (!hasHeldFor(state.samples, MIN_ROAD_DURATION_MS, ({ speedKt }) => speedKt < maxSpeedKt)) return false;
+  return isFar || getSurroundings(transition, sample).proximity === 'elsewhere';
+}
+
+/** Removes the drive from the leg: it is neither a taxi to the runway nor one to the parking position. */
+function discardRoadMovement(transition: Transition): void {
+  const { state, nowMs } = transition;
+  if (state.flightState === 'taxiOut') {
+    state.flightState = 'idle';
+    state.leg = createLeg(state.leg.number, nowMs);
+  } else if (state.flightState === 'taxiIn') {
+    if (state.leg.blockOnMs === null && !state.motion.isStopObserved) addUnobservedInterval(state.leg, state.lastGap);
+    closeLeg(transition, state.leg.blockOnMs, null);
+  }
+}
+
+/** Recognises that the phone travels on the ground outside an airfield, until it is parked again. */
+export function updateRoadTravel(transition: Transition, sample: Sample): void {
+  const { state, settings } = transition;
+  const { groundOrigin } = state;
+  if (groundOrigin && hasLeftOrigin(transition, sample, getDistanceNm(groundOrigin, sample))) {
+    state.isOnRoad = true;
+    state.groundOrigin = null;
+    state.reopenDeadlineMs = null;
+    discardRoadMovement(transition);
+    // A drive that began elsewhere may be the way to the airfield.
+    if (groundOrigin.isAirfield) requestStop(transition, 'left-by-road');
+  } else if (state.isOnRoad) {
+    discardRoadMovement(transition);
+    state.isOnRoad = !isParked(transition);
+  } else if (!groundOrigin && sample.speedKt < settings.landingSpeedKt) {
+    const isAirfield = getSurroundings(transition, sample).proximity === 'runway';
+    state.groundOrigin = { lat: sample.lat, lon: sample.lon, isAirfield };
+  }
+}

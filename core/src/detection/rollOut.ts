@@ -1,0 +1,130 @@
+import { getDistanceNm } from '../geo/position';
+import { MS_PER_SECOND } from '../time/units';
+import type { AirborneState, RollOut, Sample } from './detectorState';
+import { getApproachSpeedKt, PASS_HEIGHT_FT } from './lowPass';
+import { MAX_STOPPING_SPEED_KT } from './motion';
+import {
+  findLastSample,
+  getDistanceSinceNm,
+  getMedian,
+  getRecentSamples,
+  getSamplesBetween,
+  hasAltitude,
+  hasHeldFor,
+  interpolateTimeMs,
+  isLookupDue,
+  MAX_SAMPLE_INTERVAL_MS,
+} from './sampleHistory';
+import { getSurroundings, isOnAirfield, RUNWAY_HEIGHT_TOLERANCE_FT, UNOBSERVED_LOCATION } from './sites';
+import type { Transition } from './transition';
+
+/** Altitude range within `landingDurationS` that noise and runway slope explain. A final descent exceeds it. */
+const MAX_LEVEL_RANGE_FT = 30;
+/** An aircraft passes this height, which stands out from the noise, about this long before touchdown. */
+const FLARE_HEIGHT_FT = 30;
+const FLARE_DURATION_MS = 7000;
+const MAX_LANDING_ROLL_NM = 1.5;
+/** A 3° glide path at 40 kt loses 210 ft per minute. */
+const FINAL_DESCENT_DURATION_MS = 60_000;
+const MIN_FINAL_DESCENT_FT = 180;
+/** A microlight flies its final below the landing speed in a headwind, so it must also have slowed to this share. */
+const MAX_ROLL_OUT_SPEED_RATIO = 0.6;
+/** Away from a known runway, a near stop must be part of this much slow, level movement. */
+const LOW_CONFIRMATION_DURATION_MS = 15_000;
+const HIGH_CONFIRMATION_DURATION_MS = 100_000;
+/** Slow flight is practised above this height. */
+const MIN_AIR_WORK_HEIGHT_FT = 1000;
+
+function isSlowAndLevel({ state: { samples }, settings }: Transition): boolean {
+  const durationMs = settings.landingDurationS * MS_PER_SECOND;
+  if (!hasHeldFor(samples, durationMs, ({ speedKt }) => speedKt < settings.landingSpeedKt)) return false;
+  const altitudesFt = getAltitudesFt(getRecentSamples(samples, durationMs));
+  return Math.max(...altitudesFt) - Math.min(...altitudesFt) <= MAX_LEVEL_RANGE_FT;
+}
+
+function getAltitudesFt(samples: readonly Sample[]): number[] {
+  return samples.filter(hasAltitude).map(({ altitudeFt }) => altitudeFt);
+}
+
+/** Returns null if the touchdown fell into a gap or has left the history. */
+function findTouchdownMs({ state: { samples }, settings }: Transition, ground: Sample): number | null {
+  const profile = samples.filter(hasAltitude);
+  const flareFt = (ground.altitudeFt ?? Infinity) + FLARE_HEIGHT_FT;
+  const above = findLastSample(profile, ({ altitudeFt }) => altitudeFt > flareFt);
+  const below = above && profile[profile.indexOf(above) + 1];
+  const isObserved = (from: Sample, to: Sample): boolean =>
+    to.timeMs - from.timeMs <= MAX_SAMPLE_INTERVAL_MS && getDistanceNm(to, ground) <= MAX_LANDING_ROLL_NM;
+  if (above && below && isObserved(above, below)) {
+    return Math.min(ground.timeMs, interpolateTimeMs(above, below, flareFt) + FLARE_DURATION_MS);
+  }
+  const lastFast = findLastSample(samples, ({ speedKt }) => speedKt > settings.takeOffSpeedKt);
+  const firstSlow = lastFast && samples[samples.indexOf(lastFast) + 1];
+  return lastFast && firstSlow && isObserved(lastFast, firstSlow) && lastFast !== below ? lastFast.timeMs : null;
+}
+
+/** Describes the landing that would have led to `sample`, the newest element of the history. */
+export function measureRollOut(transition: Transition, sample: Sample): RollOut {
+  const { samples, leg } = transition.state;
+  const altitudesFt = getAltitudesFt(getRecentSamples(samples, transition.settings.landingDurationS * MS_PER_SECOND));
+  const ground = { ...sample, altitudeFt: altitudesFt.length > 0 ? Math.round(getMedian(altitudesFt)) + 0 : null };
+  const getHeightFt = ({ altitudeFt }: Sample): number => (altitudeFt ?? -Infinity) - (ground.altitudeFt ?? Infinity);
+  const touchdownMs = findTouchdownMs(transition, ground);
+  const final = touchdownMs === null ? [] : getSamplesBetween(samples, touchdownMs - FINAL_DESCENT_DURATION_MS, touchdownMs);
+  const entry = findLastSample(final, (candidate) => getHeightFt(candidate) >= PASS_HEIGHT_FT) ?? final[0];
+  const { location, proximity, heightFt } = getSurroundings(transition, ground);
+  const groundStartMs = touchdownMs ?? getRecentSamples(samples, Infinity)[0]?.timeMs ?? sample.timeMs;
+  // After an unobserved landing, a phone away from every airfield may already be at the pilot's home.
+  const isLocated = touchdownMs !== null || proximity !== 'elsewhere' || location.ident !== null;
+  return {
+    detectedMs: sample.timeMs,
+    touchdownMs,
+    location: isLocated ? location : UNOBSERVED_LOCATION,
+    proximity,
+    heightFt,
+    approachSpeedKt: entry ? getApproachSpeedKt(samples, entry) : null,
+    hasFinalDescent: final.some((candidate) => getHeightFt(candidate) >= MIN_FINAL_DESCENT_FT),
+    minSpeedKt: sample.speedKt,
+    distanceNm: Math.max(0, leg.distanceNm - getDistanceSinceNm(samples, groundStartMs)),
+  };
+}
+
+function isRunwayLanding({ state, settings }: Transition, rollOut: RollOut): boolean {
+  const maxSpeedKt = Math.max(MAX_STOPPING_SPEED_KT, (rollOut.approachSpeedKt ?? Infinity) * MAX_ROLL_OUT_SPEED_RATIO);
+  const durationMs = settings.landingDurationS * MS_PER_SECOND;
+  return isOnAirfield(rollOut) && hasHeldFor(state.samples, durationMs, ({ speedKt }) => speedKt <= maxSpeedKt);
+}
+
+/** Covers unlisted strips and airfields with a missing or wrong elevation. */
+function isLandingElsewhere(rollOut: RollOut, nowMs: number): boolean {
+  const isLow = rollOut.hasFinalDescent && (rollOut.heightFt ?? 0) < MIN_AIR_WORK_HEIGHT_FT;
+  const durationMs = isLow ? LOW_CONFIRMATION_DURATION_MS : HIGH_CONFIRMATION_DURATION_MS;
+  return rollOut.minSpeedKt <= MAX_STOPPING_SPEED_KT && nowMs - rollOut.detectedMs >= durationMs;
+}
+
+function continueRollOut(rollOut: RollOut, sample: Sample, maxSpeedKt: number): RollOut | null {
+  const groundFt = rollOut.location.position?.elevationFt ?? null;
+  const heightFt = groundFt === null || sample.altitudeFt === null ? 0 : sample.altitudeFt - groundFt;
+  if (sample.speedKt >= maxSpeedKt || Math.abs(heightFt) > RUNWAY_HEIGHT_TOLERANCE_FT) return null;
+  return { ...rollOut, minSpeedKt: Math.min(rollOut.minSpeedKt, sample.speedKt) };
+}
+
+/** Advances `airborne.pendingRollOut` to `sample`, and returns the roll-out once it is certainly on the ground. */
+export function trackRollOut(transition: Transition, airborne: AirborneState, sample: Sample): RollOut | null {
+  airborne.pendingRollOut &&= continueRollOut(airborne.pendingRollOut, sample, transition.settings.landingSpeedKt);
+  if (!isSlowAndLevel(transition)) return null;
+  if (!airborne.pendingRollOut || isLookupDue(transition.state.samples)) {
+    const rollOut = measureRollOut(transition, sample);
+    if (isRunwayLanding(transition, rollOut)) return rollOut;
+    airborne.pendingRollOut ??= rollOut;
+  }
+  return isLandingElsewhere(airborne.pendingRollOut, sample.timeMs) ? airborne.pendingRollOut : null;
+}
+
+/** Returns the roll-out that is under way at `sample` when no further fix can confirm it. */
+export function findFinalRollOut(transition: Transition, airborne: AirborneState, sample: Sample): RollOut | null {
+  const { landingSpeedKt, touchAndGoSpeedLossPercent } = transition.settings;
+  const rollOut = measureRollOut(transition, sample);
+  const touchdownSpeedKt = (rollOut.approachSpeedKt ?? 0) * (1 - touchAndGoSpeedLossPercent / 100);
+  if (isOnAirfield(rollOut) && sample.speedKt < Math.max(landingSpeedKt, touchdownSpeedKt)) return rollOut;
+  return sample.speedKt <= MAX_STOPPING_SPEED_KT ? (airborne.pendingRollOut ?? rollOut) : null;
+}
