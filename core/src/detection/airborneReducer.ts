@@ -37,12 +37,23 @@ function recordRollingLanding(
   if (type === 'stop-and-go' && (airborne.evidence?.hasAircraftClimb ?? true)) {
     recordFullStop(transition, touchdownMs, location, needsReview);
     const { distanceNm } = transition.state.leg;
-    recordTakeOff(transition, { timeMs: liftOffMs, location, groundAltitudeFt, origin: 'certain', needsReview: false });
+    recordTakeOff(transition, {
+      timeMs: liftOffMs,
+      location,
+      groundAltitudeFt,
+      origin: 'certain',
+      needsReview: false,
+    });
     // The climb-out is already part of the distance.
     transition.state.leg.distanceNm = distanceNm;
     return;
   }
-  addRunwayEvent(transition.state.leg, { type: 'touch-and-go', timeMs: touchdownMs, ident: location.ident, needsReview });
+  addRunwayEvent(transition.state.leg, {
+    type: 'touch-and-go',
+    timeMs: touchdownMs,
+    ident: location.ident,
+    needsReview,
+  });
   airborne.groundAltitudeFt = groundAltitudeFt;
   airborne.afterTakeOffDueMs = liftOffMs + transition.settings.afterTakeOffDelayS * MS_PER_SECOND;
   airborne.pendingGoAround = null;
@@ -118,7 +129,12 @@ function updateGroundContact(transition: Transition, airborne: AirborneState, sa
   }
 }
 
-export function reduceAirborneSample(transition: Transition, airborne: AirborneState, sample: Sample, gap: Gap | null): void {
+export function reduceAirborneSample(
+  transition: Transition,
+  airborne: AirborneState,
+  sample: Sample,
+  gap: Gap | null,
+): void {
   const { state, settings } = transition;
   const previous = state.samples.at(-2) ?? sample;
   const isFast = sample.speedKt >= settings.landingSpeedKt;

@@ -60,9 +60,17 @@ function classifyAtRunwayHeight(
   const isLevelOnRunway = isTypicalHeight && getLevelDurationS(pass) >= NEUTRAL_LEVEL_DURATION_S;
   const hasDropout = pass.maxIntervalMs > MAX_RELIABLE_INTERVAL_MS;
   if (score >= 0 || (hasDropout && isLevelOnRunway)) {
-    return { type: getLandingType(pass), location, needsReview: score < REVIEW_MARGIN_PERCENT || !isTypicalHeight };
+    return {
+      type: getLandingType(pass),
+      location,
+      needsReview: score < REVIEW_MARGIN_PERCENT || !isTypicalHeight,
+    };
   }
-  return { type: 'go-around', location, needsReview: score > -REVIEW_MARGIN_PERCENT || isLevelOnRunway || hasDropout };
+  return {
+    type: 'go-around',
+    location,
+    needsReview: score > -REVIEW_MARGIN_PERCENT || isLevelOnRunway || hasDropout,
+  };
 }
 
 function hasGroundRoll(pass: LowPass): boolean {
@@ -97,8 +105,10 @@ export function classifyLowPass(transition: Transition, pass: LowPass): PassClas
   const isLow = Math.abs(heightFt) < settings.goAroundHeightFt;
   // The elevation of a neighbouring airfield is a rough estimate, but it still excludes air work.
   const mayBeLow = !hasElevation && proximity === 'runway' && heightFt < 3 * settings.goAroundHeightFt;
-  if ((isLow || mayBeLow) && hasGroundRoll(pass)) return { type: getLandingType(pass), location, needsReview: true };
+  if ((isLow || mayBeLow) && hasGroundRoll(pass))
+    return { type: getLandingType(pass), location, needsReview: true };
   if (!isLow || !site || !isApproachTo(site, pass, Math.abs(heightFt))) return null;
-  const needsReview = !hasElevation || pass.maxIntervalMs > MAX_RELIABLE_INTERVAL_MS || getTouchdownScore(pass, settings) >= 0;
+  const needsReview =
+    !hasElevation || pass.maxIntervalMs > MAX_RELIABLE_INTERVAL_MS || getTouchdownScore(pass, settings) >= 0;
   return { type: 'go-around', location, needsReview };
 }

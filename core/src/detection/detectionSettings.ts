@@ -43,9 +43,23 @@ export const ADJUSTABLE_THRESHOLDS: readonly AdjustableThreshold[] = [
   { name: 'takeOffSpeedKt', label: 'Take-off above', unit: 'kt', min: 25, max: 80, step: 5 },
   { name: 'landingSpeedKt', label: 'Landed below', unit: 'kt', min: 15, max: 50, step: 5 },
   { name: 'blockOnDurationS', label: 'On block after standing for', unit: 's', min: 60, max: 600, step: 30 },
-  { name: 'afterTakeOffDelayS', label: 'After-take-off checklist after', unit: 's', min: 10, max: 90, step: 5 },
+  {
+    name: 'afterTakeOffDelayS',
+    label: 'After-take-off checklist after',
+    unit: 's',
+    min: 10,
+    max: 90,
+    step: 5,
+  },
   { name: 'cruiseHeightFt', label: 'Cruise checklist above', unit: 'ft', min: 500, max: 5000, step: 250 },
-  { name: 'approachDistanceNm', label: 'Before-landing checklist within', unit: 'nm', min: 3, max: 20, step: 1 },
+  {
+    name: 'approachDistanceNm',
+    label: 'Before-landing checklist within',
+    unit: 'nm',
+    min: 3,
+    max: 20,
+    step: 1,
+  },
 ];
 
 /** Without this hysteresis, one ground speed could satisfy both the take-off and the landing rule. */
@@ -58,6 +72,9 @@ export function resolveDetectionSettings(overrides: Record<string, number>): Det
     const value = overrides[name];
     if (value !== undefined && Number.isFinite(value)) settings[name] = Math.min(max, Math.max(min, value));
   }
-  settings.landingSpeedKt = Math.min(settings.landingSpeedKt, settings.takeOffSpeedKt - MIN_SPEED_HYSTERESIS_KT);
+  settings.landingSpeedKt = Math.min(
+    settings.landingSpeedKt,
+    settings.takeOffSpeedKt - MIN_SPEED_HYSTERESIS_KT,
+  );
   return settings;
 }

@@ -40,7 +40,8 @@ function reduceSample(transition: Transition, sample: Sample): void {
 /** Advances the detector by one fix. A fix older than the newest fix or manual event is ignored. */
 export function reduceFix(state: DetectorState, fix: GpsFix, context: DetectionContext): DetectorResult {
   const { timestamp } = fix;
-  if (!(timestamp > (state.lastFixTimeMs ?? -1) && timestamp < MAX_TIMESTAMP_MS)) return { state, events: [] };
+  if (!(timestamp > (state.lastFixTimeMs ?? -1) && timestamp < MAX_TIMESTAMP_MS))
+    return { state, events: [] };
   const sample = timestamp < (state.lastManualEventMs ?? 0) ? null : normalizeFix(state.samples, fix);
   if (!sample) return { state: { ...state, lastFixTimeMs: timestamp }, events: [] };
   return runTransition(state, timestamp, context, (transition) => reduceSample(transition, sample));
@@ -50,7 +51,11 @@ export function reduceFix(state: DetectorState, fix: GpsFix, context: DetectionC
  * Advances the detector without a fix; call it every few seconds while recording. It closes the leg of a
  * parked aircraft whose source omits stationary fixes. Later fixes correct a wrong conclusion.
  */
-export function reduceClockTick(state: DetectorState, nowMs: number, context: DetectionContext): DetectorResult {
+export function reduceClockTick(
+  state: DetectorState,
+  nowMs: number,
+  context: DetectionContext,
+): DetectorResult {
   const result = runTransition(state, nowMs, context, (transition) => {
     const { airborne, samples, flightState } = transition.state;
     const lastSample = samples.at(-1);

@@ -97,7 +97,12 @@ const airborneSchema = z.object({
   extremum: z.object({ type: z.enum(['maximum', 'minimum']), altitudeFt: z.number() }).nullable(),
   /** A low pass that becomes a go-around if the climb continues. */
   pendingGoAround: z
-    .object({ timeMs: z.number(), altitudeFt: z.number(), ident: z.string().nullable(), needsReview: z.boolean() })
+    .object({
+      timeMs: z.number(),
+      altitudeFt: z.number(),
+      ident: z.string().nullable(),
+      needsReview: z.boolean(),
+    })
     .nullable(),
   pendingRollOut: rollOutSchema.nullable(),
   /** The approach for which the before-landing checklist was offered. */

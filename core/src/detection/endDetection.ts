@@ -26,7 +26,8 @@ function markUnobservedEnd({ state, nowMs }: Transition): void {
 function endAirborneSegment(transition: Transition, airborne: AirborneState): void {
   const { state, nowMs } = transition;
   const lastSample = state.samples.at(-1);
-  const rollOut = lastSample && !airborne.isAwaitingRoll ? findFinalRollOut(transition, airborne, lastSample) : null;
+  const rollOut =
+    lastSample && !airborne.isAwaitingRoll ? findFinalRollOut(transition, airborne, lastSample) : null;
   if (rollOut) {
     completeRollOut(transition, airborne, rollOut);
   } else if (airborne.evidence && !isPlausibleFlight(airborne.evidence)) {
@@ -66,7 +67,11 @@ export function endLeg(transition: Transition): void {
 }
 
 /** Handles "End flight" at `nowMs`, which may be days after the last fix. */
-export function endDetection(state: DetectorState, nowMs: number, context: DetectionContext): EndDetectionResult {
+export function endDetection(
+  state: DetectorState,
+  nowMs: number,
+  context: DetectionContext,
+): EndDetectionResult {
   const result = runTransition(state, nowMs, context, endLeg);
   const { leg, flightState, isOnRoad } = result.state;
   const isDriveAfterFlight = leg.number > 1 && (flightState === 'idle' || isOnRoad);

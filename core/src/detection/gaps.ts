@@ -30,6 +30,7 @@ export function findGap(state: DetectorState, sample: Sample): Gap | null {
   const startMs = getLastObservationMs(state);
   if (startMs === null || sample.timeMs - startMs <= MAX_SAMPLE_INTERVAL_MS) return null;
   const previous = state.samples.at(-1);
-  const isStop = !state.airborne && previous && getDistanceNm(previous, sample) <= MAX_STATIONARY_DISPLACEMENT_NM;
+  const isStop =
+    !state.airborne && previous && getDistanceNm(previous, sample) <= MAX_STATIONARY_DISPLACEMENT_NM;
   return isStop ? null : { startMs, endMs: sample.timeMs, previous };
 }

@@ -21,7 +21,9 @@ function detectFlightInGap(transition: Transition, sample: Sample, { previous }:
   if (!previous || getDistanceNm(previous, sample) <= MAX_AIRFIELD_EXTENT_NM) return null;
   const wasDeparting = transition.state.flightState === 'taxiOut';
   if (!wasDeparting && getMeanSpeedKt(previous, sample) < MIN_MEAN_FLIGHT_SPEED_KT) return null;
-  const isBetweenAirfields = [previous, sample].every((point) => isOnAirfield(getSurroundings(transition, point)));
+  const isBetweenAirfields = [previous, sample].every((point) =>
+    isOnAirfield(getSurroundings(transition, point)),
+  );
   return isBetweenAirfields && !transition.state.isOnRoad ? UNOBSERVED_LIFT_OFF : null;
 }
 
@@ -51,7 +53,8 @@ function getReopenDeadlineMs({ settings }: Transition, stopMs: number): number {
 function closeLegAfterGap(transition: Transition, gap: Gap): void {
   const { state, settings } = transition;
   const parkedMs = (state.leg.blockOnMs ?? -Infinity) + settings.blockOnDurationS * MS_PER_SECOND;
-  const wasClosedByClock = state.flightState === 'closed' && state.reopenDeadlineMs !== null && gap.startMs < parkedMs;
+  const wasClosedByClock =
+    state.flightState === 'closed' && state.reopenDeadlineMs !== null && gap.startMs < parkedMs;
   const reopenDeadlineMs = getReopenDeadlineMs(transition, gap.startMs);
   if (!wasClosedByClock && !(state.flightState === 'taxiIn' && gap.endMs > reopenDeadlineMs)) return;
   const blockOnMs = wasClosedByClock ? null : state.leg.blockOnMs;
@@ -81,6 +84,7 @@ export function reduceGroundSample(transition: Transition, sample: Sample, gap: 
   updateRoadTravel(transition, sample);
   const { movement } = state.motion;
   if (sample.speedKt <= MIN_MOVING_SPEED_KT) requestStopIfParked(transition);
-  else if (movement?.isVehicle && !state.isOnRoad) startTaxi(transition, movement.startMs, movement.isStartObserved);
+  else if (movement?.isVehicle && !state.isOnRoad)
+    startTaxi(transition, movement.startMs, movement.isStartObserved);
   closeLegIfParked(transition);
 }

@@ -1,4 +1,5 @@
 import { type DetectedFlight, REVIEW_REASONS, type ReviewReason, type RunwayEvent } from '../logbook/flight';
+import { getDateAt } from '../time/calendarDate';
 import type { DetectorState, Leg } from './detectorState';
 
 function formatInstant(timeMs: number): string {
@@ -30,7 +31,10 @@ export function addRunwayEvent(
 /** Extends the leg's unobserved interval to include `interval`. */
 export function addUnobservedInterval(leg: Leg, interval: Leg['unobservedInterval']): void {
   if (!interval) return;
-  leg.unobservedInterval = { startMs: leg.unobservedInterval?.startMs ?? interval.startMs, endMs: interval.endMs };
+  leg.unobservedInterval = {
+    startMs: leg.unobservedInterval?.startMs ?? interval.startMs,
+    endMs: interval.endMs,
+  };
 }
 
 /** Circuits at the departure or arrival airfield are no intermediate stop. */
@@ -40,7 +44,10 @@ function getViaIdents(events: readonly RunwayEvent[], hasArrived: boolean): stri
   return route.slice(1, hasArrived ? -1 : undefined).filter((ident) => ident !== null);
 }
 
-function getReviewReasons({ leg, flightState }: DetectorState, flight: Omit<DetectedFlight, 'reviewReasons'>): ReviewReason[] {
+function getReviewReasons(
+  { leg, flightState }: DetectorState,
+  flight: Omit<DetectedFlight, 'reviewReasons'>,
+): ReviewReason[] {
   if (leg.events.length === 0) return [];
   const isClosed = flightState === 'closed';
   const conditions: Partial<Record<ReviewReason, boolean>> = {
@@ -52,7 +59,8 @@ function getReviewReasons({ leg, flightState }: DetectorState, flight: Omit<Dete
     'recording-gap': leg.hasAirborneGap || leg.events.slice(1, -1).some(({ time }) => time === null),
     'doubtful-event': leg.events.some((event) => event.needsReview),
     'unlisted-airfield':
-      (flight.depPosition !== null && flight.depIdent === null) || (flight.arrPosition !== null && flight.arrIdent === null),
+      (flight.depPosition !== null && flight.depIdent === null) ||
+      (flight.arrPosition !== null && flight.arrIdent === null),
     'aircraft-unconfirmed': leg.number > 1,
   };
   return REVIEW_REASONS.filter((reason) => conditions[reason]);
@@ -67,7 +75,7 @@ export function getCurrentFlight(state: DetectorState): DetectedFlight | null {
   const arrival = events.at(-1)?.type === 'full-stop' ? events.at(-1) : undefined;
   const blockOff = formatOptionalInstant(leg.blockOffMs);
   const flight = {
-    date: (blockOff ?? departure?.time ?? formatInstant(leg.createdMs)).slice(0, 'YYYY-MM-DD'.length),
+    date: getDateAt(blockOff ?? departure?.time ?? leg.createdMs),
     depIdent: departure?.ident ?? null,
     arrIdent: arrival?.ident ?? null,
     depPosition: departure ? leg.depPosition : null,

@@ -96,7 +96,11 @@ export function retractTakeOff(transition: Transition, evidence: TakeOffEvidence
 }
 
 /** `blockOnMs` is null if unobserved; `reopenDeadlineMs` is null if the leg is final. */
-export function closeLeg(transition: Transition, blockOnMs: number | null, reopenDeadlineMs: number | null): void {
+export function closeLeg(
+  transition: Transition,
+  blockOnMs: number | null,
+  reopenDeadlineMs: number | null,
+): void {
   const { state } = transition;
   returnToGround(transition);
   state.flightState = 'closed';

@@ -112,7 +112,8 @@ function detectFlightInProgress(transition: Transition, sample: AltitudeSample):
   if (isStartObserved && sample.speedKt <= MAX_ROAD_SPEED_KT) return null;
   const { proximity, heightFt } = getSurroundings(transition, sample);
   if (heightFt === null) return null;
-  const minHeightFt = proximity === 'elsewhere' ? MIN_AIRBORNE_HEIGHT_ELSEWHERE_FT : MIN_AIRBORNE_HEIGHT_AT_AIRFIELD_FT;
+  const minHeightFt =
+    proximity === 'elsewhere' ? MIN_AIRBORNE_HEIGHT_ELSEWHERE_FT : MIN_AIRBORNE_HEIGHT_AT_AIRFIELD_FT;
   const isProbable = !isStartObserved && !transition.state.isOnRoad && heightFt >= minHeightFt;
   if (!isProbable && !isCertainFlight(sample.speedKt, heightFt)) return null;
   return { ...UNOBSERVED_LIFT_OFF, groundAltitudeFt: sample.altitudeFt - heightFt, origin: 'unobserved' };

@@ -83,11 +83,16 @@ function measureLowPass(samples: readonly Sample[], lowestFt: number): LowPass |
 }
 
 /** Advances `airborne.extremum` to the newest altitude, and returns the low pass that this completes. */
-export function trackLowPass(airborne: AirborneState, samples: readonly Sample[], altitudeFt: number): LowPass | null {
+export function trackLowPass(
+  airborne: AirborneState,
+  samples: readonly Sample[],
+  altitudeFt: number,
+): LowPass | null {
   const { extremum } = airborne;
   if (extremum?.type !== 'minimum') {
     if (!extremum || altitudeFt > extremum.altitudeFt) airborne.extremum = { type: 'maximum', altitudeFt };
-    else if (altitudeFt <= extremum.altitudeFt - PASS_HEIGHT_FT) airborne.extremum = { type: 'minimum', altitudeFt };
+    else if (altitudeFt <= extremum.altitudeFt - PASS_HEIGHT_FT)
+      airborne.extremum = { type: 'minimum', altitudeFt };
     return null;
   }
   if (altitudeFt < extremum.altitudeFt) airborne.extremum = { type: 'minimum', altitudeFt };

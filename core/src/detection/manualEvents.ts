@@ -71,7 +71,13 @@ function applyTakeOff(transition: Transition): void {
   } else {
     const location = locateTap(transition);
     const groundAltitudeFt = location.position?.elevationFt ?? null;
-    recordTakeOff(transition, { timeMs: nowMs, location, groundAltitudeFt, origin: 'certain', needsReview: false });
+    recordTakeOff(transition, {
+      timeMs: nowMs,
+      location,
+      groundAltitudeFt,
+      origin: 'certain',
+      needsReview: false,
+    });
   }
   if (!state.airborne) return;
   state.airborne.evidence = null;
@@ -87,7 +93,8 @@ function applyLanding(transition: Transition): void {
   if (state.flightState === 'taxiIn') fillUnobservedTime(transition);
   if (state.flightState === 'taxiIn' || state.flightState === 'closed') return;
   const last = state.leg.events.at(-1);
-  if (last?.type === 'touch-and-go' && last.time && nowMs - Date.parse(last.time) <= SAME_EVENT_TOLERANCE_MS) return;
+  if (last?.type === 'touch-and-go' && last.time && nowMs - Date.parse(last.time) <= SAME_EVENT_TOLERANCE_MS)
+    return;
 
   if (!state.airborne) recordTakeOff(transition, UNOBSERVED_LIFT_OFF);
   recordFullStop(transition, nowMs, locateTap(transition));
@@ -98,7 +105,8 @@ function applyLanding(transition: Transition): void {
 
 function applyBlockOn(transition: Transition): void {
   const { state, nowMs } = transition;
-  if (state.leg.events.length === 0 || (state.flightState === 'closed' && state.leg.blockOnMs !== null)) return;
+  if (state.leg.events.length === 0 || (state.flightState === 'closed' && state.leg.blockOnMs !== null))
+    return;
   if (state.airborne) recordFullStop(transition, null, locateTap(transition));
   closeLeg(transition, nowMs, null);
   state.motion = { movement: null, stopMs: nowMs, isStopObserved: true };

@@ -18,7 +18,11 @@ function isTaxiing({ state: { samples }, settings }: Transition, sample: Sample)
   return (
     sample.speedKt > MAX_WALKING_SPEED_KT &&
     (samples.at(-2)?.speedKt ?? 0) > MAX_WALKING_SPEED_KT &&
-    hasHeldFor(samples, settings.taxiDurationS * MS_PER_SECOND, ({ speedKt }) => speedKt > settings.taxiSpeedKt)
+    hasHeldFor(
+      samples,
+      settings.taxiDurationS * MS_PER_SECOND,
+      ({ speedKt }) => speedKt > settings.taxiSpeedKt,
+    )
   );
 }
 
@@ -27,14 +31,17 @@ export function getNextMotion(transition: Transition, sample: Sample, isAfterGap
   const { timeMs, speedKt } = sample;
   const isFirstSample = transition.state.motion.stopMs === null;
   const motion =
-    isAfterGap || isFirstSample ? { movement: null, stopMs: timeMs, isStopObserved: false } : transition.state.motion;
+    isAfterGap || isFirstSample
+      ? { movement: null, stopMs: timeMs, isStopObserved: false }
+      : transition.state.motion;
   const ongoing = motion.movement && timeMs - motion.movement.lastMs <= MAX_PAUSE_MS ? motion.movement : null;
   if (speedKt <= MIN_MOVING_SPEED_KT) return { ...motion, movement: ongoing };
 
   const movement = {
     startMs: ongoing?.startMs ?? timeMs,
     lastMs: timeMs,
-    isStartObserved: ongoing?.isStartObserved ?? !(isAfterGap || (isFirstSample && speedKt > MAX_TAXI_SPEED_KT)),
+    isStartObserved:
+      ongoing?.isStartObserved ?? !(isAfterGap || (isFirstSample && speedKt > MAX_TAXI_SPEED_KT)),
     isVehicle: ongoing?.isVehicle === true || isTaxiing(transition, sample),
   };
   return movement.isVehicle ? { movement, stopMs: timeMs, isStopObserved: true } : { ...motion, movement };

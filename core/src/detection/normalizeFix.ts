@@ -59,15 +59,21 @@ function getAltitudeFt(samples: readonly Sample[], { altitudeM, vAccM, timestamp
   return isAltitudeSpike(samples, timestamp, altitudeFt) ? null : altitudeFt;
 }
 
-function getSpeedKt(samples: readonly Sample[], point: Omit<Sample, 'speedKt'>, speedMps: number | null): number {
-  const reportedKt = speedMps !== null && speedMps >= 0 && speedMps < MAX_SPEED_MPS ? speedMps / MPS_PER_KT : null;
+function getSpeedKt(
+  samples: readonly Sample[],
+  point: Omit<Sample, 'speedKt'>,
+  speedMps: number | null,
+): number {
+  const reportedKt =
+    speedMps !== null && speedMps >= 0 && speedMps < MAX_SPEED_MPS ? speedMps / MPS_PER_KT : null;
   const previous = samples.at(-1);
   if (!previous || (reportedKt !== null && reportedKt >= ZERO_SPEED_KT)) return reportedKt ?? 0;
 
   const intervalMs = point.timeMs - previous.timeMs;
   const meanSpeedKt = getMeanSpeedKt(previous, point);
   if (intervalMs > MAX_CONTINUOUS_INTERVAL_MS) return reportedKt ?? meanSpeedKt;
-  const earlierSamples = intervalMs > SPEED_MEDIAN_DURATION_MS ? [] : getRecentSamples(samples, SPEED_MEDIAN_DURATION_MS);
+  const earlierSamples =
+    intervalMs > SPEED_MEDIAN_DURATION_MS ? [] : getRecentSamples(samples, SPEED_MEDIAN_DURATION_MS);
   const derivedKt = getMedian([...mapIntervals(earlierSamples, getMeanSpeedKt), meanSpeedKt]);
   return reportedKt === null || derivedKt > MAX_JITTER_SPEED_KT ? derivedKt : reportedKt;
 }

@@ -1,7 +1,13 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
 import type { AirborneState } from './detectorState';
 import { isClimbingSteadily } from './liftOff';
-import { type AltitudeSample, getRecentSamples, getVerticalSpeedsFpm, hasClimbed, isLookupDue } from './sampleHistory';
+import {
+  type AltitudeSample,
+  getRecentSamples,
+  getVerticalSpeedsFpm,
+  hasClimbed,
+  isLookupDue,
+} from './sampleHistory';
 import { getSurroundings, getTurnAngleDeg } from './sites';
 import { emitEvent, offerPhase, type Transition } from './transition';
 
@@ -27,7 +33,8 @@ function getApproachZone(transition: Transition, sample: AltitudeSample): Approa
   const courseOrigin = getRecentSamples(transition.state.samples, COURSE_DURATION_MS)[0] ?? sample;
   const findSites = (maxDistanceNm: number, maxHeightFt: number): typeof surroundings.sites =>
     surroundings.sites.filter(
-      ({ distanceNm, heightFt }) => distanceNm <= maxDistanceNm && (heightFt ?? surroundings.heightFt ?? 0) <= maxHeightFt,
+      ({ distanceNm, heightFt }) =>
+        distanceNm <= maxDistanceNm && (heightFt ?? surroundings.heightFt ?? 0) <= maxHeightFt,
     );
   if (findSites(CIRCUIT_RADIUS_NM, MAX_FINAL_HEIGHT_FT).length > 0) return 'final';
   if (findSites(CIRCUIT_RADIUS_NM, MAX_CIRCUIT_HEIGHT_FT).length > 0) return 'circuit';
@@ -39,13 +46,18 @@ function getApproachZone(transition: Transition, sample: AltitudeSample): Approa
 
 /** Returns the mean rate of a descent that has lasted `approachDurationS`, or 0. */
 function getDescentFpm({ state, settings }: Transition): number {
-  const [firstFpm, secondFpm] = getVerticalSpeedsFpm(state.samples, settings.approachDurationS * MS_PER_SECOND) ?? [0, 0];
+  const [firstFpm, secondFpm] = getVerticalSpeedsFpm(
+    state.samples,
+    settings.approachDurationS * MS_PER_SECOND,
+  ) ?? [0, 0];
   return firstFpm < 0 && secondFpm < 0 ? -(firstFpm + secondFpm) / 2 : 0;
 }
 
 function isLevel({ state, settings }: Transition): boolean {
   const verticalSpeedsFpm = getVerticalSpeedsFpm(state.samples, settings.cruiseDurationS * MS_PER_SECOND);
-  return verticalSpeedsFpm?.every((speedFpm) => Math.abs(speedFpm) <= settings.cruiseVerticalSpeedFpm) ?? false;
+  return (
+    verticalSpeedsFpm?.every((speedFpm) => Math.abs(speedFpm) <= settings.cruiseVerticalSpeedFpm) ?? false
+  );
 }
 
 function isApproachDue(transition: Transition, { approach }: AirborneState, sample: AltitudeSample): boolean {
@@ -59,10 +71,18 @@ function isApproachDue(transition: Transition, { approach }: AirborneState, samp
 function isCruiseDue(transition: Transition, airborne: AirborneState, sample: AltitudeSample): boolean {
   const { state, settings } = transition;
   if (state.phase === 'afterTakeoff') {
-    return sample.altitudeFt - (airborne.groundAltitudeFt ?? 0) > settings.cruiseHeightFt && isLevel(transition);
+    return (
+      sample.altitudeFt - (airborne.groundAltitudeFt ?? 0) > settings.cruiseHeightFt && isLevel(transition)
+    );
   }
-  const isOfferRecent = airborne.approach && sample.timeMs - airborne.approach.offeredMs < MIN_APPROACH_DURATION_MS;
-  return state.phase === 'approach' && !isOfferRecent && isLevel(transition) && getApproachZone(transition, sample) === 'outside';
+  const isOfferRecent =
+    airborne.approach && sample.timeMs - airborne.approach.offeredMs < MIN_APPROACH_DURATION_MS;
+  return (
+    state.phase === 'approach' &&
+    !isOfferRecent &&
+    isLevel(transition) &&
+    getApproachZone(transition, sample) === 'outside'
+  );
 }
 
 function abandonApproach(transition: Transition, airborne: AirborneState): void {

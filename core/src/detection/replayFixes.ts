@@ -11,7 +11,11 @@ export interface ReplayResult {
 }
 
 /** Advances the detector by a batch of fixes, which a background task may deliver in any order. */
-export function reduceFixes(state: DetectorState, fixes: readonly GpsFix[], context: DetectionContext): DetectorResult {
+export function reduceFixes(
+  state: DetectorState,
+  fixes: readonly GpsFix[],
+  context: DetectionContext,
+): DetectorResult {
   const batch: DetectorResult = { state, events: [] };
   for (const fix of fixes.slice().sort((first, second) => first.timestamp - second.timestamp)) {
     const result = reduceFix(batch.state, fix, context);
@@ -24,7 +28,8 @@ export function reduceFixes(state: DetectorState, fixes: readonly GpsFix[], cont
 /** Returns the final version of each leg that `events` closed. */
 export function collectFlights(events: readonly DetectorEvent[]): DetectedFlight[] {
   const flightsByLegNumber = new Map<number, DetectedFlight>();
-  for (const event of events) if (event.type === 'leg-closed') flightsByLegNumber.set(event.legNumber, event.flight);
+  for (const event of events)
+    if (event.type === 'leg-closed') flightsByLegNumber.set(event.legNumber, event.flight);
   return [...flightsByLegNumber.values()];
 }
 

@@ -33,7 +33,8 @@ function discardRoadMovement(transition: Transition): void {
     state.flightState = 'idle';
     state.leg = createLeg(state.leg.number, nowMs);
   } else if (state.flightState === 'taxiIn') {
-    if (state.leg.blockOnMs === null && !state.motion.isStopObserved) addUnobservedInterval(state.leg, state.lastGap);
+    if (state.leg.blockOnMs === null && !state.motion.isStopObserved)
+      addUnobservedInterval(state.leg, state.lastGap);
     closeLeg(transition, state.leg.blockOnMs, null);
   }
 }

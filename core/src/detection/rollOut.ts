@@ -59,17 +59,28 @@ function findTouchdownMs({ state: { samples }, settings }: Transition, ground: S
   }
   const lastFast = findLastSample(samples, ({ speedKt }) => speedKt > settings.takeOffSpeedKt);
   const firstSlow = lastFast && samples[samples.indexOf(lastFast) + 1];
-  return lastFast && firstSlow && isObserved(lastFast, firstSlow) && lastFast !== below ? lastFast.timeMs : null;
+  return lastFast && firstSlow && isObserved(lastFast, firstSlow) && lastFast !== below
+    ? lastFast.timeMs
+    : null;
 }
 
 /** Describes the landing that would have led to `sample`, the newest element of the history. */
 export function measureRollOut(transition: Transition, sample: Sample): RollOut {
   const { samples, leg } = transition.state;
-  const altitudesFt = getAltitudesFt(getRecentSamples(samples, transition.settings.landingDurationS * MS_PER_SECOND));
-  const ground = { ...sample, altitudeFt: altitudesFt.length > 0 ? Math.round(getMedian(altitudesFt)) + 0 : null };
-  const getHeightFt = ({ altitudeFt }: Sample): number => (altitudeFt ?? -Infinity) - (ground.altitudeFt ?? Infinity);
+  const altitudesFt = getAltitudesFt(
+    getRecentSamples(samples, transition.settings.landingDurationS * MS_PER_SECOND),
+  );
+  const ground = {
+    ...sample,
+    altitudeFt: altitudesFt.length > 0 ? Math.round(getMedian(altitudesFt)) + 0 : null,
+  };
+  const getHeightFt = ({ altitudeFt }: Sample): number =>
+    (altitudeFt ?? -Infinity) - (ground.altitudeFt ?? Infinity);
   const touchdownMs = findTouchdownMs(transition, ground);
-  const final = touchdownMs === null ? [] : getSamplesBetween(samples, touchdownMs - FINAL_DESCENT_DURATION_MS, touchdownMs);
+  const final =
+    touchdownMs === null
+      ? []
+      : getSamplesBetween(samples, touchdownMs - FINAL_DESCENT_DURATION_MS, touchdownMs);
   const entry = findLastSample(final, (candidate) => getHeightFt(candidate) >= PASS_HEIGHT_FT) ?? final[0];
   const { location, proximity, heightFt } = getSurroundings(transition, ground);
   const groundStartMs = touchdownMs ?? getRecentSamples(samples, Infinity)[0]?.timeMs ?? sample.timeMs;
@@ -89,9 +100,14 @@ export function measureRollOut(transition: Transition, sample: Sample): RollOut 
 }
 
 function isRunwayLanding({ state, settings }: Transition, rollOut: RollOut): boolean {
-  const maxSpeedKt = Math.max(MAX_STOPPING_SPEED_KT, (rollOut.approachSpeedKt ?? Infinity) * MAX_ROLL_OUT_SPEED_RATIO);
+  const maxSpeedKt = Math.max(
+    MAX_STOPPING_SPEED_KT,
+    (rollOut.approachSpeedKt ?? Infinity) * MAX_ROLL_OUT_SPEED_RATIO,
+  );
   const durationMs = settings.landingDurationS * MS_PER_SECOND;
-  return isOnAirfield(rollOut) && hasHeldFor(state.samples, durationMs, ({ speedKt }) => speedKt <= maxSpeedKt);
+  return (
+    isOnAirfield(rollOut) && hasHeldFor(state.samples, durationMs, ({ speedKt }) => speedKt <= maxSpeedKt)
+  );
 }
 
 /** Covers unlisted strips and airfields with a missing or wrong elevation. */
@@ -109,8 +125,16 @@ function continueRollOut(rollOut: RollOut, sample: Sample, maxSpeedKt: number): 
 }
 
 /** Advances `airborne.pendingRollOut` to `sample`, and returns the roll-out once it is certainly on the ground. */
-export function trackRollOut(transition: Transition, airborne: AirborneState, sample: Sample): RollOut | null {
-  airborne.pendingRollOut &&= continueRollOut(airborne.pendingRollOut, sample, transition.settings.landingSpeedKt);
+export function trackRollOut(
+  transition: Transition,
+  airborne: AirborneState,
+  sample: Sample,
+): RollOut | null {
+  airborne.pendingRollOut &&= continueRollOut(
+    airborne.pendingRollOut,
+    sample,
+    transition.settings.landingSpeedKt,
+  );
   if (!isSlowAndLevel(transition)) return null;
   if (!airborne.pendingRollOut || isLookupDue(transition.state.samples)) {
     const rollOut = measureRollOut(transition, sample);
@@ -121,7 +145,11 @@ export function trackRollOut(transition: Transition, airborne: AirborneState, sa
 }
 
 /** Returns the roll-out that is under way at `sample` when no further fix can confirm it. */
-export function findFinalRollOut(transition: Transition, airborne: AirborneState, sample: Sample): RollOut | null {
+export function findFinalRollOut(
+  transition: Transition,
+  airborne: AirborneState,
+  sample: Sample,
+): RollOut | null {
   const { landingSpeedKt, touchAndGoSpeedLossPercent } = transition.settings;
   const rollOut = measureRollOut(transition, sample);
   const touchdownSpeedKt = (rollOut.approachSpeedKt ?? 0) * (1 - touchAndGoSpeedLossPercent / 100);

@@ -49,7 +49,11 @@ export function getRecentSamples(samples: readonly Sample[], durationMs: number)
   return samples.slice(index);
 }
 
-export function getSamplesBetween<T extends Sample>(samples: readonly T[], startMs: number, endMs: number): T[] {
+export function getSamplesBetween<T extends Sample>(
+  samples: readonly T[],
+  startMs: number,
+  endMs: number,
+): T[] {
   return samples.filter(({ timeMs }) => timeMs >= startMs && timeMs <= endMs);
 }
 
@@ -83,7 +87,10 @@ export function hasHeldFor(
  * Returns the vertical speeds in the first and second half of the last `durationMs`, or null without enough
  * altitudes. An altitude jump affects only one half, so two halves that agree show a real trend.
  */
-export function getVerticalSpeedsFpm(samples: readonly Sample[], durationMs: number): [number, number] | null {
+export function getVerticalSpeedsFpm(
+  samples: readonly Sample[],
+  durationMs: number,
+): [number, number] | null {
   const recent = getRecentSamples(samples, durationMs).filter(hasAltitude);
   const first = recent[0];
   const middle = recent[Math.floor(recent.length / 2)];

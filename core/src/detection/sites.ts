@@ -35,7 +35,11 @@ export const UNOBSERVED_LOCATION: EventLocation = { ident: null, position: null 
 function findSites({ state, findNearestAirfields }: Transition, sample: Sample): Site[] {
   const departure = state.airborne?.departure;
   const runways = departure ? [departure, ...state.visitedRunways] : state.visitedRunways;
-  const createSite = ({ lat, lon, elevationFt }: GroundPosition, ident: string | null, radiusNm: number): Site => {
+  const createSite = (
+    { lat, lon, elevationFt }: GroundPosition,
+    ident: string | null,
+    radiusNm: number,
+  ): Site => {
     // A measured altitude cancels both the receiver's offset and an error in the listed elevation.
     const measured = runways.find((runway) => getDistanceNm(runway, { lat, lon }) <= radiusNm);
     const groundFt = measured?.elevationFt ?? elevationFt;
@@ -62,7 +66,9 @@ function getProximity(site: Site | undefined): Surroundings['proximity'] {
 /** Queries the airfield index, so callers test their cheap conditions first. */
 export function getSurroundings(transition: Transition, sample: Sample): Surroundings {
   const sites = findSites(transition, sample);
-  const listedSite = sites.find(({ ident, distanceNm }) => ident !== null && distanceNm <= MAX_IDENT_DISTANCE_NM);
+  const listedSite = sites.find(
+    ({ ident, distanceNm }) => ident !== null && distanceNm <= MAX_IDENT_DISTANCE_NM,
+  );
   return {
     sites,
     proximity: getProximity(sites[0]),

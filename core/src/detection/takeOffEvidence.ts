@@ -22,7 +22,11 @@ export function isCertainFlight(speedKt: number, heightFt: number): boolean {
 }
 
 /** Adds an observation at `heightFt` above the lift-off point, made `intervalMs` after the previous one. */
-export function addHeightEvidence(evidence: TakeOffEvidence, heightFt: number, intervalMs: number): TakeOffEvidence {
+export function addHeightEvidence(
+  evidence: TakeOffEvidence,
+  heightFt: number,
+  intervalMs: number,
+): TakeOffEvidence {
   const observedDurationMs = evidence.observedDurationMs + intervalMs;
   const hasShortClimb = observedDurationMs <= SHORT_CLIMB_DURATION_MS && heightFt >= SHORT_CLIMB_GAIN_FT;
   const hasLongClimb = observedDurationMs <= LONG_CLIMB_DURATION_MS && heightFt >= LONG_CLIMB_GAIN_FT;
@@ -50,13 +54,16 @@ export function isPlausibleFlight(evidence: TakeOffEvidence): boolean {
   const { origin, observedDurationMs, heightFt, maxHeightFt } = evidence;
   if (origin === 'unobserved') return maxHeightFt >= MAX_HILL_HEIGHT_FT;
   if (observedDurationMs > LONG_CLIMB_DURATION_MS) return evidence.hasAircraftClimb;
-  return origin === 'runway' || heightFt >= (LONG_CLIMB_GAIN_FT * observedDurationMs) / LONG_CLIMB_DURATION_MS;
+  return (
+    origin === 'runway' || heightFt >= (LONG_CLIMB_GAIN_FT * observedDurationMs) / LONG_CLIMB_DURATION_MS
+  );
 }
 
 /** Judges a movement that has ended in `rollOut`. */
 export function isCompletedFlight(evidence: TakeOffEvidence, rollOut: RollOut): boolean {
   const isOnRunway = rollOut.proximity === 'runway';
-  if (rollOut.touchdownMs === null || rollOut.heightFt === null) return isOnRunway || isPlausibleFlight(evidence);
+  if (rollOut.touchdownMs === null || rollOut.heightFt === null)
+    return isOnRunway || isPlausibleFlight(evidence);
   if (evidence.hasAircraftClimb) return rollOut.hasFinalDescent || isOnRunway;
   const minHeightFt = evidence.origin === 'elsewhere' ? LONG_CLIMB_GAIN_FT : MIN_FLIGHT_HEIGHT_FT;
   return isOnRunway && rollOut.hasFinalDescent && evidence.maxHeightFt >= minHeightFt;

@@ -1,0 +1,41 @@
+import { FlightBuilder, type FlightOptions, type Scenario, type ScenarioAirfield } from './FlightBuilder';
+import { EDMA, EDML } from './scenarioAirfields';
+
+export type ScenarioOptions = Partial<FlightOptions> & Pick<FlightOptions, 'startTimeMs'>;
+
+/** Returns a flight that has stood for 20 s, taxied and climbed to 500 ft, by default from Augsburg (EDMA). */
+export function createDeparture(options: ScenarioOptions): FlightBuilder {
+  return new FlightBuilder({ ...options, departure: options.departure ?? EDMA })
+    .stopFor(20)
+    .taxiToRunway()
+    .flyTakeOff();
+}
+
+/** One landing, by default at Landshut (EDML) after about 30 minutes. Ends 150 s after block-on. */
+export function createCrossCountryScenario(
+  options: ScenarioOptions & { arrival?: ScenarioAirfield },
+): Scenario {
+  return createDeparture(options)
+    .flyTo(options.arrival ?? EDML)
+    .flyFullStop()
+    .taxiToParking()
+    .buildScenario();
+}
+
+/** `touchAndGoCount` circuits (default 2) with a touch-and-go, and one with a full stop. */
+export function createCircuitScenario(options: ScenarioOptions & { touchAndGoCount?: number }): Scenario {
+  const flight = createDeparture(options);
+  for (let index = 0; index < (options.touchAndGoCount ?? 2); index++) flight.flyCircuit().flyTouchAndGo();
+  return flight.flyCircuit().flyFullStop().taxiToParking().buildScenario();
+}
+
+/** One circuit with a go-around from 150 ft, and one with a full stop. */
+export function createGoAroundScenario(options: ScenarioOptions): Scenario {
+  return createDeparture(options)
+    .flyCircuit()
+    .flyGoAround()
+    .flyCircuit()
+    .flyFullStop()
+    .taxiToParking()
+    .buildScenario();
+}
