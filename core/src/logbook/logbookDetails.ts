@@ -40,6 +40,8 @@ const manualNightSchema = z.object({
 });
 export type NightValues = z.infer<typeof manualNightSchema>;
 
+export const NO_MANUAL_NIGHT: NightValues = manualNightSchema.parse({});
+
 /**
  * The fields that an official logbook needs in addition to the recorded ones. Each has a default.
  * A non-null `manual` field overrides a derived value; logbookDetailsValues.ts returns the effective ones.

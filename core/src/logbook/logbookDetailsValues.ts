@@ -6,14 +6,18 @@ export function isLandingEvent(event: RunwayEvent): boolean {
   return event.type === 'touch-and-go' || event.type === 'full-stop';
 }
 
-/** Returns the time logged as `pilotFunction`, or null if unknown. Instructor time is also PIC time. */
+/** Returns whether time flown as `ownFunction` is logged as `loggedFunction`. Instructor time is also PIC time. */
+export function isLoggedAs(ownFunction: PilotFunction | null, loggedFunction: PilotFunction): boolean {
+  return ownFunction === loggedFunction || (ownFunction === 'instructor' && loggedFunction === 'pic');
+}
+
+/** Returns the time logged as `pilotFunction`, or null if unknown. */
 export function getFunctionMinutes(flight: Flight, pilotFunction: PilotFunction): number | null {
   const { pilotFunction: ownFunction, manualFunctionMinutes } = flight.details;
   const manualMinutes = manualFunctionMinutes?.[pilotFunction];
   if (manualMinutes !== undefined) return manualMinutes;
   if (ownFunction === null) return null;
-  const isLogged = ownFunction === pilotFunction || (ownFunction === 'instructor' && pilotFunction === 'pic');
-  return isLogged ? getBlockMinutes(flight) : 0;
+  return isLoggedAs(ownFunction, pilotFunction) ? getBlockMinutes(flight) : 0;
 }
 
 /** Returns the landings that the pilot flew. `flight.landingCount` is the aircraft's. */

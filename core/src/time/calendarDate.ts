@@ -79,3 +79,12 @@ export function formatDayAndMonth(date: string): string {
 export function formatDate(date: string): string {
   return `${formatDayAndMonth(date)} ${date.slice(0, 4)}`;
 }
+
+/** Returns `3 Jan 2027 to 9 Feb 2027` for the earliest and latest of `dates`, a single date, or '' for none. */
+export function formatDateRange(dates: readonly string[]): string {
+  const sortedDates = [...new Set(dates)].sort();
+  return sortedDates
+    .filter((_, index) => index === 0 || index === sortedDates.length - 1)
+    .map(formatDate)
+    .join(' to ');
+}

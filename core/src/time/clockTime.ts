@@ -2,7 +2,7 @@ import { formatDuration } from './duration';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from './units';
 
 /** Beyond this duration, a typed time that precedes its predecessor is more likely a typing error. */
-const DEFAULT_MAX_ROLLOVER_MINUTES = 12 * MINUTES_PER_HOUR;
+export const DEFAULT_MAX_ROLLOVER_MINUTES = 12 * MINUTES_PER_HOUR;
 
 /** Formats `instant` (ISO string or epoch milliseconds) as `09:05` at `utcOffsetMinutes`, truncating seconds. */
 export function formatClockTime(instant: string | number, utcOffsetMinutes = 0): string {

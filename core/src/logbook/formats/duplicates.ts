@@ -1,0 +1,98 @@
+import { normalizeTailNumber } from '../../aircraft/aircraft';
+import { formatClockTime } from '../../time/clockTime';
+import type { Flight } from '../flight';
+import { getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
+import { getPilotLandingCount } from '../logbookDetailsValues';
+import { getArrivalText, getDepartureText } from './writers/columns';
+
+const MINUTES_PER_TENTH_OF_HOUR = 6;
+
+/** Returns null for a flight to which the rule does not apply. */
+type GetKey = (flight: Flight) => string | null;
+
+interface MatchRule {
+  getExistingKey: GetKey;
+  getImportedKey: GetKey;
+}
+
+/** An aircraft cannot begin or end two flights in the same minute, whatever else was edited since. */
+function createClockTimeRule(field: 'blockOff' | 'takeOff' | 'landing' | 'blockOn'): MatchRule {
+  const getKey: GetKey = (flight) => {
+    const instant = flight[field];
+    return instant && instant.slice(0, 'YYYY-MM-DDTHH:MM'.length) + normalizeTailNumber(flight.tailNumber);
+  };
+  return { getExistingKey: getKey, getImportedKey: getKey };
+}
+
+function getSummaryKey(flight: Flight, resolutionMinutes = 1): string {
+  const minutes = getBlockMinutes(flight) ?? getFlightMinutes(flight);
+  return [
+    flight.date,
+    normalizeTailNumber(flight.tailNumber),
+    getDepartureText(flight),
+    getArrivalText(flight),
+    minutes && Math.round(minutes / resolutionMinutes) * resolutionMinutes,
+    getPilotLandingCount(flight),
+  ]
+    .join('|')
+    .toUpperCase();
+}
+
+/** A row with bare clock times cannot say that they belong to the UTC day after its local date. */
+const getTimeOfDayKey: GetKey = (flight) => {
+  const startTime = getStartTime(flight);
+  return startTime && formatClockTime(startTime) + getSummaryKey(flight);
+};
+
+const getUntimedKey: GetKey = (flight) => (getStartTime(flight) === null ? getSummaryKey(flight) : null);
+const getRoundedTimedKey: GetKey = (flight) =>
+  getStartTime(flight) === null ? null : getSummaryKey(flight, MINUTES_PER_TENTH_OF_HOUR);
+
+/** Strongest evidence first. Two flights that both have clock times match only by those. */
+const MATCH_RULES: readonly MatchRule[] = [
+  createClockTimeRule('blockOff'),
+  createClockTimeRule('takeOff'),
+  createClockTimeRule('landing'),
+  createClockTimeRule('blockOn'),
+  { getExistingKey: getTimeOfDayKey, getImportedKey: getTimeOfDayKey },
+  { getExistingKey: getUntimedKey, getImportedKey: getUntimedKey },
+  { getExistingKey: getSummaryKey, getImportedKey: getUntimedKey },
+  { getExistingKey: getUntimedKey, getImportedKey: getSummaryKey },
+  // A recorded flight that the pilot copied into a logbook that is kept in tenths of an hour.
+  { getExistingKey: getRoundedTimedKey, getImportedKey: getUntimedKey },
+];
+
+function removeMatches(existing: Set<Flight>, imported: Set<Flight>, rule: MatchRule): void {
+  const candidatesByKey = new Map<string, Flight[]>();
+  for (const flight of existing) {
+    const key = rule.getExistingKey(flight);
+    if (key === null) continue;
+    const candidates = candidatesByKey.get(key);
+    if (candidates) candidates.push(flight);
+    else candidatesByKey.set(key, [flight]);
+  }
+  if (candidatesByKey.size === 0) return;
+  for (const flight of imported) {
+    const key = rule.getImportedKey(flight);
+    const match = key === null ? undefined : candidatesByKey.get(key)?.pop();
+    if (!match) continue;
+    existing.delete(match);
+    imported.delete(flight);
+  }
+}
+
+/**
+ * Returns the `importedFlights` that the log does not have yet. Each existing flight matches at most one,
+ * so two identical rows are two flights, and importing them again adds none.
+ */
+export function findNewFlights(
+  importedFlights: readonly Flight[],
+  existingFlights: readonly Flight[],
+): Set<Flight> {
+  const unmatchedImported = new Set(importedFlights);
+  const unmatchedExisting = new Set(existingFlights);
+  for (const rule of MATCH_RULES) {
+    if (unmatchedImported.size > 0) removeMatches(unmatchedExisting, unmatchedImported, rule);
+  }
+  return unmatchedImported;
+}

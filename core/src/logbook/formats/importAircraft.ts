@@ -1,0 +1,89 @@
+import { type Aircraft, type AircraftClass, normalizeTailNumber } from '../../aircraft/aircraft';
+import { findTemplate } from '../../checklists/templates';
+import type { Flight } from '../flight';
+import { isMultiEngine } from './aircraftClasses';
+import type { StatedAircraft } from './readers/formatReader';
+
+type AircraftSnapshot = Pick<
+  Flight,
+  'aircraftId' | 'tailNumber' | 'aircraftType' | 'aircraftClass' | 'tailwheel'
+>;
+
+export interface AircraftContext {
+  existingAircraft: readonly Aircraft[];
+  createId: () => string;
+  /** ISO instant, stored as `createdAt` of new aircraft. */
+  now: string;
+}
+
+export interface AircraftResolver {
+  /** Returns the fields that link a flight to its aircraft, which is created if necessary. */
+  resolveAircraft: (stated: StatedAircraft) => Partial<AircraftSnapshot>;
+  newAircraft: Aircraft[];
+}
+
+function selectTemplateId({ aircraftClass, tailwheel, complex }: StatedAircraft): string {
+  if (isMultiEngine(aircraftClass)) return 'multi-engine';
+  if (aircraftClass === 'single-engine-turbine') return 'turboprop';
+  if (aircraftClass === 'microlight') return 'light-sport';
+  if (tailwheel) return 'tailwheel';
+  return complex ? 'complex-single' : 'single-engine';
+}
+
+/** Only an aircraft that the pilot already has supplies a class: the category of a new one is just a default. */
+function selectAircraftClass(
+  statedClass: AircraftClass | null,
+  existing: Aircraft | undefined,
+): AircraftClass | null {
+  const existingClass = (existing && findTemplate(existing.category)?.aircraftClass) ?? null;
+  // The FAA classes of other logbooks state a microlight as a single-engine aeroplane.
+  return existingClass === 'microlight' ? existingClass : (statedClass ?? existingClass);
+}
+
+export function createAircraftResolver({
+  existingAircraft,
+  createId,
+  now,
+}: AircraftContext): AircraftResolver {
+  const existingByKey = new Map(
+    existingAircraft.map((aircraft) => [normalizeTailNumber(aircraft.tailNumber), aircraft]),
+  );
+  const createdByKey = new Map<string, Aircraft>();
+  const newAircraft: Aircraft[] = [];
+
+  function createAircraft(key: string, stated: StatedAircraft): Aircraft {
+    const aircraft: Aircraft = {
+      id: createId(),
+      tailNumber: stated.tailNumber.toUpperCase(),
+      type: stated.type,
+      category: selectTemplateId(stated),
+      photoPath: null,
+      notes: '',
+      walkaroundEnabled: true,
+      lowWing: false,
+      tailwheel: stated.tailwheel,
+      manualNoticeAcknowledged: false,
+      createdAt: now,
+    };
+    createdByKey.set(key, aircraft);
+    newAircraft.push(aircraft);
+    return aircraft;
+  }
+
+  function resolveAircraft(stated: StatedAircraft): Partial<AircraftSnapshot> {
+    const key = normalizeTailNumber(stated.tailNumber);
+    // Every category is a powered landplane, so a glider would get wrong checklists and count for wrong recency.
+    if (key === '' || stated.aircraftClass === 'unsupported') return {};
+    const existing = existingByKey.get(key);
+    const aircraft = existing ?? createdByKey.get(key) ?? createAircraft(key, stated);
+    return {
+      aircraftId: aircraft.id,
+      tailNumber: aircraft.tailNumber,
+      aircraftType: stated.type || aircraft.type,
+      aircraftClass: selectAircraftClass(stated.aircraftClass, existing),
+      tailwheel: stated.tailwheel || aircraft.tailwheel,
+    };
+  }
+
+  return { resolveAircraft, newAircraft };
+}

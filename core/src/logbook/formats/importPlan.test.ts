@@ -1,0 +1,127 @@
+import { planCsvImport } from '@chockmark/test/logbook/importCsv';
+import { AIRFIELD_POSITIONS, createDuskCircuits } from '@chockmark/test/logbook/testFlights';
+
+import { aircraftSchema } from '../../aircraft/aircraft';
+import { findTemplate } from '../../checklists/templates';
+import { NO_MANUAL_NIGHT } from '../logbookDetails';
+import { getNightValues } from '../logbookDetailsValues';
+import { addStartingTotals } from '../totals';
+import { hasStartingTotals, reduceStartingTotals } from './importPlan';
+
+const HEADER = 'Date,Tail number,From,To,Block time';
+const ROW = '2026-05-02,D-EABC,EDMA,EDMA,0.5';
+const findByIdent = (ident) => AIRFIELD_POSITIONS[ident] ?? null;
+
+describe('duplicates', () => {
+  it('imports identical rows as separate flights, and only once', () => {
+    const csv = [HEADER, ROW, ROW].join('\n');
+    const { newFlights: existingFlights, totals } = planCsvImport(csv);
+    expect(totals).toMatchObject({ entryCount: 2, blockMinutes: 60 });
+    expect(planCsvImport(csv, { existingFlights })).toMatchObject({
+      newFlights: [],
+      newAircraft: [],
+      duplicateLineNumbers: [2, 3],
+    });
+    expect(planCsvImport(`${csv}\n${ROW}`, { existingFlights }).newFlights).toHaveLength(1);
+  });
+
+  it.each([
+    ['an equal off-block time and a corrected duration', 'deabc,1:45,16:00,3', 0],
+    ['no clock times and an equal duration', 'D-EABC,1:40,,3', 0],
+    ['no clock times and a duration in tenths', 'D-EABC,1.7,,3', 0],
+    ['another off-block time', 'D-EABC,1:40,09:00,3', 1],
+    ['no clock times and other landings', 'D-EABC,1:40,,1', 1],
+    ['another aircraft', 'D-EXYZ,1:40,16:00,3', 1],
+  ])('compares a recorded flight with a row that has %s', (_description, cells, expectedCount) => {
+    const csv = `Date,From,To,Tail number,Block time,Off block,Landings\n2026-10-17,EDDM,EDDM,${cells}`;
+    expect(planCsvImport(csv, { existingFlights: [createDuskCircuits()] }).newFlights).toHaveLength(
+      expectedCount,
+    );
+  });
+});
+
+describe('aircraft', () => {
+  const createCsv = (...rows) =>
+    [
+      'Date,Total Flight Time,Tail Number,Category/Class,Tailwheel,Complex,Turbine',
+      ...rows.map((row) => `2026-05-02,1,${row}`),
+    ].join('\n');
+
+  it.each([
+    ['ASEL', 'single-engine'],
+    ['ASEL,Yes', 'tailwheel'],
+    ['ASEL,,Yes', 'complex-single'],
+    ['ASEL,,Yes,Turboprop', 'turboprop'],
+    ['AMEL', 'multi-engine'],
+  ])('creates an aircraft described as %j once, in the category %s', (cells, category) => {
+    const { newAircraft, newFlights } = planCsvImport(createCsv(`d-eabc,${cells}`, `DEABC,${cells}`));
+    expect(newAircraft.map((aircraft) => aircraftSchema.parse(aircraft))).toMatchObject([
+      { tailNumber: 'D-EABC', category },
+    ]);
+    const snapshot = {
+      aircraftId: newAircraft[0].id,
+      tailNumber: 'D-EABC',
+      aircraftClass: findTemplate(category).aircraftClass,
+    };
+    expect(newFlights).toMatchObject([snapshot, snapshot]);
+  });
+
+  it('takes an unstated class from an existing aircraft, and never from a default', () => {
+    const existingAircraft = planCsvImport(createCsv('D-GABC,AMEL')).newAircraft;
+    const { newAircraft, newFlights } = planCsvImport(createCsv('dgabc', 'D-EXYZ'), { existingAircraft });
+    expect(newAircraft).toMatchObject([{ tailNumber: 'D-EXYZ' }]);
+    expect(newFlights.map((flight) => flight.aircraftClass)).toEqual(['multi-engine-piston', null]);
+  });
+
+  it('imports a glider flight without an aircraft or a class', () => {
+    expect(planCsvImport(createCsv('D-1234,Glider'))).toMatchObject({
+      newAircraft: [],
+      newFlights: [{ tailNumber: 'D-1234', aircraftId: null, aircraftClass: null }],
+    });
+  });
+});
+
+describe('night', () => {
+  it('computes night where a Chockmark file states none', () => {
+    const csv =
+      'Date,Tail number,From,To,Off block,On block,Landings,Take-offs\n2026-10-17,D-EABC,EDDM,EDDM,16:00,17:40,1,1';
+    const [flight] = planCsvImport(csv, { findByIdent }).newFlights;
+    expect(getNightValues(flight)).toMatchObject({ minutes: 48, landingCount: 1 });
+    expect(flight.details).toMatchObject({ manualNight: NO_MANUAL_NIGHT, manualTakeOffCount: null });
+  });
+
+  it('adds no night to a ForeFlight row, whose clock times may be local', () => {
+    const csv =
+      'Date,AircraftID,From,To,TimeOut,TimeIn,Night,AllLandings\n2026-03-14,N18CB,KPAE,KPAE,09:00,10:00,,3';
+    expect(getNightValues(planCsvImport(csv, { findByIdent }).newFlights[0])).toMatchObject({
+      minutes: 0,
+      landingCount: 0,
+    });
+  });
+});
+
+describe('starting totals', () => {
+  const { totals } = planCsvImport(`${HEADER},Landings\n${ROW},2`);
+
+  it('keeps the grand totals when they already include the imported flights', () => {
+    const reduced = reduceStartingTotals(
+      { baseBlockMinutes: 600, baseFlightMinutes: 500, baseLandingCount: 40 },
+      totals,
+    );
+    expect(hasStartingTotals(reduced)).toBe(true);
+    expect(addStartingTotals(totals, reduced)).toMatchObject({
+      blockMinutes: 600,
+      flightMinutes: 500,
+      landingCount: 40,
+    });
+  });
+
+  it('never becomes negative', () => {
+    const reduced = reduceStartingTotals(
+      { baseBlockMinutes: 10, baseFlightMinutes: 0, baseLandingCount: 1 },
+      totals,
+    );
+    expect(Object.values(reduced)).toEqual([0, 0, 0]);
+    expect(hasStartingTotals(reduced)).toBe(false);
+  });
+});

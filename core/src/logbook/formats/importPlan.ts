@@ -1,0 +1,92 @@
+import type { Aircraft } from '../../aircraft/aircraft';
+import type { Airfield } from '../../airfields/airfield';
+import type { AirfieldIndex } from '../../airfields/airfieldIndex';
+import type { Flight, GroundPosition } from '../flight';
+import { applyNightCalculation } from '../night/nightCalculation';
+import { getEntryTotals, type StartingTotals, sumTotals, type Totals } from '../totals';
+import { type BatchJob, forEachInBatches } from './batchJob';
+import { findNewFlights } from './duplicates';
+import { type AircraftContext, createAircraftResolver } from './importAircraft';
+import type { LogbookFile } from './readLogbook';
+import { removeRedundantOverrides } from './redundantOverrides';
+
+export interface ImportContext extends AircraftContext {
+  existingFlights: readonly Flight[];
+  findByIdent: AirfieldIndex['findByIdent'];
+}
+
+export interface ImportPlan extends Omit<LogbookFile, 'rows'> {
+  /** Complete entries, to be stored together with `newAircraft` in one transaction. */
+  newFlights: Flight[];
+  newAircraft: Aircraft[];
+  /** Rows that the log already has. */
+  duplicateLineNumbers: number[];
+  /** Totals of `newFlights`. */
+  totals: Totals;
+}
+
+function getGroundPosition(airfield: Airfield | null): GroundPosition | null {
+  return airfield && { lat: airfield.lat, lon: airfield.lon, elevationFt: airfield.elevationFt };
+}
+
+/** Codes are not unique worldwide, so each end of the flight selects the nearest match for the other. */
+function locateAirfields(
+  { depIdent, arrIdent }: Flight,
+  findByIdent: ImportContext['findByIdent'],
+): Pick<Flight, 'depPosition' | 'arrPosition'> {
+  const findAirfield = (ident: string | null, near: Airfield | null): Airfield | null =>
+    ident === null ? null : findByIdent(ident, near ?? undefined);
+  const departure = findAirfield(depIdent, findAirfield(arrIdent, null));
+  return {
+    depPosition: getGroundPosition(departure),
+    arrPosition: getGroundPosition(findAirfield(arrIdent, departure)),
+  };
+}
+
+/** Determines what importing `file` would add. It changes nothing, so the plan is also the preview. */
+export function* planLogbookImport(
+  { format, rows, skippedRows }: LogbookFile,
+  context: ImportContext,
+): BatchJob<ImportPlan> {
+  const unmatchedFlights = findNewFlights(
+    rows.map((row) => row.flight),
+    context.existingFlights,
+  );
+  const { resolveAircraft, newAircraft } = createAircraftResolver(context);
+  const positionsByRoute = new Map<string, ReturnType<typeof locateAirfields>>();
+  const newFlights: Flight[] = [];
+  const duplicateLineNumbers: number[] = [];
+  yield* forEachInBatches(rows, ({ lineNumber, flight, aircraft }) => {
+    if (!unmatchedFlights.has(flight)) {
+      duplicateLineNumbers.push(lineNumber);
+      return;
+    }
+    const routeKey = `${flight.depIdent} ${flight.arrIdent}`;
+    const positions = positionsByRoute.get(routeKey) ?? locateAirfields(flight, context.findByIdent);
+    positionsByRoute.set(routeKey, positions);
+    const linkedFlight = { ...flight, id: context.createId(), ...resolveAircraft(aircraft), ...positions };
+    newFlights.push(removeRedundantOverrides(applyNightCalculation(linkedFlight, null)));
+  });
+  return {
+    format,
+    skippedRows,
+    newFlights,
+    newAircraft,
+    duplicateLineNumbers,
+    totals: sumTotals(newFlights.map(getEntryTotals)),
+  };
+}
+
+/** If true, the pilot is asked whether the starting totals already include the imported flights. */
+export function hasStartingTotals(starting: StartingTotals): boolean {
+  return starting.baseFlightMinutes + starting.baseBlockMinutes + starting.baseLandingCount > 0;
+}
+
+/** Returns `starting` without the `imported` flights that it included, so that the grand totals do not change. */
+export function reduceStartingTotals(starting: StartingTotals, imported: Totals): StartingTotals {
+  return {
+    baseFlightMinutes: Math.max(0, starting.baseFlightMinutes - imported.flightMinutes),
+    baseBlockMinutes: Math.max(0, starting.baseBlockMinutes - imported.blockMinutes),
+    baseLandingCount: Math.max(0, starting.baseLandingCount - imported.landingCount),
+  };
+}

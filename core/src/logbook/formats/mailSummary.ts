@@ -1,0 +1,26 @@
+import { formatDateRange } from '../../time/calendarDate';
+import { type DurationFormat, formatDuration } from '../../time/duration';
+import { formatCount } from '../../text/formatCount';
+import type { Flight } from '../flight';
+import { getEntryTotals, sumTotals } from '../totals';
+
+/** Returns the mail body. It holds no text of the pilot's, because the server refuses anything like a link. */
+export function writeMailSummary(
+  flights: readonly Flight[],
+  durationFormat: DurationFormat = 'hoursMinutes',
+): string {
+  const totals = sumTotals(flights.map(getEntryTotals));
+  const formatTotal = (minutes: number, missingCount: number): string =>
+    formatDuration(minutes, durationFormat) +
+    (missingCount > 0 ? ` (missing for ${formatCount(missingCount, 'flight')})` : '');
+  return [
+    `Flight log ${formatDateRange(flights.map((flight) => flight.date))}`.trim(),
+    '',
+    `Flights: ${totals.entryCount}`,
+    `Block time: ${formatTotal(totals.blockMinutes, totals.missingBlockTimeCount)}`,
+    `Flight time: ${formatTotal(totals.flightMinutes, totals.missingFlightTimeCount)}`,
+    `Landings: ${totals.landingCount}`,
+    '',
+    'The attached file lists each flight, with dates and times in UTC.',
+  ].join('\n');
+}

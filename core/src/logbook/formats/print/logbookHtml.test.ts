@@ -1,0 +1,87 @@
+import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
+import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
+
+import { formatDuration } from '../../../time/duration';
+import { parseDuration } from '../../../time/parseDuration';
+import { applyNightCalculation } from '../../night/nightCalculation';
+import { addStartingTotals, getEntryTotals, sumTotals } from '../../totals';
+import { renderLogbookHtml } from './logbookHtml';
+
+const startingTotals = { baseBlockMinutes: 78_765, baseFlightMinutes: 70_000, baseLandingCount: 2100 };
+
+function renderHtml(flights, allFlights = flights) {
+  return renderLogbookHtml(flights, { allFlights, startingTotals, durationFormat: 'hoursMinutes' });
+}
+
+function findElements(html, tagName) {
+  return [...html.matchAll(new RegExp(`<${tagName}\\b[^>]*>(.*?)</${tagName}>`, 'gs'))].map(
+    (match) => match[1],
+  );
+}
+
+/** Returns the cell texts of each `tagName` element, by page and row. */
+function getCellTexts(html, tagName) {
+  return findElements(html, tagName).map((part) =>
+    findElements(part, 'tr').map((row) => findElements(row, 'td')),
+  );
+}
+
+function getPrintedTotals([, , , totalTime, , dayLandings, nightLandings]) {
+  return [totalTime, Number(dayLandings) + Number(nightLandings)];
+}
+
+function getAppTotals(flights) {
+  const totals = addStartingTotals(sumTotals(flights.map(getEntryTotals)), startingTotals);
+  return [formatDuration(totals.blockMinutes), totals.landingCount];
+}
+
+describe('renderLogbookHtml', () => {
+  it('prints an entry in EASA column order', () => {
+    const flight = applyNightCalculation(
+      createDuskCircuits({ viaIdents: ['EDMA'], details: { pilotFunction: 'pic', ifrMinutes: 20 } }),
+      null,
+    );
+    expect(getCellTexts(renderHtml([flight]), 'tbody')[0][0].join('|')).toBe(
+      '17/10/26|EDDM|16:00|EDDM|17:40|C172|D-EABC|1:40|||1:40|SELF|1|2|0:48|0:20|1:40|||||||Via EDMA.',
+    );
+  });
+
+  it("brings totals forward over every page and ends on the app's totals", () => {
+    const log = createSampleLog(80);
+    const html = renderHtml(log.slice(10, 70).reverse(), log);
+    const footers = getCellTexts(html, 'tfoot');
+    expect(getCellTexts(html, 'tbody').flat()).toHaveLength(60);
+    expect(footers.length).toBeGreaterThan(2);
+    expect(getPrintedTotals(footers[0][1])).toEqual(getAppTotals(log.slice(0, 10)));
+    expect(getPrintedTotals(footers.at(-1)[2])).toEqual(getAppTotals(log.slice(0, 70)));
+    expect(footers.slice(1).map((rows) => rows[1])).toEqual(footers.slice(0, -1).map((rows) => rows[2]));
+    for (const rows of footers) {
+      const [page, previous, cumulative] = rows.map((row) => row.filter(Boolean).map(parseDuration));
+      expect(cumulative).toEqual(page.map((value, index) => value + previous[index]));
+    }
+  });
+
+  it('puts fewer entries on a page when remarks are long', () => {
+    const getFirstPageRowCount = (remarks) =>
+      getCellTexts(renderHtml(createSampleLog(30).map((flight) => ({ ...flight, remarks }))), 'tbody')[0]
+        .length;
+    expect(getFirstPageRowCount('steep turns '.repeat(10))).toBeLessThan(getFirstPageRowCount('') * 0.6);
+  });
+
+  it('continues very long remarks in a note, and escapes them', () => {
+    const html = renderHtml([
+      createTestFlight({ tailNumber: '<b>', remarks: `<b> ${'stalls '.repeat(200)}<b>end` }),
+    ]);
+    expect(html).toContain('(see note 1)');
+    expect(html).toContain('&lt;b&gt;end');
+    expect(html).not.toContain('<b>');
+  });
+
+  it('states what the totals lack', () => {
+    const log = [...createSampleLog(2, '2026-01-01'), createTestFlight()];
+    const html = renderHtml([log[0], log[2]], log);
+    expect(html).toContain('leave out 1 flight of the same period');
+    expect(html).toContain('Block time is missing for 1 flight');
+    expect(html).toContain('<td>1*</td>');
+  });
+});

@@ -1,0 +1,143 @@
+import { formatDate } from '../../../time/calendarDate';
+import { type DurationFormat, formatDuration } from '../../../time/duration';
+import type { Flight } from '../../flight';
+import { getBlockMinutes } from '../../flightTimes';
+import { getNightValues } from '../../logbookDetailsValues';
+import type { StartingTotals } from '../../totals';
+import { sortOldestFirst } from '../sortFlights';
+import { fitText, type FittedText } from './cellText';
+import { DAY_LANDINGS_COLUMN, PRINT_COLUMNS, type PrintColumn, type TextColumn } from './printColumns';
+import { ENTRY_AREA_HEIGHT_MM, LINE_HEIGHT_MM, MIN_ROW_LINE_COUNT, ROW_INSET_MM } from './printStyles';
+
+/** Longer text continues in a note after the last page. */
+const MAX_CELL_LINE_COUNT = 6;
+
+/** Marks a day landing count whose time of day is unknown. */
+export const UNKNOWN_TIME_OF_DAY_MARK = '*';
+
+export interface PrintOptions {
+  /** The whole log. Entries before the first printed one are brought forward. */
+  allFlights: readonly Flight[];
+  startingTotals: StartingTotals;
+  durationFormat: DurationFormat;
+}
+
+/** One number per column of PRINT_COLUMNS; 0 for a text column. */
+type ColumnTotals = readonly number[];
+
+export interface LogbookPage {
+  /** Cell texts, in the order of PRINT_COLUMNS. */
+  rows: string[][];
+  pageTotals: ColumnTotals;
+  previousTotals: ColumnTotals;
+  cumulativeTotals: ColumnTotals;
+  missingBlockTimeCount: number;
+}
+
+export interface LogbookNote {
+  title: string;
+  text: string;
+}
+
+export interface PrintedLogbook {
+  pages: LogbookPage[];
+  notes: LogbookNote[];
+  /** Entries between the first and the last printed one that were not selected, and are in no total. */
+  omittedCount: number;
+}
+
+export function formatColumnValue(
+  column: PrintColumn,
+  value: number,
+  durationFormat: DurationFormat,
+): string {
+  if (column.kind === 'text') return '';
+  return column.kind === 'count' ? String(value) : formatDuration(value, durationFormat);
+}
+
+function getColumnValues(flight: Flight): ColumnTotals {
+  return PRINT_COLUMNS.map((column) => (column.kind === 'text' ? 0 : (column.getValue(flight) ?? 0)));
+}
+
+function addColumnTotals(totals: ColumnTotals, values: ColumnTotals): ColumnTotals {
+  return totals.map((total, index) => total + (values[index] ?? 0));
+}
+
+function createPage(previousTotals: ColumnTotals): LogbookPage {
+  const pageTotals = PRINT_COLUMNS.map(() => 0);
+  return { rows: [], pageTotals, previousTotals, cumulativeTotals: previousTotals, missingBlockTimeCount: 0 };
+}
+
+/** Appends the full text to `notes` if it does not fit. */
+function layOutTextCell(flight: Flight, column: TextColumn, notes: LogbookNote[]): FittedText {
+  const fullText = column.getText(flight);
+  const singleLineText = fullText.replace(/\s+/g, ' ');
+  const fitted = fitText(singleLineText, column.widthMm, MAX_CELL_LINE_COUNT);
+  if (fitted.text === singleLineText) return fitted;
+  const noteNumber = notes.length + 1;
+  notes.push({
+    title: `Note ${noteNumber}: ${formatDate(flight.date)}, ${flight.tailNumber}`,
+    text: fullText,
+  });
+  const excerpt = fitText(singleLineText, column.widthMm, MIN_ROW_LINE_COUNT).text;
+  return fitText(`${excerpt} … (see note ${noteNumber})`, column.widthMm, Infinity);
+}
+
+function layOutRow(
+  flight: Flight,
+  values: ColumnTotals,
+  durationFormat: DurationFormat,
+  notes: LogbookNote[],
+): FittedText[] {
+  return PRINT_COLUMNS.map((column, index) => {
+    if (column.kind === 'text') return layOutTextCell(flight, column, notes);
+    const value = values[index];
+    const isMarked = column === DAY_LANDINGS_COLUMN && getNightValues(flight).landingCount === null;
+    const text = value
+      ? formatColumnValue(column, value, durationFormat) + (isMarked ? UNKNOWN_TIME_OF_DAY_MARK : '')
+      : '';
+    return { text, lineCount: 1 };
+  });
+}
+
+/** Distributes `flights`, which are entries of `options.allFlights`, over pages in chronological order. */
+export function paginateLogbook(flights: readonly Flight[], options: PrintOptions): PrintedLogbook {
+  const selectedIds = new Set(flights.map((flight) => flight.id));
+  const log = sortOldestFirst([
+    ...options.allFlights.filter((flight) => !selectedIds.has(flight.id)),
+    ...flights,
+  ]);
+  const selection = log.map((flight) => selectedIds.has(flight.id));
+  const startIndex = flights.length > 0 ? selection.indexOf(true) : log.length;
+  const printedRange = log.slice(startIndex, selection.lastIndexOf(true) + 1);
+  const startingValues = PRINT_COLUMNS.map((column) =>
+    column.kind !== 'text' && column.startingField ? options.startingTotals[column.startingField] : 0,
+  );
+
+  let page = createPage(
+    log.slice(0, startIndex).map(getColumnValues).reduce(addColumnTotals, startingValues),
+  );
+  let usedHeightMm = 0;
+  const logbook: PrintedLogbook = {
+    pages: [page],
+    notes: [],
+    omittedCount: printedRange.length - flights.length,
+  };
+  for (const flight of printedRange.filter(({ id }) => selectedIds.has(id))) {
+    const values = getColumnValues(flight);
+    const cells = layOutRow(flight, values, options.durationFormat, logbook.notes);
+    const heightMm =
+      Math.max(MIN_ROW_LINE_COUNT, ...cells.map((cell) => cell.lineCount)) * LINE_HEIGHT_MM + ROW_INSET_MM;
+    if (usedHeightMm + heightMm > ENTRY_AREA_HEIGHT_MM) {
+      page = createPage(page.cumulativeTotals);
+      logbook.pages.push(page);
+      usedHeightMm = 0;
+    }
+    usedHeightMm += heightMm;
+    page.rows.push(cells.map((cell) => cell.text));
+    page.pageTotals = addColumnTotals(page.pageTotals, values);
+    page.cumulativeTotals = addColumnTotals(page.cumulativeTotals, values);
+    page.missingBlockTimeCount += Number(getBlockMinutes(flight) === null);
+  }
+  return logbook;
+}

@@ -1,0 +1,155 @@
+import { readLogbookText } from '@chockmark/test/logbook/importCsv';
+import fc from 'fast-check';
+
+import { InputError } from '../../errors';
+import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
+import { AmbiguousDateOrderError } from './AmbiguousDateOrderError';
+import { completeJob } from './batchJob';
+import { REQUIRED_LOG_COLUMNS } from './logColumns';
+import { MAX_LOGBOOK_BYTE_COUNT, readLogbook } from './readLogbook';
+
+const HEADER = REQUIRED_LOG_COLUMNS.join(',');
+const ROW = '2026-07-29,D-EABC,EDMA,EDDM,23:40,23:50,00:05,01:10,1:30,0:15,1';
+
+function readRows(...rows) {
+  return readLogbookText([HEADER, ...rows].join('\n'));
+}
+
+function readDates(dates, dateOrder = undefined) {
+  const csv = [HEADER, ...dates.map((date) => ROW.replace('2026-07-29', date))].join('\n');
+  return readLogbookText(csv, dateOrder).rows.map(({ flight }) => flight.date);
+}
+
+describe('readLogbook', () => {
+  it('reads a flight across midnight as one entry', () => {
+    const [{ flight }] = readRows('2026-07-29,D-EABC,EDMA,EDDM,23:40,23:50,01:15,01:20,,,1').rows;
+    expect(flight).toMatchObject({
+      date: '2026-07-29',
+      blockOn: '2026-07-30T01:20:00.000Z',
+      reviewReasons: [],
+    });
+    expect([getBlockMinutes(flight), getFlightMinutes(flight)]).toEqual([100, 85]);
+  });
+
+  it('stores a duration as manual only if the clock times disagree', () => {
+    expect(readRows(ROW.replace('1:30', '1:36')).rows[0].flight).toMatchObject({
+      manualBlockMinutes: 96,
+      manualFlightMinutes: null,
+    });
+  });
+
+  it.each([
+    ['semicolons and decimal commas', (csv) => csv.replace(/,/g, ';').replace('1:30;0:15', '1,5;0,25')],
+    ['tabs', (csv) => csv.replace(/,/g, '\t')],
+    ['lower case', (csv) => csv.toLowerCase()],
+    [
+      'a title, empty rows and CR CR LF',
+      (csv) => `\uFEFFMy log; 2026\n\n${csv}\n,,,\n`.replace(/\n/g, '\r\r\n'),
+    ],
+    ['padded cells', (csv) => csv.replace(/,/g, ' , ')],
+    ['a trailing separator', (csv) => `${csv},`],
+    ['a month-first date', (csv) => csv.replace('2026-07-29', '7/29/26')],
+    ['a named month', (csv) => csv.replace('2026-07-29', '29-Jul-2026')],
+    ['a date with midnight', (csv) => csv.replace('2026-07-29', '29.07.2026 00:00')],
+    ['numeric clock times', (csv) => csv.replace('23:40,23:50,00:05,01:10', '2340,2350,5,110')],
+    [
+      '12-hour times',
+      (csv) => csv.replace('23:40', '11:40:00 PM').replace('1:30,0:15', '01:30:00 AM,12:15:00 AM'),
+    ],
+  ])('reads the same flight from a file with %s', (_description, transform) => {
+    const { rows, skippedRows } = readLogbookText(transform(`${HEADER}\n${ROW}`));
+    expect(skippedRows).toEqual([]);
+    expect(rows.map(({ flight }) => flight)).toEqual([
+      { ...readRows(ROW).rows[0].flight, id: expect.any(String) },
+    ]);
+  });
+
+  it.each([
+    ['2026-07-29', '2026-02-30', 'Date “2026-02-30” is not a calendar date'],
+    ['2026-07-29', '', 'The date is missing'],
+    ['1:30', 'n/a', 'Block time “n/a” is not a duration'],
+    ['1:30', '-1.5', 'Block time “-1.5” is not a duration'],
+    ['1:30', '90', 'Block time “90” is more than 24 hours'],
+    ['1:30', '1,5', 'The row has 12 cells instead of 11'],
+    ['23:50', '25:00', 'Take-off “25:00” is not a UTC time'],
+    ['00:05', '23:45', 'Landing “23:45” is before Take-off'],
+    [/1$/, '1.5', 'Landings “1.5” is not a whole number'],
+    [/,.*/, '', 'The row has no aircraft, airfield, time or landing'],
+  ])('skips a row with %s replaced by %j', (pattern, replacement, reason) => {
+    const { rows, skippedRows } = readRows(
+      ROW.replace('EDMA', '"North\nFarm"'),
+      '',
+      ROW.replace(pattern, replacement),
+      ROW,
+    );
+    expect(rows.map((row) => row.lineNumber)).toEqual([2, 6]);
+    expect(skippedRows).toEqual([{ lineNumber: 5, reason: expect.stringContaining(reason) }]);
+  });
+
+  it('marks a row without a landing count for review', () => {
+    expect(readRows(ROW.replace(/1$/, '')).rows[0].flight.reviewReasons).toEqual(['incomplete-import']);
+  });
+
+  it('skips a row in another time zone', () => {
+    expect(readLogbookText(`${HEADER},Time zone\n${ROW},CET`).skippedRows[0].reason).toBe(
+      'Time zone “CET” is not UTC.',
+    );
+  });
+
+  it.each([
+    ['', 'This file is empty'],
+    ['%PDF-1.7', 'This file is a PDF'],
+    ['Challenge,Response\nFuel,On', 'It needs the columns Date, Tail number and Block time'],
+  ])('rejects the file %j', (text, message) => {
+    expect(() => readLogbookText(text)).toThrow(message);
+  });
+
+  it('rejects a file over the size limit', () => {
+    expect(() => completeJob(readLogbook(new Uint8Array(MAX_LOGBOOK_BYTE_COUNT + 1)))).toThrow(
+      'The limit is 30 MB',
+    );
+  });
+
+  it('reports progress between batches', () => {
+    const bytes = new TextEncoder().encode(HEADER + `\n${ROW}`.repeat(1000));
+    expect([...readLogbook(bytes)]).toEqual([0, 0.25, 0.5, 0.75]);
+  });
+
+  it('reads, skips or rejects a row with any cell content', () => {
+    const cellTexts = fc.string({ unit: fc.constantFrom(...'012359:./-+ TZe') });
+    fc.assert(
+      fc.property(fc.nat(10), cellTexts, (cellIndex, text) => {
+        const row = ROW.split(',').map((cell, index) => (index === cellIndex ? text : cell));
+        try {
+          const { rows, skippedRows } = readRows(row.join(','));
+          expect(rows.length + skippedRows.length).toBe(1);
+        } catch (error) {
+          if (!(error instanceof InputError)) throw error;
+        }
+      }),
+    );
+  });
+});
+
+describe('date order', () => {
+  it('applies the evidence of one date to the whole file', () => {
+    expect(readDates(['01/02/2026', '13/02/2026'])).toEqual(['2026-02-01', '2026-02-13']);
+    expect(readDates(['01/02/2026', '02/13/2026'])).toEqual(['2026-01-02', '2026-02-13']);
+  });
+
+  it('needs no evidence for dotted dates or equal day and month', () => {
+    expect(readDates(['01.02.2026', '03/03/2026'])).toEqual(['2026-02-01', '2026-03-03']);
+  });
+
+  it('names an ambiguous date, and accepts a stated order', () => {
+    expect(() => readDates(['01/02/2026'])).toThrow(AmbiguousDateOrderError);
+    expect(() => readDates(['01/02/2026'])).toThrow(
+      'line 2 is ambiguous: it could be 1 Feb 2026 or 2 Jan 2026',
+    );
+    expect(readDates(['01/02/2026'], 'month-first')).toEqual(['2026-01-02']);
+  });
+
+  it('rejects a file with both orders', () => {
+    expect(() => readDates(['13/02/2026', '02/13/2026'])).toThrow('mixes two date orders');
+  });
+});

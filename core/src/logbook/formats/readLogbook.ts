@@ -1,0 +1,129 @@
+import type { CsvRow } from '../../csv/csvRows';
+import { type CsvTable, readCsvTable } from '../../csv/csvTable';
+import { InputError } from '../../errors';
+import { decodeText } from '../../text/decodeText';
+import { assertFileSize, BYTES_PER_MEGABYTE } from '../../text/fileSize';
+import { describeBinaryFile } from '../../text/fileType';
+import type { DateOrder } from '../../time/parseDate';
+import { createFlight, type Flight } from '../flight';
+import { getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
+import { type BatchJob, forEachInBatches } from './batchJob';
+import type { LogbookFormat } from './logbookFormat';
+import { chockmarkReader } from './readers/chockmarkReader';
+import { detectDateOrder, readDate } from './readers/dateCells';
+import { foreFlightReader } from './readers/foreFlightReader';
+import type { FormatReader, ParsedRow, StatedAircraft } from './readers/formatReader';
+import { myFlightbookReader } from './readers/myFlightbookReader';
+import { RowReader } from './readers/RowReader';
+
+export const MAX_LOGBOOK_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE;
+export const MAX_LOGBOOK_ROW_COUNT = 100_000;
+
+/** MyFlightbook's export also has the `Aircraft ID` column that identifies ForeFlight's, so it comes first. */
+const READERS = [myFlightbookReader, chockmarkReader, foreFlightReader];
+
+export interface ImportedRow {
+  lineNumber: number;
+  /** Its `id` is provisional; `planLogbookImport` assigns the real one, the aircraft and the positions. */
+  flight: Flight;
+  aircraft: StatedAircraft;
+}
+
+export interface SkippedRow {
+  lineNumber: number;
+  reason: string;
+}
+
+export interface LogbookFile {
+  format: LogbookFormat;
+  rows: ImportedRow[];
+  skippedRows: SkippedRow[];
+}
+
+function readFlightTable(bytes: Uint8Array): { table: CsvTable; reader: FormatReader } {
+  assertFileSize(bytes.length, MAX_LOGBOOK_BYTE_COUNT);
+  const binaryFileDescription = describeBinaryFile(bytes);
+  if (binaryFileDescription) {
+    throw new InputError(
+      `This file is ${binaryFileDescription}. Export or save the logbook as CSV, and choose that file.`,
+    );
+  }
+  const text = decodeText(bytes);
+  if (text.trim() === '') throw new InputError('This file is empty.');
+  const table = readCsvTable(text, (columns) => READERS.some(({ isHeader }) => isHeader(columns)));
+  const reader = table && READERS.find(({ isHeader }) => isHeader(table.columns));
+  if (!reader) {
+    throw new InputError(
+      'This file has no header row of a logbook CSV. It needs the columns Date, Tail number and Block time (Chockmark); Date, AircraftID and TotalTime (ForeFlight); or Date, Tail Number and Total Flight Time (MyFlightbook).',
+    );
+  }
+  if (table.rows.length > MAX_LOGBOOK_ROW_COUNT) {
+    throw new InputError(`This file has ${table.rows.length} rows. The limit is ${MAX_LOGBOOK_ROW_COUNT}.`);
+  }
+  return { table, reader };
+}
+
+/** Allows for a separator that ends every row except the header. */
+function getMaxCellCount({ header, rows }: CsvTable): number {
+  const hasTrailingSeparator = rows.every(
+    ({ cells }) => cells.length > header.cells.length && cells.at(-1)?.trim() === '',
+  );
+  return header.cells.length + Number(hasTrailingSeparator);
+}
+
+/** An unquoted separator shifts the following cells, which may still be readable under the wrong columns. */
+function assertCellsAligned(row: CsvRow, maxCellCount: number): void {
+  if (row.cells.length > maxCellCount) {
+    throw new InputError(
+      `The row has ${row.cells.length} cells instead of ${maxCellCount}. Put quotation marks around any cell that contains the separator.`,
+    );
+  }
+}
+
+function createImportedRow({ aircraft, fields }: ParsedRow, date: string, lineNumber: number): ImportedRow {
+  const flight = createFlight({
+    ...fields,
+    id: `line-${lineNumber}`,
+    date,
+    tailNumber: aircraft.tailNumber.toUpperCase(),
+    aircraftType: aircraft.type,
+    aircraftClass: aircraft.aircraftClass === 'unsupported' ? null : aircraft.aircraftClass,
+    tailwheel: aircraft.tailwheel,
+  });
+  const essentialValues = [
+    flight.tailNumber,
+    flight.depIdent ?? flight.depName,
+    flight.arrIdent ?? flight.arrName,
+    getBlockMinutes(flight) || getFlightMinutes(flight),
+  ];
+  if (!essentialValues.some(Boolean) && flight.landingCount === 0 && getStartTime(flight) === null) {
+    throw new InputError('The row has no aircraft, airfield, time or landing.');
+  }
+  if (!essentialValues.every(Boolean)) flight.reviewReasons = ['incomplete-import'];
+  return { lineNumber, flight, aircraft };
+}
+
+/**
+ * Reads a Chockmark, ForeFlight or MyFlightbook CSV. Each unreadable row is skipped with its reason.
+ * The job throws an InputError for an unusable file, and an AmbiguousDateOrderError if it needs `dateOrder`.
+ */
+export function* readLogbook(bytes: Uint8Array, dateOrder?: DateOrder): BatchJob<LogbookFile> {
+  const { table, reader } = readFlightTable(bytes);
+  const order = dateOrder ?? detectDateOrder(table);
+  const parseRow = reader.createRowParser(table);
+  const createRowReader = RowReader.createFactory(table);
+  const maxCellCount = getMaxCellCount(table);
+  const file: LogbookFile = { format: reader.format, rows: [], skippedRows: [] };
+  yield* forEachInBatches(table.rows, (csvRow) => {
+    try {
+      assertCellsAligned(csvRow, maxCellCount);
+      const row = createRowReader(csvRow);
+      const date = readDate(row, order);
+      file.rows.push(createImportedRow(parseRow(row, date), date, csvRow.lineNumber));
+    } catch (error) {
+      if (!(error instanceof InputError)) throw error;
+      file.skippedRows.push({ lineNumber: csvRow.lineNumber, reason: error.message });
+    }
+  });
+  return file;
+}

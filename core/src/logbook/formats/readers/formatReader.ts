@@ -1,0 +1,37 @@
+import type { z } from 'zod';
+
+import type { CsvTable, HeaderPredicate } from '../../../csv/csvTable';
+import type { flightSchema } from '../../flight';
+import type { StatedAircraftClass } from '../aircraftClasses';
+import type { LogbookFormat } from '../logbookFormat';
+import type { RowReader } from './RowReader';
+
+export interface StatedAircraft {
+  tailNumber: string;
+  type: string;
+  aircraftClass: StatedAircraftClass;
+  tailwheel: boolean;
+  complex: boolean;
+}
+
+export interface ParsedRow {
+  aircraft: StatedAircraft;
+  fields: Partial<z.input<typeof flightSchema>>;
+}
+
+/** Throws an InputError, whose message is the reason, for a row that must be skipped. */
+export type RowParser = (row: RowReader, date: string) => ParsedRow;
+
+export interface FormatReader {
+  format: LogbookFormat;
+  isHeader: HeaderPredicate;
+  createRowParser: (table: CsvTable) => RowParser;
+}
+
+export const SIMULATOR_SKIP_REASON = 'A simulator session is not a flight.';
+export const GROUND_LESSON_SKIP_REASON = 'A ground lesson is not a flight.';
+
+/** Some pilots repeat simulator time as total time, and others leave the total empty. */
+export function isSimulatorSession(totalMinutes: number | null, simulatorMinutes: number | null): boolean {
+  return simulatorMinutes !== null && simulatorMinutes >= (totalMinutes || 1);
+}

@@ -1,0 +1,64 @@
+import { readLogbookText } from '@chockmark/test/logbook/importCsv';
+
+import { getBlockMinutes } from '../../flightTimes';
+
+function readRow(cells) {
+  const row = {
+    Date: '2026-04-09',
+    'Tail Number': 'N172AB',
+    'Aircraft ID': '4711',
+    'Total Flight Time': '1.0',
+    ...cells,
+  };
+  return readLogbookText([Object.keys(row), Object.values(row)].join('\n'));
+}
+
+function readFlight(cells) {
+  return readRow(cells).rows[0].flight;
+}
+
+describe('MyFlightbook reader', () => {
+  it.each([
+    ['KPAE', { depIdent: 'KPAE', arrIdent: 'KPAE', viaIdents: [] }],
+    ['kpae - KAWO - KPAE', { depIdent: 'KPAE', arrIdent: 'KPAE', viaIdents: ['KAWO'] }],
+    ['LFLG FR-0329', { depIdent: 'LFLG', arrIdent: 'FR-0329', viaIdents: [] }],
+  ])('takes the airfields from the route %j', (Route, expected) => {
+    expect(readFlight({ Route })).toMatchObject(expected);
+  });
+
+  it.each(['2026-04-10 02:30:00Z', '2026-04-10T02:30:00.000+00:00', '4/10/2026 2:30 AM', '10/04/2026 02:30'])(
+    'reads the timestamp %j beside a local date',
+    (timestamp) => {
+      expect(readFlight({ 'Flight Start': timestamp })).toMatchObject({
+        date: '2026-04-09',
+        takeOff: '2026-04-10T02:30:00.000Z',
+      });
+    },
+  );
+
+  it('does not turn engine time into a missing total', () => {
+    const flight = readFlight({
+      Route: 'KPAE',
+      'Total Flight Time': '',
+      'Engine Start': '2026-04-09 10:00:00Z',
+      'Engine End': '2026-04-09 12:00:00Z',
+    });
+    expect(getBlockMinutes(flight)).toBeNull();
+    expect(flight.reviewReasons).toEqual(['incomplete-import']);
+  });
+
+  it('treats Landings as the total that includes the full stops', () => {
+    const fullStops = { 'FS Day Landings': 1, 'FS Night Landings': 2 };
+    expect(readFlight({ Landings: 5, ...fullStops })).toMatchObject({
+      landingCount: 5,
+      details: { manualFullStopCount: 3 },
+    });
+    expect(readFlight(fullStops).landingCount).toBe(3);
+  });
+
+  it('skips a simulator session', () => {
+    expect(readRow({ 'Ground Simulator': '1.0' }).skippedRows).toEqual([
+      { lineNumber: 2, reason: 'A simulator session is not a flight.' },
+    ]);
+  });
+});

@@ -1,0 +1,101 @@
+import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
+import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
+import Papa from 'papaparse';
+
+import { mailRequestSchema } from '../../api/mail';
+import { DURATION_FORMATS } from '../../time/duration';
+import { applyNightCalculation } from '../night/nightCalculation';
+import { LOGBOOK_FORMATS } from './logbookFormat';
+import { REQUIRED_LOG_COLUMNS } from './logColumns';
+import { writeMailSummary } from './mailSummary';
+import { writeLogbook } from './writeLogbook';
+
+function writeCells(flight, format) {
+  const [header, row] = Papa.parse(writeLogbook([flight], format), {
+    delimiter: ',',
+    skipEmptyLines: true,
+  }).data.slice(-2);
+  return Object.fromEntries(header.map((column, index) => [column, row[index]]));
+}
+
+describe('writeLogbook', () => {
+  it('starts with the required columns and states the time zone', () => {
+    const cells = writeCells(createTestFlight(), 'chockmark');
+    expect(Object.keys(cells).slice(0, REQUIRED_LOG_COLUMNS.length)).toEqual(REQUIRED_LOG_COLUMNS);
+    expect(cells).toMatchObject({
+      'Time zone': 'UTC',
+      'Block time': '',
+      'Night time': '',
+      'Night landings': '',
+    });
+  });
+
+  it.each([
+    ['chockmark', { 'Off block': '10:00', 'On block': '10:45', 'Block time': '0:45', 'PIC time': '0:45' }],
+    ['foreflight', { TimeOut: '10:00', TimeIn: '10:45', TotalTime: '0.75', PIC: '0.75' }],
+    ['myflightbook', { 'Block Out Time': '2026-10-17 10:00:00Z', 'Total Flight Time': '0.75', PIC: '0.75' }],
+  ])('writes a block time that agrees with the truncated clock times as %s', (format, expected) => {
+    const flight = createTestFlight({
+      blockOff: '2026-10-17T10:00:50Z',
+      blockOn: '2026-10-17T10:45:10Z',
+      details: { pilotFunction: 'pic' },
+    });
+    expect(writeCells(flight, format)).toMatchObject(expected);
+  });
+
+  it.each(LOGBOOK_FORMATS)('writes location names, and no formula, as %s', (format) => {
+    const cells = writeCells(
+      createTestFlight({ depName: 'North Farm', arrName: 'South Farm', remarks: '=1+1' }),
+      format,
+    );
+    expect(cells).toMatchObject({ From: 'North Farm', To: 'South Farm' });
+    expect(Object.values(cells)).toContain("'=1+1");
+  });
+
+  it.each([
+    [
+      'foreflight',
+      { AllLandings: '3', DayLandingsFullStop: '2', NightLandingsFullStop: '1', NightTakeoffs: '0' },
+    ],
+    [
+      'myflightbook',
+      { Landings: '3', 'FS Day Landings': '2', 'FS Night Landings': '1', 'Takeoffs - Night': '0' },
+    ],
+  ])('creates no false FAA night recency in %s', (format, expected) => {
+    expect(writeCells(applyNightCalculation(createDuskCircuits(), null), format)).toMatchObject({
+      Night: '0.80',
+      ...expected,
+    });
+  });
+
+  it('starts a ForeFlight file with its marker and lists each aircraft once', () => {
+    const firstCells = writeLogbook(createSampleLog(4), 'foreflight')
+      .split('\r\n')
+      .map((line) => line.split(',')[0]);
+    expect(firstCells.slice(0, 10).join('|')).toBe(
+      'ForeFlight Logbook Import||Aircraft Table|AircraftID|D-EABC|D-ECUB|D-GMWM||Flights Table|Date',
+    );
+  });
+});
+
+describe('writeMailSummary', () => {
+  const flights = [
+    createDuskCircuits({ remarks: 'example.com' }),
+    createTestFlight({ date: '2026-09-03', tailNumber: 'www.example.com' }),
+  ];
+
+  it('states the period and the totals', () => {
+    expect(writeMailSummary(flights)).toContain(
+      'Flight log 3 Sep 2026 to 17 Oct 2026\n\nFlights: 2\nBlock time: 1:40 (missing for 1 flight)\nFlight time: 1:20 (missing for 1 flight)\nLandings: 4\n',
+    );
+  });
+
+  it.each(DURATION_FORMATS)('forms a mail request that the server accepts, in the format %s', (format) => {
+    const request = {
+      to: 'pilot@example.com',
+      csv: writeLogbook(flights, 'chockmark', format),
+      summary: writeMailSummary(flights, format),
+    };
+    expect(mailRequestSchema.safeParse(request).error).toBeUndefined();
+  });
+});

@@ -1,0 +1,74 @@
+import { writeCsv } from '../../../csv/writeCsv';
+import type { DurationFormat } from '../../../time/duration';
+import type { Flight } from '../../flight';
+import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
+import { PILOT_FUNCTION_LABELS } from '../../logbookDetails';
+import {
+  getFunctionMinutes,
+  getNightValues,
+  getPilotFullStopCount,
+  getPilotLandingCount,
+  getPilotTakeOffCount,
+} from '../../logbookDetailsValues';
+import { AIRCRAFT_CLASS_LABELS } from '../../recency/recencyText';
+import type { LogColumn } from '../logColumns';
+import {
+  type Columns,
+  createTableRows,
+  formatDistanceNm,
+  formatOptionalClockTime,
+  formatOptionalDuration,
+  getArrivalText,
+  getDepartureText,
+} from './columns';
+
+function createColumns(format: DurationFormat): Record<LogColumn, Columns[string]> {
+  return {
+    Date: (flight) => flight.date,
+    'Tail number': (flight) => flight.tailNumber,
+    From: getDepartureText,
+    To: getArrivalText,
+    'Off block': (flight) => formatOptionalClockTime(flight.blockOff),
+    'Take-off': (flight) => formatOptionalClockTime(flight.takeOff),
+    Landing: (flight) => formatOptionalClockTime(flight.landing),
+    'On block': (flight) => formatOptionalClockTime(flight.blockOn),
+    'Block time': (flight) => formatOptionalDuration(getBlockMinutes(flight), format),
+    'Flight time': (flight) => formatOptionalDuration(getFlightMinutes(flight), format),
+    Landings: (flight) => flight.landingCount,
+    'Time zone': () => 'UTC',
+    'Aircraft type': (flight) => flight.aircraftType,
+    Via: (flight) => flight.viaIdents.join(' '),
+    'Go-arounds': (flight) => flight.goAroundCount,
+    'Distance (nm)': formatDistanceNm,
+    Remarks: (flight) => flight.remarks,
+    Function: ({ details }) => details.pilotFunction && PILOT_FUNCTION_LABELS[details.pilotFunction],
+    'PIC name': ({ details }) => details.picName,
+    'PIC time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'pic'), format),
+    'Dual time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'dual'), format),
+    'Instructor time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'instructor'), format),
+    'Co-pilot time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'co-pilot'), format),
+    'IFR time': ({ details }) => formatOptionalDuration(details.ifrMinutes, format),
+    'Night time': (flight) => formatOptionalDuration(getNightValues(flight).minutes, format),
+    'Landings by other pilot': (flight) => flight.landingCount - getPilotLandingCount(flight),
+    'Take-offs': getPilotTakeOffCount,
+    'Full stops': getPilotFullStopCount,
+    'Night take-offs': (flight) => getNightValues(flight).takeOffCount,
+    'Night landings': (flight) => getNightValues(flight).landingCount,
+    'Night full stops': (flight) => getNightValues(flight).fullStopCount,
+    'FAA night take-offs': (flight) => getNightValues(flight).faaTakeOffCount,
+    'FAA night full stops': (flight) => getNightValues(flight).faaFullStopCount,
+    'Hobbs start': ({ details }) => details.hobbsStart,
+    'Hobbs end': ({ details }) => details.hobbsEnd,
+    'Tach start': ({ details }) => details.tachStart,
+    'Tach end': ({ details }) => details.tachEnd,
+    'From name': (flight) => flight.depName,
+    'To name': (flight) => flight.arrName,
+    'Aircraft class': ({ aircraftClass }) => aircraftClass && AIRCRAFT_CLASS_LABELS[aircraftClass],
+    Tailwheel: (flight) => (flight.tailwheel ? 'Yes' : 'No'),
+    'Local offset (minutes)': (flight) => flight.utcOffsetMinutes,
+  };
+}
+
+export function writeChockmarkCsv(flights: readonly Flight[], durationFormat: DurationFormat): string {
+  return writeCsv(createTableRows(createColumns(durationFormat), flights));
+}

@@ -1,0 +1,61 @@
+import { writeCsv } from '../../../csv/writeCsv';
+import { getDateAt } from '../../../time/calendarDate';
+import { formatClockTime } from '../../../time/clockTime';
+import type { Flight } from '../../flight';
+import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
+import { getFunctionMinutes, getNightValues, getPilotLandingCount } from '../../logbookDetailsValues';
+import { isMultiEngine, isTurbine } from '../aircraftClasses';
+import {
+  type Columns,
+  createTableRows,
+  formatDecimalHours,
+  formatRoute,
+  getArrivalText,
+  getDepartureText,
+  getFaaDayFullStopCount,
+  getFaaNightFullStopCount,
+} from './columns';
+
+function formatTimestamp(instant: string | null): string {
+  return instant === null ? '' : `${getDateAt(instant)} ${formatClockTime(instant)}:00Z`;
+}
+
+// Two columns are omitted on purpose. MyFlightbook's importer reads `IFR` as time in cloud,
+// and `Flight ID` as a request to overwrite an existing flight.
+const COLUMNS: Columns = {
+  Date: (flight) => flight.date,
+  'Tail Number': (flight) => flight.tailNumber,
+  Model: (flight) => flight.aircraftType,
+  'Total Flight Time': (flight) => formatDecimalHours(getBlockMinutes(flight)),
+  Landings: getPilotLandingCount,
+  'FS Day Landings': getFaaDayFullStopCount,
+  'FS Night Landings': getFaaNightFullStopCount,
+  'Takeoffs - Night': (flight) => getNightValues(flight).faaTakeOffCount,
+  'Go-arounds': (flight) => flight.goAroundCount,
+  Night: (flight) => formatDecimalHours(getNightValues(flight).minutes),
+  'Dual Received': (flight) => formatDecimalHours(getFunctionMinutes(flight, 'dual')),
+  CFI: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'instructor')),
+  SIC: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'co-pilot')),
+  PIC: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'pic')),
+  From: getDepartureText,
+  To: getArrivalText,
+  Route: formatRoute,
+  Comments: (flight) => flight.remarks,
+  'Block Out Time': (flight) => formatTimestamp(flight.blockOff),
+  'Flight Start': (flight) => formatTimestamp(flight.takeOff),
+  'Flight End': (flight) => formatTimestamp(flight.landing),
+  'Block In Time': (flight) => formatTimestamp(flight.blockOn),
+  'Flying Time': (flight) => formatDecimalHours(getFlightMinutes(flight)),
+  'Hobbs Start': ({ details }) => details.hobbsStart,
+  'Hobbs End': ({ details }) => details.hobbsEnd,
+  'Tach Start': ({ details }) => details.tachStart,
+  'Tach End': ({ details }) => details.tachEnd,
+  'Name of PIC': ({ details }) => details.picName,
+  'Category/Class': ({ aircraftClass }) => aircraftClass && (isMultiEngine(aircraftClass) ? 'AMEL' : 'ASEL'),
+  Tailwheel: (flight) => (flight.tailwheel ? 'Yes' : null),
+  Turbine: (flight) => (isTurbine(flight.aircraftClass) ? 'Turbine' : null),
+};
+
+export function writeMyFlightbookCsv(flights: readonly Flight[]): string {
+  return writeCsv(createTableRows(COLUMNS, flights));
+}
