@@ -62,6 +62,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     return { status: 'ok' };
   });
   scheduleCleanup(server, storage);
+  // close() ends only the connections that are idle at that moment, and waits for the others' keep-alive timeout.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
   return server;
 }
 
