@@ -13,6 +13,7 @@ export const ERROR_STATUS_CODES = {
   database_unavailable: 503,
   mail_unavailable: 503,
   mail_in_progress: 503,
+  server_busy: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
 

@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 
 import type { ServerContext } from '../serverContext';
+import { createBodyMemoryLimit } from './bodyMemoryLimit';
 import { createBucket } from './rateLimiter';
 import { createRateLimitError } from './rateLimitError';
 import { getClientNetwork } from './subjects';
@@ -23,11 +24,13 @@ export async function registerUploadLimit(
     timeWindow: windowMs,
     keyGenerator: (request) => createBucket(context, 'uploadsPerClient', getClientNetwork(request)).key,
   });
+  const reserveBodyBytes = createBodyMemoryLimit();
 
   return {
-    async onRequest(request) {
+    async onRequest(request, reply) {
       const result = await applyLimit(request);
       if (!result.isAllowed && result.isExceeded) throw createRateLimitError('uploadsPerClient', result.ttl);
+      reserveBodyBytes(request, reply);
     },
     async onResponse(request, reply) {
       if (reply.statusCode >= 500) await applyLimit(request, { refund: true });
