@@ -14,6 +14,13 @@ export class RecordingTransport implements MailTransport {
   async sendMail(message: MailMessage): Promise<void> {
     if (this.failureMode === 'outage') throw new MailTransportError('mail_unavailable');
     if (this.failureMode === 'recipient-rejected') throw new MailTransportError('recipient_rejected');
-    this.messages.push({ ...message, id: this.messages.length + 1, receivedAt: new Date().toISOString() });
+    // Encoding replaces lone surrogates, as it does in a real attachment.
+    const attachment = { ...message.attachment, content: Buffer.from(message.attachment.content).toString() };
+    this.messages.push({
+      ...message,
+      attachment,
+      id: this.messages.length + 1,
+      receivedAt: new Date().toISOString(),
+    });
   }
 }

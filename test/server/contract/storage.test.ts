@@ -1,0 +1,61 @@
+import { MS_PER_HOUR } from '@chockmark/core/time/units';
+import { createMemoryStorage } from '@chockmark/dev/backend/memoryStorage';
+import { openPostgresStorage } from '@chockmark/server/storage/postgres/openPostgresStorage';
+import type { ServerStorage } from '@chockmark/server/storage/storage';
+
+import { createTemporaryDatabase } from '../temporaryDatabase';
+
+async function openTemporaryStorage() {
+  const database = await createTemporaryDatabase();
+  const storage = await openPostgresStorage(database.url);
+  return { ...storage, close: () => storage.close().then(database.drop) };
+}
+
+// A duration of 0 ms creates a record that has already expired.
+describe.each([
+  ['memory', createMemoryStorage],
+  ['PostgreSQL', openTemporaryStorage],
+])('%s storage', (_name, openStorage) => {
+  let storage: ServerStorage & { close?: () => Promise<void> };
+  beforeAll(async () => {
+    storage = await openStorage();
+  });
+  afterAll(() => storage?.close?.());
+
+  it('never overwrites a share', async () => {
+    expect(await storage.shares.insertShare('AAAAAAAA', '"first"')).toBe(true);
+    expect(await storage.shares.insertShare('AAAAAAAA', '"second"')).toBe(false);
+    const lookup = await storage.shares.findShare('AAAAAAAA', { key: 'lookup', maxCount: 1, windowMs: 0 });
+    expect(lookup).toEqual({ contentJson: '"first"', retryAfterMs: null });
+  });
+
+  it('starts a new window when the previous one has expired', async () => {
+    const bucket = { key: 'window', maxCount: 1, windowMs: MS_PER_HOUR };
+    expect(await storage.rateLimits.consumeToken({ ...bucket, windowMs: 0 })).toBeNull();
+    expect(await storage.rateLimits.consumeToken(bucket)).toBeNull();
+    await storage.deleteExpiredRecords();
+    expect(await storage.rateLimits.consumeToken(bucket)).toBeGreaterThan(0);
+  });
+
+  it('refunds no more tokens than were consumed', async () => {
+    const bucket = { key: 'refund', maxCount: 1, windowMs: MS_PER_HOUR };
+    await storage.rateLimits.consumeToken(bucket);
+    await storage.rateLimits.refundToken(bucket);
+    await storage.rateLimits.refundToken(bucket);
+    expect(await storage.rateLimits.consumeToken(bucket)).toBeNull();
+    expect(await storage.rateLimits.consumeToken(bucket)).toBeGreaterThan(0);
+  });
+
+  it('takes over the expired claim of a crashed instance, but not an active claim', async () => {
+    await storage.deliveries.claimDelivery('crash', 0);
+    expect(await storage.deliveries.claimDelivery('crash', MS_PER_HOUR)).toBe('claimed');
+    expect(await storage.deliveries.claimDelivery('crash', MS_PER_HOUR)).toBe('pending');
+  });
+
+  it('retains a sent delivery beyond its lease, even if it is released', async () => {
+    await storage.deliveries.claimDelivery('sent', 0);
+    await storage.deliveries.markDeliverySent('sent', MS_PER_HOUR);
+    await storage.deliveries.releaseDelivery('sent');
+    expect(await storage.deliveries.claimDelivery('sent', MS_PER_HOUR)).toBe('sent');
+  });
+});
