@@ -15,7 +15,7 @@ export const ENTRY_AREA_HEIGHT_MM = 139;
 export const PRINT_STYLES = `
 @page { size: A4 landscape; margin: 8mm; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { margin: 0; color: #000; font: ${FONT_SIZE_MM}mm/${LINE_HEIGHT_MM}mm Helvetica, Arial, Roboto, sans-serif; }
+body { margin: 0 0.5mm; color: #000; font: ${FONT_SIZE_MM}mm/${LINE_HEIGHT_MM}mm Helvetica, Arial, Roboto, sans-serif; }
 section + section { page-break-before: always; }
 header, footer { display: flex; justify-content: space-between; gap: 10mm; }
 header { align-items: baseline; height: 7mm; font-size: 2.8mm; line-height: 5mm; }
