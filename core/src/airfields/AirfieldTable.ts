@@ -1,4 +1,3 @@
-import { toByteArray } from 'base64-js';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
@@ -6,6 +5,14 @@ import type { Position } from '../geo/position';
 import type { Airfield } from './airfield';
 import { type AirfieldData, CODE_WIDTH, decodeAirfieldRow } from './airfieldData';
 import { findMatchingLines } from './searchText';
+
+/** Without a JIT, the native `atob` and a copy take half the time of base64-js. */
+function decodeBuffer(base64: string): ArrayBuffer {
+  const binaryText = atob(base64);
+  const bytes = new Uint8Array(binaryText.length);
+  for (let index = 0; index < binaryText.length; index++) bytes[index] = binaryText.charCodeAt(index);
+  return bytes.buffer;
+}
 
 /** Binary search: returns the first index below `length` for which `isBefore` is false, else `length`. */
 function findLowerBound(length: number, isBefore: (index: number) => boolean): number {
@@ -29,16 +36,16 @@ export class AirfieldTable {
 
   constructor(data: AirfieldData) {
     this.data = data;
-    this.spatialIndex = KDBush.from(toByteArray(data.spatialIndex).buffer);
-    this.codeRowIndexes = new Uint16Array(toByteArray(data.codeRowIndexes).buffer);
-    this.searchLineOffsets = new Uint32Array(toByteArray(data.searchLineOffsets).buffer);
+    this.spatialIndex = KDBush.from(decodeBuffer(data.spatialIndex));
+    this.codeRowIndexes = new Uint16Array(decodeBuffer(data.codeRowIndexes));
+    this.searchLineOffsets = new Uint32Array(decodeBuffer(data.searchLineOffsets));
   }
 
   findNearest({ lat, lon }: Position, maxCount: number): Airfield[] {
     return around(this.spatialIndex, lon, lat, maxCount).map((rowIndex) => this.getAirfield(rowIndex));
   }
 
-  /** Returns the airfields whose ident is `code`, followed by those that have it as an alias. */
+  /** Returns the airfields that have `code` as their ident or as an alias, the most probable first. */
   findByCode(code: string): Airfield[] {
     const paddedCode = code.padEnd(CODE_WIDTH);
     const start = findLowerBound(this.codeRowIndexes.length, (index) => this.getCode(index) < paddedCode);

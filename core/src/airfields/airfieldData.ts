@@ -9,7 +9,7 @@ export interface AirfieldData {
   rows: string[];
   /** Base64 of a kdbush buffer whose item ids are row indexes. */
   spatialIndex: string;
-  /** Every code of every row, each padded to `CODE_WIDTH`, sorted. A row's ident precedes equal aliases. */
+  /** Every code of every row, each padded to `CODE_WIDTH`, sorted. Equal codes are in order of preference. */
   codes: string;
   /** Base64 of a Uint16Array: the row index of each entry of `codes`. */
   codeRowIndexes: string;

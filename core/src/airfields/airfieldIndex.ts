@@ -1,4 +1,5 @@
 import { getDistanceNm, type Position } from '../geo/position';
+import { foldText } from '../text/foldText';
 import { type Airfield, type FindNearestAirfields, type NearbyAirfield, normalizeIdent } from './airfield';
 import type { AirfieldData } from './airfieldData';
 import { AirfieldTable } from './AirfieldTable';
@@ -10,13 +11,13 @@ export interface AirfieldIndex {
   /**
    * Returns the airfield with the code `ident`, in any case; local and IATA codes count too (`PAO` gives
    * KPAO). Codes are not unique: the match closest to `near` is returned. Without `near`, a user airfield
-   * comes first, then the largest airfield that displays this code, then the largest with it as an alias.
+   * is preferred, then the largest one.
    */
   findByIdent: (ident: string, near?: Position) => Airfield | null;
   /**
    * Returns airfields whose code, name or town contain every word of `query`, ignoring case and accents.
-   * Exact codes rank first, then whole words, word starts and other substrings; within a rank, user
-   * airfields and then larger airfields come first.
+   * Exact codes rank first, then whole words, word starts and other substrings; within a rank, a code or
+   * name that starts with the query comes first, then user airfields, then larger airfields.
    */
   search: (query: string, maxCount: number) => Airfield[];
 }
@@ -33,6 +34,14 @@ function sortByDistance(airfields: readonly Airfield[], position: Position): Nea
   return airfields
     .map((airfield) => ({ airfield, distanceNm: getDistanceNm(position, airfield) }))
     .sort((first, second) => first.distanceNm - second.distanceNm);
+}
+
+/** Moves the airfields whose ident or name starts with `prefix` to the front. */
+function sortByPrefix(airfields: readonly Airfield[], prefix: string): Set<Airfield> {
+  const leadingAirfields = airfields.filter(
+    ({ ident, name }) => ident.toLowerCase().startsWith(prefix) || foldText(name).startsWith(prefix),
+  );
+  return new Set([...leadingAirfields, ...airfields]);
 }
 
 /** `data` is decoded once, so a further call with other `userAirfields` costs only their preparation. */
@@ -69,9 +78,11 @@ export function createAirfieldIndex(data: AirfieldData, userAirfields: readonly 
 
     search(query, maxCount) {
       const results = new Set(findAllByIdent(query));
-      for (const patterns of getRankedPatterns(query)) {
+      const words = getSearchWords(query);
+      for (const patterns of getRankedPatterns(words)) {
         if (results.size >= maxCount) break;
-        for (const airfield of findByPatterns(patterns, maxCount)) results.add(airfield);
+        const matches = findByPatterns(patterns, maxCount);
+        for (const airfield of sortByPrefix(matches, words[0] ?? '')) results.add(airfield);
       }
       return [...results].slice(0, maxCount);
     },

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { type Airfield, airfieldSchema, isPlaceholderIdent, normalizeIdent } from './airfield';
 import { CODE_WIDTH } from './airfieldData';
+import { roundCoordinate } from './coordinate';
 import type { SourceAirfield } from './packAirfields';
 
 const text = z.string().transform((value) => value.replace(/\s+/g, ' ').trim());
@@ -35,13 +36,6 @@ const TYPES_LARGEST_FIRST = Object.keys(SIZES_BY_TYPE);
 /** Contributors flag a row for removal by tagging its name, as in `[Duplicate] Midland Airport`. */
 const REMOVAL_TAG = /[[(](?:duplicate|deleted?|spam|closed)[\])]/i;
 
-/** Five decimal places resolve about one metre. */
-const COORDINATE_DECIMAL_PLACES = 5;
-
-function parseCoordinate(value: string): number {
-  return Number(Number.parseFloat(value).toFixed(COORDINATE_DECIMAL_PLACES));
-}
-
 function compareImportance(first: Row, second: Row): number {
   return (
     TYPES_LARGEST_FIRST.indexOf(first.type) - TYPES_LARGEST_FIRST.indexOf(second.type) ||
@@ -62,8 +56,8 @@ function convertRow(row: Row): SourceAirfield {
     name: row.name,
     town: row.municipality,
     country: row.iso_country,
-    lat: parseCoordinate(row.latitude_deg),
-    lon: parseCoordinate(row.longitude_deg),
+    lat: roundCoordinate(Number.parseFloat(row.latitude_deg)),
+    lon: roundCoordinate(Number.parseFloat(row.longitude_deg)),
     elevationFt: row.elevation_ft === '' ? null : Number(row.elevation_ft),
     size: SIZES_BY_TYPE[row.type],
     userAdded: false,

@@ -12,6 +12,7 @@ export interface SourceAirfield extends Airfield {
   keywords?: string;
 }
 
+const IATA_CODE_LENGTH = 3;
 const MAX_ROW_COUNT = 2 ** 16;
 /** A query evaluates every point of a leaf, so leaves smaller than kdbush's default of 64 are faster. */
 const SPATIAL_NODE_SIZE = 8;
@@ -27,16 +28,21 @@ function packSpatialIndex(airfields: readonly Airfield[]): string {
 }
 
 function packCodes(airfields: readonly SourceAirfield[]): Pick<AirfieldData, 'codes' | 'codeRowIndexes'> {
-  const entries = [
-    ...airfields.map(({ ident }, rowIndex) => ({ code: ident, rowIndex })),
-    ...airfields.flatMap(({ aliases = [] }, rowIndex) => aliases.map((code) => ({ code, rowIndex }))),
-  ].map(({ code, rowIndex }) => {
-    if (code.length > CODE_WIDTH) {
-      throw new RangeError(`code must have at most ${CODE_WIDTH} characters, got "${code}"`);
-    }
-    return { code: code.padEnd(CODE_WIDTH), rowIndex };
-  });
-  entries.sort((first, second) => Number(first.code > second.code) - Number(first.code < second.code));
+  const entries = airfields.flatMap(({ ident, aliases = [], size }, rowIndex) =>
+    [ident, ...aliases].map((code) => {
+      if (code.length > CODE_WIDTH) {
+        throw new RangeError(`code must have at most ${CODE_WIDTH} characters, got "${code}"`);
+      }
+      // LAX means Los Angeles, not the airstrip with that local code. Other aliases may be obsolete codes.
+      const isPreferred = code === ident || (code.length === IATA_CODE_LENGTH && size !== 'small');
+      return { code: code.padEnd(CODE_WIDTH), rowIndex, isPreferred };
+    }),
+  );
+  entries.sort(
+    (first, second) =>
+      Number(first.code > second.code) - Number(first.code < second.code) ||
+      Number(second.isPreferred) - Number(first.isPreferred),
+  );
   return {
     codes: entries.map(({ code }) => code).join(''),
     codeRowIndexes: encodeBuffer(Uint16Array.from(entries, ({ rowIndex }) => rowIndex).buffer),
@@ -49,7 +55,9 @@ function packSearchText(
   const lineOffsets = new Uint32Array(airfields.length);
   let searchText = '';
   airfields.forEach(({ ident, name, town, keywords = '' }, rowIndex) => {
-    const words = getSearchWords(`${ident} ${name} ${town} ${keywords}`);
+    const text = `${ident} ${name} ${town} ${keywords}`;
+    // Charts spell umlauts with an added e: Muenchen, Zuerich.
+    const words = getSearchWords(`${text} ${text.replace(/[äöü]/gi, '$&e')}`);
     lineOffsets[rowIndex] = searchText.length;
     // A single non-ASCII character would make the engine store the whole text with two bytes per character.
     searchText += createSearchLine(words.filter((word) => /^[a-z0-9]+$/.test(word)));

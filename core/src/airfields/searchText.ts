@@ -1,6 +1,7 @@
+import { foldText } from '../text/foldText';
+
 /** Latin letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
   æ: 'ae',
   œ: 'oe',
   þ: 'th',
@@ -15,16 +16,17 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ə: 'a',
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
-const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`´‘’ʻ\u00ad]/g;
+const APOSTROPHES_AND_SOFT_HYPHENS = /['`´‘’ʻ\u00ad]/g;
 const WORD = /[\p{L}\p{N}]+/gu;
+/** A shorter last word of a query is more likely incomplete than a word of its own. */
+const MIN_WHOLE_WORD_LENGTH = 3;
 
 /** Splits `text` into lower-case words without accents: `Łódź-Lublinek` gives `lodz` and `lublinek`. */
 export function getSearchWords(text: string): string[] {
-  const foldedText = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(ACCENTS_AND_APOSTROPHES, '')
-    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+  const foldedText = foldText(text.replace(APOSTROPHES_AND_SOFT_HYPHENS, '')).replace(
+    REPLACED_LETTERS,
+    (letter) => LETTER_REPLACEMENTS[letter] ?? letter,
+  );
   return [...new Set(foldedText.match(WORD))];
 }
 
@@ -44,10 +46,19 @@ export function createSearchLine(words: readonly string[]): string {
   return `${words.map(markWholeWord).join('')}\n`;
 }
 
-/** Returns the substrings that a search line must contain, per rank: whole words, word starts, anywhere. */
-export function getRankedPatterns(query: string): string[][] {
-  const words = getSearchWords(query);
-  return words.length === 0 ? [] : [words.map(markWholeWord), words.map(markWordStart), words];
+/**
+ * Returns the substrings that a search line must contain, per rank: whole words, then word starts, then
+ * the first word inside another word (`hafen` in `Friedrichshafen`).
+ */
+export function getRankedPatterns(words: readonly string[]): string[][] {
+  if (words.length === 0) return [];
+  const isIncomplete = (word: string): boolean =>
+    word === words.at(-1) && word.length < MIN_WHOLE_WORD_LENGTH;
+  return [
+    words.map((word) => (isIncomplete(word) ? markWordStart(word) : markWholeWord(word))),
+    words.map(markWordStart),
+    words.map((word, index) => (index === 0 ? word : markWordStart(word))),
+  ];
 }
 
 /**
