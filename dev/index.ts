@@ -3,7 +3,8 @@ import { registerRootComponent } from 'expo';
 
 import { createBrowserServices } from './browser/browserServices';
 import { createSimulator } from './simulator/createSimulator';
-import { mountSimulatorPage, selectPageLayout } from './simulator/panel/mountSimulatorPage';
+import { isAppFrame, selectPageLayout } from './simulator/pageLayout';
+import { mountSimulatorPage } from './simulator/panel/mountSimulatorPage';
 
 const pageLayout = selectPageLayout();
 
@@ -11,7 +12,7 @@ const pageLayout = selectPageLayout();
 if (pageLayout !== 'framed') {
   const { api, device } = createSimulator();
   window.simulator = api;
-  window.parent.simulator = api;
+  if (isAppFrame()) window.parent.simulator = api;
   registerRootComponent(createApp(createBrowserServices(device)));
 }
 if (pageLayout !== 'hidden') mountSimulatorPage(pageLayout);

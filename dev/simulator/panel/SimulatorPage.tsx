@@ -1,5 +1,6 @@
 import { type CSSProperties, type ReactElement, useState } from 'react';
 
+import { APP_FRAME_NAME } from '../pageLayout';
 import { MailSection } from './MailSection';
 import { OutputSection } from './OutputSection';
 import { PlaybackSection } from './PlaybackSection';
@@ -25,7 +26,7 @@ export function SimulatorPage({ frameUrl }: { frameUrl: string | null }): ReactE
     <div className="simulator">
       {frameUrl !== null && (
         <div className="simulator-device" style={screenStyle}>
-          <iframe title="Chockmark" src={frameUrl} />
+          <iframe name={APP_FRAME_NAME} title="Chockmark" src={frameUrl} />
         </div>
       )}
       <aside className="simulator-panel" aria-label="Simulator" data-expanded={isExpanded}>
