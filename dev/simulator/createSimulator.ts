@@ -1,14 +1,15 @@
 import type { GpsFix } from '@chockmark/core/geo/fix';
+import { parseTrackCsv } from '@chockmark/core/tracks/trackCsv';
 import { Mutex } from 'async-mutex';
 import { createStore, get, set } from 'idb-keyval';
 
 import { fetchMailbox, postFailureMode } from './fakeBackendControl';
+import { SCENARIOS } from './scenarioCatalog';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
 import type { SimulatorApi, SimulatorState } from './simulatorApi';
 import { createSimulatorStore } from './simulatorStore';
 import { createTrack, type Track } from './track';
 import { TrackPlayer } from './TrackPlayer';
-import { readTrackFixes, SCENARIOS } from './trackSources';
 
 const REAL_TIME_STEP_MS = 200;
 /** Browsers throttle timers in a hidden tab and stop them in standby. The excess is not simulated. */
@@ -80,9 +81,10 @@ export function createSimulator(): { api: SimulatorApi; device: SimulatedDevice 
 
   const api: SimulatorApi = {
     loadFixes,
-    loadScenario: async (name) => loadFixes(SCENARIOS[name].createFixes(), SCENARIOS[name].label),
+    loadScenario: async (name) =>
+      loadFixes(SCENARIOS[name].createScenario({ startTimeMs: 0 }).fixes, SCENARIOS[name].label),
     loadTrackCsv: async (text, altitudeDatum, trackName) =>
-      loadFixes(readTrackFixes(text, altitudeDatum), trackName),
+      loadFixes(parseTrackCsv(text, altitudeDatum), trackName),
     play: () => mutex.runExclusive(() => player.play()),
     pause: () => mutex.runExclusive(() => player.pause()),
     setSpeedFactor: (speedFactor) => player.setSpeedFactor(speedFactor),

@@ -6,11 +6,12 @@ import type {
   NotificationAccess,
 } from '@chockmark/app/src/services/notifications/notificationScheduler';
 import type { GpsFix } from '@chockmark/core/geo/fix';
+import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
 
 import type { FailureMode, MailboxResponse } from '../backend/controlApi';
 
+/** All depart from EDMA. The cross-country lands at EDML; the circuits have two touch-and-goes and a full stop. */
 export type ScenarioName = 'cross-country' | 'circuits' | 'go-around';
-export type AltitudeDatum = 'msl' | 'ellipsoidal';
 
 export interface SimulatorSwitches {
   isGpsLost: boolean;

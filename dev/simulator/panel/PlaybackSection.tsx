@@ -1,9 +1,10 @@
 import { decodeText } from '@chockmark/core/text/decodeText';
+import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
 import { type ChangeEvent, type ReactElement, useState } from 'react';
 
-import type { AltitudeDatum, PlaybackState, ScenarioName } from '../simulatorApi';
+import { SCENARIOS } from '../scenarioCatalog';
+import type { PlaybackState, ScenarioName, SimulatorApi } from '../simulatorApi';
 import { MAX_SPEED_FACTOR } from '../TrackPlayer';
-import { SCENARIOS } from '../trackSources';
 import { SelectField } from './SelectField';
 import type { SectionProps } from './useSimulator';
 
@@ -24,6 +25,12 @@ function describeProgress({ trackName, elapsedMs, durationMs }: PlaybackState): 
 export function PlaybackSection({ state: { playback }, runAction }: SectionProps): ReactElement {
   const [altitudeDatum, setAltitudeDatum] = useState<AltitudeDatum>('msl');
   const isPlaying = playback.status === 'playing';
+
+  async function togglePlayback(simulator: SimulatorApi): Promise<void> {
+    if (isPlaying) return simulator.pause();
+    if (playback.trackName === null) await simulator.loadScenario('cross-country');
+    await simulator.play();
+  }
 
   async function loadTrackFile({ target }: ChangeEvent<HTMLInputElement>): Promise<void> {
     const file = target.files?.[0];
@@ -72,10 +79,7 @@ export function PlaybackSection({ state: { playback }, runAction }: SectionProps
       <progress aria-label="Track progress" value={playback.elapsedMs} max={playback.durationMs || 1} />
       <p>{describeProgress(playback)}</p>
       <div className="simulator-buttons">
-        <button
-          className="simulator-primary"
-          onClick={() => runAction((simulator) => (isPlaying ? simulator.pause() : simulator.play()))}
-        >
+        <button className="simulator-primary" onClick={() => runAction(togglePlayback)}>
           {isPlaying ? 'Pause' : 'Play'}
         </button>
       </div>
