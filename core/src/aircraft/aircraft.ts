@@ -32,3 +32,8 @@ export type Aircraft = z.infer<typeof aircraftSchema>;
 export function normalizeTailNumber(tailNumber: string): string {
   return tailNumber.toUpperCase().replace(/[\s-]/g, '');
 }
+
+/** Returns `D-ABCD · Piper PA-28`, or the tail number alone if the type is empty. */
+export function getAircraftLabel({ tailNumber, type }: Pick<Aircraft, 'tailNumber' | 'type'>): string {
+  return type ? `${tailNumber} · ${type}` : tailNumber;
+}

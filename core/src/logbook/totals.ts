@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Flight } from './flight';
 import { getBlockMinutes, getFlightMinutes } from './flightTimes';
+import { getPilotLandingCount } from './logbookDetailsValues';
 
 export const totalsSchema = z.object({
   entryCount: z.int(),
@@ -40,7 +41,7 @@ export function getEntryTotals(flight: Flight): Totals {
     entryCount: 1,
     flightMinutes: flightMinutes ?? 0,
     blockMinutes: blockMinutes ?? 0,
-    landingCount: flight.landingCount,
+    landingCount: getPilotLandingCount(flight),
     missingFlightTimeCount: Number(flightMinutes === null),
     missingBlockTimeCount: Number(blockMinutes === null),
   };

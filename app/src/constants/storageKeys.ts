@@ -1,0 +1,21 @@
+export const MANIFEST_KEY = 'chockmark:manifest';
+
+/** A document's keys are `chockmark:document:<name>:<revision>:<chunk index>`. */
+export const DOCUMENT_KEY_PREFIX = 'chockmark:document:';
+
+export const DOCUMENT_NAMES = {
+  settings: 'settings',
+  aircraft: 'aircraft',
+  userAirfields: 'airfields',
+  run: 'run',
+  outbox: 'outbox',
+} as const;
+
+/** Followed by an aircraft id. */
+export const CHECKLISTS_DOCUMENT_PREFIX = 'checklists/';
+
+/** Followed by a month as `YYYY-MM`. */
+export const FLIGHTS_DOCUMENT_PREFIX = 'flights/';
+
+export const PHOTO_DIRECTORY = 'photos';
+export const TRACK_DIRECTORY = 'tracks';

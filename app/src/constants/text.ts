@@ -1,0 +1,2 @@
+/** Displayed in place of an unknown value. */
+export const MISSING_VALUE = '–';

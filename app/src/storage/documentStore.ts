@@ -1,0 +1,128 @@
+import type { Totals } from '@chockmark/core/logbook/totals';
+
+import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY } from '../constants/storageKeys';
+import type { KeyValueStore } from '../services/key-value/keyValueStore';
+import { getChunkKey, getChunkKeys, type Manifest, parseManifest, rebuildManifest } from './manifest';
+
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays below Android's 2 MB row limit. */
+export const MAX_CHUNK_LENGTH = 500_000;
+
+export interface DocumentChange {
+  /** Null removes the document. */
+  text: string | null;
+  totals?: Totals;
+}
+
+export type DocumentChanges = ReadonlyMap<string, DocumentChange>;
+
+function splitIntoChunks(text: string): string[] {
+  const chunks: string[] = [];
+  let start = 0;
+  do {
+    const splitsSurrogatePair = (text.codePointAt(start + MAX_CHUNK_LENGTH - 1) ?? 0) > 0xffff;
+    const end = start + MAX_CHUNK_LENGTH - Number(splitsSurrogatePair);
+    chunks.push(text.slice(start, end));
+    start = end;
+  } while (start < text.length);
+  return chunks;
+}
+
+/**
+ * Stores named texts with atomic multi-document commits: new values go under new keys, then one
+ * manifest write switches to them. The caller serialises calls to `commitChanges`.
+ */
+export class DocumentStore {
+  private manifest = rebuildManifest([]);
+  /** False while the stored manifest is absent or may differ from `manifest`. */
+  private isManifestStored = false;
+
+  constructor(private readonly keyValueStore: KeyValueStore) {}
+
+  async loadManifest(): Promise<void> {
+    const [manifestText, keys] = await Promise.all([
+      this.keyValueStore.getItem(MANIFEST_KEY),
+      this.keyValueStore.getAllKeys(),
+    ]);
+    const storedManifest = manifestText === null ? null : parseManifest(manifestText);
+    this.manifest = storedManifest ?? rebuildManifest(keys);
+    this.isManifestStored = storedManifest !== null;
+    if (!storedManifest) return;
+
+    const referencedKeys = new Set(
+      Object.entries(storedManifest.documents).flatMap(([name, entry]) => getChunkKeys(name, entry)),
+    );
+    await this.removeKeys(
+      keys.filter((key) => key.startsWith(DOCUMENT_KEY_PREFIX) && !referencedKeys.has(key)),
+    );
+  }
+
+  getEntries(): Manifest['documents'] {
+    return this.manifest.documents;
+  }
+
+  /** Returns null if the manifest lists no document `name`. A listed key that is missing reads as empty text. */
+  async readText(name: string): Promise<string | null> {
+    const entry = this.manifest.documents[name];
+    if (!entry) return null;
+    const chunks = await Promise.all(getChunkKeys(name, entry).map((key) => this.keyValueStore.getItem(key)));
+    return chunks.join('');
+  }
+
+  async commitChanges(changes: DocumentChanges): Promise<void> {
+    if (changes.size === 0) return;
+    // Without a stored manifest, the next launch would rebuild one from the keys of an interrupted commit.
+    if (!this.isManifestStored) await this.writeManifest(this.manifest);
+    if (!(await this.overwriteSingleKey(changes))) await this.writeRevision(changes);
+  }
+
+  /** A change to one existing key is atomic by itself, which makes an in-flight checkpoint a single write. */
+  private async overwriteSingleKey(changes: DocumentChanges): Promise<boolean> {
+    const [firstChange] = changes;
+    if (!firstChange || changes.size > 1) return false;
+    const [name, { text, totals }] = firstChange;
+    const entry = this.manifest.documents[name];
+    if (entry?.chunkCount !== 1 || totals || text === null || text.length > MAX_CHUNK_LENGTH) return false;
+    await this.keyValueStore.setItem(getChunkKey(name, entry.revision, 0), text);
+    return true;
+  }
+
+  private async writeRevision(changes: DocumentChanges): Promise<void> {
+    const revision = this.manifest.revision + 1;
+    const previousEntries = Object.entries(this.manifest.documents);
+    const documents = Object.fromEntries(previousEntries.filter(([name]) => !changes.has(name)));
+    const newValues = new Map<string, string>();
+    for (const [name, { text, totals }] of changes) {
+      if (text === null) continue;
+      const chunks = splitIntoChunks(text);
+      documents[name] = { revision, chunkCount: chunks.length, totals };
+      chunks.forEach((chunk, chunkIndex) => newValues.set(getChunkKey(name, revision, chunkIndex), chunk));
+    }
+    await this.writeValues(newValues);
+    await this.writeManifest({ ...this.manifest, revision, documents });
+    await this.removeKeys(
+      previousEntries.flatMap(([name, entry]) => (changes.has(name) ? getChunkKeys(name, entry) : [])),
+    );
+  }
+
+  private async writeValues(valuesByKey: ReadonlyMap<string, string>): Promise<void> {
+    try {
+      for (const [key, value] of valuesByKey) await this.keyValueStore.setItem(key, value);
+    } catch (error) {
+      // A partial write must not keep a full store full.
+      await this.removeKeys([...valuesByKey.keys()]);
+      throw error;
+    }
+  }
+
+  private async writeManifest(manifest: Manifest): Promise<void> {
+    this.isManifestStored = false;
+    await this.keyValueStore.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+    this.manifest = manifest;
+    this.isManifestStored = true;
+  }
+
+  /** A failure is ignored, because the next launch removes every unreferenced key. */
+  private async removeKeys(keys: readonly string[]): Promise<void> {
+    if (keys.length > 0) await this.keyValueStore.multiRemove(keys).catch(() => undefined);
+  }
+}

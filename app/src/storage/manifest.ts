@@ -1,0 +1,61 @@
+import { InputError } from '@chockmark/core/errors';
+import { totalsSchema } from '@chockmark/core/logbook/totals';
+import { z } from 'zod';
+
+import { DOCUMENT_KEY_PREFIX } from '../constants/storageKeys';
+import { parseRecord } from './recordCodec';
+
+export const STORAGE_FORMAT_VERSION = 1;
+
+const manifestEntrySchema = z.object({
+  revision: z.int(),
+  chunkCount: z.int().positive(),
+  /** Present for a month of flights, so that totals need no month to be read. */
+  totals: totalsSchema.optional(),
+});
+export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
+
+const versionSchema = z.object({ formatVersion: z.int() });
+
+const manifestSchema = versionSchema.extend({
+  revision: z.int(),
+  documents: z.record(z.string(), manifestEntrySchema),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export function getChunkKey(name: string, revision: number, chunkIndex: number): string {
+  return `${DOCUMENT_KEY_PREFIX}${name}:${revision}:${chunkIndex}`;
+}
+
+export function getChunkKeys(name: string, { revision, chunkCount }: ManifestEntry): string[] {
+  return Array.from({ length: chunkCount }, (_, chunkIndex) => getChunkKey(name, revision, chunkIndex));
+}
+
+/** Returns null if `text` is corrupt. Throws if a newer app version wrote it. */
+export function parseManifest(text: string): Manifest | null {
+  const manifest = parseRecord(text, manifestSchema);
+  const formatVersion =
+    (manifest ?? parseRecord(text, versionSchema))?.formatVersion ?? STORAGE_FORMAT_VERSION;
+  if (formatVersion > STORAGE_FORMAT_VERSION) {
+    throw new InputError('Your data was saved by a newer version of Chockmark. Update the app to open it.');
+  }
+  return manifest;
+}
+
+const CHUNK_KEY_PATTERN = new RegExp(`^${DOCUMENT_KEY_PREFIX}(.+):(\\d+):(\\d+)$`);
+
+/** Derives a manifest, without totals, from the highest revision of each document in `keys`. */
+export function rebuildManifest(keys: readonly string[]): Manifest {
+  const manifest: Manifest = { formatVersion: STORAGE_FORMAT_VERSION, revision: 0, documents: {} };
+  for (const key of keys) {
+    const [, name, revisionText, chunkIndexText] = CHUNK_KEY_PATTERN.exec(key) ?? [];
+    if (name === undefined) continue;
+    const entry = { revision: Number(revisionText), chunkCount: Number(chunkIndexText) + 1 };
+    const known = manifest.documents[name];
+    if (!known || (entry.revision - known.revision || entry.chunkCount - known.chunkCount) > 0) {
+      manifest.documents[name] = entry;
+    }
+    manifest.revision = Math.max(manifest.revision, entry.revision);
+  }
+  return manifest;
+}

@@ -1,0 +1,55 @@
+import type { Totals } from '@chockmark/core/logbook/totals';
+import type { z } from 'zod';
+
+/** A named list of records. It is stored as JSON Lines, so that a corrupt record hides no other. */
+export interface DocumentDefinition<Item> {
+  name: string;
+  schema: z.ZodType<Item>;
+  /** Returns a smaller form of `record` that `schema` parses to the same value. */
+  compactRecord?(record: Item): unknown;
+  getTotals?(records: readonly Item[]): Totals;
+}
+
+export interface DocumentContent<Item = unknown> {
+  records: readonly Item[];
+  /** Lines that are not JSON or fail the schema. Every later write carries them over unchanged. */
+  unreadableLines: readonly string[];
+}
+
+/** Returns null if `text` is not JSON or fails `schema`. */
+export function parseRecord<Item>(text: string, schema: z.ZodType<Item>): Item | null {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+/** Throws if `record` fails the document's schema, because it could not be read back. */
+export function serializeRecord<Item>(document: DocumentDefinition<Item>, record: Item): string {
+  const validRecord = document.schema.parse(record);
+  return JSON.stringify(document.compactRecord?.(validRecord) ?? validRecord);
+}
+
+export function parseDocument<Item>(document: DocumentDefinition<Item>, text: string): DocumentContent<Item> {
+  const records: Item[] = [];
+  const unreadableLines: string[] = [];
+  for (const line of text.split('\n')) {
+    const record = parseRecord(line, document.schema);
+    if (record === null) unreadableLines.push(line);
+    else records.push(record);
+  }
+  return { records, unreadableLines };
+}
+
+/** Returns null for a document without lines. */
+export function serializeDocument<Item>(
+  document: DocumentDefinition<Item>,
+  content: DocumentContent<Item>,
+): string | null {
+  const lines = [
+    ...content.records.map((record) => serializeRecord(document, record)),
+    ...content.unreadableLines,
+  ];
+  return lines.length > 0 ? lines.join('\n') : null;
+}
