@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '../theme/colors';
+import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
+import { createThemedStyles } from '../theme/theme';
+import { AppIcon, type IconName } from './AppIcon';
+import { Touchable } from './Touchable';
+
+interface AppIconButtonProps {
+  icon: IconName;
+  accessibleName: string;
+  onPress: () => void;
+  color?: ColorName;
+  isTinted?: boolean;
+  disabled?: boolean;
+}
+
+export function AppIconButton({
+  icon,
+  accessibleName,
+  onPress,
+  isTinted = false,
+  color = isTinted ? 'link' : 'text',
+  disabled = false,
+}: AppIconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, isTinted && styles.tinted, disabled && styles.disabled]}
+    >
+      <AppIcon name={icon} size={24} color={color} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
+  tinted: { backgroundColor: colors.primaryContainer },
+  disabled: { opacity: 0.35 },
+}));

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../theme/theme';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+import { type Tone, TONE_COLORS } from './tone';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  maxFontScale?: number;
+}
+
+export function Badge({ label, tone = 'info', icon, maxFontScale }: BadgeProps): ReactElement {
+  const { background, foreground } = TONE_COLORS[tone];
+  const backgroundColor = useColors()[background];
+  return (
+    <View style={[styles.badge, { backgroundColor }]}>
+      {icon && <AppIcon name={icon} size={16} color={foreground} />}
+      <AppText
+        variant="captionStrong"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    borderRadius: 8,
+  },
+  label: { flexShrink: 1 },
+});

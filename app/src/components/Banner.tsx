@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
+import { useColors } from '../theme/theme';
+import { AppButton } from './AppButton';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppIconButton } from './AppIconButton';
+import { AppText } from './AppText';
+import { type Tone, TONE_COLORS } from './tone';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-circle-outline',
+  error: 'alert-circle-outline',
+};
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+}
+
+export function Banner({
+  tone = 'info',
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  action,
+  onDismiss,
+}: BannerProps): ReactElement {
+  const { background, foreground } = TONE_COLORS[tone];
+  const backgroundColor = useColors()[background];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor }]}
+    >
+      <AppIcon name={icon} color={foreground} />
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          {title ? (
+            <AppText variant="detailStrong" color={foreground}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? <AppText variant="detail">{message}</AppText> : null}
+        </View>
+        {action && <AppButton variant="text" {...action} style={styles.action} />}
+      </View>
+      {onDismiss && <AppIconButton icon="close" accessibleName="Dismiss" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingRight: 4,
+    borderRadius: RADII.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 180, padding: 10 },
+  action: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', paddingHorizontal: 8 },
+});

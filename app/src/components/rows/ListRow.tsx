@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import { GUTTER } from '../../theme/layout';
+import { AppIcon, type IconName } from '../AppIcon';
+import { AppText } from '../AppText';
+import { IconTile } from '../IconTile';
+import type { Tone } from '../tone';
+import { Touchable } from '../Touchable';
+
+export interface RowLabelProps {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+interface ListRowProps extends RowLabelProps, AccessibilityProps {
+  value?: string;
+  /** Replaces the chevron of a pressable row; null shows nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  tone,
+  value,
+  onPress,
+  trailing = onPress && <AppIcon name="chevron-right" />,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <AppText color={tone === 'error' ? 'errorText' : 'text'} style={styles.wrappingText}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText variant="detail" color="mutedText" style={styles.wrappingText}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
+        {description ? (
+          <AppText variant="caption" color="mutedText">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  wrappingText: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
+import { dismissSnackbar, useSnackbarStore } from './snackbarStore';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 10_000;
+
+export function SnackbarHost(): ReactElement | null {
+  const { sequenceNumber, text, action } = useSnackbarStore();
+  if (!useIsFocused() || text === null) return null;
+  return (
+    <Snackbar
+      key={sequenceNumber}
+      visible
+      action={action && { ...action, contentStyle: styles.action }}
+      duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      onDismiss={dismissSnackbar}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
+  snackbar: { margin: 0, borderRadius: RADII.control },
+  action: { minHeight: MIN_TOUCH_SIZE },
+});

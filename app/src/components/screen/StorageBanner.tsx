@@ -1,0 +1,62 @@
+import { formatCount } from '@chockmark/core/text/formatCount';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { createTextFile } from '../../services/files/fileExchange';
+import type { DatabaseState } from '../../storage/database';
+import { useDatabaseState } from '../../storage/hooks';
+import { Banner } from '../Banner';
+import { ContentColumn } from './ContentColumn';
+
+const useDismissedRecordCount = create<number>(() => 0);
+
+function countUnreadableRecords({ contents }: DatabaseState): number {
+  return Object.values(contents).reduce((count, { unreadableLines }) => count + unreadableLines.length, 0);
+}
+
+function formatUnreadableRecords({ contents }: DatabaseState): string {
+  return Object.entries(contents)
+    .flatMap(([name, { unreadableLines }]) => unreadableLines.map((line) => `${name}\t${line}\n`))
+    .join('');
+}
+
+/** Reports a failed write, or else stored records that cannot be read. */
+export function StorageBanner(): ReactElement | null {
+  const { database, services } = useRuntime();
+  const hasUnsavedChanges = useDatabaseState((state) => state.hasUnsavedChanges);
+  const unreadableCount = useDatabaseState(countUnreadableRecords);
+  const dismissedCount = useDismissedRecordCount();
+  const exportAction = useAsyncAction(() =>
+    services.fileExchange.shareFile(
+      createTextFile('damaged-records.txt', 'text/plain', formatUnreadableRecords(database.store.getState())),
+    ),
+  );
+  if (!hasUnsavedChanges && unreadableCount <= dismissedCount) return null;
+  return (
+    <ContentColumn style={styles.container}>
+      {hasUnsavedChanges ? (
+        <Banner
+          tone="error"
+          title="Not saved yet"
+          message="Keep Chockmark open and free some storage. It keeps trying."
+          action={{ label: 'Retry', onPress: () => void database.retryUnsavedChanges() }}
+        />
+      ) : (
+        <Banner
+          tone="warning"
+          title={`${formatCount(unreadableCount, 'saved record')} could not be read`}
+          message={
+            exportAction.errorMessage ?? 'The damaged data is kept on the phone, and you can export it.'
+          }
+          action={{ label: 'Export', onPress: exportAction.run }}
+          onDismiss={() => useDismissedRecordCount.setState(unreadableCount)}
+        />
+      )}
+    </ContentColumn>
+  );
+}
+
+const styles = StyleSheet.create({ container: { paddingBottom: 8 } });

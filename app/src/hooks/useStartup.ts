@@ -1,0 +1,41 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { ICON_FONT_ASSETS } from '../components/AppIcon';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { FONT_ASSETS } from '../theme/typography';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface Startup {
+  isFinished: boolean;
+  failure: { error: unknown } | null;
+  retryStartup: () => void;
+}
+
+/** Holds the splash screen until fonts and stored data are ready. A font failure leaves the system font. */
+export function useStartup(): Startup {
+  const { waitUntilReady } = useRuntime();
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const [attemptNumber, setAttemptNumber] = useState(1);
+  const [outcome, setOutcome] = useState<Pick<Startup, 'failure'> | null>(null);
+  const isFinished = outcome !== null && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    waitUntilReady().then(
+      () => setOutcome({ failure: null }),
+      (error: unknown) => setOutcome({ failure: { error } }),
+    );
+  }, [waitUntilReady, attemptNumber]);
+
+  useEffect(() => {
+    if (isFinished) SplashScreen.hide();
+  }, [isFinished]);
+
+  return {
+    isFinished,
+    failure: outcome?.failure ?? null,
+    retryStartup: () => setAttemptNumber(attemptNumber + 1),
+  };
+}

@@ -1,0 +1,66 @@
+export const DAY_COLORS = {
+  background: '#FAF8F5',
+  surface: '#FFFFFF',
+  text: '#1F2937',
+  mutedText: '#6B7280',
+  outline: '#E5E7EB',
+  /** Borders of inputs and tracks of switches, which need 3:1 against the surface. */
+  controlOutline: '#8A919E',
+  primary: '#0077CC',
+  onPrimary: '#FFFFFF',
+  /** For icons and charts; too light for text. */
+  accent: '#3B82F6',
+  primaryContainer: '#EFF6FF',
+  /** Links, and text on `primaryContainer`. */
+  link: '#1E40AF',
+  reminder: '#FF7A00',
+  onReminder: '#111827',
+  warningContainer: '#FFF4E5',
+  warningText: '#9A3412',
+  success: '#15803D',
+  successContainer: '#F0FDF4',
+  emergency: '#DC2626',
+  emergencyDark: '#B91C1C',
+  errorContainer: '#FEF2F2',
+  errorText: '#D11A2A',
+  inverseSurface: '#1F1F1F',
+  onInverseSurface: '#FFFFFF',
+  inverseLink: '#93C5FD',
+  inverseSuccess: '#34D399',
+  backdrop: 'rgba(17, 24, 39, 0.6)',
+  skyTop: '#7DB4FB',
+  skyBottom: '#2F62BD',
+  photoScrim: 'rgba(10, 20, 45, 0.88)',
+  photoScrimClear: 'rgba(10, 20, 45, 0)',
+  /** Scanners need dark modules on a light ground in both themes. */
+  qrForeground: '#111827',
+  qrBackground: '#FFFFFF',
+  transparent: 'transparent',
+};
+
+export type Colors = typeof DAY_COLORS;
+export type ColorName = keyof Colors;
+
+export const NIGHT_COLORS: Colors = {
+  ...DAY_COLORS,
+  background: '#111111',
+  surface: '#1F1F1F',
+  text: '#E5E7EB',
+  mutedText: '#9CA3AF',
+  outline: '#333333',
+  controlOutline: '#6B7280',
+  primary: '#1E40AF',
+  accent: '#60A5FA',
+  primaryContainer: '#172554',
+  link: '#93C5FD',
+  warningContainer: '#3B2410',
+  warningText: '#FDBA74',
+  success: '#34D399',
+  successContainer: '#0B2E22',
+  errorContainer: '#3B1515',
+  errorText: '#F87171',
+  inverseSurface: '#333333',
+  backdrop: 'rgba(0, 0, 0, 0.72)',
+  skyTop: '#1E3A8A',
+  skyBottom: '#172554',
+};
