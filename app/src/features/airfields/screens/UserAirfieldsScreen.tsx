@@ -1,0 +1,82 @@
+import type { Airfield } from '@chockmark/core/airfields/airfield';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppIconButton } from '../../../components/AppIconButton';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/rows/ListRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { Screen } from '../../../components/screen/Screen';
+import { showSnackbar } from '../../../components/screen/snackbarStore';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { selectUserAirfields, userAirfieldsDocument } from '../../../storage/airfieldRepository';
+import { useDatabaseState } from '../../../storage/hooks';
+import { putRecord, removeRecord } from '../../../storage/records';
+import { UserAirfieldSheet } from '../components/UserAirfieldSheet';
+import { getAirfieldLabel } from '../services/airfieldLabel';
+
+function describePosition({ lat, lon, elevationFt }: Airfield): string {
+  return `${lat.toFixed(4)}, ${lon.toFixed(4)}${elevationFt === null ? '' : ` · ${elevationFt} ft`}`;
+}
+
+export function UserAirfieldsScreen(): ReactElement {
+  const { database } = useRuntime();
+  const airfields = useDatabaseState(selectUserAirfields);
+  const [editedAirfield, setEditedAirfield] = useState<Partial<Airfield> | null>(null);
+  const closeSheet = (): void => setEditedAirfield(null);
+
+  const deleteAirfield = async (airfield: Airfield): Promise<void> => {
+    await database.runTransaction((transaction) =>
+      removeRecord(transaction, userAirfieldsDocument, airfield.id),
+    );
+    showSnackbar(`${airfield.ident} deleted`, {
+      label: 'Undo',
+      onPress: () =>
+        database.runTransaction((transaction) => putRecord(transaction, userAirfieldsDocument, airfield)),
+    });
+  };
+
+  return (
+    <Screen
+      title="My airfields"
+      addButton={{ accessibleName: 'Add airfield', onPress: () => setEditedAirfield({}) }}
+    >
+      {airfields.length === 0 ? (
+        <EmptyState
+          icon="map-marker-plus-outline"
+          title="Add a missing airfield"
+          message="A strip that you add is found by the search, the nav panel and the automatic log."
+        />
+      ) : (
+        <RowGroup>
+          {airfields.map((airfield) => (
+            <ListRow
+              key={airfield.id}
+              title={getAirfieldLabel(airfield)}
+              description={describePosition(airfield)}
+              trailing={
+                <View style={styles.buttons}>
+                  <AppIconButton
+                    icon="pencil-outline"
+                    accessibleName={`Edit ${airfield.ident}`}
+                    onPress={() => setEditedAirfield(airfield)}
+                  />
+                  <AppIconButton
+                    icon="trash-can-outline"
+                    accessibleName={`Delete ${airfield.ident}`}
+                    onPress={() => deleteAirfield(airfield)}
+                  />
+                </View>
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      {editedAirfield && (
+        <UserAirfieldSheet airfield={editedAirfield} onSaved={closeSheet} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', marginRight: -8 } });

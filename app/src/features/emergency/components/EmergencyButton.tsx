@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { AppButton } from '../../../components/AppButton';
+import { MIN_TOUCH_SIZE, RADII } from '../../../theme/layout';
+import { openEmergency } from '../store/emergencyStore';
+
+/** Above this scale the pill would leave no room for a title in a 320 px header. */
+const MAX_FONT_SCALE = 1.1;
+
+/** A pill for the header by default; `style` gives it another shape. */
+export function EmergencyButton({ style = styles.pill }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <AppButton
+      variant="emergency"
+      icon="alert"
+      label="Emergency"
+      maxFontScale={MAX_FONT_SCALE}
+      onPress={openEmergency}
+      style={style}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pill: { minHeight: MIN_TOUCH_SIZE, gap: 4, borderRadius: RADII.pill } });

@@ -1,0 +1,82 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppIconButton } from '../../../components/AppIconButton';
+import { AppText } from '../../../components/AppText';
+import { ContentColumn } from '../../../components/screen/ContentColumn';
+import { HEADER_HEIGHT } from '../../../theme/layout';
+import { useColors } from '../../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+
+interface EmergencyHeaderProps {
+  title: string;
+  subtitle: string;
+  onBack: () => void;
+  onChangeAircraft?: () => void;
+}
+
+export function EmergencyHeader({
+  title,
+  subtitle,
+  onBack,
+  onChangeAircraft,
+}: EmergencyHeaderProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={[colors.emergency, colors.emergencyDark]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={{ paddingTop: insets.top }}
+    >
+      <StatusBar style="light" />
+      <ContentColumn style={styles.row}>
+        <AppIconButton icon="arrow-left" accessibleName="Back" color="onPrimary" onPress={onBack} />
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            aria-level={1}
+            variant="pageTitle"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <AppText
+            variant="detail"
+            color="onPrimary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {subtitle}
+          </AppText>
+        </View>
+        {onChangeAircraft && (
+          <AppIconButton
+            icon="swap-horizontal"
+            accessibleName="Change aircraft"
+            color="onPrimary"
+            onPress={onChangeAircraft}
+          />
+        )}
+      </ContentColumn>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -12,
+    paddingVertical: 14,
+  },
+  titles: { flex: 1, gap: 2 },
+  title: { lineHeight: 32 },
+});

@@ -1,0 +1,91 @@
+import { getAircraftLabel } from '@chockmark/core/aircraft/aircraft';
+import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '../../../components/Banner';
+import { RadioGroup } from '../../../components/rows/RadioGroup';
+import { ContentColumn } from '../../../components/screen/ContentColumn';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useAircraft, useAircraftList } from '../../../storage/hooks';
+import { CARD_GAP, GUTTER } from '../../../theme/layout';
+import { createThemedStyles } from '../../../theme/theme';
+import { EmergencyChecklist } from '../components/EmergencyChecklist';
+import { EmergencyHeader } from '../components/EmergencyHeader';
+import { NearestAirfieldCard } from '../components/NearestAirfieldCard';
+import { ScenarioGrid } from '../components/ScenarioGrid';
+import { useEmergencyScenarios } from '../hooks/useEmergencyScenarios';
+import { closeEmergency } from '../store/emergencyStore';
+
+type Page =
+  { type: 'picker' } | { type: 'aircraft-choice' } | { type: 'checklist'; checklist: ChecklistContent };
+
+const PICKER_PAGE: Page = { type: 'picker' };
+
+export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: string | null }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { wakeLock } = useRuntime().services;
+  const [page, setPage] = useState(PICKER_PAGE);
+  const [aircraftId, setAircraftId] = useState(initialAircraftId);
+  const aircraftList = useAircraftList();
+  const aircraft = useAircraft(aircraftId);
+  const { checklists, genericTemplateLabel } = useEmergencyScenarios(aircraft);
+
+  const goBack = (): void => (page.type === 'picker' ? closeEmergency() : setPage(PICKER_PAGE));
+  const selectAircraft = (id: string): void => {
+    setAircraftId(id);
+    setPage(PICKER_PAGE);
+  };
+  useHardwareBack(goBack);
+  useEffect(() => wakeLock.acquireLock(), [wakeLock]);
+
+  return (
+    <View style={styles.screen}>
+      <EmergencyHeader
+        title={page.type === 'checklist' ? page.checklist.title : 'Emergency'}
+        subtitle={aircraft ? getAircraftLabel(aircraft) : 'No aircraft selected'}
+        onBack={goBack}
+        onChangeAircraft={
+          page.type === 'picker' && aircraftList.length > 1
+            ? () => setPage({ type: 'aircraft-choice' })
+            : undefined
+        }
+      />
+      <ScrollView key={page.type} tabIndex={0}>
+        <ContentColumn style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
+          <NearestAirfieldCard />
+          {genericTemplateLabel && (
+            <Banner
+              tone="warning"
+              title={`Generic: ${genericTemplateLabel}`}
+              message="Your flight manual comes first."
+            />
+          )}
+          {page.type === 'picker' && (
+            <ScenarioGrid
+              checklists={checklists}
+              onSelect={(checklist) => setPage({ type: 'checklist', checklist })}
+            />
+          )}
+          {page.type === 'checklist' && <EmergencyChecklist items={page.checklist.items} />}
+          {page.type === 'aircraft-choice' && (
+            <RadioGroup
+              accessibleName="Aircraft"
+              choices={aircraftList.map((choice) => ({ value: choice.id, title: getAircraftLabel(choice) }))}
+              selectedValue={aircraftId}
+              onSelect={selectAircraft}
+            />
+          )}
+        </ContentColumn>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  content: { gap: CARD_GAP, paddingTop: GUTTER },
+}));

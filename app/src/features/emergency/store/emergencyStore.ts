@@ -1,0 +1,13 @@
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+export const useEmergencyStore = create<{ isOpen: boolean }>(() => ({ isOpen: false }));
+
+export function openEmergency(): void {
+  Keyboard.dismiss();
+  useEmergencyStore.setState({ isOpen: true });
+}
+
+export function closeEmergency(): void {
+  useEmergencyStore.setState({ isOpen: false });
+}

@@ -1,0 +1,80 @@
+import { SPEED_UNIT_LABELS } from '@chockmark/core/geo/units';
+import type { GpsFix } from '@chockmark/core/geo/fix';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { ListRow } from '../../../components/rows/ListRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { Screen } from '../../../components/screen/Screen';
+import { Section } from '../../../components/Section';
+import { StatCards } from '../../../components/StatCards';
+import { MISSING_VALUE } from '../../../constants/text';
+import { useSetting } from '../../../storage/hooks';
+import { getAirfieldLabel } from '../../airfields/services/airfieldLabel';
+import { BearingCard } from '../components/BearingCard';
+import { LocationAccessBanner } from '../components/LocationAccessBanner';
+import { MovingMapButton } from '../components/MovingMapButton';
+import { useNavigationValues } from '../hooks/useNavigationValues';
+import { formatBearing, formatDistance, formatSpeed, formatWholeNumber } from '../services/formatNavigation';
+
+const LISTED_AIRFIELD_COUNT = 5;
+
+function formatAccuracy({ hAccM, vAccM }: GpsFix): string {
+  const formatError = (errorM: number | null): string =>
+    errorM === null ? MISSING_VALUE : `±${formatWholeNumber(errorM)} m`;
+  return `GPS ${formatError(hAccM)} · vertical ${formatError(vAccM)}`;
+}
+
+/** Serves both the Nav tab and the stack route that the flight view opens. */
+export function NavPanelScreen(): ReactElement {
+  const units = useSetting('units');
+  const values = useNavigationValues(LISTED_AIRFIELD_COUNT, useIsFocused());
+  const isMuted = !values?.isAccurate;
+  const nextAirfields = values?.nearestAirfields.slice(1) ?? [];
+  return (
+    <Screen title="Nav" subtitle={values ? formatAccuracy(values.fix) : 'No position'}>
+      <LocationAccessBanner reason="Your position gives the nearest airfield, speed and track. It never leaves the phone." />
+      {values && isMuted && (
+        <Banner tone="warning" title="Poor GPS accuracy" message="Do not rely on these values." />
+      )}
+      <BearingCard values={values} units={units} />
+      <StatCards
+        isMuted={isMuted}
+        stats={[
+          {
+            label: 'Ground speed',
+            value: formatSpeed(values?.groundSpeedKt, units),
+            unit: SPEED_UNIT_LABELS[units],
+          },
+          { label: 'Magnetic track', value: formatBearing(values?.magneticTrackDeg) },
+        ]}
+      />
+      <StatCards
+        isMuted={isMuted}
+        stats={[{ label: 'GPS altitude', value: formatWholeNumber(values?.altitudeFt), unit: 'ft MSL' }]}
+      />
+      <MovingMapButton />
+      {nextAirfields.length > 0 && (
+        <Section title="Next nearest">
+          <RowGroup>
+            {nextAirfields.map(({ airfield, magneticBearingDeg, distanceNm }) => (
+              <ListRow
+                key={airfield.id}
+                title={getAirfieldLabel(airfield)}
+                trailing={
+                  <AppText
+                    variant="figureSmall"
+                    color={isMuted ? 'mutedText' : 'text'}
+                    align="right"
+                  >{`${formatBearing(magneticBearingDeg)}\n${formatDistance(distanceNm, units)} ${units}`}</AppText>
+                }
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}
