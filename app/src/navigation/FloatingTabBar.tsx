@@ -1,0 +1,83 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement, use, useLayoutEffect } from 'react';
+import { View } from 'react-native';
+
+import { AppIcon, type IconName } from '../components/AppIcon';
+import { AppText } from '../components/AppText';
+import { Touchable } from '../components/Touchable';
+import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
+import { RADII, SHADOWS, TAB_BAR } from '../theme/layout';
+import { createThemedStyles } from '../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import type { TabRoutes } from './routes';
+
+export const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
+  { name: 'Aircraft', icon: 'airplane' },
+  { name: 'Nav', icon: 'compass-outline' },
+  { name: 'Log', icon: 'book-open-variant' },
+  { name: 'Settings', icon: 'cog-outline' },
+];
+
+const COMPACT_TAB_BAR = { height: 54, bottomMargin: 6 };
+
+export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { height, bottomMargin } = useIsCompactHeight() ? COMPACT_TAB_BAR : TAB_BAR;
+  const bottom = insets.bottom + bottomMargin;
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  useLayoutEffect(() => reportHeight?.(bottom + height), [reportHeight, bottom, height]);
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <View role="tablist" style={[styles.pill, { height }]}>
+        {TABS.map(({ name, icon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={name}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <AppIcon name={icon} size={26} color={isSelected ? 'accent' : 'mutedText'} />
+              {isSelected && (
+                <AppText
+                  variant="captionStrong"
+                  color="link"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  style={styles.label}
+                >
+                  {name}
+                </AppText>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    position: 'absolute',
+    left: TAB_BAR.sideMargin,
+    right: TAB_BAR.sideMargin,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    width: '100%',
+    maxWidth: TAB_BAR.maxWidth,
+    flexDirection: 'row',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+  label: { fontSize: 11, lineHeight: 15 },
+}));

@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
+
+import { ModalBackground } from '../components/modals/ModalBackground';
+import { IntroductionScreen } from '../features/introduction/screens/IntroductionScreen';
+import { useSetting } from '../storage/hooks';
+import { useColors } from '../theme/theme';
+import { FloatingTabBar, TABS } from './FloatingTabBar';
+import type { StackRoutes, TabRoutes } from './routes';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+/** The import preview is the only screen that another app can open. */
+const LINKING: LinkingOptions<StackRoutes> = {
+  prefixes: ['chockmark://'],
+  config: { initialRouteName: 'Tabs', screens: { ImportByCode: 'import/:code?' } },
+};
+
+function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <FloatingTabBar {...props} />}>
+      {TABS.map(
+        ({ name }) =>
+          TAB_SCREENS[name] && <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} />,
+      )}
+    </Tabs.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { background } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  if (!useSetting('introductionCompleted')) return <IntroductionScreen />;
+  return (
+    <ModalBackground>
+      <NavigationContainer theme={theme} linking={LINKING} documentTitle={{ enabled: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(STACK_SCREENS).map(([name, component]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackRoutes}
+              component={component as ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ModalBackground>
+  );
+}

@@ -1,0 +1,35 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Aircraft: undefined;
+  Nav: undefined;
+  Log: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  About: undefined;
+  AircraftEditor: { aircraftId: string | null };
+  Backup: undefined;
+  ChecklistLibrary: { aircraftId: string };
+  DetectionSettings: undefined;
+  EntryEditor: { flight: { id: string; date: string } | null };
+  Flight: undefined;
+  ImportByCode: { aircraftId?: string; code?: string };
+  LogbookImport: undefined;
+  MovingMapSettings: undefined;
+  NavPanel: undefined;
+  Outbox: undefined;
+  SendLog: { flights: { id: string; date: string }[] | null };
+  StartingTotals: undefined;
+  TimerSettings: undefined;
+  UserAirfields: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+
+import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
+import { NavPanelScreen } from '../features/nav-panel/screens/NavPanelScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { StartingTotalsScreen } from '../features/settings/screens/StartingTotalsScreen';
+import { UserAirfieldsScreen } from '../features/airfields/screens/UserAirfieldsScreen';
+import type { StackRoutes, StackScreenProps, TabRoutes } from './routes';
+
+export const TAB_SCREENS: { [Name in keyof TabRoutes]?: ComponentType } = {
+  Nav: NavPanelScreen,
+  Settings: SettingsScreen,
+};
+
+export const STACK_SCREENS: {
+  [Name in Exclude<keyof StackRoutes, 'Tabs'>]?: ComponentType<StackScreenProps<Name>>;
+} = {
+  About: AboutScreen,
+  MovingMapSettings: MovingMapSettingsScreen,
+  NavPanel: NavPanelScreen,
+  StartingTotals: StartingTotalsScreen,
+  UserAirfields: UserAirfieldsScreen,
+};

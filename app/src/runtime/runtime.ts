@@ -1,0 +1,13 @@
+import type { AppServices } from '../services/appServices';
+import { type BaseRuntime, createBaseRuntime } from './baseRuntime';
+
+/** The app without its views. A headless background start uses nothing else. */
+export interface AppRuntime extends BaseRuntime {
+  /** Resolves once the first screen can be rendered. After a failure, the next call tries again. */
+  waitUntilReady: () => Promise<void>;
+}
+
+export function createRuntime(services: AppServices): AppRuntime {
+  const base = createBaseRuntime(services);
+  return { ...base, waitUntilReady: base.waitUntilDatabaseOpen };
+}
