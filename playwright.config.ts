@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from './test/browser/support/chromium';
+
+const port = Number(process.env.BROWSER_TEST_PORT ?? 8090);
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '100%',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  // `npm run test:browser` exports the dev entry to dev/dist first.
+  webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`, url: baseURL },
+});

@@ -1,0 +1,16 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Selects the Chromium at `CHROMIUM_PATH`, else the one on `PATH`. Throws if there is none. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : EXECUTABLE_NAMES;
+  const executablePath = candidates.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `Chromium was not found (tried ${candidates.join(', ')}). Install it, or set CHROMIUM_PATH to its executable.`,
+    );
+  }
+  return { executablePath };
+}
