@@ -1,7 +1,6 @@
 import { createApp } from '@chockmark/app/src/createApp';
 import { registerRootComponent } from 'expo';
 
-import { createBrowserServices } from './browser/browserServices';
 import { createSimulator } from './simulator/createSimulator';
 import { isAppFrame, selectPageLayout } from './simulator/pageLayout';
 import { mountSimulatorPage } from './simulator/panel/mountSimulatorPage';
@@ -10,9 +9,9 @@ const pageLayout = selectPageLayout();
 
 // The `framed` page runs no app itself: its frame loads this entry again with the `hidden` layout.
 if (pageLayout !== 'framed') {
-  const { api, device } = createSimulator();
+  const { api, services } = createSimulator();
   window.simulator = api;
   if (isAppFrame()) window.parent.simulator = api;
-  registerRootComponent(createApp(createBrowserServices(device)));
+  registerRootComponent(createApp(services));
 }
 if (pageLayout !== 'hidden') mountSimulatorPage(pageLayout);

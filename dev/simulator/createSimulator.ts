@@ -1,8 +1,11 @@
+import type { AppServices } from '@chockmark/app/src/services/appServices';
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import { parseTrackCsv } from '@chockmark/core/tracks/trackCsv';
 import { Mutex } from 'async-mutex';
 import { createStore, get, set } from 'idb-keyval';
 
+import { createBrowserServices } from '../browser/browserServices';
+import { writeDemoData } from '../demo/writeDemoData';
 import { fetchMailbox, postFailureMode } from './fakeBackendControl';
 import { SCENARIOS } from './scenarioCatalog';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
@@ -56,13 +59,21 @@ function startRealTimeLoop(player: TrackPlayer, mutex: Mutex): void {
   }, REAL_TIME_STEP_MS);
 }
 
-export function createSimulator(): { api: SimulatorApi; device: SimulatedDevice } {
+async function restartWithDemoData(services: AppServices): Promise<void> {
+  await writeDemoData(services);
+  // The running app holds the previous manifest, and must not write it back before the page unloads.
+  services.keyValueStore.setItem = () => new Promise(() => undefined);
+  window.location.assign('/');
+}
+
+export function createSimulator(): { api: SimulatorApi; services: AppServices } {
   const store = createSimulatorStore(localStorage, readStartTimeMs());
   // A clock that follows real time catches up with the time during which the page was closed.
   store.setState(({ status, nowMs }) => ({
     nowMs: status === 'standing' ? Math.max(nowMs, Date.now()) : nowMs,
   }));
   const device = createSimulatedDevice(store);
+  const services = createBrowserServices(device);
   const player = new TrackPlayer(store, device);
   // A long track would exhaust localStorage, which also holds the app's data.
   const trackStore = createStore('chockmark-simulator', 'tracks');
@@ -94,8 +105,9 @@ export function createSimulator(): { api: SimulatorApi; device: SimulatedDevice 
     setSwitches: device.setSwitches,
     setBackendUrl: (backendUrl) => store.setState({ backendUrl }),
     getState: () => readState(device, player),
+    loadDemoData: () => mutex.runExclusive(() => restartWithDemoData(services)),
     getMailbox: () => fetchMailbox(device.getBackendUrl()),
     setMailFailureMode: (failureMode) => postFailureMode(device.getBackendUrl(), failureMode),
   };
-  return { api, device };
+  return { api, services };
 }

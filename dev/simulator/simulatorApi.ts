@@ -82,6 +82,8 @@ export interface SimulatorApi {
   /** Null selects the fake backend. */
   setBackendUrl(url: string | null): void;
   getState(): SimulatorState;
+  /** Adds three aircraft and a year of flights to the stored data, and restarts the app. */
+  loadDemoData(): Promise<void>;
 
   /** These two need the backend URL to be that of a fake backend. */
   getMailbox(): Promise<MailboxResponse>;

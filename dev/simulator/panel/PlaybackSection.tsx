@@ -82,6 +82,7 @@ export function PlaybackSection({ state: { playback }, runAction }: SectionProps
         <button className="simulator-primary" onClick={() => runAction(togglePlayback)}>
           {isPlaying ? 'Pause' : 'Play'}
         </button>
+        <button onClick={() => runAction((simulator) => simulator.loadDemoData())}>Load demo data</button>
       </div>
     </section>
   );

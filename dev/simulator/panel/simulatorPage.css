@@ -108,14 +108,11 @@ body.layout-framed #root {
 .simulator-panel button:hover {
   filter: brightness(1.15);
 }
-.simulator-panel button:disabled {
-  opacity: 0.6;
-  cursor: progress;
-}
 .simulator-panel button[aria-pressed='true'] {
   box-shadow: inset 0 0 0 2px #60a5fa;
 }
 .simulator-panel .simulator-primary {
+  flex-grow: 6;
   min-height: 38px;
   background: #0077cc;
   color: #fff;
