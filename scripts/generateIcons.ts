@@ -3,6 +3,8 @@ import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getChromiumLaunchOptions } from '../test/browser/support/chromium';
+
 const ASSET_DIRECTORY = path.join(__dirname, '../app/assets');
 const BRAND_BACKGROUND = 'background: #0077CC;';
 
@@ -44,7 +46,7 @@ function renderIconHtml(logoSvg: string, { logoPercent, style }: IconVariant): s
 
 async function generateIcons(): Promise<void> {
   const logoSvg = readFileSync(path.join(ASSET_DIRECTORY, 'logo.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     for (const variant of ICON_VARIANTS) {
       const page = await browser.newPage({ viewport: { width: variant.sizePx, height: variant.sizePx } });
