@@ -47,7 +47,8 @@ function detectDelimiter(source: string, isHeader: HeaderPredicate): string | nu
   let bestDelimiter: string | null = null;
   let maxCellCount = 0;
   let maxRowCount = MAX_PREAMBLE_ROW_COUNT;
-  for (const delimiter of CSV_DELIMITERS) {
+  const candidates = CSV_DELIMITERS.filter((delimiter) => source.includes(delimiter));
+  for (const delimiter of candidates.length > 0 ? candidates : [',']) {
     let rowCount = 0;
     Papa.parse<string[]>(source, {
       delimiter,

@@ -27,7 +27,7 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     [
       ...EMERGENCY_CATEGORY_KEYWORDS,
       'fires?|smoke|fumes|fail(ures?|s|ed)?|malfunctions?|faults?|inoperative|loss|lost|runaway|overspeed|overheat|blocked|blockage',
-      'forced|precautionary|ditching|(gear|wheels) up landing|flat( \\w+)? t[iy]re|without( \\w+)? (power|control)',
+      'forced|precautionary|ditching|(gear up|wheels up|power off) landing|flat( \\w+)? t[iy]re|without( \\w+)? (power|control)',
       'engine out|efato|oei|single engine (approach|landing|go around)|feather(ing)?|rough(ness)?|glide$',
       'restart|(air|hung) ?start|(start|shut ?down) in flight|in ?flight (engine )?(start|shut ?down)',
       'inadvertent|icing|spins?|spiral|upset|evacuation|monoxide|mayday|parachute|door open|open door',

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { InputError } from '../../errors';
 import { MAX_CHECKLIST_FILE_BYTES, readChecklistFile, readChecklistText } from './readChecklists';
 
@@ -14,7 +15,8 @@ describe('readChecklistFile', () => {
     ['latin1.txt', 'not UTF-8', 'Flaps - 10°'],
     ['empty.txt', 'empty', ''],
     ['blank.txt', 'No checklist was found', ' \n\n-----\n'],
-    ['header.csv', 'No checklist was found', 'Challenge,Response\n'],
+    ['unnamed.csv', 'Name its columns', 'Checklist,Response\nTaxi,ON'],
+    ['header.csv', 'the column “Challenge” is empty', 'Challenge,Response\n'],
     ['logbook.csv', 'Name its columns', 'Date,Aircraft,From,To,Off,On,Landings\n'],
     ['track.gpx', 'data of another program', '<?xml version="1.0"?>\n<gpx/>'],
     ['quote.csv', 'Line 2 has a cell', 'Item,Action\n"Fuel,ON\n'],
@@ -43,5 +45,42 @@ describe('readChecklistText', () => {
         { lineNumber: 3, reason: 'The response is longer than 500 characters' },
       ],
     });
+  });
+
+  it('imports or reports every word', () => {
+    const lineArbitrary = fc
+      .tuple(
+        fc.constantFrom('', '', '', '  ', '1. ', '2. ', '- ', '# ', 'NOTE: ', '.... ', '\f'),
+        fc.constantFrom(
+          '',
+          '',
+          'W@',
+          'w@',
+          'W@ - W@',
+          'W@ .... W@',
+          'W@\tW@',
+          'W@\tW@\tW@',
+          'W@:',
+          'W@ ....',
+          'W@ (w@',
+          'Taxi W@',
+          'Item\tAction',
+          'WARNING',
+          '-----',
+          '12',
+        ),
+      )
+      .map((parts) => parts.join(''));
+    fc.assert(
+      fc.property(fc.array(lineArbitrary, { maxLength: 20 }), (lines) => {
+        let wordCount = 0;
+        const text = [...lines, '', 'Cruise', '1. Trim .... SET']
+          .join('\n')
+          .replace(/@/g, () => `Q${wordCount++}Q`);
+        const output = JSON.stringify(readChecklistText(text));
+        expect((text.match(/Q\d+Q/g) ?? []).filter((word) => !output.includes(word))).toEqual([]);
+      }),
+      { numRuns: 1000 },
+    );
   });
 });

@@ -28,6 +28,7 @@ const ADVICE_BY_FILE_TYPE: Record<BinaryFileDescription, string> = {
 };
 
 const MARKUP_PATTERN = /^\s*(?:<[?!a-z]|\{\s*"|\[\s*\{)/i;
+const CODE_FENCE_PATTERN = /^```\w*$/gm;
 const MARKDOWN_TABLE_PATTERN = /\| ?:?-{3}/;
 
 /** Reads a text, CSV or Garmin .ace file. Throws an InputError that names the cause if it holds no checklist. */
@@ -62,7 +63,7 @@ export function readChecklistText(text: string): ChecklistImport {
 }
 
 function readText(rawText: string, isCsvFile: boolean): ImportDraft {
-  const text = normalizeLineEndings(rawText);
+  const text = normalizeLineEndings(rawText).replace(CODE_FENCE_PATTERN, '');
   if (text.includes('\0') || MARKUP_PATTERN.test(text)) {
     throw new InputError(`No checklist was found: this is data of another program. ${FORMAT_ADVICE}`);
   }

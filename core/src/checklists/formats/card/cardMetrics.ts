@@ -5,7 +5,7 @@ export const CARD_PAGE_SIZE = { width: 420, height: 595 } as const;
 
 /** Dimensions in points, shared by the style sheet and the height estimates. */
 export const CARD_METRICS = {
-  pageMargin: 18,
+  pageMargin: 16,
   headerHeight: 30,
   footerHeight: 12,
   columnGap: 9,
@@ -32,8 +32,8 @@ const {
   lineHeight,
 } = CARD_METRICS;
 
-/** Absorbs estimation errors and differences between the fonts of iOS and Android. */
-const RESERVE_HEIGHT_PT = 2 * lineHeight;
+/** With the bottom margin, absorbs estimation errors and font differences between iOS and Android. */
+const RESERVE_HEIGHT_PT = lineHeight;
 export const COLUMN_HEIGHT_PT =
   CARD_PAGE_SIZE.height - 2 * pageMargin - headerHeight - footerHeight - RESERVE_HEIGHT_PT;
 export const MIN_LEADER_WIDTH_PT = 8;

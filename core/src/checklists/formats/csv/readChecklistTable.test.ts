@@ -104,6 +104,11 @@ describe('readChecklistTable', () => {
     ]);
   });
 
+  it('reads a table inside a Markdown code fence', () => {
+    const { checklists } = readChecklistText('```csv\nItem,Action\nFuel,ON\n```');
+    expect(checklists[0].items).toEqual([createItem('Fuel', 'ON')]);
+  });
+
   it('does not give an emergency the phase in which it occurs', () => {
     expect(readCsv('Phase,Checklist,Item,Action\nCruise,Engine fire,Fuel,OFF').checklists[0].phase).toBe(
       'emergency',

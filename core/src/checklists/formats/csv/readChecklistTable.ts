@@ -1,6 +1,7 @@
 import { normalizeColumnName } from '../../../csv/csvColumns';
 import { type CsvRow, getCell } from '../../../csv/csvRows';
 import type { CsvTable } from '../../../csv/csvTable';
+import { InputError } from '../../../errors';
 import type { ImportDraft, SkippedLine } from '../checklistImport';
 import { recognizePhase } from '../proposePhase';
 import { type ChecklistColumns, FORMATTING_COLUMN_NAMES, resolveColumns } from './checklistColumns';
@@ -9,6 +10,12 @@ import { findTextColumns, getFilledCells, readChecklistRows, skipRow } from './r
 /** Reads a table with a header: a pilot's own spreadsheet, Chockmark's export or the efis-editor layout. */
 export function readChecklistTable(table: CsvTable): ImportDraft {
   const columns = selectColumns(table);
+  // An export may consist of checklists without items.
+  if (columns.checklistNumber === null && table.rows.every((row) => getCell(row, columns.challenge) === '')) {
+    throw new InputError(
+      `No checklist was found: the column “${getCell(table.header, columns.challenge)}” is empty.`,
+    );
+  }
   const titleRow = columns.checklist === null ? table.preambleRows.filter(isPhaseTitleRow).at(-1) : undefined;
   const skippedLines = [
     ...table.preambleRows

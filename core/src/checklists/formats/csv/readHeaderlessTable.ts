@@ -1,3 +1,4 @@
+import { indexColumns } from '../../../csv/csvColumns';
 import { type CsvRow, getCell, readCsvRows } from '../../../csv/csvRows';
 import { InputError } from '../../../errors';
 import type { ImportDraft, SourceLine } from '../checklistImport';
@@ -27,13 +28,18 @@ export function findHeaderlessDelimiter(lines: readonly string[], isCsvFile: boo
 /** Reads cells without column names: challenge and response, optionally after a checklist column. */
 export function readHeaderlessTable(text: string, delimiter: string): ImportDraft {
   const rows = readCsvRows(text, delimiter);
-  if (rows.some((row) => getFilledCells(row).length > MAX_FILLED_CELL_COUNT)) {
+  if (rows.some((row) => getFilledCells(row).length > MAX_FILLED_CELL_COUNT || isIncompleteHeader(row))) {
     throw new InputError(
       'No checklist was found in this table. Name its columns “Checklist”, “Challenge” and “Response”.',
     );
   }
   const columns = inferColumns(rows);
   return columns ? readChecklistRows(rows, columns) : readPlainText(convertToSourceLines(rows));
+}
+
+function isIncompleteHeader(row: CsvRow): boolean {
+  const { checklist, response } = resolveColumns(indexColumns(row.cells));
+  return checklist !== null && response !== null;
 }
 
 /** Returns the columns if the first of at least three holds checklist titles, and otherwise null. */

@@ -1,7 +1,9 @@
+import { CHECKLIST_LIMITS } from '../../checklist';
 import type { ChecklistDraft } from '../checklistImport';
 import { isEmergencyCategory, recognizePhase } from '../proposePhase';
-import { isNextNumber, markTitles } from './markTitles';
-import type { TextLine } from './parseLine';
+import { markTitles } from './markTitles';
+import { getMarkerNumber, isNextNumber, type TextLine } from './parseLine';
+import { PAGE_HEADER_PATTERN } from './scanLines';
 
 interface Section extends ChecklistDraft {
   titleLevel: number;
@@ -23,20 +25,22 @@ const CIRCUMSTANCE_PATTERN = /^(?:during|on|in|beim?|im|am|au|en|durante)\b/i;
 export function buildOutline(lines: readonly TextLine[]): ChecklistDraft[] {
   const sections: Section[] = [];
   let groups: Group[] = [];
+  const indicesWithinNumbering = findLinesWithinNumbering(lines);
   markTitles(lines).forEach(({ lineNumber, kind, challenge, response, titleLevel }, lineIndex) => {
     const section = sections.at(-1);
     const item = { lineNumber, kind, challenge, response };
     if (titleLevel === null) {
       if (section) section.items.push(item);
       else sections.push({ lineNumber, title: '', groupTitle: '', titleLevel: Infinity, items: [item] });
-    } else if (section && isHeading(challenge, titleLevel, section, interruptsNumbering(lines, lineIndex))) {
+    } else if (section && isHeading(challenge, titleLevel, section, indicesWithinNumbering.has(lineIndex))) {
       section.items.push({ ...item, kind: 'heading' });
     } else {
       groups = updateGroups(groups, section, challenge, titleLevel);
+      const groupTitle = selectGroupTitle(groups);
       sections.push({
         lineNumber,
-        title: challenge,
-        groupTitle: selectGroupTitle(groups),
+        title: qualifyTitle(challenge, groupTitle),
+        groupTitle,
         titleLevel,
         items: [],
       });
@@ -48,22 +52,36 @@ export function buildOutline(lines: readonly TextLine[]): ChecklistDraft[] {
 /** Returns whether `title` subdivides `section` instead of starting a checklist. */
 function isHeading(title: string, titleLevel: number, section: Section, isWithinNumbering: boolean): boolean {
   if (CONDITION_PATTERN.test(title)) return true;
-  if (isWithinNumbering && (recognizePhase(title) === null || isEmergencyCategory(title))) return true;
+  // Some documents number all checklists in one sequence, so a phase name still starts a checklist.
+  if (isWithinNumbering && (recognizePhase(title) === null || PAGE_HEADER_PATTERN.test(title))) return true;
   if (titleLevel <= section.titleLevel || isEmergencyCategory(section.title)) return false;
   const sectionPhase = recognizePhase(section.title);
   if (sectionPhase === 'emergency' && CIRCUMSTANCE_PATTERN.test(title)) return true;
   return recognizePhase(title) === null && (sectionPhase !== null || section.items.length > 0);
 }
 
-function interruptsNumbering(lines: readonly TextLine[], lineIndex: number): boolean {
-  const previous = lines[lineIndex - 1];
-  const next = lines[lineIndex + 1];
-  return (
-    previous !== undefined &&
-    next !== undefined &&
-    !lines[lineIndex]?.followsBlankLine &&
-    isNextNumber(previous, next)
-  );
+/** Returns the indices of the unnumbered lines between two consecutively numbered items. */
+function findLinesWithinNumbering(lines: readonly TextLine[]): Set<number> {
+  const lineIndices = new Set<number>();
+  let numberedIndex = -1;
+  lines.forEach((line, lineIndex) => {
+    if (getMarkerNumber(line.marker) === null) return;
+    if (isNextNumber(lines[numberedIndex], line)) {
+      for (let index = numberedIndex + 1; index < lineIndex; index++) lineIndices.add(index);
+    }
+    numberedIndex = lineIndex;
+  });
+  return lineIndices;
+}
+
+/** "During start" in the group "Fires" would mean nothing in a list of emergencies. */
+function qualifyTitle(title: string, groupTitle: string): string {
+  const qualifiedTitle = `${groupTitle}: ${title}`;
+  const needsGroup =
+    CIRCUMSTANCE_PATTERN.test(title) &&
+    recognizePhase(groupTitle) === 'emergency' &&
+    recognizePhase(title) !== 'emergency';
+  return needsGroup && qualifiedTitle.length <= CHECKLIST_LIMITS.maxTitleLength ? qualifiedTitle : title;
 }
 
 /** Returns the groups that enclose `title`, innermost first. */

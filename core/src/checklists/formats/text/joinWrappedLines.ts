@@ -1,5 +1,5 @@
 import { isPhaseName, recognizePhase } from '../proposePhase';
-import { isUpperCase, type TextLine } from './parseLine';
+import { isNextNumber, isUpperCase, type TextLine } from './parseLine';
 import { isAwaitingResponse, MAX_LINE_LENGTH } from './scanLines';
 import { collapseWhitespace, hasLongLeader, splitChallenge } from './splitChallenge';
 
@@ -83,8 +83,9 @@ function followsUnfinishedLine(lines: readonly TextLine[], line: TextLine, lineI
     Math.max(0, lineIndex - NEIGHBOR_LINE_COUNT),
     lineIndex + NEIGHBOR_LINE_COUNT,
   );
+  const mayBeWrapped = showsWrapping(neighbors) || isNextNumber(lines[lineIndex - 1], lines[lineIndex + 1]);
   // A dot leader fills every line, wrapped or not.
-  if (!showsWrapping(neighbors) || hasLongLeader(previousText)) return false;
+  if (!mayBeWrapped || hasLongLeader(previousText)) return false;
   if (!startsInLowerCase(line) && (hasSeparator(line) || recognizePhase(line.challenge) !== null))
     return false;
   const columnLength = Math.max(MIN_COLUMN_LENGTH, ...neighbors.map(({ text }) => text.trim().length));

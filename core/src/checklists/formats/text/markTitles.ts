@@ -1,6 +1,6 @@
 import { CHECKLIST_LIMITS } from '../../checklist';
 import { isPhaseName, recognizePhase } from '../proposePhase';
-import { getMarkerNumber, isUpperCase, type TextLine, TITLE_LEVELS } from './parseLine';
+import { getMarkerNumber, isNextNumber, isUpperCase, type TextLine, TITLE_LEVELS } from './parseLine';
 import { collapseWhitespace, hasLongLeader } from './splitChallenge';
 
 interface LineContext {
@@ -17,6 +17,9 @@ const LEAD_IN_PATTERN = /(?:\S:|--)$/;
 const NORMAL_CATEGORY_PATTERN = /^normal ?(?:procedures|operations?|checklists?|verfahren)$/i;
 /** The response of an item that refers to another checklist: `Preflight inspection - COMPLETE`. */
 const COMPLETION_PATTERN = /^(?:check(?:ed)?|completed?|done|perform(?:ed)?|execute)\b/i;
+/** An item that only mentions a phase: `SET TAKEOFF TRIM`, `Landing Light`. */
+const ACTION_PATTERN =
+  /^(?:set|check|prepare|plan|complete|perform|review|obtain|request|begin)\b|(?:landing|taxi|take-?off|parking|climb|cruise|approach) (?:lights?|gear|flaps|trim|speed|power|brake|clearance)$/i;
 /** Upper case does not make a title of `ATIS` or `QNH`. */
 const MAX_ABBREVIATION_LENGTH = 4;
 
@@ -69,7 +72,8 @@ function isPlainTitle(line: TextLine, context: LineContext): boolean {
   if (endsParagraph) return Boolean(previous?.titleLevel) && /check ?list/i.test(text);
   if (startsList(line, next) || LEAD_IN_PATTERN.test(line.text.trim()) || isProminent(text, context))
     return true;
-  return next.response !== '' && isTitleCase(text) && recognizePhase(text) !== null;
+  const isCapitalized = isTitleCase(text) || isUpperCase(removeParentheses(text));
+  return next.response !== '' && isCapitalized && !ACTION_PATTERN.test(text) && recognizePhase(text) !== null;
 }
 
 /** Tells `2. Before taxi` from a numbered item that has no response. */
@@ -128,11 +132,6 @@ function startsList(line: TextLine, next: TextLine): boolean {
   const nextNumber = getMarkerNumber(next.marker);
   if (nextNumber !== null) return nextNumber === 1;
   return line.marker === '' && (next.marker !== '' || next.indent > line.indent);
-}
-
-export function isNextNumber(line: TextLine, next: TextLine): boolean {
-  const number = getMarkerNumber(line.marker);
-  return number !== null && getMarkerNumber(next.marker) === number + 1;
 }
 
 function isItem(line: TextLine): boolean {

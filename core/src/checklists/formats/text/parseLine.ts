@@ -1,4 +1,4 @@
-import type { ItemContent, ItemKind } from '../../checklist';
+import type { ItemContent } from '../../checklist';
 import type { SourceLine } from '../checklistImport';
 import { collapseWhitespace, splitChallenge } from './splitChallenge';
 
@@ -86,6 +86,11 @@ export function isUpperCase(text: string): boolean {
 export function getMarkerNumber(marker: string): number | null {
   const digits = marker.match(/\d+/g)?.at(-1);
   return digits === undefined ? null : Number(digits);
+}
+
+export function isNextNumber(line: TextLine | undefined, next: TextLine | undefined): boolean {
+  const number = getMarkerNumber(line?.marker ?? '');
+  return number !== null && getMarkerNumber(next?.marker ?? '') === number + 1;
 }
 
 function findMarker(content: string, previousMarker: string): string {

@@ -4,7 +4,7 @@ import type { SkippedLine, SourceLine } from '../checklistImport';
 import { isChecklistHeader } from '../csv/checklistColumns';
 import { isPhaseName } from '../proposePhase';
 import { getMarkerNumber, parseLine, type TextLine, TITLE_LEVELS } from './parseLine';
-import { collapseWhitespace, hasAdjacentItems, hasLongLeader } from './splitChallenge';
+import { collapseWhitespace, hasAdjacentItems, hasLongLeader, splitChallenge } from './splitChallenge';
 
 export interface ScannedText {
   lines: TextLine[];
@@ -19,6 +19,9 @@ const RULE_PATTERN = /^[-–—=_*~#+|:.\s\u2500-\u257F]+$/;
 const UNDERLINE_PATTERN = /^[-=_~─═]{3,}$/;
 const PAGE_NUMBER_PATTERN =
   /^(?:[-–] )?(?:(?:page|seite|p[aá]gina|p\.) ?)?\d{1,3}(?:(?:[-–/]| (?:\/|of|von|sur|de) )\d{1,3})?(?: [-–])?$/i;
+/** A page number beside a manual's part number: `3-6 U.S. 123ABCDE-00`. */
+const MANUAL_FOOTER_PATTERN = /^(?=\d-\d+ |.* \d-\d+$)(?=.*\b(?=[A-Z]{0,8}\d)[A-Z\d-]{9})[A-Z\d. -]{1,40}$/;
+export const PAGE_HEADER_PATTERN = /\b(?:section|model|procedures|handbook)\b/i;
 const CONTINUATION_PATTERN =
   /\((?:continued|cont['’]?d?\.?|fortsetzung|suite|continuaci[oó]n)\)$|^\(?continued\b.{0,20}$/i;
 const REVISION_PATTERN =
@@ -46,7 +49,7 @@ export function scanLines(sourceLines: readonly SourceLine[]): ScannedText {
     } else if (RULE_PATTERN.test(text)) {
       skipLine('A dividing line');
       followsBlankLine = true;
-    } else if (PAGE_NUMBER_PATTERN.test(text) && !(previous && isAwaitingResponse(previous))) {
+    } else if (isPageNumber(text) && !(previous && isAwaitingResponse(previous))) {
       skipLine('A page number');
       pageBreakIndices.add(lines.length);
     } else {
@@ -69,6 +72,12 @@ export function isAwaitingResponse(line: TextLine): boolean {
   // Underscores are a blank to fill in: `QNH ____`.
   return (
     line.kind === 'check' && line.response === '' && hasLongLeader(line.text) && !line.text.includes('_')
+  );
+}
+
+function isPageNumber(text: string): boolean {
+  return (
+    PAGE_NUMBER_PATTERN.test(text) || (MANUAL_FOOTER_PATTERN.test(text) && splitChallenge(text) === null)
   );
 }
 
@@ -108,5 +117,5 @@ function removeRunningHeaders(scanned: ScannedText, pageBreakIndices: ReadonlySe
 
 function canBeRunningHeader({ kind, marker, response, text }: TextLine): boolean {
   if (kind !== 'check' || marker !== '' || hasLongLeader(text) || isPhaseName(text)) return false;
-  return response === '' || /\b(?:section|model|procedures|handbook)\b/i.test(text);
+  return response === '' || PAGE_HEADER_PATTERN.test(text);
 }
