@@ -22,7 +22,7 @@ export function createExpiryTime(durationMs: number): RawBuilder<Date> {
   return sql`now() + ${durationMs} * interval '1 millisecond'`;
 }
 
-export function createDatabase(databaseUrl: string): Database {
+export function createPool(databaseUrl: string): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -35,6 +35,11 @@ export function createDatabase(databaseUrl: string): Database {
   const ignoreError = (): void => undefined;
   pool.on('error', ignoreError);
   pool.on('connect', (client) => client.on('error', ignoreError));
+  return pool;
+}
+
+/** Destroying the database ends `pool`. */
+export function createDatabase(pool: Pool): Database {
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import type { Pool } from 'pg';
 
 import type { ServerStorage } from '../storage';
-import { createDatabase, CURRENT_TIME, type Database, throwUnavailableError } from './database';
+import { createDatabase, createPool, CURRENT_TIME, type Database, throwUnavailableError } from './database';
 import { createDeliveryRepository } from './deliveryRepository';
 import { migrateDatabase } from './migrateDatabase';
 import { createRateLimitRepository } from './rateLimitRepository';
@@ -13,21 +14,22 @@ export interface PostgresStorage extends ServerStorage {
 
 /** Connects to `databaseUrl` and applies pending migrations. */
 export async function openPostgresStorage(databaseUrl: string): Promise<PostgresStorage> {
-  const database = createDatabase(databaseUrl);
+  const pool = createPool(databaseUrl);
+  const database = createDatabase(pool);
   try {
     await migrateDatabase(database);
     const { secret } = await database.selectFrom('hash_key').select('secret').executeTakeFirstOrThrow();
-    return createStorage(database, secret);
+    return createStorage(database, pool, secret);
   } catch (cause) {
     await database.destroy();
     throw new Error('Cannot open the database at DATABASE_URL', { cause });
   }
 }
 
-function createStorage(database: Database, hashKey: Buffer): PostgresStorage {
+function createStorage(database: Database, pool: Pool, hashKey: Buffer): PostgresStorage {
   return {
     hashKey,
-    shares: createShareRepository(database),
+    shares: createShareRepository(database, pool),
     rateLimits: createRateLimitRepository(database),
     deliveries: createDeliveryRepository(database),
 

@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import type { Pool } from 'pg';
 
 import type { ShareLookup, ShareRepository } from '../storage';
 import { type Database, throwUnavailableError } from './database';
@@ -8,7 +8,7 @@ export const FIND_SHARE_SQL = `
   select content::text as "contentJson", check_rate_limit($2, $3, $4, content is null) as "retryAfterMs"
   from (select) as request left join shares on code = $1`;
 
-export function createShareRepository(database: Database): ShareRepository {
+export function createShareRepository(database: Database, pool: Pool): ShareRepository {
   return {
     async insertShare(code, contentJson) {
       const insertedRow = await database
@@ -22,8 +22,13 @@ export function createShareRepository(database: Database): ShareRepository {
     },
 
     async findShare(code, { key, maxCount, windowMs }) {
-      const { rows } = await database
-        .executeQuery<ShareLookup>(CompiledQuery.raw(FIND_SHARE_SQL, [code, key, maxCount, windowMs]))
+      // Planning costs more than running this query, and Kysely does not support prepared statements.
+      const { rows } = await pool
+        .query<ShareLookup>({
+          name: 'find_share',
+          text: FIND_SHARE_SQL,
+          values: [code, key, maxCount, windowMs],
+        })
         .catch(throwUnavailableError);
       return rows[0] ?? { contentJson: null, retryAfterMs: null };
     },
