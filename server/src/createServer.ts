@@ -4,6 +4,7 @@ import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { ApiError } from './http/apiError';
+import { registerJsonParser } from './http/jsonParser';
 import { sendError } from './http/sendError';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './limits/rateLimits';
 import { registerUploadLimit } from './limits/uploadLimit';
@@ -42,7 +43,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const rateLimits = { ...DEFAULT_RATE_LIMITS, ...options.rateLimits };
   const context: ServerContext = { storage, mailTransport, rateLimits, logger: server.log };
 
-  server.removeContentTypeParser('text/plain');
+  registerJsonParser(server);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'Not found');

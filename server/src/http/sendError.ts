@@ -13,6 +13,9 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   if (details.retryAfterMs !== undefined) {
     reply.header('Retry-After', Math.ceil(details.retryAfterMs / MS_PER_SECOND));
   }
+  // Fastify closes the connection after a rejected body. A client that is still uploading would then see a
+  // network error instead of the 413, and retry forever. Node discards the remainder without buffering it.
+  if (code === 'too_large') reply.removeHeader('Connection');
   reply.code(statusCode).send({ code, message, field: details.field } satisfies ErrorResponse);
 }
 

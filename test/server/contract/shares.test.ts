@@ -67,7 +67,7 @@ describe.each(BACKENDS)('shares on $name', ({ startBackend }) => {
     ['title', withFields({ title: 'a\0b' })],
     ['phase', withFields({ phase: 'aerobatics' })],
     ['items', withFields({ items: 'Fuel' })],
-    ['items', withFields({ items: Array(100_000).fill({}) })],
+    ['items', withFields({ items: Array(501).fill({}) })],
     ['items.0.kind', withItemFields({ kind: 'image' })],
     ['items.0.challenge', withItemFields({ challenge: '\ud83d' })],
     ['items.0.response', withItemFields({ response: 7 })],
