@@ -29,6 +29,8 @@ const computedNightSchema = z.object({
 });
 export type ComputedNight = z.infer<typeof computedNightSchema>;
 
+export const DEFAULT_COMPUTED_NIGHT: ComputedNight = computedNightSchema.parse({});
+
 /** Values that the pilot typed or an imported file stated. The counts are the pilot's own. */
 const manualNightSchema = z.object({
   minutes: optionalInteger,

@@ -3,14 +3,21 @@ export type BatchJob<Result> = Generator<number, Result, void>;
 
 const BATCH_SIZE = 250;
 
-export function* forEachInBatches<Item>(
+export function* processBatches<Item>(
   items: readonly Item[],
-  processItem: (item: Item) => void,
+  processBatch: (batch: Item[]) => void,
 ): BatchJob<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
     yield startIndex / items.length;
-    for (const item of items.slice(startIndex, startIndex + BATCH_SIZE)) processItem(item);
+    processBatch(items.slice(startIndex, startIndex + BATCH_SIZE));
   }
+}
+
+export function forEachInBatches<Item>(
+  items: readonly Item[],
+  processItem: (item: Item) => void,
+): BatchJob<void> {
+  return processBatches(items, (batch) => batch.forEach(processItem));
 }
 
 /** Runs `job` to its end without pausing. */

@@ -3,6 +3,7 @@ import { formatClockTime } from '../../time/clockTime';
 import type { Flight } from '../flight';
 import { getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
 import { getPilotLandingCount } from '../logbookDetailsValues';
+import type { BatchJob } from './batchJob';
 import { getArrivalText, getDepartureText } from './writers/columns';
 
 const MINUTES_PER_TENTH_OF_HOUR = 6;
@@ -63,6 +64,7 @@ const MATCH_RULES: readonly MatchRule[] = [
 ];
 
 function removeMatches(existing: Set<Flight>, imported: Set<Flight>, rule: MatchRule): void {
+  if (![...imported].some((flight) => rule.getImportedKey(flight) !== null)) return;
   const candidatesByKey = new Map<string, Flight[]>();
   for (const flight of existing) {
     const key = rule.getExistingKey(flight);
@@ -85,14 +87,16 @@ function removeMatches(existing: Set<Flight>, imported: Set<Flight>, rule: Match
  * Returns the `importedFlights` that the log does not have yet. Each existing flight matches at most one,
  * so two identical rows are two flights, and importing them again adds none.
  */
-export function findNewFlights(
+export function* findNewFlights(
   importedFlights: readonly Flight[],
   existingFlights: readonly Flight[],
-): Set<Flight> {
+): BatchJob<Set<Flight>> {
   const unmatchedImported = new Set(importedFlights);
   const unmatchedExisting = new Set(existingFlights);
   for (const rule of MATCH_RULES) {
-    if (unmatchedImported.size > 0) removeMatches(unmatchedExisting, unmatchedImported, rule);
+    if (unmatchedImported.size === 0 || unmatchedExisting.size === 0) break;
+    yield 0;
+    removeMatches(unmatchedExisting, unmatchedImported, rule);
   }
   return unmatchedImported;
 }

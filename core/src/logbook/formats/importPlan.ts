@@ -48,7 +48,7 @@ export function* planLogbookImport(
   { format, rows, skippedRows }: LogbookFile,
   context: ImportContext,
 ): BatchJob<ImportPlan> {
-  const unmatchedFlights = findNewFlights(
+  const unmatchedFlights = yield* findNewFlights(
     rows.map((row) => row.flight),
     context.existingFlights,
   );

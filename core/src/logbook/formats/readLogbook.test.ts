@@ -2,6 +2,7 @@ import { readLogbookText } from '@chockmark/test/logbook/importCsv';
 import fc from 'fast-check';
 
 import { InputError } from '../../errors';
+import { flightSchema } from '../flight';
 import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
 import { AmbiguousDateOrderError } from './AmbiguousDateOrderError';
 import { completeJob } from './batchJob';
@@ -41,6 +42,8 @@ describe('readLogbook', () => {
   it.each([
     ['semicolons and decimal commas', (csv) => csv.replace(/,/g, ';').replace('1:30;0:15', '1,5;0,25')],
     ['tabs', (csv) => csv.replace(/,/g, '\t')],
+    ['full-width characters', (csv) => csv.replace('EDMA', 'ＥＤＭＡ').replace('1:30', '１：３０')],
+    ['scientific notation', (csv) => csv.replace('0:15', '2.5E-01')],
     ['lower case', (csv) => csv.toLowerCase()],
     [
       'a title, empty rows and CR CR LF',
@@ -98,6 +101,7 @@ describe('readLogbook', () => {
 
   it.each([
     ['', 'This file is empty'],
+    [`${HEADER}\n46306,D-EABC,,,,,,,0.0625`, '“46306” on line 2 is a spreadsheet’s serial number'],
     ['%PDF-1.7', 'This file is a PDF'],
     ['Challenge,Response\nFuel,On', 'It needs the columns Date, Tail number and Block time'],
   ])('rejects the file %j', (text, message) => {
@@ -108,6 +112,14 @@ describe('readLogbook', () => {
     expect(() => completeJob(readLogbook(new Uint8Array(MAX_LOGBOOK_BYTE_COUNT + 1)))).toThrow(
       'The limit is 30 MB',
     );
+  });
+
+  it('rejects a file over the line limit', () => {
+    expect(() => readLogbookText(HEADER + '\nx'.repeat(200_001))).toThrow('too many lines');
+  });
+
+  it('restores an airfield code that a spreadsheet saved as a number', () => {
+    expect(readRows(ROW.replace('EDMA', '3.00E+08')).rows[0].flight.depIdent).toBe('3E8');
   });
 
   it('reports progress between batches', () => {
@@ -123,6 +135,7 @@ describe('readLogbook', () => {
         try {
           const { rows, skippedRows } = readRows(row.join(','));
           expect(rows.length + skippedRows.length).toBe(1);
+          for (const { flight } of rows) expect(flightSchema.parse(flight)).toEqual(flight);
         } catch (error) {
           if (!(error instanceof InputError)) throw error;
         }

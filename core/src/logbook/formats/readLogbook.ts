@@ -4,20 +4,21 @@ import { InputError } from '../../errors';
 import { decodeText } from '../../text/decodeText';
 import { assertFileSize, BYTES_PER_MEGABYTE } from '../../text/fileSize';
 import { describeBinaryFile } from '../../text/fileType';
+import { countLineBreaks, normalizeLineEndings } from '../../text/lines';
 import type { DateOrder } from '../../time/parseDate';
 import { createFlight, type Flight } from '../flight';
 import { getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
 import { type BatchJob, forEachInBatches } from './batchJob';
 import type { LogbookFormat } from './logbookFormat';
 import { chockmarkReader } from './readers/chockmarkReader';
-import { detectDateOrder, readDate } from './readers/dateCells';
+import { assertNoSerialDates, detectDateOrder, readDate } from './readers/dateCells';
 import { foreFlightReader } from './readers/foreFlightReader';
 import type { FormatReader, ParsedRow, StatedAircraft } from './readers/formatReader';
 import { myFlightbookReader } from './readers/myFlightbookReader';
 import { RowReader } from './readers/RowReader';
 
 export const MAX_LOGBOOK_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE;
-export const MAX_LOGBOOK_ROW_COUNT = 100_000;
+const MAX_LINE_COUNT = 200_000;
 
 /** MyFlightbook's export also has the `Aircraft ID` column that identifies ForeFlight's, so it comes first. */
 const READERS = [myFlightbookReader, chockmarkReader, foreFlightReader];
@@ -48,7 +49,10 @@ function readFlightTable(bytes: Uint8Array): { table: CsvTable; reader: FormatRe
       `This file is ${binaryFileDescription}. Export or save the logbook as CSV, and choose that file.`,
     );
   }
-  const text = decodeText(bytes);
+  const text = normalizeLineEndings(decodeText(bytes));
+  if (countLineBreaks(text, 0, text.length) > MAX_LINE_COUNT) {
+    throw new InputError(`This file has too many lines. The limit is ${MAX_LINE_COUNT}.`);
+  }
   if (text.trim() === '') throw new InputError('This file is empty.');
   const table = readCsvTable(text, (columns) => READERS.some(({ isHeader }) => isHeader(columns)));
   const reader = table && READERS.find(({ isHeader }) => isHeader(table.columns));
@@ -57,9 +61,7 @@ function readFlightTable(bytes: Uint8Array): { table: CsvTable; reader: FormatRe
       'This file has no header row of a logbook CSV. It needs the columns Date, Tail number and Block time (Chockmark); Date, AircraftID and TotalTime (ForeFlight); or Date, Tail Number and Total Flight Time (MyFlightbook).',
     );
   }
-  if (table.rows.length > MAX_LOGBOOK_ROW_COUNT) {
-    throw new InputError(`This file has ${table.rows.length} rows. The limit is ${MAX_LOGBOOK_ROW_COUNT}.`);
-  }
+  assertNoSerialDates(table);
   return { table, reader };
 }
 
@@ -80,16 +82,24 @@ function assertCellsAligned(row: CsvRow, maxCellCount: number): void {
   }
 }
 
-function createImportedRow({ aircraft, fields }: ParsedRow, date: string, lineNumber: number): ImportedRow {
-  const flight = createFlight({
+function createImportedRow(
+  { aircraft, fields }: ParsedRow,
+  date: string,
+  lineNumber: number,
+  defaults: Flight,
+): ImportedRow {
+  // The cell readers have validated every value, and a schema parse would take a third of the import's time.
+  const flight: Flight = {
+    ...defaults,
     ...fields,
+    details: { ...defaults.details, ...fields.details },
     id: `line-${lineNumber}`,
     date,
     tailNumber: aircraft.tailNumber.toUpperCase(),
     aircraftType: aircraft.type,
     aircraftClass: aircraft.aircraftClass === 'unsupported' ? null : aircraft.aircraftClass,
     tailwheel: aircraft.tailwheel,
-  });
+  };
   const essentialValues = [
     flight.tailNumber,
     flight.depIdent ?? flight.depName,
@@ -113,13 +123,14 @@ export function* readLogbook(bytes: Uint8Array, dateOrder?: DateOrder): BatchJob
   const parseRow = reader.createRowParser(table);
   const createRowReader = RowReader.createFactory(table);
   const maxCellCount = getMaxCellCount(table);
+  const defaults = createFlight({ id: 'defaults', date: '2000-01-01', tailNumber: '' });
   const file: LogbookFile = { format: reader.format, rows: [], skippedRows: [] };
   yield* forEachInBatches(table.rows, (csvRow) => {
     try {
       assertCellsAligned(csvRow, maxCellCount);
       const row = createRowReader(csvRow);
       const date = readDate(row, order);
-      file.rows.push(createImportedRow(parseRow(row, date), date, csvRow.lineNumber));
+      file.rows.push(createImportedRow(parseRow(row, date), date, csvRow.lineNumber, defaults));
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
       file.skippedRows.push({ lineNumber: csvRow.lineNumber, reason: error.message });

@@ -1,7 +1,7 @@
 import { getElapsedMinutes } from '../../time/duration';
 import { MS_PER_MINUTE } from '../../time/units';
 import type { Flight } from '../flight';
-import { type ComputedNight, logbookDetailsSchema } from '../logbookDetails';
+import { type ComputedNight, DEFAULT_COMPUTED_NIGHT } from '../logbookDetails';
 import { createFlightPath, type FlightPath, type Interval, type TimedPosition } from './flightPath';
 import { countNightEvents, type NightCounts } from './nightCounts';
 import { getNightMarginDeg, isFaaRecencyNight, isNight, type NightPredicate } from './sun';
@@ -32,7 +32,9 @@ function computeNight(flight: Flight, trackPoints: readonly TimedPosition[]): Co
   const block = createInterval(flight.blockOff ?? flight.takeOff, flight.blockOn ?? flight.landing);
   const airborne = createInterval(flight.takeOff ?? flight.blockOff, flight.landing ?? flight.blockOn);
   const path = airborne && createFlightPath(flight, airborne, trackPoints);
-  if (!block || !path) return logbookDetailsSchema.shape.computedNight.parse({});
+  if (!block || !path) return DEFAULT_COMPUTED_NIGHT;
+  const minutes = countNightMinutes(block, path);
+  if (minutes === 0) return { ...DEFAULT_COMPUTED_NIGHT, minutes };
 
   const isEntirelyNight =
     countNightMinutes(airborne, path) === getElapsedMinutes(airborne.startMs, airborne.endMs);
@@ -44,7 +46,7 @@ function computeNight(flight: Flight, trackPoints: readonly TimedPosition[]): Co
     });
   const faaCounts = countEvents(isFaaRecencyNight);
   return {
-    minutes: countNightMinutes(block, path),
+    minutes,
     ...countEvents(isNight),
     faaTakeOffCount: faaCounts.takeOffCount,
     faaFullStopCount: faaCounts.fullStopCount,

@@ -4,8 +4,10 @@ import { formatCount } from '../../../text/formatCount';
 import { formatDateRange } from '../../../time/calendarDate';
 import { formatDuration } from '../../../time/duration';
 import type { Flight } from '../../flight';
+import { type BatchJob, completeJob } from '../batchJob';
 import {
   formatColumnValue,
+  getCumulativeTotals,
   type LogbookNote,
   type LogbookPage,
   paginateLogbook,
@@ -47,7 +49,7 @@ function renderTotals(page: LogbookPage, { durationFormat }: PrintOptions): stri
   return (
     renderRow('Total this page', page.pageTotals) +
     renderRow('Total from previous pages', page.previousTotals) +
-    renderRow('Total time', page.cumulativeTotals)
+    renderRow('Total time', getCumulativeTotals(page))
   );
 }
 
@@ -84,8 +86,11 @@ function renderNotes(notes: readonly LogbookNote[]): string {
 }
 
 /** Returns `flights` as a printable logbook in EASA column order, with the three total rows on each page. */
-export function renderLogbookHtml(flights: readonly Flight[], options: PrintOptions): string {
-  const { pages, notes, omittedCount } = paginateLogbook(flights, options);
+export function* renderLogbookHtmlInBatches(
+  flights: readonly Flight[],
+  options: PrintOptions,
+): BatchJob<string> {
+  const { pages, notes, omittedCount } = yield* paginateLogbook(flights, options);
   const dateRange = formatDateRange(flights.map((flight) => flight.date));
   const tableHead = renderTableHead();
   const sections = pages.map((page, pageIndex) => {
@@ -99,4 +104,8 @@ export function renderLogbookHtml(flights: readonly Flight[], options: PrintOpti
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><title>Pilot logbook</title><style>${PRINT_STYLES}</style></head>
 <body>${sections.join('')}${renderNotes(notes)}</body></html>`;
+}
+
+export function renderLogbookHtml(flights: readonly Flight[], options: PrintOptions): string {
+  return completeJob(renderLogbookHtmlInBatches(flights, options));
 }

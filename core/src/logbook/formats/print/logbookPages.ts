@@ -4,6 +4,7 @@ import type { Flight } from '../../flight';
 import { getBlockMinutes } from '../../flightTimes';
 import { getNightValues } from '../../logbookDetailsValues';
 import type { StartingTotals } from '../../totals';
+import { type BatchJob, forEachInBatches } from '../batchJob';
 import { sortOldestFirst } from '../sortFlights';
 import { fitText, type FittedText } from './cellText';
 import { DAY_LANDINGS_COLUMN, PRINT_COLUMNS, type PrintColumn, type TextColumn } from './printColumns';
@@ -11,6 +12,8 @@ import { ENTRY_AREA_HEIGHT_MM, LINE_HEIGHT_MM, MIN_ROW_LINE_COUNT, ROW_INSET_MM 
 
 /** Longer text continues in a note after the last page. */
 const MAX_CELL_LINE_COUNT = 6;
+/** Dates, times and codes of this length fit the minimum row height. */
+const MAX_UNMEASURED_LENGTH = 8;
 
 /** Marks a day landing count whose time of day is unknown. */
 export const UNKNOWN_TIME_OF_DAY_MARK = '*';
@@ -30,7 +33,7 @@ export interface LogbookPage {
   rows: string[][];
   pageTotals: ColumnTotals;
   previousTotals: ColumnTotals;
-  cumulativeTotals: ColumnTotals;
+  usedHeightMm: number;
   missingBlockTimeCount: number;
 }
 
@@ -63,14 +66,19 @@ function addColumnTotals(totals: ColumnTotals, values: ColumnTotals): ColumnTota
   return totals.map((total, index) => total + (values[index] ?? 0));
 }
 
+export function getCumulativeTotals(page: LogbookPage): ColumnTotals {
+  return addColumnTotals(page.previousTotals, page.pageTotals);
+}
+
 function createPage(previousTotals: ColumnTotals): LogbookPage {
   const pageTotals = PRINT_COLUMNS.map(() => 0);
-  return { rows: [], pageTotals, previousTotals, cumulativeTotals: previousTotals, missingBlockTimeCount: 0 };
+  return { rows: [], pageTotals, previousTotals, usedHeightMm: 0, missingBlockTimeCount: 0 };
 }
 
 /** Appends the full text to `notes` if it does not fit. */
 function layOutTextCell(flight: Flight, column: TextColumn, notes: LogbookNote[]): FittedText {
   const fullText = column.getText(flight);
+  if (fullText.length <= MAX_UNMEASURED_LENGTH) return { text: fullText, lineCount: MIN_ROW_LINE_COUNT };
   const singleLineText = fullText.replace(/\s+/g, ' ');
   const fitted = fitText(singleLineText, column.widthMm, MAX_CELL_LINE_COUNT);
   if (fitted.text === singleLineText) return fitted;
@@ -100,44 +108,54 @@ function layOutRow(
   });
 }
 
+/** Appends `flight` to `lastPage`, or to a new page if it does not fit, and returns that page. */
+function appendEntry(
+  logbook: PrintedLogbook,
+  lastPage: LogbookPage,
+  flight: Flight,
+  durationFormat: DurationFormat,
+): LogbookPage {
+  const values = getColumnValues(flight);
+  const cells = layOutRow(flight, values, durationFormat, logbook.notes);
+  const heightMm =
+    Math.max(MIN_ROW_LINE_COUNT, ...cells.map((cell) => cell.lineCount)) * LINE_HEIGHT_MM + ROW_INSET_MM;
+  const page =
+    lastPage.usedHeightMm + heightMm > ENTRY_AREA_HEIGHT_MM
+      ? createPage(getCumulativeTotals(lastPage))
+      : lastPage;
+  if (page !== lastPage) logbook.pages.push(page);
+  page.usedHeightMm += heightMm;
+  page.rows.push(cells.map((cell) => cell.text));
+  page.pageTotals = addColumnTotals(page.pageTotals, values);
+  page.missingBlockTimeCount += Number(getBlockMinutes(flight) === null);
+  return page;
+}
+
 /** Distributes `flights`, which are entries of `options.allFlights`, over pages in chronological order. */
-export function paginateLogbook(flights: readonly Flight[], options: PrintOptions): PrintedLogbook {
+export function* paginateLogbook(
+  flights: readonly Flight[],
+  options: PrintOptions,
+): BatchJob<PrintedLogbook> {
   const selectedIds = new Set(flights.map((flight) => flight.id));
   const log = sortOldestFirst([
     ...options.allFlights.filter((flight) => !selectedIds.has(flight.id)),
     ...flights,
   ]);
-  const selection = log.map((flight) => selectedIds.has(flight.id));
-  const startIndex = flights.length > 0 ? selection.indexOf(true) : log.length;
-  const printedRange = log.slice(startIndex, selection.lastIndexOf(true) + 1);
   const startingValues = PRINT_COLUMNS.map((column) =>
     column.kind !== 'text' && column.startingField ? options.startingTotals[column.startingField] : 0,
   );
-
-  let page = createPage(
-    log.slice(0, startIndex).map(getColumnValues).reduce(addColumnTotals, startingValues),
-  );
-  let usedHeightMm = 0;
-  const logbook: PrintedLogbook = {
-    pages: [page],
-    notes: [],
-    omittedCount: printedRange.length - flights.length,
-  };
-  for (const flight of printedRange.filter(({ id }) => selectedIds.has(id))) {
-    const values = getColumnValues(flight);
-    const cells = layOutRow(flight, values, options.durationFormat, logbook.notes);
-    const heightMm =
-      Math.max(MIN_ROW_LINE_COUNT, ...cells.map((cell) => cell.lineCount)) * LINE_HEIGHT_MM + ROW_INSET_MM;
-    if (usedHeightMm + heightMm > ENTRY_AREA_HEIGHT_MM) {
-      page = createPage(page.cumulativeTotals);
-      logbook.pages.push(page);
-      usedHeightMm = 0;
+  let page = createPage(startingValues);
+  let remainingCount = flights.length;
+  const logbook: PrintedLogbook = { pages: [page], notes: [], omittedCount: 0 };
+  yield* forEachInBatches(log, (flight) => {
+    if (selectedIds.has(flight.id)) {
+      page = appendEntry(logbook, page, flight, options.durationFormat);
+      remainingCount--;
+    } else if (remainingCount === flights.length) {
+      page.previousTotals = addColumnTotals(page.previousTotals, getColumnValues(flight));
+    } else if (remainingCount > 0) {
+      logbook.omittedCount++;
     }
-    usedHeightMm += heightMm;
-    page.rows.push(cells.map((cell) => cell.text));
-    page.pageTotals = addColumnTotals(page.pageTotals, values);
-    page.cumulativeTotals = addColumnTotals(page.cumulativeTotals, values);
-    page.missingBlockTimeCount += Number(getBlockMinutes(flight) === null);
-  }
+  });
   return logbook;
 }

@@ -12,6 +12,16 @@ const MAX_QUOTED_LENGTH = 40;
 /** People type a dash for "none", and accounting formats display zero as one. */
 const DASHES = ['-', '–', '—'];
 
+/** Converts the full-width digits and letters of East Asian keyboards. ASCII text skips the platform call. */
+export function normalizeWidth(text: string): string {
+  return /[\uff01-\uff5e]/.test(text) ? text.normalize('NFKC') : text;
+}
+
+/** Converts a spreadsheet's scientific notation: `6.5E-01` becomes `0.65`. */
+function expandExponent(text: string): string {
+  return /^\d(?:[.,]\d+)?e[+-]\d\d$/i.test(text) ? String(Number(text.replace(',', '.'))) : text;
+}
+
 /** A spreadsheet may take `0:30` for a time of day, and save it as `12:30:00 AM`. */
 function parseDurationCell(text: string): number | null {
   return parseDuration(text) ?? (/[ap]m$/i.test(text) ? parseClockTime(text) : null);
@@ -67,7 +77,7 @@ export class RowReader<Column extends string = string> {
   getValue<Value>(column: Column, parse: (text: string) => Value | null, expectation: string): Value | null {
     const text = this.getText(column);
     if (text === '' || DASHES.includes(text)) return null;
-    return parse(text) ?? this.rejectCell(column, `is not ${expectation}`);
+    return parse(expandExponent(normalizeWidth(text))) ?? this.rejectCell(column, `is not ${expectation}`);
   }
 
   getMinutes(column: Column): number | null {

@@ -15,18 +15,26 @@ export type FlightTimes = Pick<
 
 /** A row's date may be local while its timestamps are UTC, and the flight may cross midnight as well. */
 const MAX_TIMESTAMP_OFFSET_DAYS = 2;
+const UTC_OFFSET_PATTERN = /([+-])([01]\d):?([0-5]\d)$/;
+
+/** Returns the offset in `13:30:00+05:30`, or 0 if `timeText` has none. */
+function parseUtcOffsetMinutes(timeText: string): number {
+  const [, sign, hours = 0, minutes = 0] = UTC_OFFSET_PATTERN.exec(timeText) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * MINUTES_PER_HOUR + Number(minutes));
+}
 
 /** Returns the minutes from the start of `rowDate`. Proximity to that date decides a timestamp's date order. */
 function parseTimeCell(text: string, rowDate: string): number | null {
   const timestamp = splitTimestamp(text);
   // A spreadsheet drops the leading zeros of `0005`.
   if (!timestamp) return parseClockTime(text.padStart(3, '0'));
-  const minuteOfDay = parseClockTime(timestamp.timeText.replace(/\+00:?00$/, ''));
+  const minuteOfDay = parseClockTime(timestamp.timeText.replace(UTC_OFFSET_PATTERN, ''));
   if (minuteOfDay === null) return null;
+  const utcMinutes = minuteOfDay - parseUtcOffsetMinutes(timestamp.timeText);
   for (const order of DATE_ORDERS) {
     const date = timestamp.dateText === rowDate ? rowDate : parseDate(timestamp.dateText, order);
     const dayOffset = date === null ? Infinity : getDaysBetween(rowDate, date);
-    if (Math.abs(dayOffset) <= MAX_TIMESTAMP_OFFSET_DAYS) return dayOffset * MINUTES_PER_DAY + minuteOfDay;
+    if (Math.abs(dayOffset) <= MAX_TIMESTAMP_OFFSET_DAYS) return dayOffset * MINUTES_PER_DAY + utcMinutes;
   }
   return null;
 }

@@ -26,6 +26,16 @@ export function readDate(row: RowReader, order: DateOrder): string {
   return date;
 }
 
+/** Such a file has lost its cell formats, so its durations may be fractions of a day that read as hours. */
+export function assertNoSerialDates({ columns, rows: [firstRow] }: CsvTable): void {
+  const text = firstRow ? getCell(firstRow, findColumnIndex(columns, 'Date')) : '';
+  if (/^\d{5}(?:[.,]\d+)?$/.test(text)) {
+    throw new InputError(
+      `The date “${text}” on line ${firstRow?.lineNumber} is a spreadsheet’s serial number. Format the columns as dates and times, and save the file again.`,
+    );
+  }
+}
+
 /**
  * Determines the order of day and month from the dates that exist in only one order.
  * Dotted dates need no such evidence, because every locale that writes them puts the day first.

@@ -2,6 +2,7 @@ import { getBlockMinutes } from '../../flightTimes';
 import {
   type LogbookDetails,
   type NightValues,
+  NO_MANUAL_NIGHT,
   PILOT_FUNCTIONS,
   type PilotFunction,
 } from '../../logbookDetails';
@@ -54,8 +55,9 @@ export function createFaaNight(
   row: RowReader,
   faaTakeOffCount: number,
   faaFullStopCount: number,
-): Partial<NightValues> {
+): NightValues {
   const minutes = row.getMinutes('Night');
-  if (minutes || faaTakeOffCount || faaFullStopCount) return { minutes, faaTakeOffCount, faaFullStopCount };
-  return row.hasColumn('Night') ? { minutes: 0 } : {};
+  if (minutes || faaTakeOffCount || faaFullStopCount)
+    return { ...NO_MANUAL_NIGHT, minutes, faaTakeOffCount, faaFullStopCount };
+  return { ...NO_MANUAL_NIGHT, minutes: row.hasColumn('Night') ? 0 : null };
 }

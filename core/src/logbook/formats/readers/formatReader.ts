@@ -1,7 +1,6 @@
-import type { z } from 'zod';
-
 import type { CsvTable, HeaderPredicate } from '../../../csv/csvTable';
-import type { flightSchema } from '../../flight';
+import type { Flight } from '../../flight';
+import type { LogbookDetails } from '../../logbookDetails';
 import type { StatedAircraftClass } from '../aircraftClasses';
 import type { LogbookFormat } from '../logbookFormat';
 import type { RowReader } from './RowReader';
@@ -16,7 +15,7 @@ export interface StatedAircraft {
 
 export interface ParsedRow {
   aircraft: StatedAircraft;
-  fields: Partial<z.input<typeof flightSchema>>;
+  fields: Partial<Omit<Flight, 'details'>> & { details: Partial<LogbookDetails> };
 }
 
 /** Throws an InputError, whose message is the reason, for a row that must be skipped. */

@@ -26,15 +26,18 @@ describe('MyFlightbook reader', () => {
     expect(readFlight({ Route })).toMatchObject(expected);
   });
 
-  it.each(['2026-04-10 02:30:00Z', '2026-04-10T02:30:00.000+00:00', '4/10/2026 2:30 AM', '10/04/2026 02:30'])(
-    'reads the timestamp %j beside a local date',
-    (timestamp) => {
-      expect(readFlight({ 'Flight Start': timestamp })).toMatchObject({
-        date: '2026-04-09',
-        takeOff: '2026-04-10T02:30:00.000Z',
-      });
-    },
-  );
+  it.each([
+    '2026-04-10 02:30:00Z',
+    '2026-04-10T02:30:00.000+00:00',
+    '2026-04-09 19:30:00-07:00',
+    '4/10/2026 2:30 AM',
+    '10/04/2026 02:30',
+  ])('reads the timestamp %j beside a local date', (timestamp) => {
+    expect(readFlight({ 'Flight Start': timestamp })).toMatchObject({
+      date: '2026-04-09',
+      takeOff: '2026-04-10T02:30:00.000Z',
+    });
+  });
 
   it('does not turn engine time into a missing total', () => {
     const flight = readFlight({

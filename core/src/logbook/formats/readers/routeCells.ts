@@ -1,6 +1,6 @@
 import { isPlaceholderIdent, normalizeIdent } from '../../../airfields/airfield';
 import type { Flight } from '../../flight';
-import type { RowReader } from './RowReader';
+import { normalizeWidth, type RowReader } from './RowReader';
 
 export type Route = Pick<Flight, 'depIdent' | 'depName' | 'arrIdent' | 'arrName' | 'viaIdents'>;
 
@@ -9,20 +9,22 @@ const ROUTE_FILLER_PATTERN = /^(?:local|lcl|dct|direct|to|via|-*)$/i;
 /** Matches `EDMA-EDDM`, but not a database code such as `FR-0329`. */
 const HYPHENATED_ROUTE_PATTERN = /^[a-z0-9]{3,4}-[a-z0-9]{3}/i;
 
-/** Accepts `EDMA`, `edma`, `3O8` and `FR-0329`, but not `Augsburg` or `North Farm`. */
-function isIdent(text: string): boolean {
-  return (
-    /^[a-z0-9][a-z0-9-]{1,7}$/i.test(text) &&
-    (text.length <= 4 || /\d/.test(text) || text === text.toUpperCase())
-  );
+/** A spreadsheet takes a code such as `3E8` for a number, and saves it as `3.00E+08`. */
+const NUMERIC_IDENT_PATTERN = /^(\d)[.,]00E\+0(\d)$/;
+
+/** Returns the code in `EDMA`, `edma.`, `3O8` or `FR-0329`, and null for `Augsburg` or `North Farm`. */
+function parseIdent(text: string): string | null {
+  const code = normalizeWidth(text).replace(/\.$/, '').replace(NUMERIC_IDENT_PATTERN, '$1E$2');
+  if (!/^[a-z0-9][a-z0-9-]{1,7}$/i.test(code)) return null;
+  const ident = normalizeIdent(code);
+  return code.length <= 4 || code === ident || /\d/.test(code) ? ident : null;
 }
 
-/** `statedName` marks `text` as a name, even if it looks like a code. */
+/** `statedName` marks an equal `text` as a name, even if it looks like a code. */
 export function parseLocation(text: string, statedName = ''): { ident: string | null; name: string | null } {
   if (isPlaceholderIdent(text)) return { ident: null, name: statedName || null };
-  return text !== statedName && isIdent(text)
-    ? { ident: normalizeIdent(text), name: statedName || null }
-    : { ident: null, name: text || statedName || null };
+  const ident = text === statedName ? null : parseIdent(text);
+  return { ident, name: (ident === null && text) || statedName || null };
 }
 
 function splitRoute(text: string): string[] {

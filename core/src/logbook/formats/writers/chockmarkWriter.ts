@@ -1,11 +1,8 @@
-import { writeCsv } from '../../../csv/writeCsv';
 import type { DurationFormat } from '../../../time/duration';
-import type { Flight } from '../../flight';
 import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
 import { PILOT_FUNCTION_LABELS } from '../../logbookDetails';
 import {
   getFunctionMinutes,
-  getNightValues,
   getPilotFullStopCount,
   getPilotLandingCount,
   getPilotTakeOffCount,
@@ -14,7 +11,6 @@ import { AIRCRAFT_CLASS_LABELS } from '../../recency/recencyText';
 import type { LogColumn } from '../logColumns';
 import {
   type Columns,
-  createTableRows,
   formatDistanceNm,
   formatOptionalClockTime,
   formatOptionalDuration,
@@ -22,7 +18,7 @@ import {
   getDepartureText,
 } from './columns';
 
-function createColumns(format: DurationFormat): Record<LogColumn, Columns[string]> {
+export function createChockmarkColumns(format: DurationFormat): Record<LogColumn, Columns[string]> {
   return {
     Date: (flight) => flight.date,
     'Tail number': (flight) => flight.tailNumber,
@@ -48,15 +44,15 @@ function createColumns(format: DurationFormat): Record<LogColumn, Columns[string
     'Instructor time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'instructor'), format),
     'Co-pilot time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'co-pilot'), format),
     'IFR time': ({ details }) => formatOptionalDuration(details.ifrMinutes, format),
-    'Night time': (flight) => formatOptionalDuration(getNightValues(flight).minutes, format),
+    'Night time': (_, night) => formatOptionalDuration(night.minutes, format),
     'Landings by other pilot': (flight) => flight.landingCount - getPilotLandingCount(flight),
     'Take-offs': getPilotTakeOffCount,
     'Full stops': getPilotFullStopCount,
-    'Night take-offs': (flight) => getNightValues(flight).takeOffCount,
-    'Night landings': (flight) => getNightValues(flight).landingCount,
-    'Night full stops': (flight) => getNightValues(flight).fullStopCount,
-    'FAA night take-offs': (flight) => getNightValues(flight).faaTakeOffCount,
-    'FAA night full stops': (flight) => getNightValues(flight).faaFullStopCount,
+    'Night take-offs': (_, night) => night.takeOffCount,
+    'Night landings': (_, night) => night.landingCount,
+    'Night full stops': (_, night) => night.fullStopCount,
+    'FAA night take-offs': (_, night) => night.faaTakeOffCount,
+    'FAA night full stops': (_, night) => night.faaFullStopCount,
     'Hobbs start': ({ details }) => details.hobbsStart,
     'Hobbs end': ({ details }) => details.hobbsEnd,
     'Tach start': ({ details }) => details.tachStart,
@@ -67,8 +63,4 @@ function createColumns(format: DurationFormat): Record<LogColumn, Columns[string
     Tailwheel: (flight) => (flight.tailwheel ? 'Yes' : 'No'),
     'Local offset (minutes)': (flight) => flight.utcOffsetMinutes,
   };
-}
-
-export function writeChockmarkCsv(flights: readonly Flight[], durationFormat: DurationFormat): string {
-  return writeCsv(createTableRows(createColumns(durationFormat), flights));
 }

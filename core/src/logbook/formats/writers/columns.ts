@@ -2,18 +2,25 @@ import type { CsvValue } from '../../../csv/writeCsv';
 import { formatClockTime } from '../../../time/clockTime';
 import { type DurationFormat, formatDuration } from '../../../time/duration';
 import type { Flight } from '../../flight';
+import type { NightValues } from '../../logbookDetails';
 import { getNightValues, getPilotFullStopCount } from '../../logbookDetailsValues';
 
 /** Cell functions by column name, in column order. */
-export type Columns = Record<string, (flight: Flight) => CsvValue>;
+export type Columns = Record<string, (flight: Flight, night: NightValues) => CsvValue>;
 
-/** Returns the header row and one row per flight. */
-export function createTableRows(columns: Columns, flights: readonly Flight[]): CsvValue[][] {
+export interface FileLayout {
+  /** Rows above the header. */
+  preambleRows?: CsvValue[][];
+  columns: Columns;
+  omitsByteOrderMark?: boolean;
+}
+
+export function createRows(columns: Columns, flights: readonly Flight[]): CsvValue[][] {
   const cellFunctions = Object.values(columns);
-  return [
-    Object.keys(columns),
-    ...flights.map((flight) => cellFunctions.map((getValue) => getValue(flight))),
-  ];
+  return flights.map((flight) => {
+    const night = getNightValues(flight);
+    return cellFunctions.map((getValue) => getValue(flight, night));
+  });
 }
 
 export function formatOptionalDuration(minutes: number | null, format: DurationFormat): string {
@@ -46,13 +53,10 @@ export function formatDistanceNm(flight: Flight): string {
   return flight.distanceNm > 0 ? flight.distanceNm.toFixed(1) : '';
 }
 
-// ForeFlight and MyFlightbook derive FAA night recency from their night counts, so these two functions
-// put the boundary at one hour after sunset, not at the end of civil twilight.
-
-export function getFaaNightFullStopCount(flight: Flight): number | null {
-  return getNightValues(flight).faaFullStopCount;
-}
-
-export function getFaaDayFullStopCount(flight: Flight): number {
-  return Math.max(0, getPilotFullStopCount(flight) - (getFaaNightFullStopCount(flight) ?? 0));
+/**
+ * ForeFlight and MyFlightbook derive FAA night recency from their night counts, so their day ends
+ * one hour after sunset, not at the end of civil twilight.
+ */
+export function getFaaDayFullStopCount(flight: Flight, night: NightValues): number {
+  return Math.max(0, getPilotFullStopCount(flight) - (night.faaFullStopCount ?? 0));
 }

@@ -1,17 +1,12 @@
-import { type CsvValue, writeCsv } from '../../../csv/writeCsv';
-import { BYTE_ORDER_MARK } from '../../../text/lines';
+import type { CsvValue } from '../../../csv/writeCsv';
 import type { Flight } from '../../flight';
 import { getBlockMinutes } from '../../flightTimes';
-import {
-  getFunctionMinutes,
-  getNightValues,
-  getPilotLandingCount,
-  getPilotTakeOffCount,
-} from '../../logbookDetailsValues';
+import { getFunctionMinutes, getPilotLandingCount, getPilotTakeOffCount } from '../../logbookDetailsValues';
 import { isMultiEngine, isTurbine } from '../aircraftClasses';
 import {
   type Columns,
-  createTableRows,
+  createRows,
+  type FileLayout,
   formatDecimalHours,
   formatDistanceNm,
   formatOptionalClockTime,
@@ -19,7 +14,6 @@ import {
   getArrivalText,
   getDepartureText,
   getFaaDayFullStopCount,
-  getFaaNightFullStopCount,
 } from './columns';
 
 const MARKER_ROW = [
@@ -54,7 +48,7 @@ const FLIGHT_COLUMNS: Columns = {
   TotalTime: (flight) => formatDecimalHours(getBlockMinutes(flight)),
   PIC: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'pic')),
   SIC: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'co-pilot')),
-  Night: (flight) => formatDecimalHours(getNightValues(flight).minutes),
+  Night: (_, night) => formatDecimalHours(night.minutes),
   IFR: ({ details }) => formatDecimalHours(details.ifrMinutes),
   Distance: formatDistanceNm,
   HobbsStart: ({ details }) => details.hobbsStart,
@@ -67,10 +61,10 @@ const FLIGHT_COLUMNS: Columns = {
   // Readers remove one pair of enclosing quotation marks, which ForeFlight's export adds.
   PilotComments: ({ remarks }) =>
     remarks.startsWith('"') && remarks.endsWith('"') ? `"${remarks}"` : remarks,
-  DayTakeoffs: (flight) => getPilotTakeOffCount(flight) - (getNightValues(flight).faaTakeOffCount ?? 0),
+  DayTakeoffs: (flight, night) => getPilotTakeOffCount(flight) - (night.faaTakeOffCount ?? 0),
   DayLandingsFullStop: getFaaDayFullStopCount,
-  NightTakeoffs: (flight) => getNightValues(flight).faaTakeOffCount,
-  NightLandingsFullStop: getFaaNightFullStopCount,
+  NightTakeoffs: (_, night) => night.faaTakeOffCount,
+  NightLandingsFullStop: (_, night) => night.faaFullStopCount,
   AllLandings: getPilotLandingCount,
 };
 
@@ -79,19 +73,21 @@ const MANUAL_FLIGHT_TIME_COLUMN: Columns = {
   '[Hours]Airborne Time': (flight) => formatDecimalHours(flight.manualFlightMinutes),
 };
 
-export function writeForeFlightCsv(flights: readonly Flight[]): string {
+export function createForeFlightLayout(flights: readonly Flight[]): FileLayout {
   const lastFlightsByTailNumber = new Map(flights.map((flight) => [flight.tailNumber, flight]));
   lastFlightsByTailNumber.delete('');
   const hasManualFlightTime = flights.some((flight) => flight.manualFlightMinutes !== null);
-  const flightColumns = hasManualFlightTime
-    ? { ...FLIGHT_COLUMNS, ...MANUAL_FLIGHT_TIME_COLUMN }
-    : FLIGHT_COLUMNS;
-  const padRow = (row: CsvValue[]): CsvValue[] =>
-    Object.keys(flightColumns).map((_, index) => row[index] ?? null);
-  const aircraftRows = createTableRows(AIRCRAFT_COLUMNS, [...lastFlightsByTailNumber.values()]);
-  const preambleRows = [MARKER_ROW, [], ['Aircraft Table'], ...aircraftRows, [], ['Flights Table']];
-  // The file must start with the marker text, as ForeFlight's own files do.
-  return writeCsv([...preambleRows.map(padRow), ...createTableRows(flightColumns, flights)]).slice(
-    BYTE_ORDER_MARK.length,
-  );
+  const columns = hasManualFlightTime ? { ...FLIGHT_COLUMNS, ...MANUAL_FLIGHT_TIME_COLUMN } : FLIGHT_COLUMNS;
+  const padRow = (row: CsvValue[]): CsvValue[] => Object.keys(columns).map((_, index) => row[index] ?? null);
+  const preambleRows = [
+    MARKER_ROW,
+    [],
+    ['Aircraft Table'],
+    Object.keys(AIRCRAFT_COLUMNS),
+    ...createRows(AIRCRAFT_COLUMNS, [...lastFlightsByTailNumber.values()]),
+    [],
+    ['Flights Table'],
+  ].map(padRow);
+  // The file starts with the marker text itself, as ForeFlight's own files do.
+  return { preambleRows, columns, omitsByteOrderMark: true };
 }

@@ -1,19 +1,15 @@
-import { writeCsv } from '../../../csv/writeCsv';
 import { getDateAt } from '../../../time/calendarDate';
 import { formatClockTime } from '../../../time/clockTime';
-import type { Flight } from '../../flight';
 import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
-import { getFunctionMinutes, getNightValues, getPilotLandingCount } from '../../logbookDetailsValues';
+import { getFunctionMinutes, getPilotLandingCount } from '../../logbookDetailsValues';
 import { isMultiEngine, isTurbine } from '../aircraftClasses';
 import {
   type Columns,
-  createTableRows,
   formatDecimalHours,
   formatRoute,
   getArrivalText,
   getDepartureText,
   getFaaDayFullStopCount,
-  getFaaNightFullStopCount,
 } from './columns';
 
 function formatTimestamp(instant: string | null): string {
@@ -22,17 +18,17 @@ function formatTimestamp(instant: string | null): string {
 
 // Two columns are omitted on purpose. MyFlightbook's importer reads `IFR` as time in cloud,
 // and `Flight ID` as a request to overwrite an existing flight.
-const COLUMNS: Columns = {
+export const MYFLIGHTBOOK_COLUMNS: Columns = {
   Date: (flight) => flight.date,
   'Tail Number': (flight) => flight.tailNumber,
   Model: (flight) => flight.aircraftType,
   'Total Flight Time': (flight) => formatDecimalHours(getBlockMinutes(flight)),
   Landings: getPilotLandingCount,
   'FS Day Landings': getFaaDayFullStopCount,
-  'FS Night Landings': getFaaNightFullStopCount,
-  'Takeoffs - Night': (flight) => getNightValues(flight).faaTakeOffCount,
+  'FS Night Landings': (_, night) => night.faaFullStopCount,
+  'Takeoffs - Night': (_, night) => night.faaTakeOffCount,
   'Go-arounds': (flight) => flight.goAroundCount,
-  Night: (flight) => formatDecimalHours(getNightValues(flight).minutes),
+  Night: (_, night) => formatDecimalHours(night.minutes),
   'Dual Received': (flight) => formatDecimalHours(getFunctionMinutes(flight, 'dual')),
   CFI: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'instructor')),
   SIC: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'co-pilot')),
@@ -55,7 +51,3 @@ const COLUMNS: Columns = {
   Tailwheel: (flight) => (flight.tailwheel ? 'Yes' : null),
   Turbine: (flight) => (isTurbine(flight.aircraftClass) ? 'Turbine' : null),
 };
-
-export function writeMyFlightbookCsv(flights: readonly Flight[]): string {
-  return writeCsv(createTableRows(COLUMNS, flights));
-}
