@@ -1,23 +1,30 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { getErrorMessage } from '@chockmark/core/errors';
 import { inspectChecklists } from './inspectChecklists';
+import { DATE_ORDER_USAGE, inspectLogbook } from './inspectLogbook';
 
-type Inspector = (bytes: Uint8Array, fileName: string) => unknown;
+const USAGE = `Usage: npm run inspect -- checklists FILE
+       npm run inspect -- logbook FILE [${DATE_ORDER_USAGE}]`;
 
-const INSPECTORS = new Map<string, Inspector>([['checklists', inspectChecklists]]);
-
-async function inspectFile([subject = '', filePath, ...extraArguments]: string[]): Promise<void> {
-  const inspector = INSPECTORS.get(subject);
-  if (!inspector || filePath === undefined || extraArguments.length > 0) {
-    throw new Error(`Usage: npm run inspect -- ${[...INSPECTORS.keys()].join('|')} FILE`);
-  }
+function inspectFile(): object {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { 'date-order': { type: 'string' } },
+  });
+  const [subject, filePath = ''] = positionals;
+  if (positionals.length !== 2 || (subject !== 'checklists' && subject !== 'logbook')) throw new Error(USAGE);
   // npm runs scripts in the package root, and passes the caller's directory as INIT_CWD.
-  const bytes = await readFile(path.resolve(process.env.INIT_CWD ?? '', filePath));
-  console.log(JSON.stringify(await inspector(bytes, path.basename(filePath)), null, 2));
+  const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '', filePath));
+  return subject === 'checklists'
+    ? inspectChecklists(bytes, path.basename(filePath))
+    : inspectLogbook(bytes, values['date-order']);
 }
 
-inspectFile(process.argv.slice(2)).catch((error: unknown) => {
+try {
+  console.log(JSON.stringify(inspectFile(), null, 2));
+} catch (error) {
   console.error(getErrorMessage(error));
   process.exitCode = 1;
-});
+}
