@@ -1,0 +1,54 @@
+import {
+  addDays,
+  addMonths,
+  formatDate,
+  formatDateRange,
+  getLastDateOfMonth,
+  getMonth,
+} from '@chockmark/core/time/calendarDate';
+
+import { ALL_DATES, type DateRange } from '../../storage/flightRepository';
+
+const RECENT_DAY_COUNT = 90;
+
+export interface DateRangePreset {
+  title: string;
+  range: DateRange;
+}
+
+function getMonthRange(month: string): DateRange {
+  return { firstDate: `${month}-01`, lastDate: getLastDateOfMonth(month) };
+}
+
+/** `today` is one of the 90 days. */
+export function getLast90Days(today: string): { firstDate: string; lastDate: string } {
+  return { firstDate: addDays(today, 1 - RECENT_DAY_COUNT), lastDate: today };
+}
+
+export function getDateRangePresets(today: string): DateRangePreset[] {
+  const month = getMonth(today);
+  const year = today.slice(0, 4);
+  return [
+    { title: 'All dates', range: ALL_DATES },
+    { title: 'This month', range: getMonthRange(month) },
+    { title: 'Last month', range: getMonthRange(addMonths(month, -1)) },
+    { title: 'Last 90 days', range: getLast90Days(today) },
+    { title: 'This year', range: { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` } },
+  ];
+}
+
+export function findDateRangePreset(range: DateRange, today: string): DateRangePreset | undefined {
+  return getDateRangePresets(today).find(
+    (preset) => preset.range.firstDate === range.firstDate && preset.range.lastDate === range.lastDate,
+  );
+}
+
+/** Returns the title of the equal preset, or else the bounds in words. */
+export function describeDateRange(range: DateRange, today: string): string {
+  const { firstDate, lastDate } = range;
+  const preset = findDateRangePreset(range, today);
+  if (preset) return preset.title;
+  if (firstDate && !lastDate) return `From ${formatDate(firstDate)}`;
+  if (lastDate && !firstDate) return `Until ${formatDate(lastDate)}`;
+  return formatDateRange([firstDate, lastDate].filter((date) => date !== null));
+}
