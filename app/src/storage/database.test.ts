@@ -6,7 +6,13 @@ import fc from 'fast-check';
 import { MANIFEST_KEY } from '../constants/storageKeys';
 import { Database, WRITE_RETRY_INTERVAL_MS } from './database';
 import { MAX_CHUNK_LENGTH } from './documentStore';
-import { changeFlights, findFlight, getMonthlyTotals, readFlights } from './flightRepository';
+import {
+  changeFlights,
+  findFlight,
+  getFlightsDocument,
+  getMonthlyTotals,
+  readFlights,
+} from './flightRepository';
 import { openDatabase } from './openDatabase';
 import { selectSettings, updateSettings } from './settingsRepository';
 
@@ -119,7 +125,49 @@ it.each(['', 'x'])(
   },
 );
 
+it('refuses reads and writes while the manifest cannot be read, and loses nothing', async () => {
+  const { keyValueStore, clock, addFlights, relaunchDatabase } = await launchDatabase();
+  await addFlights([januaryFlight]);
+  const getItem = jest.spyOn(keyValueStore, 'getItem').mockRejectedValue(new Error('device is locked'));
+  const database = new Database(keyValueStore, clock);
+  const addMarchFlight = () =>
+    database.runTransaction((transaction) => changeFlights(transaction, { added: [marchFlight] }));
+  await expect(openDatabase(database)).rejects.toThrow('locked');
+  await expect(findFlight(database, januaryFlight)).rejects.toThrow('locked');
+  await expect(addMarchFlight()).rejects.toThrow('locked');
+
+  getItem.mockRestore();
+  await addMarchFlight();
+  expect(await readFlights((await relaunchDatabase()).database)).toEqual([marchFlight, januaryFlight]);
+});
+
 describe('write failure', () => {
+  it('rolls back a rejected change whose manifest write failed after reaching the disk', async () => {
+    const { keyValueStore, addFlights } = await launchDatabase();
+    await addFlights([januaryFlight]);
+    const expectedEntries = new Map(keyValueStore.entries);
+    keyValueStore.beforeWrite = (key, value) => {
+      if (key !== MANIFEST_KEY || !value.includes('2026-03')) return;
+      keyValueStore.entries.set(key, value);
+      rejectWrite();
+    };
+    await expect(addFlights([marchFlight], { onWriteFailure: 'reject' })).rejects.toThrow(
+      'nothing was changed',
+    );
+    expect(keyValueStore.entries).toEqual(expectedEntries);
+  });
+
+  it('refuses a change whose manifest would exceed a row', async () => {
+    const { database, keyValueStore } = await launchDatabase();
+    const document = getFlightsDocument('x'.repeat(MAX_CHUNK_LENGTH));
+    await expect(
+      database.runTransaction((transaction) => transaction.writeRecords(document, [marchFlight]), {
+        onWriteFailure: 'reject',
+      }),
+    ).rejects.toThrow('nothing was changed');
+    expect([...keyValueStore.entries.keys()]).toEqual([MANIFEST_KEY]);
+  });
+
   it('keeps the change, reports it, and defers its cleanup until a retry succeeds', async () => {
     const { database, keyValueStore, clock, relaunchDatabase } = await launchDatabase();
     const cleanup = jest.fn();
@@ -179,6 +227,17 @@ describe('corruption', () => {
     const { database } = await relaunchDatabase();
     expect(getMonthlyTotals(database.store.getState().subtotals)).toHaveLength(2);
     expect(await readFlights(database)).toEqual([marchFlight, januaryFlight]);
+  });
+
+  it('keeps the only copy of a document when the manifest is older than the keys', async () => {
+    const { keyValueStore, addFlights, relaunchDatabase } = await launchDatabase();
+    await addFlights([januaryFlight]);
+    const staleManifest = keyValueStore.entries.get(MANIFEST_KEY);
+    await addFlights([secondJanuaryFlight]);
+    keyValueStore.entries.set(MANIFEST_KEY, staleManifest);
+    const { database } = await (await relaunchDatabase()).relaunchDatabase();
+    expect(await readFlights(database)).toEqual([januaryFlight, secondJanuaryFlight]);
+    expect(getMonthlyTotals(database.store.getState().subtotals)).toMatchObject([{ entryCount: 2 }]);
   });
 
   it('refuses the data of a newer format version', async () => {

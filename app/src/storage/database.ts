@@ -5,8 +5,10 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../services/clock/clock';
 import type { KeyValueStore } from '../services/key-value/keyValueStore';
+import { memoizeSuccess } from '../utils/memoizeSuccess';
 import { type DocumentChange, DocumentStore } from './documentStore';
 import {
+  addUnreadableLines,
   type DocumentContent,
   type DocumentDefinition,
   parseDocument,
@@ -15,7 +17,11 @@ import {
 
 export const WRITE_RETRY_INTERVAL_MS = 5000;
 
+export const WRITE_FAILURE_MESSAGE =
+  'The phone could not save this, so nothing was changed. Free some storage and try again.';
+
 export interface DatabaseReader {
+  readContent<Item>(document: DocumentDefinition<Item>): Promise<DocumentContent<Item>>;
   readRecords<Item>(document: DocumentDefinition<Item>): Promise<readonly Item[]>;
   listDocumentNames(): string[];
 }
@@ -23,6 +29,8 @@ export interface DatabaseReader {
 export interface Transaction extends DatabaseReader {
   /** Replaces the records of `document`. An empty list removes it. */
   writeRecords<Item>(document: DocumentDefinition<Item>, records: readonly Item[]): Promise<void>;
+  /** Preserves `lines` in `document` without making them records. */
+  addUnreadableLines<Item>(document: DocumentDefinition<Item>, lines: readonly string[]): Promise<void>;
   /** Runs `cleanup`, such as removing a file, once the transaction is stored. Its failure is ignored. */
   addCleanup(cleanup: () => Promise<void>): void;
 }
@@ -55,6 +63,10 @@ function mergeChangeSets(...changeSets: ChangeSet[]): ChangeSet {
   };
 }
 
+async function runCleanups({ cleanups }: ChangeSet): Promise<void> {
+  await Promise.allSettled(cleanups.map(async (cleanup) => cleanup()));
+}
+
 /** Validated documents that are read on demand, cached in `store`, and changed in serialised transactions. */
 export class Database implements DatabaseReader {
   readonly store = createStore<DatabaseState>(() => ({
@@ -75,9 +87,19 @@ export class Database implements DatabaseReader {
     this.documentStore = new DocumentStore(keyValueStore);
   }
 
-  async loadManifest(): Promise<void> {
+  /** Reads and transactions wait for this: without the manifest they would take the store for empty. */
+  readonly loadManifest = memoizeSuccess(async () => {
     await this.documentStore.loadManifest();
     this.store.setState({ subtotals: this.getSubtotals() });
+  });
+
+  async readContent<Item>(document: DocumentDefinition<Item>): Promise<DocumentContent<Item>> {
+    const { name } = document;
+    const known = this.store.getState().contents[name] ?? this.activeReads.get(name);
+    if (known) return (await known) as DocumentContent<Item>;
+    const read = this.loadContent(document).finally(() => this.activeReads.delete(name));
+    this.activeReads.set(name, read);
+    return read;
   }
 
   async readRecords<Item>(document: DocumentDefinition<Item>): Promise<readonly Item[]> {
@@ -94,53 +116,54 @@ export class Database implements DatabaseReader {
     options: TransactionOptions = { onWriteFailure: 'retry' },
   ): Promise<Result> {
     return this.mutex.runExclusive(async () => {
+      await this.loadManifest();
       const changeSet = mergeChangeSets();
       const result = await operation(this.createTransaction(changeSet));
+      const pending = mergeChangeSets(this.unsaved, changeSet);
       if (options.onWriteFailure === 'retry') {
-        this.unsaved = mergeChangeSets(this.unsaved, changeSet);
+        this.unsaved = pending;
         this.publishChanges(changeSet);
-        await this.storeChanges(this.unsaved);
-      } else if (await this.storeChanges(mergeChangeSets(this.unsaved, changeSet))) {
-        this.publishChanges(changeSet);
+        await this.storeUnsavedChanges();
       } else {
-        throw new InputError(
-          'The phone could not save this, so nothing was changed. Free some storage and try again.',
-        );
+        if (!(await this.storeChanges(pending))) throw new InputError(WRITE_FAILURE_MESSAGE);
+        this.publishChanges(changeSet);
+        await runCleanups(pending);
       }
       return result;
     });
   }
 
   async retryUnsavedChanges(): Promise<void> {
-    await this.mutex.runExclusive(() => this.storeChanges(this.unsaved));
+    await this.mutex.runExclusive(() => this.storeUnsavedChanges());
+  }
+
+  private async storeUnsavedChanges(): Promise<void> {
+    const pending = this.unsaved;
+    if (await this.storeChanges(pending)) await runCleanups(pending);
   }
 
   private createTransaction(changeSet: ChangeSet): Transaction {
     const readContent = async <Item>(document: DocumentDefinition<Item>): Promise<DocumentContent<Item>> =>
       (changeSet.changes.get(document.name)?.content as DocumentContent<Item> | undefined) ??
       this.readContent(document);
+    const writeContent = <Item>(document: DocumentDefinition<Item>, content: DocumentContent<Item>): void => {
+      const text = serializeDocument(document, content);
+      changeSet.changes.set(document.name, { content, text, totals: document.getTotals?.(content.records) });
+    };
     return {
+      readContent,
       readRecords: async (document) => (await readContent(document)).records,
       listDocumentNames: () => [...this.getEntries(mergeChangeSets(this.unsaved, changeSet)).keys()],
-      writeRecords: async (document, records) => {
-        const content = { ...(await readContent(document)), records };
-        const text = serializeDocument(document, content);
-        changeSet.changes.set(document.name, { content, text, totals: document.getTotals?.(records) });
-      },
+      writeRecords: async (document, records) =>
+        writeContent(document, { ...(await readContent(document)), records }),
+      addUnreadableLines: async (document, lines) =>
+        writeContent(document, addUnreadableLines(document, await readContent(document), lines)),
       addCleanup: (cleanup) => changeSet.cleanups.push(cleanup),
     };
   }
 
-  private async readContent<Item>(document: DocumentDefinition<Item>): Promise<DocumentContent<Item>> {
-    const { name } = document;
-    const known = this.store.getState().contents[name] ?? this.activeReads.get(name);
-    if (known) return (await known) as DocumentContent<Item>;
-    const read = this.loadContent(document).finally(() => this.activeReads.delete(name));
-    this.activeReads.set(name, read);
-    return read;
-  }
-
   private async loadContent<Item>(document: DocumentDefinition<Item>): Promise<DocumentContent<Item>> {
+    await this.loadManifest();
     const text = await this.documentStore.readText(document.name);
     const content = text === null ? { records: [], unreadableLines: [] } : parseDocument(document, text);
     this.store.setState(({ contents }) => ({ contents: { ...contents, [document.name]: content } }));
@@ -178,7 +201,6 @@ export class Database implements DatabaseReader {
     try {
       await this.documentStore.commitChanges(changeSet.changes);
       this.unsaved = mergeChangeSets();
-      await Promise.allSettled(changeSet.cleanups.map((cleanup) => cleanup()));
       return true;
     } catch (error) {
       console.warn(`Storage write of ${changeSet.changes.size} documents failed`, error);

@@ -2,7 +2,14 @@ import type { Totals } from '@chockmark/core/logbook/totals';
 
 import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY } from '../constants/storageKeys';
 import type { KeyValueStore } from '../services/key-value/keyValueStore';
-import { getChunkKey, getChunkKeys, type Manifest, parseManifest, rebuildManifest } from './manifest';
+import {
+  getChunkKey,
+  getChunkKeys,
+  type Manifest,
+  parseManifest,
+  rebuildManifest,
+  repairManifest,
+} from './manifest';
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays below Android's 2 MB row limit. */
 export const MAX_CHUNK_LENGTH = 500_000;
@@ -44,12 +51,12 @@ export class DocumentStore {
       this.keyValueStore.getAllKeys(),
     ]);
     const storedManifest = manifestText === null ? null : parseManifest(manifestText);
-    this.manifest = storedManifest ?? rebuildManifest(keys);
-    this.isManifestStored = storedManifest !== null;
-    if (!storedManifest) return;
+    this.manifest = storedManifest ? repairManifest(storedManifest, keys) : rebuildManifest(keys);
+    this.isManifestStored = this.manifest === storedManifest;
+    if (!this.isManifestStored) return;
 
     const referencedKeys = new Set(
-      Object.entries(storedManifest.documents).flatMap(([name, entry]) => getChunkKeys(name, entry)),
+      Object.entries(this.manifest.documents).flatMap(([name, entry]) => getChunkKeys(name, entry)),
     );
     await this.removeKeys(
       keys.filter((key) => key.startsWith(DOCUMENT_KEY_PREFIX) && !referencedKeys.has(key)),
@@ -97,26 +104,33 @@ export class DocumentStore {
       documents[name] = { revision, chunkCount: chunks.length, totals };
       chunks.forEach((chunk, chunkIndex) => newValues.set(getChunkKey(name, revision, chunkIndex), chunk));
     }
-    await this.writeValues(newValues);
-    await this.writeManifest({ ...this.manifest, revision, documents });
+    try {
+      for (const [key, value] of newValues) await this.keyValueStore.setItem(key, value);
+      await this.writeManifest({ ...this.manifest, revision, documents });
+    } catch (error) {
+      await this.rollBackRevision([...newValues.keys()]);
+      throw error;
+    }
     await this.removeKeys(
       previousEntries.flatMap(([name, entry]) => (changes.has(name) ? getChunkKeys(name, entry) : [])),
     );
   }
 
-  private async writeValues(valuesByKey: ReadonlyMap<string, string>): Promise<void> {
-    try {
-      for (const [key, value] of valuesByKey) await this.keyValueStore.setItem(key, value);
-    } catch (error) {
-      // A partial write must not keep a full store full.
-      await this.removeKeys([...valuesByKey.keys()]);
-      throw error;
-    }
+  /** Removes `newKeys`, so that a failed commit does not keep a full store full. */
+  private async rollBackRevision(newKeys: readonly string[]): Promise<void> {
+    // A manifest write that reported a failure may still have reached the disk.
+    if (!this.isManifestStored) await this.writeManifest(this.manifest);
+    await this.removeKeys(newKeys);
   }
 
   private async writeManifest(manifest: Manifest): Promise<void> {
+    const text = JSON.stringify(manifest);
+    // Android accepts a row that is too large, and then fails to read it at every launch.
+    if (text.length > MAX_CHUNK_LENGTH) {
+      throw new RangeError(`manifest length must be at most ${MAX_CHUNK_LENGTH}, got ${text.length}`);
+    }
     this.isManifestStored = false;
-    await this.keyValueStore.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+    await this.keyValueStore.setItem(MANIFEST_KEY, text);
     this.manifest = manifest;
     this.isManifestStored = true;
   }

@@ -59,3 +59,25 @@ export function rebuildManifest(keys: readonly string[]): Manifest {
   }
   return manifest;
 }
+
+/**
+ * Points each document whose keys are missing to its highest revision in `keys`. A system backup that
+ * copied the store during a commit leaves that state. Returns `manifest` itself if nothing changes.
+ */
+export function repairManifest(manifest: Manifest, keys: readonly string[]): Manifest {
+  const storedKeys = new Set(keys);
+  const missingNames = new Set(
+    Object.entries(manifest.documents)
+      .filter(([name, entry]) => !getChunkKeys(name, entry).some((key) => storedKeys.has(key)))
+      .map(([name]) => name),
+  );
+  if (missingNames.size === 0) return manifest;
+  const rebuilt = rebuildManifest(keys);
+  const recoveredEntries = Object.entries(rebuilt.documents).filter(([name]) => missingNames.has(name));
+  if (recoveredEntries.length === 0) return manifest;
+  return {
+    ...manifest,
+    revision: Math.max(manifest.revision, rebuilt.revision),
+    documents: { ...manifest.documents, ...Object.fromEntries(recoveredEntries) },
+  };
+}

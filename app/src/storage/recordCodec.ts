@@ -42,6 +42,23 @@ export function parseDocument<Item>(document: DocumentDefinition<Item>, text: st
   return { records, unreadableLines };
 }
 
+/**
+ * Adds those `lines` that `content` lacks. A line that would parse is prefixed with `#`, because it
+ * would otherwise become a record that passed none of the caller's checks.
+ */
+export function addUnreadableLines<Item>(
+  document: DocumentDefinition<Item>,
+  content: DocumentContent<Item>,
+  lines: readonly string[],
+): DocumentContent<Item> {
+  const knownLines = new Set(content.unreadableLines);
+  const newLines = lines
+    .map((line) => line.replace(/\n/g, ' '))
+    .map((line) => (parseRecord(line, document.schema) === null ? line : `#${line}`))
+    .filter((line) => !knownLines.has(line));
+  return { ...content, unreadableLines: [...content.unreadableLines, ...newLines] };
+}
+
 /** Returns null for a document without lines. */
 export function serializeDocument<Item>(
   document: DocumentDefinition<Item>,
