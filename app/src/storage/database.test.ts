@@ -182,7 +182,7 @@ describe('write failure', () => {
 
     keyValueStore.beforeWrite = null;
     clock.advanceTime(WRITE_RETRY_INTERVAL_MS);
-    await new Promise((resolve) => database.store.subscribe(resolve));
+    await new Promise((resolve) => cleanup.mockImplementation(resolve));
     expect(database.store.getState().hasUnsavedChanges).toBe(false);
     expect(cleanup).toHaveBeenCalledTimes(1);
     expect(await readFlights((await relaunchDatabase()).database)).toEqual([januaryFlight]);
