@@ -1,28 +1,49 @@
 import { InputError } from '@chockmark/core/errors';
-import type { Flight } from '@chockmark/core/logbook/flight';
 import { writeMailSummary } from '@chockmark/core/logbook/formats/mailSummary';
-import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
-import type { DurationFormat } from '@chockmark/core/time/duration';
+import { writeLogbookInBatches } from '@chockmark/core/logbook/formats/writeLogbook';
 
+import { createTextFile, type OutgoingFile } from '../../../services/files/fileExchange';
+import type { Database } from '../../../storage/database';
+import { selectSettings } from '../../../storage/settingsRepository';
+import { type ReportProgress, scaleProgress } from '../../../utils/progress';
+import { runBatchJob } from '../../../utils/runBatchJob';
+import { type FlightSelection, readSelectedFlights } from '../../flight-log/services/readSelectedFlights';
 import type { MailContent } from '../store/outboxRepository';
 import type { OutboxMail } from './outboxMail';
+
+const READ_PROGRESS_FRACTION = 0.5;
 
 export interface MailDraft extends Pick<OutboxMail, 'flightCount' | 'firstDate' | 'lastDate'> {
   content: MailContent;
 }
 
-/** Returns a snapshot of `flights`, which later edits and deletions do not affect. */
-export function createMailDraft(flights: readonly Flight[], durationFormat?: DurationFormat): MailDraft {
-  const dates = flights.map(({ date }) => date).sort();
-  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
-  if (!firstDate || !lastDate) throw new InputError('There are no flights to send.');
+/** Returns a snapshot of the selected flights, which later edits and deletions do not affect. */
+export async function createMailDraft(
+  database: Database,
+  selection: FlightSelection,
+  reportProgress?: ReportProgress,
+): Promise<MailDraft> {
+  const { timeReference, durationFormat } = selectSettings(database.store.getState());
+  const flights = await readSelectedFlights(
+    database,
+    selection,
+    timeReference,
+    scaleProgress(reportProgress, 0, READ_PROGRESS_FRACTION),
+  );
+  const [newestFlight, oldestFlight] = [flights[0], flights.at(-1)];
+  if (!newestFlight || !oldestFlight) throw new InputError('There are no flights to send.');
+  const csv = await runBatchJob(
+    writeLogbookInBatches(flights, 'chockmark', durationFormat),
+    scaleProgress(reportProgress, READ_PROGRESS_FRACTION, 1),
+  );
   return {
     flightCount: flights.length,
-    firstDate,
-    lastDate,
-    content: {
-      csv: writeLogbook(flights, 'chockmark', durationFormat),
-      summary: writeMailSummary(flights, durationFormat),
-    },
+    firstDate: oldestFlight.date,
+    lastDate: newestFlight.date,
+    content: { csv, summary: writeMailSummary(flights, durationFormat) },
   };
+}
+
+export function createCsvFile({ content }: MailDraft): OutgoingFile {
+  return createTextFile('flight-log.csv', 'text/csv', content.csv);
 }

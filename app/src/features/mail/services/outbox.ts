@@ -43,8 +43,8 @@ export class Outbox {
   private readonly waitUntilLoaded = memoizeSuccess(() => this.loadMails());
   /** By mail id. They are not stored, so a launch retries at once. */
   private readonly delays = new Map<string, { startMs: number; durationMs: number }>();
-  /** These get one attempt regardless of their delay and of the reported connectivity, which can be stale. */
-  private readonly forcedMailIds = new Set<string>();
+  /** Idempotency keys that get one attempt despite a delay or an offline report, which can be stale. */
+  private readonly forcedKeys = new Set<string>();
   private unsubscribeFromTicks: (() => void) | null = null;
 
   constructor(private readonly runtime: OutboxRuntime) {
@@ -77,8 +77,9 @@ export class Outbox {
   async resendMail(mailId: string, to?: string): Promise<void> {
     const { clock, createId } = this.runtime.services;
     await this.changeMail(mailId, (mail) => {
-      this.forcedMailIds.add(mailId);
-      return requeueMail(mail, to ?? mail.to, createId(), clock.getNowMs());
+      const queuedMail = requeueMail(mail, to ?? mail.to, createId(), clock.getNowMs());
+      this.forcedKeys.add(queuedMail.idempotencyKey);
+      return queuedMail;
     });
   }
 
@@ -124,7 +125,7 @@ export class Outbox {
   private findDueMail(): OutboxMail | undefined {
     const { isConnected } = this.store.getState();
     return this.getQueuedMails().find(
-      ({ id }) => this.forcedMailIds.has(id) || (isConnected && !this.isDelayed(id)),
+      ({ id, idempotencyKey }) => this.forcedKeys.has(idempotencyKey) || (isConnected && !this.isDelayed(id)),
     );
   }
 
@@ -143,7 +144,7 @@ export class Outbox {
   private async attemptMail(mail: OutboxMail): Promise<void> {
     const { services } = this.runtime;
     const retryDelayMs = getRetryDelayMs(mail.attemptCount + 1);
-    this.forcedMailIds.delete(mail.id);
+    this.forcedKeys.delete(mail.idempotencyKey);
     this.delayMail(mail.id, retryDelayMs);
     this.store.setState({ sendingMailId: mail.id });
     try {

@@ -25,15 +25,15 @@ export type OutboxMail = z.infer<typeof outboxMailSchema>;
 
 type StatusFields = Pick<OutboxMail, 'status' | 'statusChangedAt' | 'failureMessage'>;
 
-/** Whether an unchanged request may succeed later. A malformed reply is typically a Wi-Fi login page. */
-const IS_TRANSIENT: Record<BackendFailure['cause'], boolean> = {
-  timeout: true,
-  unreachable: true,
-  'server-error': true,
-  'malformed-reply': true,
-  refused: false,
-  'not-found': false,
-  'not-configured': false,
+/**
+ * The failures after which an unchanged request may succeed. These texts replace the client's, which
+ * ask the pilot to retry. A malformed reply is typically a Wi-Fi login page.
+ */
+const TRANSIENT_FAILURE_MESSAGES: Partial<Record<BackendFailure['cause'], string>> = {
+  timeout: 'The server took too long to answer.',
+  unreachable: 'The server could not be reached.',
+  'server-error': 'The server cannot send mail right now.',
+  'malformed-reply': 'The server’s answer could not be read.',
 };
 
 function createStatus(status: OutboxMail['status'], nowMs: number): StatusFields {
@@ -49,10 +49,10 @@ export function createQueuedMail(
 
 export function applyAttemptResult(mail: OutboxMail, result: BackendResult<null>, nowMs: number): OutboxMail {
   if (result.ok) return { ...mail, ...createStatus('sent', nowMs) };
-  const failureMessage = result.message;
-  return IS_TRANSIENT[result.cause]
-    ? { ...mail, attemptCount: mail.attemptCount + 1, failureMessage }
-    : { ...mail, ...createStatus('failed', nowMs), failureMessage };
+  const transientMessage = TRANSIENT_FAILURE_MESSAGES[result.cause];
+  return transientMessage
+    ? { ...mail, attemptCount: mail.attemptCount + 1, failureMessage: transientMessage }
+    : { ...mail, ...createStatus('failed', nowMs), failureMessage: result.message };
 }
 
 /**
