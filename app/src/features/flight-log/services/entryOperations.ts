@@ -1,0 +1,137 @@
+/**
+ * Each operation is one transaction. None changes or removes a track file, so that undo needs only
+ * the entries; files that no entry refers to are removed on a later launch.
+ */
+import { InputError } from '@chockmark/core/errors';
+import { mergeFlights, type MergeOptions, orderForMerge } from '@chockmark/core/logbook/editing/mergeFlights';
+import { splitFlight } from '@chockmark/core/logbook/editing/splitFlight';
+import { type Flight, groundPositionSchema } from '@chockmark/core/logbook/flight';
+import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+
+import type { BaseRuntime } from '../../../runtime/baseRuntime';
+import type { DatabaseReader } from '../../../storage/database';
+import {
+  changeFlights,
+  findFlight,
+  type FlightReference,
+  readFlights,
+} from '../../../storage/flightRepository';
+import { createTrackFile, readTrack } from '../../../storage/trackRepository';
+import { readReferencedFlights } from './readSelectedFlights';
+
+export type EntryRuntime = Pick<BaseRuntime, 'database' | 'services' | 'airfields'>;
+
+/** What an operation did to the log; `undoEntryChange` reverts it. */
+export interface EntryChange {
+  removed: readonly Flight[];
+  added: readonly Flight[];
+}
+
+export interface EditedEntry {
+  /** The entry as it is stored, or null for a new one. */
+  stored: FlightReference | null;
+  flight: Flight;
+  /** How far a changed date moved the entry; its track is moved likewise. */
+  timeShiftMs?: number;
+}
+
+function commitEntryChange(
+  { database }: EntryRuntime,
+  createChange: (reader: DatabaseReader) => Promise<EntryChange>,
+): Promise<EntryChange> {
+  return database.runTransaction(async (transaction) => {
+    const change = await createChange(transaction);
+    await changeFlights(transaction, change);
+    return change;
+  });
+}
+
+/** Stores `flight` with recalculated night values, and returns it as stored. */
+export async function saveEntry(
+  { database, services }: EntryRuntime,
+  { stored, flight, timeShiftMs = 0 }: EditedEntry,
+): Promise<Flight> {
+  const storedPoints = (await readTrack(services, flight.trackPath)) ?? [];
+  const points = storedPoints.map((point) => ({ ...point, timestamp: point.timestamp + timeShiftMs }));
+  const trackPath = timeShiftMs === 0 ? flight.trackPath : await createTrackFile(services, points);
+  const saved = applyNightCalculation({ ...flight, trackPath }, points);
+  await database.runTransaction((transaction) =>
+    changeFlights(transaction, { removed: stored ? [stored] : [], added: [saved] }),
+  );
+  return saved;
+}
+
+export function deleteEntries(
+  runtime: EntryRuntime,
+  references: readonly FlightReference[],
+): Promise<EntryChange> {
+  return commitEntryChange(runtime, async (reader) => ({
+    removed: await readReferencedFlights(reader, references),
+    added: [],
+  }));
+}
+
+export function undoEntryChange(runtime: EntryRuntime, change: EntryChange): Promise<EntryChange> {
+  return commitEntryChange(runtime, async (reader) => ({
+    removed: await readReferencedFlights(reader, change.added),
+    added: change.removed,
+  }));
+}
+
+/** Returns the entries chronologically. Throws an InputError unless they are two, with none between them. */
+export async function readConsecutiveEntries(
+  reader: DatabaseReader,
+  references: readonly FlightReference[],
+): Promise<[first: Flight, second: Flight]> {
+  const [newer, older, surplus] = await readReferencedFlights(reader, references);
+  if (!newer || !older || surplus) throw new InputError('Select two entries to merge.');
+  const nearbyFlights = await readFlights(reader, { firstDate: older.date, lastDate: newer.date });
+  const isBetween = (flight: Flight): boolean =>
+    compareFlightsNewestFirst(newer, flight) < 0 && compareFlightsNewestFirst(flight, older) < 0;
+  if (nearbyFlights.some(isBetween)) throw new InputError('Another entry lies between these two.');
+  return orderForMerge(older, newer);
+}
+
+export function mergeEntries(
+  runtime: EntryRuntime,
+  references: readonly FlightReference[],
+  options: MergeOptions = { includesStop: false },
+): Promise<EntryChange> {
+  const { services } = runtime;
+  return commitEntryChange(runtime, async (reader) => {
+    const removed = await readConsecutiveEntries(reader, references);
+    const tracks = await Promise.all(removed.map(({ trackPath }) => readTrack(services, trackPath)));
+    const points = tracks.flatMap((track) => track ?? []);
+    const merged = mergeFlights(...removed, points, options);
+    return { removed, added: [{ ...merged, trackPath: await createTrackFile(services, points) }] };
+  });
+}
+
+/** Splits the entry at the full stop that has `eventIndex` in its events. */
+export async function splitEntry(
+  runtime: EntryRuntime,
+  reference: FlightReference,
+  eventIndex: number,
+): Promise<EntryChange> {
+  const { airfields, services } = runtime;
+  const { findByIdent } = await airfields.loadIndex();
+  return commitEntryChange(runtime, async (reader) => {
+    const flight = await findFlight(reader, reference);
+    if (!flight) throw new InputError('This entry is no longer in the log.');
+    const ident = flight.events[eventIndex]?.ident;
+    const airfield = ident ? findByIdent(ident, flight.depPosition ?? undefined) : null;
+    const parts = splitFlight(
+      { flight, trackPoints: (await readTrack(services, flight.trackPath)) ?? [] },
+      {
+        eventIndex,
+        secondId: services.createId(),
+        airfieldPosition: airfield && groundPositionSchema.parse(airfield),
+      },
+    );
+    const added: Flight[] = [];
+    for (const part of parts)
+      added.push({ ...part.flight, trackPath: await createTrackFile(services, part.trackPoints) });
+    return { removed: [flight], added };
+  });
+}

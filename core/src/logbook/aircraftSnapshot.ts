@@ -1,0 +1,19 @@
+import type { Aircraft } from '../aircraft/aircraft';
+import { findTemplate } from '../checklists/templates';
+import type { Flight } from './flight';
+
+/** The fields of an entry that describe its aircraft, also after that aircraft is deleted. */
+export type AircraftSnapshot = Pick<
+  Flight,
+  'aircraftId' | 'tailNumber' | 'aircraftType' | 'aircraftClass' | 'tailwheel'
+>;
+
+export function createAircraftSnapshot(aircraft: Aircraft): AircraftSnapshot {
+  return {
+    aircraftId: aircraft.id,
+    tailNumber: aircraft.tailNumber,
+    aircraftType: aircraft.type,
+    aircraftClass: findTemplate(aircraft.category)?.aircraftClass ?? null,
+    tailwheel: aircraft.tailwheel,
+  };
+}

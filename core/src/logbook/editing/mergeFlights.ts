@@ -1,0 +1,118 @@
+import { normalizeTailNumber } from '../../aircraft/aircraft';
+import { InputError } from '../../errors';
+import { getElapsedMinutes } from '../../time/duration';
+import { MINUTES_PER_DAY } from '../../time/units';
+import type { TrackPoint } from '../../tracks/trackPoints';
+import { type Flight, REVIEW_REASONS, type RunwayEvent } from '../flight';
+import { compareFlightsNewestFirst, getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
+import { applyNightCalculation } from '../night/nightCalculation';
+import { getIntermediateIdents } from '../viaIdents';
+import { joinDistinctTexts, mergeStatedDetails, preserveSummedValues, sumKnownValues } from './mergeDetails';
+import { clearResolvedReasons } from './review';
+import { createOuterEvents } from './runwayEvents';
+import { findTimeOrderError } from './timeOrder';
+
+export interface MergeOptions {
+  /** Whether the time on the ground between the entries counts. Otherwise the durations are their sums. */
+  includesStop: boolean;
+}
+
+/** Returns the two entries chronologically. Without clock times, the route decides. */
+export function orderForMerge(one: Flight, other: Flight): [first: Flight, second: Flight] {
+  const order = compareFlightsNewestFirst(one, other) || (one.arrIdent === other.depIdent ? 1 : -1);
+  return order > 0 ? [one, other] : [other, one];
+}
+
+function findRefusal(first: Flight, second: Flight): string | null {
+  const firstEnd = first.blockOn ?? first.landing ?? first.takeOff ?? first.blockOff;
+  const secondStart = getStartTime(second);
+  if (normalizeTailNumber(first.tailNumber) !== normalizeTailNumber(second.tailNumber))
+    return 'These entries are for different aircraft.';
+  if (first.details.pilotFunction !== second.details.pilotFunction)
+    return 'These entries have different pilot functions in their logbook details.';
+  if (firstEnd === null && secondStart === null)
+    return first.date === second.date ? null : 'Entries without clock times must have the same date.';
+  if (firstEnd === null || secondStart === null) return 'Only one of these entries has clock times.';
+  return getElapsedMinutes(Date.parse(firstEnd), Date.parse(secondStart)) < 0
+    ? 'The times of these entries overlap.'
+    : null;
+}
+
+/** A typed entry gets its take-off and landing as events, so that the stop between the two entries is not lost. */
+function getMergedEvents(flight: Flight): RunwayEvent[] {
+  const needsEvents = flight.events.length === 0 && flight.landingCount > 0 && getStartTime(flight) !== null;
+  return needsEvents ? createOuterEvents(flight) : flight.events;
+}
+
+function concatenateFlights(first: Flight, second: Flight): Flight {
+  const reasons = new Set([...first.reviewReasons, ...second.reviewReasons]);
+  // Merging states that the second entry has the aircraft of the first.
+  if (!first.reviewReasons.includes('aircraft-unconfirmed')) reasons.delete('aircraft-unconfirmed');
+  // An unobserved end of the first entry or start of the second now lies within the entry.
+  if (
+    first.reviewReasons.includes('landing-unobserved') ||
+    second.reviewReasons.includes('take-off-unobserved')
+  )
+    reasons.add('recording-gap');
+  const idents = [first, second].flatMap((flight) => [flight.depIdent, ...flight.viaIdents, flight.arrIdent]);
+  const stopRemark = first.arrIdent === null && first.arrName !== null ? `Via ${first.arrName}` : '';
+  // An entry without a take-off, such as taxiing to the hangar, contributes only block time.
+  const departure = first.takeOff === null && first.landingCount === 0 ? second : first;
+  const arrival = second.takeOff === null && second.landingCount === 0 ? first : second;
+  return {
+    ...first,
+    depIdent: departure.depIdent,
+    depName: departure.depName,
+    depPosition: departure.depPosition,
+    takeOff: departure.takeOff,
+    arrIdent: arrival.arrIdent,
+    arrName: arrival.arrName,
+    arrPosition: arrival.arrPosition,
+    landing: arrival.landing,
+    blockOn: second.blockOn,
+    viaIdents: departure === arrival ? departure.viaIdents : getIntermediateIdents(idents),
+    manualBlockMinutes: null,
+    manualFlightMinutes: null,
+    landingCount: first.landingCount + second.landingCount,
+    goAroundCount: first.goAroundCount + second.goAroundCount,
+    distanceNm: first.distanceNm + second.distanceNm,
+    events: [first, second].flatMap(getMergedEvents),
+    reviewReasons: REVIEW_REASONS.filter((reason) => reasons.has(reason)),
+    unobservedInterval: second.unobservedInterval ?? first.unobservedInterval,
+    remarks: joinDistinctTexts(joinDistinctTexts(first.remarks, second.remarks, '\n'), stopRemark, '\n'),
+    editedByHand: true,
+    details: mergeStatedDetails(first, second),
+  };
+}
+
+/**
+ * Returns one entry, with the id and `trackPath` of `first`, for two chronological entries.
+ * `trackPoints` are those of both. Throws an InputError if they cannot be one entry.
+ */
+export function mergeFlights(
+  first: Flight,
+  second: Flight,
+  trackPoints: readonly TrackPoint[],
+  { includesStop }: MergeOptions,
+): Flight {
+  const refusal = findRefusal(first, second);
+  if (refusal) throw new InputError(refusal);
+  const concatenated = concatenateFlights(first, second);
+  const getManualMinutes = (getMinutes: (flight: Flight) => number | null): number | null => {
+    const clockMinutes = getMinutes(concatenated);
+    const [firstMinutes, secondMinutes] = [getMinutes(first), getMinutes(second)];
+    const sum = sumKnownValues(firstMinutes, secondMinutes);
+    const usesClock = includesStop || firstMinutes === null || secondMinutes === null || sum === clockMinutes;
+    return clockMinutes !== null && usesClock ? null : sum;
+  };
+  const manualBlockMinutes = getManualMinutes(getBlockMinutes);
+  const manualFlightMinutes = getManualMinutes(getFlightMinutes);
+  if (
+    findTimeOrderError(concatenated) ||
+    Math.max(manualBlockMinutes ?? 0, manualFlightMinutes ?? 0) > MINUTES_PER_DAY
+  )
+    throw new InputError('Together, these entries are longer than 24 hours.');
+
+  const merged = clearResolvedReasons({ ...concatenated, manualBlockMinutes, manualFlightMinutes });
+  return preserveSummedValues(applyNightCalculation(merged, trackPoints), first, second);
+}

@@ -1,0 +1,23 @@
+import type { Aircraft } from '../../aircraft/aircraft';
+import { createAircraftSnapshot } from '../aircraftSnapshot';
+import { createFlight, type Flight } from '../flight';
+import { getNoonMs, type TimeZoneContext } from './entryTimes';
+
+interface NewEntryOptions extends Pick<TimeZoneContext, 'getUtcOffsetMinutes'> {
+  id: string;
+  date: string;
+  aircraft: Aircraft | undefined;
+}
+
+/** Returns the entry that the editor starts from: one landing, no times, and the device's time zone. */
+export function createNewEntry({ id, date, aircraft, getUtcOffsetMinutes }: NewEntryOptions): Flight {
+  return createFlight({
+    id,
+    date,
+    tailNumber: '',
+    ...(aircraft && createAircraftSnapshot(aircraft)),
+    utcOffsetMinutes: getUtcOffsetMinutes(getNoonMs(date)),
+    landingCount: 1,
+    editedByHand: true,
+  });
+}

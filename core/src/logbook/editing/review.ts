@@ -1,0 +1,57 @@
+import type { Flight, ReviewReason } from '../flight';
+import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
+import { getLocation, getLocationText, ROUTE_ENDS, type RouteEnd } from './locations';
+
+/** Returns the first end of the route that has neither ident nor name, and whose position is or is not known. */
+export function findUnnamedEnd(flight: Flight, hasPosition: boolean): RouteEnd | undefined {
+  return ROUTE_ENDS.find(
+    (end) =>
+      getLocationText(flight, end) === null && (getLocation(flight, end).position !== null) === hasPosition,
+  );
+}
+
+/** Returns the essential values that `flight` lacks, in the pilot's words. */
+export function listMissingValues(flight: Flight): string[] {
+  const values = {
+    aircraft: flight.tailNumber,
+    departure: getLocationText(flight, 'departure'),
+    arrival: getLocationText(flight, 'arrival'),
+    times: getBlockMinutes(flight) || getFlightMinutes(flight),
+    landings: flight.landingCount,
+  };
+  return Object.entries(values).flatMap(([name, value]) => (value ? [] : [name]));
+}
+
+/** A typed duration substitutes for the clock times that it overrides. */
+const RESOLUTION_CHECKS: Record<ReviewReason, (flight: Flight) => boolean> = {
+  'block-off-unobserved': (flight) => (flight.blockOff ?? flight.manualBlockMinutes) !== null,
+  'take-off-unobserved': (flight) => (flight.takeOff ?? flight.manualFlightMinutes) !== null,
+  'landing-unobserved': (flight) =>
+    flight.landing !== null || (flight.manualFlightMinutes !== null && flight.landingCount > 0),
+  'block-on-unobserved': (flight) => (flight.blockOn ?? flight.manualBlockMinutes) !== null,
+  'airfield-unobserved': (flight) => !findUnnamedEnd(flight, false),
+  'unlisted-airfield': (flight) => !findUnnamedEnd(flight, true),
+  'doubtful-event': (flight) => !flight.events.some((event) => event.needsReview),
+  'incomplete-import': (flight) => listMissingValues(flight).length === 0,
+  'recording-gap': () => false,
+  'aircraft-unconfirmed': () => false,
+};
+
+/** Removes each review reason whose missing value `flight` now has. */
+export function clearResolvedReasons(flight: Flight): Flight {
+  return {
+    ...flight,
+    reviewReasons: flight.reviewReasons.filter((reason) => !RESOLUTION_CHECKS[reason](flight)),
+  };
+}
+
+/** Removes `reasons` because the pilot accepts the entry as it is. */
+export function confirmReviewReasons(flight: Flight, reasons: readonly ReviewReason[]): Flight {
+  return {
+    ...flight,
+    reviewReasons: flight.reviewReasons.filter((reason) => !reasons.includes(reason)),
+    events: reasons.includes('doubtful-event')
+      ? flight.events.map((event) => ({ ...event, needsReview: false }))
+      : flight.events,
+  };
+}

@@ -1,0 +1,193 @@
+import { InputError } from '../../errors';
+import { getDistanceNm } from '../../geo/position';
+import { METERS_PER_FOOT } from '../../geo/units';
+import { getDateAt } from '../../time/calendarDate';
+import type { TrackPoint } from '../../tracks/trackPoints';
+import {
+  type Flight,
+  type GroundPosition,
+  REVIEW_REASONS,
+  type ReviewReason,
+  type RunwayEvent,
+} from '../flight';
+import { getBlockMinutes, getStartTime } from '../flightTimes';
+import { carryOverDetails, type LogbookDetails } from '../logbookDetails';
+import { applyNightCalculation } from '../night/nightCalculation';
+import { getViaIdents } from '../viaIdents';
+import { clearResolvedReasons } from './review';
+import { findParkedInterval } from './parkedInterval';
+import { getEventCounts } from './runwayEvents';
+import { findTimeOrderError } from './timeOrder';
+
+export interface FlightWithTrack {
+  flight: Flight;
+  trackPoints: readonly TrackPoint[];
+}
+
+export interface SplitOptions {
+  /** Index of the full stop that ends the first entry. */
+  eventIndex: number;
+  secondId: string;
+  /** Position of the full stop's airfield, if it is listed. */
+  airfieldPosition: GroundPosition | null;
+}
+
+/** The stay on the ground at which an entry is split. */
+interface Stop {
+  fullStop: RunwayEvent;
+  takeOff: RunwayEvent;
+  position: GroundPosition | null;
+  /** Null unless the track covers the stop. */
+  blockOn: string | null;
+  blockOff: string | null;
+}
+
+/** True if the event at `eventIndex` is a full stop that a take-off follows. */
+export function canSplitAt({ events }: Flight, eventIndex: number): boolean {
+  return events[eventIndex]?.type === 'full-stop' && events[eventIndex + 1]?.type === 'take-off';
+}
+
+function getGroundPosition({ lat, lon, altitudeM }: TrackPoint): GroundPosition {
+  return { lat, lon, elevationFt: altitudeM === null ? null : Math.round(altitudeM / METERS_PER_FOOT) };
+}
+
+function findStop(
+  { flight, trackPoints }: FlightWithTrack,
+  { eventIndex, airfieldPosition }: SplitOptions,
+): Stop {
+  const [fullStop, takeOff] = flight.events.slice(eventIndex);
+  if (!fullStop || !takeOff || !canSplitAt(flight, eventIndex))
+    throw new InputError('An entry can be split only at a full stop before another take-off.');
+  // An unobserved event has no time, and NaN then selects no point.
+  const [startMs, endMs] = [Date.parse(fullStop.time ?? ''), Date.parse(takeOff.time ?? '')];
+  const groundPoints = trackPoints.filter(({ timestamp }) => timestamp >= startMs && timestamp <= endMs);
+  const parked = findParkedInterval(groundPoints);
+  return {
+    fullStop,
+    takeOff,
+    position: airfieldPosition ?? (groundPoints[0] ? getGroundPosition(groundPoints[0]) : null),
+    blockOn: parked && new Date(parked.startMs).toISOString(),
+    blockOff: parked && new Date(parked.endMs).toISOString(),
+  };
+}
+
+function splitTrack(
+  trackPoints: readonly TrackPoint[],
+  first: Flight,
+  second: Flight,
+): [TrackPoint[], TrackPoint[]] {
+  const secondStart = getStartTime(second);
+  const secondStartMs = secondStart === null ? Infinity : Date.parse(secondStart);
+  const firstEndMs = first.blockOn === null ? secondStartMs : Date.parse(first.blockOn);
+  return [
+    trackPoints.filter(({ timestamp }) => timestamp <= firstEndMs),
+    trackPoints.filter(({ timestamp }) => timestamp >= secondStartMs),
+  ];
+}
+
+function getTrackLengthNm(points: readonly TrackPoint[]): number {
+  return points.reduce((sumNm, point, index) => sumNm + getDistanceNm(points[index - 1] ?? point, point), 0);
+}
+
+/** Amounts that the entry does not locate in time fill `first`, and the rest goes to the second entry. */
+function splitDetails(details: LogbookDetails, first: Flight): [LogbookDetails, LogbookDetails] {
+  const { ifrMinutes, otherPilotLandingCount, hobbsStart, hobbsEnd, tachStart, tachEnd } = details;
+  const firstIfrMinutes = Math.min(ifrMinutes ?? 0, getBlockMinutes(first) ?? Infinity);
+  const firstOtherCount = Math.min(otherPilotLandingCount, first.landingCount);
+  const shared = carryOverDetails(details);
+  return [
+    {
+      ...shared,
+      hobbsStart,
+      tachStart,
+      ifrMinutes: ifrMinutes && firstIfrMinutes,
+      otherPilotLandingCount: firstOtherCount,
+    },
+    {
+      ...shared,
+      hobbsEnd,
+      tachEnd,
+      ifrMinutes: ifrMinutes && ifrMinutes - firstIfrMinutes,
+      otherPilotLandingCount: otherPilotLandingCount - firstOtherCount,
+    },
+  ];
+}
+
+/** The second entry gets the counts of its events, and the first the rest, so that the totals stay the same. */
+function cutFlight(flight: Flight, stop: Stop, { eventIndex, secondId }: SplitOptions): [Flight, Flight] {
+  const secondEvents = flight.events.slice(eventIndex + 1);
+  const secondCounts = getEventCounts(secondEvents);
+  const landingCount = Math.min(flight.landingCount, secondCounts.landingCount);
+  const goAroundCount = Math.min(flight.goAroundCount, secondCounts.goAroundCount);
+  const shared = { ...flight, manualBlockMinutes: null, manualFlightMinutes: null, editedByHand: true };
+  const first = {
+    ...shared,
+    arrIdent: stop.fullStop.ident,
+    arrName: null,
+    arrPosition: stop.position,
+    landing: stop.fullStop.time,
+    blockOn: stop.blockOn,
+    events: flight.events.slice(0, eventIndex + 1),
+    landingCount: flight.landingCount - landingCount,
+    goAroundCount: flight.goAroundCount - goAroundCount,
+  };
+  const second = {
+    ...shared,
+    id: secondId,
+    depIdent: stop.takeOff.ident ?? stop.fullStop.ident,
+    depName: null,
+    depPosition: stop.position,
+    blockOff: stop.blockOff,
+    takeOff: stop.takeOff.time,
+    events: secondEvents,
+    landingCount,
+    goAroundCount,
+  };
+  return [first, { ...second, date: getDateAt(getStartTime(second) ?? flight.date) }];
+}
+
+function completePart(
+  flight: Flight,
+  trackPoints: readonly TrackPoint[],
+  timeReasons: ReviewReason[],
+): FlightWithTrack {
+  if (findTimeOrderError(flight)) throw new InputError('This full stop lies outside the times of the entry.');
+  const possibleReasons = [
+    ...flight.reviewReasons,
+    ...timeReasons,
+    'airfield-unobserved',
+    'unlisted-airfield',
+  ];
+  const reviewReasons = REVIEW_REASONS.filter((reason) => possibleReasons.includes(reason));
+  const reviewed = clearResolvedReasons({ ...flight, reviewReasons, viaIdents: getViaIdents(flight.events) });
+  return { flight: applyNightCalculation(reviewed, trackPoints), trackPoints };
+}
+
+/**
+ * Splits an entry at a full stop. Typed durations, night values and full-stop counts cannot be divided, so
+ * they are calculated again. Both results keep `trackPath`. Throws an InputError if there is no such stop.
+ */
+export function splitFlight(
+  entry: FlightWithTrack,
+  options: SplitOptions,
+): [FlightWithTrack, FlightWithTrack] {
+  const { distanceNm, details } = entry.flight;
+  const [first, second] = cutFlight(entry.flight, findStop(entry, options), options);
+  const [firstPoints, secondPoints] = splitTrack(entry.trackPoints, first, second);
+  const [firstDetails, secondDetails] = splitDetails(details, first);
+  const trackLengthNm = getTrackLengthNm(entry.trackPoints);
+  const getDistanceShareNm = (points: readonly TrackPoint[]): number =>
+    trackLengthNm === 0 ? 0 : (distanceNm * getTrackLengthNm(points)) / trackLengthNm;
+  return [
+    completePart(
+      { ...first, details: firstDetails, distanceNm: getDistanceShareNm(firstPoints) },
+      firstPoints,
+      ['landing-unobserved', 'block-on-unobserved'],
+    ),
+    completePart(
+      { ...second, details: secondDetails, distanceNm: getDistanceShareNm(secondPoints) },
+      secondPoints,
+      ['block-off-unobserved', 'take-off-unobserved'],
+    ),
+  ];
+}

@@ -1,0 +1,49 @@
+import escapeHtml from 'escape-html';
+
+import { getAngleDifferenceDeg } from '../geo/position';
+import { MS_PER_MINUTE } from '../time/units';
+import type { TrackPoint } from './trackPoints';
+
+export const GPX_MIME_TYPE = 'application/gpx+xml';
+
+/** A longer interval between two points is a gap in the recording, across which no line is drawn. */
+const MAX_POINT_INTERVAL_MS = 2 * MS_PER_MINUTE;
+
+/** XML 1.0 cannot represent control characters or lone surrogates, even escaped. */
+const NON_XML_CHARACTERS = /[^\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
+
+/** Splits chronological `points` at each gap in the recording. */
+export function splitTrackSegments<Point extends TrackPoint>(points: readonly Point[]): Point[][] {
+  const segments: Point[][] = [];
+  for (const [index, point] of points.entries()) {
+    if (point.timestamp - (points[index - 1]?.timestamp ?? -Infinity) > MAX_POINT_INTERVAL_MS)
+      segments.push([]);
+    segments.at(-1)?.push(point);
+  }
+  return segments;
+}
+
+function writeTrackPoint({ timestamp, lat, lon, altitudeM }: TrackPoint): string {
+  // The GPX schema excludes a longitude of +180.
+  const position = `lat="${lat.toFixed(5)}" lon="${getAngleDifferenceDeg(0, lon).toFixed(5)}"`;
+  const elevation = altitudeM === null ? '' : `<ele>${Math.round(altitudeM)}</ele>`;
+  return `      <trkpt ${position}>${elevation}<time>${new Date(timestamp).toISOString()}</time></trkpt>`;
+}
+
+/** Returns a GPX 1.1 document with one track. Elevations are metres above mean sea level. */
+export function writeGpx(trackName: string, points: readonly TrackPoint[]): string {
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<gpx version="1.1" creator="Chockmark" xmlns="http://www.topografix.com/GPX/1/1">',
+    '  <trk>',
+    `    <name>${escapeHtml(trackName.replace(NON_XML_CHARACTERS, ' '))}</name>`,
+    ...splitTrackSegments(points).flatMap((segment) => [
+      '    <trkseg>',
+      ...segment.map(writeTrackPoint),
+      '    </trkseg>',
+    ]),
+    '  </trk>',
+    '</gpx>',
+    '',
+  ].join('\n');
+}
