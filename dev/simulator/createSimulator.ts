@@ -7,7 +7,7 @@ import { createStore, get, set } from 'idb-keyval';
 import { createBrowserServices } from '../browser/browserServices';
 import { writeDemoData } from '../demo/writeDemoData';
 import { fetchMailbox, postFailureMode } from './fakeBackendControl';
-import { SCENARIOS } from './scenarioCatalog';
+import { createScenarioTrack } from './scenarioCatalog';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
 import type { SimulatorApi, SimulatorState } from './simulatorApi';
 import { createSimulatorStore } from './simulatorStore';
@@ -79,12 +79,18 @@ export function createSimulator(): { api: SimulatorApi; services: AppServices } 
   const trackStore = createStore('chockmark-simulator', 'tracks');
   const mutex = new Mutex();
 
+  async function storeTrack(track: Track): Promise<void> {
+    await set(TRACK_KEY, track, trackStore);
+    player.loadTrack(track);
+  }
+
   function loadFixes(fixes: readonly GpsFix[], trackName = 'Custom track'): Promise<void> {
-    return mutex.runExclusive(async () => {
-      const track = createTrack(trackName, fixes);
-      await set(TRACK_KEY, track, trackStore);
-      player.loadTrack(track);
-    });
+    return mutex.runExclusive(() => storeTrack(createTrack(trackName, fixes)));
+  }
+
+  async function startPlayback(): Promise<void> {
+    if (player.getPlaybackState().trackName === null) await storeTrack(createScenarioTrack('cross-country'));
+    player.play();
   }
 
   void mutex.runExclusive(async () => player.restoreTrack((await get<Track>(TRACK_KEY, trackStore)) ?? null));
@@ -92,11 +98,10 @@ export function createSimulator(): { api: SimulatorApi; services: AppServices } 
 
   const api: SimulatorApi = {
     loadFixes,
-    loadScenario: async (name) =>
-      loadFixes(SCENARIOS[name].createScenario({ startTimeMs: 0 }).fixes, SCENARIOS[name].label),
+    loadScenario: (name) => mutex.runExclusive(() => storeTrack(createScenarioTrack(name))),
     loadTrackCsv: async (text, altitudeDatum, trackName) =>
       loadFixes(parseTrackCsv(text, altitudeDatum), trackName),
-    play: () => mutex.runExclusive(() => player.play()),
+    play: () => mutex.runExclusive(startPlayback),
     pause: () => mutex.runExclusive(() => player.pause()),
     setSpeedFactor: (speedFactor) => player.setSpeedFactor(speedFactor),
     advance: (simulatedMs) => mutex.runExclusive(() => player.advance(simulatedMs)),

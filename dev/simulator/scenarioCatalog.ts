@@ -7,6 +7,7 @@ import {
 } from '@chockmark/test/scenarios/scenarios';
 
 import type { ScenarioName } from './simulatorApi';
+import { createTrack, type Track } from './track';
 
 export const SCENARIOS: Record<
   ScenarioName,
@@ -16,3 +17,8 @@ export const SCENARIOS: Record<
   circuits: { label: 'Circuits', createScenario: createCircuitScenario },
   'go-around': { label: 'Go-around', createScenario: createGoAroundScenario },
 };
+
+export function createScenarioTrack(name: ScenarioName): Track {
+  const { label, createScenario } = SCENARIOS[name];
+  return createTrack(label, createScenario({ startTimeMs: 0 }).fixes);
+}

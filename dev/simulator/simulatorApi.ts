@@ -64,6 +64,7 @@ export interface SimulatorApi {
   loadScenario(name: ScenarioName): Promise<void>;
   loadTrackCsv(text: string, altitudeDatum: AltitudeDatum, trackName?: string): Promise<void>;
 
+  /** Without a loaded track, plays the cross-country scenario. */
   play(): Promise<void>;
   pause(): Promise<void>;
   setSpeedFactor(speedFactor: number): void;

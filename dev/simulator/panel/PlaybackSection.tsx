@@ -3,7 +3,7 @@ import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
 import { type ChangeEvent, type ReactElement, useState } from 'react';
 
 import { SCENARIOS } from '../scenarioCatalog';
-import type { PlaybackState, ScenarioName, SimulatorApi } from '../simulatorApi';
+import type { PlaybackState, ScenarioName } from '../simulatorApi';
 import { MAX_SPEED_FACTOR } from '../TrackPlayer';
 import { SelectField } from './SelectField';
 import type { SectionProps } from './useSimulator';
@@ -25,12 +25,6 @@ function describeProgress({ trackName, elapsedMs, durationMs }: PlaybackState): 
 export function PlaybackSection({ state: { playback }, runAction }: SectionProps): ReactElement {
   const [altitudeDatum, setAltitudeDatum] = useState<AltitudeDatum>('msl');
   const isPlaying = playback.status === 'playing';
-
-  async function togglePlayback(simulator: SimulatorApi): Promise<void> {
-    if (isPlaying) return simulator.pause();
-    if (playback.trackName === null) await simulator.loadScenario('cross-country');
-    await simulator.play();
-  }
 
   async function loadTrackFile({ target }: ChangeEvent<HTMLInputElement>): Promise<void> {
     const file = target.files?.[0];
@@ -79,7 +73,10 @@ export function PlaybackSection({ state: { playback }, runAction }: SectionProps
       <progress aria-label="Track progress" value={playback.elapsedMs} max={playback.durationMs || 1} />
       <p>{describeProgress(playback)}</p>
       <div className="simulator-buttons">
-        <button className="simulator-primary" onClick={() => runAction(togglePlayback)}>
+        <button
+          className="simulator-primary"
+          onClick={() => runAction((simulator) => (isPlaying ? simulator.pause() : simulator.play()))}
+        >
           {isPlaying ? 'Pause' : 'Play'}
         </button>
         <button onClick={() => runAction((simulator) => simulator.loadDemoData())}>Load demo data</button>
