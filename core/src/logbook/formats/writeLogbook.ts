@@ -1,4 +1,4 @@
-import { writeCsv } from '../../csv/writeCsv';
+import { type CsvValue, writeCsv } from '../../csv/writeCsv';
 import { BYTE_ORDER_MARK } from '../../text/lines';
 import type { DurationFormat } from '../../time/duration';
 import type { Flight } from '../flight';
@@ -18,6 +18,10 @@ const LAYOUT_FACTORIES: Record<LogbookFormat, CreateLayout> = {
   myflightbook: () => ({ columns: MYFLIGHTBOOK_COLUMNS }),
 };
 
+function writeChunk(rows: CsvValue[][]): string {
+  return writeCsv(rows).slice(BYTE_ORDER_MARK.length);
+}
+
 /** Returns `flights` as CSV, oldest first and in UTC. `durationFormat` applies to Chockmark's own format only. */
 export function* writeLogbookInBatches(
   flights: readonly Flight[],
@@ -30,10 +34,9 @@ export function* writeLogbookInBatches(
     columns,
     omitsByteOrderMark,
   } = LAYOUT_FACTORIES[format](sortedFlights, durationFormat);
-  const chunks = [writeCsv([...preambleRows, Object.keys(columns)])];
-  yield* processBatches(sortedFlights, (batch) => chunks.push(writeCsv(createRows(columns, batch))));
-  const csv = chunks.map((chunk) => chunk.slice(BYTE_ORDER_MARK.length)).join('');
-  return omitsByteOrderMark ? csv : BYTE_ORDER_MARK + csv;
+  const chunks = [writeChunk([...preambleRows, Object.keys(columns)])];
+  yield* processBatches(sortedFlights, (batch) => chunks.push(writeChunk(createRows(columns, batch))));
+  return (omitsByteOrderMark ? '' : BYTE_ORDER_MARK) + chunks.join('');
 }
 
 export function writeLogbook(...parameters: Parameters<typeof writeLogbookInBatches>): string {

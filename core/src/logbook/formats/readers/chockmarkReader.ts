@@ -1,7 +1,6 @@
 import { AIRCRAFT_CLASSES } from '../../../aircraft/aircraft';
 import { hasColumn, normalizeColumnName } from '../../../csv/csvColumns';
 import { parseCount } from '../../../time/parseNumber';
-import { MINUTES_PER_DAY } from '../../../time/units';
 import { PILOT_FUNCTIONS } from '../../logbookDetails';
 import type { LogColumn } from '../logColumns';
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
@@ -9,6 +8,8 @@ import { createFunctionDetails, readMeters } from './detailCells';
 import type { FormatReader, ParsedRow } from './formatReader';
 import { parseLocation, parseViaIdents } from './routeCells';
 import type { RowReader } from './RowReader';
+
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 /** Each label equals its option apart from case and punctuation. */
 function createOptionParser<Option extends string>(
@@ -19,12 +20,13 @@ function createOptionParser<Option extends string>(
 }
 
 const parsePilotFunction = createOptionParser(PILOT_FUNCTIONS);
+const parseUtcName = createOptionParser(['UTC', 'GMT', 'Z']);
 const parseAircraftClass = createOptionParser(AIRCRAFT_CLASSES);
 
-function parseUtcOffsetMinutes(text: string): number | null {
+function parseOffsetMinutes(text: string): number | null {
   const unsignedText = text.replace(/^[-−+]/, '');
   const magnitude = parseCount(unsignedText);
-  if (magnitude === null || magnitude >= MINUTES_PER_DAY) return null;
+  if (magnitude === null || magnitude > MAX_UTC_OFFSET_MINUTES) return null;
   return /^[-−]/.test(text) ? -magnitude : magnitude;
 }
 
@@ -63,7 +65,7 @@ function readDetails(
 }
 
 function parseRow(row: RowReader<LogColumn>, date: string): ParsedRow {
-  if (!/^(?:utc|gmt|z|)$/i.test(row.getText('Time zone'))) row.rejectCell('Time zone', 'is not UTC');
+  row.getValue('Time zone', parseUtcName, 'UTC');
   const times = readFlightTimes(row, date, {
     clockColumns: ['Off block', 'Take-off', 'Landing', 'On block'],
     blockMinutes: row.getMinutes('Block time'),
@@ -92,7 +94,7 @@ function parseRow(row: RowReader<LogColumn>, date: string): ParsedRow {
       goAroundCount: row.getCount('Go-arounds') ?? 0,
       distanceNm: row.getDecimal('Distance (nm)') ?? 0,
       utcOffsetMinutes:
-        row.getValue('Local offset (minutes)', parseUtcOffsetMinutes, 'a number of minutes') ?? 0,
+        row.getValue('Local offset (minutes)', parseOffsetMinutes, 'a number of minutes') ?? 0,
       remarks: row.getText('Remarks'),
       details: readDetails(row, times, landingCount ?? 0),
     },
