@@ -1,0 +1,19 @@
+import { useDatabaseState } from '../../../storage/hooks';
+import { selectRunAircraft } from '../store/runSelectors';
+import type { RunAircraft } from '../store/runState';
+import { useRunValue } from './useRun';
+
+/** Returns null while no flight is running. */
+export function useActiveAircraftId(): string | null {
+  return useRunValue(({ aircraft }) => aircraft.id);
+}
+
+export function useActiveAircraft(): RunAircraft | null {
+  const aircraft = useRunValue((run) => run.aircraft);
+  return useDatabaseState((state) => aircraft && selectRunAircraft(state, { aircraft }));
+}
+
+/** Returns the distance since the leg's first take-off. Null before it, and while `isVisible` is false. */
+export function useDistanceFlownNm(isVisible: boolean): number | null {
+  return useRunValue(({ detector: { leg } }) => (isVisible && leg.events.length > 0 ? leg.distanceNm : null));
+}

@@ -1,0 +1,22 @@
+import type { DetectorState } from '@chockmark/core/detection/detectorState';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useClockValue } from '../../../hooks/useClockValue';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { formatTimer, type TimerBounds } from '../services/flightTimers';
+import type { RunState } from '../store/runState';
+
+/** Returns `selectValue` of the run, or null without one. Results are compared shallowly. */
+export function useRunValue<Value>(selectValue: (run: RunState) => Value): Value | null {
+  return useStore(
+    useRuntime().recorder.store,
+    useShallow(({ run }) => run && selectValue(run)),
+  );
+}
+
+/** Returns the elapsed time as `1:04`, or null without a run. It re-renders once per minute. */
+export function useTimerText(getBounds: (detector: DetectorState) => TimerBounds): string | null {
+  const bounds = useRunValue(({ detector }) => getBounds(detector));
+  return useClockValue((nowMs) => bounds && formatTimer(bounds, nowMs));
+}
