@@ -1,0 +1,38 @@
+import { formatCount } from '@chockmark/core/text/formatCount';
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useRecords } from '../../../storage/hooks';
+import { useIsOffline } from '../hooks/useOutboxState';
+import { filterMails, outboxDocument } from '../store/outboxRepository';
+
+/** Reports failed mail, or else queued mail. */
+export function OutboxBanner(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const isOffline = useIsOffline();
+  const mails = useRecords(outboxDocument) ?? [];
+  const failedCount = filterMails(mails, 'failed').length;
+  const queuedCount = filterMails(mails, 'queued').length;
+  const action = { label: 'Outbox', onPress: () => navigation.navigate('Outbox') };
+
+  if (failedCount > 0) {
+    return (
+      <Banner
+        tone="error"
+        icon="email-alert-outline"
+        title={`${formatCount(failedCount, 'e-mail')} failed`}
+        action={action}
+      />
+    );
+  }
+  if (queuedCount === 0) return null;
+  return (
+    <Banner
+      icon={isOffline ? 'cloud-off-outline' : 'tray-arrow-up'}
+      title={`${formatCount(queuedCount, 'e-mail')} queued`}
+      message={isOffline ? 'Waiting for a connection' : undefined}
+      action={action}
+    />
+  );
+}
