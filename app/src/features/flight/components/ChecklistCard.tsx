@@ -1,0 +1,113 @@
+import type { Checklist } from '@chockmark/core/checklists/checklist';
+import { listUncheckedItemIds } from '@chockmark/core/checklists/sequence';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { ChoiceSheet } from '../../../components/modals/ChoiceSheet';
+import { Touchable } from '../../../components/Touchable';
+import { AppIcon } from '../../../components/AppIcon';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useSetting } from '../../../storage/hooks';
+import { MIN_TOUCH_SIZE, RADII } from '../../../theme/layout';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { useRunValue } from '../hooks/useRun';
+import { getCheckedItemIds } from '../services/checklistProgress';
+import { ChecklistItems } from './ChecklistItems';
+import { BAR_TEXT_PROPS } from './cockpitLayout';
+import { ReadAloudControls } from './ReadAloudControls';
+
+interface ChecklistCardProps {
+  checklist: Checklist;
+  sequence: readonly Checklist[];
+}
+
+function ProgressLabel({
+  checklist,
+  uncheckedCount,
+}: {
+  checklist: Checklist;
+  uncheckedCount: number;
+}): ReactElement | null {
+  const totalCount = listUncheckedItemIds(checklist, []).length;
+  if (totalCount === 0) return null;
+  if (uncheckedCount === 0)
+    return <Badge tone="success" icon="check" label="Done" maxFontScale={MAX_BAR_FONT_SCALE} />;
+  return (
+    <AppText variant="caption" color="mutedText" {...BAR_TEXT_PROPS}>
+      {`${totalCount - uncheckedCount} of ${totalCount}`}
+    </AppText>
+  );
+}
+
+/** The current checklist. Its title opens the list of all checklists. */
+export function ChecklistCard({ checklist, sequence }: ChecklistCardProps): ReactElement {
+  const { recorder } = useRuntime();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const checkmarksEnabled = useSetting('checkmarksEnabled');
+  const checkedItemIds = useRunValue(({ progress }) => getCheckedItemIds(progress, checklist.id));
+  const uncheckedItemIds = checkmarksEnabled ? listUncheckedItemIds(checklist, checkedItemIds ?? []) : null;
+  return (
+    <Card isFlush role="region" aria-label={checklist.title} style={styles.card}>
+      <View style={styles.header}>
+        <Touchable
+          aria-label={`${checklist.title}, choose another checklist`}
+          onPress={() => setIsChoosing(true)}
+          style={styles.titleButton}
+        >
+          <AppText variant="title" {...BAR_TEXT_PROPS} numberOfLines={2} style={styles.title}>
+            {checklist.title}
+          </AppText>
+          <AppIcon name="menu-down" color="mutedText" />
+        </Touchable>
+        {uncheckedItemIds && (
+          <View style={styles.progress}>
+            <ProgressLabel checklist={checklist} uncheckedCount={uncheckedItemIds.length} />
+          </View>
+        )}
+        <ReadAloudControls checklist={checklist} />
+      </View>
+      <Divider />
+      <ChecklistItems
+        key={`${checklist.id} ${checklist.updatedAt}`}
+        checklist={checklist}
+        uncheckedItemIds={uncheckedItemIds}
+      />
+      {isChoosing && (
+        <ChoiceSheet
+          title="Checklists"
+          choices={sequence.map(({ id, title }) => ({ value: id, title }))}
+          selectedValue={checklist.id}
+          onSelect={(id) =>
+            recorder.selectChecklist(sequence.find((choice) => choice.id === id) ?? checklist)
+          }
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 8,
+    paddingLeft: 6,
+    paddingRight: 10,
+  },
+  titleButton: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 8,
+    borderRadius: RADII.control,
+  },
+  title: { flexShrink: 1 },
+  progress: { paddingRight: 8 },
+});

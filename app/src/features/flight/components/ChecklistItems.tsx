@@ -1,0 +1,36 @@
+import type { Checklist } from '@chockmark/core/checklists/checklist';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { ChecklistItemRow } from '../../../components/ChecklistItemRow';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useRowScrolling } from '../hooks/useRowScrolling';
+
+interface ChecklistItemsProps {
+  checklist: Checklist;
+  /** In checklist order. Null shows a plain list without check boxes. */
+  uncheckedItemIds: readonly string[] | null;
+}
+
+export function ChecklistItems({ checklist, uncheckedItemIds }: ChecklistItemsProps): ReactElement {
+  const { recorder } = useRuntime();
+  const nextItemId = uncheckedItemIds?.[0];
+  const uncheckedIds = new Set(uncheckedItemIds);
+  const { scrollViewProps, handleRowLayout } = useRowScrolling(nextItemId);
+  return (
+    <ScrollView tabIndex={0} {...scrollViewProps}>
+      {checklist.items.map((item, index) => (
+        <View key={item.id} onLayout={(event) => handleRowLayout(item.id, event)}>
+          {index > 0 && <Divider />}
+          <ChecklistItemRow
+            item={item}
+            isChecked={!uncheckedIds.has(item.id)}
+            isNext={item.id === nextItemId}
+            onToggle={uncheckedItemIds ? () => recorder.toggleItem(checklist.id, item.id) : undefined}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppButton } from '../../../components/AppButton';
+import { AppIconButton } from '../../../components/AppIconButton';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { useAppNavigation } from '../../../navigation/routes';
+import { MIN_TOUCH_SIZE } from '../../../theme/layout';
+import { useRunValue } from '../hooks/useRun';
+import { getPhaseLabel } from '../services/flightText';
+import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
+import { GpsChip } from './GpsChip';
+
+/** In a narrower window, the badges move below the tail number. */
+const MIN_SINGLE_ROW_WIDTH = 385;
+
+interface FlightHeaderProps {
+  tailNumber: string;
+  onEndFlight: () => void;
+}
+
+export function FlightHeader({ tailNumber, onEndFlight }: FlightHeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const phaseLabel = useRunValue(({ detector }) => getPhaseLabel(detector));
+  return (
+    <View style={styles.header}>
+      <AppIconButton icon="chevron-down" accessibleName="Leave flight view" onPress={navigation.goBack} />
+      <View style={[styles.status, width / fontScale >= MIN_SINGLE_ROW_WIDTH && styles.singleRow]}>
+        <AppText role="heading" aria-level={1} variant="title" {...BAR_TEXT_PROPS} style={styles.title}>
+          {tailNumber}
+        </AppText>
+        <View style={styles.badges}>
+          {phaseLabel && <Badge label={phaseLabel} maxFontScale={MAX_CONTROL_FONT_SCALE} />}
+          <GpsChip />
+        </View>
+      </View>
+      <AppButton
+        variant="text"
+        label="End flight"
+        maxFontScale={MAX_CONTROL_FONT_SCALE}
+        onPress={onEndFlight}
+        style={styles.endButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', marginLeft: -14, marginRight: -8 },
+  status: { flex: 1, marginLeft: -4 },
+  singleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+  title: { flexShrink: 1, fontSize: 20 },
+  badges: { flexDirection: 'row', gap: 4 },
+  endButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
+});

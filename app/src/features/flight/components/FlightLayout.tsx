@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ContentColumn } from '../../../components/screen/ContentColumn';
+import { StorageBanner } from '../../../components/screen/StorageBanner';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { CARD_GAP } from '../../../theme/layout';
+import { createThemedStyles } from '../../../theme/theme';
+import { COCKPIT_GAP } from './cockpitLayout';
+
+type FlightLayoutProps = Record<'header' | 'stats' | 'checklist' | 'notices' | 'controls', ReactNode>;
+
+/**
+ * `notices` take their room from the bottom of `checklist`, so neither a row nor a control moves when
+ * one appears. On a phone in landscape, `checklist` gets a column of its own.
+ */
+export function FlightLayout({
+  header,
+  stats,
+  checklist,
+  notices,
+  controls,
+}: FlightLayoutProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTwoColumns = useIsCompactHeight();
+  const padding = { paddingTop: insets.top + 4, paddingBottom: Math.max(insets.bottom, CARD_GAP) };
+  const noticeList = (
+    <ScrollView
+      tabIndex={0}
+      style={hasTwoColumns ? styles.fill : styles.stackedNotices}
+      contentContainerStyle={styles.notices}
+    >
+      {notices}
+    </ScrollView>
+  );
+  return (
+    <View style={[styles.screen, padding]}>
+      <ContentColumn style={styles.header}>{header}</ContentColumn>
+      <StorageBanner />
+      {hasTwoColumns ? (
+        <ContentColumn style={styles.columns}>
+          <View style={styles.checklistColumn}>{checklist}</View>
+          <View style={[styles.column, styles.sideColumn]}>
+            {stats}
+            {noticeList}
+            {controls}
+          </View>
+        </ContentColumn>
+      ) : (
+        <ContentColumn style={styles.column}>
+          {stats}
+          <View style={styles.checklistArea}>
+            {checklist}
+            {noticeList}
+          </View>
+          {controls}
+        </ContentColumn>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { paddingBottom: 4 },
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row', gap: COCKPIT_GAP },
+  column: { flex: 1, gap: COCKPIT_GAP },
+  checklistColumn: { flex: 1.2 },
+  sideColumn: { minWidth: 280 },
+  checklistArea: { flex: 1, gap: 6 },
+  stackedNotices: { flexGrow: 0, maxHeight: '52%' },
+  notices: { gap: 6 },
+}));

@@ -1,0 +1,37 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { logServiceFailure } from '../../../services/logServiceFailure';
+import type { NotificationAccess } from '../../../services/notifications/notificationScheduler';
+
+/** Shown while notifications are not allowed. */
+export function NotificationAccessBanner(): ReactElement | null {
+  const { notifications, appVisibility, linkOpener } = useRuntime().services;
+  const [access, setAccess] = useState<NotificationAccess | null>(null);
+  const canRequest = access === 'undetermined';
+  const action = useAsyncAction(() =>
+    canRequest ? notifications.requestAccess().then(setAccess) : linkOpener.openSystemSettings(),
+  );
+
+  useEffect(() => {
+    const readAccess = (): void => {
+      notifications
+        .getAccess()
+        .then(setAccess, (error: unknown) => logServiceFailure('NotificationScheduler.getAccess', error));
+    };
+    readAccess();
+    return appVisibility.subscribe(readAccess);
+  }, [notifications, appVisibility]);
+
+  if (access === null || access === 'granted') return null;
+  return (
+    <Banner
+      icon={canRequest ? 'bell-ring-outline' : 'bell-off-outline'}
+      title={canRequest ? 'Allow notifications' : 'Notifications are off'}
+      message={action.errorMessage ?? 'They reach you in your moving map.'}
+      action={{ label: canRequest ? 'Allow' : 'Open settings', onPress: action.run }}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import type { Checklist } from '@chockmark/core/checklists/checklist';
+import { findChecklistAt, getChecklistSequence } from '@chockmark/core/checklists/sequence';
+
+import { useChecklists } from '../../../storage/hooks';
+import type { RunAircraft } from '../store/runState';
+import { useRunValue } from './useRun';
+
+export interface ChecklistSequence {
+  sequence: readonly Checklist[];
+  /** Null if the aircraft has no normal checklist. */
+  current: Checklist | null;
+}
+
+export function useChecklistSequence({ id, walkaroundEnabled }: RunAircraft): ChecklistSequence {
+  const sequence = getChecklistSequence(useChecklists(id) ?? [], walkaroundEnabled);
+  const position = useRunValue(({ progress }) => progress.position);
+  return { sequence, current: position && findChecklistAt(sequence, position) };
+}
