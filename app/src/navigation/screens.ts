@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
 import { NavPanelScreen } from '../features/nav-panel/screens/NavPanelScreen';
+import { OutboxScreen } from '../features/mail/screens/OutboxScreen';
 import { SendLogScreen } from '../features/mail/screens/SendLogScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { StartingTotalsScreen } from '../features/settings/screens/StartingTotalsScreen';
@@ -20,6 +21,7 @@ export const STACK_SCREENS: {
   About: AboutScreen,
   MovingMapSettings: MovingMapSettingsScreen,
   NavPanel: NavPanelScreen,
+  Outbox: OutboxScreen,
   SendLog: SendLogScreen,
   StartingTotals: StartingTotalsScreen,
   UserAirfields: UserAirfieldsScreen,
