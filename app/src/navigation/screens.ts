@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { FlightScreen } from '../features/flight/screens/FlightScreen';
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
 import { NavPanelScreen } from '../features/nav-panel/screens/NavPanelScreen';
 import { OutboxScreen } from '../features/mail/screens/OutboxScreen';
@@ -19,6 +20,7 @@ export const STACK_SCREENS: {
   [Name in Exclude<keyof StackRoutes, 'Tabs'>]?: ComponentType<StackScreenProps<Name>>;
 } = {
   About: AboutScreen,
+  Flight: FlightScreen,
   MovingMapSettings: MovingMapSettingsScreen,
   NavPanel: NavPanelScreen,
   Outbox: OutboxScreen,
