@@ -8,6 +8,7 @@ import { OutboxScreen } from '../features/mail/screens/OutboxScreen';
 import { SendLogScreen } from '../features/mail/screens/SendLogScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { StartingTotalsScreen } from '../features/settings/screens/StartingTotalsScreen';
+import { TimerSettingsScreen } from '../features/timer/screens/TimerSettingsScreen';
 import { UserAirfieldsScreen } from '../features/airfields/screens/UserAirfieldsScreen';
 import type { StackRoutes, StackScreenProps, TabRoutes } from './routes';
 
@@ -26,5 +27,6 @@ export const STACK_SCREENS: {
   Outbox: OutboxScreen,
   SendLog: SendLogScreen,
   StartingTotals: StartingTotalsScreen,
+  TimerSettings: TimerSettingsScreen,
   UserAirfields: UserAirfieldsScreen,
 };
