@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { DetectionSettingsScreen } from '../features/flight/screens/DetectionSettingsScreen';
 import { FlightScreen } from '../features/flight/screens/FlightScreen';
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
 import { NavPanelScreen } from '../features/nav-panel/screens/NavPanelScreen';
@@ -21,6 +22,7 @@ export const STACK_SCREENS: {
   [Name in Exclude<keyof StackRoutes, 'Tabs'>]?: ComponentType<StackScreenProps<Name>>;
 } = {
   About: AboutScreen,
+  DetectionSettings: DetectionSettingsScreen,
   Flight: FlightScreen,
   MovingMapSettings: MovingMapSettingsScreen,
   NavPanel: NavPanelScreen,
