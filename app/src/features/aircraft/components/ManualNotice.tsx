@@ -1,0 +1,22 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useAircraftIdsWithChecklists } from '../../checklists/hooks/useChecklistSources';
+import { acknowledgeManualNotice } from '../services/aircraftOperations';
+
+/** Shown beside every Start flight button and in the library, until the pilot acknowledges it for this aircraft. */
+export function ManualNotice({ aircraft }: { aircraft: Aircraft }): ReactElement | null {
+  const { database } = useRuntime();
+  const hasChecklists = useAircraftIdsWithChecklists().has(aircraft.id);
+  if (aircraft.manualNoticeAcknowledged || !hasChecklists) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="book-alert-outline"
+      message={`Before you fly, check these checklists against the flight manual of ${aircraft.tailNumber}.`}
+      action={{ label: 'Got it', onPress: () => acknowledgeManualNotice(database, aircraft.id) }}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppButton } from '../../../../components/AppButton';
+import { Banner } from '../../../../components/Banner';
+import { Card } from '../../../../components/Card';
+import { FormTextField } from '../../../../components/forms/FormTextField';
+import { useUnsavedChangesGuard } from '../../../../components/forms/useUnsavedChangesGuard';
+import { Screen } from '../../../../components/screen/Screen';
+import { showSnackbar } from '../../../../components/screen/snackbarStore';
+import { Section } from '../../../../components/Section';
+import { useAppNavigation } from '../../../../navigation/routes';
+import { useAircraftForm } from '../../hooks/useAircraftForm';
+import { DeleteAircraftDialog } from '../DeleteAircraftDialog';
+import { AircraftOptions } from './AircraftOptions';
+import { ChecklistSourceField } from './ChecklistSourceField';
+import { PhotoField } from './PhotoField';
+
+/** Edits `aircraft`, or adds one if it is undefined. */
+export function AircraftEditor({ aircraft }: { aircraft: Aircraft | undefined }): ReactElement {
+  const navigation = useAppNavigation();
+  const { control, photo, source, isDirty, selectSource, selectCategory, saveAction } =
+    useAircraftForm(aircraft);
+  const { discardDialog, disableGuard } = useUnsavedChangesGuard(isDirty);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const closeEditor = (): void => {
+    disableGuard();
+    navigation.goBack();
+  };
+  const handleSaved = ({ tailNumber }: Aircraft): void => {
+    showSnackbar(`${tailNumber} ${aircraft ? 'saved' : 'added'}`);
+    closeEditor();
+  };
+
+  const footer = (
+    <>
+      {saveAction.errorMessage && <Banner tone="error" message={saveAction.errorMessage} />}
+      <AppButton label="Save" isBusy={saveAction.isRunning} onPress={() => saveAction.run(handleSaved)} />
+    </>
+  );
+  return (
+    <Screen
+      title={aircraft ? 'Edit aircraft' : 'New aircraft'}
+      subtitle={aircraft?.tailNumber}
+      footer={footer}
+    >
+      <Card>
+        <FormTextField
+          control={control}
+          name="tailNumber"
+          label="Tail number"
+          aria-required
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="type"
+          label="Type"
+          hint="Optional, such as Piper PA-28"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+      </Card>
+      {!aircraft && <ChecklistSourceField source={source} onSelect={selectSource} />}
+      <Section title="Details">
+        <AircraftOptions
+          control={control}
+          hasCategoryRow={aircraft !== undefined || source === null || source?.kind === 'aircraft'}
+          onSelectCategory={selectCategory}
+        />
+      </Section>
+      <Section title="Photo and notes">
+        <PhotoField {...photo} />
+      </Section>
+      <Card>
+        <FormTextField control={control} name="notes" label="Notes" multiline contentStyle={styles.notes} />
+      </Card>
+      {aircraft && (
+        <AppButton
+          variant="destructive"
+          icon="trash-can-outline"
+          label="Delete aircraft"
+          onPress={() => setIsDeleting(true)}
+        />
+      )}
+      {aircraft && isDeleting && (
+        <DeleteAircraftDialog
+          aircraft={aircraft}
+          onDeleted={closeEditor}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { minHeight: 110 } });

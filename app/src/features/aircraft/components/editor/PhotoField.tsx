@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppButton } from '../../../../components/AppButton';
+import { AppIconButton } from '../../../../components/AppIconButton';
+import { Banner } from '../../../../components/Banner';
+import { ButtonRow } from '../../../../components/ButtonRow';
+import { Card } from '../../../../components/Card';
+import { useRuntime } from '../../../../runtime/RuntimeContext';
+import type { PhotoSource } from '../../../../services/photos/photoPicker';
+import { RADII } from '../../../../theme/layout';
+import type { PhotoDraft } from '../../hooks/usePhotoDraft';
+import { AircraftPicture } from '../AircraftPicture';
+
+const DENIED_MESSAGES: Record<PhotoSource, string> = {
+  camera: 'Chockmark is not allowed to use the camera. You can save the aircraft without a photo.',
+  library: 'Chockmark is not allowed to see your photos. You can save the aircraft without one.',
+};
+
+export function PhotoField({ uri, deniedSource, pickAction, removePhoto }: PhotoDraft): ReactElement {
+  const { linkOpener } = useRuntime().services;
+  return (
+    <Card>
+      <AircraftPicture photoUri={uri} style={styles.picture}>
+        {uri !== null && (
+          <AppIconButton
+            isTinted
+            icon="trash-can-outline"
+            accessibleName="Remove photo"
+            onPress={removePhoto}
+          />
+        )}
+      </AircraftPicture>
+      {deniedSource && (
+        <Banner
+          tone="warning"
+          message={DENIED_MESSAGES[deniedSource]}
+          action={{ label: 'Open settings', onPress: () => linkOpener.openSystemSettings() }}
+        />
+      )}
+      {pickAction.errorMessage && (
+        <Banner tone="error" message="That photo could not be opened. Try another one." />
+      )}
+      <ButtonRow>
+        <AppButton
+          variant="secondary"
+          icon="camera-outline"
+          label="Take photo"
+          onPress={() => pickAction.run('camera')}
+        />
+        <AppButton
+          variant="secondary"
+          icon="image-outline"
+          label="Choose photo"
+          onPress={() => pickAction.run('library')}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { height: 156, alignItems: 'flex-end', padding: 8, borderRadius: RADII.control },
+});

@@ -1,0 +1,14 @@
+import { type ReactElement, useState } from 'react';
+
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useAircraft } from '../../../storage/hooks';
+import { AircraftEditor } from '../components/editor/AircraftEditor';
+import { MissingAircraftScreen } from '../components/MissingAircraftScreen';
+
+export function AircraftEditorScreen({ route }: StackScreenProps<'AircraftEditor'>): ReactElement {
+  const { aircraftId } = route.params;
+  // The initial value keeps the form on screen during the closing transition after a delete.
+  const [aircraft] = useState(useAircraft(aircraftId));
+  if (aircraftId !== null && !aircraft) return <MissingAircraftScreen title="Edit aircraft" />;
+  return <AircraftEditor aircraft={aircraft} />;
+}

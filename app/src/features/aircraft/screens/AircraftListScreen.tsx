@@ -1,0 +1,52 @@
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatDuration } from '@chockmark/core/time/duration';
+import type { ReactElement } from 'react';
+
+import { AppButton } from '../../../components/AppButton';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/screen/Screen';
+import { useAppNavigation } from '../../../navigation/routes';
+import { selectAircraft, selectLastUsedAircraft } from '../../../storage/aircraftRepository';
+import { useDatabaseState, useLogTotals, useSetting } from '../../../storage/hooks';
+import { useActiveAircraftId } from '../../flight/hooks/useActiveFlight';
+import { AircraftList } from '../components/AircraftList';
+
+function useTotalsText(): string | undefined {
+  const { flightMinutes, landingCount } = useLogTotals();
+  const durationFormat = useSetting('durationFormat');
+  if (flightMinutes === 0 && landingCount === 0) return undefined;
+  return `${formatDuration(flightMinutes, durationFormat)} flight time · ${formatCount(landingCount, 'landing')}`;
+}
+
+export function AircraftListScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const subtitle = useTotalsText();
+  const activeAircraftId = useActiveAircraftId();
+  const heroAircraft = useDatabaseState(
+    (state) => selectAircraft(state, activeAircraftId) ?? selectLastUsedAircraft(state),
+  );
+  const addAircraft = (): void => navigation.navigate('AircraftEditor', { aircraftId: null });
+
+  if (!heroAircraft) {
+    return (
+      <Screen title="Aircraft" subtitle={subtitle}>
+        <EmptyState
+          icon="airplane"
+          title="Add your first aircraft"
+          message="Start from a ready-made set of checklists, or bring your own."
+        >
+          <AppButton label="Add aircraft" icon="plus" onPress={addAircraft} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Aircraft"
+      subtitle={subtitle}
+      addButton={{ accessibleName: 'Add aircraft', onPress: addAircraft }}
+    >
+      {(contentInsets) => <AircraftList heroAircraft={heroAircraft} contentInsets={contentInsets} />}
+    </Screen>
+  );
+}

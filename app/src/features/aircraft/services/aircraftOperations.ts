@@ -1,0 +1,105 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import type { AircraftFields } from '@chockmark/core/aircraft/aircraftForm';
+import { createChecklist } from '@chockmark/core/checklists/checklist';
+import { InputError } from '@chockmark/core/errors';
+
+import { PHOTO_DIRECTORY } from '../../../constants/storageKeys';
+import type { BaseRuntime } from '../../../runtime/baseRuntime';
+import type { AppServices } from '../../../services/appServices';
+import { aircraftDocument, getChecklistsDocument } from '../../../storage/aircraftRepository';
+import type { Database, Transaction } from '../../../storage/database';
+import { putRecord, removeRecord, updateRecords } from '../../../storage/records';
+import { type ChecklistSource, readSourceChecklists } from '../../checklists/services/checklistSources';
+import { runDocument } from '../../flight/services/runPersistence';
+import { readAircraft } from './readAircraft';
+
+export const FLYING_AIRCRAFT_MESSAGE = 'End the flight before you delete this aircraft.';
+
+export type PhotoChange = 'keep' | 'remove' | { jpegBytes: Uint8Array };
+
+interface AircraftDraft {
+  /** Null adds an aircraft. */
+  aircraftId: string | null;
+  /** Output of `createAircraftFormSchema`. */
+  fields: AircraftFields;
+  photoChange: PhotoChange;
+  /** Supplies the checklists of an added aircraft. */
+  source?: Pick<ChecklistSource, 'kind' | 'id'> | null;
+}
+
+type StorageRuntime = Pick<BaseRuntime, 'database' | 'services'>;
+
+async function createPhotoFile({ createId, fileStore }: AppServices, jpegBytes: Uint8Array): Promise<string> {
+  const photoPath = `${PHOTO_DIRECTORY}/${createId()}.jpg`;
+  try {
+    await fileStore.writeFile(photoPath, jpegBytes);
+  } catch (cause) {
+    throw new InputError('The photo could not be saved. Free some storage, or remove the photo.', { cause });
+  }
+  return photoPath;
+}
+
+/** Writes the checklists of a new aircraft, and returns its record. */
+async function createAircraft(
+  transaction: Transaction,
+  { clock, createId }: AppServices,
+  { fields, source }: AircraftDraft,
+): Promise<Aircraft> {
+  const id = createId();
+  const nowMs = clock.getNowMs();
+  const contents = source ? await readSourceChecklists(transaction, source) : [];
+  const checklists = contents.map((content) => createChecklist(content, createId, nowMs));
+  await transaction.writeRecords(getChecklistsDocument(id), checklists);
+  return {
+    ...fields,
+    id,
+    photoPath: null,
+    manualNoticeAcknowledged: false,
+    createdAt: new Date(nowMs).toISOString(),
+  };
+}
+
+export async function saveAircraft(
+  { database, services }: StorageRuntime,
+  draft: AircraftDraft,
+): Promise<Aircraft> {
+  const { aircraftId, fields, photoChange } = draft;
+  const newPhotoPath =
+    typeof photoChange === 'string' ? null : await createPhotoFile(services, photoChange.jpegBytes);
+  return database.runTransaction(async (transaction) => {
+    const previous =
+      aircraftId === null
+        ? await createAircraft(transaction, services, draft)
+        : await readAircraft(transaction, aircraftId);
+    const previousPhotoPath = previous.photoPath;
+    const photoPath = photoChange === 'keep' ? previousPhotoPath : newPhotoPath;
+    const aircraft = { ...previous, ...fields, photoPath };
+    await putRecord(transaction, aircraftDocument, aircraft);
+    if (previousPhotoPath !== null && previousPhotoPath !== photoPath) {
+      transaction.addCleanup(() => services.fileStore.removeFile(previousPhotoPath));
+    }
+    return aircraft;
+  });
+}
+
+/** Deletes the aircraft with its checklists and photo, and keeps its flights. Throws an InputError during its flight. */
+export function deleteAircraft({ database, services }: StorageRuntime, aircraftId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const [run] = await transaction.readRecords(runDocument);
+    if (run?.aircraft.id === aircraftId) throw new InputError(FLYING_AIRCRAFT_MESSAGE);
+    const { photoPath } = await readAircraft(transaction, aircraftId);
+    await removeRecord(transaction, aircraftDocument, aircraftId);
+    await transaction.writeRecords(getChecklistsDocument(aircraftId), []);
+    if (photoPath !== null) transaction.addCleanup(() => services.fileStore.removeFile(photoPath));
+  });
+}
+
+export function acknowledgeManualNotice(database: Database, aircraftId: string): Promise<void> {
+  return database.runTransaction((transaction) =>
+    updateRecords(transaction, aircraftDocument, (aircraftList) =>
+      aircraftList.map((aircraft) =>
+        aircraft.id === aircraftId ? { ...aircraft, manualNoticeAcknowledged: true } : aircraft,
+      ),
+    ),
+  );
+}

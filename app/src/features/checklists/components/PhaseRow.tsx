@@ -1,0 +1,51 @@
+import { CHECKLIST_PHASES, type ChecklistPhase } from '@chockmark/core/checklists/checklist';
+import { PHASE_LABELS } from '@chockmark/core/checklists/phaseLabels';
+import type { ReactElement } from 'react';
+
+import { ChoiceRow } from '../../../components/rows/ChoiceRow';
+import type { RowLabelProps } from '../../../components/rows/ListRow';
+
+const AUTOMATIC_DESCRIPTION = 'Comes up by itself in flight';
+
+const PHASE_APPEARANCES: Record<ChecklistPhase, Omit<RowLabelProps, 'title'>> = {
+  'preflight-walkaround': { icon: 'walk' },
+  'before-start': { icon: 'key-variant' },
+  'before-taxi': { icon: 'road-variant' },
+  'before-take-off': { icon: 'airport' },
+  'after-take-off': { icon: 'airplane-takeoff', description: AUTOMATIC_DESCRIPTION },
+  cruise: { icon: 'airplane', description: AUTOMATIC_DESCRIPTION },
+  'before-landing': { icon: 'airplane-landing', description: AUTOMATIC_DESCRIPTION },
+  'after-landing': { icon: 'flag-checkered' },
+  shutdown: { icon: 'power' },
+  emergency: { icon: 'alert', tone: 'error', description: 'Opens from the Emergency button' },
+};
+
+const GUESS_APPEARANCE: Omit<RowLabelProps, 'title'> = {
+  icon: 'help',
+  tone: 'warning',
+  description: 'This is a guess. Please check it.',
+};
+
+const PHASE_CHOICES = CHECKLIST_PHASES.map((value) => ({
+  value,
+  title: PHASE_LABELS[value],
+  ...PHASE_APPEARANCES[value],
+}));
+
+interface PhaseRowProps {
+  phase: ChecklistPhase;
+  isGuess?: boolean;
+  onSelect: (phase: ChecklistPhase) => void;
+}
+
+export function PhaseRow({ phase, isGuess = false, onSelect }: PhaseRowProps): ReactElement {
+  return (
+    <ChoiceRow
+      {...(isGuess ? GUESS_APPEARANCE : PHASE_APPEARANCES[phase])}
+      title="Phase"
+      choices={PHASE_CHOICES}
+      selectedValue={phase}
+      onSelect={onSelect}
+    />
+  );
+}

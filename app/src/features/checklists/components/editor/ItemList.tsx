@@ -1,0 +1,61 @@
+import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
+import { memo, type ReactElement, useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { AppButton } from '../../../../components/AppButton';
+import { Banner } from '../../../../components/Banner';
+import { Section } from '../../../../components/Section';
+import { useItemDeletion } from '../../hooks/useItemDeletion';
+import { type ItemDraft, ITEMS_PER_PAGE } from '../../store/itemDraft';
+import { SortableList } from '../SortableList';
+import { ItemEditorRow } from './ItemEditorRow';
+import { ItemMenu } from './ItemMenu';
+import { ItemPager } from './ItemPager';
+
+const { maxItemCount } = CHECKLIST_LIMITS;
+
+export const ItemList = memo(function ItemList({ draft }: { draft: ItemDraft }): ReactElement {
+  const deleteItem = useItemDeletion(draft);
+  const [menuItemId, setMenuItemId] = useState<string | null>(null);
+  const isFull = useStore(draft.store, ({ items }) => items.length >= maxItemCount);
+  const itemIds = useStore(
+    draft.store,
+    useShallow(({ items, pageIndex }) =>
+      items.slice(pageIndex * ITEMS_PER_PAGE, (pageIndex + 1) * ITEMS_PER_PAGE).map(({ id }) => id),
+    ),
+  );
+  const openMenu = useCallback((itemId: string) => {
+    Keyboard.dismiss();
+    setMenuItemId(itemId);
+  }, []);
+  const renderRow = useCallback(
+    (itemId: string) => <ItemEditorRow draft={draft} itemId={itemId} onOpenMenu={openMenu} />,
+    [draft, openMenu],
+  );
+  return (
+    <Section title="Items">
+      <ItemPager draft={draft} />
+      <SortableList
+        rowIds={itemIds}
+        renderRow={renderRow}
+        onMove={(itemId, offset) => draft.moveItem(itemId, offset)}
+      />
+      <ItemPager draft={draft} />
+      {isFull ? (
+        <Banner message={`A checklist holds up to ${maxItemCount} items. Continue in another one.`} />
+      ) : (
+        <AppButton variant="secondary" icon="plus" label="Add item" onPress={() => draft.addItem()} />
+      )}
+      {menuItemId !== null && (
+        <ItemMenu
+          draft={draft}
+          itemId={menuItemId}
+          onDelete={deleteItem}
+          onClose={() => setMenuItemId(null)}
+        />
+      )}
+    </Section>
+  );
+});

@@ -1,0 +1,125 @@
+import type { IncomingChecklist } from '@chockmark/core/checklists/editing/mergeImport';
+import type { SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
+import { formatCount } from '@chockmark/core/text/formatCount';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AppButton } from '../../../../components/AppButton';
+import { AppText } from '../../../../components/AppText';
+import { Banner } from '../../../../components/Banner';
+import { RowGroup } from '../../../../components/rows/RowGroup';
+import { SwitchRow } from '../../../../components/rows/SwitchRow';
+import { Screen } from '../../../../components/screen/Screen';
+import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { useRuntime } from '../../../../runtime/RuntimeContext';
+import { useAircraft } from '../../../../storage/hooks';
+import { CARD_GAP } from '../../../../theme/layout';
+import { type ImportPlan, useImportPlan } from '../../hooks/useImportPlan';
+import { importChecklists } from '../../services/checklistOperations';
+import { offerUndo } from '../../services/libraryFeedback';
+import { ImportedChecklistCard } from './ImportedChecklistCard';
+import { SkippedLinesNotice } from './SkippedLinesNotice';
+
+interface ChecklistImportPreviewProps {
+  aircraftId: string;
+  checklists: readonly IncomingChecklist[];
+  skippedLines?: readonly SkippedLine[];
+  /** Called once the checklists are stored. */
+  onImported: () => void;
+  onCancel: () => void;
+  /** Shown above the checklists. */
+  children?: ReactNode;
+}
+
+function describePlan({ selectedChecklists, replacedIds }: ImportPlan): string {
+  const guessCount = selectedChecklists.filter(({ isPhaseRecognized }) => isPhaseRecognized === false).length;
+  const effect =
+    replacedIds.size > 0
+      ? `Replaces ${formatCount(replacedIds.size, 'existing checklist')}`
+      : 'Replaces nothing';
+  return guessCount > 0 ? `${effect} · ${formatCount(guessCount, 'phase')} to check` : effect;
+}
+
+/** A whole screen that previews `checklists`, and stores them once the pilot confirms. */
+export function ChecklistImportPreview({
+  aircraftId,
+  checklists,
+  skippedLines = [],
+  onImported,
+  onCancel,
+  children,
+}: ChecklistImportPreviewProps): ReactElement {
+  const runtime = useRuntime();
+  const aircraft = useAircraft(aircraftId);
+  const plan = useImportPlan(aircraftId, checklists);
+  const { selectedChecklists, candidates, replacedIds, setReplaced } = plan;
+  const countText = formatCount(selectedChecklists.length, 'checklist');
+  const importAction = useAsyncAction(async () => {
+    const change = await importChecklists(runtime, aircraftId, selectedChecklists, replacedIds);
+    offerUndo(`${countText} imported`, runtime.database, aircraftId, change);
+    onImported();
+  });
+
+  const header = (
+    <View style={styles.stack}>
+      {children}
+      <AppText color="mutedText">Check the items and phases. Nothing is saved until you import.</AppText>
+      {skippedLines.length > 0 && <SkippedLinesNotice lines={skippedLines} />}
+      {candidates.length > 1 && (
+        <RowGroup>
+          <SwitchRow
+            icon="swap-horizontal"
+            title={`Replace all ${candidates.length} matches`}
+            description="Checklists with the same phase or title"
+            value={replacedIds.size === candidates.length}
+            onChange={(isReplaced) => setReplaced(candidates, isReplaced)}
+          />
+        </RowGroup>
+      )}
+    </View>
+  );
+  const footer = (
+    <>
+      {importAction.errorMessage && <Banner tone="error" message={importAction.errorMessage} />}
+      <AppText variant="caption" color="mutedText" align="center">
+        {describePlan(plan)}
+      </AppText>
+      <View style={styles.buttons}>
+        <AppButton variant="secondary" label="Cancel" onPress={onCancel} />
+        <AppButton
+          label={`Import ${countText}`}
+          disabled={!plan.isReady || selectedChecklists.length === 0}
+          isBusy={importAction.isRunning}
+          onPress={importAction.run}
+          style={styles.importButton}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Screen title="Preview" subtitle={aircraft && `Import into ${aircraft.tailNumber}`} footer={footer}>
+      {(contentInsets) => (
+        <FlatList
+          data={plan.checklists}
+          contentContainerStyle={[styles.stack, contentInsets]}
+          ListHeaderComponent={header}
+          renderItem={({ item, index }) => (
+            <ImportedChecklistCard
+              checklist={item}
+              candidates={candidates.filter(({ replacement }) => replacement === item)}
+              replacedIds={replacedIds}
+              setReplaced={setReplaced}
+              onChange={(choices) => plan.setChoices(index, choices)}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: CARD_GAP },
+  buttons: { flexDirection: 'row', gap: 10 },
+  importButton: { flex: 1 },
+});

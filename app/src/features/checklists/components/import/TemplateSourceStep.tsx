@@ -1,0 +1,40 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../../components/Banner';
+import { ListRow } from '../../../../components/rows/ListRow';
+import { RowGroup } from '../../../../components/rows/RowGroup';
+import { Screen } from '../../../../components/screen/Screen';
+import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { useRuntime } from '../../../../runtime/RuntimeContext';
+import { useChecklistSources } from '../../hooks/useChecklistSources';
+import { type ChecklistSource, readSourceChecklists } from '../../services/checklistSources';
+
+interface TemplateSourceStepProps {
+  aircraft: Aircraft;
+  onRead: (result: { checklists: readonly ChecklistContent[] }) => void;
+}
+
+export function TemplateSourceStep({ aircraft, onRead }: TemplateSourceStepProps): ReactElement {
+  const { database } = useRuntime();
+  const sources = useChecklistSources(aircraft.id);
+  const readAction = useAsyncAction(async (source: ChecklistSource) =>
+    onRead({ checklists: await readSourceChecklists(database, source) }),
+  );
+  return (
+    <Screen title="Templates" subtitle={`Checklists for ${aircraft.tailNumber}`}>
+      {readAction.errorMessage && <Banner tone="error" message={readAction.errorMessage} />}
+      <RowGroup>
+        {sources.map((source) => (
+          <ListRow
+            key={source.id}
+            title={source.title}
+            description={source.description}
+            onPress={() => readAction.run(source)}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}

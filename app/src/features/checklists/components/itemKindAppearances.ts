@@ -1,0 +1,34 @@
+import type { ItemKind } from '@chockmark/core/checklists/checklist';
+
+import type { IconName } from '../../../components/AppIcon';
+import type { ColorName } from '../../../theme/colors';
+import type { TextVariant } from '../../../theme/typography';
+
+interface ItemKindAppearance {
+  label: string;
+  variant: TextVariant;
+  color: ColorName;
+  /** Shown before the text. */
+  icon?: IconName;
+  menuIcon: IconName;
+}
+
+/** The compact appearance of items in the editor and the import preview. */
+export const ITEM_KIND_APPEARANCES: Record<ItemKind, ItemKindAppearance> = {
+  check: { label: 'Check', variant: 'detail', color: 'text', menuIcon: 'check-circle-outline' },
+  heading: { label: 'Heading', variant: 'bodyStrong', color: 'text', menuIcon: 'format-title' },
+  note: {
+    label: 'Note',
+    variant: 'detail',
+    color: 'mutedText',
+    icon: 'information-outline',
+    menuIcon: 'information-outline',
+  },
+  warning: {
+    label: 'Warning',
+    variant: 'detailStrong',
+    color: 'warningText',
+    icon: 'alert-outline',
+    menuIcon: 'alert-outline',
+  },
+};

@@ -1,0 +1,71 @@
+import { type Checklist, isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
+import { PHASE_LABELS } from '@chockmark/core/checklists/phaseLabels';
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppIconButton } from '../../../../components/AppIconButton';
+import { AppText } from '../../../../components/AppText';
+import { Card } from '../../../../components/Card';
+import { Touchable } from '../../../../components/Touchable';
+import { useAppNavigation } from '../../../../navigation/routes';
+import { getChecklistsDocument } from '../../../../storage/aircraftRepository';
+import { selectRecords } from '../../../../storage/database';
+import { useAircraft, useDatabaseState } from '../../../../storage/hooks';
+import { DragHandle } from '../SortableList';
+
+function describeChecklist(checklist: Checklist, walkaroundEnabled: boolean): string {
+  const { title, phase, items } = checklist;
+  const isPhaseEvident =
+    isEmergencyChecklist(checklist) || title.toLowerCase() === PHASE_LABELS[phase].toLowerCase();
+  const parts = [
+    !isPhaseEvident && PHASE_LABELS[phase],
+    formatCount(items.length, 'item'),
+    phase === 'preflight-walkaround' && !walkaroundEnabled && 'switched off',
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+interface ChecklistRowProps {
+  aircraftId: string;
+  checklistId: string;
+  onOpenMenu: (checklistId: string) => void;
+}
+
+export const ChecklistRow = memo(function ChecklistRow({
+  aircraftId,
+  checklistId,
+  onOpenMenu,
+}: ChecklistRowProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const aircraft = useAircraft(aircraftId);
+  const checklist = useDatabaseState((state) =>
+    selectRecords(state, getChecklistsDocument(aircraftId))?.find(({ id }) => id === checklistId),
+  );
+  if (!aircraft || !checklist) return null;
+  return (
+    <Card isFlush role="group" aria-label={checklist.title} style={styles.card}>
+      <DragHandle />
+      <Touchable
+        onPress={() => navigation.navigate('ChecklistEditor', { aircraftId, checklistId })}
+        style={styles.texts}
+      >
+        <AppText variant="bodyStrong">{checklist.title}</AppText>
+        <AppText variant="caption" color="mutedText">
+          {describeChecklist(checklist, aircraft.walkaroundEnabled)}
+        </AppText>
+      </Touchable>
+      <AppIconButton
+        icon="dots-vertical"
+        color="mutedText"
+        accessibleName={`Options for ${checklist.title}`}
+        onPress={() => onOpenMenu(checklistId)}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, paddingVertical: 10 },
+});

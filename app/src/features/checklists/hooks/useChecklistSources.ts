@@ -1,0 +1,22 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useAircraftList, useDatabaseState } from '../../../storage/hooks';
+import {
+  type ChecklistSource,
+  listAircraftIdsWithChecklists,
+  listChecklistSources,
+} from '../services/checklistSources';
+
+export function useAircraftIdsWithChecklists(): ReadonlySet<string> {
+  const { database } = useRuntime();
+  return useDatabaseState(useShallow(() => new Set(listAircraftIdsWithChecklists(database))));
+}
+
+/** Returns the templates, and the aircraft other than `targetAircraftId` that have checklists. */
+export function useChecklistSources(targetAircraftId: string | null): ChecklistSource[] {
+  const idsWithChecklists = useAircraftIdsWithChecklists();
+  return listChecklistSources(
+    useAircraftList().filter(({ id }) => id !== targetAircraftId && idsWithChecklists.has(id)),
+  );
+}

@@ -1,0 +1,45 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import type { Library } from '@chockmark/core/checklists/editing/library';
+import { renderKneeboardCard } from '@chockmark/core/checklists/formats/card/renderKneeboardCard';
+import type { ChecklistImport } from '@chockmark/core/checklists/formats/checklistImport';
+import { writeChecklistCsv } from '@chockmark/core/checklists/formats/csv/writeChecklistCsv';
+import {
+  MAX_CHECKLIST_FILE_BYTES,
+  readChecklistFile,
+} from '@chockmark/core/checklists/formats/readChecklists';
+import { assertFileSize } from '@chockmark/core/text/fileSize';
+import { describeBinaryFile } from '@chockmark/core/text/fileType';
+import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
+
+import type { AppServices } from '../../../services/appServices';
+import { createTextFile, type PickedFile } from '../../../services/files/fileExchange';
+
+/** Loads at most `MAX_CHECKLIST_FILE_BYTES`. An oversized photo or PDF is rejected for its type, not its size. */
+export async function readPickedChecklists(file: PickedFile): Promise<ChecklistImport> {
+  const bytes = await file.readBytes(0, Math.min(file.sizeBytes, MAX_CHECKLIST_FILE_BYTES));
+  if (describeBinaryFile(bytes) === null) assertFileSize(file.sizeBytes, MAX_CHECKLIST_FILE_BYTES);
+  return readChecklistFile(bytes, file.name);
+}
+
+export async function exportChecklistCsv(
+  { fileExchange }: AppServices,
+  aircraft: Aircraft,
+  checklists: Library,
+): Promise<void> {
+  const name = `${aircraft.tailNumber}-checklists.csv`;
+  await fileExchange.shareFile(createTextFile(name, 'text/csv', writeChecklistCsv(checklists)));
+}
+
+export async function printKneeboardCard(
+  { clock, fileExchange }: AppServices,
+  aircraft: Aircraft,
+  checklists: Library,
+): Promise<void> {
+  const nowMs = clock.getNowMs();
+  const printDate = formatDate(getDateAt(nowMs, clock.getUtcOffsetMinutes(nowMs)));
+  await fileExchange.sharePdf({
+    name: `${aircraft.tailNumber}-kneeboard-card.pdf`,
+    html: renderKneeboardCard({ aircraft, checklists, printDate }),
+    orientation: 'portrait',
+  });
+}
