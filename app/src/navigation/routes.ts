@@ -13,6 +13,7 @@ export type StackRoutes = {
   About: undefined;
   AircraftEditor: { aircraftId: string | null };
   Backup: undefined;
+  ChecklistEditor: { aircraftId: string; checklistId: string | null };
   ChecklistLibrary: { aircraftId: string };
   DetectionSettings: undefined;
   EntryEditor: { flight: { id: string; date: string } | null };

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { ChecklistEditorScreen } from '../features/checklists/screens/ChecklistEditorScreen';
 import { DetectionSettingsScreen } from '../features/flight/screens/DetectionSettingsScreen';
 import { FlightScreen } from '../features/flight/screens/FlightScreen';
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
@@ -22,6 +23,7 @@ export const STACK_SCREENS: {
   [Name in Exclude<keyof StackRoutes, 'Tabs'>]?: ComponentType<StackScreenProps<Name>>;
 } = {
   About: AboutScreen,
+  ChecklistEditor: ChecklistEditorScreen,
   DetectionSettings: DetectionSettingsScreen,
   Flight: FlightScreen,
   MovingMapSettings: MovingMapSettingsScreen,
