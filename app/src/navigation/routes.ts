@@ -14,6 +14,7 @@ export type StackRoutes = {
   AircraftEditor: { aircraftId: string | null };
   Backup: undefined;
   ChecklistEditor: { aircraftId: string; checklistId: string | null };
+  ChecklistImport: { aircraftId: string; source: 'text' | 'template' };
   ChecklistLibrary: { aircraftId: string };
   DetectionSettings: undefined;
   EntryEditor: { flight: { id: string; date: string } | null };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { ChecklistEditorScreen } from '../features/checklists/screens/ChecklistEditorScreen';
+import { ChecklistImportScreen } from '../features/checklists/screens/ChecklistImportScreen';
 import { DetectionSettingsScreen } from '../features/flight/screens/DetectionSettingsScreen';
 import { FlightScreen } from '../features/flight/screens/FlightScreen';
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
@@ -24,6 +25,7 @@ export const STACK_SCREENS: {
 } = {
   About: AboutScreen,
   ChecklistEditor: ChecklistEditorScreen,
+  ChecklistImport: ChecklistImportScreen,
   DetectionSettings: DetectionSettingsScreen,
   Flight: FlightScreen,
   MovingMapSettings: MovingMapSettingsScreen,
