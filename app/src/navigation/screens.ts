@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { ChecklistEditorScreen } from '../features/checklists/screens/ChecklistEditorScreen';
 import { ChecklistImportScreen } from '../features/checklists/screens/ChecklistImportScreen';
+import { ChecklistLibraryScreen } from '../features/checklists/screens/ChecklistLibraryScreen';
 import { DetectionSettingsScreen } from '../features/flight/screens/DetectionSettingsScreen';
 import { FlightScreen } from '../features/flight/screens/FlightScreen';
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
@@ -26,6 +27,7 @@ export const STACK_SCREENS: {
   About: AboutScreen,
   ChecklistEditor: ChecklistEditorScreen,
   ChecklistImport: ChecklistImportScreen,
+  ChecklistLibrary: ChecklistLibraryScreen,
   DetectionSettings: DetectionSettingsScreen,
   Flight: FlightScreen,
   MovingMapSettings: MovingMapSettingsScreen,
