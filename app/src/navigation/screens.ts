@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { AircraftEditorScreen } from '../features/aircraft/screens/AircraftEditorScreen';
 import { ChecklistEditorScreen } from '../features/checklists/screens/ChecklistEditorScreen';
 import { ChecklistImportScreen } from '../features/checklists/screens/ChecklistImportScreen';
 import { ChecklistLibraryScreen } from '../features/checklists/screens/ChecklistLibraryScreen';
@@ -25,6 +26,7 @@ export const STACK_SCREENS: {
   [Name in Exclude<keyof StackRoutes, 'Tabs'>]?: ComponentType<StackScreenProps<Name>>;
 } = {
   About: AboutScreen,
+  AircraftEditor: AircraftEditorScreen,
   ChecklistEditor: ChecklistEditorScreen,
   ChecklistImport: ChecklistImportScreen,
   ChecklistLibrary: ChecklistLibraryScreen,
