@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { AircraftEditorScreen } from '../features/aircraft/screens/AircraftEditorScreen';
+import { AircraftListScreen } from '../features/aircraft/screens/AircraftListScreen';
 import { ChecklistEditorScreen } from '../features/checklists/screens/ChecklistEditorScreen';
 import { ChecklistImportScreen } from '../features/checklists/screens/ChecklistImportScreen';
 import { ChecklistLibraryScreen } from '../features/checklists/screens/ChecklistLibraryScreen';
@@ -18,6 +19,7 @@ import { UserAirfieldsScreen } from '../features/airfields/screens/UserAirfields
 import type { StackRoutes, StackScreenProps, TabRoutes } from './routes';
 
 export const TAB_SCREENS: { [Name in keyof TabRoutes]?: ComponentType } = {
+  Aircraft: AircraftListScreen,
   Nav: NavPanelScreen,
   Settings: SettingsScreen,
 };
