@@ -1,5 +1,8 @@
+import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
+
 import { FlightBuilder, type FlightOptions, type Scenario, type ScenarioAirfield } from './FlightBuilder';
 import { EDMA, EDML } from './scenarioAirfields';
+import type { TrackBuilder } from './TrackBuilder';
 
 export type ScenarioOptions = Partial<FlightOptions> & Pick<FlightOptions, 'startTimeMs'>;
 
@@ -38,4 +41,26 @@ export function createGoAroundScenario(options: ScenarioOptions): Scenario {
     .flyFullStop()
     .taxiToParking()
     .buildScenario();
+}
+
+export interface RoadOptions {
+  hillHeightFt: number;
+  gradientPercent: number;
+  /** Ascents and descents; an odd count ends on a hill. */
+  slopeCount: number;
+}
+
+/** 130 km/h. */
+const MOTORWAY_SPEED_KT = 70;
+
+/** Appends a drive to the west at motorway speed, without a final stop. */
+export function driveOverHills(track: TrackBuilder, road: RoadOptions): TrackBuilder {
+  const valleyFt = track.current.altitudeFt;
+  const slopeLengthM = (road.hillHeightFt * METERS_PER_FOOT * 100) / road.gradientPercent;
+  track.moveFor(20, { speedKt: MOTORWAY_SPEED_KT, courseDeg: 270 });
+  for (let index = 0; index < road.slopeCount; index++) {
+    const altitudeFt = valleyFt + (index % 2 === 0 ? road.hillHeightFt : 0);
+    track.moveFor(slopeLengthM / (MOTORWAY_SPEED_KT * MPS_PER_KT), { altitudeFt });
+  }
+  return track;
 }

@@ -1,16 +1,18 @@
 import { getDistanceNm } from '../geo/position';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
-import { classifyLowPass, type PassClassification } from './classifyLowPass';
+import { classifyLowPass } from './classifyLowPass';
+import { detectContactBySpeed, type RunwayContact } from './contactBySpeed';
 import type { AirborneState, RollOut, Sample } from './detectorState';
 import type { Gap } from './gaps';
 import { addRunwayEvent, addUnobservedInterval } from './leg';
 import { recordFullStop, recordTakeOff, retractTakeOff } from './legLifecycle';
-import { type LowPass, trackLowPass } from './lowPass';
+import { isClimbingSteadily } from './liftOff';
+import { trackLowPass } from './lowPass';
 import { MAX_STOPPING_SPEED_KT } from './motion';
 import { offerAfterTakeOffIfDue, updatePhase } from './phases';
 import { trackRollOut } from './rollOut';
-import { type AltitudeSample, hasAltitude, hasClimbed, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
-import { isClimbingSteadily } from './liftOff';
+import { hasAltitude, hasClimbed, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
+import { getSurroundings } from './sites';
 import {
   addHeightEvidence,
   addValleyEvidence,
@@ -25,18 +27,14 @@ const AIRBORNE_LEVEL_RATIO = 0.2;
 /** From cruise, a descent, a touch-and-go and the climb back take longer than this. */
 const MAX_HARMLESS_GAP_MS = 4 * MS_PER_MINUTE;
 
-function recordRollingLanding(
-  transition: Transition,
-  airborne: AirborneState,
-  pass: LowPass,
-  { type, location, needsReview }: PassClassification,
-): void {
-  const marginMs = Math.round((pass.levelEndMs - pass.levelStartMs) * AIRBORNE_LEVEL_RATIO);
-  const [touchdownMs, liftOffMs] = [pass.levelStartMs + marginMs, pass.levelEndMs - marginMs];
-  const groundAltitudeFt = pass.lowest.altitudeFt;
-  if (type === 'stop-and-go' && (airborne.evidence?.hasAircraftClimb ?? true)) {
+function recordRunwayContact(transition: Transition, airborne: AirborneState, contact: RunwayContact): void {
+  const { leg } = transition.state;
+  const { touchdownMs, liftOffMs, location, needsReview } = contact;
+  const groundAltitudeFt = location.position?.elevationFt ?? airborne.groundAltitudeFt;
+  // A full stop cannot be retracted, so it needs a take-off that is beyond doubt.
+  if (contact.hasStopped && (airborne.evidence?.hasAircraftClimb ?? true)) {
+    const { distanceNm } = leg;
     recordFullStop(transition, touchdownMs, location, needsReview);
-    const { distanceNm } = transition.state.leg;
     recordTakeOff(transition, {
       timeMs: liftOffMs,
       location,
@@ -45,35 +43,43 @@ function recordRollingLanding(
       needsReview: false,
     });
     // The climb-out is already part of the distance.
-    transition.state.leg.distanceNm = distanceNm;
+    leg.distanceNm = distanceNm;
     return;
   }
-  addRunwayEvent(transition.state.leg, {
-    type: 'touch-and-go',
-    timeMs: touchdownMs,
-    ident: location.ident,
-    needsReview,
-  });
+  addRunwayEvent(leg, { type: 'touch-and-go', timeMs: touchdownMs, ident: location.ident, needsReview });
   airborne.groundAltitudeFt = groundAltitudeFt;
-  airborne.afterTakeOffDueMs = liftOffMs + transition.settings.afterTakeOffDelayS * MS_PER_SECOND;
+  airborne.liftOffMs = liftOffMs;
+  airborne.isAfterTakeOffPending = true;
   airborne.pendingGoAround = null;
   airborne.approach = null;
   emitEvent(transition, { type: 'lift-off', isTouchAndGo: true });
 }
 
-function updateLowPass(transition: Transition, airborne: AirborneState, sample: AltitudeSample): void {
-  const pass = trackLowPass(airborne, transition.state.samples, sample.altitudeFt);
-  if (!pass) return;
+function updateLowPass(
+  transition: Transition,
+  airborne: AirborneState,
+  sample: Sample,
+): RunwayContact | null {
+  const pass = hasAltitude(sample)
+    ? trackLowPass(airborne, transition.state.samples, sample.altitudeFt)
+    : null;
+  if (!pass) return null;
   const { timeMs, altitudeFt } = pass.lowest;
-  const classification = classifyLowPass(transition, pass);
-  if (!classification) {
-    airborne.evidence &&= addValleyEvidence(airborne.evidence, altitudeFt - (airborne.groundAltitudeFt ?? 0));
-  } else if (classification.type === 'go-around') {
-    const { location, needsReview } = classification;
-    airborne.pendingGoAround = { timeMs, altitudeFt, ident: location.ident, needsReview };
-  } else {
-    recordRollingLanding(transition, airborne, pass, classification);
+  const surroundings = getSurroundings(transition, pass.lowest);
+  if (airborne.evidence && surroundings.proximity !== 'runway') {
+    airborne.evidence = addValleyEvidence(airborne.evidence, altitudeFt - (airborne.groundAltitudeFt ?? 0));
   }
+  const classification = classifyLowPass(pass, surroundings, transition.settings);
+  if (!classification) return null;
+  const { type, needsReview } = classification;
+  const { location } = surroundings;
+  if (type === 'go-around') {
+    airborne.pendingGoAround = { timeMs, altitudeFt, ident: location.ident, needsReview };
+    return null;
+  }
+  const marginMs = Math.round((pass.levelEndMs - pass.levelStartMs) * AIRBORNE_LEVEL_RATIO);
+  const [touchdownMs, liftOffMs] = [pass.levelStartMs + marginMs, pass.levelEndMs - marginMs];
+  return { touchdownMs, liftOffMs, location, hasStopped: type === 'stop-and-go', needsReview };
 }
 
 function confirmGoAround(transition: Transition, airborne: AirborneState): void {
@@ -150,8 +156,11 @@ export function reduceAirborneSample(
   }
   updateEvidence(airborne, previous, sample);
   updateGroundContact(transition, airborne, sample);
-  if (state.airborne && hasAltitude(sample)) updateLowPass(transition, airborne, sample);
-  // A full stop, a stop-and-go or a retraction has ended this airborne segment.
+  if (!state.airborne) return;
+  const contact =
+    updateLowPass(transition, airborne, sample) ?? detectContactBySpeed(transition, airborne, sample);
+  if (contact) recordRunwayContact(transition, airborne, contact);
+  // A stop-and-go replaces the airborne state.
   if (state.airborne !== airborne) return;
   confirmGoAround(transition, airborne);
   offerAfterTakeOffIfDue(transition, airborne);

@@ -1,13 +1,10 @@
 import { MS_PER_SECOND } from '../time/units';
 import type { DetectionSettings } from './detectionSettings';
-import type { EventLocation } from './detectorState';
 import type { LowPass } from './lowPass';
-import { getSurroundings, getTurnAngleDeg, isOnAirfield, type Site, type Surroundings } from './sites';
-import type { Transition } from './transition';
+import { getTurnAngleDeg, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT, type Site, type Surroundings } from './sites';
 
 export interface PassClassification {
   type: 'touch-and-go' | 'stop-and-go' | 'go-around';
-  location: EventLocation;
   needsReview: boolean;
 }
 
@@ -17,23 +14,30 @@ const MIN_SUSTAINED_DESCENT_FT = 150;
 const NEUTRAL_LEVEL_DURATION_S = 14;
 /** The level time shifts the speed loss by this much per second, up to the limit: it only decides close cases. */
 const LEVEL_WEIGHT_PERCENT_PER_S = 0.7;
-const MAX_LEVEL_WEIGHT_PERCENT = 5;
+const MAX_LEVEL_WEIGHT_PERCENT = 7;
 /** A score this close to the threshold is marked for review. */
 const REVIEW_MARGIN_PERCENT = 4;
 /** The speed minimum of a touch-and-go can fall entirely into a longer interval between samples. */
 const MAX_RELIABLE_INTERVAL_MS = 9000;
+/** The flare alone, before any ground roll, costs this much speed. */
+const MIN_DROPOUT_SPEED_LOSS_PERCENT = 9;
 /** Recorded touch-and-goes are within 41 ft of the runway's measured altitude. */
 const MAX_TYPICAL_RUNWAY_HEIGHT_FT = 50;
+/** Each foot above that height raises the speed loss that a touch-and-go needs. */
+const HEIGHT_WEIGHT_PERCENT_PER_FT = 0.15;
 /** Losing this share of the approach speed takes braking. */
 const MIN_STOP_SPEED_LOSS_PERCENT = 75;
 /** Where the height proves nothing, only a straight, brief and marked deceleration shows a ground roll. */
 const MIN_GROUND_ROLL_SPEED_LOSS_PERCENT = 22;
 const MIN_GROUND_ROLL_DURATION_S = 12;
 const MAX_GROUND_ROLL_DURATION_S = 50;
-const MAX_GROUND_ROLL_TURN_DEG = 15;
+const MIN_GROUND_ROLL_DESCENT_FT = 280;
+export const MAX_GROUND_ROLL_TURN_DEG = 15;
 /** A higher pass is a go-around only if it is over the runway or heads for it. */
 const MAX_SHORT_FINAL_HEIGHT_FT = 300;
 const MAX_FINAL_TURN_DEG = 25;
+/** An early go-around on a shallow glide path begins up to this far outside the airfield's radius. */
+const FINAL_EXTENSION_NM = 0.5;
 
 function getLevelDurationS(pass: LowPass): number {
   return (pass.levelEndMs - pass.levelStartMs) / MS_PER_SECOND;
@@ -52,31 +56,27 @@ function getLandingType(pass: LowPass): PassClassification['type'] {
 
 function classifyAtRunwayHeight(
   pass: LowPass,
-  { heightFt, location }: Surroundings,
+  { heightFt }: Surroundings,
   settings: DetectionSettings,
 ): PassClassification {
-  const score = getTouchdownScore(pass, settings);
+  const excessHeightFt = Math.max(0, (heightFt ?? 0) - MAX_TYPICAL_RUNWAY_HEIGHT_FT);
+  const score = getTouchdownScore(pass, settings) - excessHeightFt * HEIGHT_WEIGHT_PERCENT_PER_FT;
   const isTypicalHeight = Math.abs(heightFt ?? Infinity) <= MAX_TYPICAL_RUNWAY_HEIGHT_FT;
   const isLevelOnRunway = isTypicalHeight && getLevelDurationS(pass) >= NEUTRAL_LEVEL_DURATION_S;
   const hasDropout = pass.maxIntervalMs > MAX_RELIABLE_INTERVAL_MS;
-  if (score >= 0 || (hasDropout && isLevelOnRunway)) {
-    return {
-      type: getLandingType(pass),
-      location,
-      needsReview: score < REVIEW_MARGIN_PERCENT || !isTypicalHeight,
-    };
+  // In a dropout the measured loss is only a lower bound, so the start of a deceleration is enough.
+  const isDecelerating = isTypicalHeight && pass.speedLossPercent >= MIN_DROPOUT_SPEED_LOSS_PERCENT;
+  if (score >= 0 || (hasDropout && (isLevelOnRunway || isDecelerating))) {
+    return { type: getLandingType(pass), needsReview: score < REVIEW_MARGIN_PERCENT || !isTypicalHeight };
   }
-  return {
-    type: 'go-around',
-    location,
-    needsReview: score > -REVIEW_MARGIN_PERCENT || isLevelOnRunway || hasDropout,
-  };
+  return { type: 'go-around', needsReview: score > -REVIEW_MARGIN_PERCENT || isLevelOnRunway || hasDropout };
 }
 
 function hasGroundRoll(pass: LowPass): boolean {
   const levelDurationS = getLevelDurationS(pass);
   return (
     pass.speedLossPercent >= MIN_GROUND_ROLL_SPEED_LOSS_PERCENT &&
+    pass.sustainedDescentFt >= MIN_GROUND_ROLL_DESCENT_FT &&
     levelDurationS >= MIN_GROUND_ROLL_DURATION_S &&
     levelDurationS <= MAX_GROUND_ROLL_DURATION_S &&
     getTurnAngleDeg(pass.entry, pass.lowest, pass.exit) <= MAX_GROUND_ROLL_TURN_DEG
@@ -86,29 +86,29 @@ function hasGroundRoll(pass: LowPass): boolean {
 function isApproachTo(site: Site, pass: LowPass, heightFt: number): boolean {
   if (site.distanceNm <= site.radiusNm / 2) return true;
   if (site.distanceNm <= site.radiusNm && heightFt <= MAX_SHORT_FINAL_HEIGHT_FT) return true;
-  // An early go-around on a shallow glide path begins outside the radius.
   const isOnFinal = getTurnAngleDeg(pass.entry, pass.lowest, site) <= MAX_FINAL_TURN_DEG;
-  return isOnFinal && site.distanceNm <= site.radiusNm * 1.5;
+  return isOnFinal && site.distanceNm <= site.radiusNm + FINAL_EXTENSION_NM;
 }
 
 /** Returns what `pass` was, or null for a descent that is high above or away from every airfield. */
-export function classifyLowPass(transition: Transition, pass: LowPass): PassClassification | null {
+export function classifyLowPass(
+  pass: LowPass,
+  surroundings: Surroundings,
+  settings: DetectionSettings,
+): PassClassification | null {
   if (pass.sustainedDescentFt < MIN_SUSTAINED_DESCENT_FT) return null;
-  const { settings } = transition;
-  const surroundings = getSurroundings(transition, pass.lowest);
-  const { location, proximity } = surroundings;
   const site = surroundings.sites[0];
   const hasElevation = site !== undefined && site.heightFt !== null;
   if (hasElevation && isOnAirfield(surroundings)) return classifyAtRunwayHeight(pass, surroundings, settings);
 
   const heightFt = surroundings.heightFt ?? 0;
   const isLow = Math.abs(heightFt) < settings.goAroundHeightFt;
-  // The elevation of a neighbouring airfield is a rough estimate, but it still excludes air work.
-  const mayBeLow = !hasElevation && proximity === 'runway' && heightFt < 3 * settings.goAroundHeightFt;
-  if ((isLow || mayBeLow) && hasGroundRoll(pass))
-    return { type: getLandingType(pass), location, needsReview: true };
+  // A neighbour's elevation is a rough estimate, but excludes air work. A pass below the runway disproves a listed one.
+  const maxHeightFt = hasElevation ? settings.goAroundHeightFt : MIN_AIR_WORK_HEIGHT_FT;
+  const mayBeOnGround = surroundings.proximity === 'runway' ? heightFt < maxHeightFt : isLow;
+  if (mayBeOnGround && hasGroundRoll(pass)) return { type: getLandingType(pass), needsReview: true };
   if (!isLow || !site || !isApproachTo(site, pass, Math.abs(heightFt))) return null;
   const needsReview =
     !hasElevation || pass.maxIntervalMs > MAX_RELIABLE_INTERVAL_MS || getTouchdownScore(pass, settings) >= 0;
-  return { type: 'go-around', location, needsReview };
+  return { type: 'go-around', needsReview };
 }

@@ -56,8 +56,8 @@ export const ADJUSTABLE_THRESHOLDS: readonly AdjustableThreshold[] = [
     name: 'approachDistanceNm',
     label: 'Before-landing checklist within',
     unit: 'nm',
-    min: 3,
-    max: 20,
+    min: 4,
+    max: 15,
     step: 1,
   },
 ];

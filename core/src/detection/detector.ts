@@ -6,13 +6,19 @@ import { endLeg, MAX_OBSERVATION_AGE_MS } from './endDetection';
 import { findGap, getLastObservationMs } from './gaps';
 import { closeLegIfParked, reduceGroundSample, requestStopIfParked } from './groundReducer';
 import { getNextMotion, MAX_STOPPING_SPEED_KT } from './motion';
-import { normalizeFix } from './normalizeFix';
+import { isPositionJump, normalizeFix } from './normalizeFix';
 import { offerAfterTakeOffIfDue } from './phases';
-import { appendSample } from './sampleHistory';
-import { type DetectionContext, type DetectorResult, runTransition, type Transition } from './transition';
+import { appendSample, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
+import {
+  type DetectionContext,
+  type DetectorResult,
+  requestStop,
+  runTransition,
+  type Transition,
+} from './transition';
 
 /** Exceeds the endurance of a light aircraft, so a fix after a longer silence belongs to another flight. */
-const MAX_LEG_SILENCE_MS = 8 * MS_PER_HOUR;
+const MAX_LEG_SILENCE_MS = 10 * MS_PER_HOUR;
 /** The start of the year 10000, which an ISO 8601 date cannot represent. */
 const MAX_TIMESTAMP_MS = 253_402_300_800_000;
 
@@ -20,6 +26,7 @@ function endExpiredLeg(transition: Transition): void {
   const { state, nowMs } = transition;
   if (nowMs - (getLastObservationMs(state) ?? nowMs) <= MAX_LEG_SILENCE_MS) return;
   endLeg(transition);
+  requestStop(transition, 'parked');
   if (state.leg.events.length > 0) return;
   state.flightState = 'idle';
   state.leg = createLeg(state.leg.number, nowMs);
@@ -27,10 +34,17 @@ function endExpiredLeg(transition: Transition): void {
 
 function reduceSample(transition: Transition, sample: Sample): void {
   const { state } = transition;
+  state.lastFixTimeMs = sample.timeMs;
+  const previous = state.samples.at(-1);
+  if (previous && isPositionJump(previous, sample)) {
+    if (sample.timeMs - previous.timeMs <= MAX_CONTINUOUS_INTERVAL_MS) return;
+    // The new position persists, so the earlier ones were the outliers.
+    state.samples = [];
+    state.groundOrigin = null;
+  }
   endExpiredLeg(transition);
   const gap = findGap(state, sample);
   if (gap) state.lastGap = { startMs: gap.startMs, endMs: gap.endMs };
-  state.lastFixTimeMs = sample.timeMs;
   state.samples = appendSample(state.samples, sample);
   state.motion = getNextMotion(transition, sample, gap !== null);
   if (state.airborne) reduceAirborneSample(transition, state.airborne, sample, gap);
@@ -57,6 +71,7 @@ export function reduceClockTick(
   context: DetectionContext,
 ): DetectorResult {
   const result = runTransition(state, nowMs, context, (transition) => {
+    endExpiredLeg(transition);
     const { airborne, samples, flightState } = transition.state;
     const lastSample = samples.at(-1);
     const hasStopped =

@@ -64,6 +64,8 @@ const takeOffEvidenceSchema = z.object({
   heightFt: z.number(),
   maxHeightFt: z.number(),
   hasAircraftClimb: z.boolean(),
+  /** True once the vehicle has come back to its starting altitude away from a runway. */
+  hasFollowedTerrain: z.boolean(),
 });
 export type TakeOffEvidence = z.infer<typeof takeOffEvidenceSchema>;
 
@@ -87,8 +89,9 @@ const airborneSchema = z.object({
   departure: groundPositionSchema.nullable(),
   /** Runway altitude at the latest lift-off, or an estimate. */
   groundAltitudeFt: optionalNumber,
-  /** Null once the checklist has been offered. */
-  afterTakeOffDueMs: optionalNumber,
+  /** Time of the latest lift-off, or of the first sample in the air. */
+  liftOffMs: z.number(),
+  isAfterTakeOffPending: z.boolean(),
   /** Null once the flight is certain. */
   evidence: takeOffEvidenceSchema.nullable(),
   /** True after a manual take-off while fixes still show the aircraft on the ground. */

@@ -5,7 +5,7 @@ import type { AirborneState, DetectorState } from './detectorState';
 import { getCurrentSample, getLastObservationMs } from './gaps';
 import { addUnobservedInterval, getCurrentFlight } from './leg';
 import { closeLeg, recordFullStop, retractTakeOff } from './legLifecycle';
-import { MAX_STOPPING_SPEED_KT, MIN_MOVING_SPEED_KT } from './motion';
+import { MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT, MIN_MOVING_SPEED_KT } from './motion';
 import { findFinalRollOut } from './rollOut';
 import { UNOBSERVED_LOCATION } from './sites';
 import { isPlausibleFlight } from './takeOffEvidence';
@@ -42,7 +42,11 @@ function endAirborneSegment(transition: Transition, airborne: AirborneState): vo
 }
 
 function getFinalBlockOnMs({ state, nowMs }: Transition): number | null {
-  if (state.isOnRoad) return state.leg.blockOnMs;
+  const parkedMs = state.leg.blockOnMs ?? Infinity;
+  const hasDrivenOff = state.samples.some(
+    ({ timeMs, speedKt }) => timeMs > parkedMs && speedKt > MAX_TAXI_SPEED_KT,
+  );
+  if (state.isOnRoad || hasDrivenOff) return state.leg.blockOnMs;
   const observationMs = getLastObservationMs(state) ?? -Infinity;
   const isRecent = nowMs - observationMs <= MAX_OBSERVATION_AGE_MS;
   const lastSample = state.samples.at(-1);

@@ -2,6 +2,14 @@ import { type DetectedFlight, REVIEW_REASONS, type ReviewReason, type RunwayEven
 import { getDateAt } from '../time/calendarDate';
 import type { DetectorState, Leg } from './detectorState';
 
+const UNOBSERVED_TIME_REASONS: readonly ReviewReason[] = [
+  'block-off-unobserved',
+  'take-off-unobserved',
+  'landing-unobserved',
+  'block-on-unobserved',
+  'recording-gap',
+];
+
 function formatInstant(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
@@ -94,5 +102,12 @@ export function getCurrentFlight(state: DetectorState): DetectedFlight | null {
       end: formatOptionalInstant(unobservedInterval.endMs),
     },
   };
-  return { ...flight, reviewReasons: getReviewReasons(state, flight) };
+  const reviewReasons = getReviewReasons(state, flight);
+  // A later tap or taxi may have supplied every time that the gap hid.
+  const hasUnobservedTime = reviewReasons.some((reason) => UNOBSERVED_TIME_REASONS.includes(reason));
+  return {
+    ...flight,
+    reviewReasons,
+    unobservedInterval: hasUnobservedTime ? flight.unobservedInterval : null,
+  };
 }

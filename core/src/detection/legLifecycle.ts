@@ -25,28 +25,38 @@ export function startTaxi(transition: Transition, startMs: number, isStartObserv
   else addUnobservedInterval(state.leg, state.lastGap);
 }
 
+function createEvidence({ state, nowMs }: Transition, liftOff: LiftOff): TakeOffEvidence | null {
+  const { origin, timeMs, groundAltitudeFt } = liftOff;
+  if (origin === 'certain') return null;
+  const altitudeFt = state.samples.at(-1)?.altitudeFt ?? null;
+  const heightFt = altitudeFt === null || groundAltitudeFt === null ? 0 : altitudeFt - groundAltitudeFt;
+  return {
+    previousEventCount: state.leg.events.length,
+    previousDistanceNm: state.leg.distanceNm,
+    hadAirborneGap: state.leg.hasAirborneGap,
+    origin,
+    observedDurationMs: timeMs === null || groundAltitudeFt === null ? 0 : nowMs - timeMs,
+    heightFt,
+    maxHeightFt: heightFt,
+    hasAircraftClimb: false,
+    hasFollowedTerrain: false,
+  };
+}
+
 export function recordTakeOff(transition: Transition, liftOff: LiftOff): void {
-  const { state, settings, nowMs } = transition;
-  const { timeMs, location, origin, needsReview } = liftOff;
+  const { state, nowMs } = transition;
+  const { timeMs, location, needsReview } = liftOff;
   const movement = state.isOnRoad ? null : state.motion.movement;
   startTaxi(transition, movement?.startMs ?? nowMs, timeMs !== null && movement?.isStartObserved === true);
 
   const { leg } = state;
-  const evidence = {
-    previousEventCount: leg.events.length,
-    previousDistanceNm: leg.distanceNm,
-    hadAirborneGap: leg.hasAirborneGap,
-    observedDurationMs: nowMs - (timeMs ?? nowMs),
-    heightFt: 0,
-    maxHeightFt: 0,
-    hasAircraftClimb: false,
-  };
   state.flightState = 'airborne';
   state.airborne = {
     departure: location.position,
     groundAltitudeFt: liftOff.groundAltitudeFt,
-    afterTakeOffDueMs: timeMs === null ? null : timeMs + settings.afterTakeOffDelayS * MS_PER_SECOND,
-    evidence: origin === 'certain' ? null : { ...evidence, origin },
+    liftOffMs: timeMs ?? nowMs,
+    isAfterTakeOffPending: timeMs !== null,
+    evidence: createEvidence(transition, liftOff),
     isAwaitingRoll: false,
     extremum: null,
     pendingGoAround: null,

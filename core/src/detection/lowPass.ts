@@ -2,7 +2,7 @@ import type { AirborneState, Sample } from './detectorState';
 import {
   type AltitudeSample,
   findLastSample,
-  getMedian,
+  getMedianSpeedKt,
   getRecentSamples,
   getSamplesBetween,
   hasAltitude,
@@ -37,8 +37,9 @@ const DESCENT_DURATION_MS = 60_000;
 
 /** Returns the ground speed on short final, as the median of the samples that lead up to `entry`. */
 export function getApproachSpeedKt(samples: readonly Sample[], entry: Sample): number {
-  const approach = getSamplesBetween(samples, entry.timeMs - APPROACH_SPEED_DURATION_MS, entry.timeMs);
-  return getMedian(approach.map(({ speedKt }) => speedKt));
+  return getMedianSpeedKt(
+    getSamplesBetween(samples, entry.timeMs - APPROACH_SPEED_DURATION_MS, entry.timeMs),
+  );
 }
 
 function getSustainedDescentFt(descent: readonly AltitudeSample[], lowest: AltitudeSample): number {
@@ -98,5 +99,5 @@ export function trackLowPass(
   if (altitudeFt < extremum.altitudeFt) airborne.extremum = { type: 'minimum', altitudeFt };
   if (!hasClimbed(samples, extremum.altitudeFt, PASS_HEIGHT_FT)) return null;
   airborne.extremum = { type: 'maximum', altitudeFt };
-  return measureLowPass(samples, extremum.altitudeFt);
+  return measureLowPass(getSamplesBetween(samples, airborne.liftOffMs, Infinity), extremum.altitudeFt);
 }

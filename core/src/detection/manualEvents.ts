@@ -3,10 +3,15 @@ import { getCurrentSample } from './gaps';
 import { addRunwayEvent } from './leg';
 import { closeLeg, recordFullStop, recordTakeOff, startTaxi } from './legLifecycle';
 import { UNOBSERVED_LIFT_OFF } from './liftOff';
-import { offerAfterTakeOffIfDue } from './phases';
 import { isLookupDue } from './sampleHistory';
 import { getSurroundings, isOnAirfield, UNOBSERVED_LOCATION } from './sites';
-import { type DetectionContext, type DetectorResult, runTransition, type Transition } from './transition';
+import {
+  type DetectionContext,
+  type DetectorResult,
+  offerPhase,
+  runTransition,
+  type Transition,
+} from './transition';
 
 export const MANUAL_EVENT_TYPES = ['block-off', 'take-off', 'landing', 'block-on'] as const;
 export type ManualEventType = (typeof MANUAL_EVENT_TYPES)[number];
@@ -84,8 +89,8 @@ function applyTakeOff(transition: Transition): void {
   if (wasAirborne) return;
   state.airborne.isAwaitingRoll = true;
   // No fix may follow to trigger a delayed offer.
-  state.airborne.afterTakeOffDueMs = nowMs;
-  offerAfterTakeOffIfDue(transition, state.airborne);
+  state.airborne.isAfterTakeOffPending = false;
+  offerPhase(transition, 'afterTakeoff');
 }
 
 function applyLanding(transition: Transition): void {

@@ -1,28 +1,24 @@
 import { MS_PER_SECOND } from '../time/units';
 import type { Motion, Sample } from './detectorState';
-import { hasHeldFor } from './sampleHistory';
+import { getMedianSpeedKt, getRecentSamples, hasHeldFor } from './sampleHistory';
 import type { Transition } from './transition';
 
 /** Block times are backdated to the first and last sample above this speed. */
 export const MIN_MOVING_SPEED_KT = 2;
 /** An aircraft this slow is on the ground, unless the headwind almost equals its stall speed. */
 export const MAX_STOPPING_SPEED_KT = 8;
-/** A brisk walk is 3.5 kt. Every taxi exceeds this speed at some point. */
-const MAX_WALKING_SPEED_KT = 4.5;
-/** A recording that starts faster than this has missed the taxi. */
-const MAX_TAXI_SPEED_KT = 22;
+/** A brisk walk is 3.5 kt. Every taxi sustains this speed at some point. */
+const MIN_VEHICLE_SPEED_KT = 4.2;
+/** Anything faster is a take-off roll, a landing roll or a car. */
+export const MAX_TAXI_SPEED_KT = 22;
 /** A shorter pause does not end a movement. Boarding and starting the engine take longer. */
 const MAX_PAUSE_MS = 25_000;
 
-function isTaxiing({ state: { samples }, settings }: Transition, sample: Sample): boolean {
+function isTaxiing({ state: { samples }, settings }: Transition): boolean {
+  const durationMs = settings.taxiDurationS * MS_PER_SECOND;
   return (
-    sample.speedKt > MAX_WALKING_SPEED_KT &&
-    (samples.at(-2)?.speedKt ?? 0) > MAX_WALKING_SPEED_KT &&
-    hasHeldFor(
-      samples,
-      settings.taxiDurationS * MS_PER_SECOND,
-      ({ speedKt }) => speedKt > settings.taxiSpeedKt,
-    )
+    hasHeldFor(samples, durationMs, ({ speedKt }) => speedKt > settings.taxiSpeedKt) &&
+    getMedianSpeedKt(getRecentSamples(samples, durationMs)) >= MIN_VEHICLE_SPEED_KT
   );
 }
 
@@ -42,7 +38,7 @@ export function getNextMotion(transition: Transition, sample: Sample, isAfterGap
     lastMs: timeMs,
     isStartObserved:
       ongoing?.isStartObserved ?? !(isAfterGap || (isFirstSample && speedKt > MAX_TAXI_SPEED_KT)),
-    isVehicle: ongoing?.isVehicle === true || isTaxiing(transition, sample),
+    isVehicle: ongoing?.isVehicle === true || isTaxiing(transition),
   };
   return movement.isVehicle ? { movement, stopMs: timeMs, isStopObserved: true } : { ...motion, movement };
 }

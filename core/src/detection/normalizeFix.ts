@@ -7,10 +7,12 @@ import {
   getMeanSpeedKt,
   getMedian,
   getRecentSamples,
+  getSamplesBetween,
   getVerticalSpeedFpm,
   hasAltitude,
   mapIntervals,
   MAX_CONTINUOUS_INTERVAL_MS,
+  type TimedPoint,
 } from './sampleHistory';
 
 /** Keeps every second fix of a 1 Hz receiver despite jitter. The shortest runway event lasts 10 s. */
@@ -20,6 +22,7 @@ const SPEED_MEDIAN_DURATION_MS = 3500;
 /** Android reports a missing speed as 0. It is false if the position moves faster than jitter can. */
 const ZERO_SPEED_KT = 1;
 const MAX_JITTER_SPEED_KT = 8;
+const JITTER_DURATION_MS = 11_000;
 /** Android reports a missing altitude as 0 too. It is credible only after an altitude this near sea level. */
 const SEA_LEVEL_TOLERANCE_FT = 100;
 /** A manoeuvre deviates from the extrapolated altitude by less than the noise plus the rate times the interval. */
@@ -28,7 +31,7 @@ const MAX_ALTITUDE_DEVIATION_FT_PER_S = 35;
 /** A spike decays within this time, so an altitude that persists longer is accepted. */
 const MAX_SPIKE_DURATION_MS = 12_000;
 /** Values beyond these bounds are receiver faults. */
-const MAX_SPEED_MPS = 1000;
+const MAX_SPEED_MPS = 500;
 const MAX_ALTITUDE_M = 30_000;
 
 /** Rounding keeps the serialised state small. Adding 0 turns -0, which JSON cannot represent, into 0. */
@@ -59,29 +62,48 @@ function getAltitudeFt(samples: readonly Sample[], { altitudeM, vAccM, timestamp
   return isAltitudeSpike(samples, timestamp, altitudeFt) ? null : altitudeFt;
 }
 
-function getSpeedKt(
-  samples: readonly Sample[],
-  point: Omit<Sample, 'speedKt'>,
-  speedMps: number | null,
-): number {
+function deriveSpeedKt(samples: readonly Sample[], previous: Sample, point: TimedPoint): number {
+  const isDense = point.timeMs - previous.timeMs <= SPEED_MEDIAN_DURATION_MS;
+  const earlierSamples = isDense ? getRecentSamples(samples, SPEED_MEDIAN_DURATION_MS) : [];
+  const speedKt = getMedian([
+    ...mapIntervals(earlierSamples, getMeanSpeedKt),
+    getMeanSpeedKt(previous, point),
+  ]);
+  if (speedKt > MAX_JITTER_SPEED_KT) return speedKt;
+  // Jitter moves the position from fix to fix, but yields little displacement over a longer time.
+  const origin = getSamplesBetween(
+    getRecentSamples(samples, JITTER_DURATION_MS),
+    point.timeMs - JITTER_DURATION_MS,
+    Infinity,
+  )[0];
+  return Math.min(speedKt, getMeanSpeedKt(origin ?? previous, point));
+}
+
+function getSpeedKt(samples: readonly Sample[], point: TimedPoint, speedMps: number | null): number {
   const reportedKt =
     speedMps !== null && speedMps >= 0 && speedMps < MAX_SPEED_MPS ? speedMps / MPS_PER_KT : null;
   const previous = samples.at(-1);
   if (!previous || (reportedKt !== null && reportedKt >= ZERO_SPEED_KT)) return reportedKt ?? 0;
-
-  const intervalMs = point.timeMs - previous.timeMs;
-  const meanSpeedKt = getMeanSpeedKt(previous, point);
-  if (intervalMs > MAX_CONTINUOUS_INTERVAL_MS) return reportedKt ?? meanSpeedKt;
-  const earlierSamples =
-    intervalMs > SPEED_MEDIAN_DURATION_MS ? [] : getRecentSamples(samples, SPEED_MEDIAN_DURATION_MS);
-  const derivedKt = getMedian([...mapIntervals(earlierSamples, getMeanSpeedKt), meanSpeedKt]);
+  if (point.timeMs - previous.timeMs > MAX_CONTINUOUS_INTERVAL_MS)
+    return reportedKt ?? getMeanSpeedKt(previous, point);
+  const derivedKt = deriveSpeedKt(samples, previous, point);
   return reportedKt === null || derivedKt > MAX_JITTER_SPEED_KT ? derivedKt : reportedKt;
+}
+
+/** A receiver without a solution reports latitude and longitude 0. */
+function hasValidPosition({ lat, lon }: GpsFix): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+}
+
+/** Returns true if no aircraft could get from `previous` to `sample`, so that one of the two is wrong. */
+export function isPositionJump(previous: Sample, sample: Sample): boolean {
+  return getMeanSpeedKt(previous, sample) * MPS_PER_KT > MAX_SPEED_MPS;
 }
 
 /** Returns the sample that `fix` adds to `samples`, or null if it is inaccurate, invalid or too soon. */
 export function normalizeFix(samples: readonly Sample[], fix: GpsFix): Sample | null {
   if (fix.timestamp - (samples.at(-1)?.timeMs ?? -Infinity) < MIN_SAMPLE_INTERVAL_MS) return null;
-  if (!isFixAccurate(fix) || !(Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180)) return null;
+  if (!isFixAccurate(fix) || !hasValidPosition(fix)) return null;
   const point = {
     lat: roundToFraction(fix.lat, 1e6),
     lon: roundToFraction(fix.lon, 1e6),

@@ -12,17 +12,22 @@ import { getSurroundings, getTurnAngleDeg } from './sites';
 import { emitEvent, offerPhase, type Transition } from './transition';
 
 /** Position relative to the nearby airfields, in order of increasing certainty that a landing follows. */
-type ApproachZone = 'outside' | 'inbound' | 'circuit' | 'final';
+type ApproachZone = 'outside' | 'inbound' | 'circuit' | 'final' | 'shortFinal';
 
 /** A descent towards an airfield is an approach from about the height at which a glide path is joined. */
 const MAX_INBOUND_HEIGHT_FT = 2500;
 const MAX_INBOUND_TURN_DEG = 15;
+/** Half of a 3° glide path. An aircraft below it is cruising at low level. */
+const MIN_INBOUND_SLOPE_FT_PER_NM = 160;
 const COURSE_DURATION_MS = 10_000;
 const CIRCUIT_RADIUS_NM = 3.5;
 const MAX_CIRCUIT_HEIGHT_FT = 1500;
 /** Below circuit height, a descent at this share of the approach rate is enough. */
 const MAX_FINAL_HEIGHT_FT = 700;
+const FINAL_RADIUS_NM = 2.5;
 const FINAL_DESCENT_RATIO = 0.5;
+/** Below this height a repeated offer would only distract. */
+const MIN_REPEAT_HEIGHT_FT = 350;
 /** An older offer is repeated on final, because the pilot may have moved on to another checklist. */
 const OFFER_TIMEOUT_MS = 7 * MS_PER_MINUTE;
 /** Joining a circuit can lead away from the airfield for this long. */
@@ -30,16 +35,23 @@ const MIN_APPROACH_DURATION_MS = 4 * MS_PER_MINUTE;
 
 function getApproachZone(transition: Transition, sample: AltitudeSample): ApproachZone {
   const surroundings = getSurroundings(transition, sample);
+  const sites = surroundings.sites.map((site) => ({
+    ...site,
+    heightFt: site.heightFt ?? surroundings.heightFt ?? 0,
+  }));
+  const isWithin = (maxDistanceNm: number, maxHeightFt: number): boolean =>
+    sites.some(({ distanceNm, heightFt }) => distanceNm <= maxDistanceNm && heightFt <= maxHeightFt);
+  if (isWithin(FINAL_RADIUS_NM, MIN_REPEAT_HEIGHT_FT)) return 'shortFinal';
+  if (isWithin(FINAL_RADIUS_NM, MAX_FINAL_HEIGHT_FT)) return 'final';
+  if (isWithin(CIRCUIT_RADIUS_NM, MAX_CIRCUIT_HEIGHT_FT)) return 'circuit';
+
   const courseOrigin = getRecentSamples(transition.state.samples, COURSE_DURATION_MS)[0] ?? sample;
-  const findSites = (maxDistanceNm: number, maxHeightFt: number): typeof surroundings.sites =>
-    surroundings.sites.filter(
-      ({ distanceNm, heightFt }) =>
-        distanceNm <= maxDistanceNm && (heightFt ?? surroundings.heightFt ?? 0) <= maxHeightFt,
-    );
-  if (findSites(CIRCUIT_RADIUS_NM, MAX_FINAL_HEIGHT_FT).length > 0) return 'final';
-  if (findSites(CIRCUIT_RADIUS_NM, MAX_CIRCUIT_HEIGHT_FT).length > 0) return 'circuit';
-  const isInbound = findSites(transition.settings.approachDistanceNm, MAX_INBOUND_HEIGHT_FT).some(
-    (site) => getTurnAngleDeg(courseOrigin, sample, site) <= MAX_INBOUND_TURN_DEG,
+  const isInbound = sites.some(
+    (site) =>
+      site.distanceNm <= transition.settings.approachDistanceNm &&
+      site.heightFt <= MAX_INBOUND_HEIGHT_FT &&
+      site.heightFt >= site.distanceNm * MIN_INBOUND_SLOPE_FT_PER_NM &&
+      getTurnAngleDeg(courseOrigin, sample, site) <= MAX_INBOUND_TURN_DEG,
   );
   return isInbound ? 'inbound' : 'outside';
 }
@@ -65,7 +77,8 @@ function isApproachDue(transition: Transition, { approach }: AirborneState, samp
   const descentRatio = getDescentFpm(transition) / transition.settings.approachDescentFpm;
   if (descentRatio < FINAL_DESCENT_RATIO) return false;
   const zone = getApproachZone(transition, sample);
-  return zone === 'final' || (!approach && descentRatio >= 1 && zone !== 'outside');
+  if (approach) return zone === 'final';
+  return zone === 'final' || zone === 'shortFinal' || (descentRatio >= 1 && zone !== 'outside');
 }
 
 function isCruiseDue(transition: Transition, airborne: AirborneState, sample: AltitudeSample): boolean {
@@ -91,8 +104,9 @@ function abandonApproach(transition: Transition, airborne: AirborneState): void 
 }
 
 export function offerAfterTakeOffIfDue(transition: Transition, airborne: AirborneState): void {
-  if (airborne.afterTakeOffDueMs === null || transition.nowMs < airborne.afterTakeOffDueMs) return;
-  airborne.afterTakeOffDueMs = null;
+  const dueMs = airborne.liftOffMs + transition.settings.afterTakeOffDelayS * MS_PER_SECOND;
+  if (!airborne.isAfterTakeOffPending || transition.nowMs < dueMs) return;
+  airborne.isAfterTakeOffPending = false;
   offerPhase(transition, 'afterTakeoff');
 }
 
@@ -105,7 +119,7 @@ export function updatePhase(transition: Transition, airborne: AirborneState, sam
   } else if (approach && hasClimbed(state.samples, approach.minAltitudeFt, settings.goAroundClimbFt)) {
     abandonApproach(transition, airborne);
   }
-  if (airborne.afterTakeOffDueMs !== null || !isLookupDue(state.samples)) return;
+  if (airborne.isAfterTakeOffPending || !isLookupDue(state.samples)) return;
 
   if (isApproachDue(transition, airborne, sample)) {
     airborne.approach = { offeredMs: sample.timeMs, minAltitudeFt: sample.altitudeFt };

@@ -5,6 +5,7 @@ import { getApproachSpeedKt, PASS_HEIGHT_FT } from './lowPass';
 import { MAX_STOPPING_SPEED_KT } from './motion';
 import {
   findLastSample,
+  getAltitudesFt,
   getDistanceSinceNm,
   getMedian,
   getRecentSamples,
@@ -15,7 +16,13 @@ import {
   isLookupDue,
   MAX_SAMPLE_INTERVAL_MS,
 } from './sampleHistory';
-import { getSurroundings, isOnAirfield, RUNWAY_HEIGHT_TOLERANCE_FT, UNOBSERVED_LOCATION } from './sites';
+import {
+  getSurroundings,
+  isOnAirfield,
+  MIN_AIR_WORK_HEIGHT_FT,
+  RUNWAY_HEIGHT_TOLERANCE_FT,
+  UNOBSERVED_LOCATION,
+} from './sites';
 import type { Transition } from './transition';
 
 /** Altitude range within `landingDurationS` that noise and runway slope explain. A final descent exceeds it. */
@@ -23,17 +30,16 @@ const MAX_LEVEL_RANGE_FT = 30;
 /** An aircraft passes this height, which stands out from the noise, about this long before touchdown. */
 const FLARE_HEIGHT_FT = 30;
 const FLARE_DURATION_MS = 7000;
-const MAX_LANDING_ROLL_NM = 1.5;
+/** The length of the longest runways. */
+const MAX_LANDING_ROLL_NM = 2.5;
 /** A 3° glide path at 40 kt loses 210 ft per minute. */
 const FINAL_DESCENT_DURATION_MS = 60_000;
 const MIN_FINAL_DESCENT_FT = 180;
 /** A microlight flies its final below the landing speed in a headwind, so it must also have slowed to this share. */
-const MAX_ROLL_OUT_SPEED_RATIO = 0.6;
+const MAX_ROLL_OUT_SPEED_RATIO = 0.5;
 /** Away from a known runway, a near stop must be part of this much slow, level movement. */
 const LOW_CONFIRMATION_DURATION_MS = 15_000;
 const HIGH_CONFIRMATION_DURATION_MS = 100_000;
-/** Slow flight is practised above this height. */
-const MIN_AIR_WORK_HEIGHT_FT = 1000;
 
 function isSlowAndLevel({ state: { samples }, settings }: Transition): boolean {
   const durationMs = settings.landingDurationS * MS_PER_SECOND;
@@ -42,26 +48,33 @@ function isSlowAndLevel({ state: { samples }, settings }: Transition): boolean {
   return Math.max(...altitudesFt) - Math.min(...altitudesFt) <= MAX_LEVEL_RANGE_FT;
 }
 
-function getAltitudesFt(samples: readonly Sample[]): number[] {
-  return samples.filter(hasAltitude).map(({ altitudeFt }) => altitudeFt);
+/** Returns the last sample that satisfies `isMatch` and its successor, if both belong to this landing. */
+function findLastCrossing<T extends Sample>(
+  samples: readonly T[],
+  ground: Sample,
+  isMatch: (sample: T) => boolean,
+): [T, T] | null {
+  const before = findLastSample(samples, isMatch);
+  const after = before && samples[samples.indexOf(before) + 1];
+  if (!before || !after || after.timeMs - before.timeMs > MAX_SAMPLE_INTERVAL_MS) return null;
+  return getDistanceNm(after, ground) <= MAX_LANDING_ROLL_NM ? [before, after] : null;
 }
 
 /** Returns null if the touchdown fell into a gap or has left the history. */
 function findTouchdownMs({ state: { samples }, settings }: Transition, ground: Sample): number | null {
-  const profile = samples.filter(hasAltitude);
   const flareFt = (ground.altitudeFt ?? Infinity) + FLARE_HEIGHT_FT;
-  const above = findLastSample(profile, ({ altitudeFt }) => altitudeFt > flareFt);
-  const below = above && profile[profile.indexOf(above) + 1];
-  const isObserved = (from: Sample, to: Sample): boolean =>
-    to.timeMs - from.timeMs <= MAX_SAMPLE_INTERVAL_MS && getDistanceNm(to, ground) <= MAX_LANDING_ROLL_NM;
-  if (above && below && isObserved(above, below)) {
-    return Math.min(ground.timeMs, interpolateTimeMs(above, below, flareFt) + FLARE_DURATION_MS);
-  }
-  const lastFast = findLastSample(samples, ({ speedKt }) => speedKt > settings.takeOffSpeedKt);
-  const firstSlow = lastFast && samples[samples.indexOf(lastFast) + 1];
-  return lastFast && firstSlow && isObserved(lastFast, firstSlow) && lastFast !== below
-    ? lastFast.timeMs
-    : null;
+  const isAboveFlare = ({ altitudeFt }: Sample): boolean => (altitudeFt ?? -Infinity) > flareFt;
+  const lastFast = findLastCrossing(samples, ground, ({ speedKt }) => speedKt > settings.takeOffSpeedKt)?.[0];
+  // Once the aircraft has lost its flying speed at runway height, a higher altitude is slope or noise.
+  const endMs =
+    lastFast && hasAltitude(lastFast) && !isAboveFlare(lastFast) ? lastFast.timeMs : ground.timeMs;
+  const flare = findLastCrossing(
+    getSamplesBetween(samples, 0, endMs).filter(hasAltitude),
+    ground,
+    isAboveFlare,
+  );
+  if (!flare) return lastFast?.timeMs ?? null;
+  return Math.min(ground.timeMs, interpolateTimeMs(...flare, flareFt) + FLARE_DURATION_MS);
 }
 
 /** Describes the landing that would have led to `sample`, the newest element of the history. */

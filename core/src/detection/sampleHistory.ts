@@ -2,6 +2,7 @@ import { getDistanceNm } from '../geo/position';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import type { Sample } from './detectorState';
 
+export type TimedPoint = Omit<Sample, 'speedKt'>;
 export type AltitudeSample = Sample & { altitudeFt: number };
 
 /** Three minutes at the highest sample rate: a final approach, the runway and the climb-out. */
@@ -22,6 +23,10 @@ export function appendSample(samples: readonly Sample[], sample: Sample): Sample
 
 export function hasAltitude(sample: Sample): sample is AltitudeSample {
   return sample.altitudeFt !== null;
+}
+
+export function getAltitudesFt(samples: readonly Sample[]): number[] {
+  return samples.filter(hasAltitude).map(({ altitudeFt }) => altitudeFt);
 }
 
 export function findLastSample<T extends Sample>(
@@ -103,7 +108,7 @@ export function getVerticalSpeedFpm(from: AltitudeSample, to: AltitudeSample): n
   return ((to.altitudeFt - from.altitudeFt) * MS_PER_MINUTE) / (to.timeMs - from.timeMs);
 }
 
-export function getMeanSpeedKt(from: Omit<Sample, 'speedKt'>, to: Omit<Sample, 'speedKt'>): number {
+export function getMeanSpeedKt(from: TimedPoint, to: TimedPoint): number {
   return (getDistanceNm(from, to) * MS_PER_HOUR) / (to.timeMs - from.timeMs);
 }
 
@@ -133,6 +138,10 @@ export function getMedian(values: readonly number[]): number {
   const sorted = values.slice().sort((first, second) => first - second);
   const middleIndex = (sorted.length - 1) / 2;
   return ((sorted[Math.floor(middleIndex)] ?? 0) + (sorted[Math.ceil(middleIndex)] ?? 0)) / 2;
+}
+
+export function getMedianSpeedKt(samples: readonly Sample[]): number {
+  return getMedian(samples.map(({ speedKt }) => speedKt));
 }
 
 /** Throttles checks that query the airfield index: true for the first sample of each lookup interval. */

@@ -28,6 +28,8 @@ const RADIUS_NM: Record<Airfield['size'], number> = { small: 1.5, medium: 2.2, l
 const MAX_IDENT_DISTANCE_NM = 3;
 /** Phone altitude is wrong by up to 55 ft, and a sloping runway differs from the airfield's elevation. */
 export const RUNWAY_HEIGHT_TOLERANCE_FT = 100;
+/** Slow flight and stalls are practised above this height. */
+export const MIN_AIR_WORK_HEIGHT_FT = 1000;
 const MAX_SITE_COUNT = 5;
 
 export const UNOBSERVED_LOCATION: EventLocation = { ident: null, position: null };

@@ -39,10 +39,13 @@ export function addHeightEvidence(
   return { ...evidence, observedDurationMs, heightFt, maxHeightFt, hasAircraftClimb };
 }
 
-/** A road returns to its starting altitude between hills, which an aircraft does only at an airfield. */
+/** Adds a low point away from a runway. A road returns to its starting altitude between hills. */
 export function addValleyEvidence(evidence: TakeOffEvidence, valleyHeightFt: number): TakeOffEvidence {
-  const isHill = evidence.maxHeightFt < MAX_HILL_HEIGHT_FT && valleyHeightFt < MIN_FLIGHT_HEIGHT_FT;
-  return isHill ? { ...evidence, hasAircraftClimb: false } : evidence;
+  return valleyHeightFt < MIN_FLIGHT_HEIGHT_FT ? { ...evidence, hasFollowedTerrain: true } : evidence;
+}
+
+function isHillyRoad({ hasFollowedTerrain, maxHeightFt }: TakeOffEvidence): boolean {
+  return hasFollowedTerrain && maxHeightFt < MAX_HILL_HEIGHT_FT;
 }
 
 export function hasFailedToClimb({ observedDurationMs, maxHeightFt }: TakeOffEvidence): boolean {
@@ -52,19 +55,20 @@ export function hasFailedToClimb({ observedDurationMs, maxHeightFt }: TakeOffEvi
 /** Judges a movement whose end was not observed. Missing fixes are no evidence of ground travel. */
 export function isPlausibleFlight(evidence: TakeOffEvidence): boolean {
   const { origin, observedDurationMs, heightFt, maxHeightFt } = evidence;
+  if (isHillyRoad(evidence)) return false;
   if (origin === 'unobserved') return maxHeightFt >= MAX_HILL_HEIGHT_FT;
-  if (observedDurationMs > LONG_CLIMB_DURATION_MS) return evidence.hasAircraftClimb;
-  return (
-    origin === 'runway' || heightFt >= (LONG_CLIMB_GAIN_FT * observedDurationMs) / LONG_CLIMB_DURATION_MS
-  );
+  if (evidence.hasAircraftClimb) return true;
+  const climbProgress = observedDurationMs / LONG_CLIMB_DURATION_MS;
+  if (origin === 'runway') return heightFt >= MIN_FLIGHT_HEIGHT_FT * Math.min(1, climbProgress);
+  return climbProgress <= 1 && heightFt >= LONG_CLIMB_GAIN_FT * climbProgress;
 }
 
 /** Judges a movement that has ended in `rollOut`. */
 export function isCompletedFlight(evidence: TakeOffEvidence, rollOut: RollOut): boolean {
   const isOnRunway = rollOut.proximity === 'runway';
-  if (rollOut.touchdownMs === null || rollOut.heightFt === null)
-    return isOnRunway || isPlausibleFlight(evidence);
-  if (evidence.hasAircraftClimb) return rollOut.hasFinalDescent || isOnRunway;
+  if (rollOut.heightFt === null) return isOnRunway || evidence.hasAircraftClimb;
+  if (rollOut.touchdownMs === null) return isOnRunway || isPlausibleFlight(evidence);
+  if (evidence.hasAircraftClimb && !isHillyRoad(evidence)) return isOnRunway || rollOut.hasFinalDescent;
   const minHeightFt = evidence.origin === 'elsewhere' ? LONG_CLIMB_GAIN_FT : MIN_FLIGHT_HEIGHT_FT;
   return isOnRunway && rollOut.hasFinalDescent && evidence.maxHeightFt >= minHeightFt;
 }

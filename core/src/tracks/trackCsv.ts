@@ -46,7 +46,12 @@ export function parseTrackCsv(text: string, altitudeDatum: AltitudeDatum): GpsFi
   const table = readCsvTable(text, (columns) => REQUIRED_COLUMNS.every((name) => hasColumn(columns, name)));
   if (!table)
     throw new InputError(`This is not a GPS track. It needs the columns ${REQUIRED_COLUMNS.join(', ')}.`);
-  const fixes = table.rows.map(createFixParser(table));
+  // A recorder writes rows without a position until the receiver has its first fix.
+  const positionIndexes = ['lat', 'lon'].map((name) => findColumnIndex(table.columns, name));
+  const rows = table.rows.filter((row) =>
+    positionIndexes.some((columnIndex) => getCell(row, columnIndex) !== ''),
+  );
+  const fixes = rows.map(createFixParser(table));
   if (altitudeDatum === 'msl') return fixes;
   return fixes.map((fix) =>
     fix.altitudeM === null ? fix : { ...fix, altitudeM: convertEllipsoidalToMsl(fix, fix.altitudeM) },
