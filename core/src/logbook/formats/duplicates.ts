@@ -63,7 +63,13 @@ const MATCH_RULES: readonly MatchRule[] = [
   { getExistingKey: getRoundedTimedKey, getImportedKey: getUntimedKey },
 ];
 
-function removeMatches(existing: Set<Flight>, imported: Set<Flight>, rule: MatchRule): void {
+/** Moves the pairs that satisfy `rule` from `existing` and `imported` to `matches`. */
+function applyRule(
+  rule: MatchRule,
+  existing: Set<Flight>,
+  imported: Set<Flight>,
+  matches: Map<Flight, Flight>,
+): void {
   if (![...imported].some((flight) => rule.getImportedKey(flight) !== null)) return;
   const candidatesByKey = new Map<string, Flight[]>();
   for (const flight of existing) {
@@ -78,25 +84,27 @@ function removeMatches(existing: Set<Flight>, imported: Set<Flight>, rule: Match
     const key = rule.getImportedKey(flight);
     const match = key === null ? undefined : candidatesByKey.get(key)?.pop();
     if (!match) continue;
+    matches.set(flight, match);
     existing.delete(match);
     imported.delete(flight);
   }
 }
 
 /**
- * Returns the `importedFlights` that the log does not have yet. Each existing flight matches at most one,
+ * Maps each of `importedFlights` that the log already has to its entry. Each existing flight matches at most one,
  * so two identical rows are two flights, and importing them again adds none.
  */
-export function* findNewFlights(
+export function* matchFlights(
   importedFlights: readonly Flight[],
   existingFlights: readonly Flight[],
-): BatchJob<Set<Flight>> {
+): BatchJob<Map<Flight, Flight>> {
+  const matches = new Map<Flight, Flight>();
   const unmatchedImported = new Set(importedFlights);
   const unmatchedExisting = new Set(existingFlights);
   for (const rule of MATCH_RULES) {
     if (unmatchedImported.size === 0 || unmatchedExisting.size === 0) break;
     yield 0;
-    removeMatches(unmatchedExisting, unmatchedImported, rule);
+    applyRule(rule, unmatchedExisting, unmatchedImported, matches);
   }
-  return unmatchedImported;
+  return matches;
 }

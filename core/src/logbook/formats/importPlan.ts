@@ -5,7 +5,7 @@ import type { Flight, GroundPosition } from '../flight';
 import { applyNightCalculation } from '../night/nightCalculation';
 import { getEntryTotals, type StartingTotals, sumTotals, type Totals } from '../totals';
 import { type BatchJob, forEachInBatches } from './batchJob';
-import { findNewFlights } from './duplicates';
+import { matchFlights } from './duplicates';
 import { type AircraftContext, createAircraftResolver } from './importAircraft';
 import type { LogbookFile } from './readLogbook';
 import { removeRedundantOverrides } from './redundantOverrides';
@@ -48,7 +48,7 @@ export function* planLogbookImport(
   { format, rows, skippedRows }: LogbookFile,
   context: ImportContext,
 ): BatchJob<ImportPlan> {
-  const unmatchedFlights = yield* findNewFlights(
+  const duplicates = yield* matchFlights(
     rows.map((row) => row.flight),
     context.existingFlights,
   );
@@ -57,7 +57,7 @@ export function* planLogbookImport(
   const newFlights: Flight[] = [];
   const duplicateLineNumbers: number[] = [];
   yield* forEachInBatches(rows, ({ lineNumber, flight, aircraft }) => {
-    if (!unmatchedFlights.has(flight)) {
+    if (duplicates.has(flight)) {
       duplicateLineNumbers.push(lineNumber);
       return;
     }
