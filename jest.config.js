@@ -1,3 +1,8 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const scriptPattern = '\\.[jt]sx?$';
+const [babelTransformer, babelOptions] = expoPreset.transform[scriptPattern];
+
 const esmPackages = ['kdbush', 'geokdbush', 'tinyqueue'];
 const reactNativePackages = [
   'react-native',
@@ -26,6 +31,13 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
+      transform: {
+        // Metro handles `import()` itself, so Expo's Babel preset leaves it in place.
+        [scriptPattern]: [
+          babelTransformer,
+          { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+        ],
+      },
       resolver: 'react-native-worklets/jest/resolver',
       transformIgnorePatterns: [
         `/node_modules/(?!(${[...reactNativePackages, ...esmPackages].join('|')}))`,

@@ -1,3 +1,4 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,7 +9,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useChecklistSequence } from '../hooks/useChecklistSequence';
 import type { EndFlightFlow } from '../hooks/useEndFlight';
-import type { RunAircraft } from '../store/runState';
 import { ChecklistCard } from './ChecklistCard';
 import { EndFlightDialog } from './EndFlightDialog';
 import { FlightControls } from './FlightControls';
@@ -42,7 +42,7 @@ export function RunningFlight({
   aircraft,
   endFlow,
 }: {
-  aircraft: RunAircraft;
+  aircraft: Aircraft;
   endFlow: EndFlightFlow;
 }): ReactElement {
   const { sequence, current } = useChecklistSequence(aircraft);

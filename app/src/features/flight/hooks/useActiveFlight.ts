@@ -1,6 +1,7 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+
 import { useDatabaseState } from '../../../storage/hooks';
 import { selectRunAircraft } from '../store/runSelectors';
-import type { RunAircraft } from '../store/runState';
 import { useRunValue } from './useRun';
 
 /** Returns null while no flight is running. */
@@ -8,7 +9,7 @@ export function useActiveAircraftId(): string | null {
   return useRunValue(({ aircraft }) => aircraft.id);
 }
 
-export function useActiveAircraft(): RunAircraft | null {
+export function useActiveAircraft(): Aircraft | null {
   const aircraft = useRunValue((run) => run.aircraft);
   return useDatabaseState((state) => aircraft && selectRunAircraft(state, { aircraft }));
 }

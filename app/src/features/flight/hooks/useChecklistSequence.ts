@@ -1,8 +1,8 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { findChecklistAt, getChecklistSequence } from '@chockmark/core/checklists/sequence';
 
 import { useChecklists } from '../../../storage/hooks';
-import type { RunAircraft } from '../store/runState';
 import { useRunValue } from './useRun';
 
 export interface ChecklistSequence {
@@ -11,7 +11,7 @@ export interface ChecklistSequence {
   current: Checklist | null;
 }
 
-export function useChecklistSequence({ id, walkaroundEnabled }: RunAircraft): ChecklistSequence {
+export function useChecklistSequence({ id, walkaroundEnabled }: Aircraft): ChecklistSequence {
   const sequence = getChecklistSequence(useChecklists(id) ?? [], walkaroundEnabled);
   const position = useRunValue(({ progress }) => progress.position);
   return { sequence, current: position && findChecklistAt(sequence, position) };

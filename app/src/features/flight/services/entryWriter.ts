@@ -1,4 +1,5 @@
-import { findTemplate } from '@chockmark/core/checklists/templates';
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
 import { createFlight, type DetectedFlight, type Flight } from '@chockmark/core/logbook/flight';
 import { getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { carryOverDetails } from '@chockmark/core/logbook/logbookDetails';
@@ -10,14 +11,14 @@ import { logServiceFailure } from '../../../services/logServiceFailure';
 import type { Transaction } from '../../../storage/database';
 import { changeFlights, findFlight, getFlightsDocument, listMonths } from '../../../storage/flightRepository';
 import { createTrackFile } from '../../../storage/trackRepository';
-import type { ClosedLeg, LoggedLeg, RunAircraft } from '../store/runState';
+import type { ClosedLeg, LoggedLeg } from '../store/runState';
 import { getLegPart, hasEditedArrival, mergeDetection } from './entryMerge';
 import { trimTrack } from './trackRecorder';
 
 export interface EntryContext {
   services: AppServices;
   transaction: Transaction;
-  aircraft: RunAircraft;
+  aircraft: Aircraft;
   /** The track of the whole run. */
   trackPoints: readonly TrackPoint[];
 }
@@ -39,11 +40,7 @@ async function createEntry(context: EntryContext, flight: DetectedFlight): Promi
   return createFlight({
     ...flight,
     id: services.createId(),
-    aircraftId: aircraft.id,
-    tailNumber: aircraft.tailNumber,
-    aircraftType: aircraft.type,
-    aircraftClass: findTemplate(aircraft.category)?.aircraftClass,
-    tailwheel: aircraft.tailwheel,
+    ...createAircraftSnapshot(aircraft),
     utcOffsetMinutes: services.clock.getUtcOffsetMinutes(Date.parse(getStartTime(flight) ?? flight.date)),
     details: carryOverDetails((await findLastFlight(context))?.details),
   });

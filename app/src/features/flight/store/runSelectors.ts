@@ -1,4 +1,5 @@
 /** Values that combine the run with the aircraft, checklists and settings, which can change during it. */
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { getChecklistSequence } from '@chockmark/core/checklists/sequence';
 import { getTankSchedule, type TankSchedule } from '@chockmark/core/timer/tankTimer';
@@ -6,11 +7,11 @@ import { getTankSchedule, type TankSchedule } from '@chockmark/core/timer/tankTi
 import { getChecklistsDocument, selectAircraft } from '../../../storage/aircraftRepository';
 import { type DatabaseState, selectRecords } from '../../../storage/database';
 import { selectSettings } from '../../../storage/settingsRepository';
-import type { RunAircraft, RunState } from './runState';
+import type { RunState } from './runState';
 
 type AircraftSource = Pick<RunState, 'aircraft'>;
 
-export function selectRunAircraft(state: DatabaseState, { aircraft }: AircraftSource): RunAircraft {
+export function selectRunAircraft(state: DatabaseState, { aircraft }: AircraftSource): Aircraft {
   return selectAircraft(state, aircraft.id) ?? aircraft;
 }
 

@@ -5,17 +5,6 @@ import { detectedFlightSchema } from '@chockmark/core/logbook/flight';
 import { tankTimerSchema } from '@chockmark/core/timer/tankTimer';
 import { z } from 'zod';
 
-const runAircraftSchema = aircraftSchema.pick({
-  id: true,
-  tailNumber: true,
-  type: true,
-  category: true,
-  walkaroundEnabled: true,
-  lowWing: true,
-  tailwheel: true,
-});
-export type RunAircraft = z.infer<typeof runAircraftSchema>;
-
 /** A checklist that came up automatically. */
 const checklistPromptSchema = z.object({
   title: z.string(),
@@ -63,7 +52,7 @@ export const runStateSchema = z.object({
   id: z.string().min(1),
   startMs: z.number(),
   /** Replaces the stored aircraft if that is deleted during the run. */
-  aircraft: runAircraftSchema,
+  aircraft: aircraftSchema,
   detector: detectorStateSchema,
   progress: checklistProgressSchema,
   tankTimer: tankTimerSchema.nullable(),
@@ -81,7 +70,7 @@ export function createRunState(id: string, aircraft: Aircraft, startMs: number):
   return {
     id,
     startMs,
-    aircraft: runAircraftSchema.parse(aircraft),
+    aircraft: { ...aircraft, notes: '' },
     detector: createDetectorState(),
     progress: {
       position: { checklistId: null, phase: 'preflight-walkaround' },

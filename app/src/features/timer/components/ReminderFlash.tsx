@@ -17,5 +17,7 @@ export function ReminderFlash(): ReactElement {
     const fadeIn = withTiming(PEAK_OPACITY, FADE_CONFIG);
     opacity.set(withRepeat(fadeIn, INFINITE_REPEAT_COUNT, true, undefined, ReduceMotion.Never));
   }, [opacity]);
-  return <Animated.View testID="reminder-flash" style={[StyleSheet.absoluteFill, { backgroundColor, opacity }]} />;
+  return (
+    <Animated.View testID="reminder-flash" style={[StyleSheet.absoluteFill, { backgroundColor, opacity }]} />
+  );
 }

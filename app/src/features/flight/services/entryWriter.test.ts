@@ -1,0 +1,81 @@
+import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
+import { startTestFlight } from '@chockmark/test/flight/recorderHarness';
+import { createDeparture } from '@chockmark/test/scenarios/scenarios';
+
+import { aircraftDocument } from '../../../storage/aircraftRepository';
+
+const taxiAgain = (flight) => flight.taxiToParking();
+const flyAgain = (flight) => flight.taxiToRunway().flyTakeOff().flyCircuit().flyFullStop().taxiToParking();
+
+/** Logs one circuit, and returns a function that continues its track. */
+async function logCircuit() {
+  const harness = await startTestFlight();
+  const flight = createDeparture({ startTimeMs: DEFAULT_START_TIME_MS }).flyCircuit().flyFullStop();
+  let deliveredCount = 0;
+  async function continueFlight(extendTrack) {
+    const { fixes } = extendTrack(flight).buildScenario();
+    await harness.services.location.replayFixes(fixes.slice(deliveredCount), 30);
+    deliveredCount = fixes.length;
+    return harness.readEntries();
+  }
+  const [entry] = await continueFlight(taxiAgain);
+  return { harness, entry, continueFlight };
+}
+
+function addMinute(instant) {
+  return new Date(Date.parse(instant) + 60_000).toISOString();
+}
+
+it('extends the entry of a reopened leg and replaces its track', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  const entries = await continueFlight(flyAgain);
+  expect(entries).toMatchObject([{ id: entry.id, takeOff: entry.takeOff, landingCount: 2 }]);
+  expect(entries[0].landing > entry.blockOn).toBe(true);
+  expect(await harness.services.fileStore.listFiles('tracks')).toEqual([entries[0].trackPath]);
+});
+
+it('keeps edited fields and adds further landings to an edited count', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  const changes = { remarks: 'Check ride', tailNumber: 'D-EFGH', blockOff: addMinute(entry.blockOff) };
+  await harness.changeEntry(entry, { ...changes, landingCount: 3 });
+  const entries = await continueFlight(flyAgain);
+  expect(entries).toMatchObject([{ ...changes, landingCount: 4, editedByHand: true }]);
+  expect(entries[0].events).toHaveLength(4);
+});
+
+it('keeps an edited block-on and date when the aircraft only taxis again', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  const changes = { blockOn: addMinute(entry.blockOn), date: '2026-04-30' };
+  await harness.changeEntry(entry, changes);
+  expect(await continueFlight(taxiAgain)).toMatchObject([changes]);
+});
+
+it('logs further flying separately after the pilot has edited the arrival', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  await harness.changeEntry(entry, { blockOn: addMinute(entry.blockOn) });
+  const [editedEntry] = await harness.readEntries();
+  await continueFlight(flyAgain);
+  const entries = await continueFlight(flyAgain);
+  expect(entries).toMatchObject([editedEntry, { depIdent: 'EDMA', arrIdent: 'EDMA', landingCount: 2 }]);
+  const { blockOff, takeOff, landing, blockOn } = entries[1];
+  const times = [editedEntry.blockOn, blockOff, takeOff, landing, blockOn];
+  expect(times).toEqual([...new Set(times)].sort());
+});
+
+it('does not restore a deleted entry, but logs further flying', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  await harness.changeEntry(entry, null);
+  expect(await continueFlight(taxiAgain)).toEqual([]);
+  expect(await continueFlight(flyAgain)).toMatchObject([{ landingCount: 1 }]);
+});
+
+it('logs a new leg after a long stop, also if the aircraft has been deleted', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  await harness.runtime.database.runTransaction((transaction) =>
+    transaction.writeRecords(aircraftDocument, []),
+  );
+  expect(await continueFlight((flight) => flyAgain(flight.stopFor(900)))).toMatchObject([
+    entry,
+    { tailNumber: 'D-ABCD', landingCount: 1, reviewReasons: ['aircraft-unconfirmed'] },
+  ]);
+});

@@ -1,0 +1,42 @@
+import {
+  findChecklistAt,
+  getAdjacentChecklists,
+  getChecklistSequence,
+  listUncheckedItemIds,
+} from './sequence';
+
+const CHECKLISTS = [
+  { id: 'cruise', phase: 'cruise' },
+  { id: 'fire', phase: 'emergency' },
+  { id: 'cockpit', phase: 'before-start' },
+  { id: 'walkaround', phase: 'preflight-walkaround' },
+  { id: 'engine', phase: 'before-start' },
+];
+const SEQUENCE = getChecklistSequence(CHECKLISTS, false);
+
+it('orders normal checklists by phase, then as stored, with an optional walkaround', () => {
+  expect(SEQUENCE.map(({ id }) => id)).toEqual(['cockpit', 'engine', 'cruise']);
+  expect(getChecklistSequence(CHECKLISTS, true)).toEqual([CHECKLISTS[3], ...SEQUENCE]);
+});
+
+it.each([
+  ['engine', 'before-start', 'engine'],
+  [null, 'preflight-walkaround', 'cockpit'],
+  ['deleted', 'after-take-off', 'cruise'],
+  ['deleted', 'shutdown', 'cruise'],
+])('locates checklist %s of phase %s at %s', (checklistId, phase, expectedId) => {
+  expect(findChecklistAt(SEQUENCE, { checklistId, phase }).id).toBe(expectedId);
+  expect(findChecklistAt([], { checklistId, phase })).toBeNull();
+});
+
+it('wraps from the last checklist to the first, but not backwards', () => {
+  const [first, second, last] = SEQUENCE;
+  expect(getAdjacentChecklists(SEQUENCE, first)).toEqual({ previous: null, next: second });
+  expect(getAdjacentChecklists(SEQUENCE, last)).toEqual({ previous: second, next: first });
+  expect(getAdjacentChecklists([first], first)).toEqual({ previous: null, next: null });
+});
+
+it('counts only check items as unchecked', () => {
+  const items = ['heading', 'check', 'note', 'check'].map((kind, index) => ({ id: `item-${index}`, kind }));
+  expect(listUncheckedItemIds({ items }, ['item-1', 'deleted'])).toEqual(['item-3']);
+});

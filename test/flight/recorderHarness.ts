@@ -1,0 +1,80 @@
+import { FlightRecorder } from '@chockmark/app/src/features/flight/services/flightRecorder';
+import { selectSequence } from '@chockmark/app/src/features/flight/store/runSelectors';
+import type { RunState } from '@chockmark/app/src/features/flight/store/runState';
+import { type BaseRuntime, createBaseRuntime } from '@chockmark/app/src/runtime/baseRuntime';
+import { changeFlights, readFlights } from '@chockmark/app/src/storage/flightRepository';
+import type { Checklist } from '@chockmark/core/checklists/checklist';
+import type { Flight } from '@chockmark/core/logbook/flight';
+
+import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { createManualClock } from '../fakes/manualClock';
+import { createMemoryFileStore } from '../fakes/memoryFileStore';
+import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
+import { createSeededStore, createTestAircraft, type SeedData } from '../storage/seedDatabase';
+
+/** Waits for the work that a tick has started. The fakes use no timers, so one turn of the event loop suffices. */
+export function flushPromises(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** One process of the app on fake services, without a view. */
+export class RecorderHarness {
+  readonly runtime: BaseRuntime;
+  readonly recorder: FlightRecorder;
+
+  constructor(readonly services: FakeServices) {
+    this.runtime = createBaseRuntime(services);
+    this.recorder = new FlightRecorder(this.runtime);
+  }
+
+  getRun(): RunState | null {
+    return this.recorder.store.getState().run;
+  }
+
+  findChecklist(title: string): Checklist | undefined {
+    const run = this.getRun();
+    const sequence = run ? selectSequence(this.runtime.database.store.getState(), run) : [];
+    return sequence.find((checklist) => checklist.title === title);
+  }
+
+  /** Returns the log, oldest entry first. */
+  async readEntries(): Promise<Flight[]> {
+    return (await readFlights(this.runtime.database)).reverse();
+  }
+
+  /** Edits `entry` as the pilot would, or deletes it if `changes` is null. */
+  changeEntry(entry: Flight, changes: Partial<Flight> | null): Promise<void> {
+    const added = changes ? [{ ...entry, ...changes, editedByHand: true }] : [];
+    return this.runtime.database.runTransaction((transaction) =>
+      changeFlights(transaction, { removed: [entry], added }),
+    );
+  }
+
+  /** Moves the clock without fixes. */
+  async advanceTime(durationMs: number): Promise<void> {
+    await flushPromises();
+    this.services.clock.advanceTime(durationMs);
+    await flushPromises();
+  }
+
+  /** Returns a new process, started `delayMs` later on a copy of what this one has stored so far. */
+  async relaunchApp(delayMs = 0): Promise<RecorderHarness> {
+    const fileStore = createMemoryFileStore();
+    this.services.fileStore.files.forEach((bytes, path) => fileStore.files.set(path, bytes));
+    const keyValueStore = createMemoryKeyValueStore(this.services.keyValueStore.entries);
+    const clock = createManualClock(this.services.clock.getNowMs() + delayMs);
+    const harness = new RecorderHarness(createFakeServices({ fileStore, keyValueStore, clock }));
+    await harness.recorder.waitUntilRestored();
+    await flushPromises();
+    return harness;
+  }
+}
+
+/** Starts a flight with the first aircraft of `seedData`, by default a low-wing D-ABCD. */
+export async function startTestFlight(seedData: SeedData = {}): Promise<RecorderHarness> {
+  const aircraft = seedData.aircraft?.[0] ?? createTestAircraft({ lowWing: true });
+  const keyValueStore = await createSeededStore({ aircraft: [aircraft], ...seedData });
+  const harness = new RecorderHarness(createFakeServices({ keyValueStore }));
+  await harness.recorder.startFlight(aircraft.id);
+  return harness;
+}
