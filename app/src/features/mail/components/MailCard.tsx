@@ -42,8 +42,8 @@ export function MailCard({ mail }: { mail: OutboxMail }): ReactElement {
           <Badge {...BADGES[isSending ? 'sending' : mail.status]} />
         </View>
         <AppIconButton
-          icon="dots-horizontal"
-          accessibleName="More"
+          icon="dots-vertical"
+          accessibleName="Options"
           disabled={isSending}
           onPress={() => setIsMenuOpen(true)}
         />

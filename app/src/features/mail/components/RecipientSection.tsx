@@ -40,7 +40,7 @@ export function RecipientSection({ control, hasHomeEmail }: RecipientSectionProp
             render={({ field }) => (
               <SwitchRow
                 icon="home-outline"
-                title="Keep as home e-mail"
+                title="Keep as home address"
                 value={field.value}
                 onChange={field.onChange}
               />

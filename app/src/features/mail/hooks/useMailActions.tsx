@@ -4,7 +4,9 @@ import { type ReactNode, useState } from 'react';
 import type { SheetAction } from '../../../components/modals/ActionSheet';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { TextPromptDialog } from '../../../components/modals/TextPromptDialog';
+import { showSnackbar } from '../../../components/screen/snackbarStore';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useSetting, useUpdateSettings } from '../../../storage/hooks';
 import type { OutboxMail } from '../services/outboxMail';
 
 interface MailActions {
@@ -17,10 +19,19 @@ interface MailActions {
 
 export function useMailActions({ id, to, status }: OutboxMail): MailActions {
   const { outbox } = useRuntime();
+  const homeEmail = useSetting('homeEmail');
+  const updateSettings = useUpdateSettings();
   const [dialogName, setDialogName] = useState<'address' | 'delete' | null>(null);
   const closeDialog = (): void => setDialogName(null);
   const changeAddress = (newAddress: string): void => {
-    if (newAddress !== to) void outbox.resendMail(id, newAddress);
+    if (newAddress === to) return;
+    void outbox.resendMail(id, newAddress);
+    if (status === 'failed' && to === homeEmail) {
+      showSnackbar('Change your home e-mail too?', {
+        label: 'Change',
+        onPress: () => updateSettings({ homeEmail: newAddress }),
+      });
+    }
   };
   const dialogs = {
     address: (

@@ -79,8 +79,12 @@ export function SendLogScreen({ navigation, route }: StackScreenProps<'SendLog'>
     >
       <OfflineBanner />
       <RecipientSection control={control} hasHomeEmail={homeEmail !== ''} />
-      <Section title={references ? 'Selected flights' : 'Flights'}>
-        {!references && <DateRangeField range={range} onChange={setRange} />}
+      {!references && (
+        <Section title="Dates">
+          <DateRangeField range={range} onChange={setRange} />
+        </Section>
+      )}
+      <Section title="Summary">
         <SelectionSummary totals={totals} isDateRange={!references} />
       </Section>
       {progressFraction !== null && flightCount >= MIN_PROGRESS_FLIGHT_COUNT && (

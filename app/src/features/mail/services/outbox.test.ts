@@ -1,5 +1,6 @@
 import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
+import { createTestDraft, flushPromises, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
 import { createSeededStore } from '@chockmark/test/storage/seedDatabase';
 
 import { createFailure } from '../../../services/backend/backendFailures';
@@ -8,7 +9,6 @@ import { MAX_SENT_MAIL_COUNT } from '../store/outboxRepository';
 import { createMailDraft } from './mailDraft';
 import { LAUNCH_DELAY_MS } from './outbox';
 import { MAX_RETRY_DELAY_MS } from './outboxMail';
-import { createTestDraft, flushPromises, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
 
 const TO = 'pilot@example.com';
 
