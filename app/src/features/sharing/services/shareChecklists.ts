@@ -1,29 +1,16 @@
-import { createShare } from '@chockmark/core/api/shares';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
+import { isContentEqual } from '@chockmark/core/checklists/editing/compareContent';
 
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import type { BackendResult } from '../../../services/backend/backendClient';
 import { logServiceFailure } from '../../../services/logServiceFailure';
-import { getChecklistsDocument } from '../../../storage/aircraftRepository';
-import type { Transaction } from '../../../storage/database';
-import { putRecord } from '../../../storage/records';
+import { updateChecklists } from '../../checklists/services/checklistOperations';
 
-function hasEqualContent(first: Checklist, second: Checklist): boolean {
-  return JSON.stringify(createShare([first])) === JSON.stringify(createShare([second]));
-}
-
-/** Does nothing if the checklist was edited or deleted during the upload. */
-async function storeSharedCode(
-  transaction: Transaction,
-  aircraftId: string,
-  uploaded: Checklist,
-  sharedCode: string,
-): Promise<void> {
-  const document = getChecklistsDocument(aircraftId);
-  const stored = (await transaction.readRecords(document)).find(({ id }) => id === uploaded.id);
-  if (stored && hasEqualContent(stored, uploaded)) {
-    await putRecord(transaction, document, { ...stored, sharedCode });
-  }
+/** Changes nothing if the checklist was edited or deleted during the upload. */
+function setSharedCode(library: readonly Checklist[], uploaded: Checklist, sharedCode: string): Checklist[] {
+  return library.map((stored) =>
+    stored.id === uploaded.id && isContentEqual(stored, uploaded) ? { ...stored, sharedCode } : stored,
+  );
 }
 
 /** Returns a share code for `checklists`. A single checklist retains its code until it is edited. */
@@ -38,11 +25,9 @@ export async function shareChecklists(
   const result = await services.backend.createShare(checklists);
   if (result.ok && singleChecklist) {
     // The code is valid even if it cannot be stored.
-    await database
-      .runTransaction((transaction) =>
-        storeSharedCode(transaction, aircraftId, singleChecklist, result.value),
-      )
-      .catch((error: unknown) => logServiceFailure('storeSharedCode', error));
+    await updateChecklists(database, aircraftId, (library) =>
+      setSharedCode(library, singleChecklist, result.value),
+    ).catch((error: unknown) => logServiceFailure('setSharedCode', error));
   }
   return result;
 }
