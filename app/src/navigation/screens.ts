@@ -8,6 +8,7 @@ import { ChecklistImportScreen } from '../features/checklists/screens/ChecklistI
 import { ChecklistLibraryScreen } from '../features/checklists/screens/ChecklistLibraryScreen';
 import { DetectionSettingsScreen } from '../features/flight/screens/DetectionSettingsScreen';
 import { FlightScreen } from '../features/flight/screens/FlightScreen';
+import { ImportByCodeScreen } from '../features/sharing/screens/ImportByCodeScreen';
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
 import { NavPanelScreen } from '../features/nav-panel/screens/NavPanelScreen';
 import { OutboxScreen } from '../features/mail/screens/OutboxScreen';
@@ -34,6 +35,7 @@ export const STACK_SCREENS: {
   ChecklistLibrary: ChecklistLibraryScreen,
   DetectionSettings: DetectionSettingsScreen,
   Flight: FlightScreen,
+  ImportByCode: ImportByCodeScreen,
   MovingMapSettings: MovingMapSettingsScreen,
   NavPanel: NavPanelScreen,
   Outbox: OutboxScreen,
