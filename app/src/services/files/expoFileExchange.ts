@@ -56,8 +56,9 @@ export const expoFileExchange: FileExchange = {
     await shareAsync(file.uri, { mimeType: outgoingFile.mimeType });
   },
 
-  async sharePdf({ name, html, orientation }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_PT[orientation], margins: IOS_MARGINS_PT });
+  async sharePdf({ name, html, orientation, pageSize }) {
+    const pageLayout = pageSize ?? { ...A4_SIZE_PT[orientation], margins: IOS_MARGINS_PT };
+    const { uri } = await printToFileAsync({ html, ...pageLayout });
     const file = createOutgoingFile(name);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });

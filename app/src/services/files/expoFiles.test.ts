@@ -84,10 +84,21 @@ describe('expoFileExchange', () => {
     expect(readSharedFile()).toEqual({ name: 'D-ABCD 1-2 -3.csv', bytes: [1, 2] });
   });
 
-  it('shares an A4 PDF under the requested name', async () => {
+  it.each([
+    [undefined, { width: 842, height: 595, margins: expect.any(Object) }],
+    [
+      { width: 420, height: 595 },
+      { width: 420, height: 595 },
+    ],
+  ])('shares a PDF with pageSize %j under the requested name', async (pageSize, expectedLayout) => {
     jest.mocked(printToFileAsync).mockResolvedValue({ uri: createCacheFile('9c1d.pdf', [7]).uri });
-    await expoFileExchange.sharePdf({ name: 'Log.pdf', html: '<p>Log</p>', orientation: 'landscape' });
-    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 842, height: 595 }));
+    await expoFileExchange.sharePdf({
+      name: 'Log.pdf',
+      html: '<p>Log</p>',
+      orientation: 'landscape',
+      pageSize,
+    });
+    expect(printToFileAsync).toHaveBeenLastCalledWith({ html: '<p>Log</p>', ...expectedLayout });
     expect(readSharedFile()).toEqual({ name: 'Log.pdf', bytes: [7] });
   });
 });

@@ -17,6 +17,8 @@ export interface PrintableDocument {
   name: string;
   html: string;
   orientation: 'portrait' | 'landscape';
+  /** In points. Replaces A4 and `orientation`, and leaves the margins entirely to `html`. */
+  pageSize?: { width: number; height: number };
 }
 
 /** Moves files into and out of the app through the system's picker and share sheet. */
@@ -24,7 +26,7 @@ export interface FileExchange {
   /** Returns null if the pilot cancels. */
   pickFile(): Promise<PickedFile | null>;
   shareFile(file: OutgoingFile): Promise<void>;
-  /** Renders `document` as an A4 PDF and opens the share sheet, which offers printing. */
+  /** Renders `document` as a PDF and opens the share sheet, which offers printing. */
   sharePdf(document: PrintableDocument): Promise<void>;
 }
 
