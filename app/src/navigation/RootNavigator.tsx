@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, useMemo } from 'react';
+import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
 
 import { ModalBackground } from '../components/modals/ModalBackground';
 import { IntroductionScreen } from '../features/introduction/screens/IntroductionScreen';
+import { useRuntime } from '../runtime/RuntimeContext';
 import { useSetting } from '../storage/hooks';
 import { useColors } from '../theme/theme';
 import { FloatingTabBar, TABS } from './FloatingTabBar';
@@ -21,6 +22,8 @@ const LINKING: LinkingOptions<StackRoutes> = {
   prefixes: ['chockmark://'],
   config: { initialRouteName: 'Tabs', screens: { ImportByCode: 'import/:code?' } },
 };
+
+const RUNNING_FLIGHT_STATE = { routes: [{ name: 'Tabs' }, { name: 'Flight' }] };
 
 function TabNavigator(): ReactElement {
   return (
@@ -39,10 +42,17 @@ export function RootNavigator(): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
+  const { recorder } = useRuntime();
+  const [initialState] = useState(recorder.store.getState().run ? RUNNING_FLIGHT_STATE : undefined);
   if (!useSetting('introductionCompleted')) return <IntroductionScreen />;
   return (
     <ModalBackground>
-      <NavigationContainer theme={theme} linking={LINKING} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        theme={theme}
+        linking={LINKING}
+        initialState={initialState}
+        documentTitle={{ enabled: false }}
+      >
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {Object.entries(STACK_SCREENS).map(([name, component]) => (

@@ -9,11 +9,16 @@ interface ProgressDialogProps {
   title: string;
   /** Completed part of the task, from 0 to 1. */
   fraction: number;
+  onCancel?: () => void;
 }
 
-export function ProgressDialog({ title, fraction }: ProgressDialogProps): ReactElement {
+export function ProgressDialog({ title, fraction, onCancel }: ProgressDialogProps): ReactElement {
   return (
-    <ModalPanel presentation="dialog" title={title}>
+    <ModalPanel
+      presentation="dialog"
+      title={title}
+      actions={onCancel && [{ label: 'Cancel', variant: 'secondary', onPress: onCancel }]}
+    >
       <View>
         <ProgressBar aria-label={title} animatedValue={fraction} />
       </View>

@@ -4,15 +4,16 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useActiveAircraftId } from '../../features/flight/hooks/useActiveFlight';
 import { CARD_GAP, FAB_SIZE, GUTTER } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/theme';
-import { AddButton, type AddButtonProps } from '../AddButton';
+import type { AddButtonProps } from '../AddButton';
 import { ContentColumn, useContentPadding } from './ContentColumn';
+import { FloatingControls } from './FloatingControls';
 import { ScreenHeader } from './ScreenHeader';
-import { SnackbarHost } from './SnackbarHost';
 import { StorageBanner } from './StorageBanner';
 
-/** Padding that keeps scrolling content clear of the window's edges, the tab bar and the add button. */
+/** Padding that keeps scrolling content clear of the window's edges, the tab bar and the floating controls. */
 export interface ContentInsets {
   paddingTop: number;
   paddingHorizontal: number;
@@ -37,10 +38,11 @@ export function Screen({ title, subtitle, footer, addButton, children }: ScreenP
   const insets = useSafeAreaInsets();
   const bottomInset = (tabBarHeight ?? insets.bottom) + CARD_GAP;
   const floatingBottom = footer ? CARD_GAP : bottomInset;
+  const hasFloatingRow = useActiveAircraftId() !== null || addButton !== undefined;
   const contentInsets = {
     paddingTop: 4,
     paddingHorizontal: useContentPadding(),
-    paddingBottom: floatingBottom + (addButton ? FAB_SIZE + GUTTER : 0),
+    paddingBottom: floatingBottom + (hasFloatingRow ? FAB_SIZE + GUTTER : 0),
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -62,10 +64,7 @@ export function Screen({ title, subtitle, footer, addButton, children }: ScreenP
             {children}
           </ScrollView>
         )}
-        <ContentColumn style={[styles.floatingControls, { bottom: floatingBottom }]}>
-          {addButton && <AddButton {...addButton} />}
-          {navigation && <SnackbarHost />}
-        </ContentColumn>
+        {navigation && <FloatingControls bottom={floatingBottom} addButton={addButton} />}
       </View>
       {footer && (
         <ContentColumn style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</ContentColumn>
@@ -78,13 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: CARD_GAP },
-  floatingControls: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'flex-end',
-    gap: CARD_GAP,
-    pointerEvents: 'box-none',
-  },
   footer: { gap: 8, paddingTop: 8 },
 }));

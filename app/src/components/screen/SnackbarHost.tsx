@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -11,7 +10,7 @@ const ACTION_DURATION_MS = 10_000;
 
 export function SnackbarHost(): ReactElement | null {
   const { sequenceNumber, text, action } = useSnackbarStore();
-  if (!useIsFocused() || text === null) return null;
+  if (text === null) return null;
   return (
     <Snackbar
       key={sequenceNumber}

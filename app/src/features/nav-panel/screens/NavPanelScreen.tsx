@@ -13,6 +13,7 @@ import { StatCards } from '../../../components/StatCards';
 import { MISSING_VALUE } from '../../../constants/text';
 import { useSetting } from '../../../storage/hooks';
 import { getAirfieldLabel } from '../../airfields/services/airfieldLabel';
+import { useDistanceFlownNm } from '../../flight/hooks/useActiveFlight';
 import { BearingCard } from '../components/BearingCard';
 import { LocationAccessBanner } from '../components/LocationAccessBanner';
 import { MovingMapButton } from '../components/MovingMapButton';
@@ -30,7 +31,9 @@ function formatAccuracy({ hAccM, vAccM }: GpsFix): string {
 /** Serves both the Nav tab and the stack route that the flight view opens. */
 export function NavPanelScreen(): ReactElement {
   const units = useSetting('units');
-  const values = useNavigationValues(LISTED_AIRFIELD_COUNT, useIsFocused());
+  const isFocused = useIsFocused();
+  const values = useNavigationValues(LISTED_AIRFIELD_COUNT, isFocused);
+  const distanceFlownNm = useDistanceFlownNm(isFocused);
   const isMuted = !values?.isAccurate;
   const nextAirfields = values?.nearestAirfields.slice(1) ?? [];
   return (
@@ -53,7 +56,10 @@ export function NavPanelScreen(): ReactElement {
       />
       <StatCards
         isMuted={isMuted}
-        stats={[{ label: 'GPS altitude', value: formatWholeNumber(values?.altitudeFt), unit: 'ft MSL' }]}
+        stats={[
+          { label: 'GPS altitude', value: formatWholeNumber(values?.altitudeFt), unit: 'ft MSL' },
+          { label: 'Since take-off', value: formatDistance(distanceFlownNm, units), unit: units },
+        ]}
       />
       <MovingMapButton />
       {nextAirfields.length > 0 && (
