@@ -5,7 +5,7 @@ const MAX_BLOCKING_MS = 100;
 
 /** Returns a reporter that calls `listener` and yields to the event loop at most every `MAX_BLOCKING_MS`. */
 export function createProgressReporter(listener: (fraction: number) => void): ReportProgress {
-  let nextYieldMs = 0;
+  let nextYieldMs = performance.now() + MAX_BLOCKING_MS;
   return async (fraction) => {
     if (performance.now() < nextYieldMs) return;
     listener(fraction);

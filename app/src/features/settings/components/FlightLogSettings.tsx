@@ -12,6 +12,7 @@ import { RowGroup } from '../../../components/rows/RowGroup';
 import { Section } from '../../../components/Section';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSettings, useUpdateSettings } from '../../../storage/hooks';
+import { RECENCY_CHOICES } from '../../logbook/services/recencyChoices';
 
 const TIME_CHOICES: Choice<Settings['timeReference']>[] = [
   { value: 'utc', title: 'UTC' },
@@ -21,11 +22,6 @@ const TIME_CHOICES: Choice<Settings['timeReference']>[] = [
 const DURATION_CHOICES: Choice<Settings['durationFormat']>[] = [
   { value: 'hoursMinutes', title: 'H:MM', description: '1:30' },
   { value: 'decimal', title: 'Decimal hours', description: '1.50' },
-];
-
-const RECENCY_CHOICES: Choice<Settings['recencyRules']>[] = [
-  { value: 'easa', title: 'EASA', description: 'FCL.060' },
-  { value: 'faa', title: 'FAA', description: '14 CFR 61.57' },
 ];
 
 const homeEmailSchema = z.union([recipientSchema, z.literal('')]);

@@ -1,0 +1,72 @@
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { type ReactElement, useState } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { DateRangeField } from '../../../components/dates/DateRangeField';
+import { ModalPanel } from '../../../components/modals/ModalPanel';
+import { ProgressDialog } from '../../../components/modals/ProgressDialog';
+import { ListRow } from '../../../components/rows/ListRow';
+import type { Choice } from '../../../components/rows/RadioGroup';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { useProgressAction } from '../../../hooks/useProgressAction';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { ALL_DATES, type DateRange, type FlightReference } from '../../../storage/flightRepository';
+import { type ExportFormat, exportLogbook } from '../services/exportLogbook';
+
+const FORMAT_CHOICES: Choice<ExportFormat>[] = [
+  {
+    value: 'pdf',
+    icon: 'printer-outline',
+    title: 'Printable logbook',
+    description: 'PDF in EASA column order',
+  },
+  { value: 'chockmark', icon: 'table', title: 'Spreadsheet', description: 'CSV with every field' },
+  {
+    value: 'foreflight',
+    icon: 'file-export-outline',
+    title: 'ForeFlight',
+    description: 'CSV for its logbook import',
+  },
+  {
+    value: 'myflightbook',
+    icon: 'file-export-outline',
+    title: 'MyFlightbook',
+    description: 'CSV for its logbook import',
+  },
+];
+
+interface ExportSheetProps {
+  /** Null lets the pilot choose a date range. */
+  flights: readonly FlightReference[] | null;
+  initialRange?: DateRange;
+  onClose: () => void;
+}
+
+export function ExportSheet({ flights, initialRange = ALL_DATES, onClose }: ExportSheetProps): ReactElement {
+  const runtime = useRuntime();
+  const [range, setRange] = useState(initialRange);
+  const exportAction = useProgressAction(async (reportProgress, format: ExportFormat) => {
+    await exportLogbook(runtime, flights ?? range, format, reportProgress);
+    onClose();
+  });
+  return (
+    <>
+      <ModalPanel
+        presentation="sheet"
+        title={flights ? `Export ${formatCount(flights.length, 'flight')}` : 'Export log'}
+        onClose={onClose}
+      >
+        {!flights && <DateRangeField range={range} onChange={setRange} />}
+        {exportAction.errorMessage && <Banner tone="error" message={exportAction.errorMessage} />}
+        <RowGroup>
+          {FORMAT_CHOICES.map(({ value, ...labelProps }) => (
+            <ListRow key={value} {...labelProps} onPress={() => exportAction.run(value)} />
+          ))}
+        </RowGroup>
+      </ModalPanel>
+      {exportAction.fraction !== null && (
+        <ProgressDialog title="Exporting" fraction={exportAction.fraction} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/AmbiguousDateOrderError';
+import type { ImportPlan } from '@chockmark/core/logbook/formats/importPlan';
+import type { DateOrder } from '@chockmark/core/time/parseDate';
+import { useState } from 'react';
+
+import { type ProgressAction, useProgressAction } from '../../../hooks/useProgressAction';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import type { PickedFile } from '../../../services/files/fileExchange';
+import { previewLogbookImport } from '../services/importLogbook';
+
+interface PreviewState {
+  file?: PickedFile;
+  plan?: ImportPlan;
+  /** Set while the pilot has to state the order of day and month. */
+  dateQuestion?: AmbiguousDateOrderError;
+}
+
+interface LogbookPreview extends PreviewState {
+  /** Picks and reads a file. With a date order, it reads the same file again. */
+  readAction: ProgressAction<[dateOrder?: DateOrder]>;
+}
+
+export function useLogbookPreview(): LogbookPreview {
+  const runtime = useRuntime();
+  const [state, setState] = useState<PreviewState>({});
+  const readAction = useProgressAction(async (reportProgress, dateOrder?: DateOrder) => {
+    const file = dateOrder ? state.file : await runtime.services.fileExchange.pickFile();
+    if (!file) return;
+    setState({ file });
+    try {
+      setState({ file, plan: await previewLogbookImport(runtime, file, dateOrder, reportProgress) });
+    } catch (error) {
+      if (!(error instanceof AmbiguousDateOrderError)) throw error;
+      setState({ file, dateQuestion: error });
+    }
+  });
+  return { ...state, readAction };
+}

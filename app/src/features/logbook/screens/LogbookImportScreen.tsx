@@ -1,0 +1,95 @@
+import { hasStartingTotals } from '@chockmark/core/logbook/formats/importPlan';
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { type ReactElement, useState } from 'react';
+
+import { AppButton } from '../../../components/AppButton';
+import { Banner } from '../../../components/Banner';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { ActionSheet } from '../../../components/modals/ActionSheet';
+import { ProgressDialog } from '../../../components/modals/ProgressDialog';
+import { Screen } from '../../../components/screen/Screen';
+import { showSnackbar } from '../../../components/screen/snackbarStore';
+import { useProgressAction } from '../../../hooks/useProgressAction';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useSettings } from '../../../storage/hooks';
+import { DateOrderQuestion } from '../components/DateOrderQuestion';
+import { ImportPreviewList } from '../components/ImportPreviewList';
+import { useLogbookPreview } from '../hooks/useLogbookPreview';
+import { applyLogbookImport } from '../services/importLogbook';
+
+export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImport'>): ReactElement {
+  const { database } = useRuntime();
+  const settings = useSettings();
+  const { file, plan, dateQuestion, readAction } = useLogbookPreview();
+  const [isAskingAboutTotals, setIsAskingAboutTotals] = useState(false);
+  const flightCount = plan?.newFlights.length ?? 0;
+  const importAction = useProgressAction(async (reportProgress, isInStartingTotals: boolean) => {
+    if (!plan) return;
+    await applyLogbookImport(database, plan, { isInStartingTotals }, reportProgress);
+    showSnackbar(`${formatCount(flightCount, 'flight')} imported`);
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  const startImport = (): void =>
+    hasStartingTotals(settings) ? setIsAskingAboutTotals(true) : importAction.run(false);
+
+  const errorMessage = readAction.errorMessage ?? importAction.errorMessage;
+  const footer = (
+    <>
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      <ButtonRow>
+        <AppButton
+          variant={flightCount > 0 || dateQuestion ? 'secondary' : 'primary'}
+          label="Choose file"
+          onPress={readAction.run}
+        />
+        {flightCount > 0 && (
+          <AppButton label="Import" isBusy={importAction.isRunning} onPress={startImport} />
+        )}
+      </ButtonRow>
+    </>
+  );
+  const prompt = dateQuestion ? (
+    <DateOrderQuestion question={dateQuestion} onAnswer={readAction.run} />
+  ) : (
+    <EmptyState
+      icon="file-import-outline"
+      title="Bring your logbook"
+      message="Choose a CSV file from Chockmark, ForeFlight or MyFlightbook. You see a preview before anything is added."
+    />
+  );
+  return (
+    <>
+      <Screen title="Import log" subtitle={file?.name} footer={footer}>
+        {plan ? (contentInsets) => <ImportPreviewList plan={plan} contentInsets={contentInsets} /> : prompt}
+      </Screen>
+      {isAskingAboutTotals && (
+        <ActionSheet
+          title="Do your starting totals include these flights?"
+          actions={[
+            {
+              icon: 'equal',
+              title: 'Yes, they are included',
+              description: 'They are taken off the starting totals, so nothing counts twice.',
+              onPress: () => importAction.run(true),
+            },
+            {
+              icon: 'plus',
+              title: 'No, add them',
+              description: 'Your totals rise by these flights.',
+              onPress: () => importAction.run(false),
+            },
+          ]}
+          onClose={() => setIsAskingAboutTotals(false)}
+        />
+      )}
+      {readAction.fraction !== null && (
+        <ProgressDialog title="Reading the file" fraction={readAction.fraction} />
+      )}
+      {importAction.fraction !== null && (
+        <ProgressDialog title="Importing" fraction={importAction.fraction} />
+      )}
+    </>
+  );
+}
