@@ -24,6 +24,7 @@ export type StackRoutes = {
   MovingMapSettings: undefined;
   NavPanel: undefined;
   Outbox: undefined;
+  Recency: undefined;
   SendLog: { flights: { id: string; date: string }[] | null };
   StartingTotals: undefined;
   TimerSettings: undefined;

@@ -12,6 +12,7 @@ import { ImportByCodeScreen } from '../features/sharing/screens/ImportByCodeScre
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
 import { NavPanelScreen } from '../features/nav-panel/screens/NavPanelScreen';
 import { OutboxScreen } from '../features/mail/screens/OutboxScreen';
+import { RecencyScreen } from '../features/logbook/screens/RecencyScreen';
 import { SendLogScreen } from '../features/mail/screens/SendLogScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { StartingTotalsScreen } from '../features/settings/screens/StartingTotalsScreen';
@@ -39,6 +40,7 @@ export const STACK_SCREENS: {
   MovingMapSettings: MovingMapSettingsScreen,
   NavPanel: NavPanelScreen,
   Outbox: OutboxScreen,
+  Recency: RecencyScreen,
   SendLog: SendLogScreen,
   StartingTotals: StartingTotalsScreen,
   TimerSettings: TimerSettingsScreen,
