@@ -9,6 +9,7 @@ import { ChecklistLibraryScreen } from '../features/checklists/screens/Checklist
 import { DetectionSettingsScreen } from '../features/flight/screens/DetectionSettingsScreen';
 import { FlightScreen } from '../features/flight/screens/FlightScreen';
 import { ImportByCodeScreen } from '../features/sharing/screens/ImportByCodeScreen';
+import { LogbookImportScreen } from '../features/logbook/screens/LogbookImportScreen';
 import { MovingMapSettingsScreen } from '../features/nav-panel/screens/MovingMapSettingsScreen';
 import { NavPanelScreen } from '../features/nav-panel/screens/NavPanelScreen';
 import { OutboxScreen } from '../features/mail/screens/OutboxScreen';
@@ -37,6 +38,7 @@ export const STACK_SCREENS: {
   DetectionSettings: DetectionSettingsScreen,
   Flight: FlightScreen,
   ImportByCode: ImportByCodeScreen,
+  LogbookImport: LogbookImportScreen,
   MovingMapSettings: MovingMapSettingsScreen,
   NavPanel: NavPanelScreen,
   Outbox: OutboxScreen,
