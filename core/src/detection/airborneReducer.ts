@@ -26,6 +26,8 @@ import { emitEvent, offerPhase, type Transition } from './transition';
 const AIRBORNE_LEVEL_RATIO = 0.2;
 /** From cruise, a descent, a touch-and-go and the climb back take longer than this. */
 const MAX_HARMLESS_GAP_MS = 4 * MS_PER_MINUTE;
+/** A later climb is unrelated to the low pass. */
+const GO_AROUND_CLIMB_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
 function recordRunwayContact(transition: Transition, airborne: AirborneState, contact: RunwayContact): void {
   const { leg } = transition.state;
@@ -48,7 +50,7 @@ function recordRunwayContact(transition: Transition, airborne: AirborneState, co
   }
   addRunwayEvent(leg, { type: 'touch-and-go', timeMs: touchdownMs, ident: location.ident, needsReview });
   airborne.groundAltitudeFt = groundAltitudeFt;
-  airborne.liftOffMs = liftOffMs;
+  airborne.climbStartMs = liftOffMs;
   airborne.isAfterTakeOffPending = true;
   airborne.pendingGoAround = null;
   airborne.approach = null;
@@ -85,7 +87,12 @@ function updateLowPass(
 function confirmGoAround(transition: Transition, airborne: AirborneState): void {
   const { state, settings } = transition;
   const goAround = airborne.pendingGoAround;
-  if (!goAround || !hasClimbed(state.samples, goAround.altitudeFt, settings.goAroundClimbFt)) return;
+  if (!goAround || transition.nowMs - goAround.timeMs > GO_AROUND_CLIMB_TIMEOUT_MS) {
+    airborne.pendingGoAround = null;
+    return;
+  }
+  if (!hasClimbed(state.samples, goAround.altitudeFt, settings.goAroundClimbFt)) return;
+  airborne.climbStartMs = goAround.timeMs;
   airborne.pendingGoAround = null;
   airborne.approach = null;
   addRunwayEvent(state.leg, { type: 'go-around', ...goAround });

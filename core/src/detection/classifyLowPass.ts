@@ -10,6 +10,8 @@ export interface PassClassification {
 
 /** Less is a level-off, turbulence or an altitude jump, and no approach. */
 const MIN_SUSTAINED_DESCENT_FT = 150;
+/** A pass that is not at runway height needs a full final descent, to differ from a dip in low-level cruise. */
+const MIN_FULL_DESCENT_FT = 280;
 /** Go-arounds typically stay level for less than this time, and touch-and-goes for more. */
 const NEUTRAL_LEVEL_DURATION_S = 14;
 /** The level time shifts the speed loss by this much per second, up to the limit: it only decides close cases. */
@@ -31,7 +33,6 @@ const MIN_STOP_SPEED_LOSS_PERCENT = 75;
 const MIN_GROUND_ROLL_SPEED_LOSS_PERCENT = 22;
 const MIN_GROUND_ROLL_DURATION_S = 12;
 const MAX_GROUND_ROLL_DURATION_S = 50;
-const MIN_GROUND_ROLL_DESCENT_FT = 280;
 export const MAX_GROUND_ROLL_TURN_DEG = 15;
 /** A higher pass is a go-around only if it is over the runway or heads for it. */
 const MAX_SHORT_FINAL_HEIGHT_FT = 300;
@@ -76,7 +77,6 @@ function hasGroundRoll(pass: LowPass): boolean {
   const levelDurationS = getLevelDurationS(pass);
   return (
     pass.speedLossPercent >= MIN_GROUND_ROLL_SPEED_LOSS_PERCENT &&
-    pass.sustainedDescentFt >= MIN_GROUND_ROLL_DESCENT_FT &&
     levelDurationS >= MIN_GROUND_ROLL_DURATION_S &&
     levelDurationS <= MAX_GROUND_ROLL_DURATION_S &&
     getTurnAngleDeg(pass.entry, pass.lowest, pass.exit) <= MAX_GROUND_ROLL_TURN_DEG
@@ -100,6 +100,8 @@ export function classifyLowPass(
   const site = surroundings.sites[0];
   const hasElevation = site !== undefined && site.heightFt !== null;
   if (hasElevation && isOnAirfield(surroundings)) return classifyAtRunwayHeight(pass, surroundings, settings);
+
+  if (pass.sustainedDescentFt < MIN_FULL_DESCENT_FT) return null;
 
   const heightFt = surroundings.heightFt ?? 0;
   const isLow = Math.abs(heightFt) < settings.goAroundHeightFt;

@@ -56,6 +56,13 @@ function isStraightSpeedDip(pass: readonly Sample[], slowest: Sample): boolean {
   return getTurnAngleDeg(entry, slowest, exit) <= MAX_GROUND_ROLL_TURN_DEG;
 }
 
+/** Returns the lowest altitude around `slowest`, else the last one before it, else null. */
+function getLowestAltitudeFt(samples: readonly Sample[], { timeMs }: Sample): number | null {
+  const altitudesFt = getAltitudesFt(getSamplesBetween(samples, timeMs + FINAL_END_MS, timeMs + RECOVERY_MS));
+  if (altitudesFt.length > 0) return Math.min(...altitudesFt);
+  return getAltitudesFt(getSamplesBetween(samples, 0, timeMs)).at(-1) ?? null;
+}
+
 /** Finds a touch-and-go whose altitude profile is missing or disturbed, as a speed minimum along a runway. */
 export function detectContactBySpeed(
   transition: Transition,
@@ -65,7 +72,7 @@ export function detectContactBySpeed(
   const { samples } = transition.state;
   // A go-around from a disturbed profile must be corrected before it is confirmed.
   const isUrgent = airborne.pendingGoAround !== null;
-  if (!(isUrgent || isLookupDue(samples)) || sample.timeMs - airborne.liftOffMs < SEARCH_DURATION_MS)
+  if (!(isUrgent || isLookupDue(samples)) || sample.timeMs - airborne.climbStartMs < SEARCH_DURATION_MS)
     return null;
   const recent = getRecentSamples(samples, SEARCH_DURATION_MS);
   const slowest = recent.reduce((minimum, candidate) =>
@@ -77,9 +84,7 @@ export function detectContactBySpeed(
   const pass = getSamplesBetween(recent, slowest.timeMs + FINAL_START_MS, slowest.timeMs + RECOVERY_MS);
   if (!isStraightSpeedDip(pass, slowest) || isAltitudeReliable(recent)) return null;
 
-  const altitudesFt = getAltitudesFt(recent);
-  const altitudeFt =
-    altitudesFt.length > 0 ? Math.min(...altitudesFt) : (getAltitudesFt(samples).at(-1) ?? null);
+  const altitudeFt = getLowestAltitudeFt(samples, slowest);
   const { proximity, heightFt, location } = getSurroundings(transition, { ...slowest, altitudeFt });
   // If the altitude is missing at the slowest point, the lowest known one may be from the final.
   const maxHeightFt = hasAltitude(slowest)

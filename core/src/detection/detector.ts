@@ -1,14 +1,14 @@
 import type { GpsFix } from '../geo/fix';
 import { MS_PER_HOUR } from '../time/units';
 import { reduceAirborneSample } from './airborneReducer';
-import { createLeg, type DetectorState, type Sample } from './detectorState';
+import { createDetectorState, createLeg, type DetectorState, type Sample } from './detectorState';
 import { endLeg, MAX_OBSERVATION_AGE_MS } from './endDetection';
 import { findGap, getLastObservationMs } from './gaps';
 import { closeLegIfParked, reduceGroundSample, requestStopIfParked } from './groundReducer';
 import { getNextMotion, MAX_STOPPING_SPEED_KT } from './motion';
 import { isPositionJump, normalizeFix } from './normalizeFix';
 import { offerAfterTakeOffIfDue } from './phases';
-import { appendSample, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
+import { appendSample, MAX_CONTINUOUS_INTERVAL_MS, MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
 import {
   type DetectionContext,
   type DetectorResult,
@@ -32,16 +32,32 @@ function endExpiredLeg(transition: Transition): void {
   state.leg = createLeg(state.leg.number, nowMs);
 }
 
+/** Discards the history that `sample` disproves. Returns false if `sample` itself is the outlier. */
+function reconcileHistory({ state }: Transition, sample: Sample): boolean {
+  const previous = state.samples.at(-1);
+  if (!previous) return true;
+  const intervalMs = sample.timeMs - previous.timeMs;
+  const isJump = isPositionJump(previous, sample);
+  if (isJump && intervalMs <= MAX_CONTINUOUS_INTERVAL_MS) return false;
+  // A location service may start with a cached fix from another day and airfield.
+  const wasCached =
+    state.flightState === 'idle' && state.samples.length === 1 && intervalMs > MAX_SAMPLE_INTERVAL_MS;
+  if (isJump || wasCached) {
+    state.samples = [];
+    state.groundOrigin = null;
+    state.reopenDeadlineMs = null;
+  }
+  if (wasCached) {
+    state.motion = createDetectorState().motion;
+    state.leg.createdMs = sample.timeMs;
+  }
+  return true;
+}
+
 function reduceSample(transition: Transition, sample: Sample): void {
   const { state } = transition;
   state.lastFixTimeMs = sample.timeMs;
-  const previous = state.samples.at(-1);
-  if (previous && isPositionJump(previous, sample)) {
-    if (sample.timeMs - previous.timeMs <= MAX_CONTINUOUS_INTERVAL_MS) return;
-    // The new position persists, so the earlier ones were the outliers.
-    state.samples = [];
-    state.groundOrigin = null;
-  }
+  if (!reconcileHistory(transition, sample)) return;
   endExpiredLeg(transition);
   const gap = findGap(state, sample);
   if (gap) state.lastGap = { startMs: gap.startMs, endMs: gap.endMs };
@@ -71,7 +87,7 @@ export function reduceClockTick(
   context: DetectionContext,
 ): DetectorResult {
   const result = runTransition(state, nowMs, context, (transition) => {
-    endExpiredLeg(transition);
+    if (state.flightState !== 'idle') endExpiredLeg(transition);
     const { airborne, samples, flightState } = transition.state;
     const lastSample = samples.at(-1);
     const hasStopped =

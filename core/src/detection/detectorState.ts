@@ -89,8 +89,8 @@ const airborneSchema = z.object({
   departure: groundPositionSchema.nullable(),
   /** Runway altitude at the latest lift-off, or an estimate. */
   groundAltitudeFt: optionalNumber,
-  /** Time of the latest lift-off, or of the first sample in the air. */
-  liftOffMs: z.number(),
+  /** Time of the latest lift-off or go-around. Earlier samples belong to no further runway event. */
+  climbStartMs: z.number(),
   isAfterTakeOffPending: z.boolean(),
   /** Null once the flight is certain. */
   evidence: takeOffEvidenceSchema.nullable(),

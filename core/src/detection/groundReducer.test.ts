@@ -104,6 +104,23 @@ describe('road travel', () => {
     );
   });
 
+  it.each([
+    ['a position jump', EDMQ, 30, 1],
+    ['a drive during a gap', EDMQ, 30, 3600],
+    ['a cached fix from another airfield', EDMQ, 1, 86_400],
+    ['a cached fix from this airfield', EDMA, 1, 10_800],
+  ])('keeps recording when the aircraft is first seen after %s', (_, airfield, fixCount, ageS) => {
+    const { fixes } = flyLocalFlight();
+    const staleFixes = createParkedAircraft(airfield)
+      .stopFor(10)
+      .fixes.slice(0, fixCount)
+      .map((fix) => ({ ...fix, timestamp: fix.timestamp - (fixCount + ageS) * 1000 }));
+    const result = replayFixes([...staleFixes, ...fixes], context);
+
+    expect(result.flights).toMatchObject([{ depIdent: 'EDMA', landingCount: 1, reviewReasons: [] }]);
+    expect(getStopReasons(result)).toEqual([]);
+  });
+
   it('neither counts the drive to the airfield as block time nor requests a stop', () => {
     const flight = createParkedAircraft({ ...EDMA, ...getDestination(EDMA, 180, 6) })
       .setMotion({ speedKt: 28 })

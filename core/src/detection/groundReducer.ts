@@ -81,7 +81,7 @@ export function reduceGroundSample(transition: Transition, sample: Sample, gap: 
   updateTakeOff(transition, sample, gap);
   if (state.airborne) return;
 
-  updateRoadTravel(transition, sample);
+  updateRoadTravel(transition, sample, gap !== null);
   const { movement } = state.motion;
   if (sample.speedKt <= MIN_MOVING_SPEED_KT) requestStopIfParked(transition);
   else if (movement?.isVehicle && !state.isOnRoad)

@@ -1,4 +1,6 @@
 import { type DetectedFlight, REVIEW_REASONS, type ReviewReason, type RunwayEvent } from '../logbook/flight';
+import { isLandingEvent } from '../logbook/logbookDetailsValues';
+import { getViaIdents } from '../logbook/viaIdents';
 import { getDateAt } from '../time/calendarDate';
 import type { DetectorState, Leg } from './detectorState';
 
@@ -16,10 +18,6 @@ function formatInstant(timeMs: number): string {
 
 function formatOptionalInstant(timeMs: number | null): string | null {
   return timeMs === null ? null : formatInstant(timeMs);
-}
-
-function isLanding({ type }: RunwayEvent): boolean {
-  return type === 'full-stop' || type === 'touch-and-go';
 }
 
 /** Returns `timeMs`, or the latest time in `leg` if that is later, so that backdating cannot reorder times. */
@@ -43,13 +41,6 @@ export function addUnobservedInterval(leg: Leg, interval: Leg['unobservedInterva
     startMs: leg.unobservedInterval?.startMs ?? interval.startMs,
     endMs: interval.endMs,
   };
-}
-
-/** Circuits at the departure or arrival airfield are no intermediate stop. */
-function getViaIdents(events: readonly RunwayEvent[], hasArrived: boolean): string[] {
-  const idents = events.filter((event, index) => index === 0 || isLanding(event)).map(({ ident }) => ident);
-  const route = idents.filter((ident, index) => index === 0 || ident !== idents[index - 1]);
-  return route.slice(1, hasArrived ? -1 : undefined).filter((ident) => ident !== null);
 }
 
 function getReviewReasons(
@@ -88,12 +79,12 @@ export function getCurrentFlight(state: DetectorState): DetectedFlight | null {
     arrIdent: arrival?.ident ?? null,
     depPosition: departure ? leg.depPosition : null,
     arrPosition: arrival ? leg.arrPosition : null,
-    viaIdents: getViaIdents(events, arrival !== undefined),
+    viaIdents: getViaIdents(events),
     blockOff,
     takeOff: departure?.time ?? null,
     landing: arrival?.time ?? null,
     blockOn: state.flightState === 'closed' ? formatOptionalInstant(leg.blockOnMs) : null,
-    landingCount: events.filter(isLanding).length,
+    landingCount: events.filter(isLandingEvent).length,
     goAroundCount: events.filter(({ type }) => type === 'go-around').length,
     distanceNm: Math.round(leg.distanceNm * 100) / 100,
     events,

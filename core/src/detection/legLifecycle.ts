@@ -54,7 +54,7 @@ export function recordTakeOff(transition: Transition, liftOff: LiftOff): void {
   state.airborne = {
     departure: location.position,
     groundAltitudeFt: liftOff.groundAltitudeFt,
-    liftOffMs: timeMs ?? nowMs,
+    climbStartMs: timeMs ?? nowMs,
     isAfterTakeOffPending: timeMs !== null,
     evidence: createEvidence(transition, liftOff),
     isAwaitingRoll: false,

@@ -41,6 +41,8 @@ const STEADY_CLIMB_DURATION_MS = 30_000;
 const MIN_STEADY_CLIMB_FPM = 200;
 /** The runway altitude is the lowest within this time before the climb is recognised. */
 const RUNWAY_SEARCH_DURATION_MS = 45_000;
+/** No aircraft lifts off below this share of its initial climb speed. */
+const MIN_LIFT_OFF_SPEED_RATIO = 0.5;
 /** An aircraft passes this height, which stands out from the noise, about this long after lift-off. */
 const LIFT_OFF_HEIGHT_FT = 25;
 const LIFT_OFF_DELAY_MS = 4000;
@@ -52,10 +54,11 @@ const MIN_AIRBORNE_HEIGHT_ELSEWHERE_FT = 400;
 
 /** Returns the lift-off point, at runway altitude, of a climb that is under way. */
 function findClimbStart(samples: readonly Sample[]): AltitudeSample | null {
-  // The altitude of a standing receiver drifts most, so only the last stationary sample is used.
+  // Altitude drifts, so the runway is measured only in the part of the roll that can contain the lift-off.
+  const minSpeedKt = (samples.at(-1)?.speedKt ?? 0) * MIN_LIFT_OFF_SPEED_RATIO;
   const roll = getRecentSamples(samples, RUNWAY_SEARCH_DURATION_MS)
     .filter(hasAltitude)
-    .filter((sample, index, all) => (all[index + 1] ?? sample).speedKt > MAX_STOPPING_SPEED_KT);
+    .filter((sample, index, all) => (all[index + 1] ?? sample).speedKt > minSpeedKt);
   const runwayFt = Math.min(...roll.map(({ altitudeFt }) => altitudeFt));
   if (!hasClimbed(samples, runwayFt, MIN_INITIAL_GAIN_FT)) return null;
   const below = findLastSample(roll, ({ altitudeFt }) => altitudeFt <= runwayFt + LIFT_OFF_HEIGHT_FT);

@@ -99,5 +99,5 @@ export function trackLowPass(
   if (altitudeFt < extremum.altitudeFt) airborne.extremum = { type: 'minimum', altitudeFt };
   if (!hasClimbed(samples, extremum.altitudeFt, PASS_HEIGHT_FT)) return null;
   airborne.extremum = { type: 'maximum', altitudeFt };
-  return measureLowPass(getSamplesBetween(samples, airborne.liftOffMs, Infinity), extremum.altitudeFt);
+  return measureLowPass(getSamplesBetween(samples, airborne.climbStartMs, Infinity), extremum.altitudeFt);
 }

@@ -104,7 +104,7 @@ function abandonApproach(transition: Transition, airborne: AirborneState): void 
 }
 
 export function offerAfterTakeOffIfDue(transition: Transition, airborne: AirborneState): void {
-  const dueMs = airborne.liftOffMs + transition.settings.afterTakeOffDelayS * MS_PER_SECOND;
+  const dueMs = airborne.climbStartMs + transition.settings.afterTakeOffDelayS * MS_PER_SECOND;
   if (!airborne.isAfterTakeOffPending || transition.nowMs < dueMs) return;
   airborne.isAfterTakeOffPending = false;
   offerPhase(transition, 'afterTakeoff');

@@ -4,7 +4,7 @@ import { addUnobservedInterval } from './leg';
 import { closeLeg } from './legLifecycle';
 import { isParked } from './motion';
 import { hasAltitude, hasHeldFor, isLookupDue } from './sampleHistory';
-import { getSurroundings } from './sites';
+import { getSurroundings, isOnAirfield } from './sites';
 import { MAX_ROAD_SPEED_KT } from './takeOffEvidence';
 import { requestStop, type Transition } from './transition';
 
@@ -39,15 +39,27 @@ function discardRoadMovement(transition: Transition): void {
   }
 }
 
+function leaveOrigin(transition: Transition): void {
+  transition.state.groundOrigin = null;
+  transition.state.reopenDeadlineMs = null;
+  discardRoadMovement(transition);
+}
+
+/** A phone that reappears on another airfield is about to fly rather than on its way home. */
+function relocateOrigin(transition: Transition, sample: Sample): void {
+  const { state } = transition;
+  if (!state.groundOrigin || getDistanceNm(state.groundOrigin, sample) <= MAX_AIRFIELD_EXTENT_NM) return;
+  if (isOnAirfield(getSurroundings(transition, sample))) leaveOrigin(transition);
+}
+
 /** Recognises that the phone travels on the ground outside an airfield, until it is parked again. */
-export function updateRoadTravel(transition: Transition, sample: Sample): void {
+export function updateRoadTravel(transition: Transition, sample: Sample, isAfterGap: boolean): void {
   const { state, settings } = transition;
+  if (isAfterGap) relocateOrigin(transition, sample);
   const { groundOrigin } = state;
   if (groundOrigin && hasLeftOrigin(transition, sample, getDistanceNm(groundOrigin, sample))) {
     state.isOnRoad = true;
-    state.groundOrigin = null;
-    state.reopenDeadlineMs = null;
-    discardRoadMovement(transition);
+    leaveOrigin(transition);
     // A drive that began elsewhere may be the way to the airfield.
     if (groundOrigin.isAirfield) requestStop(transition, 'left-by-road');
   } else if (state.isOnRoad) {
