@@ -1,0 +1,20 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Locator } from '@playwright/test';
+
+/** Presses `button` and answers the file picker that it opens. */
+export async function chooseFile(
+  button: Locator,
+  name: string,
+  content: string | Uint8Array,
+  mimeType = 'application/octet-stream',
+) {
+  const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
+  await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
+/** Presses `button` and returns the file that it passes to the share sheet, which is a download in a browser. */
+export async function receiveSharedFile(button: Locator) {
+  const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
+}
