@@ -1,0 +1,17 @@
+import type { Aircraft } from '../aircraft/aircraft';
+import type { Airfield } from '../airfields/airfield';
+import type { Checklist } from '../checklists/checklist';
+import type { Flight } from '../logbook/flight';
+import type { Settings } from '../settings/settings';
+
+/** The pilot's records, on the phone or in a backup. Photos and tracks are files that they refer to. */
+export interface BackupData {
+  settings: Settings;
+  aircraft: readonly Aircraft[];
+  /** Includes the checklists of an aircraft whose own record is unreadable. */
+  checklistsByAircraftId: ReadonlyMap<string, readonly Checklist[]>;
+  userAirfields: readonly Airfield[];
+  flights: readonly Flight[];
+  /** Stored lines that are not valid records, by the name of their storage document. */
+  unreadableLinesByDocument: ReadonlyMap<string, readonly string[]>;
+}

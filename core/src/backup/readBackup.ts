@@ -1,0 +1,117 @@
+import { z } from 'zod';
+
+import { DEFAULT_SETTINGS } from '../settings/settings';
+import { getMonth } from '../time/calendarDate';
+import type { BackupData } from './backupData';
+import { createDamagedBackupError } from './backupErrors';
+import { BACKUP_RECORD_SCHEMAS, isBackupFilePath, RECORDS_ENTRY_PATTERN } from './backupFormat';
+import { assertWithinLimit, createLimitCounter } from './backupLimits';
+import { groupItems } from './groupItems';
+import { parseEntryValue, readBackupIndex, readJsonEntry } from './readBackupIndex';
+import { readZipEntry } from './zip/readZipEntry';
+import type { ByteSource, ZipEntry } from './zip/zipDirectory';
+
+/** A backup whose every entry has been verified. Photos and tracks stay in the archive until they are read. */
+export interface Backup {
+  createdAt: string;
+  data: BackupData;
+  filePaths: string[];
+  readFile(path: string): Promise<Uint8Array>;
+}
+
+type RecordKind = keyof typeof BACKUP_RECORD_SCHEMAS;
+
+/** The records of each entry, by the aircraft id or month in its name. An entry without one has the key ''. */
+type RecordsByKind = { [Kind in RecordKind]: Map<string, z.infer<(typeof BACKUP_RECORD_SCHEMAS)[Kind]>[]> };
+
+async function readRecords(
+  source: ByteSource,
+  entries: readonly [name: string, entry: ZipEntry][],
+  completeEntry: () => Promise<void>,
+): Promise<RecordsByKind> {
+  assertWithinLimit('documentCount', entries.length);
+  assertWithinLimit(
+    'recordsSize',
+    entries.reduce((sum, [, { size }]) => sum + size, 0),
+  );
+  const addRecordCount = createLimitCounter('recordCount');
+  const records = {
+    settings: new Map(),
+    aircraft: new Map(),
+    airfields: new Map(),
+    checklists: new Map(),
+    flights: new Map(),
+    unreadable: new Map(),
+  };
+  for (const [name, entry] of entries) {
+    const documentName = RECORDS_ENTRY_PATTERN.exec(name)?.[1];
+    if (!documentName) throw createDamagedBackupError(`${name} does not belong in a backup`);
+    const [kind, key = ''] = documentName.split('/') as [RecordKind, string?];
+    const values = parseEntryValue(name, await readJsonEntry(source, entry), z.array(z.unknown()));
+    addRecordCount(values.length);
+    records[kind].set(
+      key,
+      values.map((value) => parseEntryValue<unknown>(name, value, BACKUP_RECORD_SCHEMAS[kind])),
+    );
+    await completeEntry();
+  }
+  return records;
+}
+
+function createBackupData(records: RecordsByKind): BackupData {
+  const unreadableRecords = groupItems(records.unreadable.get('') ?? [], ({ documentName }) => documentName);
+  return {
+    settings: records.settings.get('')?.[0] ?? DEFAULT_SETTINGS,
+    aircraft: records.aircraft.get('') ?? [],
+    checklistsByAircraftId: records.checklists,
+    userAirfields: records.airfields.get('') ?? [],
+    flights: [...records.flights.values()].flat(),
+    unreadableLinesByDocument: new Map(
+      [...unreadableRecords].map(([documentName, group]) => [documentName, group.map(({ line }) => line)]),
+    ),
+  };
+}
+
+function validateBackupData(data: BackupData): void {
+  assertWithinLimit('documentCount', new Set(data.flights.map(({ date }) => getMonth(date))).size);
+  assertWithinLimit('documentCount', data.unreadableLinesByDocument.size);
+  for (const records of [
+    data.aircraft,
+    data.userAirfields,
+    data.flights,
+    ...data.checklistsByAircraftId.values(),
+  ]) {
+    if (new Set(records.map(({ id }) => id)).size < records.length) {
+      throw createDamagedBackupError('it contains a record twice');
+    }
+  }
+}
+
+/** Reads the records and verifies every file. Throws an InputError with the reason if anything is wrong. */
+export async function readBackup(
+  source: ByteSource,
+  reportProgress?: (fraction: number) => Promise<void>,
+): Promise<Backup> {
+  const { createdAt, entriesByName } = await readBackupIndex(source);
+  const fileEntries = new Map([...entriesByName].filter(([name]) => isBackupFilePath(name)));
+  const recordsEntries = [...entriesByName].filter(([name]) => !fileEntries.has(name));
+  let completedCount = 0;
+  const completeEntry = async (): Promise<void> => reportProgress?.(++completedCount / entriesByName.size);
+
+  const data = createBackupData(await readRecords(source, recordsEntries, completeEntry));
+  validateBackupData(data);
+  for (const entry of fileEntries.values()) {
+    await readZipEntry(source, entry);
+    await completeEntry();
+  }
+  return {
+    createdAt,
+    data,
+    filePaths: [...fileEntries.keys()],
+    async readFile(path) {
+      const entry = fileEntries.get(path);
+      if (!entry) throw new RangeError(`path must be one of filePaths, got ${JSON.stringify(path)}`);
+      return readZipEntry(source, entry);
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import isEqual from 'fast-deep-equal';
+
+import { hasStartingTotals } from '../../logbook/formats/importPlan';
+import type { StartingTotals } from '../../logbook/totals';
+import { DEFAULT_SETTINGS, type Settings } from '../../settings/settings';
+import { formatCount } from '../../text/formatCount';
+import { type DurationFormat, formatDuration } from '../../time/duration';
+import type { BackupData } from '../backupData';
+import { describeChangedFields, type FieldLabels } from './differenceText';
+import type { DataSource, MergeContext } from './mergeContext';
+
+const SETTINGS_LABELS: FieldLabels<Settings> = {
+  units: ['units'],
+  checkmarks: ['checkmarksEnabled'],
+  'reading aloud': ['readAloudEnabled'],
+  appearance: ['appearance'],
+  'tank timer': ['timerMode', 'timerIntervalMinutes', 'firstSwitchMinutes', 'timerForcedOn'],
+  'moving map': ['movingMapAppId', 'movingMapCustomUrl'],
+  'flight detection': ['detectionOverrides'],
+  'home e-mail': ['homeEmail'],
+  'starting totals': ['baseFlightMinutes', 'baseBlockMinutes', 'baseLandingCount'],
+  'time format': ['timeReference', 'durationFormat'],
+  'recency rules': ['recencyRules'],
+};
+
+export function describeChangedSettings(first: Settings, second: Settings): string {
+  return describeChangedFields(first, second, SETTINGS_LABELS);
+}
+
+function getStartingTotals({ settings }: BackupData): StartingTotals {
+  const { baseFlightMinutes, baseBlockMinutes, baseLandingCount } = settings;
+  return { baseFlightMinutes, baseBlockMinutes, baseLandingCount };
+}
+
+function describeStartingTotals(totals: StartingTotals, format: DurationFormat): string {
+  if (!hasStartingTotals(totals)) return 'none';
+  return [
+    `${formatDuration(totals.baseFlightMinutes, format)} flight`,
+    `${formatDuration(totals.baseBlockMinutes, format)} block`,
+    formatCount(totals.baseLandingCount, 'landing'),
+  ].join(', ');
+}
+
+/** An empty log begins after every other. */
+function getFirstDate({ flights }: BackupData): string {
+  return flights.reduce((firstDate, { date }) => (date < firstDate ? date : firstDate), '9999-12-31');
+}
+
+/**
+ * Starting totals cover the time before a log's first entry, so those of the log that begins earlier apply.
+ * The others typically include that log's flights, as when they were copied from the old phone's grand totals.
+ */
+function getDefaultTotalsSource(phone: BackupData, backup: BackupData, context: MergeContext): DataSource {
+  const phoneDate = getFirstDate(phone);
+  const backupDate = getFirstDate(backup);
+  const isPhoneUnset = !context.hasCommonHistory && !hasStartingTotals(phone.settings);
+  if (isPhoneUnset && (backupDate === phoneDate || backup.flights.length === 0)) return 'backup';
+  return backupDate < phoneDate ? 'backup' : 'phone';
+}
+
+function mergeStartingTotals(phone: BackupData, backup: BackupData, context: MergeContext): StartingTotals {
+  const totals = { phone: getStartingTotals(phone), backup: getStartingTotals(backup) };
+  const isLogEmpty = phone.flights.length === 0 && !hasStartingTotals(totals.phone);
+  if (isEqual(totals.phone, totals.backup) || (isLogEmpty && !context.hasCommonHistory)) return totals.backup;
+  const { durationFormat } = phone.settings;
+  const details = [
+    `This phone: ${describeStartingTotals(totals.phone, durationFormat)}`,
+    `Backup: ${describeStartingTotals(totals.backup, durationFormat)}`,
+    'Choose the totals from before your earliest entry, so that no flight counts twice.',
+  ];
+  const difference = { key: 'starting-totals', title: 'Starting totals', details };
+  return totals[context.resolveDifference(difference, getDefaultTotalsSource(phone, backup, context))];
+}
+
+/** Returns `settings` with the value of `fallback` in each field that is at its default. */
+function fillDefaults(settings: Settings, fallback: Settings): Settings {
+  const changedFields = Object.entries(settings).filter(
+    ([name, value]) => !isEqual(value, DEFAULT_SETTINGS[name as keyof Settings]),
+  );
+  return { ...fallback, ...Object.fromEntries(changedFields) };
+}
+
+export function mergeSettings(phone: BackupData, backup: BackupData, context: MergeContext): Settings {
+  const resolvedFields = {
+    ...mergeStartingTotals(phone, backup, context),
+    lastUsedAircraftId: phone.settings.lastUsedAircraftId ?? backup.settings.lastUsedAircraftId,
+    introductionCompleted: phone.settings.introductionCompleted || backup.settings.introductionCompleted,
+  };
+  // With a common history, a default value can be the pilot's later choice.
+  const createVersion = (settings: Settings, other: Settings): Settings => ({
+    ...(context.hasCommonHistory ? settings : fillDefaults(settings, other)),
+    ...resolvedFields,
+  });
+  const versions = {
+    phone: createVersion(phone.settings, backup.settings),
+    backup: createVersion(backup.settings, phone.settings),
+  };
+  if (isEqual(versions.phone, versions.backup)) return versions.phone;
+  const details = [`Different: ${describeChangedSettings(versions.phone, versions.backup)}`];
+  return versions[context.resolveDifference({ key: 'settings', title: 'Settings', details }, 'phone')];
+}

@@ -1,0 +1,52 @@
+import { normalizeTailNumber } from '../../aircraft/aircraft';
+import type { Flight } from '../../logbook/flight';
+import { getStartTime } from '../../logbook/flightTimes';
+import { MS_PER_MINUTE } from '../../time/units';
+import { groupItems } from '../groupItems';
+
+/** Rounded clock times can make two consecutive flights overlap by this much at each end. */
+const ROUNDING_MARGIN_MS = 3 * MS_PER_MINUTE;
+
+interface FlightInterval {
+  flight: Flight;
+  isCandidate: boolean;
+  startMs: number;
+  endMs: number;
+}
+
+function getIntervals(flights: readonly Flight[], isCandidate: boolean): FlightInterval[] {
+  return flights.flatMap((flight) => {
+    const start = getStartTime(flight);
+    if (start === null) return [];
+    const startMs = Date.parse(start);
+    const endMs = Date.parse(flight.blockOn ?? flight.landing ?? flight.takeOff ?? start);
+    const marginMs = Math.min(ROUNDING_MARGIN_MS, (endMs - startMs) / 2);
+    return { flight, isCandidate, startMs: startMs + marginMs, endMs: endMs - marginMs };
+  });
+}
+
+/** Returns the `candidates` during which one of `others` uses the same aircraft. */
+export function findOverlappingFlights(
+  candidates: readonly Flight[],
+  others: readonly Flight[],
+): Set<Flight> {
+  const overlapping = new Set<Flight>();
+  if (candidates.length === 0 || others.length === 0) return overlapping;
+  const intervals = [...getIntervals(candidates, true), ...getIntervals(others, false)];
+  intervals.sort((first, second) => first.startMs - second.startMs);
+  for (const group of groupItems(intervals, ({ flight }) =>
+    normalizeTailNumber(flight.tailNumber),
+  ).values()) {
+    let previousEndMs = -Infinity;
+    for (const { flight, isCandidate, startMs, endMs } of group) {
+      if (!isCandidate) previousEndMs = Math.max(previousEndMs, endMs);
+      else if (startMs < previousEndMs) overlapping.add(flight);
+    }
+    let nextStartMs = Infinity;
+    for (const { flight, isCandidate, startMs, endMs } of group.reverse()) {
+      if (!isCandidate) nextStartMs = startMs;
+      else if (nextStartMs < endMs) overlapping.add(flight);
+    }
+  }
+  return overlapping;
+}

@@ -1,0 +1,82 @@
+import { compactFlight } from '../logbook/compactFlight';
+import { getMonth } from '../time/calendarDate';
+import type { BackupData } from './backupData';
+import { BACKUP_FORMAT_VERSION, INDEX_ENTRY_NAME, isBackupFilePath } from './backupFormat';
+import { createLimitCounter } from './backupLimits';
+import { groupItems } from './groupItems';
+import { createZipWriter } from './zip/zipWriter';
+
+export interface BackupContent {
+  data: BackupData;
+  createdMs: number;
+  filePaths: readonly string[];
+  /** Returns null for a file that no longer exists, which is left out. */
+  readFile(path: string): Promise<Uint8Array | null>;
+}
+
+/** The records are produced on demand, so that no step handles the whole log. */
+type RecordsEntry = [name: string, getRecords: () => readonly unknown[]];
+
+function listRecordsEntries(data: BackupData): RecordsEntry[] {
+  const flightsByMonth = groupItems(data.flights, ({ date }) => getMonth(date));
+  const unreadableRecords = [...data.unreadableLinesByDocument].flatMap(([documentName, lines]) =>
+    lines.map((line) => ({ documentName, line })),
+  );
+  return [
+    ['settings.json', () => [data.settings]],
+    ['aircraft.json', () => data.aircraft],
+    ['airfields.json', () => data.userAirfields],
+    ['unreadable.json', () => unreadableRecords],
+    ...[...data.checklistsByAircraftId].map(([aircraftId, checklists]): RecordsEntry => [
+      `checklists/${aircraftId}.json`,
+      () => checklists,
+    ]),
+    ...[...flightsByMonth].map(([month, flights]): RecordsEntry => [
+      `flights/${month}.json`,
+      () => flights.map(compactFlight),
+    ]),
+  ];
+}
+
+function encodeJson(value: unknown): Uint8Array {
+  return new TextEncoder().encode(JSON.stringify(value));
+}
+
+/** Streams a backup to `writeChunk`, holding one photo or track in memory at a time. */
+export async function writeBackup(
+  { data, createdMs, filePaths, readFile }: BackupContent,
+  writeChunk: (bytes: Uint8Array) => void,
+  reportProgress?: (fraction: number) => Promise<void>,
+): Promise<void> {
+  const zip = createZipWriter(writeChunk, createdMs);
+  const recordsEntries = listRecordsEntries(data);
+  const entryNames: string[] = [];
+  const addEntry = async (name: string, bytes: Uint8Array): Promise<void> => {
+    zip.addEntry(name, bytes, name.startsWith('photos/') ? 'store' : 'deflate');
+    entryNames.push(name);
+    await reportProgress?.(entryNames.length / (recordsEntries.length + filePaths.length));
+  };
+
+  const addDocumentCount = createLimitCounter('documentCount');
+  const addRecordCount = createLimitCounter('recordCount');
+  const addRecordsSize = createLimitCounter('recordsSize');
+  for (const [name, getRecords] of recordsEntries) {
+    const records = getRecords();
+    const bytes = encodeJson(records);
+    addDocumentCount(1);
+    addRecordCount(records.length);
+    addRecordsSize(bytes.length);
+    await addEntry(name, bytes);
+  }
+  for (const path of filePaths.filter(isBackupFilePath)) {
+    const bytes = await readFile(path);
+    if (bytes) await addEntry(path, bytes);
+  }
+  const createdAt = new Date(createdMs).toISOString();
+  zip.addEntry(
+    INDEX_ENTRY_NAME,
+    encodeJson({ formatVersion: BACKUP_FORMAT_VERSION, createdAt, entryNames }),
+    'deflate',
+  );
+  zip.finishArchive();
+}
