@@ -1,0 +1,105 @@
+import type { RestoreChoices } from '@chockmark/core/backup/restore/mergeContext';
+import { getLogTotals, planRestore } from '@chockmark/core/backup/restore/restorePlan';
+import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { AppButton } from '../../../components/AppButton';
+import { Banner } from '../../../components/Banner';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { ProgressDialog } from '../../../components/modals/ProgressDialog';
+import { ListRow } from '../../../components/rows/ListRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { Screen } from '../../../components/screen/Screen';
+import { showSnackbar } from '../../../components/screen/snackbarStore';
+import { Section } from '../../../components/Section';
+import { TotalsCards } from '../../../components/TotalsCards';
+import { useProgressAction } from '../../../hooks/useProgressAction';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { type OpenedBackup, restoreBackup } from '../services/restoreBackup';
+import { getSummaryRows } from '../services/restoreSummary';
+import { DifferenceCard } from './DifferenceCard';
+
+interface RestorePreviewProps {
+  openedBackup: OpenedBackup;
+  onClose: () => void;
+}
+
+export function RestorePreview({
+  openedBackup,
+
+  onClose,
+}: RestorePreviewProps): ReactElement {
+  const runtime = useRuntime();
+  const { clock } = runtime.services;
+  const [choices, setChoices] = useState<RestoreChoices>({});
+  const plan = useMemo(() => planRestore(openedBackup.comparison, choices), [openedBackup, choices]);
+  const totals = useMemo(() => getLogTotals(plan.result), [plan]);
+  const rows = useMemo(() => getSummaryRows(openedBackup, plan), [openedBackup, plan]);
+  const hasChanges = plan.hasChanges || openedBackup.recoverableFileCount > 0;
+  const createdMs = Date.parse(openedBackup.backup.createdAt);
+  const restoreAction = useProgressAction(async (reportProgress) => {
+    await restoreBackup(runtime, openedBackup, plan, reportProgress);
+    onClose();
+    showSnackbar('Backup restored');
+  });
+  return (
+    <Screen
+      title="Restore"
+      subtitle={`Backup of ${formatDate(getDateAt(createdMs, clock.getUtcOffsetMinutes(createdMs)))}`}
+      footer={
+        <>
+          {restoreAction.errorMessage && <Banner tone="error" message={restoreAction.errorMessage} />}
+          <ButtonRow>
+            <AppButton
+              variant="outlined"
+              label="Cancel"
+              disabled={restoreAction.isRunning}
+              onPress={onClose}
+            />
+            <AppButton
+              label="Restore"
+              disabled={!hasChanges}
+              isBusy={restoreAction.isRunning}
+              onPress={restoreAction.run}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      {plan.differences.length > 0 ? (
+        <Section title="Different in the backup">
+          {plan.differences.map((difference) => (
+            <DifferenceCard
+              key={difference.key}
+              difference={difference}
+              onSelect={(source) => setChoices({ ...choices, [difference.key]: source })}
+            />
+          ))}
+        </Section>
+      ) : (
+        <Banner
+          tone="success"
+          title={hasChanges ? 'The backup is intact' : 'Nothing to restore'}
+          message={
+            hasChanges
+              ? 'Restoring it only adds to this phone.'
+              : 'This phone already has everything in the backup.'
+          }
+        />
+      )}
+      <Section title="What is added and kept">
+        <RowGroup>
+          {rows.map((row) => (
+            <ListRow key={row.title} role="group" aria-label={row.title} {...row} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Section title="Totals after restoring">
+        <TotalsCards totals={totals} />
+      </Section>
+      {restoreAction.fraction !== null && (
+        <ProgressDialog title="Restoring" fraction={restoreAction.fraction} onCancel={restoreAction.cancel} />
+      )}
+    </Screen>
+  );
+}

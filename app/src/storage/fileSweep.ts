@@ -1,0 +1,77 @@
+import { MS_PER_DAY, MS_PER_SECOND } from '@chockmark/core/time/units';
+
+import { DOCUMENT_NAMES } from '../constants/storageKeys';
+import type { AppServices } from '../services/appServices';
+import { logServiceFailure } from '../services/logServiceFailure';
+import { createProgressReporter } from '../utils/progress';
+import { selectAircraftList } from './aircraftRepository';
+import type { Database, DatabaseState } from './database';
+import { readFlights } from './flightRepository';
+import { readAllRecords } from './snapshot';
+import { createNeededFilePredicate, listStoredFiles, removeFiles } from './storedFiles';
+
+export const FILE_SWEEP_DELAY_MS = 10 * MS_PER_SECOND;
+/** A sweep reads the whole log, which is too expensive for every launch. */
+export const FILE_SWEEP_INTERVAL_MS = 7 * MS_PER_DAY;
+
+const FILE_SWEEP_TIME_KEY = 'chockmark:file-sweep-time';
+
+type SweepServices = Pick<AppServices, 'clock' | 'fileStore' | 'keyValueStore'>;
+
+/** An undo does not outlive the process, so none is pending while no entry or aircraft has changed since launch. */
+function isSweepAllowed(state: DatabaseState, launchState: DatabaseState): boolean {
+  return (
+    state.subtotals === launchState.subtotals &&
+    selectAircraftList(state) === selectAircraftList(launchState) &&
+    !state.contents[DOCUMENT_NAMES.run]?.records.length
+  );
+}
+
+function waitForDuration(clock: SweepServices['clock'], durationMs: number): Promise<void> {
+  const endMs = clock.getNowMs() + durationMs;
+  return new Promise((resolve) => {
+    const unsubscribe = clock.subscribeToTicks(() => {
+      if (clock.getNowMs() < endMs) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+async function sweepFiles(
+  database: Database,
+  { clock, fileStore, keyValueStore }: SweepServices,
+): Promise<void> {
+  const launchState = database.store.getState();
+  await waitForDuration(clock, FILE_SWEEP_DELAY_MS);
+  const elapsedMs = clock.getNowMs() - Number(await keyValueStore.getItem(FILE_SWEEP_TIME_KEY));
+  if (Math.abs(elapsedMs) < FILE_SWEEP_INTERVAL_MS || !isSweepAllowed(database.store.getState(), launchState))
+    return;
+
+  const paths = await listStoredFiles(fileStore);
+  if (paths.length === 0) return;
+  // An operation that has just written one of `paths` commits meanwhile, which cancels the sweep.
+  await waitForDuration(clock, FILE_SWEEP_DELAY_MS);
+  await readFlights(
+    database,
+    undefined,
+    createProgressReporter(() => undefined),
+  );
+  await database.runTransaction(async (transaction) => {
+    if (!isSweepAllowed(database.store.getState(), launchState)) return;
+    const isNeeded = createNeededFilePredicate(await readAllRecords(transaction));
+    await removeFiles(
+      fileStore,
+      paths.filter((path) => !isNeeded(path)),
+    );
+    await keyValueStore.setItem(FILE_SWEEP_TIME_KEY, String(clock.getNowMs()));
+  });
+}
+
+/**
+ * Removes the photos and tracks that earlier launches left without a record, well after this launch.
+ * Call it as soon as `database` is open. Never rejects.
+ */
+export function scheduleFileSweep(database: Database, services: SweepServices): Promise<void> {
+  return sweepFiles(database, services).catch((error: unknown) => logServiceFailure('sweepFiles', error));
+}
