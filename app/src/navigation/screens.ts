@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { AircraftEditorScreen } from '../features/aircraft/screens/AircraftEditorScreen';
 import { AircraftListScreen } from '../features/aircraft/screens/AircraftListScreen';
+import { BackupScreen } from '../features/backup/screens/BackupScreen';
 import { ChecklistEditorScreen } from '../features/checklists/screens/ChecklistEditorScreen';
 import { ChecklistImportScreen } from '../features/checklists/screens/ChecklistImportScreen';
 import { ChecklistLibraryScreen } from '../features/checklists/screens/ChecklistLibraryScreen';
@@ -32,6 +33,7 @@ export const STACK_SCREENS: {
 } = {
   About: AboutScreen,
   AircraftEditor: AircraftEditorScreen,
+  Backup: BackupScreen,
   ChecklistEditor: ChecklistEditorScreen,
   ChecklistImport: ChecklistImportScreen,
   ChecklistLibrary: ChecklistLibraryScreen,
