@@ -4,13 +4,14 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppButton } from '../../../components/AppButton';
 import { Banner } from '../../../components/Banner';
 import { RadioGroup } from '../../../components/rows/RadioGroup';
 import { ContentColumn } from '../../../components/screen/ContentColumn';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useAircraft, useAircraftList } from '../../../storage/hooks';
-import { CARD_GAP, GUTTER } from '../../../theme/layout';
+import { CARD_GAP, COCKPIT_TOUCH_SIZE, GUTTER } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/theme';
 import { EmergencyChecklist } from '../components/EmergencyChecklist';
 import { EmergencyHeader } from '../components/EmergencyHeader';
@@ -34,7 +35,7 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
   const aircraft = useAircraft(aircraftId);
   const { checklists, genericTemplateLabel } = useEmergencyScenarios(aircraft);
 
-  const goBack = (): void => (page.type === 'picker' ? closeEmergency() : setPage(PICKER_PAGE));
+  const goBack = (): void => (page.type === 'aircraft-choice' ? setPage(PICKER_PAGE) : closeEmergency());
   const selectAircraft = (id: string): void => {
     setAircraftId(id);
     setPage(PICKER_PAGE);
@@ -43,7 +44,7 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
   useEffect(() => wakeLock.acquireLock(), [wakeLock]);
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <EmergencyHeader
         title={page.type === 'checklist' ? page.checklist.title : 'Emergency'}
         subtitle={aircraft ? getAircraftLabel(aircraft) : 'No aircraft selected'}
@@ -55,7 +56,7 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
         }
       />
       <ScrollView key={page.type} tabIndex={0}>
-        <ContentColumn style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
+        <ContentColumn style={styles.content}>
           <NearestAirfieldCard />
           {genericTemplateLabel && (
             <Banner
@@ -81,11 +82,23 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
           )}
         </ContentColumn>
       </ScrollView>
+      {page.type === 'checklist' && (
+        <ContentColumn>
+          <AppButton
+            variant="secondary"
+            icon="view-grid-outline"
+            label="All emergencies"
+            onPress={() => setPage(PICKER_PAGE)}
+            style={styles.pickerButton}
+          />
+        </ContentColumn>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
-  content: { gap: CARD_GAP, paddingTop: GUTTER },
+  content: { gap: CARD_GAP, paddingVertical: GUTTER },
+  pickerButton: { minHeight: COCKPIT_TOUCH_SIZE, marginVertical: 8 },
 }));
