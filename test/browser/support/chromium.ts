@@ -12,5 +12,6 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       `Chromium was not found (tried ${candidates.join(', ')}). Install it, or set CHROMIUM_PATH to its executable.`,
     );
   }
-  return { executablePath };
+  // Phones do not hint fonts, and hinting changes the width of text.
+  return { executablePath, args: ['--font-render-hinting=none'] };
 }

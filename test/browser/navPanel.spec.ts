@@ -1,0 +1,140 @@
+import { getDestination } from '@chockmark/core/geo/position';
+import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
+
+import { EDMA } from '../scenarios/scenarioAirfields';
+import {
+  expect,
+  getField,
+  getGroup,
+  launchApp,
+  openTab,
+  pressButton,
+  relaunchApp,
+  test,
+} from './support/app';
+import { callSimulator } from './support/simulator';
+
+/** Flies due east at 100 kt and 3,150 ft, and stops the clock 2 nm east of Augsburg. */
+async function flyEastOfAugsburg(page) {
+  const fixes = Array.from({ length: 60 }, (_, index) => ({
+    ...getDestination(EDMA, 90, 2 + ((index - 2) * 100) / 3600),
+    timestamp: index * 1000,
+    altitudeM: 3150 * METERS_PER_FOOT,
+    speedMps: 100 * MPS_PER_KT,
+    courseDegTrue: 90,
+    hAccM: 5,
+    vAccM: 8,
+  }));
+  await callSimulator(page, 'loadFixes', fixes);
+  await openTab(page, 'Nav');
+  await expect.poll(() => getLocationMode(page)).toBe('foreground');
+  await callSimulator(page, 'advance', 3000);
+}
+
+async function getLocationMode(page) {
+  return (await callSimulator(page, 'getState')).locationMode;
+}
+
+test('shows every value without a flight, and uses GPS only while visible', async ({ page }) => {
+  await launchApp(page);
+  await flyEastOfAugsburg(page);
+  await expect(getGroup(page, 'Nearest airfield')).toContainText('EDMA · Augsburg');
+  await expect(getGroup(page, 'magnetic')).toContainText('266°');
+  await expect(getGroup(page, 'nm away')).toContainText('2.0');
+  await expect(getGroup(page, 'Ground speed')).toContainText('100 kt');
+  await expect(getGroup(page, 'Magnetic track')).toContainText('086°');
+  await expect(getGroup(page, 'GPS altitude')).toContainText('3,150 ft MSL');
+  await expect(page.getByText('GPS ±5 m · vertical ±8 m')).toBeVisible();
+
+  await openTab(page, 'Settings');
+  await expect.poll(() => getLocationMode(page)).toBe('off');
+  await page.getByRole('radio', { name: 'Statute' }).click();
+  await openTab(page, 'Nav');
+  await expect(getGroup(page, 'sm away')).toContainText('2.3');
+  await expect(getGroup(page, 'Ground speed')).toContainText('115 mph');
+});
+
+test('acceptance check 9: kilometres give distance in km and speed in km/h', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Kilometres' }).click();
+  await flyEastOfAugsburg(page);
+  await expect(getGroup(page, 'km away')).toContainText('3.7');
+  await expect(getGroup(page, 'Ground speed')).toContainText('185 km/h');
+});
+
+test('greys inaccurate values, drops stale ones, and explains missing access', async ({ page }) => {
+  await launchApp(page);
+  await flyEastOfAugsburg(page);
+  await expect(page.getByText('100 kt')).toHaveCSS('color', 'rgb(31, 41, 55)');
+  await callSimulator(page, 'setSwitches', { isAccuracyPoor: true });
+  await callSimulator(page, 'advance', 1000);
+  await expect(page.getByText('Poor GPS accuracy')).toBeVisible();
+  await expect(page.getByText('100 kt')).toHaveCSS('color', 'rgb(107, 114, 128)');
+
+  await callSimulator(page, 'setSwitches', { isGpsLost: true });
+  await callSimulator(page, 'advance', 20_000);
+  await expect(getGroup(page, 'Nearest airfield')).toContainText('Waiting for GPS');
+  await expect(getGroup(page, 'Ground speed')).toContainText('– kt');
+
+  await callSimulator(page, 'setSwitches', { locationAccess: 'approximate' });
+  await expect(page.getByText('Precise location is off')).toBeVisible();
+  await pressButton(page, 'Open settings');
+  expect((await callSimulator(page, 'getState')).openedLinks).toEqual(['app-settings:']);
+});
+
+test('opens the chosen moving map without a route, and reports a missing app', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Nav');
+  await pressButton(page, 'Open in moving map');
+  await page.getByRole('radio', { name: 'ForeFlight' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Open in moving map');
+
+  await callSimulator(page, 'setSwitches', { isMovingMapInstalled: false });
+  await pressButton(page, 'Open in moving map');
+  await expect(page.getByText('ForeFlight is not installed.')).toBeVisible();
+
+  await callSimulator(page, 'setSwitches', { isMovingMapInstalled: true });
+  await pressButton(page, 'Choose app');
+  await page.getByRole('radio', { name: 'Custom link' }).click();
+  await getField(page, 'Link').fill('my map');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('Enter the link');
+  await getField(page, 'Link').fill(' mymap:// ');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Open in moving map');
+  expect((await callSimulator(page, 'getState')).openedLinks).toEqual(['foreflightmobile://', 'mymap://']);
+});
+
+test('validates, edits and restores a user airfield, which becomes the nearest one', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'My airfields');
+  await pressButton(page, 'Add airfield');
+  await getField(page, 'Code').fill('zzzz');
+  await getField(page, 'Name').fill('Farm');
+  await getField(page, 'Latitude').fill('91');
+  await getField(page, 'Longitude').fill('10,99');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText(['ZZZZ is reserved', '90']);
+  await getField(page, 'Code').fill('farm1');
+  await getField(page, 'Latitude').fill('48 25 30 N');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Edit FARM1');
+  await getField(page, 'Name').fill('North Farm');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Delete FARM1');
+  await pressButton(page, 'Undo');
+  await expect(page.getByText('FARM1 North Farm')).toBeVisible();
+
+  await relaunchApp(page);
+  await flyEastOfAugsburg(page);
+  await expect(getGroup(page, 'Nearest airfield')).toContainText('FARM1 · North Farm');
+  await pressButton(page, 'Emergency');
+  await expect(getGroup(page, 'Nearest airfield')).toContainText('FARM1 North Farm');
+  await pressButton(page, 'Engine fire');
+  await expect(getGroup(page, 'Nearest airfield')).toContainText('FARM1 North Farm');
+});
