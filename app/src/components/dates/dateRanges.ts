@@ -16,7 +16,7 @@ export interface DateRangePreset {
   range: DateRange;
 }
 
-function getMonthRange(month: string): DateRange {
+export function getMonthRange(month: string): DateRange {
   return { firstDate: `${month}-01`, lastDate: getLastDateOfMonth(month) };
 }
 

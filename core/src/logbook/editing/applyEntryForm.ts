@@ -7,7 +7,6 @@ import {
   getDisplayOffsetMinutes,
 } from '../displayedTimes';
 import type { Flight } from '../flight';
-import { getStartTime } from '../flightTimes';
 import {
   createEntryForm,
   type EntryContext,
@@ -23,6 +22,8 @@ import { clearResolvedReasons, confirmReviewReasons } from './review';
 import { getEventCounts, synchronizeEvents } from './runwayEvents';
 import { findTimeOrderError } from './timeOrder';
 import { parseTypedDate } from './typedDate';
+
+const MISSING_TAIL_NUMBER_MESSAGE = 'Enter the tail number.';
 
 export interface EntryFormResult {
   /** With errors, this is only a preview in which each unreadable field is empty. */
@@ -45,7 +46,7 @@ function applyAircraft(reader: FormReader, flight: Flight, { aircraftList }: Ent
       ? { ...flight, aircraftClass: flight.aircraftClass ?? typedDescription.aircraftClass }
       : { ...flight, ...typedDescription };
   }
-  if (tailNumber === '') reader.rejectField('tailNumber', 'Enter the tail number.');
+  if (tailNumber === '') reader.rejectField('tailNumber', MISSING_TAIL_NUMBER_MESSAGE);
   const snapshot = ownAircraft
     ? createAircraftSnapshot(ownAircraft)
     : { ...typedDescription, aircraftId: null, tailNumber, tailwheel: false };
@@ -114,11 +115,12 @@ export function applyEntryForm(flight: Flight, form: EntryForm, context: EntryCo
   return { ...result, errors: Object.fromEntries(newErrorEntries) };
 }
 
-/** Returns an error for each value without which `flight` cannot be added to the log. */
-export function validateNewEntry(flight: Flight): EntryErrors {
-  const errors: EntryErrors = {};
-  if (flight.tailNumber === '') errors.tailNumber = 'Enter the tail number.';
-  if ((getStartTime(flight) ?? flight.manualBlockMinutes ?? flight.manualFlightMinutes) === null)
-    errors.blockOff = 'Enter the times, or a block or flight time below.';
-  return errors;
+/** Returns an error for each value without which `form` cannot be added to the log. */
+export function validateNewEntry(form: EntryForm): EntryErrors {
+  const reader = new FormReader(form);
+  const timeFields = [...CLOCK_TIME_FIELDS, 'manualBlockMinutes', 'manualFlightMinutes'] as const;
+  if (reader.readText('tailNumber') === '') reader.rejectField('tailNumber', MISSING_TAIL_NUMBER_MESSAGE);
+  if (timeFields.every((field) => reader.readText(field) === ''))
+    reader.rejectField('blockOff', 'Enter the times, or a block or flight time below.');
+  return reader.errors;
 }

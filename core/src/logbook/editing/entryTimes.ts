@@ -3,6 +3,7 @@ import { DEFAULT_MAX_ROLLOVER_MINUTES, formatClockTime, resolveClockTimes } from
 import { getElapsedMinutes } from '../../time/duration';
 import { parseClockTime } from '../../time/parseClockTime';
 import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE } from '../../time/units';
+import type { TrackPoint } from '../../tracks/trackPoints';
 import {
   CLOCK_TIME_FIELDS,
   type ClockTimeField,
@@ -156,4 +157,10 @@ export function shiftRecordedTimes(flight: Flight, timeShiftMs: number): Flight 
       end: interval.end && shiftInstant(interval.end),
     },
   };
+}
+
+export function shiftTrackPoints(points: readonly TrackPoint[], timeShiftMs: number): readonly TrackPoint[] {
+  return timeShiftMs === 0
+    ? points
+    : points.map((point) => ({ ...point, timestamp: point.timestamp + timeShiftMs }));
 }

@@ -3,6 +3,7 @@
  * the entries; files that no entry refers to are removed on a later launch.
  */
 import { InputError } from '@chockmark/core/errors';
+import { shiftTrackPoints } from '@chockmark/core/logbook/editing/entryTimes';
 import { mergeFlights, type MergeOptions, orderForMerge } from '@chockmark/core/logbook/editing/mergeFlights';
 import { splitFlight } from '@chockmark/core/logbook/editing/splitFlight';
 import { type Flight, groundPositionSchema } from '@chockmark/core/logbook/flight';
@@ -52,8 +53,7 @@ export async function saveEntry(
   { database, services }: EntryRuntime,
   { stored, flight, timeShiftMs = 0 }: EditedEntry,
 ): Promise<Flight> {
-  const storedPoints = (await readTrack(services, flight.trackPath)) ?? [];
-  const points = storedPoints.map((point) => ({ ...point, timestamp: point.timestamp + timeShiftMs }));
+  const points = shiftTrackPoints((await readTrack(services, flight.trackPath)) ?? [], timeShiftMs);
   const trackPath = timeShiftMs === 0 ? flight.trackPath : await createTrackFile(services, points);
   const saved = applyNightCalculation({ ...flight, trackPath }, points);
   await database.runTransaction((transaction) =>

@@ -1,0 +1,106 @@
+import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
+import { type Flight, needsReview } from '@chockmark/core/logbook/flight';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+import type { ReactElement } from 'react';
+
+import { AppButton } from '../../../../components/AppButton';
+import { AppText } from '../../../../components/AppText';
+import { Banner } from '../../../../components/Banner';
+import { ButtonRow } from '../../../../components/ButtonRow';
+import { Card } from '../../../../components/Card';
+import { TextField } from '../../../../components/forms/TextField';
+import { ListRow } from '../../../../components/rows/ListRow';
+import { RowGroup } from '../../../../components/rows/RowGroup';
+import { Screen } from '../../../../components/screen/Screen';
+import { Section } from '../../../../components/Section';
+import { useEntryActions } from '../../hooks/useEntryActions';
+import { useEntryEditor } from '../../hooks/useEntryEditor';
+import { formatRouteEnds } from '../../services/entryText';
+import { EntryStats } from '../EntryStats';
+import { AltitudeCard, GroundTrackCard } from '../track/TrackCards';
+import { DateAndAircraftRows } from './DateAndAircraftRows';
+import { EventRows } from './EventRows';
+import { LogbookDetailsSection } from './LogbookDetailsSection';
+import { ReviewSection } from './ReviewSection';
+import { RouteRows } from './RouteRows';
+import { TimesSection } from './TimesSection';
+import { TotalsSection } from './TotalsSection';
+
+const MAX_REMARKS_LENGTH = 4000;
+
+export function EntryEditorForm({ original, isNew }: { original: Flight; isNew: boolean }): ReactElement {
+  const editor = useEntryEditor(original, isNew);
+  const actions = useEntryActions(editor);
+  const { flight, trackPoints } = editor;
+  const hasTrack = trackPoints.length > 1;
+  const dateText = formatDate(getDisplayedDate(flight, editor.context.timeReference));
+
+  const footer = (
+    <>
+      {actions.errorMessage && <Banner tone="error" message={actions.errorMessage} />}
+      {Object.keys(editor.visibleErrors).length > 0 && (
+        <AppText variant="captionStrong" color="errorText" align="center">
+          Not saved. Correct the marked fields.
+        </AppText>
+      )}
+      <ButtonRow>
+        {!isNew && (
+          <AppButton variant="secondary" icon="email-outline" label="Send" onPress={actions.sendEntry} />
+        )}
+        <AppButton label="Save" isBusy={actions.isRunning} onPress={actions.saveAndClose} />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Screen
+      title={isNew ? 'New entry' : formatRouteEnds(flight)}
+      subtitle={[dateText, flight.tailNumber].filter(Boolean).join(' · ')}
+      footer={footer}
+    >
+      <EntryStats flight={flight} />
+      {needsReview(original) && <ReviewSection editor={editor} />}
+      {hasTrack && <AltitudeCard flight={flight} trackPoints={trackPoints} />}
+      {isNew && <DateAndAircraftRows editor={editor} />}
+      <TimesSection editor={editor} />
+      <RouteRows editor={editor} />
+      {!isNew && <DateAndAircraftRows editor={editor} />}
+      <TotalsSection editor={editor} />
+      <Card>
+        <TextField
+          label="Remarks"
+          multiline
+          maxLength={Math.max(MAX_REMARKS_LENGTH, original.remarks.length)}
+          value={editor.form.remarks}
+          onChangeText={(text) => editor.setText('remarks', text)}
+        />
+      </Card>
+      <LogbookDetailsSection editor={editor} />
+      {(hasTrack || flight.events.length > 0) && (
+        <Section title="Take-offs and landings">
+          {hasTrack && <GroundTrackCard flight={flight} trackPoints={trackPoints} />}
+          {flight.events.length > 0 && <EventRows editor={editor} onSplit={actions.splitAtEvent} />}
+        </Section>
+      )}
+      {!isNew && (
+        <RowGroup>
+          {hasTrack && (
+            <ListRow
+              icon="export-variant"
+              title="Export track as GPX"
+              trailing={null}
+              onPress={actions.exportTrack}
+            />
+          )}
+          <ListRow
+            icon="trash-can-outline"
+            tone="error"
+            title="Delete entry"
+            trailing={null}
+            onPress={actions.deleteEntry}
+          />
+        </RowGroup>
+      )}
+      {actions.discardDialog}
+    </Screen>
+  );
+}

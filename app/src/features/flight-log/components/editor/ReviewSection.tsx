@@ -1,0 +1,108 @@
+import { type ClockTimeField, getDisplayOffsetMinutes } from '@chockmark/core/logbook/displayedTimes';
+import { confirmReviewReasons, findUnnamedEnd } from '@chockmark/core/logbook/editing/review';
+import type { ReviewReason } from '@chockmark/core/logbook/flight';
+import { formatClockTime } from '@chockmark/core/time/clockTime';
+import type { ReactElement } from 'react';
+
+import { AppButton } from '../../../../components/AppButton';
+import { AppText } from '../../../../components/AppText';
+import { ListRow } from '../../../../components/rows/ListRow';
+import { RowGroup } from '../../../../components/rows/RowGroup';
+import { Section } from '../../../../components/Section';
+import type { EntryEditor } from '../../hooks/useEntryEditor';
+import { getReviewLabel } from '../../services/entryText';
+import { SECTION_ACTION_STYLE } from '../sectionActionStyle';
+
+interface ReviewStep {
+  description: string;
+  actionLabel: string;
+  onPress: () => void;
+}
+
+function describeGap({ original, context }: EntryEditor): string {
+  const interval = original.unobservedInterval;
+  if (!interval) return 'It was not recorded.';
+  const formatTime = (instant: string): string =>
+    formatClockTime(instant, getDisplayOffsetMinutes(original, context.timeReference));
+  return interval.end
+    ? `No GPS between ${formatTime(interval.start)} and ${formatTime(interval.end)}.`
+    : `The recording ends at ${formatTime(interval.start)}.`;
+}
+
+function getReviewStep(editor: EntryEditor, reason: ReviewReason): ReviewStep {
+  const addTime = (field: ClockTimeField): ReviewStep => ({
+    description: describeGap(editor),
+    actionLabel: 'Add',
+    onPress: () => editor.focusField(field),
+  });
+  const addAirfield = (description: string, hasPosition: boolean): ReviewStep => ({
+    description,
+    actionLabel: 'Add',
+    onPress: () => editor.setOpenPicker(findUnnamedEnd(editor.flight, hasPosition) ?? null),
+  });
+  const confirmEntry = (description: string): ReviewStep => ({
+    description,
+    actionLabel: 'Confirm',
+    onPress: () => editor.addEdit((flight) => confirmReviewReasons(flight, [reason])),
+  });
+  const steps: Record<ReviewReason, ReviewStep> = {
+    'block-off-unobserved': addTime('blockOff'),
+    'take-off-unobserved': addTime('takeOff'),
+    'landing-unobserved': addTime('landing'),
+    'block-on-unobserved': addTime('blockOn'),
+    'airfield-unobserved': addAirfield('There was no GPS position.', false),
+    'unlisted-airfield': addAirfield('It is not in the database. Its position is filled in.', true),
+    'recording-gap': confirmEntry('A landing during the gap is not counted.'),
+    'doubtful-event': confirmEntry('See the events marked “Unsure” below.'),
+    'incomplete-import': confirmEntry('The imported file did not state everything.'),
+    'aircraft-unconfirmed': {
+      description: `This leg began by itself, as ${editor.original.tailNumber}.`,
+      actionLabel: 'Choose',
+      onPress: () => editor.setOpenPicker('aircraft'),
+    },
+  };
+  return steps[reason];
+}
+
+/** A resolved reason stays in the list, so that the fields below do not move while the pilot types. */
+export function ReviewSection({ editor }: { editor: EntryEditor }): ReactElement {
+  const { original } = editor;
+  const openReasons = editor.flight.reviewReasons;
+  const acceptEntry = (): void => editor.addEdit((flight) => confirmReviewReasons(flight, openReasons));
+  return (
+    <Section
+      title="Needs review"
+      action={
+        <AppButton
+          variant="text"
+          label="Accept as is"
+          disabled={openReasons.length === 0}
+          onPress={acceptEntry}
+          style={SECTION_ACTION_STYLE}
+        />
+      }
+    >
+      <RowGroup>
+        {original.reviewReasons.map((reason) => {
+          const { description, actionLabel, onPress } = getReviewStep(editor, reason);
+          const isOpen = openReasons.includes(reason);
+          return (
+            <ListRow
+              key={reason}
+              icon={isOpen ? 'alert-circle-outline' : 'check'}
+              tone={isOpen ? 'warning' : 'success'}
+              title={getReviewLabel(original, reason)}
+              description={description}
+              onPress={isOpen ? onPress : undefined}
+              trailing={
+                <AppText variant="detailStrong" color={isOpen ? 'link' : 'success'}>
+                  {isOpen ? actionLabel : 'Done'}
+                </AppText>
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

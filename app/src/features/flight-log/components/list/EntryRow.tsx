@@ -1,0 +1,136 @@
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppIcon } from '../../../../components/AppIcon';
+import { AppText } from '../../../../components/AppText';
+import { Badge } from '../../../../components/Badge';
+import { Touchable } from '../../../../components/Touchable';
+import { useAppNavigation } from '../../../../navigation/routes';
+import { useSetting } from '../../../../storage/hooks';
+import { GUTTER, RADII } from '../../../../theme/layout';
+import { createThemedStyles } from '../../../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
+import type { Selection } from '../../hooks/useSelection';
+import {
+  describeEntry,
+  formatKnownDuration,
+  formatRouteEnds,
+  getReviewLabel,
+} from '../../services/entryText';
+
+export interface EntryRowContent {
+  flight: Flight;
+  displayedDate: string;
+  /** The rows of a month form one card, whose corners the first and last row draw. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+interface EntryRowProps extends EntryRowContent, Pick<Selection, 'setSelected'> {
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+}
+
+export const EntryRow = memo(function EntryRow({
+  flight,
+  displayedDate,
+  isFirst,
+  isLast,
+  isSelected,
+  setSelected,
+}: EntryRowProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const durationFormat = useSetting('durationFormat');
+  const isSelecting = isSelected !== undefined;
+  const route = formatRouteEnds(flight);
+  const description = describeEntry(flight);
+  const flightTime = formatKnownDuration(getFlightMinutes(flight), durationFormat);
+  const blockText = `block ${formatKnownDuration(getBlockMinutes(flight), durationFormat)}`;
+  const reviewLabels = flight.reviewReasons.map((reason) => getReviewLabel(flight, reason));
+  const toggleSelected = (): void => setSelected([flight], !isSelected);
+  const openEditor = (): void =>
+    navigation.navigate('EntryEditor', { flight: { id: flight.id, date: flight.date } });
+
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={[
+        formatDate(displayedDate),
+        route,
+        description,
+        `flight ${flightTime}`,
+        blockText,
+        ...reviewLabels,
+      ].join(', ')}
+      onPress={isSelecting ? toggleSelected : openEditor}
+      onLongPress={toggleSelected}
+      style={[styles.row, isFirst ? styles.firstRow : styles.dividedRow, isLast && styles.lastRow]}
+    >
+      {isSelecting && (
+        <AppIcon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          size={24}
+          color={isSelected ? 'link' : 'mutedText'}
+        />
+      )}
+      <View style={styles.dayTile}>
+        <AppText variant="figureSmall" color="link" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {Number(displayedDate.slice(8))}
+        </AppText>
+      </View>
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{route}</AppText>
+          <AppText variant="caption" color="mutedText">
+            {description}
+          </AppText>
+        </View>
+        <View style={styles.durations}>
+          <AppText variant="figureSmall">{flightTime}</AppText>
+          <AppText variant="caption" color="mutedText">
+            {blockText}
+          </AppText>
+        </View>
+        {reviewLabels.length > 0 && (
+          <View style={styles.badges}>
+            {reviewLabels.map((label) => (
+              <Badge key={label} tone="warning" label={label} />
+            ))}
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 9,
+    backgroundColor: colors.surface,
+  },
+  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  dividedRow: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
+  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  dayTile: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    backgroundColor: colors.primaryContainer,
+  },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  durations: { marginLeft: 'auto', alignItems: 'flex-end' },
+  badges: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 4 },
+}));

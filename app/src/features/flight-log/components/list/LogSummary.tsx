@@ -1,0 +1,86 @@
+import { getEntryTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { getMonth } from '@chockmark/core/time/calendarDate';
+import { formatDuration } from '@chockmark/core/time/duration';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../../components/AppText';
+import { Card } from '../../../../components/Card';
+import { getLast90Days } from '../../../../components/dates/dateRanges';
+import { useToday } from '../../../../components/dates/useToday';
+import { StatCards } from '../../../../components/StatCards';
+import { MISSING_VALUE } from '../../../../constants/text';
+import type { DatabaseReader } from '../../../../storage/database';
+import { useSetting } from '../../../../storage/hooks';
+import { useLogQuery } from '../../hooks/useLogQuery';
+import { formatEntryCount } from '../../services/entryText';
+import { readSelectedFlights } from '../../services/readSelectedFlights';
+import { Footnote } from '../Footnote';
+import { MonthlyBars } from './MonthlyBars';
+
+function describeMissingTimes({ missingFlightTimeCount, missingBlockTimeCount }: Totals): string {
+  return Object.entries({ flight: missingFlightTimeCount, block: missingBlockTimeCount })
+    .filter(([, count]) => count > 0)
+    .map(([timeName, count]) => `${formatEntryCount(count)} without ${timeName} time`)
+    .join(' · ');
+}
+
+/** `totals` are those of the whole log, starting totals included. */
+export function LogSummary({ totals }: { totals: Totals }): ReactElement {
+  const durationFormat = useSetting('durationFormat');
+  const missingTimesText = describeMissingTimes(totals);
+  return (
+    <>
+      <StatCards
+        stats={[
+          { label: 'Flight', value: formatDuration(totals.flightMinutes, durationFormat) },
+          { label: 'Block', value: formatDuration(totals.blockMinutes, durationFormat) },
+          { label: 'Landings', value: String(totals.landingCount) },
+        ]}
+      />
+      {missingTimesText !== '' && <Footnote text={missingTimesText} />}
+      {totals.entryCount > 0 && (
+        <RecentCard usesBlockTime={totals.missingFlightTimeCount > totals.entryCount / 2} />
+      )}
+    </>
+  );
+}
+
+/** An imported logbook often has block times only, and its flight times would understate the flying. */
+function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement {
+  const today = useToday();
+  const timeReference = useSetting('timeReference');
+  const durationFormat = useSetting('durationFormat');
+  const timeField = usesBlockTime ? 'blockMinutes' : 'flightMinutes';
+  const flights = useLogQuery(
+    useCallback(
+      (reader: DatabaseReader) => readSelectedFlights(reader, getLast90Days(today), timeReference),
+      [today, timeReference],
+    ),
+  );
+  const totals = flights && sumTotals(flights.map(getEntryTotals));
+  return (
+    <Card role="group" aria-label="Last 90 days" style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="caption" color="mutedText">
+            Last 90 days · {usesBlockTime ? 'block' : 'flight'} time
+          </AppText>
+          <AppText variant="title">
+            {totals
+              ? `${formatCount(totals.landingCount, 'landing')} · ${formatDuration(totals[timeField], durationFormat)}`
+              : MISSING_VALUE}
+          </AppText>
+        </View>
+        <MonthlyBars lastMonth={getMonth(today)} timeField={timeField} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  texts: { flex: 1 },
+});
