@@ -1,0 +1,134 @@
+import {
+  createRecordedEntry,
+  intermediateTypesArbitrary,
+  recordedEntryArbitrary,
+} from '@chockmark/test/logbook/editedFlights';
+import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
+import fc from 'fast-check';
+
+import { MS_PER_MINUTE } from '../../time/units';
+import { type Flight, flightSchema } from '../flight';
+import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
+import {
+  getFunctionMinutes,
+  getNightValues,
+  getPilotFullStopCount,
+  getPilotLandingCount,
+} from '../logbookDetailsValues';
+import { mergeFlights, orderForMerge } from './mergeFlights';
+import { splitFlight } from './splitFlight';
+
+const SUMMED = { includesStop: false };
+
+const consecutiveEntriesArbitrary = fc
+  .tuple(recordedEntryArbitrary, fc.integer({ min: 1, max: 600 }), intermediateTypesArbitrary)
+  .map(([first, stopMinutes, types]) => {
+    const second = createRecordedEntry(
+      Date.parse(first.flight.blockOn!) + stopMinutes * MS_PER_MINUTE,
+      types,
+    );
+    return { first, second, trackPoints: [...first.trackPoints, ...second.trackPoints] };
+  });
+
+function listLoggedValues(flight: Flight) {
+  return [
+    getBlockMinutes(flight),
+    getFlightMinutes(flight),
+    getPilotLandingCount(flight),
+    getPilotFullStopCount(flight),
+    flight.goAroundCount,
+    ...Object.values(getNightValues(flight)),
+  ];
+}
+
+describe('mergeFlights', () => {
+  const { flight: morning } = createRecordedEntry('2026-05-01T09:00:00Z', [], {
+    arrIdent: 'EDML',
+    remarks: 'Out',
+  });
+  const { flight: noon } = createRecordedEntry('2026-05-01T10:00:00Z', [], {
+    depIdent: 'EDML',
+    remarks: 'Back',
+    reviewReasons: ['aircraft-unconfirmed'],
+  });
+
+  it('changes no total', () => {
+    fc.assert(
+      fc.property(consecutiveEntriesArbitrary, ({ first, second, trackPoints }) => {
+        const merged = flightSchema.parse(mergeFlights(first.flight, second.flight, trackPoints, SUMMED));
+        const secondValues = listLoggedValues(second.flight);
+        expect(listLoggedValues(merged)).toEqual(
+          listLoggedValues(first.flight).map((value, index) => value! + secondValues[index]!),
+        );
+      }),
+    );
+  });
+
+  it('is reverted by a split at the stop', () => {
+    fc.assert(
+      fc.property(
+        consecutiveEntriesArbitrary,
+        fc.boolean(),
+        ({ first, second, trackPoints }, includesStop) => {
+          const flight = mergeFlights(first.flight, second.flight, trackPoints, { includesStop });
+          const options = {
+            eventIndex: first.flight.events.length - 1,
+            secondId: second.flight.id,
+            airfieldPosition: AIRFIELD_POSITIONS.EDMA,
+          };
+          expect(splitFlight({ flight, trackPoints }, options)).toEqual(
+            [first, second].map((entry) => ({ ...entry, flight: { ...entry.flight, editedByHand: true } })),
+          );
+        },
+      ),
+    );
+  });
+
+  it('spans the stop on request, and keeps its airfield and both remarks', () => {
+    const merged = mergeFlights(morning, noon, [], { includesStop: true });
+    expect([getBlockMinutes(merged), getFlightMinutes(merged)]).toEqual([78, 66]);
+    expect(merged).toMatchObject({ viaIdents: ['EDML'], remarks: 'Out\nBack', reviewReasons: [] });
+  });
+
+  it('adds only block time for an entry without a take-off', () => {
+    const taxi = createTestFlight({
+      date: morning.date,
+      blockOff: noon.blockOff,
+      blockOn: noon.takeOff,
+      landingCount: 0,
+    });
+    const merged = mergeFlights(morning, taxi, [], SUMMED);
+    expect(merged).toMatchObject({
+      arrIdent: 'EDML',
+      landing: morning.landing,
+      viaIdents: [],
+      manualBlockMinutes: 24,
+    });
+  });
+
+  it('orders entries without clock times by their route, and sums their details', () => {
+    const details = { pilotFunction: 'pic', ifrMinutes: 10 } as const;
+    const out = createTestFlight({ depIdent: 'EDMA', arrIdent: 'EDML', manualBlockMinutes: 40, details });
+    const onward = createTestFlight({ depIdent: 'EDML', arrIdent: 'EDDM', manualBlockMinutes: 30, details });
+    for (const pair of [orderForMerge(out, onward), orderForMerge(onward, out)]) {
+      const merged = mergeFlights(...pair, [], SUMMED);
+      expect(merged).toMatchObject({
+        depIdent: 'EDMA',
+        viaIdents: ['EDML'],
+        arrIdent: 'EDDM',
+        details: { ifrMinutes: 20 },
+      });
+      expect([getFunctionMinutes(merged, 'pic'), getPilotFullStopCount(merged)]).toEqual([70, 2]);
+    }
+  });
+
+  it.each([
+    ['different aircraft', { ...noon, tailNumber: 'D-EFGH' }],
+    ['different pilot functions', createTestFlight({ ...noon, details: { pilotFunction: 'dual' } })],
+    ['overlap', createRecordedEntry('2026-05-01T09:10:00Z').flight],
+    ['longer than 24 hours', createRecordedEntry('2026-05-02T09:00:00Z').flight],
+    ['Only one of these entries has clock times', createTestFlight({ manualBlockMinutes: 30 })],
+  ])('refuses with "%s"', (expectedMessage, second) => {
+    expect(() => mergeFlights(morning, second, [], SUMMED)).toThrow(expectedMessage);
+  });
+});

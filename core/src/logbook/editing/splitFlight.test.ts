@@ -1,0 +1,68 @@
+import {
+  createRecordedEntry,
+  editFlight,
+  recordedEntryArbitrary,
+} from '@chockmark/test/logbook/editedFlights';
+import fc from 'fast-check';
+
+import { flightSchema } from '../flight';
+import { getEntryTotals, sumTotals } from '../totals';
+import { getEventCounts } from './runwayEvents';
+import { canSplitAt, type FlightWithTrack, splitFlight } from './splitFlight';
+
+function splitAt(entry: FlightWithTrack, eventIndex: number) {
+  return splitFlight(entry, { eventIndex, secondId: 'second', airfieldPosition: null }).map(({ flight }) =>
+    flightSchema.parse(flight),
+  );
+}
+
+describe('splitFlight', () => {
+  const taxiBack = createRecordedEntry('2026-05-01T23:48:00Z', ['full-stop', 'take-off', 'touch-and-go'], {
+    details: { ifrMinutes: 20, otherPilotLandingCount: 2, hobbsStart: 10, hobbsEnd: 10.6 },
+  });
+
+  it('preserves block time and landings at every full stop', () => {
+    fc.assert(
+      fc.property(recordedEntryArbitrary, (entry) => {
+        const { blockMinutes, landingCount } = getEntryTotals(entry.flight);
+        for (const eventIndex of [...entry.flight.events.keys()].filter((index) =>
+          canSplitAt(entry.flight, index),
+        )) {
+          const parts = splitAt(entry, eventIndex);
+          expect(sumTotals(parts.map(getEntryTotals))).toMatchObject({ blockMinutes, landingCount });
+          for (const part of parts)
+            expect(part).toMatchObject({ ...getEventCounts(part.events), reviewReasons: [] });
+        }
+      }),
+    );
+  });
+
+  it('dates the second entry by its own start, and divides the details', () => {
+    expect(splitAt(taxiBack, 1)).toMatchObject([
+      {
+        date: '2026-05-01',
+        details: { ifrMinutes: 15, otherPilotLandingCount: 1, hobbsStart: 10, hobbsEnd: null },
+      },
+      {
+        date: '2026-05-02',
+        details: { ifrMinutes: 5, otherPilotLandingCount: 1, hobbsStart: null, hobbsEnd: 10.6 },
+      },
+    ]);
+  });
+
+  it('asks for the block times at the stop if no track shows them', () => {
+    expect(splitAt({ ...taxiBack, trackPoints: [] }, 1)).toMatchObject([
+      { blockOn: null, reviewReasons: ['block-on-unobserved'] },
+      { blockOff: null, reviewReasons: ['block-off-unobserved'] },
+    ]);
+  });
+
+  it.each([0, 3, 4, 5])('refuses event %i, which is no intermediate full stop', (eventIndex) => {
+    expect(() => splitAt(taxiBack, eventIndex)).toThrow('only at a full stop');
+  });
+
+  it('refuses a full stop that precedes the corrected take-off', () => {
+    const { flight } = editFlight(taxiBack.flight, { takeOff: '0010' });
+    expect(() => splitAt({ ...taxiBack, flight }, 1)).toThrow('outside the times');
+  });
+});
