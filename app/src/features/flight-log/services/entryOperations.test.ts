@@ -43,6 +43,15 @@ describe('saveEntry', () => {
     expect(getNightValues(saved)).toMatchObject({ minutes: 48, landingCount: 2 });
   });
 
+  it('does not overwrite landings that were recorded after the editor last rendered', async () => {
+    const extended = createRecordedEntry(THIRD.flight.blockOff!, ['full-stop', 'take-off']);
+    const runtime = await createRuntimeWith(extended);
+    await expect(saveEntry(runtime, { stored: THIRD.flight, flight: THIRD.flight })).rejects.toThrow(
+      'save again',
+    );
+    expect(await readFlights(runtime.database)).toMatchObject([{ landingCount: 2 }]);
+  });
+
   it('moves an entry and its track to another month', async () => {
     const runtime = await createRuntimeWith(THIRD);
     const [stored] = await readFlights(runtime.database);

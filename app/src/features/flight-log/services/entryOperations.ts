@@ -30,8 +30,8 @@ export interface EntryChange {
 }
 
 export interface EditedEntry {
-  /** The entry as it is stored, or null for a new one. */
-  stored: FlightReference | null;
+  /** The stored entry that was edited, or null for a new one. */
+  stored: FlightReference | Flight | null;
   flight: Flight;
   /** How far a changed date moved the entry; its track is moved likewise. */
   timeShiftMs?: number;
@@ -50,15 +50,24 @@ function commitEntryChange(
 
 /** Stores `flight` with recalculated night values, and returns it as stored. */
 export async function saveEntry(
-  { database, services }: EntryRuntime,
+  runtime: EntryRuntime,
   { stored, flight, timeShiftMs = 0 }: EditedEntry,
 ): Promise<Flight> {
+  const { services } = runtime;
   const points = shiftTrackPoints((await readTrack(services, flight.trackPath)) ?? [], timeShiftMs);
   const trackPath = timeShiftMs === 0 ? flight.trackPath : await createTrackFile(services, points);
   const saved = applyNightCalculation({ ...flight, trackPath }, points);
-  await database.runTransaction((transaction) =>
-    changeFlights(transaction, { removed: stored ? [stored] : [], added: [saved] }),
-  );
+  await commitEntryChange(runtime, async (reader) => {
+    const current = stored && (await findFlight(reader, stored));
+    // The editor follows the recorder's updates, but one may commit between its last render and this transaction.
+    if (
+      current &&
+      'blockOn' in stored &&
+      (current.blockOn !== stored.blockOn || current.events.length !== stored.events.length)
+    )
+      throw new InputError('The recording has just added to this entry. Check it and save again.');
+    return { removed: current ? [current] : [], added: [saved] };
+  });
   return saved;
 }
 

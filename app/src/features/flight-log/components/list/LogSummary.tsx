@@ -13,6 +13,7 @@ import { StatCards } from '../../../../components/StatCards';
 import { MISSING_VALUE } from '../../../../constants/text';
 import type { DatabaseReader } from '../../../../storage/database';
 import { useSetting } from '../../../../storage/hooks';
+import { RecencyStatus } from '../../../logbook/components/RecencyStatus';
 import { useLogQuery } from '../../hooks/useLogQuery';
 import { formatEntryCount } from '../../services/entryText';
 import { readSelectedFlights } from '../../services/readSelectedFlights';
@@ -75,12 +76,13 @@ function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement
         </View>
         <MonthlyBars lastMonth={getMonth(today)} timeField={timeField} />
       </View>
+      <RecencyStatus />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  card: { gap: 0, paddingTop: 14, paddingBottom: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1 },
 });
