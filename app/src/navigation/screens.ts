@@ -8,6 +8,7 @@ import { ChecklistEditorScreen } from '../features/checklists/screens/ChecklistE
 import { ChecklistImportScreen } from '../features/checklists/screens/ChecklistImportScreen';
 import { ChecklistLibraryScreen } from '../features/checklists/screens/ChecklistLibraryScreen';
 import { DetectionSettingsScreen } from '../features/flight/screens/DetectionSettingsScreen';
+import { FlightLogScreen } from '../features/flight-log/screens/FlightLogScreen';
 import { FlightScreen } from '../features/flight/screens/FlightScreen';
 import { ImportByCodeScreen } from '../features/sharing/screens/ImportByCodeScreen';
 import { LogbookImportScreen } from '../features/logbook/screens/LogbookImportScreen';
@@ -24,6 +25,7 @@ import type { StackRoutes, StackScreenProps, TabRoutes } from './routes';
 
 export const TAB_SCREENS: { [Name in keyof TabRoutes]?: ComponentType } = {
   Aircraft: AircraftListScreen,
+  Log: FlightLogScreen,
   Nav: NavPanelScreen,
   Settings: SettingsScreen,
 };
