@@ -8,6 +8,7 @@ import { ChecklistEditorScreen } from '../features/checklists/screens/ChecklistE
 import { ChecklistImportScreen } from '../features/checklists/screens/ChecklistImportScreen';
 import { ChecklistLibraryScreen } from '../features/checklists/screens/ChecklistLibraryScreen';
 import { DetectionSettingsScreen } from '../features/flight/screens/DetectionSettingsScreen';
+import { EntryEditorScreen } from '../features/flight-log/screens/EntryEditorScreen';
 import { FlightLogScreen } from '../features/flight-log/screens/FlightLogScreen';
 import { FlightScreen } from '../features/flight/screens/FlightScreen';
 import { ImportByCodeScreen } from '../features/sharing/screens/ImportByCodeScreen';
@@ -40,6 +41,7 @@ export const STACK_SCREENS: {
   ChecklistImport: ChecklistImportScreen,
   ChecklistLibrary: ChecklistLibraryScreen,
   DetectionSettings: DetectionSettingsScreen,
+  EntryEditor: EntryEditorScreen,
   Flight: FlightScreen,
   ImportByCode: ImportByCodeScreen,
   LogbookImport: LogbookImportScreen,
