@@ -5,6 +5,7 @@ import { type BaseRuntime, createBaseRuntime } from '@chockmark/app/src/runtime/
 import { changeFlights, readFlights } from '@chockmark/app/src/storage/flightRepository';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import type { Flight } from '@chockmark/core/logbook/flight';
+import { createStore } from 'zustand/vanilla';
 
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { createManualClock } from '../fakes/manualClock';
@@ -19,12 +20,13 @@ export function flushPromises(): Promise<void> {
 
 /** One process of the app on fake services, without a view. */
 export class RecorderHarness {
+  readonly emergencyStore = createStore(() => ({ isOpen: false }));
   readonly runtime: BaseRuntime;
   readonly recorder: FlightRecorder;
 
   constructor(readonly services: FakeServices) {
     this.runtime = createBaseRuntime(services);
-    this.recorder = new FlightRecorder(this.runtime);
+    this.recorder = new FlightRecorder(this.runtime, this.emergencyStore);
   }
 
   getRun(): RunState | null {

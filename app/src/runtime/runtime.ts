@@ -1,3 +1,4 @@
+import { useEmergencyStore } from '../features/emergency/store/emergencyStore';
 import { FlightRecorder } from '../features/flight/services/flightRecorder';
 import { createOutbox, type Outbox } from '../features/mail/services/outbox';
 import type { AppServices } from '../services/appServices';
@@ -13,6 +14,6 @@ export interface AppRuntime extends BaseRuntime {
 
 export function createRuntime(services: AppServices): AppRuntime {
   const base = createBaseRuntime(services);
-  const recorder = new FlightRecorder(base);
+  const recorder = new FlightRecorder(base, useEmergencyStore);
   return { ...base, recorder, outbox: createOutbox(base), waitUntilReady: recorder.waitUntilRestored };
 }

@@ -4,12 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ChoiceSheet } from '../../../components/modals/ChoiceSheet';
 import { Touchable } from '../../../components/Touchable';
-import { AppIcon } from '../../../components/AppIcon';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useSetting } from '../../../storage/hooks';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/layout';
@@ -96,7 +96,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 8,
+    minHeight: 62,
+    paddingVertical: 2,
     paddingLeft: 6,
     paddingRight: 10,
   },
@@ -109,5 +110,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   title: { flexShrink: 1 },
-  progress: { paddingRight: 8 },
+  progress: { paddingLeft: 4, paddingRight: 8 },
 });

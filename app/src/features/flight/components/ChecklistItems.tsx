@@ -17,7 +17,10 @@ export function ChecklistItems({ checklist, uncheckedItemIds }: ChecklistItemsPr
   const { recorder } = useRuntime();
   const nextItemId = uncheckedItemIds?.[0];
   const uncheckedIds = new Set(uncheckedItemIds);
-  const { scrollViewProps, handleRowLayout } = useRowScrolling(nextItemId);
+  // Notes and warnings above the first check are read first.
+  const isAtStart = nextItemId === checklist.items.find(({ kind }) => kind === 'check')?.id;
+  const scrollTargetId = nextItemId && isAtStart ? checklist.items[0]?.id : nextItemId;
+  const { scrollViewProps, handleRowLayout } = useRowScrolling(scrollTargetId);
   return (
     <ScrollView tabIndex={0} {...scrollViewProps}>
       {checklist.items.map((item, index) => (

@@ -71,7 +71,7 @@ export function FlightControls({
 const useStyles = createThemedStyles((colors) => ({
   controls: { gap: COCKPIT_GAP },
   step: {
-    height: 62,
+    height: 60,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

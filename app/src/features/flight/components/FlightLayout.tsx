@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ContentColumn } from '../../../components/screen/ContentColumn';
+import { ContentColumn, useContentPadding } from '../../../components/screen/ContentColumn';
 import { StorageBanner } from '../../../components/screen/StorageBanner';
-import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
-import { CARD_GAP } from '../../../theme/layout';
+import { CARD_GAP, COMPACT_WINDOW_HEIGHT } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/theme';
 import { COCKPIT_GAP } from './cockpitLayout';
 
@@ -24,21 +23,25 @@ export function FlightLayout({
 }: FlightLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasTwoColumns = useIsCompactHeight();
+  const contentPadding = useContentPadding();
+  const { width, height } = useWindowDimensions();
+  const hasTwoColumns = width > height && height < COMPACT_WINDOW_HEIGHT;
   const padding = { paddingTop: insets.top + 4, paddingBottom: Math.max(insets.bottom, CARD_GAP) };
   const noticeList = (
     <ScrollView
       tabIndex={0}
-      style={hasTwoColumns ? styles.fill : styles.stackedNotices}
+      style={hasTwoColumns ? styles.sideNotices : styles.stackedNotices}
       contentContainerStyle={styles.notices}
     >
+      <View style={{ marginHorizontal: -contentPadding }}>
+        <StorageBanner />
+      </View>
       {notices}
     </ScrollView>
   );
   return (
     <View style={[styles.screen, padding]}>
       <ContentColumn style={styles.header}>{header}</ContentColumn>
-      <StorageBanner />
       {hasTwoColumns ? (
         <ContentColumn style={styles.columns}>
           <View style={styles.checklistColumn}>{checklist}</View>
@@ -51,7 +54,7 @@ export function FlightLayout({
       ) : (
         <ContentColumn style={styles.column}>
           {stats}
-          <View style={styles.checklistArea}>
+          <View style={styles.fill}>
             {checklist}
             {noticeList}
           </View>
@@ -70,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1, gap: COCKPIT_GAP },
   checklistColumn: { flex: 1.2 },
   sideColumn: { minWidth: 280 },
-  checklistArea: { flex: 1, gap: 6 },
-  stackedNotices: { flexGrow: 0, maxHeight: '52%' },
-  notices: { gap: 6 },
+  stackedNotices: { flexGrow: 0, maxHeight: '42%' },
+  sideNotices: { flex: 1, marginTop: -COCKPIT_GAP },
+  notices: { gap: COCKPIT_GAP },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useLocationState } from '../../../hooks/useLocation';
+import { LocationAccessBanner } from '../../nav-panel/components/LocationAccessBanner';
 import { useRunValue } from '../hooks/useRun';
 import { ManualTimeButtons } from './ManualTimeButtons';
 import { NotificationAccessBanner } from './NotificationAccessBanner';
@@ -9,14 +10,17 @@ import { RecordingBanner } from './RecordingBanner';
 
 /** Ordered by urgency, because the later ones scroll out of a small window. */
 export function FlightNotices(): ReactElement {
-  const hasLocationAccess = useLocationState(({ access }) => access === 'granted');
+  const access = useLocationState((state) => state.access);
   const isBeforeTaxi = useRunValue(({ detector }) => detector.flightState === 'idle');
   return (
     <>
+      {access === 'undetermined' && (
+        <LocationAccessBanner reason="It logs your flight and brings up checklists." />
+      )}
       <ManualTimeButtons />
       <PromptBanner />
       <RecordingBanner />
-      {hasLocationAccess && isBeforeTaxi && <NotificationAccessBanner />}
+      {access === 'granted' && isBeforeTaxi && <NotificationAccessBanner />}
     </>
   );
 }

@@ -40,19 +40,28 @@ function NearestAirfieldStat(): ReactElement {
   const units = useSetting('units');
   const values = useNavigationValues(1, useIsFocused());
   const nearest = values?.nearestAirfields[0];
-  const label = nearest
-    ? `${nearest.airfield.ident} · ${formatBearing(nearest.magneticBearingDeg)}`
-    : 'Nearest';
+  const ident = nearest?.airfield.ident ?? 'Nearest';
+  const bearing = formatBearing(nearest?.magneticBearingDeg);
   const distance = formatDistance(nearest?.distanceNm, units);
   return (
     <Touchable
-      aria-label={`Nearest airfield: ${nearest ? `${label}, ${distance} ${units}` : 'waiting for GPS'}`}
+      aria-label={`Nearest airfield: ${nearest ? `${ident}, ${bearing}, ${distance} ${units}` : 'waiting for GPS'}`}
       onPress={() => navigation.navigate('NavPanel')}
       style={[styles.stat, styles.airfieldStat]}
     >
-      <AppText variant="label" color="mutedText" {...STAT_TEXT_PROPS}>
-        {label}
-      </AppText>
+      <View style={styles.labelRow}>
+        <AppText variant="label" color="mutedText" {...STAT_TEXT_PROPS} style={styles.ident}>
+          {ident}
+        </AppText>
+        {nearest && (
+          <AppText
+            variant="label"
+            color="mutedText"
+            {...STAT_TEXT_PROPS}
+            style={styles.bearing}
+          >{`· ${bearing}`}</AppText>
+        )}
+      </View>
       <AppText variant="figure" color={values?.isAccurate ? 'text' : 'mutedText'} {...STAT_TEXT_PROPS}>
         {distance}
         <AppText variant="detail" color="mutedText">{` ${units}`}</AppText>
@@ -73,6 +82,9 @@ export function FlightStats(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
-  stat: { flex: 1, paddingVertical: 10, paddingLeft: GUTTER },
-  airfieldStat: { flex: 1.35 },
+  stat: { flex: 1, paddingVertical: 8, paddingLeft: GUTTER },
+  airfieldStat: { flex: 1.55, paddingRight: 6 },
+  labelRow: { flexDirection: 'row', gap: 3 },
+  ident: { flexShrink: 1 },
+  bearing: { flexShrink: 0 },
 });

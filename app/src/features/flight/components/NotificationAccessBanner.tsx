@@ -10,6 +10,7 @@ import type { NotificationAccess } from '../../../services/notifications/notific
 export function NotificationAccessBanner(): ReactElement | null {
   const { notifications, appVisibility, linkOpener } = useRuntime().services;
   const [access, setAccess] = useState<NotificationAccess | null>(null);
+  const [isDismissed, setIsDismissed] = useState(false);
   const canRequest = access === 'undetermined';
   const action = useAsyncAction(() =>
     canRequest ? notifications.requestAccess().then(setAccess) : linkOpener.openSystemSettings(),
@@ -25,13 +26,14 @@ export function NotificationAccessBanner(): ReactElement | null {
     return appVisibility.subscribe(readAccess);
   }, [notifications, appVisibility]);
 
-  if (access === null || access === 'granted') return null;
+  if (access === null || access === 'granted' || isDismissed) return null;
   return (
     <Banner
       icon={canRequest ? 'bell-ring-outline' : 'bell-off-outline'}
       title={canRequest ? 'Allow notifications' : 'Notifications are off'}
       message={action.errorMessage ?? 'They reach you in your moving map.'}
       action={{ label: canRequest ? 'Allow' : 'Open settings', onPress: action.run }}
+      onDismiss={canRequest ? undefined : () => setIsDismissed(true)}
     />
   );
 }

@@ -22,7 +22,7 @@ export function PromptBanner(): ReactElement | null {
     <Banner
       tone={message ? 'warning' : 'info'}
       icon="playlist-check"
-      title={`Switched to ${prompt.title}`}
+      title={`Now: ${prompt.title}`}
       message={message}
       onDismiss={() => recorder.dismissPrompt()}
     />

@@ -14,9 +14,8 @@ export function RecordingBanner(): ReactElement | null {
   const flightState = useRunValue(({ detector }) => detector.flightState);
   const isLegLogged = useRunValue(({ detector, loggedLeg }) => loggedLeg?.legNumber === detector.leg.number);
 
-  if (access === 'undetermined')
-    return <LocationAccessBanner reason="It logs your flight and brings up checklists." />;
-  if (access !== 'granted') return <LocationAccessBanner reason="Tap each time as it happens." />;
+  if (access === 'undetermined') return null;
+  if (access !== 'granted') return <LocationAccessBanner reason="Tap to log each time." />;
   if (flightState === 'closed' && isLegLogged)
     return (
       <Banner tone="success" title="Flight logged" message="End the flight, or go on to the next leg." />

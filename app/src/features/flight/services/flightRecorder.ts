@@ -34,11 +34,15 @@ export class FlightRecorder {
   private readonly mutex = new Mutex();
   private cleanups: Cleanup[] = [];
 
-  constructor(private readonly runtime: BaseRuntime) {
+  constructor(
+    private readonly runtime: BaseRuntime,
+    emergencyStore: OutputContext['emergencyStore'],
+  ) {
     this.reader = new ChecklistReader(runtime.services.speech);
     this.track = new TrackRecorder(runtime.services.fileStore);
     this.persistence = new RunPersistence(runtime, this.store, this.track);
-    this.outputs = { ...runtime, store: this.store, reader: this.reader, notifier: new RunNotifier(runtime) };
+    const notifier = new RunNotifier(runtime);
+    this.outputs = { ...runtime, store: this.store, emergencyStore, reader: this.reader, notifier };
     runtime.location.setRecorderListener((fixes) => this.processFixes(fixes));
   }
 

@@ -5,11 +5,8 @@ import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
 
 import { updateSettings } from '../../../storage/settingsRepository';
-import { closeEmergency, openEmergency } from '../../emergency/store/emergencyStore';
 
 const UTTERANCE_MS = 2000;
-
-afterEach(closeEmergency);
 
 it('notifies of each checklist behind another app, silently by default, until the flight ends', async () => {
   const { services, recorder } = await startTestFlight();
@@ -42,9 +39,9 @@ describe('tank reminder', () => {
     const harness = await firstLaunch.relaunchApp(1);
     await harness.advanceTime(3000);
     expect(harness.services.haptics.vibrationCount).toBe(2);
-    openEmergency();
+    harness.emergencyStore.setState({ isOpen: true });
     await harness.advanceTime(3000);
-    closeEmergency();
+    harness.emergencyStore.setState({ isOpen: false });
     await harness.advanceTime(3000);
     await harness.recorder.acknowledgeTankReminder();
     await harness.advanceTime(3000);
@@ -92,11 +89,11 @@ describe('read aloud', () => {
 
   it('is silent during an emergency, and then reads a checklist that came up meanwhile', async () => {
     const harness = await startReading();
-    openEmergency();
+    harness.emergencyStore.setState({ isOpen: true });
     await harness.recorder.recordManualEvent('take-off');
     await harness.advanceTime(UTTERANCE_MS);
     expect(harness.services.speech.spokenTexts).toEqual([]);
-    closeEmergency();
+    harness.emergencyStore.setState({ isOpen: false });
     expect(harness.services.speech.spokenTexts).toEqual(['After take-off checklist']);
   });
 

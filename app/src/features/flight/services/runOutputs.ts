@@ -1,9 +1,9 @@
 import { findChecklistAt } from '@chockmark/core/checklists/sequence';
 import { isReminderDue } from '@chockmark/core/timer/tankTimer';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { selectSettings } from '../../../storage/settingsRepository';
-import { useEmergencyStore } from '../../emergency/store/emergencyStore';
 import { createReminderVibration } from '../../timer/services/reminderVibration';
 import { selectSequence, selectTankSchedule } from '../store/runSelectors';
 import type { RunStore } from '../store/runStore';
@@ -13,6 +13,7 @@ import type { RunNotifier } from './runNotifier';
 
 export interface OutputContext extends BaseRuntime {
   store: RunStore;
+  emergencyStore: StoreApi<{ isOpen: boolean }>;
   reader: ChecklistReader;
   notifier: RunNotifier;
 }
@@ -30,10 +31,10 @@ export function announceChecklist({ store, database, reader }: OutputContext): v
 }
 
 function connectSpeech(context: OutputContext): Cleanup[] {
-  const { store, reader } = context;
-  reader.setMuted(useEmergencyStore.getState().isOpen);
+  const { store, emergencyStore, reader } = context;
+  reader.setMuted(emergencyStore.getState().isOpen);
   return [
-    useEmergencyStore.subscribe(({ isOpen }) => reader.setMuted(isOpen)),
+    emergencyStore.subscribe(({ isOpen }) => reader.setMuted(isOpen)),
     store.subscribe(({ run }, previous) => {
       if (run?.progress.position !== previous.run?.progress.position) announceChecklist(context);
     }),
@@ -49,14 +50,20 @@ function connectPrompts({ store, notifier }: OutputContext): Cleanup[] {
   ];
 }
 
-function connectTankReminders({ store, database, services, notifier }: OutputContext): Cleanup[] {
+function connectTankReminders({
+  store,
+  emergencyStore,
+  database,
+  services,
+  notifier,
+}: OutputContext): Cleanup[] {
   const { clock, appVisibility } = services;
   const playVibration = createReminderVibration(services);
   const updateReminders = (): void => {
     const { run } = store.getState();
     if (!run) return;
     notifier.updateTankReminders(run);
-    if (!run.tankTimer || !appVisibility.isVisible() || useEmergencyStore.getState().isOpen) return;
+    if (!run.tankTimer || !appVisibility.isVisible() || emergencyStore.getState().isOpen) return;
     const schedule = selectTankSchedule(database.store.getState(), run);
     if (schedule && isReminderDue(run.tankTimer, schedule, clock.getNowMs())) playVibration();
   };

@@ -1,5 +1,5 @@
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { DOCUMENT_NAMES } from '../../../constants/storageKeys';
+import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { logServiceFailure } from '../../../services/logServiceFailure';
 import { getChecklistsDocument } from '../../../storage/aircraftRepository';
 import type { Transaction } from '../../../storage/database';

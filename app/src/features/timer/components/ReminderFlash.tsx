@@ -1,23 +1,28 @@
-import { type ReactElement, useEffect } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { ReduceMotion, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
-import { useColors } from '../../../theme/theme';
-
-/** One flash per second, well below the three that can trigger a seizure. It is an alarm, so it is never reduced. */
-const FADE_CONFIG = { duration: 500, reduceMotion: ReduceMotion.Never };
-const PEAK_OPACITY = 0.75;
+/** One flash per second, well below the three that can trigger a seizure. */
+const HALF_PERIOD_MS = 500;
 const INFINITE_REPEAT_COUNT = -1;
 
-/** Lightens its parent's background periodically. The dark label on top keeps its contrast throughout. */
-export function ReminderFlash(): ReactElement {
-  const backgroundColor = useColors().onPrimary;
-  const opacity = useSharedValue(0);
+/** Covers its parent with `children` periodically. It is an alarm, so "reduce motion" does not stop it. */
+export function ReminderFlash({ children }: PropsWithChildren): ReactElement {
+  const opacity = useSharedValue(1);
   useEffect(() => {
-    const fadeIn = withTiming(PEAK_OPACITY, FADE_CONFIG);
-    opacity.set(withRepeat(fadeIn, INFINITE_REPEAT_COUNT, true, undefined, ReduceMotion.Never));
+    const reduceMotion = ReduceMotion.Never;
+    const fade = withTiming(0, { duration: HALF_PERIOD_MS, easing: Easing.inOut(Easing.exp), reduceMotion });
+    opacity.set(withRepeat(fade, INFINITE_REPEAT_COUNT, true, undefined, reduceMotion));
   }, [opacity]);
   return (
-    <Animated.View testID="reminder-flash" style={[StyleSheet.absoluteFill, { backgroundColor, opacity }]} />
+    <Animated.View aria-hidden testID="reminder-flash" style={[StyleSheet.absoluteFill, { opacity }]}>
+      {children}
+    </Animated.View>
   );
 }

@@ -4,43 +4,13 @@ import { getPendingReminderMs, getTankSchedule, type TankSchedule } from '@chock
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { AppIcon } from '../../../components/AppIcon';
-import { AppText } from '../../../components/AppText';
 import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { Touchable } from '../../../components/Touchable';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useSettings } from '../../../storage/hooks';
-import { RADII } from '../../../theme/layout';
-import { createThemedStyles } from '../../../theme/theme';
-import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from '../../flight/components/cockpitLayout';
 import { useRunValue } from '../../flight/hooks/useRun';
-import { ReminderFlash } from './ReminderFlash';
-
-interface ChipButtonProps {
-  label: string;
-  isDue?: boolean;
-  onPress: () => void;
-}
-
-function ChipButton({ label, isDue = false, onPress }: ChipButtonProps): ReactElement {
-  const styles = useStyles();
-  const color = isDue ? 'onReminder' : 'text';
-  return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[cockpitStyles.button, styles.chip, isDue && styles.due]}
-    >
-      {isDue && <ReminderFlash />}
-      <AppIcon name="gas-station" color={color} />
-      <AppText variant="figureSmall" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
+import { TankButton, type TankButtonProps } from './TankButton';
 
 function TimerActionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { recorder } = useRuntime();
@@ -65,7 +35,7 @@ function ScheduledTankChip({ schedule }: { schedule: TankSchedule }): ReactEleme
   const remainingSeconds = useClockValue((nowMs) =>
     reminderMs !== null && isFocused ? Math.max(0, Math.ceil((reminderMs - nowMs) / MS_PER_SECOND)) : null,
   );
-  const getButtonProps = (): ChipButtonProps => {
+  const getButtonProps = (): TankButtonProps => {
     if (reminderMs === null) return { label: 'Start timer', onPress: () => recorder.restartTankTimer() };
     if (remainingSeconds === 0)
       return { label: 'Switch tank', isDue: true, onPress: () => recorder.acknowledgeTankReminder() };
@@ -75,7 +45,7 @@ function ScheduledTankChip({ schedule }: { schedule: TankSchedule }): ReactEleme
   };
   return (
     <>
-      <ChipButton {...getButtonProps()} />
+      <TankButton {...getButtonProps()} />
       {isSheetOpen && <TimerActionSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
@@ -86,16 +56,3 @@ export function TankChip({ isLowWing }: { isLowWing: boolean }): ReactElement | 
   const schedule = getTankSchedule(useSettings(), isLowWing);
   return schedule && <ScheduledTankChip schedule={schedule} />;
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  due: { borderColor: colors.reminder, backgroundColor: colors.reminder },
-}));

@@ -1,0 +1,58 @@
+import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
+import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
+import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
+import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { AppText } from '../../../components/AppText';
+import { ChecklistItemRow } from '../../../components/ChecklistItemRow';
+import { createApp } from '../../../createApp';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('../../../components/AppText', () => ({
+  AppText: jest.fn(jest.requireActual('../../../components/AppText').AppText),
+}));
+jest.mock('../../../components/ChecklistItemRow', () => ({
+  ChecklistItemRow: jest.fn(jest.requireActual('../../../components/ChecklistItemRow').ChecklistItemRow),
+}));
+
+it('re-renders no checklist row and no hidden screen for a fix', async () => {
+  const keyValueStore = await createSeededStore({ aircraft: [createTestAircraft({ lowWing: true })] });
+  const services = createFakeServices({ keyValueStore });
+  const { fixes } = createCrossCountryScenario({ startTimeMs: DEFAULT_START_TIME_MS });
+
+  /** Delivers the next `fixCount` fixes singly, and returns the texts rendered meanwhile, with `#` for numbers. */
+  async function collectRenderedTexts(fixCount) {
+    jest.clearAllMocks();
+    for (const fix of fixes.splice(0, fixCount)) await act(() => services.location.replayFixes([fix]));
+    return new Set(
+      AppText.mock.calls.map(([{ children }]) => [children].flat()[0].replace(/\d[\d.,:]*/g, '#')),
+    );
+  }
+
+  const App = createApp(services);
+  render(<App />);
+  fireEvent.press(await screen.findByLabelText('Nav', {}, { timeout: 20_000 }));
+  fireEvent.press(screen.getByLabelText('Aircraft'));
+  await act(async () => fireEvent.press(screen.getByText('Start flight')));
+  await act(() => services.location.replayFixes(fixes.splice(0, 601), 601));
+  expect(screen.getByText('Now: Cruise')).toBeTruthy();
+  expect(ChecklistItemRow).toHaveBeenCalled();
+
+  // Both spans include checkpoints, and lie within one minute of the timers.
+  const flightViewTexts = ['# m', '· #°', 'Tank #'];
+  expect(await collectRenderedTexts(25)).toEqual(new Set([...flightViewTexts, 'DE-#', '#', ' nm']));
+  expect(ChecklistItemRow).not.toHaveBeenCalled();
+
+  await act(async () => fireEvent.press(screen.getByLabelText(/^Nearest airfield: /)));
+  const navPanelTexts = await collectRenderedTexts(25);
+  expect(navPanelTexts).toContain('Ground speed');
+  expect([...flightViewTexts, 'Nearest', 'GPS', 'Block'].filter((text) => navPanelTexts.has(text))).toEqual(
+    [],
+  );
+  expect(ChecklistItemRow).not.toHaveBeenCalled();
+});

@@ -1,0 +1,58 @@
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+
+import { createTestAircraft } from '../storage/seedDatabase';
+import { expect, getButton, openTab, pressButton, relaunchApp, test } from './support/app';
+import { launchFlight } from './support/flight';
+import { callSimulator } from './support/simulator';
+
+test('acceptance check 10: after 30 minutes, the tank chip of a low-wing aircraft flashes until tapped', async ({
+  page,
+}) => {
+  await launchFlight(page, { aircraft: [createTestAircraft({ lowWing: true })] });
+  await pressButton(page, 'Start timer');
+  await callSimulator(page, 'advance', 30 * MS_PER_MINUTE - 1000);
+  const expectedBox = await getButton(page, 'Tank 0:01').boundingBox();
+  await callSimulator(page, 'advance', 1000);
+  expect(await getButton(page, 'Switch tank').boundingBox()).toEqual(expectedBox);
+
+  const flash = page.getByTestId('reminder-flash');
+  const readOpacity = () => flash.evaluate((element) => Number(getComputedStyle(element).opacity));
+  await expect.poll(readOpacity, { intervals: [70] }).toBeGreaterThan(0.5);
+  await expect.poll(readOpacity, { intervals: [70] }).toBeLessThan(0.25);
+
+  await relaunchApp(page);
+  await callSimulator(page, 'advance', 10_000);
+  expect((await callSimulator(page, 'getState')).vibrationCount).toBeGreaterThan(1);
+  await pressButton(page, 'Switch tank');
+  await expect(getButton(page, 'Tank 29:50')).toBeVisible();
+  await expect(flash).toBeHidden();
+});
+
+test('a forced alternating timer notifies behind another app, and can be switched off', async ({ page }) => {
+  await launchFlight(page);
+  await expect(getButton(page, 'Start timer')).toBeHidden();
+  await pressButton(page, 'Leave flight view');
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Tank timer/);
+  await page.getByRole('radio', { name: 'Alternating' }).click();
+  await pressButton(page, 'Decrease: First switch after');
+  await page.getByRole('switch', { name: 'Show for all aircraft' }).click();
+  await expect(page.getByText('Reminders after 10, 40, 70 min')).toBeVisible();
+
+  await pressButton(page, /^Flight in progress/);
+  await pressButton(page, 'Start timer');
+  await callSimulator(page, 'setSwitches', { isAppVisible: false });
+  await callSimulator(page, 'advance', 10 * MS_PER_MINUTE);
+  expect((await callSimulator(page, 'getState')).notifications.displayed).toMatchObject([
+    { title: 'Switch tank' },
+  ]);
+
+  await callSimulator(page, 'setSwitches', { isAppVisible: true });
+  await pressButton(page, 'Switch tank');
+  await pressButton(page, 'Tank 30:00');
+  await pressButton(page, 'Timer settings');
+  await page.getByRole('radio', { name: 'Off' }).click();
+  await pressButton(page, 'Back');
+  await expect(getButton(page, /^Tank/)).toBeHidden();
+  expect((await callSimulator(page, 'getState')).notifications).toMatchObject({ pending: [], displayed: [] });
+});
