@@ -4,6 +4,12 @@ import { isContentEqual, isTemplateChecklist } from './compareContent';
 import { type Library, putChecklist } from './library';
 import { insertElement } from './listOperations';
 
+/**
+ * An import that covers this many normal phases is the pilot's own set, and supersedes the templates
+ * of those phases. A smaller one, such as a passenger briefing, may only add to them.
+ */
+const MIN_SET_PHASE_COUNT = 4;
+
 export interface IncomingChecklist extends ChecklistContent {
   /** False while `phase` is a guess that the pilot has not confirmed. */
   isPhaseRecognized?: boolean;
@@ -15,7 +21,7 @@ export interface ReplacementCandidate {
   /** The incoming checklist that supersedes it. */
   replacement: IncomingChecklist;
   isTemplate: boolean;
-  /** True only if the match is no guess, and replacing loses nothing that the pilot wrote. */
+  /** True only if the match is certain, and replacing loses nothing that the pilot wrote. */
   isReplacedByDefault: boolean;
 }
 
@@ -30,6 +36,10 @@ export function findReplacementCandidates(
   incoming: readonly IncomingChecklist[],
 ): ReplacementCandidate[] {
   const incomingKeys = incoming.map(getTitleKey);
+  const recognized = incoming.filter(
+    (content) => content.isPhaseRecognized !== false && !isEmergencyChecklist(content),
+  );
+  const isChecklistSet = new Set(recognized.map(({ phase }) => phase)).size >= MIN_SET_PHASE_COUNT;
   return library.flatMap((checklist) => {
     const hasSamePhase = ({ phase }: IncomingChecklist): boolean =>
       phase === checklist.phase && !isEmergencyChecklist(checklist);
@@ -37,7 +47,7 @@ export function findReplacementCandidates(
     const certainMatch =
       equalMatch ??
       incoming[incomingKeys.indexOf(getTitleKey(checklist))] ??
-      incoming.find((content) => hasSamePhase(content) && content.isPhaseRecognized !== false);
+      (isChecklistSet ? recognized.find(hasSamePhase) : undefined);
     const replacement = certainMatch ?? incoming.find(hasSamePhase);
     if (!replacement) return [];
     const isTemplate = isTemplateChecklist(checklist);
@@ -46,15 +56,25 @@ export function findReplacementCandidates(
   });
 }
 
-/** Adds each of `imported` at its phase's position, ahead of that phase's template checklists, and removes `replacedIds`. */
+/**
+ * Adds `imported` and removes `replacedIds`. An imported checklist takes the position of a replaced one
+ * with its title, or else precedes the template checklists of its phase. Within a phase, `imported` keeps its order.
+ */
 export function mergeImport(library: Library, imported: Library, replacedIds: ReadonlySet<string>): Library {
-  const superseded = new Set(
-    library.filter((stored) => replacedIds.has(stored.id) || isTemplateChecklist(stored)),
-  );
+  const superseded = library.filter((stored) => replacedIds.has(stored.id) || isTemplateChecklist(stored));
+  const replaced = library.filter(({ id }) => replacedIds.has(id));
+  const replacedKeys = replaced.map(getTitleKey);
+  const lastImportedByPhase = new Map<ChecklistPhase, Checklist>();
   let merged = library;
   for (const checklist of imported) {
-    const index = merged.findIndex((stored) => stored.phase === checklist.phase && superseded.has(stored));
-    merged = index >= 0 ? insertElement(merged, index, checklist) : putChecklist(merged, checklist);
+    const titleMatch = replaced[replacedKeys.indexOf(getTitleKey(checklist))];
+    const anchor = [titleMatch, ...superseded].find((stored) => stored?.phase === checklist.phase);
+    const predecessor = lastImportedByPhase.get(checklist.phase);
+    const minIndex = predecessor ? merged.indexOf(predecessor) + 1 : 0;
+    merged = anchor
+      ? insertElement(merged, Math.max(merged.indexOf(anchor), minIndex), checklist)
+      : putChecklist(merged, checklist);
+    lastImportedByPhase.set(checklist.phase, checklist);
   }
   return merged.filter(({ id }) => !replacedIds.has(id));
 }

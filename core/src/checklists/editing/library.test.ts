@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+
+import { CHECKLIST_LIMITS, CHECKLIST_PHASES, createChecklist } from '../checklist';
+import { duplicateChecklist, moveChecklist, putChecklist, revertChange } from './library';
+
+function createEntry(id, phase = 'cruise') {
+  return { id, title: id, phase, items: [] };
+}
+
+const getIds = (library) => library.map(({ id }) => id).join('');
+const libraries = fc
+  .array(fc.constantFrom(...CHECKLIST_PHASES), { minLength: 1, maxLength: 20 })
+  .map((phases) => phases.map((phase, index) => createEntry(String(index), phase)));
+
+it('sorts added checklists by phase, then by the order of adding', () => {
+  fc.assert(
+    fc.property(libraries, (checklists) => {
+      const getRank = ({ phase }) => CHECKLIST_PHASES.indexOf(phase);
+      expect(checklists.reduce(putChecklist, [])).toEqual(
+        [...checklists].sort((first, second) => getRank(first) - getRank(second)),
+      );
+    }),
+  );
+});
+
+it('keeps a custom order, and moves an edited checklist only if its phase changed', () => {
+  const library = [
+    createEntry('a'),
+    createEntry('b'),
+    createEntry('c', 'shutdown'),
+    createEntry('d', 'before-start'),
+  ];
+  expect(getIds(putChecklist(library, createEntry('x', 'before-landing')))).toBe('abxcd');
+  expect(getIds(putChecklist(library, createEntry('a')))).toBe('abcd');
+  expect(getIds(putChecklist(library, createEntry('a', 'shutdown')))).toBe('bcad');
+});
+
+it('moves a checklist within its group, and keeps the order of all others', () => {
+  fc.assert(
+    fc.property(libraries, fc.nat(), fc.integer({ min: -5, max: 5 }), (library, seed, offset) => {
+      const checklist = library[seed % library.length];
+      const getGroup = (list) =>
+        list.filter(({ phase }) => (phase === 'emergency') === (checklist.phase === 'emergency'));
+      const getOthers = (list) => list.filter((other) => other !== checklist);
+      const index = getGroup(library).indexOf(checklist);
+      const moved = moveChecklist(library, checklist.id, offset);
+      expect(getGroup(moved).indexOf(checklist)).toBe(
+        getGroup(library)[index + offset] ? index + offset : index,
+      );
+      expect(getOthers(moved)).toEqual(getOthers(library));
+    }),
+  );
+});
+
+it('gives a duplicate new ids, no shared code and a title within the limit', () => {
+  let idCount = 0;
+  const createId = () => String(++idCount);
+  const content = {
+    title: 'Cruise',
+    phase: 'cruise',
+    items: [{ kind: 'check', challenge: 'Power', response: 'Set' }],
+  };
+  const original = { ...createChecklist(content, createId, 0), sharedCode: 'K7M2Q9XA' };
+  expect(duplicateChecklist([original], original.id, createId, 0)).toMatchObject([
+    original,
+    { id: '3', title: 'Cruise (copy)', sharedCode: null, items: [{ ...content.items[0], id: '4' }] },
+  ]);
+  const title = 'x'.repeat(CHECKLIST_LIMITS.maxTitleLength);
+  expect(duplicateChecklist([{ ...original, title }], original.id, createId, 0)[1].title).toBe(title);
+});
+
+it('reverts a change once, and keeps later additions', () => {
+  const [before, after, current] = ['abcd', 'axc', 'axcy'].map((ids) =>
+    [...ids].map((id) => createEntry(id)),
+  );
+  const reverted = revertChange(current, { before, after });
+  expect(getIds(reverted)).toBe('abcdy');
+  expect(revertChange(reverted, { before, after })).toEqual(reverted);
+});
