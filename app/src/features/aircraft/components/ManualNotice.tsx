@@ -15,7 +15,7 @@ export function ManualNotice({ aircraft }: { aircraft: Aircraft }): ReactElement
     <Banner
       tone="warning"
       icon="book-alert-outline"
-      message={`Before you fly, check these checklists against the flight manual of ${aircraft.tailNumber}.`}
+      message="Check the checklists against the flight manual before you fly."
       action={{ label: 'Got it', onPress: () => acknowledgeManualNotice(database, aircraft.id) }}
     />
   );

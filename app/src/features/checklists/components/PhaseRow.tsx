@@ -17,13 +17,13 @@ const PHASE_APPEARANCES: Record<ChecklistPhase, Omit<RowLabelProps, 'title'>> = 
   'before-landing': { icon: 'airplane-landing', description: AUTOMATIC_DESCRIPTION },
   'after-landing': { icon: 'flag-checkered' },
   shutdown: { icon: 'power' },
-  emergency: { icon: 'alert', tone: 'error', description: 'Opens from the Emergency button' },
+  emergency: { icon: 'alert', description: 'Opens from the Emergency button' },
 };
 
 const GUESS_APPEARANCE: Omit<RowLabelProps, 'title'> = {
   icon: 'help',
   tone: 'warning',
-  description: 'This is a guess. Please check it.',
+  description: 'A guess: please check',
 };
 
 const PHASE_CHOICES = CHECKLIST_PHASES.map((value) => ({

@@ -19,7 +19,7 @@ export function ChecklistImportScreen({
   const [text, setText] = useState('');
   const [preview, setPreview] = useState<PreviewContent | null>(null);
   const { discardDialog, disableGuard } = useUnsavedChangesGuard(
-    aircraft !== undefined && text.trim() !== '',
+    aircraft !== undefined && (text.trim() !== '' || preview !== null),
   );
   if (!aircraft) return <MissingAircraftScreen title="Import" />;
 

@@ -1,5 +1,6 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Library } from '@chockmark/core/checklists/editing/library';
+import { CARD_PAGE_SIZE } from '@chockmark/core/checklists/formats/card/cardMetrics';
 import { renderKneeboardCard } from '@chockmark/core/checklists/formats/card/renderKneeboardCard';
 import type { ChecklistImport } from '@chockmark/core/checklists/formats/checklistImport';
 import { writeChecklistCsv } from '@chockmark/core/checklists/formats/csv/writeChecklistCsv';
@@ -41,5 +42,6 @@ export async function printKneeboardCard(
     name: `${aircraft.tailNumber}-kneeboard-card.pdf`,
     html: renderKneeboardCard({ aircraft, checklists, printDate }),
     orientation: 'portrait',
+    pageSize: CARD_PAGE_SIZE,
   });
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { type TextInput, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../../../theme/theme';
 import type { ItemDraft } from '../../store/itemDraft';
 import { ITEM_KIND_APPEARANCES } from '../itemKindAppearances';
 import { DragHandle } from '../SortableList';
+import { FocusRequest } from './FocusRequest';
 import { ItemInput } from './ItemInput';
 
 /** At font scale 1. In a narrower window, the response goes under the challenge. */
@@ -44,12 +45,6 @@ export const ItemEditorRow = memo(function ItemEditorRow({
       };
     }),
   );
-
-  useEffect(() => {
-    if (!isFocusRequested) return;
-    challengeRef.current?.focus();
-    draft.store.setState({ focusRequestId: null });
-  }, [draft, isFocusRequested]);
 
   if (!item) return null;
   const { label, variant, color, icon } = ITEM_KIND_APPEARANCES[item.kind];
@@ -103,6 +98,12 @@ export const ItemEditorRow = memo(function ItemEditorRow({
         <AppText role="alert" variant="caption" color="errorText" style={styles.error}>
           {errorMessage}
         </AppText>
+      )}
+      {isFocusRequested && (
+        <FocusRequest
+          inputRef={challengeRef}
+          onFulfilled={() => draft.store.setState({ focusRequestId: null })}
+        />
       )}
     </Card>
   );

@@ -7,7 +7,9 @@ import { createThemedStyles, useColors } from '../../../../theme/theme';
 import { TEXT_STYLES, type TextVariant } from '../../../../theme/typography';
 
 /** A native multiline input grows with its text; a browser's needs `field-sizing`. The border shows the focus. */
-const BROWSER_STYLE = Platform.select<object>({ web: { fieldSizing: 'content', outlineStyle: 'none' } });
+const BROWSER_STYLE = Platform.select<object>({
+  web: { fieldSizing: 'content', outlineStyle: 'none', scrollMargin: 32 },
+});
 
 interface ItemInputProps extends TextInputProps {
   ref: Ref<TextInput>;

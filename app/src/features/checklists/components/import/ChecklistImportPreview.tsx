@@ -34,9 +34,7 @@ interface ChecklistImportPreviewProps {
 function describePlan({ selectedChecklists, replacedIds }: ImportPlan): string {
   const guessCount = selectedChecklists.filter(({ isPhaseRecognized }) => isPhaseRecognized === false).length;
   const effect =
-    replacedIds.size > 0
-      ? `Replaces ${formatCount(replacedIds.size, 'existing checklist')}`
-      : 'Replaces nothing';
+    replacedIds.size > 0 ? `Replaces ${formatCount(replacedIds.size, 'checklist')}` : 'Replaces nothing';
   return guessCount > 0 ? `${effect} · ${formatCount(guessCount, 'phase')} to check` : effect;
 }
 
@@ -70,7 +68,7 @@ export function ChecklistImportPreview({
           <SwitchRow
             icon="swap-horizontal"
             title={`Replace all ${candidates.length} matches`}
-            description="Checklists with the same phase or title"
+            description="Same phase or title"
             value={replacedIds.size === candidates.length}
             onChange={(isReplaced) => setReplaced(candidates, isReplaced)}
           />
@@ -97,7 +95,7 @@ export function ChecklistImportPreview({
     </>
   );
   return (
-    <Screen title="Preview" subtitle={aircraft && `Import into ${aircraft.tailNumber}`} footer={footer}>
+    <Screen title="Preview" subtitle={aircraft?.tailNumber} footer={footer}>
       {(contentInsets) => (
         <FlatList
           data={plan.checklists}

@@ -23,7 +23,7 @@ export function TemplateSourceStep({ aircraft, onRead }: TemplateSourceStepProps
     onRead({ checklists: await readSourceChecklists(database, source) }),
   );
   return (
-    <Screen title="Templates" subtitle={`Checklists for ${aircraft.tailNumber}`}>
+    <Screen title="Templates" subtitle={aircraft.tailNumber}>
       {readAction.errorMessage && <Banner tone="error" message={readAction.errorMessage} />}
       <RowGroup>
         {sources.map((source) => (

@@ -51,7 +51,7 @@ export function TextSourceStep({ aircraft, text, onChangeText, onRead }: TextSou
     </>
   );
   return (
-    <Screen title="Import" subtitle={`Checklists for ${aircraft.tailNumber}`} footer={footer}>
+    <Screen title="Import" subtitle={aircraft.tailNumber} footer={footer}>
       <RowGroup>
         <ListRow
           icon="folder-open-outline"

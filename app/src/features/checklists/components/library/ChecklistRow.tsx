@@ -67,5 +67,5 @@ export const ChecklistRow = memo(function ChecklistRow({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, paddingVertical: 10 },
+  texts: { flex: 1, paddingHorizontal: 4, paddingVertical: 10, borderRadius: 8 },
 });
