@@ -1,0 +1,115 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getButton, getField, getGroup, getHeading, pressButton, test } from './support/app';
+import { createContent, expectTitles, launchLibrary } from './support/checklists';
+import { chooseFile, receiveSharedFile } from './support/files';
+import { callSimulator } from './support/simulator';
+
+const PASTED_TEXT = `BEFORE START
+1. Fuel selector ..... BOTH
+2. Seats - SECURE
+
+Page 1 of 2
+
+CLUB RULES
+Squawk: 7000
+Position: REPORT
+
+CRUISE
+Power - 65 %
+Mixture - LEAN
+
+ENGINE FIRE
+Mixture - CUT-OFF
+Fuel - OFF`;
+
+async function openImport(page: Page) {
+  await pressButton(page, 'Import');
+  await pressButton(page, /^Import text or a file/);
+}
+
+async function exportCsv(page: Page) {
+  await pressButton(page, 'Share or print');
+  return (await receiveSharedFile(getButton(page, /^Export as CSV/))).content;
+}
+
+test('previews pasted text, and replaces template checklists only on confirmation', async ({ page }) => {
+  await launchLibrary(page);
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await openImport(page);
+  await getField(page, 'Checklist text').fill(PASTED_TEXT);
+  await pressButton(page, 'Preview');
+  await pressButton(page, 'Cancel');
+  await expect(getField(page, 'Checklist text')).toHaveValue(PASTED_TEXT);
+  await pressButton(page, 'Preview');
+
+  await pressButton(page, 'Show');
+  await expect(page.getByRole('dialog', { name: '1 line will not be imported' })).toContainText(
+    'Page 1 of 2',
+  );
+  await pressButton(page, 'Done');
+  await expect(page.getByRole('switch', { name: /^Replace “Before start”/ })).toBeChecked();
+  await pressButton(getGroup(page, 'CLUB RULES'), /^Phase.*A guess/);
+  await page.getByRole('radio', { name: /^Cruise/ }).click();
+  await page.getByRole('checkbox', { name: 'CRUISE' }).click();
+  expect(await readStorage()).not.toContain('CLUB RULES');
+
+  await callSimulator(page, 'setSwitches', { isStorageFailing: true });
+  await pressButton(page, 'Import 3 checklists');
+  await expect(page.getByRole('alert')).toContainText('nothing was changed');
+  await callSimulator(page, 'setSwitches', { isStorageFailing: false });
+  await pressButton(page, 'Import 3 checklists');
+
+  const rows = page.getByRole('region').getByRole('group', { name: /before start|club|cruise|engine fire/i });
+  await expect(rows).toHaveText([/BEFORE START/, /CLUB RULES/, /Cruise/, /ENGINE FIRE/]);
+  expect(await readStorage()).toContain('CLUB RULES');
+  await pressButton(page, 'Undo');
+  await expect(rows).toHaveText([/Before start/, /Cruise/, /Engine fire/]);
+});
+
+test('fills an empty library from a template, and imports its CSV export unchanged', async ({ page }) => {
+  await launchLibrary(page, []);
+  await expect(getHeading(page, 'No checklists yet')).toBeVisible();
+  await pressButton(page, /^Copy a template/);
+  await pressButton(page, /^Multi-engine piston/);
+  await pressButton(page, /^Import \d+ checklists$/);
+  const exportedCsv = await exportCsv(page);
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add aircraft');
+  await getField(page, 'Tail number').fill('D-GXYZ');
+  await page.getByRole('radio', { name: /^No template/ }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, /^D-GXYZ/);
+  await pressButton(page, 'Checklists');
+  await pressButton(page, /^Import text or a file/);
+  await chooseFile(getButton(page, /^Choose a file/), 'export.csv', exportedCsv);
+  await pressButton(page, /^Import \d+ checklists$/);
+  expect(String(await exportCsv(page))).toBe(String(exportedCsv));
+  expect(String(exportedCsv)).toContain('Engine fire');
+});
+
+test('names the cause for a rejected file, and keeps the pilot’s own checklist by default', async ({
+  page,
+}) => {
+  await launchLibrary(page, [createContent('Cruise', 'cruise')]);
+  await openImport(page);
+  const rejectedFiles = [
+    ['long.txt', 'Fuel - BOTH\n'.repeat(200_000), 'too large: 2.4 MB. The limit is 2 MB'],
+    [
+      'cut.ace',
+      '\xF0\xF0\xF0\xF0\0\x01\0\0\r\nClub\r\n \r\n \r\n \r\n \r\n<0Normal\r\n(0Cruise\r\nr0Pow',
+      'its end is missing',
+    ],
+    ['IMG_0001.jpg', '\xFF\xD8\xFF'.padEnd(3_000_000, '\0'), 'This file is a photo'],
+  ] as const;
+  for (const [name, content, expectedMessage] of rejectedFiles) {
+    await chooseFile(getButton(page, /^Choose a file/), name, Buffer.from(content, 'latin1'));
+    await expect(page.getByRole('alert')).toContainText(expectedMessage);
+  }
+
+  await chooseFile(getButton(page, /^Choose a file/), 'club.txt', 'CRUISE\nPower - SET\nMixture - LEAN');
+  await expect(page.getByRole('switch', { name: /^Replace “Cruise” Your own/ })).not.toBeChecked();
+  await getButton(page, 'Import 1 checklist').click();
+  await expectTitles(page, 'Normal', ['Cruise', 'CRUISE']);
+});
