@@ -25,7 +25,7 @@ import { emitEvent, offerPhase, type Transition } from './transition';
 /** The wheels touch after the flare, and leave before the climb shows: this share of the level time at each end. */
 const AIRBORNE_LEVEL_RATIO = 0.2;
 /** From cruise, a descent, a touch-and-go and the climb back take longer than this. */
-const MAX_HARMLESS_GAP_MS = 4 * MS_PER_MINUTE;
+const MAX_HARMLESS_GAP_MS = 2 * MS_PER_MINUTE;
 /** A later climb is unrelated to the low pass. */
 const GO_AROUND_CLIMB_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
@@ -142,6 +142,16 @@ function updateGroundContact(transition: Transition, airborne: AirborneState, sa
   }
 }
 
+/** Also true shortly after the gap, because the first sample after it may lack a speed or be on the runway. */
+function mayGapHideLanding(
+  { state: { lastGap, phase }, nowMs }: Transition,
+  airborne: AirborneState,
+): boolean {
+  if (!lastGap || lastGap.startMs < airborne.climbStartMs) return false;
+  const isHarmless = phase === 'cruise' && lastGap.endMs - lastGap.startMs <= MAX_HARMLESS_GAP_MS;
+  return !isHarmless && nowMs - lastGap.endMs <= MAX_CONTINUOUS_INTERVAL_MS;
+}
+
 export function reduceAirborneSample(
   transition: Transition,
   airborne: AirborneState,
@@ -155,9 +165,8 @@ export function reduceAirborneSample(
   if (airborne.isAwaitingRoll) return;
 
   state.leg.distanceNm += getDistanceNm(previous, sample);
+  state.leg.hasAirborneGap ||= isFast && mayGapHideLanding(transition, airborne);
   if (gap) {
-    const mayHideLanding = state.phase === 'approach' || gap.endMs - gap.startMs > MAX_HARMLESS_GAP_MS;
-    state.leg.hasAirborneGap ||= isFast && mayHideLanding;
     airborne.extremum = null;
     airborne.pendingRollOut = sample.speedKt <= MAX_STOPPING_SPEED_KT ? airborne.pendingRollOut : null;
   }

@@ -40,6 +40,10 @@ const MAX_FINAL_TURN_DEG = 25;
 /** An early go-around on a shallow glide path begins up to this far outside the airfield's radius. */
 const FINAL_EXTENSION_NM = 0.5;
 
+function hasElevation({ sites }: Surroundings): boolean {
+  return (sites[0]?.heightFt ?? null) !== null;
+}
+
 function getLevelDurationS(pass: LowPass): number {
   return (pass.levelEndMs - pass.levelStartMs) / MS_PER_SECOND;
 }
@@ -90,6 +94,26 @@ function isApproachTo(site: Site, pass: LowPass, heightFt: number): boolean {
   return isOnFinal && site.distanceNm <= site.radiusNm + FINAL_EXTENSION_NM;
 }
 
+/** Covers passes above the runway, and airfields that are unlisted or have a missing or wrong elevation. */
+function classifyAtOtherHeight(
+  pass: LowPass,
+  surroundings: Surroundings,
+  settings: DetectionSettings,
+): PassClassification | null {
+  if (pass.sustainedDescentFt < MIN_FULL_DESCENT_FT) return null;
+  const heightFt = surroundings.heightFt ?? 0;
+  const isLow = Math.abs(heightFt) < settings.goAroundHeightFt;
+  // A neighbour's elevation is a rough estimate, but it excludes air work.
+  const maxHeightFt = hasElevation(surroundings) ? settings.goAroundHeightFt : MIN_AIR_WORK_HEIGHT_FT;
+  const mayBeOnGround = surroundings.proximity === 'runway' ? heightFt < maxHeightFt : isLow;
+  if (mayBeOnGround && hasGroundRoll(pass)) return { type: getLandingType(pass), needsReview: true };
+
+  const site = surroundings.sites[0];
+  if (!isLow || !site || !isApproachTo(site, pass, Math.abs(heightFt))) return null;
+  const isHeightReliable = hasElevation(surroundings) && pass.maxIntervalMs <= MAX_RELIABLE_INTERVAL_MS;
+  return { type: 'go-around', needsReview: !isHeightReliable || getTouchdownScore(pass, settings) >= 0 };
+}
+
 /** Returns what `pass` was, or null for a descent that is high above or away from every airfield. */
 export function classifyLowPass(
   pass: LowPass,
@@ -97,20 +121,7 @@ export function classifyLowPass(
   settings: DetectionSettings,
 ): PassClassification | null {
   if (pass.sustainedDescentFt < MIN_SUSTAINED_DESCENT_FT) return null;
-  const site = surroundings.sites[0];
-  const hasElevation = site !== undefined && site.heightFt !== null;
-  if (hasElevation && isOnAirfield(surroundings)) return classifyAtRunwayHeight(pass, surroundings, settings);
-
-  if (pass.sustainedDescentFt < MIN_FULL_DESCENT_FT) return null;
-
-  const heightFt = surroundings.heightFt ?? 0;
-  const isLow = Math.abs(heightFt) < settings.goAroundHeightFt;
-  // A neighbour's elevation is a rough estimate, but excludes air work. A pass below the runway disproves a listed one.
-  const maxHeightFt = hasElevation ? settings.goAroundHeightFt : MIN_AIR_WORK_HEIGHT_FT;
-  const mayBeOnGround = surroundings.proximity === 'runway' ? heightFt < maxHeightFt : isLow;
-  if (mayBeOnGround && hasGroundRoll(pass)) return { type: getLandingType(pass), needsReview: true };
-  if (!isLow || !site || !isApproachTo(site, pass, Math.abs(heightFt))) return null;
-  const needsReview =
-    !hasElevation || pass.maxIntervalMs > MAX_RELIABLE_INTERVAL_MS || getTouchdownScore(pass, settings) >= 0;
-  return { type: 'go-around', needsReview };
+  return hasElevation(surroundings) && isOnAirfield(surroundings)
+    ? classifyAtRunwayHeight(pass, surroundings, settings)
+    : classifyAtOtherHeight(pass, surroundings, settings);
 }

@@ -31,6 +31,8 @@ const RECOVERY_MS = 20_000;
 /** By this time after the slowest point, a usable altitude profile would have shown the landing. */
 const PROFILE_TIMEOUT_MS = 40_000;
 const SEARCH_DURATION_MS = 80_000;
+/** An earlier speed minimum belongs to the climb-out. */
+const MIN_CIRCUIT_DURATION_MS = 90_000;
 /** The smallest loss of a recorded touch-and-go. Without altitude there is no other evidence. */
 const MIN_SPEED_LOSS_PERCENT = 18;
 /** No approach changes its vertical speed by more than this from one interval to the next. */
@@ -72,15 +74,14 @@ export function detectContactBySpeed(
   const { samples } = transition.state;
   // A go-around from a disturbed profile must be corrected before it is confirmed.
   const isUrgent = airborne.pendingGoAround !== null;
-  if (!(isUrgent || isLookupDue(samples)) || sample.timeMs - airborne.climbStartMs < SEARCH_DURATION_MS)
-    return null;
+  if (!isUrgent && !isLookupDue(samples)) return null;
   const recent = getRecentSamples(samples, SEARCH_DURATION_MS);
-  const slowest = recent.reduce((minimum, candidate) =>
-    candidate.speedKt < minimum.speedKt ? candidate : minimum,
-  );
-  const isDue = sample.timeMs - slowest.timeMs >= (isUrgent ? LIFT_OFF_MS : PROFILE_TIMEOUT_MS);
-  if (!isDue || sample.speedKt <= Math.max(getMinFlyingSpeedKt(slowest), transition.settings.takeOffSpeedKt))
-    return null;
+  const slowest = recent.reduce((minimum, next) => (next.speedKt < minimum.speedKt ? next : minimum));
+  const isCandidate =
+    slowest.timeMs - airborne.climbStartMs >= MIN_CIRCUIT_DURATION_MS &&
+    sample.timeMs - slowest.timeMs >= (isUrgent ? LIFT_OFF_MS : PROFILE_TIMEOUT_MS) &&
+    sample.speedKt > Math.max(getMinFlyingSpeedKt(slowest), transition.settings.takeOffSpeedKt);
+  if (!isCandidate) return null;
   const pass = getSamplesBetween(recent, slowest.timeMs + FINAL_START_MS, slowest.timeMs + RECOVERY_MS);
   if (!isStraightSpeedDip(pass, slowest) || isAltitudeReliable(recent)) return null;
 

@@ -5,7 +5,7 @@ import { createDetectorState, createLeg, type DetectorState, type Sample } from 
 import { endLeg, MAX_OBSERVATION_AGE_MS } from './endDetection';
 import { findGap, getLastObservationMs } from './gaps';
 import { closeLegIfParked, reduceGroundSample, requestStopIfParked } from './groundReducer';
-import { getNextMotion, MAX_STOPPING_SPEED_KT } from './motion';
+import { getNextMotion, MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT } from './motion';
 import { isPositionJump, normalizeFix } from './normalizeFix';
 import { offerAfterTakeOffIfDue } from './phases';
 import { appendSample, MAX_CONTINUOUS_INTERVAL_MS, MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
@@ -39,15 +39,16 @@ function reconcileHistory({ state }: Transition, sample: Sample): boolean {
   const intervalMs = sample.timeMs - previous.timeMs;
   const isJump = isPositionJump(previous, sample);
   if (isJump && intervalMs <= MAX_CONTINUOUS_INTERVAL_MS) return false;
-  // A location service may start with a cached fix from another day and airfield.
-  const wasCached =
-    state.flightState === 'idle' && state.samples.length === 1 && intervalMs > MAX_SAMPLE_INTERVAL_MS;
-  if (isJump || wasCached) {
+  // The first fix may be cached from another day and airfield, or lack a speed although taken in flight.
+  const isDiscontinuous =
+    intervalMs > MAX_SAMPLE_INTERVAL_MS || (previous.speedKt === 0 && sample.speedKt > MAX_TAXI_SPEED_KT);
+  const isRestart = state.flightState === 'idle' && state.samples.length === 1 && isDiscontinuous;
+  if (isJump || isRestart) {
     state.samples = [];
     state.groundOrigin = null;
     state.reopenDeadlineMs = null;
   }
-  if (wasCached) {
+  if (isRestart) {
     state.motion = createDetectorState().motion;
     state.leg.createdMs = sample.timeMs;
   }
@@ -70,8 +71,8 @@ function reduceSample(transition: Transition, sample: Sample): void {
 /** Advances the detector by one fix. A fix older than the newest fix or manual event is ignored. */
 export function reduceFix(state: DetectorState, fix: GpsFix, context: DetectionContext): DetectorResult {
   const { timestamp } = fix;
-  if (!(timestamp > (state.lastFixTimeMs ?? -1) && timestamp < MAX_TIMESTAMP_MS))
-    return { state, events: [] };
+  const isNew = timestamp > (state.lastFixTimeMs ?? -1) && timestamp < MAX_TIMESTAMP_MS;
+  if (!isNew) return { state, events: [] };
   const sample = timestamp < (state.lastManualEventMs ?? 0) ? null : normalizeFix(state.samples, fix);
   if (!sample) return { state: { ...state, lastFixTimeMs: timestamp }, events: [] };
   return runTransition(state, timestamp, context, (transition) => reduceSample(transition, sample));

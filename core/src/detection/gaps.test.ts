@@ -1,7 +1,7 @@
 import { getEventTypes, getOfferedPhases } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA, EDML } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
-import { createDeparture } from '@chockmark/test/scenarios/scenarios';
+import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
 
 import { MS_PER_DAY } from '../time/units';
 import { reduceClockTick, reduceFix } from './detector';
@@ -42,20 +42,40 @@ describe('recording gaps', () => {
     },
   );
 
-  it('leave the departure unobserved when recording starts in the air', () => {
-    const result = replayFixes(getFixes('10:15', '10:35'), context);
+  it('do not merge the return flight into a leg whose landing they hid', () => {
+    const returnFlight = createDeparture({ startTimeMs: getTimeMs('14:00'), departure: EDML })
+      .flyTo(EDMA)
+      .flyFullStop()
+      .taxiToParking();
 
-    expect(result.flights).toMatchObject([
-      {
-        depIdent: null,
-        blockOff: null,
-        takeOff: null,
-        arrIdent: 'EDML',
-        reviewReasons: ['block-off-unobserved', 'take-off-unobserved', 'airfield-unobserved'],
-      },
+    expect(
+      replayFixes([...getFixes('10:00', '10:20'), ...returnFlight.fixes], context).flights,
+    ).toMatchObject([
+      { arrIdent: 'EDML', landing: null },
+      { depIdent: 'EDML', arrIdent: 'EDMA', blockOff: getInstant('14:00:22') },
     ]);
-    expect(getOfferedPhases(result)).toEqual(['cruise', 'approach', 'ground']);
   });
+
+  it.each([{}, { speedMps: null }])(
+    'leave the departure unobserved when fixes with %j start in the air',
+    (fields) => {
+      const result = replayFixes(
+        getFixes('10:15', '10:35').map((fix) => ({ ...fix, ...fields })),
+        context,
+      );
+
+      expect(result.flights).toMatchObject([
+        {
+          depIdent: null,
+          blockOff: null,
+          takeOff: null,
+          arrIdent: 'EDML',
+          reviewReasons: ['block-off-unobserved', 'take-off-unobserved', 'airfield-unobserved'],
+        },
+      ]);
+      expect(getOfferedPhases(result)).toEqual(['cruise', 'approach', 'ground']);
+    },
+  );
 
   it.each([
     ['the take-off', '10:10', ['take-off-unobserved']],
@@ -80,6 +100,17 @@ describe('recording gaps', () => {
 
     expect(flights).toMatchObject([{ landingCount: 1, reviewReasons }]);
     expect(flights[0].distanceNm).toBeCloseTo(44, 0);
+  });
+
+  it('in the circuit mark the entry for review, because they can hide a touch-and-go', () => {
+    const circuits = createCircuitScenario({ startTimeMs: getTimeMs('10:00'), touchAndGoCount: 1 });
+    const remainingFixes = circuits.fixes.filter(
+      ({ timestamp }) => Math.abs(timestamp - circuits.events[1].timeMs) > 100_000,
+    );
+
+    expect(replayFixes(remainingFixes, context).flights).toMatchObject([
+      { landingCount: 1, reviewReasons: ['recording-gap'] },
+    ]);
   });
 
   it('include fixes less accurate than 50 m, which complete no landing', () => {

@@ -64,10 +64,14 @@ function closeLegAfterGap(transition: Transition, gap: Gap): void {
 
 export function closeLegIfParked(transition: Transition): void {
   const { state } = transition;
-  const { stopMs, isStopObserved } = state.motion;
-  if (state.flightState !== 'taxiIn' || stopMs === null || !isParked(transition)) return;
+  const { stopMs, isStopObserved, movement } = state.motion;
+  if (state.flightState !== 'taxiIn' || stopMs === null) return;
+  // An aircraft found standing after a long gap may have been parked since the start of that gap.
+  const earliestStopMs = isStopObserved ? stopMs : (state.lastGap?.startMs ?? stopMs);
+  const reopenDeadlineMs = getReopenDeadlineMs(transition, earliestStopMs);
+  if (!isParked(transition) && (movement || transition.nowMs <= reopenDeadlineMs)) return;
   if (!isStopObserved) addUnobservedInterval(state.leg, state.lastGap);
-  closeLeg(transition, isStopObserved ? stopMs : null, getReopenDeadlineMs(transition, stopMs));
+  closeLeg(transition, isStopObserved ? stopMs : null, reopenDeadlineMs);
 }
 
 export function requestStopIfParked(transition: Transition): void {

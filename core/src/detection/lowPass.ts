@@ -5,6 +5,7 @@ import {
   getMedianSpeedKt,
   getRecentSamples,
   getSamplesBetween,
+  getVerticalSpeedFpm,
   hasAltitude,
   hasClimbed,
   interpolateTimeMs,
@@ -23,7 +24,7 @@ export interface LowPass {
   minSpeedKt: number;
   /** Loss from the speed at `entry` to `minSpeedKt`. Being relative, it holds for any aircraft and wind. */
   speedLossPercent: number;
-  /** Height lost before the pass, excluding the largest single step, which may be an altitude jump. */
+  /** Height lost before the pass, excluding the largest step that may be an altitude jump. */
   sustainedDescentFt: number;
   /** The longest interval between samples, in which the speed minimum may have been missed. */
   maxIntervalMs: number;
@@ -34,6 +35,7 @@ export const PASS_HEIGHT_FT = 100;
 const LEVEL_BAND_FT = 20;
 const APPROACH_SPEED_DURATION_MS = 8000;
 const DESCENT_DURATION_MS = 60_000;
+const MAX_APPROACH_DESCENT_FPM = 1500;
 
 /** Returns the ground speed on short final, as the median of the samples that lead up to `entry`. */
 export function getApproachSpeedKt(samples: readonly Sample[], entry: Sample): number {
@@ -44,8 +46,10 @@ export function getApproachSpeedKt(samples: readonly Sample[], entry: Sample): n
 
 function getSustainedDescentFt(descent: readonly AltitudeSample[], lowest: AltitudeSample): number {
   const topFt = Math.max(...descent.map(({ altitudeFt }) => altitudeFt));
-  const largestStepFt = Math.max(0, ...mapIntervals(descent, (from, to) => from.altitudeFt - to.altitudeFt));
-  return topFt - lowest.altitudeFt - largestStepFt;
+  const jumpsFt = mapIntervals(descent, (from, to) =>
+    getVerticalSpeedFpm(from, to) < -MAX_APPROACH_DESCENT_FPM ? from.altitudeFt - to.altitudeFt : 0,
+  );
+  return topFt - lowest.altitudeFt - Math.max(0, ...jumpsFt);
 }
 
 function measureLowPass(samples: readonly Sample[], lowestFt: number): LowPass | null {

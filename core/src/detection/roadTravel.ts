@@ -2,9 +2,9 @@ import { getDistanceNm } from '../geo/position';
 import { createLeg, type Sample } from './detectorState';
 import { addUnobservedInterval } from './leg';
 import { closeLeg } from './legLifecycle';
-import { isParked } from './motion';
+import { isParked, MAX_STOPPING_SPEED_KT } from './motion';
 import { hasAltitude, hasHeldFor, isLookupDue } from './sampleHistory';
-import { getSurroundings, isOnAirfield } from './sites';
+import { getSurroundings, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT } from './sites';
 import { MAX_ROAD_SPEED_KT } from './takeOffEvidence';
 import { requestStop, type Transition } from './transition';
 
@@ -14,7 +14,7 @@ export const MAX_AIRFIELD_EXTENT_NM = 4;
 const MAX_STRIP_EXTENT_NM = 1.2;
 const MIN_ROAD_DURATION_MS = 20_000;
 
-/** A wrong answer would stop the recording in flight, so the speed must fit a car too. */
+/** A wrong answer would stop the recording in flight, so speed and height must fit a car too. */
 function hasLeftOrigin(transition: Transition, sample: Sample, distanceNm: number): boolean {
   const { state, settings } = transition;
   if (distanceNm <= MAX_STRIP_EXTENT_NM || !isLookupDue(state.samples)) return false;
@@ -23,7 +23,9 @@ function hasLeftOrigin(transition: Transition, sample: Sample, distanceNm: numbe
   const isObserved = isFar && hasAltitude(sample) && state.motion.movement?.isStartObserved === true;
   const maxSpeedKt = isObserved ? MAX_ROAD_SPEED_KT : settings.landingSpeedKt;
   if (!hasHeldFor(state.samples, MIN_ROAD_DURATION_MS, ({ speedKt }) => speedKt < maxSpeedKt)) return false;
-  return isFar || getSurroundings(transition, sample).proximity === 'elsewhere';
+  const { proximity, heightFt } = getSurroundings(transition, sample);
+  const mayBeAirborne = sample.speedKt > MAX_STOPPING_SPEED_KT && (heightFt ?? 0) >= MIN_AIR_WORK_HEIGHT_FT;
+  return !mayBeAirborne && (isFar || proximity === 'elsewhere');
 }
 
 /** Removes the drive from the leg: it is neither a taxi to the runway nor one to the parking position. */
@@ -33,8 +35,8 @@ function discardRoadMovement(transition: Transition): void {
     state.flightState = 'idle';
     state.leg = createLeg(state.leg.number, nowMs);
   } else if (state.flightState === 'taxiIn') {
-    if (state.leg.blockOnMs === null && !state.motion.isStopObserved)
-      addUnobservedInterval(state.leg, state.lastGap);
+    const isStopInGap = state.leg.blockOnMs === null && !state.motion.isStopObserved;
+    if (isStopInGap) addUnobservedInterval(state.leg, state.lastGap);
     closeLeg(transition, state.leg.blockOnMs, null);
   }
 }

@@ -68,7 +68,11 @@ export function isCompletedFlight(evidence: TakeOffEvidence, rollOut: RollOut): 
   const isOnRunway = rollOut.proximity === 'runway';
   if (rollOut.heightFt === null) return isOnRunway || evidence.hasAircraftClimb;
   if (rollOut.touchdownMs === null) return isOnRunway || isPlausibleFlight(evidence);
-  if (evidence.hasAircraftClimb && !isHillyRoad(evidence)) return isOnRunway || rollOut.hasFinalDescent;
-  const minHeightFt = evidence.origin === 'elsewhere' ? LONG_CLIMB_GAIN_FT : MIN_FLIGHT_HEIGHT_FT;
-  return isOnRunway && rollOut.hasFinalDescent && evidence.maxHeightFt >= minHeightFt;
+  const { origin, heightFt, maxHeightFt } = evidence;
+  // In a strong headwind the final can be too shallow to show, unlike the descent from cruise.
+  const hasDescended =
+    rollOut.hasFinalDescent || (origin === 'runway' && maxHeightFt - heightFt >= MAX_HILL_HEIGHT_FT);
+  if (evidence.hasAircraftClimb && !isHillyRoad(evidence)) return isOnRunway || hasDescended;
+  const minHeightFt = origin === 'elsewhere' ? LONG_CLIMB_GAIN_FT : MIN_FLIGHT_HEIGHT_FT;
+  return isOnRunway && rollOut.hasFinalDescent && maxHeightFt >= minHeightFt;
 }
