@@ -48,6 +48,8 @@ test('a forced alternating timer notifies behind another app, and can be switche
   ]);
 
   await callSimulator(page, 'setSwitches', { isAppVisible: true });
+  await pressButton(page, 'Leave flight view');
+  await pressButton(page, /^Flight in progress.*Switch tank/);
   await pressButton(page, 'Switch tank');
   await pressButton(page, 'Tank 30:00');
   await pressButton(page, 'Timer settings');

@@ -1,54 +1,66 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import { COCKPIT_TOUCH_SIZE, GUTTER, RADII, SHADOWS } from '../../../theme/layout';
+import { useClockValue } from '../../../hooks/useClockValue';
+import { GUTTER, RADII, SHADOWS } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/theme';
+import { useTankReminder } from '../../timer/hooks/useTankReminder';
 import { useActiveAircraft } from '../hooks/useActiveFlight';
-import { useRunValue, useTimerText } from '../hooks/useRun';
+import { useChecklistSequence } from '../hooks/useChecklistSequence';
+import { useTimerText } from '../hooks/useRun';
 import { useOpenFlightView } from '../hooks/useStartFlight';
-import { getPhaseLabel } from '../services/flightText';
-import { getBlockTimerBounds } from '../services/flightTimers';
+import { getMainTimerBounds } from '../services/flightTimers';
 import { BAR_TEXT_PROPS } from './cockpitLayout';
 
-export const ACTIVE_FLIGHT_BAR_HEIGHT = COCKPIT_TOUCH_SIZE;
+export const ACTIVE_FLIGHT_BAR_HEIGHT = 52;
 
-/** Leads back to the running flight, and renders nothing without one. It needs a navigation context. */
-export function ActiveFlightBar(): ReactElement | null {
+function RunningFlightBar({ aircraft }: { aircraft: Aircraft }): ReactElement {
   const styles = useStyles();
-  const aircraft = useActiveAircraft();
-  const phaseLabel = useRunValue(({ detector }) => getPhaseLabel(detector));
-  const blockTime = useTimerText(getBlockTimerBounds);
   const openFlightView = useOpenFlightView();
-  if (!aircraft) return null;
+  const timerText = useTimerText(getMainTimerBounds);
+  const { current } = useChecklistSequence(aircraft);
+  const { reminderMs } = useTankReminder(aircraft.lowWing);
+  const isDue = useClockValue((nowMs) => reminderMs !== null && nowMs >= reminderMs);
+  const label = isDue ? 'Switch tank' : [aircraft.tailNumber, current?.title].filter(Boolean).join(' · ');
+  const color = isDue ? 'onReminder' : 'onInverseSurface';
   return (
     <Touchable
-      aria-label={`Flight in progress, ${aircraft.tailNumber}, ${phaseLabel}, block time ${blockTime}`}
+      aria-label={`Flight in progress: ${timerText} ${label}`}
       onPress={openFlightView}
-      style={styles.bar}
+      style={[styles.bar, isDue && styles.due]}
     >
-      <AppIcon name="airplane" color="inverseSuccess" />
-      <View style={styles.texts}>
-        <AppText variant="detailStrong" color="onInverseSurface" {...BAR_TEXT_PROPS}>
-          Flight in progress
-        </AppText>
-        <AppText variant="caption" color="onInverseSurface" {...BAR_TEXT_PROPS}>
-          {`${aircraft.tailNumber} · ${phaseLabel}`}
-        </AppText>
-      </View>
-      <AppText variant="figure" color="inverseSuccess" {...BAR_TEXT_PROPS}>
-        {blockTime}
+      <AppText
+        variant="figure"
+        color={isDue ? color : 'inverseSuccess'}
+        {...BAR_TEXT_PROPS}
+        style={styles.timer}
+      >
+        {timerText}
       </AppText>
-      <AppIcon name="chevron-up" color="onInverseSurface" />
+      <AppText
+        variant={isDue ? 'detailStrong' : 'detail'}
+        color={color}
+        {...BAR_TEXT_PROPS}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <AppIcon name="chevron-up" color={color} />
     </Touchable>
   );
 }
 
+/** Leads back to the running flight, and renders nothing without one. */
+export function ActiveFlightBar(): ReactElement | null {
+  const aircraft = useActiveAircraft();
+  return aircraft && <RunningFlightBar aircraft={aircraft} />;
+}
+
 const useStyles = createThemedStyles((colors) => ({
   bar: {
-    alignSelf: 'stretch',
     height: ACTIVE_FLIGHT_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,5 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: SHADOWS.floating,
   },
-  texts: { flex: 1 },
+  due: { backgroundColor: colors.reminder },
+  timer: { flexShrink: 0, fontSize: 20 },
+  label: { flex: 1 },
 }));

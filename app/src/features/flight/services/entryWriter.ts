@@ -9,8 +9,9 @@ import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 import type { AppServices } from '../../../services/appServices';
 import { logServiceFailure } from '../../../services/logServiceFailure';
 import type { Transaction } from '../../../storage/database';
-import { changeFlights, findFlight, getFlightsDocument, listMonths } from '../../../storage/flightRepository';
-import { createTrackFile } from '../../../storage/trackRepository';
+import { changeFlights, findFlight } from '../../../storage/flightRepository';
+import { createTrackFile, readTrack } from '../../../storage/trackRepository';
+import { findLastFlight } from '../../flight-log/services/findLastFlight';
 import type { ClosedLeg, LoggedLeg } from '../store/runState';
 import { getLegPart, hasEditedArrival, mergeDetection } from './entryMerge';
 import { trimTrack } from './trackRecorder';
@@ -23,26 +24,14 @@ export interface EntryContext {
   trackPoints: readonly TrackPoint[];
 }
 
-/** Bounds the search, so that an aircraft's first flight does not read the whole log. */
-const MAX_CARRY_OVER_MONTH_COUNT = 12;
-
-async function findLastFlight({ transaction, aircraft }: EntryContext): Promise<Flight | undefined> {
-  for (const month of listMonths(transaction).slice(0, MAX_CARRY_OVER_MONTH_COUNT)) {
-    const flights = await transaction.readRecords(getFlightsDocument(month));
-    const flight = flights.find(({ aircraftId }) => aircraftId === aircraft.id);
-    if (flight) return flight;
-  }
-  return undefined;
-}
-
 async function createEntry(context: EntryContext, flight: DetectedFlight): Promise<Flight> {
-  const { services, aircraft } = context;
+  const { services, transaction, aircraft } = context;
   return createFlight({
     ...flight,
     id: services.createId(),
     ...createAircraftSnapshot(aircraft),
     utcOffsetMinutes: services.clock.getUtcOffsetMinutes(Date.parse(getStartTime(flight) ?? flight.date)),
-    details: carryOverDetails((await findLastFlight(context))?.details),
+    details: carryOverDetails((await findLastFlight(transaction, aircraft.tailNumber))?.details),
   });
 }
 
@@ -62,12 +51,22 @@ async function replaceTrackFile(
   }
 }
 
+/** An entry that the pilot merged with that of an earlier run has points from before this run. */
+async function collectTrack({ services, trackPoints }: EntryContext, entry: Flight): Promise<TrackPoint[]> {
+  const storedPoints = (await readTrack(services, entry.trackPath).catch(() => null)) ?? [];
+  const runStartMs = trackPoints[0]?.timestamp ?? Infinity;
+  return trimTrack(
+    [...storedPoints.filter(({ timestamp }) => timestamp < runStartMs), ...trackPoints],
+    entry,
+  );
+}
+
 async function storeEntry(
   context: EntryContext,
   entry: Flight,
   replacedEntry?: Flight,
 ): Promise<LoggedLeg['entry']> {
-  const points = trimTrack(context.trackPoints, entry);
+  const points = await collectTrack(context, entry);
   const trackPath = await replaceTrackFile(context, entry.trackPath, points);
   await changeFlights(context.transaction, {
     removed: replacedEntry && [replacedEntry],

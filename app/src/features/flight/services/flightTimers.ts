@@ -30,6 +30,12 @@ export function getFlightTimerBounds({ airborne, leg }: DetectorState): TimerBou
   };
 }
 
+/** Block time until the take-off, and flight time from then on. */
+export function getMainTimerBounds(detector: DetectorState): TimerBounds {
+  const flightBounds = getFlightTimerBounds(detector);
+  return typeof flightBounds.start === 'number' ? flightBounds : getBlockTimerBounds(detector);
+}
+
 export function formatTimer({ start, end }: TimerBounds, nowMs: number): string {
   if (start === 'pending') return formatDuration(0);
   if (start === null || end === null) return MISSING_VALUE;

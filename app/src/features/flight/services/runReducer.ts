@@ -24,7 +24,7 @@ export type RunInput =
   | { type: 'manual-event'; eventType: ManualEventType; timeMs: number };
 
 /** Exceeds the endurance of a light aircraft, so a run without observations for this long was left open. */
-const MAX_RUN_SILENCE_MS = 8 * MS_PER_HOUR;
+const MAX_RUN_SILENCE_MS = 10 * MS_PER_HOUR;
 
 function getFirstTakeOffMs({ leg }: DetectorState): number | null {
   return getEventTimeMs(leg.events[0]);

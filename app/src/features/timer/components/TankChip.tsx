@@ -1,6 +1,5 @@
 import { formatDuration } from '@chockmark/core/time/duration';
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
-import { getPendingReminderMs, getTankSchedule, type TankSchedule } from '@chockmark/core/timer/tankTimer';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -8,8 +7,7 @@ import { ActionSheet } from '../../../components/modals/ActionSheet';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useSettings } from '../../../storage/hooks';
-import { useRunValue } from '../../flight/hooks/useRun';
+import { useTankReminder } from '../hooks/useTankReminder';
 import { TankButton, type TankButtonProps } from './TankButton';
 
 function TimerActionSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -27,14 +25,17 @@ function TimerActionSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-function ScheduledTankChip({ schedule }: { schedule: TankSchedule }): ReactElement {
+/** Counts down to the next tank switch, then flashes until tapped. Renders nothing if the timer does not apply. */
+export function TankChip({ isLowWing }: { isLowWing: boolean }): ReactElement | null {
   const { recorder } = useRuntime();
   const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const reminderMs = useRunValue(({ tankTimer }) => tankTimer && getPendingReminderMs(tankTimer, schedule));
+  const { isEnabled, reminderMs } = useTankReminder(isLowWing);
   const remainingSeconds = useClockValue((nowMs) =>
     reminderMs !== null && isFocused ? Math.max(0, Math.ceil((reminderMs - nowMs) / MS_PER_SECOND)) : null,
   );
+  if (!isEnabled) return null;
+
   const getButtonProps = (): TankButtonProps => {
     if (reminderMs === null) return { label: 'Start timer', onPress: () => recorder.restartTankTimer() };
     if (remainingSeconds === 0)
@@ -49,10 +50,4 @@ function ScheduledTankChip({ schedule }: { schedule: TankSchedule }): ReactEleme
       {isSheetOpen && <TimerActionSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-}
-
-/** Counts down to the next tank switch, then flashes until tapped. Renders nothing if the timer does not apply. */
-export function TankChip({ isLowWing }: { isLowWing: boolean }): ReactElement | null {
-  const schedule = getTankSchedule(useSettings(), isLowWing);
-  return schedule && <ScheduledTankChip schedule={schedule} />;
 }
