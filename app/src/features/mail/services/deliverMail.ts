@@ -8,7 +8,7 @@ import type { OutboxMail } from './outboxMail';
 const MISSING_CONTENT_MESSAGE =
   'The attachment is no longer on this phone. Send these flights again from the log.';
 
-/** Makes one attempt to send `mail`. Never rejects: a failed read counts as a transient failure. */
+/** Makes one attempt to send `mail`. Never rejects: unreadable content counts as a refusal, with its reason. */
 export async function deliverMail(
   { backend, fileStore }: Pick<AppServices, 'backend' | 'fileStore'>,
   { id, to, idempotencyKey }: OutboxMail,
@@ -18,6 +18,6 @@ export async function deliverMail(
     if (!content) return createFailure('refused', MISSING_CONTENT_MESSAGE);
     return await backend.sendMail({ to, ...content }, idempotencyKey);
   } catch (error) {
-    return createFailure('unreachable', describeError(error));
+    return createFailure('refused', describeError(error));
   }
 }
