@@ -1,5 +1,5 @@
+import { getRecencyStartDate } from '@chockmark/core/logbook/recency/recency';
 import {
-  addDays,
   addMonths,
   formatDate,
   formatDateRange,
@@ -8,8 +8,6 @@ import {
 } from '@chockmark/core/time/calendarDate';
 
 import { ALL_DATES, type DateRange } from '../../storage/flightRepository';
-
-const RECENT_DAY_COUNT = 90;
 
 export interface DateRangePreset {
   title: string;
@@ -20,9 +18,9 @@ export function getMonthRange(month: string): DateRange {
   return { firstDate: `${month}-01`, lastDate: getLastDateOfMonth(month) };
 }
 
-/** `today` is one of the 90 days. */
+/** Returns the dates that count for passenger recency. */
 export function getLast90Days(today: string): { firstDate: string; lastDate: string } {
-  return { firstDate: addDays(today, 1 - RECENT_DAY_COUNT), lastDate: today };
+  return { firstDate: getRecencyStartDate(today), lastDate: today };
 }
 
 export function getDateRangePresets(today: string): DateRangePreset[] {

@@ -125,6 +125,10 @@ describe('mergeFlights', () => {
   it.each([
     ['different aircraft', { ...noon, tailNumber: 'D-EFGH' }],
     ['different pilot functions', createTestFlight({ ...noon, details: { pilotFunction: 'dual' } })],
+    [
+      'Add the missing times',
+      createTestFlight({ ...noon, blockOn: null, reviewReasons: ['block-on-unobserved'] }),
+    ],
     ['overlap', createRecordedEntry('2026-05-01T09:10:00Z').flight],
     ['longer than 24 hours', createRecordedEntry('2026-05-02T09:00:00Z').flight],
     ['Only one of these entries has clock times', createTestFlight({ manualBlockMinutes: 30 })],

@@ -8,7 +8,7 @@ import { compareFlightsNewestFirst, getBlockMinutes, getFlightMinutes, getStartT
 import { applyNightCalculation } from '../night/nightCalculation';
 import { getIntermediateIdents } from '../viaIdents';
 import { joinDistinctTexts, mergeStatedDetails, preserveSummedValues, sumKnownValues } from './mergeDetails';
-import { clearResolvedReasons } from './review';
+import { clearResolvedReasons, END_REASONS, START_REASONS } from './review';
 import { createOuterEvents } from './runwayEvents';
 import { findTimeOrderError } from './timeOrder';
 
@@ -30,6 +30,12 @@ function findRefusal(first: Flight, second: Flight): string | null {
     return 'These entries are for different aircraft.';
   if (first.details.pilotFunction !== second.details.pilotFunction)
     return 'These entries have different pilot functions in their logbook details.';
+  // The duration of the complete entry would otherwise pass for that of both.
+  if (
+    first.reviewReasons.some((reason) => START_REASONS.includes(reason)) ||
+    second.reviewReasons.some((reason) => END_REASONS.includes(reason))
+  )
+    return 'Add the missing times to these entries first.';
   if (firstEnd === null && secondStart === null)
     return first.date === second.date ? null : 'Entries without clock times must have the same date.';
   if (firstEnd === null || secondStart === null) return 'Only one of these entries has clock times.';

@@ -42,6 +42,12 @@ describe('a recording that ended in the air', () => {
     });
   });
 
+  it('asks for the landing until it is counted', () => {
+    const timed = editFlight(interrupted, { manualFlightMinutes: '1' }).flight;
+    expect(timed.reviewReasons).toContain('landing-unobserved');
+    expect(editFlight(timed, { landingCount: '2' }).flight.reviewReasons).not.toContain('landing-unobserved');
+  });
+
   it('accepts a duration in place of a clock time', () => {
     expect(editFlight(interrupted, { manualBlockMinutes: '1' }).flight.reviewReasons).not.toContain(
       'block-on-unobserved',

@@ -1,6 +1,10 @@
 import type { Flight, ReviewReason } from '../flight';
 import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
 import { getLocation, getLocationText, ROUTE_ENDS, type RouteEnd } from './locations';
+import { getEventCounts, lacksFinalLanding } from './runwayEvents';
+
+export const START_REASONS: readonly ReviewReason[] = ['block-off-unobserved', 'take-off-unobserved'];
+export const END_REASONS: readonly ReviewReason[] = ['landing-unobserved', 'block-on-unobserved'];
 
 /** Returns the first end of the route that has neither ident nor name, and whose position is or is not known. */
 export function findUnnamedEnd(flight: Flight, hasPosition: boolean): RouteEnd | undefined {
@@ -22,12 +26,16 @@ export function listMissingValues(flight: Flight): string[] {
   return Object.entries(values).flatMap(([name, value]) => (value ? [] : [name]));
 }
 
+function countsFinalLanding(flight: Flight): boolean {
+  return !lacksFinalLanding(flight) || flight.landingCount > getEventCounts(flight.events).landingCount;
+}
+
 /** A typed duration substitutes for the clock times that it overrides. */
 const RESOLUTION_CHECKS: Record<ReviewReason, (flight: Flight) => boolean> = {
   'block-off-unobserved': (flight) => (flight.blockOff ?? flight.manualBlockMinutes) !== null,
   'take-off-unobserved': (flight) => (flight.takeOff ?? flight.manualFlightMinutes) !== null,
   'landing-unobserved': (flight) =>
-    flight.landing !== null || (flight.manualFlightMinutes !== null && flight.landingCount > 0),
+    flight.landing !== null || (flight.manualFlightMinutes !== null && countsFinalLanding(flight)),
   'block-on-unobserved': (flight) => (flight.blockOn ?? flight.manualBlockMinutes) !== null,
   'airfield-unobserved': (flight) => !findUnnamedEnd(flight, false),
   'unlisted-airfield': (flight) => !findUnnamedEnd(flight, true),

@@ -14,7 +14,7 @@ import { getBlockMinutes, getStartTime } from '../flightTimes';
 import { carryOverDetails, type LogbookDetails } from '../logbookDetails';
 import { applyNightCalculation } from '../night/nightCalculation';
 import { getViaIdents } from '../viaIdents';
-import { clearResolvedReasons } from './review';
+import { clearResolvedReasons, END_REASONS, START_REASONS } from './review';
 import { findParkedInterval } from './parkedInterval';
 import { getEventCounts } from './runwayEvents';
 import { findTimeOrderError } from './timeOrder';
@@ -149,7 +149,7 @@ function cutFlight(flight: Flight, stop: Stop, { eventIndex, secondId }: SplitOp
 function completePart(
   flight: Flight,
   trackPoints: readonly TrackPoint[],
-  timeReasons: ReviewReason[],
+  timeReasons: readonly ReviewReason[],
 ): FlightWithTrack {
   if (findTimeOrderError(flight)) throw new InputError('This full stop lies outside the times of the entry.');
   const possibleReasons = [
@@ -182,12 +182,12 @@ export function splitFlight(
     completePart(
       { ...first, details: firstDetails, distanceNm: getDistanceShareNm(firstPoints) },
       firstPoints,
-      ['landing-unobserved', 'block-on-unobserved'],
+      END_REASONS,
     ),
     completePart(
       { ...second, details: secondDetails, distanceNm: getDistanceShareNm(secondPoints) },
       secondPoints,
-      ['block-off-unobserved', 'take-off-unobserved'],
+      START_REASONS,
     ),
   ];
 }

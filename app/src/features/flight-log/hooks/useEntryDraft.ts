@@ -13,11 +13,11 @@ import type { Flight } from '@chockmark/core/logbook/flight';
 import { carryOverDetails } from '@chockmark/core/logbook/logbookDetails';
 import { useCallback, useState } from 'react';
 
+import { useFlightQuery } from '../../../hooks/useFlightQuery';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import type { DatabaseReader } from '../../../storage/database';
 import { useAircraftList, useSetting } from '../../../storage/hooks';
 import { findLastFlight } from '../services/findLastFlight';
-import { useLogQuery } from './useLogQuery';
 
 type FlightEdit = (flight: Flight) => Flight;
 
@@ -48,7 +48,7 @@ export function useEntryDraft(original: Flight, isNew: boolean): EntryDraft {
   const [edits, setEdits] = useState<readonly FlightEdit[]>([]);
 
   const tailNumber = isNew ? (typedTexts.tailNumber ?? original.tailNumber) : '';
-  const lastFlight = useLogQuery(
+  const lastFlight = useFlightQuery(
     useCallback(
       async (reader: DatabaseReader) => (tailNumber ? findLastFlight(reader, tailNumber) : undefined),
       [tailNumber],

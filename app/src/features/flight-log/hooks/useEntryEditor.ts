@@ -6,10 +6,10 @@ import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
+import { useFlightQuery } from '../../../hooks/useFlightQuery';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { readTrack } from '../../../storage/trackRepository';
 import { type EntryDraft, useEntryDraft } from './useEntryDraft';
-import { useLogQuery } from './useLogQuery';
 
 type Picker = RouteEnd | 'aircraft';
 
@@ -35,7 +35,9 @@ export function useEntryEditor(original: Flight, isNew: boolean): EntryEditor {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [openPicker, setOpenPicker] = useState<Picker | null>(null);
   const { trackPath } = original;
-  const storedPoints = useLogQuery(useCallback(() => readTrack(services, trackPath), [services, trackPath]));
+  const storedPoints = useFlightQuery(
+    useCallback(() => readTrack(services, trackPath), [services, trackPath]),
+  );
   const trackPoints = useMemo(
     () => shiftTrackPoints(storedPoints ?? [], draft.timeShiftMs),
     [storedPoints, draft.timeShiftMs],

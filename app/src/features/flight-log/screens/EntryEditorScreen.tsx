@@ -5,13 +5,13 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useToday } from '../../../components/dates/useToday';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/screen/Screen';
+import { useFlightQuery } from '../../../hooks/useFlightQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { selectLastUsedAircraft } from '../../../storage/aircraftRepository';
 import type { DatabaseReader } from '../../../storage/database';
 import { findFlight, type FlightReference } from '../../../storage/flightRepository';
 import { EntryEditorForm } from '../components/editor/EntryEditorForm';
-import { useLogQuery } from '../hooks/useLogQuery';
 
 export function EntryEditorScreen({ route }: StackScreenProps<'EntryEditor'>): ReactElement {
   const reference = route.params.flight;
@@ -33,17 +33,20 @@ function NewEntryEditor(): ReactElement {
 }
 
 function StoredEntryEditor({ id, date }: FlightReference): ReactElement {
-  const storedFlight = useLogQuery(
-    useCallback((reader: DatabaseReader) => findFlight(reader, { id, date }), [id, date]),
+  const result = useFlightQuery(
+    useCallback(
+      async (reader: DatabaseReader) => ({ flight: await findFlight(reader, { id, date }) }),
+      [id, date],
+    ),
   );
   // The form outlives a deleted entry, so that it does not vanish while the screen closes.
   const [flight, setFlight] = useState<Flight | null>(null);
-  if (storedFlight && storedFlight !== flight) setFlight(storedFlight);
+  if (result?.flight && result.flight !== flight) setFlight(result.flight);
 
   if (flight) return <EntryEditorForm isNew={false} original={flight} />;
   return (
     <Screen title="Entry">
-      {storedFlight === null && (
+      {result && (
         <EmptyState
           icon="book-remove-outline"
           title="Entry not found"

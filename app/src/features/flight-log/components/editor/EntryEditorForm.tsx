@@ -33,14 +33,16 @@ export function EntryEditorForm({ original, isNew }: { original: Flight; isNew: 
   const actions = useEntryActions(editor);
   const { flight, trackPoints } = editor;
   const hasTrack = trackPoints.length > 1;
-  const dateText = formatDate(getDisplayedDate(flight, editor.context.timeReference));
+  // No-break spaces make a narrow header wrap between the tail number and the date.
+  const dateText = formatDate(getDisplayedDate(flight, editor.context.timeReference)).replace(/ /g, '\u00a0');
+  const [firstErrorMessage] = Object.values(editor.visibleErrors);
 
   const footer = (
     <>
       {actions.errorMessage && <Banner tone="error" message={actions.errorMessage} />}
-      {Object.keys(editor.visibleErrors).length > 0 && (
+      {firstErrorMessage !== undefined && (
         <AppText variant="captionStrong" color="errorText" align="center">
-          Not saved. Correct the marked fields.
+          Not saved. {firstErrorMessage}
         </AppText>
       )}
       <ButtonRow>
@@ -54,7 +56,7 @@ export function EntryEditorForm({ original, isNew }: { original: Flight; isNew: 
   return (
     <Screen
       title={isNew ? 'New entry' : formatRouteEnds(flight)}
-      subtitle={[dateText, flight.tailNumber].filter(Boolean).join(' · ')}
+      subtitle={[flight.tailNumber, dateText].filter(Boolean).join(' · ')}
       footer={footer}
     >
       <EntryStats flight={flight} />

@@ -71,17 +71,23 @@ export const EntryRow = memo(function EntryRow({
       onLongPress={toggleSelected}
       style={[styles.row, isFirst ? styles.firstRow : styles.dividedRow, isLast && styles.lastRow]}
     >
-      {isSelecting && (
-        <AppIcon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          size={24}
-          color={isSelected ? 'link' : 'mutedText'}
-        />
-      )}
-      <View style={styles.dayTile}>
-        <AppText variant="figureSmall" color="link" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <View style={[styles.dayTile, isSelected && styles.selectedDayTile]}>
+        <AppText
+          variant="figureSmall"
+          color={isSelected ? 'onPrimary' : 'link'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {Number(displayedDate.slice(8))}
         </AppText>
+        {isSelecting && (
+          <View style={styles.checkmark}>
+            <AppIcon
+              name={isSelected ? 'check-circle' : 'circle-outline'}
+              size={20}
+              color={isSelected ? 'link' : 'mutedText'}
+            />
+          </View>
+        )}
       </View>
       <View style={styles.content}>
         <View style={styles.texts}>
@@ -129,6 +135,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 10,
     backgroundColor: colors.primaryContainer,
   },
+  selectedDayTile: { backgroundColor: colors.primary },
+  // It overlaps the tile, so that entering selection mode moves no text.
+  checkmark: { position: 'absolute', top: -8, left: -10, borderRadius: 10, backgroundColor: colors.surface },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   durations: { marginLeft: 'auto', alignItems: 'flex-end' },

@@ -11,10 +11,10 @@ import { getLast90Days } from '../../../../components/dates/dateRanges';
 import { useToday } from '../../../../components/dates/useToday';
 import { StatCards } from '../../../../components/StatCards';
 import { MISSING_VALUE } from '../../../../constants/text';
+import { useFlightQuery } from '../../../../hooks/useFlightQuery';
 import type { DatabaseReader } from '../../../../storage/database';
 import { useSetting } from '../../../../storage/hooks';
 import { RecencyStatus } from '../../../logbook/components/RecencyStatus';
-import { useLogQuery } from '../../hooks/useLogQuery';
 import { formatEntryCount } from '../../services/entryText';
 import { readSelectedFlights } from '../../services/readSelectedFlights';
 import { Footnote } from '../Footnote';
@@ -54,7 +54,7 @@ function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement
   const timeReference = useSetting('timeReference');
   const durationFormat = useSetting('durationFormat');
   const timeField = usesBlockTime ? 'blockMinutes' : 'flightMinutes';
-  const flights = useLogQuery(
+  const flights = useFlightQuery(
     useCallback(
       (reader: DatabaseReader) => readSelectedFlights(reader, getLast90Days(today), timeReference),
       [today, timeReference],

@@ -1,8 +1,9 @@
 import { InputError } from '@chockmark/core/errors';
-import { mergeFlights, type MergeOptions } from '@chockmark/core/logbook/editing/mergeFlights';
+import { mergeFlights } from '@chockmark/core/logbook/editing/mergeFlights';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
@@ -10,10 +11,10 @@ import { ModalPanel } from '../../../../components/modals/ModalPanel';
 import { RowGroup } from '../../../../components/rows/RowGroup';
 import { SwitchRow } from '../../../../components/rows/SwitchRow';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { useFlightQuery } from '../../../../hooks/useFlightQuery';
 import { useRuntime } from '../../../../runtime/RuntimeContext';
 import type { DatabaseReader } from '../../../../storage/database';
 import type { FlightReference } from '../../../../storage/flightRepository';
-import { useLogQuery } from '../../hooks/useLogQuery';
 import { mergeEntries, readConsecutiveEntries } from '../../services/entryOperations';
 import { describeEntry, formatRouteEnds } from '../../services/entryText';
 import { offerUndo } from '../../services/offerUndo';
@@ -26,14 +27,17 @@ interface MergeSheetProps {
   onClose: () => void;
 }
 
-/** Returns the merged entry, or the reason why there is none. */
+/** Returns the merged entry with and without the stop, or the reason why there is none. */
 async function previewMerge(
   reader: DatabaseReader,
   references: readonly FlightReference[],
-  options: MergeOptions,
-): Promise<Flight | InputError> {
+): Promise<Record<'withStop' | 'withoutStop', Flight> | InputError> {
   try {
-    return mergeFlights(...(await readConsecutiveEntries(reader, references)), [], options);
+    const entries = await readConsecutiveEntries(reader, references);
+    return {
+      withStop: mergeFlights(...entries, [], { includesStop: true }),
+      withoutStop: mergeFlights(...entries, [], { includesStop: false }),
+    };
   } catch (error) {
     if (error instanceof InputError) return error;
     throw error;
@@ -43,11 +47,8 @@ async function previewMerge(
 export function MergeSheet({ references, onMerged, onClose }: MergeSheetProps): ReactElement | null {
   const runtime = useRuntime();
   const [includesStop, setIncludesStop] = useState(false);
-  const preview = useLogQuery(
-    useCallback(
-      (reader: DatabaseReader) => previewMerge(reader, references, { includesStop }),
-      [references, includesStop],
-    ),
+  const preview = useFlightQuery(
+    useCallback((reader: DatabaseReader) => previewMerge(reader, references), [references]),
   );
   const mergeAction = useAsyncAction(async () => {
     offerUndo(runtime, 'Entries merged', await mergeEntries(runtime, references, { includesStop }));
@@ -68,6 +69,7 @@ export function MergeSheet({ references, onMerged, onClose }: MergeSheetProps): 
       </ModalPanel>
     );
   }
+  const merged = includesStop ? preview.withStop : preview.withoutStop;
   return (
     <ModalPanel
       presentation="sheet"
@@ -79,15 +81,18 @@ export function MergeSheet({ references, onMerged, onClose }: MergeSheetProps): 
       ]}
     >
       {mergeAction.errorMessage && <Banner tone="error" message={mergeAction.errorMessage} />}
-      <AppText>
-        {formatRouteEnds(preview)} · {describeEntry(preview)}
-      </AppText>
-      <EntryStats flight={preview} />
-      {getStartTime(preview) !== null && (
+      <View>
+        <AppText variant="bodyStrong">{formatRouteEnds(merged)}</AppText>
+        <AppText variant="caption" color="mutedText">
+          {describeEntry(merged)}
+        </AppText>
+      </View>
+      <EntryStats flight={merged} />
+      {getStartTime(merged) !== null && (
         <RowGroup>
           <SwitchRow
             title="Count the time between them"
-            description="For one flight that was recorded in two parts. Otherwise your totals stay the same."
+            description="For one flight that was recorded in two parts. Otherwise their durations are added."
             value={includesStop}
             onChange={setIncludesStop}
           />

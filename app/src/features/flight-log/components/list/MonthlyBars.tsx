@@ -35,7 +35,7 @@ export function MonthlyBars({ lastMonth, timeField }: MonthlyBarsProps): ReactEl
   const barTexts = bars.map(({ name, minutes }) => `${name} ${formatDuration(minutes, durationFormat)}`);
   return (
     <View accessible role="img" aria-label={`Hours by month: ${barTexts.join(', ')}`}>
-      <Svg width={MONTH_COUNT * BAR.pitch} height={BAR.maxHeight + LABEL_HEIGHT}>
+      <Svg aria-hidden width={MONTH_COUNT * BAR.pitch} height={BAR.maxHeight + LABEL_HEIGHT}>
         {bars.map(({ name, minutes }, index) => {
           const centerX = (index + 0.5) * BAR.pitch;
           const height = Math.max(BAR.minHeight, (BAR.maxHeight * minutes) / maxMinutes);

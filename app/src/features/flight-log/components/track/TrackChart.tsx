@@ -43,7 +43,7 @@ export function TrackChart({
       style={{ height }}
     >
       {points.length > 0 && (
-        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
           {isFilled && <Path d={paths.area} fill={colors.primaryContainer} />}
           {paths.gaps !== '' && (
             <Path
