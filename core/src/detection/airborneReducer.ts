@@ -1,5 +1,5 @@
 import { getDistanceNm } from '../geo/position';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
+import { MS_PER_MINUTE } from '../time/units';
 import { classifyLowPass } from './classifyLowPass';
 import { detectContactBySpeed, type RunwayContact } from './contactBySpeed';
 import type { AirborneState, RollOut, Sample } from './detectorState';

@@ -18,7 +18,7 @@ import {
 } from './transition';
 
 /** Exceeds the endurance of a light aircraft, so a fix after a longer silence belongs to another flight. */
-const MAX_LEG_SILENCE_MS = 10 * MS_PER_HOUR;
+export const MAX_LEG_SILENCE_MS = 10 * MS_PER_HOUR;
 /** The start of the year 10000, which an ISO 8601 date cannot represent. */
 const MAX_TIMESTAMP_MS = 253_402_300_800_000;
 

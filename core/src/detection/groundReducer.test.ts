@@ -4,6 +4,7 @@ import { FlightBuilder } from '@chockmark/test/scenarios/FlightBuilder';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createDeparture, driveOverHills } from '@chockmark/test/scenarios/scenarios';
+import { TrackBuilder } from '@chockmark/test/scenarios/TrackBuilder';
 import fc from 'fast-check';
 
 import { getDestination } from '../geo/position';
@@ -155,6 +156,29 @@ describe('block times and legs', () => {
     expect(getFlightState(flyLocalFlight(120))).toBe('closed');
     expect(getFlightState(createParkedAircraft().taxiToRunway(1200))).toBe('taxiOut');
   });
+
+  it.each([0, 10, 25])(
+    'closes an idealised flight whose speed steps from 60 to %d kt on landing',
+    (speedKt) => {
+      const { fixes } = new TrackBuilder({
+        ...EDMA,
+        timeMs: startTimeMs,
+        altitudeFt: EDMA.elevationFt,
+        speedKt: 4,
+      })
+        .moveFor(30)
+        .setMotion({ speedKt: 60 })
+        .moveFor(180, { altitudeFt: 3500 })
+        .moveTo(EDMQ, { altitudeFt: EDMQ.elevationFt })
+        .setMotion({ speedKt })
+        .moveFor(15)
+        .stopFor(120);
+      const { state } = reduceFixes(createDetectorState(), fixes, context);
+
+      expect(state.flightState).toBe('closed');
+      expect(getCurrentFlight(state)).toMatchObject({ arrIdent: 'EDMQ', landingCount: 1, reviewReasons: [] });
+    },
+  );
 
   it('reopens the leg when the aircraft taxis on within 10 minutes of closing', () => {
     const scenario = flyLocalFlight(700).taxiToParking().buildScenario();

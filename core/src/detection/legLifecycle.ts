@@ -1,5 +1,4 @@
 /** The changes of `flightState`, shared by automatic detection, manual events and "End flight". */
-import { MS_PER_SECOND } from '../time/units';
 import { createLeg, type EventLocation, type TakeOffEvidence } from './detectorState';
 import { addRunwayEvent, addUnobservedInterval, clampToLeg, getCurrentFlight } from './leg';
 import type { LiftOff } from './liftOff';
