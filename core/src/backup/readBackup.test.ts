@@ -30,6 +30,10 @@ async function createArchive(fileContents = files) {
   return Buffer.concat(chunks);
 }
 
+async function createCompressedArchive(fileContents = files) {
+  return Buffer.from(zipSync(unzipSync(await createArchive(fileContents)), { mtime: '2026-11-01' }));
+}
+
 async function readArchive(bytes) {
   const backup = await readBackup(createPickedFile('backup.zip', Uint8Array.from(bytes)));
   const fileEntries = await Promise.all(
@@ -56,7 +60,9 @@ it('round-trips files that span several inflate steps', async () => {
     unbiased: true,
   });
   for (const content of [noise, noise.map((byte) => byte % 7)]) {
-    const { files: readFiles } = await readArchive(await createArchive({ 'tracks/a.track': content }));
+    const { files: readFiles } = await readArchive(
+      await createCompressedArchive({ 'tracks/a.track': content }),
+    );
     expect(Buffer.compare(readFiles['tracks/a.track'], content)).toBe(0);
   }
 });
@@ -76,15 +82,18 @@ it('refuses every truncation as incomplete', async () => {
   }
 });
 
-it('refuses a change to any byte, or returns the original content', async () => {
-  const archive = await createArchive();
-  for (let offset = 0; offset < archive.length; offset++) {
-    const damaged = Buffer.from(archive);
-    damaged[offset] ^= 1 << (offset % 8);
-    const result = await readArchive(damaged).catch((error) => error);
-    if (!(result instanceof InputError)) expect(result).toEqual({ data, files });
-  }
-});
+it.each([createArchive, createCompressedArchive])(
+  'refuses a change to any byte, or returns the original content (%p)',
+  async (createBytes) => {
+    const archive = await createBytes();
+    for (let offset = 0; offset < archive.length; offset++) {
+      const damaged = Buffer.from(archive);
+      damaged[offset] ^= 1 << (offset % 8);
+      const result = await readArchive(damaged).catch((error) => error);
+      if (!(result instanceof InputError)) expect(result).toEqual({ data, files });
+    }
+  },
+);
 
 it.each([
   ['a CSV file', strToU8('Date,Tail number\n2026-05-02,D-EABC\n'), 'This file is not a Chockmark backup'],
@@ -127,7 +136,7 @@ describe('limits', () => {
   });
 
   it('refuses an entry that expands beyond its declared size', async () => {
-    const archive = await createArchive({ 'tracks/a.track': new Uint8Array(1_000_000) });
+    const archive = await createCompressedArchive({ 'tracks/a.track': new Uint8Array(1_000_000) });
     await expect(readArchive(setDeclaredSize(archive, 'tracks/a.track', 10))).rejects.toThrow('damaged');
   });
 

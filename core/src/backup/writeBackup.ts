@@ -52,7 +52,7 @@ export async function writeBackup(
   const recordsEntries = listRecordsEntries(data);
   const entryNames: string[] = [];
   const addEntry = async (name: string, bytes: Uint8Array): Promise<void> => {
-    zip.addEntry(name, bytes, name.startsWith('photos/') ? 'store' : 'deflate');
+    zip.addEntry(name, bytes);
     entryNames.push(name);
     await reportProgress?.(entryNames.length / (recordsEntries.length + filePaths.length));
   };
@@ -73,10 +73,6 @@ export async function writeBackup(
     if (bytes) await addEntry(path, bytes);
   }
   const createdAt = new Date(createdMs).toISOString();
-  zip.addEntry(
-    INDEX_ENTRY_NAME,
-    encodeJson({ formatVersion: BACKUP_FORMAT_VERSION, createdAt, entryNames }),
-    'deflate',
-  );
+  zip.addEntry(INDEX_ENTRY_NAME, encodeJson({ formatVersion: BACKUP_FORMAT_VERSION, createdAt, entryNames }));
   zip.finishArchive();
 }

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { type Aircraft, normalizeTailNumber } from '../../aircraft/aircraft';
+import { getAircraftFields } from '../../aircraft/aircraftForm';
 import type { BackupData } from '../backupData';
 import { describeChangedFields, type FieldLabels } from './differenceText';
 import { getId, matchRecords, mergeRecords, type RecordMerge } from './matchRecords';
@@ -16,6 +17,8 @@ const AIRCRAFT_LABELS: FieldLabels<Aircraft> = {
   'low wing': ['lowWing'],
   tailwheel: ['tailwheel'],
 };
+
+const OPTIONAL_FIELDS = ['photoPath', 'notes', 'walkaroundEnabled', 'lowWing', 'tailwheel'] as const;
 
 /** Gives each aircraft that the pilot created again on the phone the phone's id, throughout `backup`. */
 export function alignAircraftIds(phoneAircraft: readonly Aircraft[], backup: BackupData): BackupData {
@@ -42,21 +45,22 @@ export function alignAircraftIds(phoneAircraft: readonly Aircraft[], backup: Bac
   };
 }
 
-function isPersonalized({ photoPath, notes }: Aircraft): boolean {
-  return photoPath !== null || notes !== '';
+/** True if replacing `phone` with `backup` discards nothing that the pilot added to a new aircraft. */
+function isBareCopy(phone: Aircraft, backup: Aircraft): boolean {
+  const defaults = { ...getAircraftFields(), photoPath: null };
+  return OPTIONAL_FIELDS.every((field) => phone[field] === backup[field] || phone[field] === defaults[field]);
 }
 
 function selectVersion(phone: Aircraft, backup: Aircraft, context: MergeContext): Aircraft {
   const { createdAt, manualNoticeAcknowledged } = phone;
   if (isEqual(phone, { ...backup, createdAt, manualNoticeAcknowledged })) return phone;
-  const isBareCopy = !isPersonalized(phone) && isPersonalized(backup);
   const source = context.resolveDifference(
     {
       key: `aircraft/${phone.id}`,
       title: phone.tailNumber,
       details: [`Different: ${describeChangedFields(phone, backup, AIRCRAFT_LABELS)}`],
     },
-    isBareCopy && !context.hasCommonHistory ? 'backup' : 'phone',
+    !context.hasCommonHistory && isBareCopy(phone, backup) ? 'backup' : 'phone',
   );
   return { phone, backup }[source];
 }

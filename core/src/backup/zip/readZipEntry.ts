@@ -2,14 +2,7 @@ import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { createDamagedBackupError } from '../backupErrors';
-import {
-  type ByteSource,
-  COMPRESSION_METHODS,
-  hasRecordAt,
-  LOCAL_HEADER,
-  readView,
-  type ZipEntry,
-} from './zipDirectory';
+import { type ByteSource, hasRecordAt, LOCAL_HEADER, readView, type ZipEntry } from './zipDirectory';
 
 /** Deflate expands at most 1,032 times, which bounds the output of one step to 17 MB. */
 const INFLATE_STEP_SIZE = 16_384;
@@ -48,7 +41,7 @@ async function readEntryContent(source: ByteSource, entry: ZipEntry): Promise<Ui
   const extraLength = header.getUint16(28, true);
   const contentOffset = entry.localHeaderOffset + LOCAL_HEADER.size + nameLength + extraLength;
   const bytes = await source.readBytes(contentOffset, entry.compressedSize);
-  return entry.compressionMethod === COMPRESSION_METHODS.store ? bytes : inflateBytes(bytes, entry.size);
+  return entry.isCompressed ? inflateBytes(bytes, entry.size) : bytes;
 }
 
 /** Returns the content of `entry` after verifying its size and CRC. */

@@ -3,8 +3,6 @@ import { describeBinaryFile } from '../../text/fileType';
 import { createDamagedBackupError, createForeignFileError, createTruncatedFileError } from '../backupErrors';
 import { assertWithinLimit, createLimitCounter } from '../backupLimits';
 
-export const COMPRESSION_METHODS = { store: 0, deflate: 8 } as const;
-
 export interface ByteSource {
   sizeBytes: number;
   /** Returns fewer than `length` bytes at the end of the file. */
@@ -13,7 +11,7 @@ export interface ByteSource {
 
 export interface ZipEntry {
   name: string;
-  compressionMethod: number;
+  isCompressed: boolean;
   /** Signed, as the `crc-32` package returns it. */
   crc: number;
   compressedSize: number;
@@ -75,7 +73,7 @@ function parseDirectory(directory: DataView, entryCount: number): ZipEntry[] {
     const commentLength = directory.getUint16(offset + 32, true);
     entries.push({
       name: decoder.decode(getBytes(directory, offset + DIRECTORY_HEADER.size, nameLength)),
-      compressionMethod: directory.getUint16(offset + 10, true),
+      isCompressed: directory.getUint16(offset + 10, true) !== 0,
       crc: directory.getInt32(offset + 16, true),
       compressedSize: directory.getUint32(offset + 20, true),
       size: directory.getUint32(offset + 24, true),

@@ -45,7 +45,7 @@ export function RestorePreview({
   return (
     <Screen
       title="Restore"
-      subtitle={`Backup of ${formatDate(getDateAt(createdMs, clock.getUtcOffsetMinutes(createdMs)))}`}
+      subtitle={`From ${formatDate(getDateAt(createdMs, clock.getUtcOffsetMinutes(createdMs)))}`}
       footer={
         <>
           {restoreAction.errorMessage && <Banner tone="error" message={restoreAction.errorMessage} />}

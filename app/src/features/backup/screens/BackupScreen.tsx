@@ -29,7 +29,7 @@ export function BackupScreen(): ReactElement {
   if (openedBackup)
     return <RestorePreview openedBackup={openedBackup} onClose={() => setOpenedBackup(null)} />;
   return (
-    <Screen title="Backup" subtitle={`${flightsText} · ${aircraftCount} aircraft`}>
+    <Screen title="Backup" subtitle={`${flightsText} · ${aircraftCount}\u00A0aircraft`}>
       <ActionCard
         icon="content-save-outline"
         title="Back up"
