@@ -1,0 +1,121 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+import { unzipSync } from 'fflate';
+
+import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
+import { createTrackFiles } from '../storage/recordedLog';
+import { createTestAircraft } from '../storage/seedDatabase';
+import {
+  expect,
+  getButton,
+  getGroup,
+  launchApp,
+  openTab,
+  pressButton,
+  relaunchApp,
+  test,
+} from './support/app';
+import { chooseFile, receiveSharedFile } from './support/files';
+import { callSimulator } from './support/simulator';
+
+const aircraft = createTestAircraft({ tailNumber: 'D-EABC', photoPath: 'photos/first.png' });
+const flight = createDuskCircuits({ aircraftId: aircraft.id, trackPath: 'tracks/first.track' });
+
+/** Writes into the dev entry's file store. */
+async function storeFile(page: Page, path: string, bytes: Uint8Array) {
+  await page.evaluate(
+    (file) =>
+      new Promise((resolve) => {
+        const request = indexedDB.open('chockmark-files');
+        request.onupgradeneeded = () => request.result.createObjectStore('files');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('files', 'readwrite');
+          transaction.objectStore('files').put(Uint8Array.from(file.bytes), file.path);
+          transaction.oncomplete = () => resolve(null);
+        };
+      }),
+    { path, bytes: [...bytes] },
+  );
+}
+
+async function openBackupScreen(page: Page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, /Back up and restore/);
+}
+
+async function downloadBackup(page: Page) {
+  const { name, content } = await receiveSharedFile(getButton(page, 'Create backup'));
+  expect(name).toBe('chockmark-backup-2026-05-02.zip');
+  return content;
+}
+
+async function chooseBackup(page: Page, content: Uint8Array) {
+  await chooseFile(getButton(page, 'Choose backup file'), 'backup.zip', content);
+}
+
+test('moves everything, with a photo and a track, to a new phone', async ({ page, browser }) => {
+  const oldPage = await browser.newPage();
+  const files = createTrackFiles([flight]).set(aircraft.photoPath!, await readFile('app/assets/favicon.png'));
+  await launchApp(oldPage, {
+    aircraft: [aircraft],
+    flights: [flight],
+    settings: { units: 'km', baseLandingCount: 500 },
+  });
+  for (const [path, bytes] of files) await storeFile(oldPage, path, bytes);
+  await openBackupScreen(oldPage);
+  const backup = await downloadBackup(oldPage);
+  await oldPage.close();
+  for (const [path, bytes] of files) expect(Buffer.compare(unzipSync(backup)[path]!, bytes)).toBe(0);
+
+  await launchApp(page);
+  await openBackupScreen(page);
+  await expect(page.getByText('0 flights · 0 aircraft')).toBeVisible();
+  await chooseBackup(page, backup.subarray(0, -100));
+  await expect(page.getByRole('alert')).toContainText('This file is incomplete');
+
+  await chooseBackup(page, backup);
+  await expect(getGroup(page, 'Flights')).toContainText('1 new');
+  await expect(getGroup(page, 'Landings')).toContainText('503');
+  await callSimulator(page, 'setSwitches', { isStorageFailing: true });
+  await pressButton(page, 'Restore');
+  await expect(page.getByRole('alert')).toContainText('nothing was changed');
+  await callSimulator(page, 'setSwitches', { isStorageFailing: false });
+  await pressButton(page, 'Restore');
+  await expect(page.getByText('Backup restored')).toBeVisible();
+
+  await relaunchApp(page);
+  await expect(page.getByLabel('Aircraft photo').locator('img')).toHaveAttribute('src', /^blob:/);
+  await openBackupScreen(page);
+  expect(unzipSync(await downloadBackup(page))).toEqual(unzipSync(backup));
+  await chooseBackup(page, backup);
+  await expect(page.getByText('Nothing to restore')).toBeVisible();
+  await expect(getButton(page, 'Restore')).toBeDisabled();
+});
+
+test('keeps newer edits unless the pilot chooses the backup, and always keeps newer flights', async ({
+  page,
+  browser,
+}) => {
+  const oldPage = await browser.newPage();
+  await launchApp(oldPage, { flights: [flight] });
+  await openBackupScreen(oldPage);
+  const backup = await downloadBackup(oldPage);
+  await oldPage.close();
+
+  const newerFlight = createTestFlight({ id: 'newer', date: '2026-11-01', landingCount: 10 });
+  await launchApp(page, { flights: [{ ...flight, landingCount: 5 }, newerFlight] });
+  await openBackupScreen(page);
+  await chooseBackup(page, backup);
+  await expect(page.getByText('17 Oct 2026 · EDDM → EDDM: landings')).toBeVisible();
+  await expect(getGroup(page, 'Flights')).toContainText('1 only on this phone, kept');
+  await expect(page.getByRole('radio', { name: 'Keep phone’s' })).toBeChecked();
+  await expect(getGroup(page, 'Landings')).toContainText('15');
+
+  await page.getByRole('radio', { name: 'Use backup’s' }).click();
+  await expect(getGroup(page, 'Landings')).toContainText('13');
+  await pressButton(page, 'Restore');
+  await expect(page.getByText('2 flights · 0 aircraft')).toBeVisible();
+  await chooseBackup(page, backup);
+  await expect(page.getByText('Nothing to restore')).toBeVisible();
+});
