@@ -1,4 +1,3 @@
-import { FlightRecorder } from '@chockmark/app/src/features/flight/services/flightRecorder';
 import { deleteEntries } from '@chockmark/app/src/features/flight-log/services/entryOperations';
 import {
   FILE_SWEEP_DELAY_MS,
@@ -8,10 +7,7 @@ import {
 
 import { createTestFlight } from '../logbook/testFlights';
 import { createTestAircraft } from './seedDatabase';
-import { createDiskImage, editStoredDocument, launchPhone } from './testPhone';
-
-// The recorder reads the emergency store, whose module imports `Keyboard`.
-jest.mock('react-native', () => ({}));
+import { createDiskImage, editStoredDocument, launchPhone, startFlight } from './testPhone';
 
 const aircraft = createTestAircraft({ photoPath: 'photos/used.jpg' });
 const flight = createTestFlight({ trackPath: 'tracks/used.track' });
@@ -59,7 +55,7 @@ it('removes nothing while a deletion can be undone', async () => {
 
 it('removes nothing during a flight', async () => {
   const phone = await launchPhone(await createDisk());
-  expect(await runSweep(phone, () => new FlightRecorder(phone).startFlight(aircraft.id))).toEqual([]);
+  expect(await runSweep(phone, () => startFlight(phone, aircraft.id))).toEqual([]);
 });
 
 it('removes nothing if a month cannot be read', async () => {

@@ -1,5 +1,4 @@
 import { openBackup, restoreBackup } from '@chockmark/app/src/features/backup/services/restoreBackup';
-import { FlightRecorder } from '@chockmark/app/src/features/flight/services/flightRecorder';
 import {
   mergeEntries,
   saveEntry,
@@ -18,10 +17,8 @@ import {
   launchPhone,
   readDiskData,
   restoreFile,
+  startFlight,
 } from './testPhone';
-
-// The recorder reads the emergency store, whose module imports `Keyboard`.
-jest.mock('react-native', () => ({}));
 
 const aircraft = createTestAircraft({ tailNumber: 'D-EABC' });
 const circuits = createDuskCircuits({ id: 'circuits', trackPath: 'tracks/circuits.track' });
@@ -88,7 +85,7 @@ it('backs up an entry whose track file is missing, and no file without a record'
 
 it('backs up but does not restore while a flight is running', async () => {
   const { phone } = await launchBackedUpPhone();
-  await new FlightRecorder(phone).startFlight(aircraft.id);
+  await startFlight(phone, aircraft.id);
   await expect(restoreFile(phone, await createBackupFile(phone))).rejects.toThrow('End the running flight');
 });
 

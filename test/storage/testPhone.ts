@@ -1,11 +1,13 @@
 import { openBackup, restoreBackup } from '@chockmark/app/src/features/backup/services/restoreBackup';
 import { shareBackup } from '@chockmark/app/src/features/backup/services/shareBackup';
+import { FlightRecorder } from '@chockmark/app/src/features/flight/services/flightRecorder';
 import { type BaseRuntime, createBaseRuntime } from '@chockmark/app/src/runtime/baseRuntime';
 import type { PickedFile } from '@chockmark/app/src/services/files/fileExchange';
 import { createSnapshot } from '@chockmark/app/src/storage/snapshot';
 import type { BackupData } from '@chockmark/core/backup/backupData';
 import type { RestoreChoices } from '@chockmark/core/backup/restore/mergeContext';
 import { planRestore, type RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
+import { createStore } from 'zustand/vanilla';
 
 import { createPickedFile } from '../fakes/fakeFileExchange';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
@@ -47,6 +49,11 @@ export async function launchPhone(disk = EMPTY_DISK): Promise<TestPhone> {
   const runtime = createBaseRuntime(services);
   await runtime.waitUntilDatabaseOpen();
   return { ...runtime, services };
+}
+
+export function startFlight(phone: TestPhone, aircraftId: string): Promise<void> {
+  const emergencyStore = createStore(() => ({ isOpen: false }));
+  return new FlightRecorder(phone, emergencyStore).startFlight(aircraftId);
 }
 
 /** Returns the records that a launch on `disk` finds. */
