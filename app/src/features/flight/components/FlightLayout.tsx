@@ -33,7 +33,8 @@ export function FlightLayout({
       style={hasTwoColumns ? styles.sideNotices : styles.stackedNotices}
       contentContainerStyle={styles.notices}
     >
-      <View style={{ marginHorizontal: -contentPadding }}>
+      {/* StorageBanner has its own side and bottom padding. */}
+      <View style={{ marginHorizontal: -contentPadding, top: COCKPIT_GAP }}>
         <StorageBanner />
       </View>
       {notices}

@@ -1,5 +1,4 @@
 import type { DetectorState } from '@chockmark/core/detection/detectorState';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { useSetting } from '../../../storage/hooks';
 import { GUTTER } from '../../../theme/layout';
 import { useNavigationValues } from '../../nav-panel/hooks/useNavigationValues';
 import { formatBearing, formatDistance } from '../../nav-panel/services/formatNavigation';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { useTimerText } from '../hooks/useRun';
 import { getBlockTimerBounds, getFlightTimerBounds, type TimerBounds } from '../services/flightTimers';
 import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
@@ -38,7 +38,7 @@ function TimerStat({ label, getBounds }: TimerStatProps): ReactElement {
 function NearestAirfieldStat(): ReactElement {
   const navigation = useAppNavigation();
   const units = useSetting('units');
-  const values = useNavigationValues(1, useIsFocused());
+  const values = useNavigationValues(1, useIsScreenVisible());
   const nearest = values?.nearestAirfields[0];
   const ident = nearest?.airfield.ident ?? 'Nearest';
   const bearing = formatBearing(nearest?.magneticBearingDeg);

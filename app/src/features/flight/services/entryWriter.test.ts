@@ -3,6 +3,7 @@ import { startTestFlight } from '@chockmark/test/flight/recorderHarness';
 import { createDeparture } from '@chockmark/test/scenarios/scenarios';
 
 import { aircraftDocument } from '../../../storage/aircraftRepository';
+import { readTrack } from '../../../storage/trackRepository';
 
 const taxiAgain = (flight) => flight.taxiToParking();
 const flyAgain = (flight) => flight.taxiToRunway().flyTakeOff().flyCircuit().flyFullStop().taxiToParking();
@@ -60,6 +61,18 @@ it('logs further flying separately after the pilot has edited the arrival', asyn
   const { blockOff, takeOff, landing, blockOn } = entries[1];
   const times = [editedEntry.blockOn, blockOff, takeOff, landing, blockOn];
   expect(times).toEqual([...new Set(times)].sort());
+});
+
+it('keeps the stored track of a reopened leg if the recording file is lost', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  const { services } = harness;
+  const earlierPoints = await readTrack(services, entry.trackPath);
+  for (const path of await services.fileStore.listFiles('recordings'))
+    await services.fileStore.removeFile(path);
+  const [{ trackPath }] = await continueFlight(flyAgain);
+  const points = await readTrack(services, trackPath);
+  expect(points.slice(0, earlierPoints.length)).toEqual(earlierPoints);
+  expect(points.length).toBeGreaterThan(earlierPoints.length);
 });
 
 it('does not restore a deleted entry, but logs further flying', async () => {

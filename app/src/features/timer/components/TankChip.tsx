@@ -1,12 +1,12 @@
 import { formatDuration } from '@chockmark/core/time/duration';
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { ActionSheet } from '../../../components/modals/ActionSheet';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useIsScreenVisible } from '../../flight/hooks/useIsScreenVisible';
 import { useTankReminder } from '../hooks/useTankReminder';
 import { TankButton, type TankButtonProps } from './TankButton';
 
@@ -28,11 +28,11 @@ function TimerActionSheet({ onClose }: { onClose: () => void }): ReactElement {
 /** Counts down to the next tank switch, then flashes until tapped. Renders nothing if the timer does not apply. */
 export function TankChip({ isLowWing }: { isLowWing: boolean }): ReactElement | null {
   const { recorder } = useRuntime();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { isEnabled, reminderMs } = useTankReminder(isLowWing);
   const remainingSeconds = useClockValue((nowMs) =>
-    reminderMs !== null && isFocused ? Math.max(0, Math.ceil((reminderMs - nowMs) / MS_PER_SECOND)) : null,
+    reminderMs !== null && isVisible ? Math.max(0, Math.ceil((reminderMs - nowMs) / MS_PER_SECOND)) : null,
   );
   if (!isEnabled) return null;
 
