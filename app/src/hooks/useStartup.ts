@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { ICON_FONT_ASSETS } from '../components/AppIcon';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { scheduleFileSweep } from '../storage/fileSweep';
 import { FONT_ASSETS } from '../theme/typography';
 
 void SplashScreen.preventAutoHideAsync();
@@ -16,7 +17,7 @@ interface Startup {
 
 /** Holds the splash screen until fonts and stored data are ready. A font failure leaves the system font. */
 export function useStartup(): Startup {
-  const { waitUntilReady } = useRuntime();
+  const { database, services, waitUntilReady } = useRuntime();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const [attemptNumber, setAttemptNumber] = useState(1);
   const [outcome, setOutcome] = useState<Pick<Startup, 'failure'> | null>(null);
@@ -24,10 +25,13 @@ export function useStartup(): Startup {
 
   useEffect(() => {
     waitUntilReady().then(
-      () => setOutcome({ failure: null }),
+      () => {
+        setOutcome({ failure: null });
+        void scheduleFileSweep(database, services);
+      },
       (error: unknown) => setOutcome({ failure: { error } }),
     );
-  }, [waitUntilReady, attemptNumber]);
+  }, [database, services, waitUntilReady, attemptNumber]);
 
   useEffect(() => {
     if (isFinished) SplashScreen.hide();

@@ -28,10 +28,9 @@ const RUNNING_FLIGHT_STATE = { routes: [{ name: 'Tabs' }, { name: 'Flight' }] };
 function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <FloatingTabBar {...props} />}>
-      {TABS.map(
-        ({ name }) =>
-          TAB_SCREENS[name] && <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} />,
-      )}
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+      ))}
     </Tabs.Navigator>
   );
 }

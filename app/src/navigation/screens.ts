@@ -24,7 +24,7 @@ import { TimerSettingsScreen } from '../features/timer/screens/TimerSettingsScre
 import { UserAirfieldsScreen } from '../features/airfields/screens/UserAirfieldsScreen';
 import type { StackRoutes, StackScreenProps, TabRoutes } from './routes';
 
-export const TAB_SCREENS: { [Name in keyof TabRoutes]?: ComponentType } = {
+export const TAB_SCREENS: Record<keyof TabRoutes, ComponentType> = {
   Aircraft: AircraftListScreen,
   Log: FlightLogScreen,
   Nav: NavPanelScreen,
@@ -32,7 +32,7 @@ export const TAB_SCREENS: { [Name in keyof TabRoutes]?: ComponentType } = {
 };
 
 export const STACK_SCREENS: {
-  [Name in Exclude<keyof StackRoutes, 'Tabs'>]?: ComponentType<StackScreenProps<Name>>;
+  [Name in Exclude<keyof StackRoutes, 'Tabs'>]: ComponentType<StackScreenProps<Name>>;
 } = {
   About: AboutScreen,
   AircraftEditor: AircraftEditorScreen,

@@ -65,7 +65,7 @@ export function ExportSheet({ flights, initialRange = ALL_DATES, onClose }: Expo
         </RowGroup>
       </ModalPanel>
       {exportAction.fraction !== null && (
-        <ProgressDialog title="Exporting" fraction={exportAction.fraction} />
+        <ProgressDialog title="Exporting" fraction={exportAction.fraction} onCancel={exportAction.cancel} />
       )}
     </>
   );

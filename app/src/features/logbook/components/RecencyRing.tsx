@@ -25,7 +25,7 @@ export function RecencyRing({ remainingDayCount }: { remainingDayCount: number |
       }
       style={styles.ring}
     >
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+      <Svg aria-hidden width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
         <G
           transform={`translate(${SIZE / 2} ${SIZE / 2}) rotate(-90)`}
           fill="none"

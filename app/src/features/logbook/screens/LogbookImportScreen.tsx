@@ -85,10 +85,14 @@ export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImp
         />
       )}
       {readAction.fraction !== null && (
-        <ProgressDialog title="Reading the file" fraction={readAction.fraction} />
+        <ProgressDialog
+          title="Reading the file"
+          fraction={readAction.fraction}
+          onCancel={readAction.cancel}
+        />
       )}
       {importAction.fraction !== null && (
-        <ProgressDialog title="Importing" fraction={importAction.fraction} />
+        <ProgressDialog title="Importing" fraction={importAction.fraction} onCancel={importAction.cancel} />
       )}
     </>
   );
