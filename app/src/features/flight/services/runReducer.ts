@@ -1,12 +1,11 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
-import { reduceClockTick, reduceFix } from '@chockmark/core/detection/detector';
+import { MAX_LEG_SILENCE_MS, reduceClockTick, reduceFix } from '@chockmark/core/detection/detector';
 import type { DetectorState } from '@chockmark/core/detection/detectorState';
 import { endDetection } from '@chockmark/core/detection/endDetection';
 import { getLastObservationMs } from '@chockmark/core/detection/gaps';
 import { applyManualEvent, type ManualEventType } from '@chockmark/core/detection/manualEvents';
 import type { DetectionContext, DetectorEvent, DetectorResult } from '@chockmark/core/detection/transition';
 import type { GpsFix } from '@chockmark/core/geo/fix';
-import { MS_PER_HOUR } from '@chockmark/core/time/units';
 import { startTankTimer } from '@chockmark/core/timer/tankTimer';
 
 import type { RunState } from '../store/runState';
@@ -22,9 +21,6 @@ export type RunInput =
   | { type: 'fix'; fix: GpsFix }
   | { type: 'tick'; timeMs: number }
   | { type: 'manual-event'; eventType: ManualEventType; timeMs: number };
-
-/** Exceeds the endurance of a light aircraft, so a run without observations for this long was left open. */
-const MAX_RUN_SILENCE_MS = 10 * MS_PER_HOUR;
 
 function getFirstTakeOffMs({ leg }: DetectorState): number | null {
   return getEventTimeMs(leg.events[0]);
@@ -76,7 +72,7 @@ function runDetector(state: DetectorState, input: RunInput, context: RunContext)
 }
 
 export function isRunExpired({ startMs, detector }: RunState, nowMs: number): boolean {
-  return nowMs - Math.max(startMs, getLastObservationMs(detector) ?? startMs) > MAX_RUN_SILENCE_MS;
+  return nowMs - Math.max(startMs, getLastObservationMs(detector) ?? startMs) > MAX_LEG_SILENCE_MS;
 }
 
 /** Returns `run` itself if nothing changed. A run with a `stopReason` accepts no further input. */
