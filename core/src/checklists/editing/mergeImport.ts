@@ -1,5 +1,10 @@
 import { foldText } from '../../text/foldText';
-import { type Checklist, type ChecklistContent, isEmergencyChecklist } from '../checklist';
+import {
+  type Checklist,
+  type ChecklistContent,
+  type ChecklistPhase,
+  isEmergencyChecklist,
+} from '../checklist';
 import { isContentEqual, isTemplateChecklist } from './compareContent';
 import { type Library, putChecklist } from './library';
 import { insertElement } from './listOperations';
