@@ -105,7 +105,7 @@ test('explains a denied camera, and stores and removes a downscaled photo', asyn
     Buffer.from(dataUrl.split(',')[1]!, 'base64'),
     'image/png',
   );
-  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await expect(photo).toHaveJSProperty('naturalWidth', 1280);
   await pressButton(page, 'Save');
   await expect(page.getByText('D-ABCD saved')).toBeVisible();
   await relaunchApp(page);

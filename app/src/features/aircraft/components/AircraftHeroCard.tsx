@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   picture: { justifyContent: 'flex-end' },
   caption: { paddingHorizontal: GUTTER, paddingTop: 44, paddingBottom: 14 },
   editButton: { position: 'absolute', top: CARD_GAP, right: CARD_GAP },
-  body: { justifyContent: 'center', gap: CARD_GAP, padding: CARD_GAP },
+  body: { justifyContent: 'center', gap: CARD_GAP, padding: GUTTER },
 });

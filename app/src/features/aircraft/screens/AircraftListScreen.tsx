@@ -1,6 +1,7 @@
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { formatDuration } from '@chockmark/core/time/duration';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppButton } from '../../../components/AppButton';
 import { EmptyState } from '../../../components/EmptyState';
@@ -35,7 +36,7 @@ export function AircraftListScreen(): ReactElement {
           title="Add your first aircraft"
           message="Start from a ready-made set of checklists, or bring your own."
         >
-          <AppButton label="Add aircraft" icon="plus" onPress={addAircraft} />
+          <AppButton label="Add aircraft" icon="plus" onPress={addAircraft} style={styles.addButton} />
         </EmptyState>
       </Screen>
     );
@@ -50,3 +51,5 @@ export function AircraftListScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ addButton: { marginTop: 8, paddingHorizontal: 24 } });

@@ -36,7 +36,11 @@ export function AircraftEditor({ aircraft }: { aircraft: Aircraft | undefined })
   const footer = (
     <>
       {saveAction.errorMessage && <Banner tone="error" message={saveAction.errorMessage} />}
-      <AppButton label="Save" isBusy={saveAction.isRunning} onPress={() => saveAction.run(handleSaved)} />
+      <AppButton
+        label="Save"
+        isBusy={saveAction.isRunning || photo.pickAction.isRunning}
+        onPress={() => saveAction.run(handleSaved)}
+      />
     </>
   );
   return (
