@@ -23,6 +23,9 @@ const SPEED_MEDIAN_DURATION_MS = 3500;
 const ZERO_SPEED_KT = 1;
 const MAX_JITTER_SPEED_KT = 8;
 const JITTER_DURATION_MS = 11_000;
+/** A real stop shows as a latest interval below this share of the median speed, and at taxi speed. */
+const MAX_BRAKING_SPEED_RATIO = 0.6;
+const MAX_BRAKING_SPEED_KT = 15;
 /** Android reports a missing altitude as 0 too. It is credible only after an altitude this near sea level. */
 const SEA_LEVEL_TOLERANCE_FT = 100;
 /** A manoeuvre deviates from the extrapolated altitude by less than the noise plus the rate times the interval. */
@@ -84,10 +87,12 @@ function getSpeedKt(samples: readonly Sample[], point: TimedPoint, speedMps: num
     speedMps !== null && speedMps >= 0 && speedMps < MAX_SPEED_MPS ? speedMps / MPS_PER_KT : null;
   const previous = samples.at(-1);
   if (!previous || (reportedKt !== null && reportedKt >= ZERO_SPEED_KT)) return reportedKt ?? 0;
-  if (point.timeMs - previous.timeMs > MAX_CONTINUOUS_INTERVAL_MS)
-    return reportedKt ?? getMeanSpeedKt(previous, point);
+  const meanSpeedKt = getMeanSpeedKt(previous, point);
+  if (point.timeMs - previous.timeMs > MAX_CONTINUOUS_INTERVAL_MS) return reportedKt ?? meanSpeedKt;
   const derivedKt = deriveSpeedKt(samples, previous, point);
-  return reportedKt === null || derivedKt > MAX_JITTER_SPEED_KT ? derivedKt : reportedKt;
+  const hasBraked = meanSpeedKt <= Math.min(derivedKt * MAX_BRAKING_SPEED_RATIO, MAX_BRAKING_SPEED_KT);
+  const isMoving = derivedKt > MAX_JITTER_SPEED_KT && !hasBraked;
+  return reportedKt === null || isMoving ? derivedKt : reportedKt;
 }
 
 /** A receiver without a solution reports latitude and longitude 0. */

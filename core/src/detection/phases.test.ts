@@ -8,6 +8,7 @@ import {
   createGoAroundScenario,
 } from '@chockmark/test/scenarios/scenarios';
 
+import { getDestination } from '../geo/position';
 import { replayFixes } from './replayFixes';
 
 const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
@@ -53,6 +54,15 @@ describe('phases', () => {
       .moveFor(240, { altitudeFt: EDMA.elevationFt + 4000 });
 
     expect(getOfferedPhases(replayFixes(fixes, context))).toEqual(['afterTakeoff', 'cruise', 'ground']);
+  });
+
+  it('offer no approach for a loss of height while leaving the airfield', () => {
+    const { fixes } = createDeparture({ startTimeMs })
+      .climbTo(1200)
+      .moveTo(getDestination(EDMA, 70, 2.6))
+      .moveFor(40, { altitudeFt: EDMA.elevationFt + 950 });
+
+    expect(getOfferedPhases(replayFixes(fixes, context))).toEqual(['afterTakeoff', 'ground']);
   });
 
   it('report an abandoned approach, return to cruise and offer the real approach', () => {

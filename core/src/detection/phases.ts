@@ -12,7 +12,7 @@ import { getSurroundings, getTurnAngleDeg } from './sites';
 import { emitEvent, offerPhase, type Transition } from './transition';
 
 /** Position relative to the nearby airfields, in order of increasing certainty that a landing follows. */
-type ApproachZone = 'outside' | 'inbound' | 'circuit' | 'final' | 'shortFinal';
+type ApproachZone = 'outside' | 'outbound' | 'inbound' | 'circuit' | 'final' | 'shortFinal';
 
 /** A descent towards an airfield is an approach from about the height at which a glide path is joined. */
 const MAX_INBOUND_HEIGHT_FT = 2500;
@@ -20,11 +20,13 @@ const MAX_INBOUND_TURN_DEG = 15;
 /** Half of a 3° glide path. An aircraft below it is cruising at low level. */
 const MIN_INBOUND_SLOPE_FT_PER_NM = 160;
 const COURSE_DURATION_MS = 10_000;
-const CIRCUIT_RADIUS_NM = 3.5;
+const CIRCUIT_RADIUS_NM = 2.5;
 const MAX_CIRCUIT_HEIGHT_FT = 1500;
+/** Just outside the circuit, only an aircraft that closes on the airfield is joining; the others may be leaving. */
+const JOINING_RADIUS_NM = 3.5;
+const MAX_JOINING_TURN_DEG = 90;
 /** Below circuit height, a descent at this share of the approach rate is enough. */
 const MAX_FINAL_HEIGHT_FT = 700;
-const FINAL_RADIUS_NM = 2.5;
 const FINAL_DESCENT_RATIO = 0.5;
 /** Below this height a repeated offer would only distract. */
 const MIN_REPEAT_HEIGHT_FT = 350;
@@ -41,19 +43,25 @@ function getApproachZone(transition: Transition, sample: AltitudeSample): Approa
   }));
   const isWithin = (maxDistanceNm: number, maxHeightFt: number): boolean =>
     sites.some(({ distanceNm, heightFt }) => distanceNm <= maxDistanceNm && heightFt <= maxHeightFt);
-  if (isWithin(FINAL_RADIUS_NM, MIN_REPEAT_HEIGHT_FT)) return 'shortFinal';
-  if (isWithin(FINAL_RADIUS_NM, MAX_FINAL_HEIGHT_FT)) return 'final';
+  if (isWithin(CIRCUIT_RADIUS_NM, MIN_REPEAT_HEIGHT_FT)) return 'shortFinal';
+  if (isWithin(CIRCUIT_RADIUS_NM, MAX_FINAL_HEIGHT_FT)) return 'final';
   if (isWithin(CIRCUIT_RADIUS_NM, MAX_CIRCUIT_HEIGHT_FT)) return 'circuit';
 
   const courseOrigin = getRecentSamples(transition.state.samples, COURSE_DURATION_MS)[0] ?? sample;
-  const isInbound = sites.some(
-    (site) =>
+  const isInbound = sites.some((site) => {
+    const turnDeg = getTurnAngleDeg(courseOrigin, sample, site);
+    if (site.distanceNm <= JOINING_RADIUS_NM && site.heightFt <= MAX_CIRCUIT_HEIGHT_FT) {
+      return turnDeg <= MAX_JOINING_TURN_DEG;
+    }
+    return (
       site.distanceNm <= transition.settings.approachDistanceNm &&
       site.heightFt <= MAX_INBOUND_HEIGHT_FT &&
       site.heightFt >= site.distanceNm * MIN_INBOUND_SLOPE_FT_PER_NM &&
-      getTurnAngleDeg(courseOrigin, sample, site) <= MAX_INBOUND_TURN_DEG,
-  );
-  return isInbound ? 'inbound' : 'outside';
+      turnDeg <= MAX_INBOUND_TURN_DEG
+    );
+  });
+  if (isInbound) return 'inbound';
+  return isWithin(JOINING_RADIUS_NM, MAX_CIRCUIT_HEIGHT_FT) ? 'outbound' : 'outside';
 }
 
 /** Returns the mean rate of a descent that has lasted `approachDurationS`, or 0. */
@@ -78,7 +86,11 @@ function isApproachDue(transition: Transition, { approach }: AirborneState, samp
   if (descentRatio < FINAL_DESCENT_RATIO) return false;
   const zone = getApproachZone(transition, sample);
   if (approach) return zone === 'final';
-  return zone === 'final' || zone === 'shortFinal' || (descentRatio >= 1 && zone !== 'outside');
+  return (
+    zone === 'final' ||
+    zone === 'shortFinal' ||
+    (descentRatio >= 1 && zone !== 'outside' && zone !== 'outbound')
+  );
 }
 
 function isCruiseDue(transition: Transition, airborne: AirborneState, sample: AltitudeSample): boolean {
