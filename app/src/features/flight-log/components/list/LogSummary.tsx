@@ -9,7 +9,7 @@ import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { getLast90Days } from '../../../../components/dates/dateRanges';
 import { useToday } from '../../../../components/dates/useToday';
-import { StatCards } from '../../../../components/StatCards';
+import { TotalsCards } from '../../../../components/TotalsCards';
 import { MISSING_VALUE } from '../../../../constants/text';
 import { useFlightQuery } from '../../../../hooks/useFlightQuery';
 import type { DatabaseReader } from '../../../../storage/database';
@@ -29,17 +29,10 @@ function describeMissingTimes({ missingFlightTimeCount, missingBlockTimeCount }:
 
 /** `totals` are those of the whole log, starting totals included. */
 export function LogSummary({ totals }: { totals: Totals }): ReactElement {
-  const durationFormat = useSetting('durationFormat');
   const missingTimesText = describeMissingTimes(totals);
   return (
     <>
-      <StatCards
-        stats={[
-          { label: 'Flight', value: formatDuration(totals.flightMinutes, durationFormat) },
-          { label: 'Block', value: formatDuration(totals.blockMinutes, durationFormat) },
-          { label: 'Landings', value: String(totals.landingCount) },
-        ]}
-      />
+      <TotalsCards totals={totals} />
       {missingTimesText !== '' && <Footnote text={missingTimesText} />}
       {totals.entryCount > 0 && (
         <RecentCard usesBlockTime={totals.missingFlightTimeCount > totals.entryCount / 2} />
