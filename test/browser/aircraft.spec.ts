@@ -1,5 +1,3 @@
-import { getTemplateOrDefault, getTemplates } from '@chockmark/core/checklists/templates';
-
 import { createTestFlight } from '../logbook/testFlights';
 import { createTestAircraft } from '../storage/seedDatabase';
 import {
@@ -7,7 +5,6 @@ import {
   getButton,
   getField,
   getGroup,
-  getHeading,
   launchApp,
   pressButton,
   relaunchApp,
@@ -18,27 +15,6 @@ import { chooseFile } from './support/files';
 import { callSimulator } from './support/simulator';
 
 const MANUAL_NOTICE = 'against the flight manual';
-
-test('acceptance check 1: a new aircraft gets the checklists of the chosen template', async ({ page }) => {
-  await launchApp(page);
-  await expect(getHeading(page, 'Add your first aircraft')).toBeVisible();
-  await pressButton(page, 'Add aircraft');
-  await getField(page, 'Tail number').fill('D-ABCD');
-  const choices = page.getByRole('radiogroup', { name: 'Start from template?' }).getByRole('radio');
-  await expect(choices).toHaveCount(7);
-  await expect(choices).toContainText([...getTemplates().map(({ label }) => label), 'No template']);
-  await page.getByRole('radio', { name: /^Single-engine Piston/ }).click();
-  await pressButton(page, 'Save');
-
-  await pressButton(getGroup(page, 'D-ABCD'), 'Checklists');
-  const { checklists } = getTemplateOrDefault('single-engine');
-  await expect(page.getByRole('region').getByRole('group')).toContainText(
-    checklists.map(({ title }) => title),
-  );
-  await expect(
-    getGroup(page.getByRole('region', { name: 'Emergency checklists' }), 'Engine fire'),
-  ).toBeVisible();
-});
 
 test('validates a new aircraft, copies the checklists of another, and shows the manual notice once', async ({
   page,

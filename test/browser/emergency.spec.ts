@@ -1,18 +1,5 @@
 import { createTestAircraft } from '../storage/seedDatabase';
-import { expect, getField, getHeading, launchApp, openTab, pressButton, test } from './support/app';
-
-test('acceptance check 4: two taps from Settings open "Engine fire", and back returns to Settings', async ({
-  page,
-}) => {
-  await launchApp(page, { aircraft: [createTestAircraft()] });
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Emergency');
-  await pressButton(page, 'Engine fire');
-  await expect(getHeading(page, 'Engine fire')).toBeVisible();
-  await expect(page.getByRole('checkbox').first()).toContainText('Mixture');
-  await pressButton(page, 'Back');
-  await expect(getHeading(page, 'Settings')).toBeVisible();
-});
+import { expect, getField, launchApp, openTab, pressButton, test } from './support/app';
 
 test('opens over a dialog with a generic checklist, and keeps the typed text', async ({ page }) => {
   await launchApp(page);

@@ -45,21 +45,6 @@ async function pickLocation(page: Page, end: 'From' | 'To', query: string, resul
   await pressButton(page.getByRole('dialog'), resultName);
 }
 
-test('acceptance check 8: a take-off later than the landing blocks saving', async ({ page }) => {
-  const times = { takeOff: '2026-05-01T09:12:00.000Z', landing: '2026-05-01T10:02:00.000Z' };
-  await launchLog(page, { flights: [createTestFlight({ date: '2026-05-01', ...times })] });
-  await pressButton(page, /^1 May 2026/);
-  await fillFields(page, { 'Take-off': '1030' });
-  await pressButton(page, 'Save');
-  await expect(page.getByRole('alert')).toHaveText('Take-off must be before landing.');
-  await expect(getField(page, 'Take-off')).toHaveValue('1030');
-  await expect(getField(page, 'Take-off')).toBeFocused();
-
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Discard');
-  await expectStats(page, { Flight: '0:50' });
-});
-
 test('a corrected time changes block time, PIC time, totals and export alike', async ({ page }) => {
   await launchLog(page, { flights: [PIC_FLIGHT], settings: { baseBlockMinutes: 6000 } });
   // 09:00:50 to 10:06:10 is displayed as 09:00 to 10:06, so it is 1:06 and never 1:05.

@@ -1,10 +1,6 @@
-import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
-import { formatDuration, getElapsedMinutes } from '@chockmark/core/time/duration';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 
-import { EDMQ } from '../scenarios/scenarioAirfields';
-import { createCrossCountryScenario, createGoAroundScenario } from '../scenarios/scenarios';
-import { createTestAircraft } from '../storage/seedDatabase';
+import { createCrossCountryScenario } from '../scenarios/scenarios';
 import {
   expect,
   getButton,
@@ -16,117 +12,9 @@ import {
   relaunchApp,
   test,
 } from './support/app';
-import {
-  advanceTo,
-  chooseChecklist,
-  getChecklist,
-  launchFlight,
-  readStoredFlights,
-  SCENARIO_OPTIONS,
-} from './support/flight';
+import { advanceTo, launchFlight, readStoredFlights, SCENARIO_OPTIONS } from './support/flight';
 import { expectStats } from './support/flightLog';
 import { callSimulator } from './support/simulator';
-
-test('acceptance check 2: without the walkaround, a flight starts at the before-start checklist', async ({
-  page,
-}) => {
-  await launchFlight(page, { aircraft: [createTestAircraft({ walkaroundEnabled: false })] });
-  await expect(getChecklist(page, 'Before start')).toBeVisible();
-  await expect(getButton(page, 'Previous')).toBeDisabled();
-});
-
-test('acceptance check 3: without checkmarks, items have no check boxes and next opens the next checklist', async ({
-  page,
-}) => {
-  await launchFlight(page);
-  await expect(page.getByRole('checkbox').first()).toBeVisible();
-  await pressButton(page, 'Leave flight view');
-  await openTab(page, 'Settings');
-  await page.getByRole('switch', { name: 'Checkmarks' }).click();
-  await pressButton(page, /^Flight in progress/);
-
-  await chooseChecklist(page, 'Before landing');
-  await expect(getChecklist(page, 'Before landing')).toContainText('Seat belts');
-  await expect(page.getByRole('checkbox')).toHaveCount(0);
-  await pressButton(page, 'Next: After landing');
-  await expect(getChecklist(page, 'After landing')).toBeVisible();
-});
-
-test('acceptance check 5: a take-off is recorded with its airfield and brings up its checklist', async ({
-  page,
-}) => {
-  const scenario = createCrossCountryScenario(SCENARIO_OPTIONS);
-  const takeOffMs = scenario.events[0]!.timeMs;
-  await launchFlight(page, { scenario });
-  await advanceTo(page, takeOffMs + 40_000);
-  await expect(getChecklist(page, 'After take-off')).toBeVisible();
-
-  await pressButton(page, 'End flight');
-  await pressButton(page.getByRole('dialog', { name: 'End the flight in the air?' }), 'End flight');
-  await expect(getHeading(page, /^EDMA →/)).toBeVisible();
-  const [entry] = await readStoredFlights(page);
-  expect(Math.abs(Date.parse(entry!.takeOff!) - takeOffMs)).toBeLessThan(10_000);
-});
-
-test('acceptance check 6: a climb from the approach is a go-around and no landing', async ({ page }) => {
-  const scenario = createGoAroundScenario(SCENARIO_OPTIONS);
-  const goAroundMs = scenario.events[1]!.timeMs;
-  await launchFlight(page, { scenario });
-  await advanceTo(page, goAroundMs);
-  const firstItem = getChecklist(page, 'Before landing').getByRole('checkbox').first();
-  await firstItem.click();
-  await expect(firstItem).toBeChecked();
-
-  await advanceTo(page, goAroundMs + MS_PER_MINUTE);
-  await expect(firstItem).not.toBeChecked();
-  await pressButton(page, 'End flight');
-  await pressButton(page.getByRole('dialog'), 'End flight');
-  await expect(getField(page, 'Go-arounds')).toHaveValue('1');
-  await expectStats(page, { Landings: '0' });
-});
-
-test('acceptance check 7: a flight closes after 120 s stationary and increases the totals', async ({
-  page,
-}) => {
-  const scenario = createCrossCountryScenario({ ...SCENARIO_OPTIONS, arrival: EDMQ });
-  await launchFlight(page, { scenario, settings: { baseFlightMinutes: 6000, baseLandingCount: 250 } });
-  await advanceTo(page, scenario.blockOnMs + 100_000);
-  await expect(getChecklist(page, 'After landing')).toBeVisible();
-  expect(await readStoredFlights(page)).toEqual([]);
-
-  await advanceTo(page, scenario.blockOnMs + 130_000);
-  await expect(page.getByText('Flight logged')).toBeVisible();
-  const [entry] = await readStoredFlights(page);
-  expect(entry).toMatchObject({ depIdent: 'EDMA', arrIdent: 'EDMQ', landingCount: 1 });
-  expect(getBlockMinutes(entry!)).toBeGreaterThanOrEqual(getFlightMinutes(entry!)!);
-
-  await pressButton(page, 'Leave flight view');
-  await openTab(page, 'Log');
-  await expectStats(page, { Flight: formatDuration(6000 + getFlightMinutes(entry!)!), Landings: '251' });
-});
-
-test('acceptance check 12: after a force-quit, the timers show the correct elapsed time', async ({
-  page,
-}) => {
-  const scenario = createCrossCountryScenario(SCENARIO_OPTIONS);
-  const takeOffMs = scenario.events[0]!.timeMs;
-  await launchFlight(page, { scenario });
-  await advanceTo(page, takeOffMs + 10 * MS_PER_MINUTE);
-  await expect(getGroup(page, 'Flight time')).toContainText('0:10');
-  await getChecklist(page, 'Cruise').getByRole('checkbox').first().click();
-
-  await callSimulator(page, 'skipTime', 7 * MS_PER_MINUTE);
-  await relaunchApp(page);
-  const blockMinutes = getElapsedMinutes(scenario.blockOffMs, takeOffMs + 17 * MS_PER_MINUTE);
-  await expect(getGroup(page, 'Flight time')).toContainText('0:17');
-  await expect(getGroup(page, 'Block time')).toContainText(formatDuration(blockMinutes));
-  await expect(getChecklist(page, 'Cruise').getByRole('checkbox').first()).toBeChecked();
-
-  await callSimulator(page, 'advanceToEnd');
-  expect(await readStoredFlights(page)).toMatchObject([
-    { depIdent: 'EDMA', arrIdent: 'EDML', landingCount: 1 },
-  ]);
-});
 
 test('an automatic switch reports unchecked items, moves no control and leaves an emergency alone', async ({
   page,

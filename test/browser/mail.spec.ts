@@ -1,57 +1,8 @@
-import {
-  expect,
-  getButton,
-  getField,
-  getGroup,
-  getHeading,
-  openTab,
-  pressButton,
-  relaunchApp,
-} from './support/app';
-import { blockBackend, launchAppWithBackend, setAirplaneMode, test } from './support/backend';
+import { expect, getButton, getField, getGroup, getHeading, openTab, pressButton } from './support/app';
+import { blockBackend, launchAppWithBackend, test } from './support/backend';
 import { receiveSharedFile } from './support/files';
 import { expectMailStatus, HOME_EMAIL, MAIL_FLIGHTS, openSendLog } from './support/mail';
 import { callSimulator } from './support/simulator';
-
-test('acceptance check 11: a log sent in airplane mode is queued, and sent on reconnect', async ({
-  page,
-  backend,
-}) => {
-  await launchAppWithBackend(page, backend, { flights: MAIL_FLIGHTS, settings: { homeEmail: HOME_EMAIL } });
-  await setAirplaneMode(page, true);
-  await openSendLog(page);
-  await expect(getField(page, 'E-mail address')).toHaveValue(HOME_EMAIL);
-  await pressButton(page, 'Send');
-  await expectMailStatus(page, HOME_EMAIL, 'Queued');
-
-  await relaunchApp(page);
-  await openTab(page, 'Log');
-  await expect(page.getByText('1 e-mail queued')).toBeVisible();
-  await pressButton(page, 'Outbox');
-  // Hands over to the browser's offline state, so that NetInfo reports the reconnect.
-  await page.context().setOffline(true);
-  await setAirplaneMode(page, false);
-  await expect(page.getByText('You are offline')).toBeVisible();
-  await expectMailStatus(page, HOME_EMAIL, 'Queued');
-  expect(await backend.getReceivedMail()).toEqual([]);
-
-  await page.context().setOffline(false);
-  await expectMailStatus(page, HOME_EMAIL, 'Sent');
-  const receivedMail = await backend.getReceivedMail();
-  expect(receivedMail).toMatchObject([{ to: HOME_EMAIL, text: expect.stringContaining('Flights: 2') }]);
-  const csv = receivedMail[0]?.attachment.content ?? '';
-  expect(
-    csv
-      .trimEnd()
-      .split('\r\n')
-      .map((line) => line.split(',', 11).join()),
-  ).toEqual([
-    '\ufeffDate,Tail number,From,To,Off block,Take-off,Landing,On block,Block time,Flight time,Landings',
-    '2026-04-12,D-EABC,EDMA,LOWI,,,,,1:15,1:00,1',
-    '2026-10-17,D-EABC,EDDM,EDDM,16:00,16:10,17:30,17:40,1:40,1:20,3',
-  ]);
-  expect(csv).toContain(`,"'=1+1, über ""Nord""",`);
-});
 
 test('a rejected recipient fails with the reason, and a changed address is sent', async ({
   page,

@@ -1,7 +1,3 @@
-import { getDestination } from '@chockmark/core/geo/position';
-import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
-
-import { EDMA } from '../scenarios/scenarioAirfields';
 import {
   expect,
   getField,
@@ -12,28 +8,8 @@ import {
   relaunchApp,
   test,
 } from './support/app';
+import { flyEastOfAugsburg, getLocationMode } from './support/navPanel';
 import { callSimulator } from './support/simulator';
-
-/** Flies due east at 100 kt and 3,150 ft, and stops the clock 2 nm east of Augsburg. */
-async function flyEastOfAugsburg(page) {
-  const fixes = Array.from({ length: 60 }, (_, index) => ({
-    ...getDestination(EDMA, 90, 2 + ((index - 2) * 100) / 3600),
-    timestamp: index * 1000,
-    altitudeM: 3150 * METERS_PER_FOOT,
-    speedMps: 100 * MPS_PER_KT,
-    courseDegTrue: 90,
-    hAccM: 5,
-    vAccM: 8,
-  }));
-  await callSimulator(page, 'loadFixes', fixes);
-  await openTab(page, 'Nav');
-  await expect.poll(() => getLocationMode(page)).toBe('foreground');
-  await callSimulator(page, 'advance', 3000);
-}
-
-async function getLocationMode(page) {
-  return (await callSimulator(page, 'getState')).locationMode;
-}
 
 test('shows every value without a flight, and uses GPS only while visible', async ({ page }) => {
   await launchApp(page);
@@ -52,15 +28,6 @@ test('shows every value without a flight, and uses GPS only while visible', asyn
   await openTab(page, 'Nav');
   await expect(getGroup(page, 'sm away')).toContainText('2.3');
   await expect(getGroup(page, 'Ground speed')).toContainText('115 mph');
-});
-
-test('acceptance check 9: kilometres give distance in km and speed in km/h', async ({ page }) => {
-  await launchApp(page);
-  await openTab(page, 'Settings');
-  await page.getByRole('radio', { name: 'Kilometres' }).click();
-  await flyEastOfAugsburg(page);
-  await expect(getGroup(page, 'km away')).toContainText('3.7');
-  await expect(getGroup(page, 'Ground speed')).toContainText('185 km/h');
 });
 
 test('greys inaccurate values, drops stale ones, and explains missing access', async ({ page }) => {

@@ -1,32 +1,8 @@
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
-import { createTestAircraft } from '../storage/seedDatabase';
-import { expect, getButton, openTab, pressButton, relaunchApp, test } from './support/app';
+import { expect, getButton, openTab, pressButton, test } from './support/app';
 import { launchFlight } from './support/flight';
 import { callSimulator } from './support/simulator';
-
-test('acceptance check 10: after 30 minutes, the tank chip of a low-wing aircraft flashes until tapped', async ({
-  page,
-}) => {
-  await launchFlight(page, { aircraft: [createTestAircraft({ lowWing: true })] });
-  await pressButton(page, 'Start timer');
-  await callSimulator(page, 'advance', 30 * MS_PER_MINUTE - 1000);
-  const expectedBox = await getButton(page, 'Tank 0:01').boundingBox();
-  await callSimulator(page, 'advance', 1000);
-  expect(await getButton(page, 'Switch tank').boundingBox()).toEqual(expectedBox);
-
-  const flash = page.getByTestId('reminder-flash');
-  const readOpacity = () => flash.evaluate((element) => Number(getComputedStyle(element).opacity));
-  await expect.poll(readOpacity, { intervals: [70] }).toBeGreaterThan(0.5);
-  await expect.poll(readOpacity, { intervals: [70] }).toBeLessThan(0.25);
-
-  await relaunchApp(page);
-  await callSimulator(page, 'advance', 10_000);
-  expect((await callSimulator(page, 'getState')).vibrationCount).toBeGreaterThan(1);
-  await pressButton(page, 'Switch tank');
-  await expect(getButton(page, 'Tank 29:50')).toBeVisible();
-  await expect(flash).toBeHidden();
-});
 
 test('a forced alternating timer notifies behind another app, and can be switched off', async ({ page }) => {
   await launchFlight(page);
