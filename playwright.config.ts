@@ -24,5 +24,9 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   // `npm run test:browser` exports the dev entry to dev/dist first.
-  webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`, url: baseURL },
+  webServer: {
+    command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`,
+    cwd: __dirname,
+    url: baseURL,
+  },
 });
