@@ -18,7 +18,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await runQuery(adminUrl, `create database ${name}`).catch((cause: unknown) => {
     throw new Error(
       `Cannot create a test database on ${url.host} (${String(cause)}). Start PostgreSQL, then set DATABASE_URL ` +
-        'to a role with the CREATEDB privilege, or create the default role as described in docs/server.md.',
+        'to a role with the CREATEDB privilege, or create the default role as described in docs/development.md.',
     );
   });
 
