@@ -124,6 +124,13 @@ describe('setMode', () => {
     expect(mockSystem).toMatchObject({ isTaskStarted: true, watches: [] });
   });
 
+  it('starts a restored task once more, so that it regains its foreground service', async () => {
+    const { source } = createSource({ isTaskStarted: true });
+    jest.mocked(Location.startLocationUpdatesAsync).mockRejectedValueOnce(new Error('not allowed'));
+    for (let callCount = 0; callCount < 3; callCount++) await source.setMode('background');
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+  });
+
   it('returns off instead of rejecting if the watch cannot start', async () => {
     const { source } = createSource();
     jest.mocked(Location.watchPositionAsync).mockRejectedValueOnce(new Error('unavailable'));

@@ -41,16 +41,16 @@ export interface ExpoLocationSource extends LocationSource {
   handleTaskEvent(event: Pick<TaskManagerTaskBody<LocationTaskData>, 'data' | 'error'>): Promise<void>;
 }
 
-/** Returns whether the task is running afterwards. */
-async function startTask(): Promise<boolean> {
+/** `restored` is the task of an earlier process, which Android runs without its foreground service. */
+async function startTask(): Promise<'started' | 'restored' | 'failed'> {
   try {
     await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS);
-    return true;
+    return 'started';
   } catch (error) {
     // Android rejects the call while the app is not visible, even if the task is already running.
-    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) return true;
+    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) return 'restored';
     logServiceFailure('Location.startLocationUpdatesAsync', error);
-    return false;
+    return 'failed';
   }
 }
 
@@ -67,6 +67,8 @@ export function createExpoLocationSource(): ExpoLocationSource {
   let watch: Location.LocationSubscription | null = null;
   /** Null while the native state is unknown: at launch, and after a failure. */
   let activeMode: LocationMode | null = null;
+  /** Only another start, once the app is visible, gives a restored task its foreground service. */
+  let needsTaskRestart = false;
 
   async function deliverLocations(locations: Location.LocationObject[], api: LocationApi): Promise<void> {
     const fixes = locations
@@ -88,7 +90,9 @@ export function createExpoLocationSource(): ExpoLocationSource {
   async function switchSource(mode: LocationMode): Promise<LocationMode> {
     watch?.remove();
     watch = null;
-    if (mode === 'background' && (await startTask())) return 'background';
+    const taskStatus = mode === 'background' ? await startTask() : null;
+    needsTaskRestart = taskStatus === 'restored';
+    if (taskStatus === 'started' || taskStatus === 'restored') return 'background';
     await stopTask();
     if (mode === 'off') return 'off';
     watch = await Location.watchPositionAsync(WATCH_OPTIONS, handleWatchLocation, handleWatchError);
@@ -99,7 +103,7 @@ export function createExpoLocationSource(): ExpoLocationSource {
     try {
       const isUsable = requestedMode !== 'off' && (await getLocationAccess()) === 'granted';
       const mode = isUsable ? requestedMode : 'off';
-      if (mode !== activeMode) activeMode = await switchSource(mode);
+      if (mode !== activeMode || needsTaskRestart) activeMode = await switchSource(mode);
       return activeMode;
     } catch (error) {
       logServiceFailure(`LocationSource.setMode('${requestedMode}')`, error);
