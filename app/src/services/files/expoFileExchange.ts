@@ -16,7 +16,7 @@ const IOS_MARGINS_PT = { top: 28, right: 28, bottom: 28, left: 28 };
  */
 function createOutgoingFile(name: string): File {
   // `name` can contain a tail number or title, in which path and URI delimiters are ordinary text.
-  const safeName = name.replace(/[\\/:*?"<>|%#]/g, '-');
+  const safeName = name.replace(/[\\/:*?"<>|%#[\]^]/g, '-');
   const file = new File(new Directory(Paths.cache, OUTGOING_DIRECTORY_NAME), safeName);
   file.create({ intermediates: true, overwrite: true });
   return file;

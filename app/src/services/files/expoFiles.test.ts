@@ -77,11 +77,11 @@ describe('expoFileExchange', () => {
 
   it('shares all chunks under a name without path delimiters', async () => {
     await expoFileExchange.shareFile({
-      name: 'D-ABCD 1/2 #3.csv',
+      name: 'D-ABCD 1/2 #3 [4].csv',
       mimeType: 'text/csv',
       writeContent: async (writeChunk) => [1, 2].forEach((byte) => writeChunk(Uint8Array.of(byte))),
     });
-    expect(readSharedFile()).toEqual({ name: 'D-ABCD 1-2 -3.csv', bytes: [1, 2] });
+    expect(readSharedFile()).toEqual({ name: 'D-ABCD 1-2 -3 -4-.csv', bytes: [1, 2] });
   });
 
   it.each([
