@@ -1,5 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { createExpoSpeechSynthesizer } from './expoSpeechSynthesizer';
 
@@ -24,6 +25,14 @@ describe('createExpoSpeechSynthesizer', () => {
     jest.mocked(setAudioModeAsync).mockRejectedValueOnce(new Error('Session is busy'));
     jest.mocked(Speech.speak).mockImplementation((_text, options) => options.onDone());
     expect(await createExpoSpeechSynthesizer().speakText('Fuel')).toBe('finished');
+  });
+
+  it('leaves the audio mode unchanged on Android', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.mocked(Speech.speak).mockImplementation((_text, options) => options.onDone());
+    await createExpoSpeechSynthesizer().speakText('Fuel');
+    platform.restore();
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
   });
 
   it('never starts an utterance that was stopped during the audio session setup', async () => {

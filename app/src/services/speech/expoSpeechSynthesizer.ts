@@ -1,5 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { logServiceFailure } from '../logServiceFailure';
 import type { SpeechOutcome, SpeechSynthesizer } from './speechSynthesizer';
@@ -8,8 +9,10 @@ import type { SpeechOutcome, SpeechSynthesizer } from './speechSynthesizer';
  * expo-speech sets no audio session category, so the silent switch of an iPhone would mute it.
  * Other apps are not ducked, because the moving map's traffic and airspace warnings must stay audible.
  */
-function configureAudioSession(): Promise<void> {
-  return setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(
+async function configureAudioSession(): Promise<void> {
+  // On Android the call does not affect speech, and turns the speakerphone on.
+  if (Platform.OS !== 'ios') return;
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(
     (error: unknown) => logServiceFailure('Audio.setAudioModeAsync', error),
   );
 }
