@@ -6,17 +6,17 @@ import {
 } from './sequence';
 
 const CHECKLISTS = [
-  { id: 'cruise', phase: 'cruise' },
   { id: 'fire', phase: 'emergency' },
   { id: 'cockpit', phase: 'before-start' },
   { id: 'walkaround', phase: 'preflight-walkaround' },
   { id: 'engine', phase: 'before-start' },
+  { id: 'cruise', phase: 'cruise' },
 ];
 const SEQUENCE = getChecklistSequence(CHECKLISTS, false);
 
-it('orders normal checklists by phase, then as stored, with an optional walkaround', () => {
+it('keeps the library order of the normal checklists across phases, with an optional walkaround', () => {
   expect(SEQUENCE.map(({ id }) => id)).toEqual(['cockpit', 'engine', 'cruise']);
-  expect(getChecklistSequence(CHECKLISTS, true)).toEqual([CHECKLISTS[3], ...SEQUENCE]);
+  expect(getChecklistSequence(CHECKLISTS, true)).toEqual(CHECKLISTS.slice(1));
 });
 
 it.each([
@@ -39,4 +39,10 @@ it('wraps from the last checklist to the first, but not backwards', () => {
 it('counts only check items as unchecked', () => {
   const items = ['heading', 'check', 'note', 'check'].map((kind, index) => ({ id: `item-${index}`, kind }));
   expect(listUncheckedItemIds({ items }, ['item-1', 'deleted'])).toEqual(['item-3']);
+});
+
+it('begins at the top of a reordered sequence, and finds a later phase at any index', () => {
+  const sequence = getChecklistSequence([...CHECKLISTS].reverse(), true);
+  expect(findChecklistAt(sequence, { checklistId: null, phase: 'preflight-walkaround' }).id).toBe('cruise');
+  expect(findChecklistAt(sequence, { checklistId: null, phase: 'before-start' }).id).toBe('engine');
 });

@@ -5,14 +5,15 @@ export function comparePhases(first: ChecklistPhase, second: ChecklistPhase): nu
   return CHECKLIST_PHASES.indexOf(first) - CHECKLIST_PHASES.indexOf(second);
 }
 
-/** Returns the checklists that a flight steps through: by phase, and in stored order within a phase. */
+/** Returns the checklists that a flight steps through, in the order of the library. */
 export function getChecklistSequence(
   checklists: readonly Checklist[],
   walkaroundEnabled: boolean,
 ): Checklist[] {
-  return CHECKLIST_PHASES.filter(
-    (phase) => !isEmergencyChecklist({ phase }) && (walkaroundEnabled || phase !== 'preflight-walkaround'),
-  ).flatMap((phase) => checklists.filter((checklist) => checklist.phase === phase));
+  return checklists.filter(
+    ({ phase }) =>
+      !isEmergencyChecklist({ phase }) && (walkaroundEnabled || phase !== 'preflight-walkaround'),
+  );
 }
 
 export interface SequencePosition {
@@ -21,13 +22,16 @@ export interface SequencePosition {
   phase: ChecklistPhase;
 }
 
-/** Returns the checklist at `position`, else the first from its phase on, else the last, else null. */
+/** Returns the checklist at `position`, else the first of its phase or a later one, else the last, else null. */
 export function findChecklistAt(
   sequence: readonly Checklist[],
   position: SequencePosition,
 ): Checklist | null {
+  // A flight begins with the top checklist, whatever its phase.
+  const isStart = position.phase === CHECKLIST_PHASES[0];
   return (
     sequence.find(({ id }) => id === position.checklistId) ??
+    sequence.find(({ phase }) => isStart || phase === position.phase) ??
     sequence.find(({ phase }) => comparePhases(phase, position.phase) >= 0) ??
     sequence.at(-1) ??
     null
