@@ -84,6 +84,24 @@ describe('mergeEntries', () => {
 });
 
 describe('undoEntryChange', () => {
+  it('keeps a merged entry that has changed since', async () => {
+    const runtime = await createRuntimeWith(FIRST, SECOND);
+    const change = await mergeEntries(runtime, [FIRST.flight, SECOND.flight]);
+    const merged = change.added[0]!;
+    await saveEntry(runtime, { stored: merged, flight: { ...merged, landingCount: 5 } });
+    await expect(undoEntryChange(runtime, change)).rejects.toThrow('has changed');
+    expect(await readFlights(runtime.database)).toMatchObject([{ landingCount: 5 }]);
+  });
+
+  it('prevents an open editor from storing the second part of an undone split again', async () => {
+    const runtime = await createRuntimeWith(FIRST);
+    const change = await splitEntry(runtime, FIRST.flight, 1);
+    await undoEntryChange(runtime, change);
+    const flight = change.added[1]!;
+    await expect(saveEntry(runtime, { stored: flight, flight })).rejects.toThrow('no longer in the log');
+    expect(await readFlights(runtime.database)).toMatchObject([{ landingCount: 2 }]);
+  });
+
   it.each([
     ['delete', 0, (runtime: EntryRuntime) => deleteEntries(runtime, [FIRST.flight, SECOND.flight])],
     ['merge', 1, (runtime: EntryRuntime) => mergeEntries(runtime, [FIRST.flight, SECOND.flight])],

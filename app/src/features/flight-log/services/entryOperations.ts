@@ -9,6 +9,7 @@ import { splitFlight } from '@chockmark/core/logbook/editing/splitFlight';
 import { type Flight, groundPositionSchema } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import isDeepEqual from 'fast-deep-equal';
 
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import type { DatabaseReader } from '../../../storage/database';
@@ -20,6 +21,8 @@ import {
 } from '../../../storage/flightRepository';
 import { createTrackFile, readTrack } from '../../../storage/trackRepository';
 import { readReferencedFlights } from './readSelectedFlights';
+
+const MISSING_ENTRY_MESSAGE = 'This entry is no longer in the log.';
 
 export type EntryRuntime = Pick<BaseRuntime, 'database' | 'services' | 'airfields'>;
 
@@ -59,6 +62,7 @@ export async function saveEntry(
   const saved = applyNightCalculation({ ...flight, trackPath }, points);
   await commitEntryChange(runtime, async (reader) => {
     const current = stored && (await findFlight(reader, stored));
+    if (stored && !current) throw new InputError(MISSING_ENTRY_MESSAGE);
     // The editor follows the recorder's updates, but one may commit between its last render and this transaction.
     if (
       current &&
@@ -81,11 +85,14 @@ export function deleteEntries(
   }));
 }
 
+/** Throws an InputError if an entry that `change` added has changed since, because reverting would lose that. */
 export function undoEntryChange(runtime: EntryRuntime, change: EntryChange): Promise<EntryChange> {
-  return commitEntryChange(runtime, async (reader) => ({
-    removed: await readReferencedFlights(reader, change.added),
-    added: change.removed,
-  }));
+  return commitEntryChange(runtime, async (reader) => {
+    const removed = await readReferencedFlights(reader, change.added);
+    if (!change.added.every((added) => removed.some((stored) => isDeepEqual(stored, added))))
+      throw new InputError('Not undone, because the entry has changed since.');
+    return { removed, added: change.removed };
+  });
 }
 
 /** Returns the entries chronologically. Throws an InputError unless they are two, with none between them. */
@@ -127,7 +134,7 @@ export async function splitEntry(
   const { findByIdent } = await airfields.loadIndex();
   return commitEntryChange(runtime, async (reader) => {
     const flight = await findFlight(reader, reference);
-    if (!flight) throw new InputError('This entry is no longer in the log.');
+    if (!flight) throw new InputError(MISSING_ENTRY_MESSAGE);
     const ident = flight.events[eventIndex]?.ident;
     const airfield = ident ? findByIdent(ident, flight.depPosition ?? undefined) : null;
     const parts = splitFlight(

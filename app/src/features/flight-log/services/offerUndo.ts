@@ -7,9 +7,7 @@ export function offerUndo(runtime: EntryRuntime, message: string, change: EntryC
   showSnackbar(message, {
     label: 'Undo',
     onPress: () => {
-      undoEntryChange(runtime, change).catch((error: unknown) =>
-        offerUndo(runtime, describeError(error), change),
-      );
+      undoEntryChange(runtime, change).catch((error: unknown) => showSnackbar(describeError(error)));
     },
   });
 }
