@@ -16,12 +16,13 @@ interface MatchRule {
   getImportedKey: GetKey;
 }
 
+function getMinuteKey({ tailNumber }: Flight, instant: string | null): string | null {
+  return instant && instant.slice(0, 'YYYY-MM-DDTHH:MM'.length) + normalizeTailNumber(tailNumber);
+}
+
 /** An aircraft cannot begin or end two flights in the same minute, whatever else was edited since. */
 function createClockTimeRule(field: 'blockOff' | 'takeOff' | 'landing' | 'blockOn'): MatchRule {
-  const getKey: GetKey = (flight) => {
-    const instant = flight[field];
-    return instant && instant.slice(0, 'YYYY-MM-DDTHH:MM'.length) + normalizeTailNumber(flight.tailNumber);
-  };
+  const getKey: GetKey = (flight) => getMinuteKey(flight, flight[field]);
   return { getExistingKey: getKey, getImportedKey: getKey };
 }
 
@@ -107,4 +108,20 @@ export function* matchFlights(
     applyRule(rule, unmatchedExisting, unmatchedImported, matches);
   }
   return matches;
+}
+
+/** Returns a predicate for the later legs of `existingFlights`, which a file from before a merge lists separately. */
+export function createLaterLegPredicate(existingFlights: readonly Flight[]): (flight: Flight) => boolean {
+  const takeOffKeys = new Set<string | null>();
+  const blockOnKeys = new Set<string | null>();
+  for (const flight of existingFlights) {
+    for (const { type, time } of flight.events.slice(1)) {
+      if (type !== 'take-off') continue;
+      if (time) takeOffKeys.add(getMinuteKey(flight, time));
+      if (flight.blockOn) blockOnKeys.add(getMinuteKey(flight, flight.blockOn));
+    }
+  }
+  return (flight) =>
+    takeOffKeys.has(getMinuteKey(flight, flight.takeOff)) ||
+    blockOnKeys.has(getMinuteKey(flight, flight.blockOn));
 }

@@ -3,6 +3,7 @@ import { AIRFIELD_POSITIONS, createDuskCircuits } from '@chockmark/test/logbook/
 
 import { aircraftSchema } from '../../aircraft/aircraft';
 import { findTemplate } from '../../checklists/templates';
+import { mergeFlights } from '../editing/mergeFlights';
 import { NO_MANUAL_NIGHT } from '../logbookDetails';
 import { getNightValues } from '../logbookDetailsValues';
 import { addStartingTotals } from '../totals';
@@ -13,6 +14,18 @@ const ROW = '2026-05-02,D-EABC,EDMA,EDMA,0.5';
 const findByIdent = (ident) => AIRFIELD_POSITIONS[ident] ?? null;
 
 describe('duplicates', () => {
+  it.each(['Off block,On block', 'Take-off,Landing'])('recognises merged legs by %s', (timeColumns) => {
+    const csv = [`${HEADER},Landings,${timeColumns}`, `${ROW},1,09:00,09:30`, `${ROW},1,10:00,10:30`].join(
+      '\n',
+    );
+    const [first, second] = planCsvImport(csv).newFlights;
+    const existingFlights = [mergeFlights(first, second, [], { includesStop: false })];
+    expect(planCsvImport(`${csv}\n${ROW},1,10:30,11:00`, { existingFlights })).toMatchObject({
+      duplicateLineNumbers: [2, 3],
+      totals: { entryCount: 1 },
+    });
+  });
+
   it('imports identical rows as separate flights, and only once', () => {
     const csv = [HEADER, ROW, ROW].join('\n');
     const { newFlights: existingFlights, totals } = planCsvImport(csv);

@@ -5,7 +5,7 @@ import type { Flight, GroundPosition } from '../flight';
 import { applyNightCalculation } from '../night/nightCalculation';
 import { getEntryTotals, type StartingTotals, sumTotals, type Totals } from '../totals';
 import { type BatchJob, forEachInBatches } from './batchJob';
-import { matchFlights } from './duplicates';
+import { createLaterLegPredicate, matchFlights } from './duplicates';
 import { type AircraftContext, createAircraftResolver } from './importAircraft';
 import type { LogbookFile } from './readLogbook';
 import { removeRedundantOverrides } from './redundantOverrides';
@@ -52,12 +52,13 @@ export function* planLogbookImport(
     rows.map((row) => row.flight),
     context.existingFlights,
   );
+  const isLaterLeg = createLaterLegPredicate(context.existingFlights);
   const { resolveAircraft, newAircraft } = createAircraftResolver(context);
   const positionsByRoute = new Map<string, ReturnType<typeof locateAirfields>>();
   const newFlights: Flight[] = [];
   const duplicateLineNumbers: number[] = [];
   yield* forEachInBatches(rows, ({ lineNumber, flight, aircraft }) => {
-    if (duplicates.has(flight)) {
+    if (duplicates.has(flight) || isLaterLeg(flight)) {
       duplicateLineNumbers.push(lineNumber);
       return;
     }
