@@ -6,6 +6,7 @@ import { useCallback, useState } from 'react';
 
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useSetting } from '../../../storage/hooks';
 import { readLastFlownDates } from '../services/lastFlownDates';
 
 /** Lets the first paint, and a tap that directly follows the launch, go ahead of the read. */
@@ -13,11 +14,12 @@ const READ_DELAY_MS = 300;
 
 function useLastFlownDates(): ReadonlyMap<string, string> | undefined {
   const { database } = useRuntime();
+  const timeReference = useSetting('timeReference');
   const [dates, setDates] = useState<ReadonlyMap<string, string>>();
   useFocusEffect(
     useCallback(() => {
       const refreshDates = (): void => {
-        readLastFlownDates(database).then(setDates, (error: unknown) =>
+        readLastFlownDates(database, timeReference).then(setDates, (error: unknown) =>
           console.warn('Reading the last flown dates failed', error),
         );
       };
@@ -29,7 +31,7 @@ function useLastFlownDates(): ReadonlyMap<string, string> | undefined {
         clearTimeout(timer);
         unsubscribe();
       };
-    }, [database]),
+    }, [database, timeReference]),
   );
   return dates;
 }

@@ -83,6 +83,12 @@ it('reads only recent months for the last flown dates', async () => {
     ),
   );
   const getItem = jest.spyOn(runtime.services.keyValueStore, 'getItem');
-  expect([...(await readLastFlownDates(runtime.database))]).toEqual([[AIRCRAFT.id, '2026-05-20']]);
+  expect([...(await readLastFlownDates(runtime.database, 'utc'))]).toEqual([[AIRCRAFT.id, '2026-05-20']]);
   expect(getItem).toHaveBeenCalledTimes(RECENT_MONTH_COUNT);
+});
+
+it('returns the last flown date as the log displays it', async () => {
+  const times = { date: '2026-04-10', blockOff: '2026-04-10T02:30:00Z', utcOffsetMinutes: -300 };
+  const { database } = await launchRuntime([createTestFlight({ ...times, aircraftId: AIRCRAFT.id })]);
+  expect((await readLastFlownDates(database, 'local')).get(AIRCRAFT.id)).toBe('2026-04-09');
 });

@@ -1,3 +1,5 @@
+import { getDisplayedDate, type TimeReference } from '@chockmark/core/logbook/displayedTimes';
+
 import type { DatabaseReader } from '../../../storage/database';
 import { getFlightsDocument, listMonths } from '../../../storage/flightRepository';
 
@@ -5,11 +7,16 @@ import { getFlightsDocument, listMonths } from '../../../storage/flightRepositor
 export const RECENT_MONTH_COUNT = 3;
 
 /** Returns the date of the latest flight by aircraft id, within the last `RECENT_MONTH_COUNT` months that have entries. */
-export async function readLastFlownDates(reader: DatabaseReader): Promise<Map<string, string>> {
+export async function readLastFlownDates(
+  reader: DatabaseReader,
+  timeReference: TimeReference,
+): Promise<Map<string, string>> {
   const dateByAircraftId = new Map<string, string>();
   for (const month of listMonths(reader).slice(0, RECENT_MONTH_COUNT)) {
-    for (const { aircraftId, date } of await reader.readRecords(getFlightsDocument(month))) {
-      if (aircraftId !== null && !dateByAircraftId.has(aircraftId)) dateByAircraftId.set(aircraftId, date);
+    for (const flight of await reader.readRecords(getFlightsDocument(month))) {
+      const { aircraftId } = flight;
+      if (aircraftId !== null && !dateByAircraftId.has(aircraftId))
+        dateByAircraftId.set(aircraftId, getDisplayedDate(flight, timeReference));
     }
   }
   return dateByAircraftId;
