@@ -60,7 +60,7 @@ function applyEvent(
     case 'leg-closed': {
       // A leg also closes during a long hold, while the pilot works through the current phase.
       const currentPhase = findChecklistAt(sequence, progress.position)?.phase;
-      return clearCheckmarks(progress, sequence, ({ phase }) => phase !== currentPhase);
+      return { ...clearCheckmarks(progress, sequence, ({ phase }) => phase !== currentPhase), prompt: null };
     }
     case 'leg-reopened':
       return clearPhases(progress, sequence, 'shutdown');
@@ -69,16 +69,23 @@ function applyEvent(
   }
 }
 
+/** A leg begins with taxiing, so a checklist or checkmark of an earlier phase already belongs to it. */
+function beginNextLeg(progress: ChecklistProgress, sequence: Sequence): ChecklistProgress {
+  const cleared = clearPhases(progress, sequence, 'before-take-off');
+  return comparePhases(progress.position.phase, 'after-landing') < 0
+    ? cleared
+    : moveToChecklist(cleared, { checklistId: null, phase: 'before-taxi' }, false);
+}
+
 /** Returns `progress` itself if `step` does not concern the checklists. */
 export function applyChecklistRules(
   progress: ChecklistProgress,
   sequence: Sequence,
   step: DetectorStep,
 ): ChecklistProgress {
-  // A leg begins with taxiing, so the checkmarks of the earlier phases already belong to it.
   const isNewLeg = step.state.leg.number !== step.previousState.leg.number;
   return step.events.reduce(
     (result, event) => applyEvent(result, sequence, event, step),
-    isNewLeg ? clearPhases(progress, sequence, 'before-take-off') : progress,
+    isNewLeg ? beginNextLeg(progress, sequence) : progress,
   );
 }

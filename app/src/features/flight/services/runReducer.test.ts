@@ -143,6 +143,20 @@ describe('before-landing checkmarks made ahead of the offer', () => {
   );
 });
 
+it('drops the prompt on block, and leaves the after-landing checklist when the next leg begins', () => {
+  const flight = createDeparture(OPTIONS).flyCircuit().flyFullStop().taxiToParking(900);
+  const parkedIndex = flight.fixes.length - 1;
+  const { fixes } = flight.taxiToRunway().buildScenario();
+  const runs = replayRun(fixes);
+  expect(runs[parkedIndex].progress).toMatchObject({ position: { phase: 'after-landing' }, prompt: null });
+  expect(findChecklistAt(SEQUENCE, runs.at(-1).progress.position).id).toBe('before-taxi');
+
+  const beforeStart = { id: 'before-start', phase: 'before-start' };
+  const applyTaps = ({ progress }, _nowMs, index) =>
+    index === parkedIndex ? openChecklist(progress, beforeStart) : progress;
+  expect(replayRun(fixes, { applyTaps }).at(-1).progress.position.checklistId).toBe('before-start');
+});
+
 it('runs the tank timer from the first take-off of each leg, except while the leg is closed', () => {
   const flight = createDeparture(OPTIONS).flyCircuit().flyTouchAndGo().flyCircuit().flyFullStop();
   flight.taxiToParking().taxiToParking(900).taxiToRunway().flyTakeOff();
