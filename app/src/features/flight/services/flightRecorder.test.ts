@@ -1,6 +1,6 @@
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
-import { flushPromises, startTestFlight } from '@chockmark/test/flight/recorderHarness';
+import { flushPromises, RecorderHarness, startTestFlight } from '@chockmark/test/flight/recorderHarness';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import {
@@ -79,6 +79,31 @@ describe('log entry', () => {
     expect(expectedEntries).toMatchObject([{ landingCount: 2 }]);
     expect(await readComparableEntries(await recordFixes(CIRCUITS.fixes, 60))).toEqual(expectedEntries);
   });
+
+  it.each([MS_PER_HOUR, 365 * MS_PER_DAY])('is unaffected by a fix dated %d ms ahead', async (leadMs) => {
+    const expectedEntries = await readComparableEntries(await recordFixes(CIRCUITS.fixes));
+    const harness = await recordFixes(CIRCUITS.fixes.slice(0, 200));
+    const futureFix = { ...CIRCUITS.fixes[200], timestamp: DEFAULT_START_TIME_MS + leadMs };
+    await harness.services.location.deliverFixes([futureFix, futureFix]);
+    await harness.services.location.replayFixes(CIRCUITS.fixes.slice(200), 30);
+    expect(await readComparableEntries(harness)).toEqual(expectedEntries);
+  });
+
+  it.each([-MS_PER_HOUR, MS_PER_HOUR])(
+    'has GPS times if the system clock is off by %d ms',
+    async (offsetMs) => {
+      const harness = await startTestFlight();
+      const { clock, location } = harness.services;
+      for (const fix of CIRCUITS.fixes) {
+        clock.setNowMs(fix.timestamp + offsetMs);
+        await location.deliverFixes([fix]);
+        await harness.advanceTime(500);
+      }
+      const entries = await harness.readEntries();
+      expect(entries).toMatchObject([{ landingCount: 2, reviewReasons: [] }]);
+      expect(Math.abs(Date.parse(entries[0].blockOn) - CIRCUITS.blockOnMs)).toBeLessThan(5000);
+    },
+  );
 
   it('is written although every file write fails', async () => {
     const harness = await startTestFlight();
@@ -174,6 +199,14 @@ describe('persistence', () => {
       await relaunched.recorder.endFlight();
       expect(await relaunched.readEntries()).toMatchObject([{ landingCount: 2 }]);
     }
+  });
+
+  it('keeps a displayed prompt when the runtime restarts during the run', async () => {
+    const { services } = await startTestFlight();
+    services.appVisibility.setVisible(false);
+    await services.location.replayFixes(CROSS_COUNTRY.fixes.slice(0, CRUISE_FIX_INDEX), 30);
+    await new RecorderHarness(services).recorder.waitUntilRestored();
+    expect([...services.notifications.displayed.values()]).toMatchObject([{ title: 'Cruise' }]);
   });
 
   it('restores the run and restarts recording without loading the airfield table', async () => {

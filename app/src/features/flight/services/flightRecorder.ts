@@ -1,4 +1,5 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
+import { getLastObservationMs } from '@chockmark/core/detection/gaps';
 import type { ManualEventType } from '@chockmark/core/detection/manualEvents';
 import { InputError } from '@chockmark/core/errors';
 import type { GpsFix } from '@chockmark/core/geo/fix';
@@ -14,6 +15,7 @@ import { createRunState, type RunState } from '../store/runState';
 import { createRunStore, updateRun } from '../store/runStore';
 import { moveToChecklist, toggleCheckmark } from './checklistProgress';
 import { ChecklistReader } from './checklistReader';
+import { FutureFixFilter } from './futureFixFilter';
 import { loadRunContext } from './runContext';
 import { RunNotifier } from './runNotifier';
 import { announceChecklist, type Cleanup, connectRunOutputs, type OutputContext } from './runOutputs';
@@ -32,6 +34,7 @@ export class FlightRecorder {
   private readonly outputs: OutputContext;
   /** Keeps starting, detector inputs and ending in order. */
   private readonly mutex = new Mutex();
+  private readonly futureFixFilter = new FutureFixFilter();
   private cleanups: Cleanup[] = [];
 
   constructor(
@@ -117,7 +120,8 @@ export class FlightRecorder {
     await this.persistence.loadRun();
     const { run } = this.store.getState();
     // Notifications and the location task outlive the process that started them.
-    void this.outputs.notifier.cancelAllNotifications();
+    // A restored run keeps its notifications, because Android restarts a headless runtime every few seconds.
+    if (!run) void this.outputs.notifier.cancelAllNotifications();
     if (run && (run.stopReason || isRunExpired(run, this.getNowMs()))) return this.processTick();
     if (run) this.connectRun();
     void this.runtime.location.setRecording(run !== null);
@@ -144,10 +148,13 @@ export class FlightRecorder {
 
   private async processFixes(fixes: readonly GpsFix[]): Promise<void> {
     await this.waitUntilRestored();
-    if (!this.store.getState().run) return;
+    const { run } = this.store.getState();
+    if (!run) return;
     const sortedFixes = fixes.slice().sort((first, second) => first.timestamp - second.timestamp);
-    this.track.addFixes(sortedFixes);
-    await this.processInputs(sortedFixes.map((fix) => ({ type: 'fix', fix })));
+    const referenceMs = Math.max(this.getNowMs(), getLastObservationMs(run.detector) ?? 0);
+    const acceptedFixes = this.futureFixFilter.filterFixes(sortedFixes, referenceMs);
+    this.track.addFixes(acceptedFixes);
+    await this.processInputs(acceptedFixes.map((fix) => ({ type: 'fix', fix })));
   }
 
   private processTick(): void {
