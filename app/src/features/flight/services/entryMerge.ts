@@ -1,5 +1,7 @@
 /** Reconciles a leg that has closed again with its log entry, which the pilot may have edited since. */
+import { clearResolvedReasons } from '@chockmark/core/logbook/editing/review';
 import { type DetectedFlight, detectedFlightSchema, type Flight } from '@chockmark/core/logbook/flight';
+import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 import isDeepEqual from 'fast-deep-equal';
 
@@ -12,14 +14,17 @@ export function mergeDetection(entry: Flight, previous: DetectedFlight, next: De
     .options.filter((name) => isDeepEqual(entry[name], previous[name]))
     .map((name) => [name, next[name]]);
   const newReasons = next.reviewReasons.filter((reason) => !previous.reviewReasons.includes(reason));
-  return {
+  const events = [...entry.events, ...next.events.slice(previous.events.length)];
+  return clearResolvedReasons({
     ...entry,
+    viaIdents: events.length > entry.events.length ? getViaIdents(events) : entry.viaIdents,
+    distanceNm: Math.max(0, entry.distanceNm + next.distanceNm - previous.distanceNm),
     landingCount: Math.max(0, entry.landingCount + next.landingCount - previous.landingCount),
     goAroundCount: Math.max(0, entry.goAroundCount + next.goAroundCount - previous.goAroundCount),
-    events: [...entry.events, ...next.events.slice(previous.events.length)],
+    events,
     reviewReasons: [...new Set([...entry.reviewReasons, ...newReasons])],
     ...(Object.fromEntries(uneditedFields) as Partial<DetectedFlight>),
-  };
+  });
 }
 
 /** Returns whether the pilot has stated how the flight ended, which further flying would contradict. */
@@ -40,7 +45,8 @@ export function getLegPart(flight: DetectedFlight, split: LoggedLeg['split']): D
   return {
     ...flight,
     date: blockOff === null ? flight.date : getDateAt(blockOff),
-    depIdent: earlierFlight.arrIdent,
+    // The pilot may have added the airfield during the stop.
+    depIdent: events[0]?.ident ?? earlierFlight.arrIdent,
     depPosition: earlierFlight.arrPosition,
     viaIdents: flight.viaIdents
       .slice(earlierFlight.viaIdents.length)

@@ -1,9 +1,11 @@
 import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
 import { startTestFlight } from '@chockmark/test/flight/recorderHarness';
+import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createDeparture } from '@chockmark/test/scenarios/scenarios';
 
 import { aircraftDocument } from '../../../storage/aircraftRepository';
 import { readTrack } from '../../../storage/trackRepository';
+import { mergeEntries, splitEntry } from '../../flight-log/services/entryOperations';
 
 const taxiAgain = (flight) => flight.taxiToParking();
 const flyAgain = (flight) => flight.taxiToRunway().flyTakeOff().flyCircuit().flyFullStop().taxiToParking();
@@ -91,4 +93,34 @@ it('logs a new leg after a long stop, also if the aircraft has been deleted', as
     entry,
     { tailNumber: 'D-ABCD', landingCount: 1, reviewReasons: ['aircraft-unconfirmed'] },
   ]);
+});
+
+it('continues the second part of a split entry, with its own route, distance and track', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  const flyTo = (airfield) => (flight) =>
+    flight.taxiToRunway().flyTakeOff().flyTo(airfield).flyFullStop().taxiToParking();
+  await continueFlight(flyTo(EDMQ));
+  await splitEntry(harness.runtime, entry, 1);
+  const [first, second] = await harness.readEntries();
+  const earlierPoints = await readTrack(harness.services, second.trackPath);
+
+  const entries = await continueFlight(flyTo(EDMA));
+  expect(entries).toMatchObject([
+    first,
+    { blockOff: second.blockOff, viaIdents: ['EDMQ'], arrIdent: 'EDMA', landingCount: 2 },
+  ]);
+  expect(entries[1].distanceNm).toBeGreaterThan(second.distanceNm + 15);
+  const points = await readTrack(harness.services, entries[1].trackPath);
+  expect(points.slice(0, earlierPoints.length)).toEqual(earlierPoints);
+  expect(await harness.recorder.endFlight()).toMatchObject({ id: second.id });
+});
+
+it('ends the run at the entry into which its last leg was merged', async () => {
+  const { harness, entry, continueFlight } = await logCircuit();
+  const legs = await continueFlight((flight) => flyAgain(flight.stopFor(900)));
+  await mergeEntries(harness.runtime, legs, { includesStop: true });
+  expect(await continueFlight(flyAgain)).toMatchObject([
+    { id: entry.id, blockOff: entry.blockOff, landingCount: 3, reviewReasons: [] },
+  ]);
+  expect(await harness.recorder.endFlight()).toMatchObject({ id: entry.id });
 });

@@ -10,6 +10,7 @@ import { selectRunAircraft } from '../store/runSelectors';
 import { type LoggedLeg, type RunState, runStateSchema } from '../store/runState';
 import { type RunStore, updateRun } from '../store/runStore';
 import { writeLegEntry } from './entryWriter';
+import { relocateLoggedLeg } from './relocateLoggedLeg';
 import type { TrackRecorder } from './trackRecorder';
 
 export const CHECKPOINT_INTERVAL_MS = 10_000;
@@ -108,9 +109,9 @@ export class RunPersistence {
 
   private async writeRunAndEntries(transaction: Transaction, run: RunState): Promise<void> {
     await this.track.flushPoints(run.id);
+    if (run.unloggedLegs.length === 0) return transaction.writeRecords(runDocument, [run]);
     const loggedLeg = await this.writeEntries(transaction, run);
     await transaction.writeRecords(runDocument, [{ ...run, loggedLeg, unloggedLegs: [] }]);
-    if (run.unloggedLegs.length === 0) return;
     updateRun(this.store, (currentRun) => ({
       ...currentRun,
       loggedLeg,
@@ -119,7 +120,7 @@ export class RunPersistence {
   }
 
   private async writeEntries(transaction: Transaction, run: RunState): Promise<LoggedLeg | null> {
-    let { loggedLeg } = run;
+    let loggedLeg = run.loggedLeg && (await relocateLoggedLeg(transaction, run.loggedLeg));
     if (run.unloggedLegs.length === 0) return loggedLeg;
     const { services, database } = this.runtime;
     const aircraft = selectRunAircraft(database.store.getState(), run);
