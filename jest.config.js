@@ -3,7 +3,7 @@ const expoPreset = require('jest-expo/jest-preset');
 const scriptPattern = '\\.[jt]sx?$';
 const [babelTransformer, babelOptions] = expoPreset.transform[scriptPattern];
 
-const esmPackages = ['flatbush', 'flatqueue', 'geoflatbush', 'kdbush', 'geokdbush', 'tinyqueue'];
+const esmPackages = ['flatbush', 'flatqueue', 'geoflatbush'];
 const reactNativePackages = [
   'react-native',
   '@react-native',

@@ -1,10 +1,13 @@
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
+import Flatbush from 'flatbush';
+import { around } from 'geoflatbush';
 
-import type { Position } from '../geo/position';
+import { getDistanceNm, type Position } from '../geo/position';
 import type { Airfield } from './airfield';
 import { type AirfieldData, CODE_WIDTH, decodeAirfieldRow } from './airfieldData';
-import { findMatchingLines } from './searchText';
+import { findRankedLines } from './searchText';
+
+/** The spatial index has single precision, so it may misorder airfields whose distances differ by less. */
+const INDEX_TOLERANCE_NM = 0.002;
 
 /** Without a JIT, the native `atob` and a copy take half the time of base64-js. */
 function decodeBuffer(base64: string): ArrayBuffer {
@@ -26,27 +29,33 @@ function findLowerBound(length: number, isBefore: (index: number) => boolean): n
   return low;
 }
 
-/** Queries packed airfield data. A row is decoded when it is first returned, and keeps its identity. */
+/** Queries packed airfield data. Each index and each row is decoded on first use, and a row keeps its identity. */
 export class AirfieldTable {
-  private readonly data: AirfieldData;
-  private readonly spatialIndex: KDBush;
-  private readonly codeRowIndexes: Uint16Array;
-  private readonly searchLineOffsets: Uint32Array;
+  private spatialIndex?: Flatbush;
+  private codeRowIndexes?: Uint16Array;
+  private searchLineOffsets?: Uint32Array;
   private readonly airfieldsByRowIndex = new Map<number, Airfield>();
 
-  constructor(data: AirfieldData) {
-    this.data = data;
-    this.spatialIndex = KDBush.from(decodeBuffer(data.spatialIndex));
-    this.codeRowIndexes = new Uint16Array(decodeBuffer(data.codeRowIndexes));
-    this.searchLineOffsets = new Uint32Array(decodeBuffer(data.searchLineOffsets));
-  }
+  constructor(private readonly data: AirfieldData) {}
 
-  findNearest({ lat, lon }: Position, maxCount: number): Airfield[] {
-    return around(this.spatialIndex, lon, lat, maxCount).map((rowIndex) => this.getAirfield(rowIndex));
+  /** Returns a few airfields that include the `count` nearest ones. */
+  findNearestCandidates(position: Position, count: number): Airfield[] {
+    if (this.data.rows.length === 0 || count < 1) return [];
+    this.spatialIndex ??= Flatbush.from(decodeBuffer(this.data.spatialIndex));
+    for (let candidateCount = count + 1; ; candidateCount *= 2) {
+      const rowIndexes = around(this.spatialIndex, position.lon, position.lat, candidateCount);
+      const candidates = rowIndexes.map((rowIndex) => this.getAirfield(rowIndex));
+      const lastRequired = candidates[count - 1];
+      const lastCandidate = candidates[candidateCount - 1];
+      if (!lastRequired || !lastCandidate) return candidates;
+      const marginNm = getDistanceNm(position, lastCandidate) - getDistanceNm(position, lastRequired);
+      if (marginNm > 2 * INDEX_TOLERANCE_NM) return candidates;
+    }
   }
 
   /** Returns the airfields that have `code` as their ident or as an alias, the most probable first. */
   findByCode(code: string): Airfield[] {
+    this.codeRowIndexes ??= new Uint16Array(decodeBuffer(this.data.codeRowIndexes));
     const paddedCode = code.padEnd(CODE_WIDTH);
     const start = findLowerBound(this.codeRowIndexes.length, (index) => this.getCode(index) < paddedCode);
     let end = start;
@@ -54,11 +63,13 @@ export class AirfieldTable {
     return Array.from(this.codeRowIndexes.subarray(start, end), (rowIndex) => this.getAirfield(rowIndex));
   }
 
-  /** Returns the first `maxCount` airfields whose search line contains all `patterns`. */
-  findByPatterns(patterns: readonly string[], maxCount: number): Airfield[] {
-    const offsets = this.searchLineOffsets;
-    return findMatchingLines(this.data.searchText, patterns, maxCount).map((lineOffset) =>
-      this.getAirfield(findLowerBound(offsets.length, (index) => (offsets[index] ?? 0) < lineOffset)),
+  /** Returns, per rank, the first `maxCount` airfields whose search line contains all patterns of that rank. */
+  findByPatterns(rankedPatterns: readonly string[][], maxCount: number): Airfield[][] {
+    const offsets = (this.searchLineOffsets ??= new Uint32Array(decodeBuffer(this.data.searchLineOffsets)));
+    const getAirfieldAt = (lineOffset: number): Airfield =>
+      this.getAirfield(findLowerBound(offsets.length, (index) => (offsets[index] ?? 0) < lineOffset));
+    return findRankedLines(this.data.searchText, rankedPatterns, maxCount).map((lineOffsets) =>
+      lineOffsets.map(getAirfieldAt),
     );
   }
 

@@ -7,7 +7,7 @@ import type { Airfield } from './airfield';
 export interface AirfieldData {
   /** One encoded airfield per row, in descending order of importance. */
   rows: string[];
-  /** Base64 of a kdbush buffer whose item ids are row indexes. */
+  /** Base64 of a flatbush buffer whose item ids are row indexes. */
   spatialIndex: string;
   /** Every code of every row, each padded to `CODE_WIDTH`, sorted. Equal codes are in order of preference. */
   codes: string;

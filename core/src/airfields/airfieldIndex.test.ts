@@ -89,6 +89,16 @@ describe('findNearest', () => {
     expect(findNearest(position, 0)).toEqual([]);
   });
 
+  it('distinguishes airfields that are closer together than the precision of the spatial index', () => {
+    const airfields = Array.from({ length: 20 }, (_, index) => ({
+      ...bundledAirfields[index],
+      lat: 60,
+      lon: 170 + index / 1e7,
+    }));
+    const index = createAirfieldIndex(packAirfields(airfields), []);
+    expect(airfields.map((airfield) => index.findNearest(airfield, 1)[0].airfield)).toEqual(airfields);
+  });
+
   it('returns only user airfields for an empty table', () => {
     const index = createAirfieldIndex(packAirfields([]), USER_AIRFIELDS);
     expect(index.findNearest({ lat: 48, lon: 11 }, 5).map(({ airfield }) => airfield)).toEqual(

@@ -3,7 +3,7 @@ import { foldText } from '../text/foldText';
 import { type Airfield, type FindNearestAirfields, type NearbyAirfield, normalizeIdent } from './airfield';
 import type { AirfieldData } from './airfieldData';
 import { AirfieldTable } from './AirfieldTable';
-import { createSearchLine, getRankedPatterns, getSearchWords } from './searchText';
+import { containsPatterns, createSearchLine, getRankedPatterns, getSearchWords } from './searchText';
 
 /** Queries over the bundled and the user's airfields. The functions can be passed on without binding. */
 export interface AirfieldIndex {
@@ -56,17 +56,14 @@ export function createAirfieldIndex(data: AirfieldData, userAirfields: readonly 
     return userAirfields.filter((airfield) => airfield.ident === code).concat(table.findByCode(code));
   }
 
-  function findByPatterns(patterns: readonly string[], maxCount: number): Airfield[] {
-    return userAirfields
-      .filter((_, index) => patterns.every((pattern) => userSearchLines[index]?.includes(pattern)))
-      .concat(table.findByPatterns(patterns, maxCount));
+  function findUserAirfields(patterns: readonly string[]): Airfield[] {
+    return userAirfields.filter((_, index) => containsPatterns(userSearchLines[index] ?? '', patterns));
   }
 
   return {
     findNearest(position, maxCount, maxDistanceNm = Infinity) {
-      // geokdbush treats a count of 0 as unlimited.
-      if (maxCount < 1) return [];
-      return sortByDistance(userAirfields.concat(table.findNearest(position, maxCount)), position).filter(
+      const candidates = userAirfields.concat(table.findNearestCandidates(position, maxCount));
+      return sortByDistance(candidates, position).filter(
         ({ distanceNm }, index) => index < maxCount && distanceNm <= maxDistanceNm,
       );
     },
@@ -79,9 +76,11 @@ export function createAirfieldIndex(data: AirfieldData, userAirfields: readonly 
     search(query, maxCount) {
       const results = new Set(findAllByIdent(query));
       const words = getSearchWords(query);
-      for (const patterns of getRankedPatterns(words)) {
+      const rankedPatterns = getRankedPatterns(words);
+      const bundledMatches = table.findByPatterns(rankedPatterns, maxCount);
+      for (const [rank, patterns] of rankedPatterns.entries()) {
         if (results.size >= maxCount) break;
-        const matches = findByPatterns(patterns, maxCount);
+        const matches = findUserAirfields(patterns).concat(bundledMatches[rank] ?? []);
         for (const airfield of sortByPrefix(matches, words[0] ?? '')) results.add(airfield);
       }
       return [...results].slice(0, maxCount);

@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import KDBush from 'kdbush';
+import Flatbush from 'flatbush';
 
 import type { Airfield } from './airfield';
 import { type AirfieldData, CODE_WIDTH, encodeAirfieldRow } from './airfieldData';
@@ -14,17 +14,21 @@ export interface SourceAirfield extends Airfield {
 
 const IATA_CODE_LENGTH = 3;
 const MAX_ROW_COUNT = 2 ** 16;
-/** A query evaluates every point of a leaf, so leaves smaller than kdbush's default of 64 are faster. */
-const SPATIAL_NODE_SIZE = 8;
+/** A query evaluates every child of a node, so nodes smaller than flatbush's default of 16 are faster. */
+const SPATIAL_NODE_SIZE = 6;
 
 function encodeBuffer(buffer: ArrayBufferLike): string {
   return fromByteArray(new Uint8Array(buffer));
 }
 
 function packSpatialIndex(airfields: readonly Airfield[]): string {
-  const spatialIndex = new KDBush(airfields.length, SPATIAL_NODE_SIZE);
+  // flatbush rejects an empty index.
+  if (airfields.length === 0) return '';
+  // Single precision halves the time to decode the index.
+  const spatialIndex = new Flatbush(airfields.length, SPATIAL_NODE_SIZE, Float32Array);
   for (const { lat, lon } of airfields) spatialIndex.add(lon, lat);
-  return encodeBuffer(spatialIndex.finish().data);
+  spatialIndex.finish();
+  return encodeBuffer(spatialIndex.data);
 }
 
 function packCodes(airfields: readonly SourceAirfield[]): Pick<AirfieldData, 'codes' | 'codeRowIndexes'> {

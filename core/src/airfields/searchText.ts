@@ -65,7 +65,7 @@ export function getRankedPatterns(words: readonly string[]): string[][] {
  * Returns the offsets of the first `maxCount` lines of `text` that contain all `patterns`. Each pattern in
  * turn advances one cursor to its next line, so `text` is scanned about once for any number of patterns.
  */
-export function findMatchingLines(text: string, patterns: readonly string[], maxCount: number): number[] {
+function findMatchingLines(text: string, patterns: readonly string[], maxCount: number): number[] {
   const lineOffsets: number[] = [];
   let lineOffset = 0;
   while (lineOffsets.length < maxCount) {
@@ -81,4 +81,26 @@ export function findMatchingLines(text: string, patterns: readonly string[], max
     }
   }
   return lineOffsets;
+}
+
+/** Returns the matching lines per rank of `getRankedPatterns`, in at most two scans of `text`. */
+export function findRankedLines(
+  text: string,
+  rankedPatterns: readonly string[][],
+  maxCount: number,
+): number[][] {
+  const [wholeWords, wordStarts, substrings] = rankedPatterns;
+  if (!wholeWords || !wordStarts || !substrings) return [];
+  const wordStartLines = findMatchingLines(text, wordStarts, maxCount);
+  if (wordStartLines.length >= maxCount)
+    return [findMatchingLines(text, wholeWords, maxCount), wordStartLines];
+  // Every whole word is also a word start, and `wordStartLines` is complete.
+  const wholeWordLines = wordStartLines.filter((offset) =>
+    containsPatterns(text.slice(offset, text.indexOf('\n', offset)), wholeWords),
+  );
+  return [wholeWordLines, wordStartLines, findMatchingLines(text, substrings, maxCount)];
+}
+
+export function containsPatterns(line: string, patterns: readonly string[]): boolean {
+  return patterns.every((pattern) => line.includes(pattern));
 }
