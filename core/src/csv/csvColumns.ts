@@ -12,7 +12,7 @@ export function normalizeColumnName(name: string): string {
 export function indexColumns(headerCells: readonly string[]): CsvColumns {
   const columns = new Map<string, number>();
   headerCells.forEach((cell, columnIndex) => {
-    const name = normalizeColumnName(cell);
+    const name = cell && normalizeColumnName(cell);
     if (name !== '' && !columns.has(name)) columns.set(name, columnIndex);
   });
   return columns;

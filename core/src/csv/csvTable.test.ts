@@ -43,6 +43,12 @@ describe('readCsvTable', () => {
     expect(readCsvTable(text, isHeader)).toBeNull();
   });
 
+  it('searches only headerSearchLength characters for the header, but reads all rows', () => {
+    const text = `Title\nDate,Total\n${'a,b\n'.repeat(50)}`;
+    expect(readCsvTable(text, isHeader, 20)!.rows).toHaveLength(50);
+    expect(readCsvTable(text, isHeader, 10)).toBeNull();
+  });
+
   it('exposes a second table in the preamble', () => {
     const { preambleRows } = readCsvTable('Aircraft\nID,Type\nN1,C172\n\nDate,Total\na,b', isHeader)!;
     const aircraftTable = findCsvTable(preambleRows, (columns) => hasColumn(columns, 'Type'));

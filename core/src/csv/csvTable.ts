@@ -18,17 +18,23 @@ export const CSV_DELIMITERS = [',', ';', '\t', '|'] as const;
 
 /** Leaves room for a career's aircraft table above the flight table of a logbook. */
 const MAX_PREAMBLE_ROW_COUNT = 5000;
+const DEFAULT_HEADER_SEARCH_LENGTH = 200 * MAX_PREAMBLE_ROW_COUNT;
 /** How far below a matching row another delimiter may still find a wider header. */
 const LOOKAHEAD_ROW_COUNT = 20;
 
 /**
  * Reads the table below the first row that satisfies `isHeader`, or returns null if no row does.
  * The delimiter is the one that yields the header. Counting delimiters instead would be misled by
- * title rows and decimal commas.
+ * title rows and decimal commas. The header must lie within the first `headerSearchLength` characters:
+ * a row limit alone is no bound, because a stray quotation mark turns the rest of a file into one row.
  */
-export function readCsvTable(text: string, isHeader: HeaderPredicate): CsvTable | null {
+export function readCsvTable(
+  text: string,
+  isHeader: HeaderPredicate,
+  headerSearchLength = DEFAULT_HEADER_SEARCH_LENGTH,
+): CsvTable | null {
   const source = normalizeLineEndings(text);
-  const delimiter = detectDelimiter(source, isHeader);
+  const delimiter = detectDelimiter(source.slice(0, headerSearchLength), isHeader);
   return delimiter === null ? null : findCsvTable(readCsvRows(source, delimiter), isHeader);
 }
 
