@@ -48,6 +48,8 @@ export interface DatabaseState {
   contents: Readonly<Record<string, DocumentContent>>;
   /** Subtotals of every month of flights, read or not, by document name. */
   subtotals: Readonly<Record<string, Totals>>;
+  /** Counts the transactions since launch that changed flights. */
+  flightChangeCount: number;
   hasUnsavedChanges: boolean;
 }
 
@@ -72,11 +74,14 @@ export class Database implements DatabaseReader {
   readonly store = createStore<DatabaseState>(() => ({
     contents: {},
     subtotals: {},
+    flightChangeCount: 0,
     hasUnsavedChanges: false,
   }));
   private readonly documentStore: DocumentStore;
   private readonly mutex = new Mutex();
   private readonly activeReads = new Map<string, Promise<DocumentContent>>();
+  /** Overrides the manifest's subtotals, which still count records that have become unreadable. */
+  private readonly readableTotals = new Map<string, Totals>();
   private unsaved = mergeChangeSets();
   private cancelRetry: (() => void) | null = null;
 
@@ -167,6 +172,10 @@ export class Database implements DatabaseReader {
     const text = await this.documentStore.readText(document.name);
     const content = text === null ? { records: [], unreadableLines: [] } : parseDocument(document, text);
     this.store.setState(({ contents }) => ({ contents: { ...contents, [document.name]: content } }));
+    if (document.getTotals && content.unreadableLines.length > 0) {
+      this.readableTotals.set(document.name, document.getTotals(content.records));
+      this.store.setState({ subtotals: this.getSubtotals() });
+    }
     return content;
   }
 
@@ -183,7 +192,7 @@ export class Database implements DatabaseReader {
   private getSubtotals(): DatabaseState['subtotals'] {
     const subtotals: Record<string, Totals> = {};
     for (const [name, { totals }] of this.getEntries(this.unsaved)) {
-      if (totals) subtotals[name] = totals;
+      if (totals) subtotals[name] = this.readableTotals.get(name) ?? totals;
     }
     return subtotals;
   }
@@ -191,9 +200,16 @@ export class Database implements DatabaseReader {
   private publishChanges({ changes }: ChangeSet): void {
     const state = this.store.getState();
     const contents = { ...state.contents };
-    for (const [name, { content }] of changes) contents[name] = content;
+    for (const [name, { content }] of changes) {
+      contents[name] = content;
+      this.readableTotals.delete(name);
+    }
     const changesTotals = [...changes.values()].some(({ totals }) => totals);
-    this.store.setState({ contents, subtotals: changesTotals ? this.getSubtotals() : state.subtotals });
+    this.store.setState(
+      changesTotals
+        ? { contents, subtotals: this.getSubtotals(), flightChangeCount: state.flightChangeCount + 1 }
+        : { contents },
+    );
   }
 
   /** Writes `changeSet`, which includes all unsaved changes. Returns false if the write fails. */

@@ -21,7 +21,7 @@ type SweepServices = Pick<AppServices, 'clock' | 'fileStore' | 'keyValueStore'>;
 /** An undo does not outlive the process, so none is pending while no entry or aircraft has changed since launch. */
 function isSweepAllowed(state: DatabaseState, launchState: DatabaseState): boolean {
   return (
-    state.subtotals === launchState.subtotals &&
+    state.flightChangeCount === launchState.flightChangeCount &&
     selectAircraftList(state) === selectAircraftList(launchState) &&
     !state.contents[DOCUMENT_NAMES.run]?.records.length
   );

@@ -1,3 +1,4 @@
+import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
 import { compactFlight } from '@chockmark/core/logbook/compactFlight';
 import { type Flight, flightSchema } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
@@ -20,6 +21,10 @@ export interface DateRange {
 }
 
 export const ALL_DATES: DateRange = { firstDate: null, lastDate: null };
+
+/** The recent flights end with the month that reaches either limit. */
+const RECENT_FLIGHT_COUNT = 100;
+const MAX_RECENT_MONTH_COUNT = 12;
 
 export interface MonthTotals extends Totals {
   /** `YYYY-MM` */
@@ -62,15 +67,40 @@ export async function readFlights(
 ): Promise<Flight[]> {
   const firstDate = range.firstDate ?? '0000-01-01';
   const lastDate = range.lastDate ?? '9999-12-31';
-  const months = listMonths(reader).filter(
-    (month) => month >= getMonth(firstDate) && month <= getMonth(lastDate),
-  );
+  const [firstMonth, lastMonth] = [getMonth(firstDate), getMonth(lastDate)];
+  // The log reads month by month, so listing all months for each would be quadratic.
+  const months =
+    firstMonth === lastMonth
+      ? [firstMonth]
+      : listMonths(reader).filter((month) => month >= firstMonth && month <= lastMonth);
   const flightsByMonth: (readonly Flight[])[] = [];
   for (const month of months) {
     flightsByMonth.push(await reader.readRecords(getFlightsDocument(month)));
     await reportProgress?.(flightsByMonth.length / months.length);
   }
   return flightsByMonth.flat().filter(({ date }) => date >= firstDate && date <= lastDate);
+}
+
+/**
+ * Returns the flights of the latest months, newest first. Look-ups by aircraft use it, so that their cost
+ * does not depend on the size of the log.
+ */
+export async function readRecentFlights(reader: DatabaseReader): Promise<Flight[]> {
+  let flights: Flight[] = [];
+  for (const month of listMonths(reader).slice(0, MAX_RECENT_MONTH_COUNT)) {
+    if (flights.length >= RECENT_FLIGHT_COUNT) break;
+    flights = flights.concat(await reader.readRecords(getFlightsDocument(month)));
+  }
+  return flights;
+}
+
+/** Returns the newest of the recent flights of the aircraft `tailNumber`. */
+export async function findLastFlight(
+  reader: DatabaseReader,
+  tailNumber: string,
+): Promise<Flight | undefined> {
+  const key = normalizeTailNumber(tailNumber);
+  return (await readRecentFlights(reader)).find((flight) => normalizeTailNumber(flight.tailNumber) === key);
 }
 
 /** Looks in the month of `reference.date` first, then in the others, because the date may have been edited. */
