@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useIsCompactWidth } from '../hooks/useWindowLayout';
 import type { ColorName } from '../theme/colors';
 import { RADII, SHADOWS } from '../theme/layout';
 import { useColors } from '../theme/theme';
@@ -30,6 +31,7 @@ export interface AppButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof BUTTON_APPEARANCES;
+  /** Omitted in a narrow window, where the label needs the room. */
   icon?: IconName;
   trailingIcon?: IconName;
   disabled?: boolean;
@@ -55,6 +57,7 @@ export function AppButton({
   style,
 }: AppButtonProps): ReactElement {
   const colors = useColors();
+  const isCompactWidth = useIsCompactWidth(maxFontScale);
   const {
     background,
     foreground,
@@ -70,7 +73,7 @@ export function AppButton({
       style={[styles.button, variantStyle, disabled && styles.disabled, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden size={20} color={colors[foreground]} />}
-      {icon && !isBusy && <AppIcon name={icon} color={foreground} />}
+      {icon && !isBusy && !isCompactWidth && <AppIcon name={icon} color={foreground} />}
       <AppText
         variant="bodyStrong"
         color={foreground}

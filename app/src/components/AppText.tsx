@@ -21,7 +21,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  // `minWidth` lets a browser shrink text below its longest word, as a phone does.
   return (
-    <Text style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]} {...textProps} />
+    <Text
+      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, minWidth: 0 }, style]}
+      {...textProps}
+    />
   );
 }

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactWidth } from '../hooks/useWindowLayout';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
 import { useColors } from '../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppButton } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppIconButton } from './AppIconButton';
@@ -15,6 +17,9 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   warning: 'alert-circle-outline',
   error: 'alert-circle-outline',
 };
+
+/** True where banners take their room from a checklist. */
+export const IsDenseBannerContext = createContext(false);
 
 interface BannerProps {
   tone?: Tone;
@@ -35,23 +40,30 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { background, foreground } = TONE_COLORS[tone];
   const backgroundColor = useColors()[background];
+  const isDense = use(IsDenseBannerContext);
+  const maxFontScale = isDense ? MAX_BAR_FONT_SCALE : undefined;
+  const hasIcon = !useIsCompactWidth(maxFontScale);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor }]}
+      style={[styles.banner, hasIcon && styles.iconPadding, { backgroundColor }]}
     >
-      <AppIcon name={icon} color={foreground} />
+      {hasIcon && <AppIcon name={icon} color={foreground} />}
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isDense && styles.denseTexts]}>
           {title ? (
-            <AppText variant="detailStrong" color={foreground}>
+            <AppText variant="detailStrong" maxFontSizeMultiplier={maxFontScale} color={foreground}>
               {title}
             </AppText>
           ) : null}
-          {message ? <AppText variant="detail">{message}</AppText> : null}
+          {message ? (
+            <AppText variant="detail" maxFontSizeMultiplier={maxFontScale}>
+              {message}
+            </AppText>
+          ) : null}
         </View>
-        {action && <AppButton variant="text" {...action} style={styles.action} />}
+        {action && <AppButton variant="text" {...action} maxFontScale={maxFontScale} style={styles.action} />}
       </View>
       {onDismiss && <AppIconButton icon="close" accessibleName="Dismiss" onPress={onDismiss} />}
     </View>
@@ -62,10 +74,10 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 14,
-    paddingRight: 4,
+    paddingHorizontal: 4,
     borderRadius: RADII.card,
   },
+  iconPadding: { paddingLeft: 14 },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -74,5 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 180, padding: 10 },
+  denseTexts: { flexBasis: 140, paddingVertical: 6 },
   action: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', paddingHorizontal: 8 },
 });

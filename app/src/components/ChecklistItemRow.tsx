@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
-import { GUTTER } from '../theme/layout';
+import { COCKPIT_TOUCH_SIZE, GUTTER } from '../theme/layout';
 import { createThemedStyles } from '../theme/theme';
 import type { TextVariant } from '../theme/typography';
 import { AppIcon, type IconName } from './AppIcon';
@@ -15,7 +15,7 @@ const KIND_APPEARANCES: Record<
   { variant: TextVariant; color: ColorName; icon?: IconName }
 > = {
   check: { variant: 'cockpit', color: 'text' },
-  heading: { variant: 'cockpitStrong', color: 'text' },
+  heading: { variant: 'titleSmall', color: 'text' },
   note: { variant: 'cockpit', color: 'mutedText', icon: 'information-outline' },
   warning: { variant: 'cockpitStrong', color: 'warningText', icon: 'alert-outline' },
 };
@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: GUTTER,
     paddingVertical: 10,
   },
-  heading: { backgroundColor: colors.background },
+  heading: { minHeight: COCKPIT_TOUCH_SIZE, alignItems: 'flex-end' },
   warning: { backgroundColor: colors.warningContainer },
   next: { backgroundColor: colors.primaryContainer },
   nextMarker: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4, backgroundColor: colors.accent },

@@ -5,6 +5,9 @@ import { CARD_GAP } from '../theme/layout';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
+/** A longer value, such as a career's hours, needs smaller figures to fit a third of a phone's width. */
+const MAX_SHORT_VALUE_LENGTH = 6;
+
 export interface Stat {
   label: string;
   value: string;
@@ -19,31 +22,37 @@ interface StatCardsProps {
 
 /** A row of equally wide cards. A card whose value does not fit grows or moves to the next line. */
 export function StatCards({ stats, isMuted = false }: StatCardsProps): ReactElement {
-  const minWidth = `${Math.floor(86 / stats.length)}%` as const;
+  // Less than 100 % in total, so that rounding cannot wrap the row.
+  const minWidth = `${99.9 / stats.length}%` as const;
+  const hasLongValue = stats.some(({ value }) => value.length > MAX_SHORT_VALUE_LENGTH);
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, unit }) => (
-        <Card key={label} role="group" aria-label={label} style={[styles.card, { minWidth }]}>
-          <AppText variant="label" color="mutedText" style={styles.label}>
-            {label}
-          </AppText>
-          <AppText
-            variant="figure"
-            color={isMuted ? 'mutedText' : 'text'}
-            style={stats.length > 2 && styles.narrowValue}
-          >
-            {value}
-            {unit ? <AppText variant="detail" color="mutedText">{` ${unit}`}</AppText> : null}
-          </AppText>
-        </Card>
+        <View key={label} style={[styles.cell, { minWidth }]}>
+          <Card role="group" aria-label={label} style={styles.card}>
+            <AppText variant="label" color="mutedText" style={styles.label}>
+              {label}
+            </AppText>
+            <AppText
+              variant="figure"
+              color={isMuted ? 'mutedText' : 'text'}
+              style={stats.length > 2 && (hasLongValue ? styles.longValue : styles.narrowValue)}
+            >
+              {value}
+              {unit ? <AppText variant="detail" color="mutedText">{` ${unit}`}</AppText> : null}
+            </AppText>
+          </Card>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  card: { flexGrow: 1, maxWidth: '100%', gap: 0, padding: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -CARD_GAP / 2 },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: CARD_GAP / 2 },
+  card: { flexGrow: 1, gap: 0, padding: 12, paddingRight: 8 },
   label: { fontSize: 12 },
+  longValue: { fontSize: 18, lineHeight: 30 },
   narrowValue: { fontSize: 22, lineHeight: 30 },
 });

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { AppIcon, type IconName } from '../components/AppIcon';
 import { AppText } from '../components/AppText';
+import { useContentPadding } from '../components/screen/ContentColumn';
 import { Touchable } from '../components/Touchable';
-import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
-import { RADII, SHADOWS, TAB_BAR } from '../theme/layout';
+import { useIsCompactHeight } from '../hooks/useWindowLayout';
+import { COMPACT_TAB_BAR, RADII, SHADOWS, TAB_BAR } from '../theme/layout';
 import { createThemedStyles } from '../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import type { TabRoutes } from './routes';
@@ -18,18 +19,20 @@ export const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
   { name: 'Settings', icon: 'cog-outline' },
 ];
 
-const COMPACT_TAB_BAR = { height: 54, bottomMargin: 6 };
-
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { height, bottomMargin } = useIsCompactHeight() ? COMPACT_TAB_BAR : TAB_BAR;
+  const isCompact = useIsCompactHeight();
+  const contentPadding = useContentPadding();
+  const { height, bottomMargin, maxWidth } = isCompact ? COMPACT_TAB_BAR : TAB_BAR;
   const bottom = insets.bottom + bottomMargin;
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   useLayoutEffect(() => reportHeight?.(bottom + height), [reportHeight, bottom, height]);
 
   return (
-    <View style={[styles.container, { bottom }]}>
-      <View role="tablist" style={[styles.pill, { height }]}>
+    <View
+      style={[styles.container, { bottom }, isCompact && { left: contentPadding, alignItems: 'flex-start' }]}
+    >
+      <View role="tablist" style={[styles.pill, { height, maxWidth }]}>
         {TABS.map(({ name, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
           return (
@@ -70,7 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pill: {
     width: '100%',
-    maxWidth: TAB_BAR.maxWidth,
     flexDirection: 'row',
     borderRadius: RADII.pill,
     borderWidth: 1,

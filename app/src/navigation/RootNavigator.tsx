@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
+import { Linking } from 'react-native';
 
 import { ModalBackground } from '../components/modals/ModalBackground';
 import { IntroductionScreen } from '../features/introduction/screens/IntroductionScreen';
@@ -16,10 +17,14 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const SCREEN_OPTIONS = { headerShown: false };
+/** By default, iOS 26 closes a screen on a swipe anywhere, such as a finger that slips on a checklist row. */
+const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
 
 /** The import preview is the only screen that another app can open. */
 const LINKING: LinkingOptions<StackRoutes> = {
   prefixes: ['chockmark://'],
+  // The default drops the launch link if reading it takes more than 150 ms.
+  getInitialURL: () => Linking.getInitialURL(),
   config: { initialRouteName: 'Tabs', screens: { ImportByCode: 'import/:code?' } },
 };
 
@@ -52,7 +57,7 @@ export function RootNavigator(): ReactElement {
         initialState={initialState}
         documentTitle={{ enabled: false }}
       >
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {Object.entries(STACK_SCREENS).map(([name, component]) => (
             <Stack.Screen

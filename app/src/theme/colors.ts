@@ -1,5 +1,6 @@
 export const DAY_COLORS = {
   background: '#FAF8F5',
+  backgroundClear: '#FAF8F500',
   surface: '#FFFFFF',
   text: '#1F2937',
   mutedText: '#6B7280',
@@ -44,6 +45,7 @@ export type ColorName = keyof Colors;
 export const NIGHT_COLORS: Colors = {
   ...DAY_COLORS,
   background: '#111111',
+  backgroundClear: '#11111100',
   surface: '#1F1F1F',
   text: '#E5E7EB',
   mutedText: '#9CA3AF',

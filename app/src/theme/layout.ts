@@ -11,11 +11,11 @@ export const FAB_SIZE = 60;
 /** Height of the header row that holds the emergency button. Dialogs and sheets stay below it. */
 export const HEADER_HEIGHT = 76;
 export const TAB_BAR = { height: 70, sideMargin: 24, bottomMargin: 25, maxWidth: 480 } as const;
+/** On a phone in landscape, the tab bar shares its row with the active-flight bar and the add button. */
+export const COMPACT_TAB_BAR = { height: 54, bottomMargin: 8, maxWidth: 280 } as const;
 
 /** Content is centred in a column of this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 720;
-/** In a shorter window (a phone in landscape), bars shrink to leave room for content. */
-export const COMPACT_WINDOW_HEIGHT = 500;
 
 export const SHADOWS = {
   card: '0 2px 8px rgba(0, 0, 0, 0.06)',

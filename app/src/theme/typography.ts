@@ -23,20 +23,25 @@ export const MAX_BAR_FONT_SCALE = 1.3;
 
 const { title, medium, semiBold, bold } = FONT_FAMILIES;
 
+// Plus Jakarta Sans sets small text tightly, and React Native has no word spacing.
+const DETAIL_METRICS = { fontSize: 14, lineHeight: 20, letterSpacing: 0.1 };
+const CAPTION_METRICS = { fontSize: 13, lineHeight: 18, letterSpacing: 0.2 };
+
 export const TEXT_STYLES = {
   pageTitle: { fontFamily: title, fontSize: 28, lineHeight: 36 },
   title: { fontFamily: title, fontSize: 22, lineHeight: 28 },
+  titleSmall: { fontFamily: title, fontSize: 18, lineHeight: 24 },
   figure: { fontFamily: bold, fontSize: 26, lineHeight: 34, fontVariant: ['tabular-nums'] },
   figureSmall: { fontFamily: bold, fontSize: 16, lineHeight: 22, fontVariant: ['tabular-nums'] },
   cockpit: { fontFamily: medium, fontSize: 18, lineHeight: 24 },
   cockpitStrong: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: medium, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
-  detail: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
-  detailStrong: { fontFamily: bold, fontSize: 14, lineHeight: 20 },
-  caption: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
-  captionStrong: { fontFamily: bold, fontSize: 13, lineHeight: 18 },
-  label: { fontFamily: semiBold, fontSize: 13, lineHeight: 18, textTransform: 'uppercase' },
+  detail: { fontFamily: medium, ...DETAIL_METRICS },
+  detailStrong: { fontFamily: bold, ...DETAIL_METRICS },
+  caption: { fontFamily: medium, ...CAPTION_METRICS },
+  captionStrong: { fontFamily: bold, ...CAPTION_METRICS },
+  label: { fontFamily: semiBold, ...CAPTION_METRICS, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

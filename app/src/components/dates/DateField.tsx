@@ -1,7 +1,7 @@
 import { parseTypedDate } from '@chockmark/core/logbook/editing/typedDate';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIconButton } from '../AppIconButton';
 import { TextField, type TextFieldProps } from '../forms/TextField';
@@ -17,17 +17,13 @@ interface CalendarButtonProps {
 /** Opens a calendar that fills in a typed date field. */
 export function CalendarButton({ label, value, onChangeText }: CalendarButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const openCalendar = (): void => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
   return (
     <>
       <AppIconButton
-        isTinted
+        color="link"
         icon="calendar-month-outline"
         accessibleName={`${label}: open calendar`}
-        onPress={openCalendar}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <CalendarSheet
@@ -54,7 +50,7 @@ export function DateField(props: TextFieldProps & CalendarButtonProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: 4 },
   field: { flex: 1 },
   button: { marginTop: 7 },
 });

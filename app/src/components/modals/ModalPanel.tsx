@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmergencyButton } from '../../features/emergency/components/EmergencyButton';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useKeyboardLayout } from '../../hooks/useKeyboardLayout';
 import { CARD_GAP, GUTTER, HEADER_HEIGHT, RADII } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppButton, type AppButtonProps } from '../AppButton';
 import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
+import { IsOnSurfaceContext } from '../Card';
 import { InertView } from '../InertView';
 import { ContentColumn } from '../screen/ContentColumn';
 import { useModalRegistration } from './modalStack';
@@ -44,52 +47,71 @@ export function ModalPanel({
   const isCovered = useModalRegistration();
   const isSheet = presentation === 'sheet';
   const heightStyle = hasOwnList ? styles.fill : styles.shrink;
+  const { isKeyboardOpen, canShowBars } = useKeyboardLayout();
+  const bottomInset = isKeyboardOpen ? 0 : insets.bottom;
+  useHardwareBack(() => onClose?.());
+  const buttons = actions && (
+    <ButtonRow>
+      {actions.map((action) => (
+        <AppButton key={action.label} {...action} />
+      ))}
+    </ButtonRow>
+  );
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <InertView isInert={isCovered} style={styles.fill}>
-          <Modal
-            visible
-            dismissable={onClose !== undefined}
-            onDismiss={onClose}
-            overlayAccessibilityLabel="Close"
-            style={isSheet ? styles.sheetArea : styles.dialogArea}
-            contentContainerStyle={[
-              styles.panel,
-              heightStyle,
-              isSheet && [styles.sheet, { paddingBottom: insets.bottom }],
+        <InertView isInert={isCovered} onAccessibilityEscape={onClose} style={styles.fill}>
+          {/* Not Paper's Modal: on iOS its surface lets the content neither grow nor shrink. */}
+          <Pressable
+            role="button"
+            aria-label="Close"
+            disabled={!onClose}
+            onPress={() => onClose?.()}
+            style={styles.backdrop}
+          />
+          <View
+            style={[
+              styles.area,
+              { marginTop: insets.top },
+              isSheet ? styles.sheetArea : [styles.dialogArea, { marginBottom: bottomInset }],
             ]}
           >
-            <View role="dialog" aria-label={title} style={heightStyle}>
-              {isSheet && <View style={styles.handle} />}
-              <AppText
-                role="heading"
-                aria-level={2}
-                variant="title"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                numberOfLines={3}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-              {hasOwnList ? (
-                <View style={[styles.fill, styles.content]}>{children}</View>
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
+            <View
+              role="dialog"
+              aria-label={title}
+              style={[styles.panel, heightStyle, isSheet && [styles.sheet, { paddingBottom: bottomInset }]]}
+            >
+              {canShowBars && isSheet && <View style={styles.handle} />}
+              {canShowBars && (
+                <AppText
+                  role="heading"
+                  aria-level={2}
+                  variant="title"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  numberOfLines={3}
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
               )}
-              {actions && (
-                <View style={styles.actions}>
-                  <ButtonRow>
-                    {actions.map((action) => (
-                      <AppButton key={action.label} {...action} />
-                    ))}
-                  </ButtonRow>
-                </View>
-              )}
+              <IsOnSurfaceContext value>
+                {hasOwnList ? (
+                  <View style={[styles.fill, styles.content, styles.listContent]}>{children}</View>
+                ) : (
+                  <ScrollView
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                  >
+                    {children}
+                    {!canShowBars && buttons}
+                  </ScrollView>
+                )}
+              </IsOnSurfaceContext>
+              {canShowBars && buttons && <View style={styles.actions}>{buttons}</View>}
             </View>
-          </Modal>
+          </View>
           <ContentColumn style={[styles.header, { marginTop: insets.top }]}>
             <EmergencyButton />
           </ContentColumn>
@@ -108,8 +130,15 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  dialogArea: { alignItems: 'center', padding: GUTTER, paddingTop: HEADER_HEIGHT },
-  sheetArea: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0, paddingTop: HEADER_HEIGHT },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  area: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    paddingTop: HEADER_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  dialogArea: { justifyContent: 'center', paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  sheetArea: { justifyContent: 'flex-end' },
   panel: { width: '100%', maxWidth: 520, borderRadius: RADII.dialog, backgroundColor: colors.surface },
   sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   handle: {
@@ -122,6 +151,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.controlOutline,
   },
   title: { flexShrink: 0, marginHorizontal: 20, marginTop: 24 },
-  content: { gap: CARD_GAP, paddingHorizontal: 20, paddingTop: CARD_GAP, paddingBottom: 20 },
-  actions: { paddingHorizontal: 20, paddingBottom: 20 },
+  content: { gap: CARD_GAP, paddingHorizontal: 20, paddingVertical: CARD_GAP },
+  listContent: { gap: 4, paddingBottom: 0 },
+  actions: { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 20 },
 }));

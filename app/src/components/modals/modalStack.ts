@@ -1,4 +1,5 @@
 import { useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 const useOpenModalIds = create<readonly string[]>(() => []);
@@ -7,6 +8,8 @@ const useOpenModalIds = create<readonly string[]>(() => []);
 export function useModalRegistration(): boolean {
   const modalId = useId();
   useLayoutEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     useOpenModalIds.setState((ids) => [...ids, modalId], true);
     return () => useOpenModalIds.setState((ids) => ids.filter((id) => id !== modalId), true);
   }, [modalId]);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { GUTTER } from '../../theme/layout';
 import { AppIcon, type IconName } from '../AppIcon';
 import { AppText } from '../AppText';
@@ -17,6 +18,8 @@ export interface RowLabelProps {
 
 interface ListRowProps extends RowLabelProps, AccessibilityProps {
   value?: string;
+  /** Sets `value` like the text of an input. */
+  isValueStrong?: boolean;
   /** Replaces the chevron of a pressable row; null shows nothing. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -28,20 +31,26 @@ export function ListRow({
   icon,
   tone,
   value,
+  isValueStrong = false,
   onPress,
   trailing = onPress && <AppIcon name="chevron-right" />,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <AppText color={tone === 'error' ? 'errorText' : 'text'} style={styles.wrappingText}>
             {title}
           </AppText>
           {value ? (
-            <AppText variant="detail" color="mutedText" style={styles.wrappingText}>
+            <AppText
+              variant={isValueStrong ? 'bodyStrong' : 'detail'}
+              color={isValueStrong ? 'text' : 'mutedText'}
+              style={styles.wrappingText}
+            >
               {value}
             </AppText>
           ) : null}

@@ -1,14 +1,16 @@
-import { Children, Fragment, isValidElement, type ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import { Children, Fragment, isValidElement, type ReactElement, use } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { Card } from '../Card';
+import { GUTTER } from '../../theme/layout';
+import { Card, IsOnSurfaceContext } from '../Card';
 
 /** A card of rows with a divider between each pair. */
 export function RowGroup({ children, ...viewProps }: ViewProps): ReactElement {
+  const isOnSurface = use(IsOnSurfaceContext);
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card isFlush {...viewProps}>
+    <Card isFlush style={isOnSurface && styles.borderless} {...viewProps}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
@@ -18,3 +20,5 @@ export function RowGroup({ children, ...viewProps }: ViewProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ borderless: { marginHorizontal: -GUTTER, borderWidth: 0 } });

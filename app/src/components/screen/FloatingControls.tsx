@@ -1,28 +1,33 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActiveFlightBar } from '../../features/flight/components/ActiveFlightBar';
-import { CARD_GAP } from '../../theme/layout';
+import { CARD_GAP, COMPACT_TAB_BAR, FAB_SIZE } from '../../theme/layout';
 import { AddButton, type AddButtonProps } from '../AddButton';
 import { ContentColumn } from './ContentColumn';
 import { SnackbarHost } from './SnackbarHost';
 
+/** Moves the row from above the compact tab bar to its vertical centre. */
+const TAB_ROW_OFFSET = CARD_GAP + (COMPACT_TAB_BAR.height + FAB_SIZE) / 2;
+
 interface FloatingControlsProps {
   bottom: number;
+  isBesideTabBar: boolean;
   addButton?: AddButtonProps;
+  /** Fills the row beside the add button. */
+  children: ReactNode;
 }
 
-/** Renders only on the focused screen, so that the running flight updates no hidden one. */
-export function FloatingControls({ bottom, addButton }: FloatingControlsProps): ReactElement | null {
-  if (!useIsFocused()) return null;
+export function FloatingControls({
+  bottom,
+  isBesideTabBar,
+  addButton,
+  children,
+}: FloatingControlsProps): ReactElement {
   return (
-    <ContentColumn style={[styles.column, { bottom }]}>
+    <ContentColumn style={[styles.column, { bottom: isBesideTabBar ? bottom - TAB_ROW_OFFSET : bottom }]}>
       <SnackbarHost />
-      <View style={styles.row}>
-        <View style={styles.bar}>
-          <ActiveFlightBar />
-        </View>
+      <View style={[styles.row, isBesideTabBar && styles.tabRow]}>
+        <View style={styles.bar}>{children}</View>
         {addButton && <AddButton {...addButton} />}
       </View>
     </ContentColumn>
@@ -32,5 +37,6 @@ export function FloatingControls({ bottom, addButton }: FloatingControlsProps): 
 const styles = StyleSheet.create({
   column: { position: 'absolute', left: 0, right: 0, gap: 8, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP, pointerEvents: 'box-none' },
+  tabRow: { height: FAB_SIZE, marginLeft: COMPACT_TAB_BAR.maxWidth + CARD_GAP },
   bar: { flex: 1 },
 });

@@ -1,13 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActiveFlightBar } from '../../features/flight/components/ActiveFlightBar';
 import { useActiveAircraftId } from '../../features/flight/hooks/useActiveFlight';
+import { useKeyboardLayout } from '../../hooks/useKeyboardLayout';
+import { useIsCompactHeight } from '../../hooks/useWindowLayout';
 import { CARD_GAP, FAB_SIZE, GUTTER } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/theme';
 import type { AddButtonProps } from '../AddButton';
+import { BottomFade } from './BottomFade';
 import { ContentColumn, useContentPadding } from './ContentColumn';
 import { FloatingControls } from './FloatingControls';
 import { ScreenHeader } from './ScreenHeader';
@@ -30,20 +34,34 @@ interface ScreenProps {
   children: ReactNode | ((contentInsets: ContentInsets) => ReactNode);
 }
 
+/** Renders only on the focused screen, so that the running flight updates no hidden one. */
+function FocusedOnly({ children }: PropsWithChildren): ReactNode {
+  return useIsFocused() ? children : null;
+}
+
 /** The frame of a tab or stack screen. A stack screen gets a back button. */
 export function Screen({ title, subtitle, footer, addButton, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = use(NavigationContext);
   const tabBarHeight = use(BottomTabBarHeightContext);
   const insets = useSafeAreaInsets();
-  const bottomInset = (tabBarHeight ?? insets.bottom) + CARD_GAP;
+  const { isKeyboardOpen, canShowBars } = useKeyboardLayout();
+  const isCompactHeight = useIsCompactHeight();
+  const isFlying = useActiveAircraftId() !== null;
+  // The keyboard covers the tab bar and the home indicator.
+  const bottomInset = (isKeyboardOpen ? 0 : (tabBarHeight ?? insets.bottom)) + CARD_GAP;
+  const isOverTabBar = tabBarHeight !== undefined && !footer && !isKeyboardOpen;
+  const isBesideTabBar = isOverTabBar && isCompactHeight;
   const floatingBottom = footer ? CARD_GAP : bottomInset;
-  const hasFloatingRow = useActiveAircraftId() !== null || addButton !== undefined;
+  // In a form the bar joins the footer, where it cannot cover the focused field.
+  const hasFloatingBar = isFlying && !footer;
+  const floatingRowHeight = isBesideTabBar ? 0 : FAB_SIZE + GUTTER;
   const contentInsets = {
     paddingTop: 4,
     paddingHorizontal: useContentPadding(),
-    paddingBottom: floatingBottom + (hasFloatingRow ? FAB_SIZE + GUTTER : 0),
+    paddingBottom: floatingBottom + (hasFloatingBar || addButton ? floatingRowHeight : 0),
   };
+
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <ScreenHeader
@@ -64,10 +82,30 @@ export function Screen({ title, subtitle, footer, addButton, children }: ScreenP
             {children}
           </ScrollView>
         )}
-        {navigation && <FloatingControls bottom={floatingBottom} addButton={addButton} />}
+        {canShowBars && (isOverTabBar || hasFloatingBar) && (
+          <BottomFade height={floatingBottom + (hasFloatingBar ? floatingRowHeight : 0)} />
+        )}
+        {canShowBars && navigation && (
+          <FocusedOnly>
+            <FloatingControls
+              bottom={floatingBottom}
+              isBesideTabBar={isBesideTabBar}
+              addButton={isKeyboardOpen ? undefined : addButton}
+            >
+              {hasFloatingBar && <ActiveFlightBar />}
+            </FloatingControls>
+          </FocusedOnly>
+        )}
       </View>
       {footer && (
-        <ContentColumn style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</ContentColumn>
+        <ContentColumn style={[styles.footer, { paddingBottom: bottomInset }, !canShowBars && styles.hidden]}>
+          {navigation && (
+            <FocusedOnly>
+              <ActiveFlightBar />
+            </FocusedOnly>
+          )}
+          {footer}
+        </ContentColumn>
       )}
     </KeyboardAvoidingView>
   );
@@ -78,4 +116,5 @@ const useStyles = createThemedStyles((colors) => ({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: CARD_GAP },
   footer: { gap: 8, paddingTop: 8 },
+  hidden: { display: 'none' },
 }));

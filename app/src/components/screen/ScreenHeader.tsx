@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmergencyButton } from '../../features/emergency/components/EmergencyButton';
 import { HEADER_HEIGHT } from '../../theme/layout';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { TEXT_STYLES } from '../../theme/typography';
 import { AppIconButton } from '../AppIconButton';
 import { AppText } from '../AppText';
 import { ContentColumn } from './ContentColumn';
+
+/** In a narrower window the title shrinks, so that its words fit beside the emergency button. */
+const FULL_SIZE_WINDOW_WIDTH = 390;
+const MAX_FONT_SCALE = 1.2;
 
 interface ScreenHeaderProps {
   title: string;
@@ -15,6 +19,9 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, onBack }: ScreenHeaderProps): ReactElement {
+  const variant = onBack ? 'title' : 'pageTitle';
+  const { fontSize, lineHeight } = TEXT_STYLES[variant];
+  const scale = Math.min(1, useWindowDimensions().width / FULL_SIZE_WINDOW_WIDTH);
   return (
     <ContentColumn style={styles.header}>
       {onBack && (
@@ -26,9 +33,10 @@ export function ScreenHeader({ title, subtitle, onBack }: ScreenHeaderProps): Re
         <AppText
           role="heading"
           aria-level={1}
-          variant={onBack ? 'title' : 'pageTitle'}
+          variant={variant}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
         >
           {title}
         </AppText>
@@ -37,7 +45,7 @@ export function ScreenHeader({ title, subtitle, onBack }: ScreenHeaderProps): Re
             variant="caption"
             color="mutedText"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {subtitle}
           </AppText>

@@ -1,17 +1,17 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppButton } from '../../../components/AppButton';
 import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText } from '../../../components/AppText';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
-import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
-import { CARD_GAP, GUTTER, RADII } from '../../../theme/layout';
+import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
+import { CARD_GAP, GUTTER, MIN_TOUCH_SIZE, RADII } from '../../../theme/layout';
 import { useColors } from '../../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { useAircraftActions } from '../hooks/useAircraftActions';
 import { usePhotoUri } from '../hooks/usePhotoUri';
 import { AircraftPicture } from './AircraftPicture';
@@ -28,7 +28,7 @@ interface AircraftHeroCardProps {
 export function AircraftHeroCard({ aircraft, summary }: AircraftHeroCardProps): ReactElement {
   const { photoScrim, photoScrimClear } = useColors();
   const isSideBySide = useIsCompactHeight();
-  const minHeight = useSafeAreaFrame().height * PICTURE_HEIGHT_FRACTION;
+  const minHeight = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
   const photoUri = usePhotoUri(aircraft.photoPath);
   const { buttons, openEditor } = useAircraftActions(aircraft.id);
   return (
@@ -43,7 +43,14 @@ export function AircraftHeroCard({ aircraft, summary }: AircraftHeroCardProps): 
         style={[styles.picture, { minHeight }, isSideBySide && styles.fill]}
       >
         <LinearGradient colors={[photoScrimClear, photoScrim]} style={styles.caption}>
-          <AppText role="heading" aria-level={2} variant="pageTitle" color="onPrimary">
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="pageTitle"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.tailNumber}
+          >
             {aircraft.tailNumber}
           </AppText>
           <AppText variant="detail" color="onPrimary">
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   picture: { justifyContent: 'flex-end' },
   caption: { paddingHorizontal: GUTTER, paddingTop: 44, paddingBottom: 14 },
+  tailNumber: { marginRight: MIN_TOUCH_SIZE },
   editButton: { position: 'absolute', top: CARD_GAP, right: CARD_GAP },
   body: { justifyContent: 'center', gap: CARD_GAP, padding: GUTTER },
 });

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
+import { useIsLargeText } from '../../../hooks/useWindowLayout';
 import { CARD_GAP, GUTTER, RADII } from '../../../theme/layout';
 import { usePhotoUri } from '../hooks/usePhotoUri';
 
@@ -20,14 +21,17 @@ interface AircraftRowProps {
 
 export function AircraftRow({ aircraft, summary, onPress }: AircraftRowProps): ReactElement {
   const photoUri = usePhotoUri(aircraft.photoPath);
+  const isLargeText = useIsLargeText();
+  const thumbnail =
+    photoUri === null ? (
+      <IconTile icon="airplane" size={THUMBNAIL_SIZE} />
+    ) : (
+      <Image aria-hidden source={{ uri: photoUri }} style={styles.thumbnail} />
+    );
   return (
     <Card isFlush>
       <Touchable onPress={onPress} style={styles.row}>
-        {photoUri === null ? (
-          <IconTile icon="airplane" size={THUMBNAIL_SIZE} />
-        ) : (
-          <Image aria-hidden source={{ uri: photoUri }} style={styles.thumbnail} />
-        )}
+        {!isLargeText && thumbnail}
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{aircraft.tailNumber}</AppText>
           <AppText variant="caption" color="mutedText">

@@ -1,7 +1,6 @@
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { formatDuration } from '@chockmark/core/time/duration';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppButton } from '../../../components/AppButton';
 import { EmptyState } from '../../../components/EmptyState';
@@ -16,7 +15,9 @@ function useTotalsText(): string | undefined {
   const { flightMinutes, landingCount } = useLogTotals();
   const durationFormat = useSetting('durationFormat');
   if (flightMinutes === 0 && landingCount === 0) return undefined;
-  return `${formatDuration(flightMinutes, durationFormat)} flight time · ${formatCount(landingCount, 'landing')}`;
+  // The no-break space makes a narrow header wrap between the two totals.
+  const landingsText = formatCount(landingCount, 'landing').replace(' ', '\u00a0');
+  return `${formatDuration(flightMinutes, durationFormat)} flight time · ${landingsText}`;
 }
 
 export function AircraftListScreen(): ReactElement {
@@ -36,7 +37,7 @@ export function AircraftListScreen(): ReactElement {
           title="Add your first aircraft"
           message="Start from a ready-made set of checklists, or bring your own."
         >
-          <AppButton label="Add aircraft" icon="plus" onPress={addAircraft} style={styles.addButton} />
+          <AppButton label="Add aircraft" icon="plus" onPress={addAircraft} />
         </EmptyState>
       </Screen>
     );
@@ -51,5 +52,3 @@ export function AircraftListScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ addButton: { marginTop: 8, paddingHorizontal: 24 } });

@@ -1,4 +1,3 @@
-import { getAircraftLabel } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
 
 import { Screen } from '../../../components/screen/Screen';
@@ -18,7 +17,7 @@ export function ChecklistLibraryScreen({ route }: StackScreenProps<'ChecklistLib
   return (
     <Screen
       title="Checklists"
-      subtitle={getAircraftLabel(aircraft)}
+      subtitle={aircraft.tailNumber}
       addButton={{ accessibleName: 'Add checklist', onPress: () => editChecklist(null) }}
     >
       {(contentInsets) => (

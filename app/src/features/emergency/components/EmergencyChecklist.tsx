@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ChecklistItemRow } from '../../../components/ChecklistItemRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { TouchDelayView } from '../../../components/TouchDelayView';
 import { useSetting } from '../../../storage/hooks';
 
 /** Checkmarks last only while the checklist is open, so that it never comes up already checked. */
@@ -13,16 +14,18 @@ export function EmergencyChecklist({ items }: { items: readonly ItemContent[] })
   const toggleItem = (index: number): void =>
     setCheckedByIndex((checked) => ({ ...checked, [index]: !checked[index] }));
   return (
-    <RowGroup>
-      {items.map((item, index) => (
-        <ChecklistItemRow
-          key={index}
-          item={item}
-          isChecked={checkedByIndex[index] ?? false}
-          isNext={index === nextIndex}
-          onToggle={checkmarksEnabled ? () => toggleItem(index) : undefined}
-        />
-      ))}
-    </RowGroup>
+    <TouchDelayView>
+      <RowGroup>
+        {items.map((item, index) => (
+          <ChecklistItemRow
+            key={index}
+            item={item}
+            isChecked={checkedByIndex[index] ?? false}
+            isNext={index === nextIndex}
+            onToggle={checkmarksEnabled ? () => toggleItem(index) : undefined}
+          />
+        ))}
+      </RowGroup>
+    </TouchDelayView>
   );
 }

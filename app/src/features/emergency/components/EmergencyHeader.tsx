@@ -7,9 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText } from '../../../components/AppText';
 import { ContentColumn } from '../../../components/screen/ContentColumn';
+import { useIsCompactHeight, useIsCompactWidth } from '../../../hooks/useWindowLayout';
 import { HEADER_HEIGHT } from '../../../theme/layout';
 import { useColors } from '../../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+
+/** A longer title is set smaller, so that it does not displace the checklist. */
+const MAX_SHORT_TITLE_LENGTH = 32;
 
 interface EmergencyHeaderProps {
   title: string;
@@ -26,6 +30,9 @@ export function EmergencyHeader({
 }: EmergencyHeaderProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isCompactWidth = useIsCompactWidth();
+  const isCompactHeight = useIsCompactHeight();
+  const shortTitleVariant = isCompactWidth || isCompactHeight ? 'title' : 'pageTitle';
   return (
     <LinearGradient
       colors={[colors.emergency, colors.emergencyDark]}
@@ -40,10 +47,9 @@ export function EmergencyHeader({
           <AppText
             role="heading"
             aria-level={1}
-            variant="pageTitle"
+            variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'titleSmall' : shortTitleVariant}
             color="onPrimary"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.title}
           >
             {title}
           </AppText>
@@ -75,8 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginLeft: -12,
-    paddingVertical: 14,
+    paddingVertical: 10,
   },
   titles: { flex: 1, gap: 2 },
-  title: { lineHeight: 32 },
 });

@@ -4,13 +4,16 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
+import { useContentPadding } from '../../../components/screen/ContentColumn';
 import { Touchable } from '../../../components/Touchable';
-import { CARD_GAP, RADII, SHADOWS } from '../../../theme/layout';
+import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
+import { CARD_GAP, COCKPIT_TOUCH_SIZE, RADII, SHADOWS } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/theme';
 import { getScenarioIcon } from '../services/scenarioIcons';
 
-/** Above this font scale a single word no longer fits half of a phone's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const TILE_PADDING = 14;
+/** The average in a title at font scale 1. */
+const CHARACTER_WIDTH = 10;
 
 interface ScenarioGridProps {
   checklists: readonly ChecklistContent[];
@@ -19,13 +22,22 @@ interface ScenarioGridProps {
 
 export function ScenarioGrid({ checklists, onSelect }: ScenarioGridProps): ReactElement {
   const styles = useStyles();
-  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const { width, fontScale } = useWindowDimensions();
+  const columnTextWidth = (width - CARD_GAP) / 2 - useContentPadding() - 2 * TILE_PADDING;
+  const maxWordLength = columnTextWidth / (CHARACTER_WIDTH * fontScale);
+  const hasOneColumn = checklists.some(({ title }) =>
+    title.split(/[\s-]/).some((word) => word.length > maxWordLength),
+  );
+  const hasRowTiles = useIsCompactHeight() || hasOneColumn;
+  const tileStyle = [styles.tile, hasRowTiles && styles.rowTile, hasOneColumn && styles.fullWidth];
   return (
     <View style={styles.grid}>
       {checklists.map((checklist, index) => (
-        <Touchable key={index} onPress={() => onSelect(checklist)} style={[styles.tile, { flexBasis }]}>
+        <Touchable key={index} onPress={() => onSelect(checklist)} style={tileStyle}>
           <IconTile icon={getScenarioIcon(checklist.title)} tone="error" size={44} />
-          <AppText variant="cockpitStrong">{checklist.title}</AppText>
+          <AppText variant="cockpitStrong" style={styles.title}>
+            {checklist.title}
+          </AppText>
         </Touchable>
       ))}
     </View>
@@ -36,12 +48,23 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   tile: {
     flexGrow: 1,
+    flexBasis: '40%',
     minHeight: 128,
     justifyContent: 'space-between',
     gap: 8,
-    padding: 14,
+    padding: TILE_PADDING,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
   },
+  rowTile: {
+    minHeight: COCKPIT_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: CARD_GAP,
+    paddingVertical: 8,
+  },
+  fullWidth: { flexBasis: '100%' },
+  title: { flexShrink: 1 },
 }));

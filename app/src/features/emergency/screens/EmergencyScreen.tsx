@@ -7,8 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton } from '../../../components/AppButton';
 import { Banner } from '../../../components/Banner';
 import { RadioGroup } from '../../../components/rows/RadioGroup';
-import { ContentColumn } from '../../../components/screen/ContentColumn';
+import { ContentColumn, useContentPadding } from '../../../components/screen/ContentColumn';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useAircraft, useAircraftList } from '../../../storage/hooks';
 import { CARD_GAP, COCKPIT_TOUCH_SIZE, GUTTER } from '../../../theme/layout';
@@ -23,6 +24,7 @@ import { closeEmergency } from '../store/emergencyStore';
 type Page =
   { type: 'picker' } | { type: 'aircraft-choice' } | { type: 'checklist'; checklist: ChecklistContent };
 
+const SIDE_COLUMN_WIDTH = 290;
 const PICKER_PAGE: Page = { type: 'picker' };
 
 export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: string | null }): ReactElement {
@@ -34,6 +36,9 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
   const aircraftList = useAircraftList();
   const aircraft = useAircraft(aircraftId);
   const { checklists, genericTemplateLabel } = useEmergencyScenarios(aircraft);
+
+  const contentPadding = useContentPadding();
+  const hasSideColumn = useIsCompactHeight() && page.type === 'checklist';
 
   const goBack = (): void => (page.type === 'aircraft-choice' ? setPage(PICKER_PAGE) : closeEmergency());
   const selectAircraft = (id: string): void => {
@@ -55,50 +60,62 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
             : undefined
         }
       />
-      <ScrollView key={page.type} tabIndex={0}>
-        <ContentColumn style={styles.content}>
-          <NearestAirfieldCard />
-          {genericTemplateLabel && (
-            <Banner
-              tone="warning"
-              title={`Generic: ${genericTemplateLabel}`}
-              message="Your flight manual comes first."
+      <View style={[styles.body, hasSideColumn && styles.columns]}>
+        <ScrollView key={page.type} tabIndex={0} style={styles.body}>
+          <ContentColumn style={[styles.content, hasSideColumn && styles.mainColumn]}>
+            {!hasSideColumn && <NearestAirfieldCard />}
+            {genericTemplateLabel && (
+              <Banner
+                tone="warning"
+                title={`Generic: ${genericTemplateLabel}`}
+                message="Your flight manual comes first."
+              />
+            )}
+            {page.type === 'picker' && (
+              <ScenarioGrid
+                checklists={checklists}
+                onSelect={(checklist) => setPage({ type: 'checklist', checklist })}
+              />
+            )}
+            {page.type === 'checklist' && <EmergencyChecklist items={page.checklist.items} />}
+            {page.type === 'aircraft-choice' && (
+              <RadioGroup
+                accessibleName="Aircraft"
+                choices={aircraftList.map((choice) => ({
+                  value: choice.id,
+                  title: getAircraftLabel(choice),
+                }))}
+                selectedValue={aircraftId}
+                onSelect={selectAircraft}
+              />
+            )}
+          </ContentColumn>
+        </ScrollView>
+        {page.type === 'checklist' && (
+          <ContentColumn
+            style={hasSideColumn && [styles.sideColumn, { width: SIDE_COLUMN_WIDTH + contentPadding }]}
+          >
+            {hasSideColumn && <NearestAirfieldCard />}
+            <AppButton
+              variant="secondary"
+              icon="view-grid-outline"
+              label="All emergencies"
+              onPress={() => setPage(PICKER_PAGE)}
+              style={styles.pickerButton}
             />
-          )}
-          {page.type === 'picker' && (
-            <ScenarioGrid
-              checklists={checklists}
-              onSelect={(checklist) => setPage({ type: 'checklist', checklist })}
-            />
-          )}
-          {page.type === 'checklist' && <EmergencyChecklist items={page.checklist.items} />}
-          {page.type === 'aircraft-choice' && (
-            <RadioGroup
-              accessibleName="Aircraft"
-              choices={aircraftList.map((choice) => ({ value: choice.id, title: getAircraftLabel(choice) }))}
-              selectedValue={aircraftId}
-              onSelect={selectAircraft}
-            />
-          )}
-        </ContentColumn>
-      </ScrollView>
-      {page.type === 'checklist' && (
-        <ContentColumn>
-          <AppButton
-            variant="secondary"
-            icon="view-grid-outline"
-            label="All emergencies"
-            onPress={() => setPage(PICKER_PAGE)}
-            style={styles.pickerButton}
-          />
-        </ContentColumn>
-      )}
+          </ContentColumn>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  body: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  mainColumn: { paddingRight: CARD_GAP },
+  sideColumn: { justifyContent: 'space-between', paddingLeft: 0, paddingTop: GUTTER },
   content: { gap: CARD_GAP, paddingVertical: GUTTER },
   pickerButton: { minHeight: COCKPIT_TOUCH_SIZE, marginVertical: 8 },
 }));

@@ -10,6 +10,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ChoiceSheet } from '../../../components/modals/ChoiceSheet';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCompactWidth } from '../../../hooks/useWindowLayout';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useSetting } from '../../../storage/hooks';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/layout';
@@ -50,6 +51,11 @@ export function ChecklistCard({ checklist, sequence }: ChecklistCardProps): Reac
   const checkmarksEnabled = useSetting('checkmarksEnabled');
   const checkedItemIds = useRunValue(({ progress }) => getCheckedItemIds(progress, checklist.id));
   const uncheckedItemIds = checkmarksEnabled ? listUncheckedItemIds(checklist, checkedItemIds ?? []) : null;
+  const isCompactWidth = useIsCompactWidth(MAX_BAR_FONT_SCALE);
+  const progressLabel = uncheckedItemIds && (
+    <ProgressLabel checklist={checklist} uncheckedCount={uncheckedItemIds.length} />
+  );
+
   return (
     <Card isFlush role="region" aria-label={checklist.title} style={styles.card}>
       <View style={styles.header}>
@@ -58,16 +64,15 @@ export function ChecklistCard({ checklist, sequence }: ChecklistCardProps): Reac
           onPress={() => setIsChoosing(true)}
           style={styles.titleButton}
         >
-          <AppText variant="title" {...BAR_TEXT_PROPS} numberOfLines={2} style={styles.title}>
-            {checklist.title}
-          </AppText>
+          <View style={styles.title}>
+            <AppText variant={isCompactWidth ? 'titleSmall' : 'title'} {...BAR_TEXT_PROPS} numberOfLines={2}>
+              {checklist.title}
+            </AppText>
+            {isCompactWidth && <View style={styles.stackedProgress}>{progressLabel}</View>}
+          </View>
           <AppIcon name="menu-down" color="mutedText" />
         </Touchable>
-        {uncheckedItemIds && (
-          <View style={styles.progress}>
-            <ProgressLabel checklist={checklist} uncheckedCount={uncheckedItemIds.length} />
-          </View>
-        )}
+        {!isCompactWidth && <View style={styles.progress}>{progressLabel}</View>}
         <ReadAloudControls checklist={checklist} />
       </View>
       <Divider />
@@ -96,7 +101,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 62,
+    minHeight: 60,
     paddingVertical: 2,
     paddingLeft: 6,
     paddingRight: 10,
@@ -110,5 +115,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   title: { flexShrink: 1 },
+  stackedProgress: { flexDirection: 'row' },
   progress: { paddingLeft: 4, paddingRight: 8 },
 });

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { ChecklistItemRow } from '../../../components/ChecklistItemRow';
+import { TouchDelayView } from '../../../components/TouchDelayView';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useRowScrolling } from '../hooks/useRowScrolling';
 
@@ -23,17 +24,19 @@ export function ChecklistItems({ checklist, uncheckedItemIds }: ChecklistItemsPr
   const { scrollViewProps, handleRowLayout } = useRowScrolling(scrollTargetId);
   return (
     <ScrollView tabIndex={0} {...scrollViewProps}>
-      {checklist.items.map((item, index) => (
-        <View key={item.id} onLayout={(event) => handleRowLayout(item.id, event)}>
-          {index > 0 && <Divider />}
-          <ChecklistItemRow
-            item={item}
-            isChecked={!uncheckedIds.has(item.id)}
-            isNext={item.id === nextItemId}
-            onToggle={uncheckedItemIds ? () => recorder.toggleItem(checklist.id, item.id) : undefined}
-          />
-        </View>
-      ))}
+      <TouchDelayView>
+        {checklist.items.map((item, index) => (
+          <View key={item.id} onLayout={(event) => handleRowLayout(item.id, event)}>
+            {index > 0 && <Divider />}
+            <ChecklistItemRow
+              item={item}
+              isChecked={!uncheckedIds.has(item.id)}
+              isNext={item.id === nextItemId}
+              onToggle={uncheckedItemIds ? () => recorder.toggleItem(checklist.id, item.id) : undefined}
+            />
+          </View>
+        ))}
+      </TouchDelayView>
     </ScrollView>
   );
 }

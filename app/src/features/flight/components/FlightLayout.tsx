@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IsDenseBannerContext } from '../../../components/Banner';
 import { ContentColumn, useContentPadding } from '../../../components/screen/ContentColumn';
 import { StorageBanner } from '../../../components/screen/StorageBanner';
-import { CARD_GAP, COMPACT_WINDOW_HEIGHT } from '../../../theme/layout';
+import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
+import { CARD_GAP } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/theme';
 import { COCKPIT_GAP } from './cockpitLayout';
 
@@ -24,8 +26,7 @@ export function FlightLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding();
-  const { width, height } = useWindowDimensions();
-  const hasTwoColumns = width > height && height < COMPACT_WINDOW_HEIGHT;
+  const hasTwoColumns = useIsCompactHeight();
   const padding = { paddingTop: insets.top + 4, paddingBottom: Math.max(insets.bottom, CARD_GAP) };
   const noticeList = (
     <ScrollView
@@ -33,11 +34,13 @@ export function FlightLayout({
       style={hasTwoColumns ? styles.sideNotices : styles.stackedNotices}
       contentContainerStyle={styles.notices}
     >
-      {/* StorageBanner has its own side and bottom padding. */}
-      <View style={{ marginHorizontal: -contentPadding, top: COCKPIT_GAP }}>
-        <StorageBanner />
-      </View>
-      {notices}
+      <IsDenseBannerContext value>
+        {/* StorageBanner has its own side and bottom padding. */}
+        <View style={{ marginHorizontal: -contentPadding, top: COCKPIT_GAP }}>
+          <StorageBanner />
+        </View>
+        {notices}
+      </IsDenseBannerContext>
     </ScrollView>
   );
   return (

@@ -31,7 +31,7 @@ export function NotificationAccessBanner(): ReactElement | null {
     <Banner
       icon={canRequest ? 'bell-ring-outline' : 'bell-off-outline'}
       title={canRequest ? 'Allow notifications' : 'Notifications are off'}
-      message={action.errorMessage ?? 'They reach you in your moving map.'}
+      message={action.errorMessage ?? 'They reach you in other apps.'}
       action={{ label: canRequest ? 'Allow' : 'Open settings', onPress: action.run }}
       onDismiss={canRequest ? undefined : () => setIsDismissed(true)}
     />

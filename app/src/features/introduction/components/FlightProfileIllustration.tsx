@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { AppIcon, type IconName } from '../../../components/AppIcon';
@@ -9,12 +9,20 @@ import { useColors } from '../../../theme/theme';
 
 const CHECKMARK_POSITIONS = ['75 50', '160 16', '245 50'];
 
+/** In a shorter window the picture becomes a strip, so that the text is visible without scrolling. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+
 export function FlightProfileIllustration({ icon }: { icon: IconName }): ReactElement {
   const colors = useColors();
+  const { height, fontScale } = useWindowDimensions();
+  const isStrip = height / fontScale < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <LinearGradient colors={[colors.skyTop, colors.skyBottom]} style={styles.illustration}>
-      <AppIcon name={icon} size={88} color="onPrimary" />
-      <Svg width="100%" height={100} viewBox="0 0 320 100" aria-hidden>
+    <LinearGradient
+      colors={[colors.skyTop, colors.skyBottom]}
+      style={[styles.illustration, isStrip && styles.strip]}
+    >
+      <AppIcon name={icon} size={isStrip ? 44 : 88} color="onPrimary" />
+      <Svg width={isStrip ? 180 : '100%'} height={isStrip ? 56 : 100} viewBox="0 0 320 100" aria-hidden>
         <G fill="none" strokeWidth={3} strokeLinecap="round" strokeLinejoin="round">
           <Path
             d="M12 84H30C75 84 75 16 120 16H200C245 16 245 84 290 84H308"
@@ -42,4 +50,5 @@ const styles = StyleSheet.create({
     padding: 12,
     borderRadius: RADII.hero,
   },
+  strip: { flexDirection: 'row', padding: 8 },
 });

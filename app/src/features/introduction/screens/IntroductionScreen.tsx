@@ -9,6 +9,7 @@ import { ListRow, type RowLabelProps } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Screen } from '../../../components/screen/Screen';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
 import { useUpdateSettings } from '../../../storage/hooks';
 import { createThemedStyles } from '../../../theme/theme';
 import { FlightProfileIllustration } from '../components/FlightProfileIllustration';
@@ -67,6 +68,7 @@ const PAGES: readonly { icon: IconName; title: string; rows: RowLabelProps[] }[]
 
 export function IntroductionScreen(): ReactElement | null {
   const styles = useStyles();
+  const isCompactHeight = useIsCompactHeight();
   const updateSettings = useUpdateSettings();
   const [pageIndex, setPageIndex] = useState(0);
   useHardwareBack(() => setPageIndex(pageIndex - 1), pageIndex > 0);
@@ -92,8 +94,8 @@ export function IntroductionScreen(): ReactElement | null {
     </>
   );
   return (
-    <Screen title="Chockmark" footer={footer}>
-      <FlightProfileIllustration icon={page.icon} />
+    <Screen key={pageIndex} title="Chockmark" footer={footer}>
+      {!isCompactHeight && <FlightProfileIllustration icon={page.icon} />}
       <AppText role="heading" aria-level={2} variant="title" align="center" style={styles.title}>
         {page.title}
       </AppText>

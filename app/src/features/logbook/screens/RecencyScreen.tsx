@@ -38,7 +38,7 @@ export function RecencyScreen(): ReactElement {
   const selectedRules = useSetting('recencyRules');
   const updateSettings = useUpdateSettings();
   return (
-    <Screen title="Recency" subtitle="For carrying passengers">
+    <Screen title="Recency" subtitle="To carry passengers">
       <SegmentedControl
         accessibleName="Recency rules"
         choices={RECENCY_CHOICES}

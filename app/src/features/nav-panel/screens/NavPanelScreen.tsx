@@ -24,8 +24,8 @@ const LISTED_AIRFIELD_COUNT = 5;
 
 function formatAccuracy({ hAccM, vAccM }: GpsFix): string {
   const formatError = (errorM: number | null): string =>
-    errorM === null ? MISSING_VALUE : `±${formatWholeNumber(errorM)} m`;
-  return `GPS ${formatError(hAccM)} · vertical ${formatError(vAccM)}`;
+    errorM === null ? MISSING_VALUE : `±${formatWholeNumber(errorM)}\u00a0m`;
+  return `GPS ${formatError(hAccM)} · vertical\u00a0${formatError(vAccM)}`;
 }
 
 /** Serves both the Nav tab and the stack route that the flight view opens. */

@@ -1,11 +1,10 @@
 import { createShareLink } from '@chockmark/core/api/shareCode';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
-import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
 import { CARD_GAP, RADII } from '../../../theme/layout';
 import { createThemedStyles, useColors } from '../../../theme/theme';
 
@@ -18,7 +17,7 @@ export function ShareCodeDisplay({ code }: { code: string }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const isCompact = useIsCompactHeight();
-  const qrSize = Math.min(MAX_QR_SIZE, useSafeAreaFrame().height * QR_WINDOW_HEIGHT_FRACTION);
+  const qrSize = Math.min(MAX_QR_SIZE, useWindowDimensions().height * QR_WINDOW_HEIGHT_FRACTION);
   return (
     <View style={[styles.container, isCompact && styles.row]}>
       <View

@@ -79,7 +79,14 @@ export function AircraftEditor({ aircraft }: { aircraft: Aircraft | undefined })
         <PhotoField {...photo} />
       </Section>
       <Card>
-        <FormTextField control={control} name="notes" label="Notes" multiline contentStyle={styles.notes} />
+        <FormTextField
+          control={control}
+          name="notes"
+          label="Notes"
+          multiline
+          scrollEnabled={false}
+          contentStyle={styles.notes}
+        />
       </Card>
       {aircraft && (
         <AppButton

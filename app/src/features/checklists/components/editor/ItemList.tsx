@@ -1,6 +1,5 @@
 import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
 import { memo, type ReactElement, useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -26,13 +25,9 @@ export const ItemList = memo(function ItemList({ draft }: { draft: ItemDraft }):
       items.slice(pageIndex * ITEMS_PER_PAGE, (pageIndex + 1) * ITEMS_PER_PAGE).map(({ id }) => id),
     ),
   );
-  const openMenu = useCallback((itemId: string) => {
-    Keyboard.dismiss();
-    setMenuItemId(itemId);
-  }, []);
   const renderRow = useCallback(
-    (itemId: string) => <ItemEditorRow draft={draft} itemId={itemId} onOpenMenu={openMenu} />,
-    [draft, openMenu],
+    (itemId: string) => <ItemEditorRow draft={draft} itemId={itemId} onOpenMenu={setMenuItemId} />,
+    [draft],
   );
   return (
     <Section title="Items">

@@ -55,7 +55,7 @@ export function DateAndAircraftRows({ editor }: { editor: EntryEditor }): ReactE
           trailing={
             aircraftList.length > 0 && (
               <AppIconButton
-                isTinted
+                color="link"
                 icon="chevron-down"
                 accessibleName="Choose aircraft"
                 onPress={() => editor.setOpenPicker('aircraft')}

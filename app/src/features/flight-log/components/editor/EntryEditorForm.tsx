@@ -71,6 +71,7 @@ export function EntryEditorForm({ original, isNew }: { original: Flight; isNew: 
         <TextField
           label="Remarks"
           multiline
+          scrollEnabled={false}
           maxLength={Math.max(MAX_REMARKS_LENGTH, original.remarks.length)}
           value={editor.form.remarks}
           onChangeText={(text) => editor.setText('remarks', text)}

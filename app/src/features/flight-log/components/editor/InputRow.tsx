@@ -1,11 +1,12 @@
 import type { EntryField } from '@chockmark/core/logbook/editing/entryForm';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '../../../../components/AppIcon';
 import { AppText } from '../../../../components/AppText';
 import { IconTile } from '../../../../components/IconTile';
 import { MISSING_VALUE } from '../../../../constants/text';
+import { useIsLargeText } from '../../../../hooks/useWindowLayout';
 import { GUTTER, MIN_TOUCH_SIZE, RADII } from '../../../../theme/layout';
 import { createThemedStyles, useColors } from '../../../../theme/theme';
 import { TEXT_STYLES } from '../../../../theme/typography';
@@ -22,6 +23,8 @@ const INPUT_KINDS = {
   meter: { minWidth: 96, inputProps: { inputMode: 'decimal', maxLength: 12 } },
   text: { minWidth: 104, inputProps: { maxLength: 60 } },
 } satisfies Record<string, { minWidth: number; inputProps: TextInputProps }>;
+
+const CHARACTER_WIDTH = 10;
 
 export interface InputRowProps extends Pick<TextInputProps, 'placeholder' | 'autoCapitalize'> {
   editor: EntryEditor;
@@ -52,6 +55,7 @@ export function InputRow({
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const { minWidth, inputProps } = INPUT_KINDS[kind];
   const text = editor.form[field];
@@ -64,7 +68,7 @@ export function InputRow({
   return (
     <View>
       <View style={styles.row}>
-        {icon && <IconTile icon={icon} tone={errorMessage ? 'error' : 'info'} />}
+        {icon && !isLargeText && <IconTile icon={icon} tone={errorMessage ? 'error' : 'info'} />}
         <View style={styles.field}>
           <AppText aria-hidden style={styles.label}>
             {label}
@@ -77,6 +81,9 @@ export function InputRow({
               aria-invalid={errorMessage !== undefined}
               autoCapitalize={autoCapitalize}
               autoCorrect={false}
+              // On Android, a right-aligned single-line input captures drags, which blocks scrolling.
+              multiline={Platform.OS === 'android'}
+              textAlignVertical="center"
               placeholder={placeholder}
               placeholderTextColor={colors.mutedText}
               enterKeyHint={nextField ? 'next' : 'done'}
@@ -89,7 +96,7 @@ export function InputRow({
               style={[
                 styles.input,
                 text === '' ? TEXT_STYLES.body : TEXT_STYLES.figureSmall,
-                { width: minWidth * fontScale },
+                { width: Math.max(minWidth, text.length * CHARACTER_WIDTH) * fontScale },
                 isFocused && styles.focusedInput,
                 errorMessage !== undefined && styles.invalidInput,
               ]}

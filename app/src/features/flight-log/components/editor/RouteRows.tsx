@@ -1,9 +1,7 @@
 import { getLocation, type RouteEnd, setLocation } from '@chockmark/core/logbook/editing/locations';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../../../../components/AppIcon';
-import { AppText } from '../../../../components/AppText';
 import { ListRow } from '../../../../components/rows/ListRow';
 import { RowGroup } from '../../../../components/rows/RowGroup';
 import { useAirfieldIndex } from '../../../../hooks/useAirfieldIndex';
@@ -39,16 +37,9 @@ function LocationRow({ editor, end }: { editor: EntryEditor; end: RouteEnd }): R
       <ListRow
         {...END_LABELS[end]}
         onPress={() => editor.setOpenPicker(end)}
-        trailing={
-          <AppText
-            variant={locationText ? 'bodyStrong' : 'body'}
-            color={locationText ? 'text' : 'mutedText'}
-            align="right"
-            style={styles.location}
-          >
-            {locationText ?? 'Choose airfield'}
-          </AppText>
-        }
+        value={locationText ?? 'Choose airfield'}
+        isValueStrong={Boolean(locationText)}
+        trailing={null}
       />
       {editor.openPicker === end && (
         <AirfieldPickerSheet
@@ -61,5 +52,3 @@ function LocationRow({ editor, end }: { editor: EntryEditor; end: RouteEnd }): R
     </>
   );
 }
-
-const styles = StyleSheet.create({ location: { maxWidth: '58%' } });

@@ -8,6 +8,7 @@ import { AppIcon } from '../../../../components/AppIcon';
 import { AppText } from '../../../../components/AppText';
 import { Badge } from '../../../../components/Badge';
 import { Touchable } from '../../../../components/Touchable';
+import { useScaledWidth } from '../../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../../navigation/routes';
 import { useSetting } from '../../../../storage/hooks';
 import { GUTTER, RADII } from '../../../../theme/layout';
@@ -20,6 +21,10 @@ import {
   formatRouteEnds,
   getReviewLabel,
 } from '../../services/entryText';
+
+/** The gutters, day tile and durations beside the route. */
+const RESERVED_WIDTH = 190;
+const ROUTE_CHARACTER_WIDTH = 10;
 
 export interface EntryRowContent {
   flight: Flight;
@@ -47,6 +52,7 @@ export const EntryRow = memo(function EntryRow({
   const durationFormat = useSetting('durationFormat');
   const isSelecting = isSelected !== undefined;
   const route = formatRouteEnds(flight);
+  const isStacked = useScaledWidth() < RESERVED_WIDTH + route.length * ROUTE_CHARACTER_WIDTH;
   const description = describeEntry(flight);
   const flightTime = formatKnownDuration(getFlightMinutes(flight), durationFormat);
   const blockText = `block ${formatKnownDuration(getBlockMinutes(flight), durationFormat)}`;
@@ -96,7 +102,7 @@ export const EntryRow = memo(function EntryRow({
             {description}
           </AppText>
         </View>
-        <View style={styles.durations}>
+        <View style={isStacked ? styles.stackedDurations : styles.durations}>
           <AppText variant="figureSmall">{flightTime}</AppText>
           <AppText variant="caption" color="mutedText">
             {blockText}
@@ -141,5 +147,12 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   durations: { marginLeft: 'auto', alignItems: 'flex-end' },
+  stackedDurations: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
   badges: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 4 },
 }));

@@ -12,6 +12,7 @@ import { useToday } from '../../../../components/dates/useToday';
 import { TotalsCards } from '../../../../components/TotalsCards';
 import { MISSING_VALUE } from '../../../../constants/text';
 import { useFlightQuery } from '../../../../hooks/useFlightQuery';
+import { useIsCompactWidth, useIsLargeText } from '../../../../hooks/useWindowLayout';
 import type { DatabaseReader } from '../../../../storage/database';
 import { useSetting } from '../../../../storage/hooks';
 import { RecencyStatus } from '../../../logbook/components/RecencyStatus';
@@ -43,6 +44,8 @@ export function LogSummary({ totals }: { totals: Totals }): ReactElement {
 
 /** An imported logbook often has block times only, and its flight times would understate the flying. */
 function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement {
+  const isCompactWidth = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const timeReference = useSetting('timeReference');
   const durationFormat = useSetting('durationFormat');
@@ -56,12 +59,12 @@ function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement
   const totals = flights && sumTotals(flights.map(getEntryTotals));
   return (
     <Card role="group" aria-label="Last 90 days" style={styles.card}>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <View style={styles.texts}>
           <AppText variant="caption" color="mutedText">
             Last 90 days · {usesBlockTime ? 'block' : 'flight'} time
           </AppText>
-          <AppText variant="title">
+          <AppText variant={isCompactWidth ? 'titleSmall' : 'title'}>
             {totals
               ? `${formatCount(totals.landingCount, 'landing')} · ${formatDuration(totals[timeField], durationFormat)}`
               : MISSING_VALUE}
@@ -77,5 +80,6 @@ function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 14, paddingBottom: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  texts: { flex: 1 },
+  column: { alignItems: 'flex-start', gap: 8 },
+  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

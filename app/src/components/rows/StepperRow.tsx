@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppIconButton } from '../../../components/AppIconButton';
-import { AppText } from '../../../components/AppText';
-import { GUTTER } from '../../../theme/layout';
+import { AppIconButton } from '../AppIconButton';
+import { AppText } from '../AppText';
+import { GUTTER } from '../../theme/layout';
+
+const MIN_TITLE_WIDTH = 120;
 
 interface StepperRowProps {
   title: string;
@@ -23,11 +25,12 @@ export function StepperRow({
   range,
   onChange,
 }: StepperRowProps): ReactElement {
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   const changeValue = (change: number): void =>
     onChange(Math.min(range.max, Math.max(range.min, value + change)));
   return (
     <View role="group" aria-label={title} style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis }]}>
         <AppText>{title}</AppText>
         {description ? (
           <AppText variant="caption" color="mutedText">
@@ -68,7 +71,7 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingLeft: GUTTER,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 72, paddingHorizontal: 4 },
 });
