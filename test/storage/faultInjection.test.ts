@@ -34,8 +34,6 @@ import {
   restoreFile,
 } from './testPhone';
 
-// The recorder reads the emergency store, whose module imports `Keyboard`.
-jest.mock('react-native', () => ({}));
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
 
 function createLeg(id, startTime) {

@@ -14,9 +14,6 @@ import storageFixture from './fixtures/storage-v1.json';
 import { copyDiskImage, createDiskServices, launchPhone, restoreFile } from './testPhone';
 import { VERSION_1_RECORDS } from './version1Records';
 
-// The recorder reads the emergency store, whose module imports `Keyboard`.
-jest.mock('react-native', () => ({}));
-
 const fixtureDisk = {
   entries: new Map(Object.entries(storageFixture.entries)),
   files: new Map(

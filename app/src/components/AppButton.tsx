@@ -6,6 +6,7 @@ import { useIsCompactWidth } from '../hooks/useWindowLayout';
 import type { ColorName } from '../theme/colors';
 import { RADII, SHADOWS } from '../theme/layout';
 import { useColors } from '../theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '../theme/typography';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -53,7 +54,7 @@ export function AppButton({
   disabled = false,
   isBusy = false,
   accessibleName,
-  maxFontScale,
+  maxFontScale = MAX_TITLE_FONT_SCALE,
   style,
 }: AppButtonProps): ReactElement {
   const colors = useColors();

@@ -4,7 +4,9 @@ import { Text } from 'react-native-paper';
 
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { TEXT_STYLES, type TextVariant } from '../theme/typography';
+import { MAX_TITLE_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../theme/typography';
+
+const LARGE_VARIANTS: readonly TextVariant[] = ['pageTitle', 'title', 'figure'];
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,6 +26,7 @@ export function AppText({
   // `minWidth` lets a browser shrink text below its longest word, as a phone does.
   return (
     <Text
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : undefined}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, minWidth: 0 }, style]}
       {...textProps}
     />

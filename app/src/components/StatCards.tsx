@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP } from '../theme/layout';
+import { MAX_TITLE_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
@@ -30,7 +31,12 @@ export function StatCards({ stats, isMuted = false }: StatCardsProps): ReactElem
       {stats.map(({ label, value, unit }) => (
         <View key={label} style={[styles.cell, { minWidth }]}>
           <Card role="group" aria-label={label} style={styles.card}>
-            <AppText variant="label" color="mutedText" style={styles.label}>
+            <AppText
+              variant="label"
+              color="mutedText"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              style={styles.label}
+            >
               {label}
             </AppText>
             <AppText
@@ -51,7 +57,7 @@ export function StatCards({ stats, isMuted = false }: StatCardsProps): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', margin: -CARD_GAP / 2 },
   cell: { flexGrow: 1, maxWidth: '100%', padding: CARD_GAP / 2 },
-  card: { flexGrow: 1, gap: 0, padding: 12, paddingRight: 8 },
+  card: { gap: 0, padding: 12, paddingRight: 8 },
   label: { fontSize: 12 },
   longValue: { fontSize: 18, lineHeight: 30 },
   narrowValue: { fontSize: 22, lineHeight: 30 },

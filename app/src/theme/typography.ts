@@ -21,6 +21,9 @@ export const FONT_FAMILIES = {
 /** Largest font scale of text in fixed bars (header, tab bar), which would otherwise displace the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+/** Largest font scale of titles, figures and buttons, whose words would otherwise not fit a phone's width. */
+export const MAX_TITLE_FONT_SCALE = 1.5;
+
 const { title, medium, semiBold, bold } = FONT_FAMILIES;
 
 // Plus Jakarta Sans sets small text tightly, and React Native has no word spacing.

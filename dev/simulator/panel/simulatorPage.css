@@ -180,9 +180,11 @@ body.layout-framed #root {
     position: static;
     width: var(--screen-width);
     height: var(--screen-height);
-    max-height: calc(100% - 40px);
+    max-height: calc(100% - 56px);
     overflow: hidden;
-    border: 8px solid #334155;
+    /* The wider borders stand for the status bar and the home indicator. */
+    border: solid #334155;
+    border-width: 28px 8px 16px;
     border-radius: 28px;
   }
   .layout-framed .simulator-panel {

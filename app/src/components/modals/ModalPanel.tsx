@@ -139,7 +139,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   dialogArea: { justifyContent: 'center', paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   sheetArea: { justifyContent: 'flex-end' },
-  panel: { width: '100%', maxWidth: 520, borderRadius: RADII.dialog, backgroundColor: colors.surface },
+  panel: {
+    width: '100%',
+    maxWidth: 520,
+    overflow: 'hidden',
+    borderRadius: RADII.dialog,
+    backgroundColor: colors.surface,
+  },
   sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   handle: {
     position: 'absolute',

@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { ContentColumn } from './ContentColumn';
 
 /** In a narrower window the title shrinks, so that its words fit beside the emergency button. */
-const FULL_SIZE_WINDOW_WIDTH = 390;
+const FULL_SIZE_WINDOW_WIDTH = 410;
 const MAX_FONT_SCALE = 1.2;
 
 interface ScreenHeaderProps {
@@ -61,6 +61,6 @@ export function ScreenHeader({ title, subtitle, onBack }: ScreenHeaderProps): Re
 const styles = StyleSheet.create({
   header: { flexDirection: 'row' },
   control: { height: HEADER_HEIGHT, justifyContent: 'center' },
-  backButton: { marginLeft: -12 },
-  titles: { flex: 1, justifyContent: 'center', paddingVertical: 6, paddingRight: 8 },
+  backButton: { marginLeft: -12, marginRight: -4 },
+  titles: { flex: 1, justifyContent: 'center', paddingVertical: 6, paddingRight: 4 },
 });

@@ -5,9 +5,6 @@ import { Snackbar } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
 import { dismissSnackbar, useSnackbarStore } from './snackbarStore';
 
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 10_000;
-
 export function SnackbarHost(): ReactElement | null {
   const { sequenceNumber, text, action } = useSnackbarStore();
   if (text === null) return null;
@@ -16,7 +13,7 @@ export function SnackbarHost(): ReactElement | null {
       key={sequenceNumber}
       visible
       action={action && { ...action, contentStyle: styles.action }}
-      duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      duration={Infinity}
       onDismiss={dismissSnackbar}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}

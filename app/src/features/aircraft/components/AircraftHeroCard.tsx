@@ -19,6 +19,7 @@ import { ManualNotice } from './ManualNotice';
 
 /** Height of the picture as a fraction of the window's. */
 const PICTURE_HEIGHT_FRACTION = 0.21;
+const MAX_SHORT_TAIL_NUMBER_LENGTH = 10;
 
 interface AircraftHeroCardProps {
   aircraft: Aircraft;
@@ -46,7 +47,7 @@ export function AircraftHeroCard({ aircraft, summary }: AircraftHeroCardProps): 
           <AppText
             role="heading"
             aria-level={2}
-            variant="pageTitle"
+            variant={aircraft.tailNumber.length > MAX_SHORT_TAIL_NUMBER_LENGTH ? 'titleSmall' : 'pageTitle'}
             color="onPrimary"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.tailNumber}

@@ -15,7 +15,7 @@ function SkyIllustration(): ReactElement {
   const { skyTop, skyBottom, onPrimary } = useColors();
   return (
     <LinearGradient aria-hidden colors={[skyTop, skyBottom]} style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 170">
+      <Svg width="100%" height="100%" viewBox="0 0 360 170" preserveAspectRatio="xMidYMin">
         <G opacity={0.85}>
           <Path
             d={TRACK_PATH}

@@ -51,7 +51,7 @@ export function RestorePreview({
           {restoreAction.errorMessage && <Banner tone="error" message={restoreAction.errorMessage} />}
           <ButtonRow>
             <AppButton
-              variant="outlined"
+              variant="secondary"
               label="Cancel"
               disabled={restoreAction.isRunning}
               onPress={onClose}

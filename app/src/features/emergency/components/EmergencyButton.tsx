@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Keyboard, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppButton } from '../../../components/AppButton';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/layout';
@@ -7,6 +7,11 @@ import { openEmergency } from '../store/emergencyStore';
 
 /** Above this scale the pill would leave no room for a title in a 320 px header. */
 const MAX_FONT_SCALE = 1.1;
+
+function handlePress(): void {
+  Keyboard.dismiss();
+  openEmergency();
+}
 
 /** A pill for the header by default; `style` gives it another shape. */
 export function EmergencyButton({ style = styles.pill }: { style?: StyleProp<ViewStyle> }): ReactElement {
@@ -16,7 +21,7 @@ export function EmergencyButton({ style = styles.pill }: { style?: StyleProp<Vie
       icon="alert"
       label="Emergency"
       maxFontScale={MAX_FONT_SCALE}
-      onPress={openEmergency}
+      onPress={handlePress}
       style={style}
     />
   );

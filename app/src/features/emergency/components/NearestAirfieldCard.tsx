@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useIsCompactWidth } from '../../../hooks/useWindowLayout';
 import { useSetting } from '../../../storage/hooks';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { getAirfieldLabel } from '../../airfields/services/airfieldLabel';
@@ -15,12 +16,13 @@ export function NearestAirfieldCard(): ReactElement {
   const values = useNavigationValues(1);
   const nearest = values?.nearestAirfields[0];
   const color = values?.isAccurate ? 'text' : 'mutedText';
+  const label = useIsCompactWidth(MAX_BAR_FONT_SCALE) ? 'Nearest' : 'Nearest airfield';
   const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
     <Card role="group" aria-label="Nearest airfield" style={styles.card}>
       <View style={styles.name}>
         <AppText variant="label" color="mutedText" {...singleLine}>
-          {values?.isAccurate === false ? 'Nearest · poor GPS' : 'Nearest airfield'}
+          {values?.isAccurate === false ? 'Poor GPS' : label}
         </AppText>
         <AppText variant="cockpitStrong" color={color} {...singleLine}>
           {nearest ? getAirfieldLabel(nearest.airfield) : 'Waiting for GPS'}

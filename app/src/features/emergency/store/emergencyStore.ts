@@ -1,10 +1,8 @@
-import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export const useEmergencyStore = create<{ isOpen: boolean }>(() => ({ isOpen: false }));
 
 export function openEmergency(): void {
-  Keyboard.dismiss();
   useEmergencyStore.setState({ isOpen: true });
 }
 

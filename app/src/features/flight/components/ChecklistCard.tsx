@@ -56,6 +56,8 @@ export function ChecklistCard({ checklist, sequence }: ChecklistCardProps): Reac
     <ProgressLabel checklist={checklist} uncheckedCount={uncheckedItemIds.length} />
   );
 
+  const menuIcon = <AppIcon name="menu-down" color="mutedText" />;
+
   return (
     <Card isFlush role="region" aria-label={checklist.title} style={styles.card}>
       <View style={styles.header}>
@@ -68,9 +70,14 @@ export function ChecklistCard({ checklist, sequence }: ChecklistCardProps): Reac
             <AppText variant={isCompactWidth ? 'titleSmall' : 'title'} {...BAR_TEXT_PROPS} numberOfLines={2}>
               {checklist.title}
             </AppText>
-            {isCompactWidth && <View style={styles.stackedProgress}>{progressLabel}</View>}
+            {isCompactWidth && (
+              <View style={styles.stackedProgress}>
+                {progressLabel}
+                {menuIcon}
+              </View>
+            )}
           </View>
-          <AppIcon name="menu-down" color="mutedText" />
+          {!isCompactWidth && menuIcon}
         </Touchable>
         {!isCompactWidth && <View style={styles.progress}>{progressLabel}</View>}
         <ReadAloudControls checklist={checklist} />
@@ -115,6 +122,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   title: { flexShrink: 1 },
-  stackedProgress: { flexDirection: 'row' },
+  stackedProgress: { flexDirection: 'row', alignItems: 'center' },
   progress: { paddingLeft: 4, paddingRight: 8 },
 });

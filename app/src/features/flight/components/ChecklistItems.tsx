@@ -20,7 +20,8 @@ export function ChecklistItems({ checklist, uncheckedItemIds }: ChecklistItemsPr
   const uncheckedIds = new Set(uncheckedItemIds);
   // Notes and warnings above the first check are read first.
   const isAtStart = nextItemId === checklist.items.find(({ kind }) => kind === 'check')?.id;
-  const scrollTargetId = nextItemId && isAtStart ? checklist.items[0]?.id : nextItemId;
+  const scrollTargetId =
+    nextItemId && isAtStart ? checklist.items.find(({ kind }) => kind !== 'heading')?.id : nextItemId;
   const { scrollViewProps, handleRowLayout } = useRowScrolling(scrollTargetId);
   return (
     <ScrollView tabIndex={0} {...scrollViewProps}>

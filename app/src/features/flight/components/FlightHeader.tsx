@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../../components/AppButton';
 import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
+import { useIsCompactWidth, useScaledWidth } from '../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../navigation/routes';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { useRunValue } from '../hooks/useRun';
@@ -22,12 +23,13 @@ interface FlightHeaderProps {
 
 export function FlightHeader({ tailNumber, onEndFlight }: FlightHeaderProps): ReactElement {
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const hasSingleRow = useScaledWidth() >= MIN_SINGLE_ROW_WIDTH;
+  const isSmallPhone = useIsCompactWidth(1);
   const phaseLabel = useRunValue(({ detector }) => getPhaseLabel(detector));
   return (
     <View style={styles.header}>
       <AppIconButton icon="chevron-down" accessibleName="Leave flight view" onPress={navigation.goBack} />
-      <View style={[styles.status, width / fontScale >= MIN_SINGLE_ROW_WIDTH && styles.singleRow]}>
+      <View style={[styles.status, hasSingleRow && styles.singleRow]}>
         <AppText role="heading" aria-level={1} variant="title" {...BAR_TEXT_PROPS} style={styles.title}>
           {tailNumber}
         </AppText>
@@ -39,7 +41,7 @@ export function FlightHeader({ tailNumber, onEndFlight }: FlightHeaderProps): Re
       <AppButton
         variant="text"
         label="End flight"
-        maxFontScale={MAX_CONTROL_FONT_SCALE}
+        maxFontScale={isSmallPhone ? 1 : MAX_CONTROL_FONT_SCALE}
         onPress={onEndFlight}
         style={styles.endButton}
       />

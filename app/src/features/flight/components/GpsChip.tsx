@@ -9,7 +9,7 @@ import { MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 const APPEARANCES = {
   good: { tone: 'success', icon: 'crosshairs-gps', description: 'GPS' },
   poor: { tone: 'warning', icon: 'crosshairs-question', description: 'Poor GPS' },
-  none: { tone: 'warning', icon: 'crosshairs-off', description: 'No GPS' },
+  none: { tone: 'warning', description: 'No GPS' },
   unknown: { tone: 'info', icon: 'crosshairs', description: 'GPS' },
 } as const;
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
 import { RADII } from '../../../theme/layout';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { formatBearing, formatDistance } from '../services/formatNavigation';
@@ -43,6 +44,7 @@ export function BearingCard({
   values: NavigationValues | null;
   units: DistanceUnit;
 }): ReactElement {
+  const isCompactHeight = useIsCompactHeight();
   const nearest = values?.nearestAirfields[0];
   const isMuted = !values?.isAccurate;
   return (
@@ -57,7 +59,7 @@ export function BearingCard({
       </AppText>
       <View style={styles.row}>
         <Reading value={formatBearing(nearest?.magneticBearingDeg)} caption="magnetic" isMuted={isMuted} />
-        <View style={styles.dial}>
+        <View style={[styles.dial, isCompactHeight && styles.compactDial]}>
           <BearingDial
             bearingDeg={nearest?.magneticBearingDeg ?? null}
             trackDeg={values?.magneticTrackDeg ?? null}
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
   card: { gap: 4, borderRadius: RADII.hero },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around', gap: 6, marginTop: 6 },
   dial: { flex: 1, maxWidth: 176, aspectRatio: 1 },
+  compactDial: { maxWidth: 136 },
   reading: { minWidth: 68, alignItems: 'center' },
 });

@@ -3,7 +3,6 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
@@ -69,13 +68,8 @@ export function NavPanelScreen(): ReactElement {
               <ListRow
                 key={airfield.id}
                 title={getAirfieldLabel(airfield)}
-                trailing={
-                  <AppText
-                    variant="figureSmall"
-                    color={isMuted ? 'mutedText' : 'text'}
-                    align="right"
-                  >{`${formatBearing(magneticBearingDeg)}\n${formatDistance(distanceNm, units)} ${units}`}</AppText>
-                }
+                value={`${formatBearing(magneticBearingDeg)} · ${formatDistance(distanceNm, units)}\u00a0${units}`}
+                isValueStrong={!isMuted}
               />
             ))}
           </RowGroup>

@@ -7,6 +7,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppButton } from '../../../../components/AppButton';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
+import { ButtonRow } from '../../../../components/ButtonRow';
 import { RowGroup } from '../../../../components/rows/RowGroup';
 import { SwitchRow } from '../../../../components/rows/SwitchRow';
 import { Screen } from '../../../../components/screen/Screen';
@@ -14,6 +15,7 @@ import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { useRuntime } from '../../../../runtime/RuntimeContext';
 import { useAircraft } from '../../../../storage/hooks';
 import { CARD_GAP } from '../../../../theme/layout';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
 import { type ImportPlan, useImportPlan } from '../../hooks/useImportPlan';
 import { importChecklists } from '../../services/checklistOperations';
 import { offerUndo } from '../../services/libraryFeedback';
@@ -79,19 +81,19 @@ export function ChecklistImportPreview({
   const footer = (
     <>
       {importAction.errorMessage && <Banner tone="error" message={importAction.errorMessage} />}
-      <AppText variant="caption" color="mutedText" align="center">
+      <AppText variant="caption" color="mutedText" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {describePlan(plan)}
       </AppText>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <AppButton variant="secondary" label="Cancel" onPress={onCancel} />
         <AppButton
-          label={`Import ${countText}`}
+          label={`Import ${selectedChecklists.length}`}
+          accessibleName={`Import ${countText}`}
           disabled={!plan.isReady || selectedChecklists.length === 0}
           isBusy={importAction.isRunning}
           onPress={importAction.run}
-          style={styles.importButton}
         />
-      </View>
+      </ButtonRow>
     </>
   );
   return (
@@ -118,6 +120,4 @@ export function ChecklistImportPreview({
 
 const styles = StyleSheet.create({
   stack: { gap: CARD_GAP },
-  buttons: { flexDirection: 'row', gap: 10 },
-  importButton: { flex: 1 },
 });

@@ -14,6 +14,9 @@ import { selectRecords } from '../../../../storage/database';
 import { useAircraft, useDatabaseState } from '../../../../storage/hooks';
 import { DragHandle } from '../SortableList';
 
+/** Above this scale, a ten-letter word does not fit between the two controls at 320 px. */
+const MAX_FONT_SCALE = 1.8;
+
 function describeChecklist(checklist: Checklist, walkaroundEnabled: boolean): string {
   const { title, phase, items } = checklist;
   const isPhaseEvident =
@@ -50,7 +53,9 @@ export const ChecklistRow = memo(function ChecklistRow({
         onPress={() => navigation.navigate('ChecklistEditor', { aircraftId, checklistId })}
         style={styles.texts}
       >
-        <AppText variant="bodyStrong">{checklist.title}</AppText>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {checklist.title}
+        </AppText>
         <AppText variant="caption" color="mutedText">
           {describeChecklist(checklist, aircraft.walkaroundEnabled)}
         </AppText>
@@ -67,5 +72,5 @@ export const ChecklistRow = memo(function ChecklistRow({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, paddingHorizontal: 4, paddingVertical: 10, borderRadius: 8 },
+  texts: { flex: 1, paddingVertical: 10, borderRadius: 8 },
 });

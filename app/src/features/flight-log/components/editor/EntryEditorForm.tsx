@@ -27,6 +27,8 @@ import { TimesSection } from './TimesSection';
 import { TotalsSection } from './TotalsSection';
 
 const MAX_REMARKS_LENGTH = 4000;
+/** Two airfield codes fit the header; two place names do not. */
+const MAX_TITLE_LENGTH = 17;
 
 export function EntryEditorForm({ original, isNew }: { original: Flight; isNew: boolean }): ReactElement {
   const editor = useEntryEditor(original, isNew);
@@ -35,6 +37,8 @@ export function EntryEditorForm({ original, isNew }: { original: Flight; isNew: 
   const hasTrack = trackPoints.length > 1;
   // No-break spaces make a narrow header wrap between the tail number and the date.
   const dateText = formatDate(getDisplayedDate(flight, editor.context.timeReference)).replace(/ /g, '\u00a0');
+  const routeText = formatRouteEnds(flight);
+  const title = routeText.length > MAX_TITLE_LENGTH ? 'Entry' : routeText;
   const [firstErrorMessage] = Object.values(editor.visibleErrors);
 
   const footer = (
@@ -55,7 +59,7 @@ export function EntryEditorForm({ original, isNew }: { original: Flight; isNew: 
   );
   return (
     <Screen
-      title={isNew ? 'New entry' : formatRouteEnds(flight)}
+      title={isNew ? 'New entry' : title}
       subtitle={[flight.tailNumber, dateText].filter(Boolean).join(' · ')}
       footer={footer}
     >

@@ -59,6 +59,9 @@ export function InputRow({
   const [isFocused, setIsFocused] = useState(false);
   const { minWidth, inputProps } = INPUT_KINDS[kind];
   const text = editor.form[field];
+  const inputWidth = Math.max(minWidth, text.length * CHARACTER_WIDTH) * fontScale;
+  // Without a width, Yoga gives a row with a growing child the whole line.
+  const valueWidth = inputWidth + (trailing ? MIN_TOUCH_SIZE : 0);
   const errorMessage = editor.visibleErrors[field];
   const message = errorMessage ?? warning;
   const handleBlur = (): void => {
@@ -73,7 +76,7 @@ export function InputRow({
           <AppText aria-hidden style={styles.label}>
             {label}
           </AppText>
-          <View style={styles.value}>
+          <View style={[styles.value, { width: valueWidth }]}>
             <TextInput
               {...inputProps}
               ref={(input) => editor.registerInput(field, input)}
@@ -96,7 +99,7 @@ export function InputRow({
               style={[
                 styles.input,
                 text === '' ? TEXT_STYLES.body : TEXT_STYLES.figureSmall,
-                { width: Math.max(minWidth, text.length * CHARACTER_WIDTH) * fontScale },
+
                 isFocused && styles.focusedInput,
                 errorMessage !== undefined && styles.invalidInput,
               ]}
@@ -122,11 +125,11 @@ export function InputRow({
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 4, paddingLeft: GUTTER },
   field: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  label: { maxWidth: '100%' },
-  value: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  label: { maxWidth: '100%', paddingVertical: 4 },
+  value: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   input: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
+    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: 0,
     paddingRight: 10,

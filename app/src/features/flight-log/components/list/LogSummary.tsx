@@ -60,7 +60,7 @@ function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement
   return (
     <Card role="group" aria-label="Last 90 days" style={styles.card}>
       <View style={isLargeText ? styles.column : styles.row}>
-        <View style={styles.texts}>
+        <View style={!isLargeText && styles.texts}>
           <AppText variant="caption" color="mutedText">
             Last 90 days · {usesBlockTime ? 'block' : 'flight'} time
           </AppText>
@@ -80,6 +80,6 @@ function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 14, paddingBottom: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  column: { alignItems: 'flex-start', gap: 8 },
-  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  column: { gap: 8 },
+  texts: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { AppIcon } from '../../../../components/AppIcon';
 import { AppIconButton } from '../../../../components/AppIconButton';
+import { useIsCompactWidth } from '../../../../hooks/useWindowLayout';
 import { MIN_TOUCH_SIZE, RADII } from '../../../../theme/layout';
 import { createThemedStyles, useColors } from '../../../../theme/theme';
 import { TEXT_STYLES } from '../../../../theme/typography';
@@ -18,13 +19,14 @@ export function SearchField({
 }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isCompactWidth = useIsCompactWidth();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <AppIcon name="magnify" color="mutedText" />
       <TextInput
         aria-label="Search by airfield or tail number"
-        placeholder="Airfield or aircraft"
+        placeholder={isCompactWidth ? 'Search' : 'Airfield or aircraft'}
         placeholderTextColor={colors.mutedText}
         autoCapitalize="none"
         autoCorrect={false}
