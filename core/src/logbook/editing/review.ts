@@ -1,4 +1,4 @@
-import type { Flight, ReviewReason } from '../flight';
+import { type Flight, REVIEW_REASONS, type ReviewReason } from '../flight';
 import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
 import { getLocation, getLocationText, ROUTE_ENDS, type RouteEnd } from './locations';
 import { getEventCounts, lacksFinalLanding } from './runwayEvents';
@@ -51,6 +51,14 @@ export function clearResolvedReasons(flight: Flight): Flight {
     ...flight,
     reviewReasons: flight.reviewReasons.filter((reason) => !RESOLUTION_CHECKS[reason](flight)),
   };
+}
+
+/** Returns the reasons that apply to `part` of a divided flight. `timeReasons` concern the times at the division. */
+export function getPartReviewReasons(part: Flight, timeReasons: readonly ReviewReason[]): ReviewReason[] {
+  const possibleReasons = [...part.reviewReasons, ...timeReasons, 'airfield-unobserved', 'unlisted-airfield'];
+  return REVIEW_REASONS.filter(
+    (reason) => possibleReasons.includes(reason) && !RESOLUTION_CHECKS[reason](part),
+  );
 }
 
 /** Removes `reasons` because the pilot accepts the entry as it is. */

@@ -3,18 +3,12 @@ import { getDistanceNm } from '../../geo/position';
 import { METERS_PER_FOOT } from '../../geo/units';
 import { getDateAt } from '../../time/calendarDate';
 import type { TrackPoint } from '../../tracks/trackPoints';
-import {
-  type Flight,
-  type GroundPosition,
-  REVIEW_REASONS,
-  type ReviewReason,
-  type RunwayEvent,
-} from '../flight';
+import { type Flight, type GroundPosition, type ReviewReason, type RunwayEvent } from '../flight';
 import { getBlockMinutes, getStartTime } from '../flightTimes';
 import { carryOverDetails, type LogbookDetails } from '../logbookDetails';
 import { applyNightCalculation } from '../night/nightCalculation';
 import { getViaIdents } from '../viaIdents';
-import { clearResolvedReasons, END_REASONS, START_REASONS } from './review';
+import { END_REASONS, getPartReviewReasons, START_REASONS } from './review';
 import { findParkedInterval } from './parkedInterval';
 import { getEventCounts } from './runwayEvents';
 import { findTimeOrderError } from './timeOrder';
@@ -152,14 +146,8 @@ function completePart(
   timeReasons: readonly ReviewReason[],
 ): FlightWithTrack {
   if (findTimeOrderError(flight)) throw new InputError('This full stop lies outside the times of the entry.');
-  const possibleReasons = [
-    ...flight.reviewReasons,
-    ...timeReasons,
-    'airfield-unobserved',
-    'unlisted-airfield',
-  ];
-  const reviewReasons = REVIEW_REASONS.filter((reason) => possibleReasons.includes(reason));
-  const reviewed = clearResolvedReasons({ ...flight, reviewReasons, viaIdents: getViaIdents(flight.events) });
+  const reviewReasons = getPartReviewReasons(flight, timeReasons);
+  const reviewed = { ...flight, reviewReasons, viaIdents: getViaIdents(flight.events) };
   return { flight: applyNightCalculation(reviewed, trackPoints), trackPoints };
 }
 

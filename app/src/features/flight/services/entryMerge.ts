@@ -1,6 +1,15 @@
 /** Reconciles a leg that has closed again with its log entry, which the pilot may have edited since. */
-import { clearResolvedReasons } from '@chockmark/core/logbook/editing/review';
-import { type DetectedFlight, detectedFlightSchema, type Flight } from '@chockmark/core/logbook/flight';
+import {
+  clearResolvedReasons,
+  getPartReviewReasons,
+  START_REASONS,
+} from '@chockmark/core/logbook/editing/review';
+import {
+  createFlight,
+  type DetectedFlight,
+  detectedFlightSchema,
+  type Flight,
+} from '@chockmark/core/logbook/flight';
 import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 import isDeepEqual from 'fast-deep-equal';
@@ -42,7 +51,7 @@ export function getLegPart(flight: DetectedFlight, split: LoggedLeg['split']): D
   const events = flight.events.slice(earlierFlight.events.length);
   const takeOff = events[0]?.time ?? null;
   const blockOff = blockOffMs === null ? takeOff : new Date(blockOffMs).toISOString();
-  return {
+  const part = {
     ...flight,
     date: blockOff === null ? flight.date : getDateAt(blockOff),
     // The pilot may have added the airfield during the stop.
@@ -58,4 +67,6 @@ export function getLegPart(flight: DetectedFlight, split: LoggedLeg['split']): D
     distanceNm: Math.max(0, flight.distanceNm - earlierFlight.distanceNm),
     events,
   };
+  const uneditedEntry = createFlight({ ...part, id: 'part', tailNumber: '' });
+  return { ...part, reviewReasons: getPartReviewReasons(uneditedEntry, START_REASONS) };
 }

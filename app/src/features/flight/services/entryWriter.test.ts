@@ -9,6 +9,8 @@ import { mergeEntries, splitEntry } from '../../flight-log/services/entryOperati
 
 const taxiAgain = (flight) => flight.taxiToParking();
 const flyAgain = (flight) => flight.taxiToRunway().flyTakeOff().flyCircuit().flyFullStop().taxiToParking();
+const flyTo = (airfield) => (flight) =>
+  flight.taxiToRunway().flyTakeOff().flyTo(airfield).flyFullStop().taxiToParking();
 
 /** Logs one circuit, and returns a function that continues its track. */
 async function logCircuit() {
@@ -97,8 +99,6 @@ it('logs a new leg after a long stop, also if the aircraft has been deleted', as
 
 it('continues the second part of a split entry, with its own route, distance and track', async () => {
   const { harness, entry, continueFlight } = await logCircuit();
-  const flyTo = (airfield) => (flight) =>
-    flight.taxiToRunway().flyTakeOff().flyTo(airfield).flyFullStop().taxiToParking();
   await continueFlight(flyTo(EDMQ));
   await splitEntry(harness.runtime, entry, 1);
   const [first, second] = await harness.readEntries();
@@ -123,4 +123,14 @@ it('ends the run at the entry into which its last leg was merged', async () => {
     { id: entry.id, blockOff: entry.blockOff, landingCount: 3, reviewReasons: [] },
   ]);
   expect(await harness.recorder.endFlight()).toMatchObject({ id: entry.id });
+});
+
+it('asks for the departure of further flying from an unlisted airfield that the pilot has named', async () => {
+  const { harness, continueFlight } = await logCircuit();
+  const [entry] = await continueFlight(flyTo({ lat: 48.62, lon: 11.8, elevationFt: 1550 }));
+  await harness.changeEntry(entry, { arrName: 'South Farm', reviewReasons: [] });
+  expect(await continueFlight(flyTo(EDMA))).toMatchObject([
+    { arrName: 'South Farm', reviewReasons: [] },
+    { depIdent: null, arrIdent: 'EDMA', reviewReasons: ['unlisted-airfield'] },
+  ]);
 });
