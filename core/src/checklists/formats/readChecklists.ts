@@ -15,6 +15,7 @@ import { readPlainText } from './text/readPlainText';
 /** Callers check a picked file's size against this before they load it. */
 export const MAX_CHECKLIST_FILE_BYTES = 2 * BYTES_PER_MEGABYTE;
 const MAX_LINE_COUNT = 20_000;
+const HEADER_SEARCH_LENGTH = 20_000;
 const DEFAULT_TITLE = 'Imported checklist';
 
 const FORMAT_ADVICE = 'Choose a text, CSV or Garmin .ace file.';
@@ -72,7 +73,7 @@ function readText(rawText: string, isCsvFile: boolean): ImportDraft {
     throw new InputError(`There are too many lines to import. The limit is ${MAX_LINE_COUNT}.`);
   }
   if (isCsvFile || !MARKDOWN_TABLE_PATTERN.test(text)) {
-    const table = readCsvTable(text, isChecklistHeader);
+    const table = readCsvTable(text, isChecklistHeader, HEADER_SEARCH_LENGTH);
     if (table) return readChecklistTable(table);
     const delimiter = findHeaderlessDelimiter(lines, isCsvFile);
     if (delimiter !== null) return readHeaderlessTable(text, delimiter);

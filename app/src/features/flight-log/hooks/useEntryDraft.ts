@@ -17,7 +17,7 @@ import { useFlightQuery } from '../../../hooks/useFlightQuery';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import type { DatabaseReader } from '../../../storage/database';
 import { useAircraftList, useSetting } from '../../../storage/hooks';
-import { findLastFlight } from '../services/findLastFlight';
+import { findLastFlight } from '../../../storage/flightRepository';
 
 type FlightEdit = (flight: Flight) => Flight;
 

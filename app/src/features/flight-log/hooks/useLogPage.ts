@@ -7,7 +7,7 @@ import { type LogFilter, type LogMonth, type LogPage, readLogPage } from '../ser
 
 const FIRST_PAGE_ENTRY_COUNT = 30;
 /** A long search shows its matches, and lets the pilot type, at this interval. */
-const MAX_BLOCKING_MS = 40;
+const MAX_BLOCKING_MS = 16;
 
 interface LoadedPage extends LogPage {
   filter: LogFilter;
@@ -36,8 +36,12 @@ export function useLogPage(filter: LogFilter): LogPageState {
     const onProgress = async (months: LogMonth[]): Promise<boolean> => {
       if (!isCurrent || performance.now() < yieldTimeMs) return isCurrent;
       const partialPage = { filter, months: [...months], isComplete: false, isPartial: true };
-      // A list that is read again must not shrink under the scroll position.
-      setPage((shown) => (shown?.filter === filter && !shown.isPartial ? shown : partialPage));
+      // A list that is read again must not shrink under the scroll position, and no new match needs no render.
+      setPage((shown) =>
+        shown?.filter === filter && (!shown.isPartial || shown.months.length === partialPage.months.length)
+          ? shown
+          : partialPage,
+      );
       await new Promise((resolve) => setTimeout(resolve, 0));
       yieldTimeMs = performance.now() + MAX_BLOCKING_MS;
       return isCurrent;
