@@ -1,0 +1,113 @@
+import { writeFile } from 'node:fs/promises';
+
+import { runDocument } from '@chockmark/app/src/features/flight/services/runPersistence';
+import { Database } from '@chockmark/app/src/storage/database';
+import { readFlights } from '@chockmark/app/src/storage/flightRepository';
+import { isLandingEvent } from '@chockmark/core/logbook/logbookDetailsValues';
+import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { startFakeBackend } from '@chockmark/dev/backend/startFakeBackend';
+import type { Page } from '@playwright/test';
+
+import { createManualClock } from '../fakes/manualClock';
+import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
+import { createRecordedEntry } from '../logbook/editedFlights';
+import { createTestAircraft } from '../storage/seedDatabase';
+import { expect, launchApp, pressButton, test } from './support/app';
+import { generateActions, reloadApp } from './support/randomActions';
+import { installTimerControl, settlePage } from './support/randomActionsTimers';
+import { callSimulator } from './support/simulator';
+
+/** For example `RANDOM_ACTIONS_SEED=2,3,4 RANDOM_ACTIONS_COUNT=300 npx playwright test randomActions`. */
+const SEEDS = (process.env.RANDOM_ACTIONS_SEED ?? '1').split(',').map(Number);
+const ACTION_COUNT = Number(process.env.RANDOM_ACTIONS_COUNT ?? 150);
+const SEED_DATA = {
+  aircraft: [createTestAircraft({ lowWing: true }), createTestAircraft({ tailNumber: 'D-EABC' })],
+  flights: ['2026-04-30T23:40:00Z', '2026-05-01T08:00:00Z'].map(
+    (blockOff) => createRecordedEntry(blockOff, ['touch-and-go', 'full-stop', 'take-off']).flight,
+  ),
+};
+const ENTRY_REMOVAL_PATTERN = /^tap (Delete|Merge|Undo)/;
+const RUN_END_PATTERN = /^tap (End flight|Discard|Keep)$/;
+
+function listLandingTimes({ events }) {
+  return events.filter(isLandingEvent).flatMap(({ time }) => time ?? []);
+}
+
+/** Returns what the next launch would read. */
+async function readStoredState(page: Page) {
+  const entries = await page.evaluate(() => Object.entries<string>(localStorage));
+  const database = new Database(createMemoryKeyValueStore(entries), createManualClock());
+  const [run] = await database.readRecords(runDocument);
+  const flights = await readFlights(database);
+  return { run, flights, totals: sumTotals(Object.values(database.store.getState().subtotals)) };
+}
+
+/** Returns a function that checks the stored state against the one before `action`. */
+function createStateChecker(page: Page) {
+  const unloggedLandingTimes = new Set<string>();
+  let previous = { run: undefined, flights: [] };
+  return async (action: string, mayEndRun = RUN_END_PATTERN.test(action)) => {
+    await settlePage(page);
+    expect(await page.getByText(/Something went wrong|That did not work/).count(), 'error messages').toBe(0);
+    const { run, flights, totals } = await readStoredState(page);
+    const ids = flights.map(({ id }) => id);
+    expect(ids).toEqual([...new Set(ids)]);
+    expect(totals).toEqual(sumTotals(flights.map(getEntryTotals)));
+    if (!ENTRY_REMOVAL_PATTERN.test(action))
+      expect(
+        previous.flights.filter(({ id }) => !ids.includes(id)),
+        'lost entries',
+      ).toEqual([]);
+    if (previous.run && !mayEndRun) expect(run?.id, 'running flight').toBe(previous.run.id);
+
+    const knownTimes = previous.run ? listLandingTimes(previous.run.detector.leg) : [];
+    for (const time of run ? listLandingTimes(run.detector.leg) : []) {
+      if (!knownTimes.includes(time)) unloggedLandingTimes.add(time);
+    }
+    for (const time of flights.flatMap(listLandingTimes)) unloggedLandingTimes.delete(time);
+    if (!run) expect([...unloggedLandingTimes], 'lost landings').toEqual([]);
+    previous = { run, flights };
+    return run;
+  };
+}
+
+async function runRandomActions(page: Page, seed: number) {
+  const backend = await startFakeBackend(0);
+  const checkState = createStateChecker(page);
+  const actionLog: string[] = [];
+  // A listener keeps Chromium's file dialog closed.
+  page.on('filechooser', () => undefined);
+  try {
+    await installTimerControl(page);
+    await launchApp(page, SEED_DATA);
+    await callSimulator(page, 'setBackendUrl', backend.url);
+    await callSimulator(page, 'loadScenario', 'circuits');
+    await pressButton(page, 'Start flight');
+    await settlePage(page);
+    await callSimulator(page, 'advance', 8 * MS_PER_MINUTE);
+    expect(listLandingTimes((await checkState('start')).detector.leg)).toHaveLength(1);
+
+    for (const [runAction, choice] of generateActions(seed, ACTION_COUNT)) {
+      actionLog.push(await runAction(page, choice));
+      await checkState(actionLog.at(-1));
+    }
+
+    // A run that is still open expires, which logs its landings.
+    await callSimulator(page, 'skipTime', MS_PER_DAY);
+    await reloadApp(page, 0);
+    await expect.poll(() => checkState('expire', true)).toBeUndefined();
+  } finally {
+    const path = test.info().outputPath('actions.txt');
+    await writeFile(path, actionLog.join('\n'));
+    await test.info().attach('actions', { path });
+    await backend.stop();
+  }
+}
+
+for (const seed of SEEDS) {
+  test(`random actions cause no error and lose no flight (seed ${seed})`, async ({ page }) => {
+    test.slow();
+    await runRandomActions(page, seed);
+  });
+}
