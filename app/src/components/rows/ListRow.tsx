@@ -49,7 +49,7 @@ export function ListRow({
             <AppText
               variant={isValueStrong ? 'bodyStrong' : 'detail'}
               color={isValueStrong ? 'text' : 'mutedText'}
-              style={styles.wrappingText}
+              style={[styles.wrappingText, isValueStrong && styles.strongValue]}
             >
               {value}
             </AppText>
@@ -93,4 +93,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   wrappingText: { flexShrink: 1 },
+  strongValue: { flexGrow: 1, textAlign: 'right' },
 });

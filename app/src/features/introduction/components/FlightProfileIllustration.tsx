@@ -44,6 +44,7 @@ export function FlightProfileIllustration({ icon }: { icon: IconName }): ReactEl
 const styles = StyleSheet.create({
   illustration: {
     flexGrow: 1,
+    maxHeight: 480,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 12,
