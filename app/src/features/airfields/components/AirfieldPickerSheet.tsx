@@ -2,7 +2,7 @@ import type { Airfield } from '@chockmark/core/airfields/airfield';
 import { MAX_AIRFIELD_NAME_LENGTH } from '@chockmark/core/airfields/userAirfield';
 import type { GroundPosition } from '@chockmark/core/logbook/flight';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -43,9 +43,8 @@ export function AirfieldPickerSheet({
   onClose,
 }: AirfieldPickerSheetProps): ReactElement {
   const index = useAirfieldIndex();
-  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
   const [isAddingAirfield, setIsAddingAirfield] = useState(false);
-  const query = useDeferredValue(text.trim());
   const results = useMemo(() => {
     if (query) return index?.search(query, MAX_RESULT_COUNT);
     return position && index?.findNearest(position, NEARBY_COUNT).map(({ airfield }) => airfield);
@@ -61,15 +60,7 @@ export function AirfieldPickerSheet({
   return (
     <>
       <ModalPanel presentation="sheet" title={title} hasOwnList onClose={onClose}>
-        <TextField
-          label="Code, name or town"
-          autoFocus
-          autoCorrect={false}
-          maxLength={MAX_AIRFIELD_NAME_LENGTH}
-          value={text}
-          onChangeText={setText}
-          hint={query && results?.length === 0 ? 'No airfield matches.' : undefined}
-        />
+        <QueryField hasNoMatch={query !== '' && results?.length === 0} onChangeQuery={setQuery} />
         <View style={styles.list}>
           <FlashList
             data={results}
@@ -113,6 +104,31 @@ export function AirfieldPickerSheet({
         />
       )}
     </>
+  );
+}
+
+interface QueryFieldProps {
+  hasNoMatch: boolean;
+  onChangeQuery: (query: string) => void;
+}
+
+/** Owns the text, so that a keystroke renders only the field. The results follow in a transition. */
+function QueryField({ hasNoMatch, onChangeQuery }: QueryFieldProps): ReactElement {
+  const [text, setText] = useState('');
+  const changeText = (nextText: string): void => {
+    setText(nextText);
+    startTransition(() => onChangeQuery(nextText.trim()));
+  };
+  return (
+    <TextField
+      label="Code, name or town"
+      autoFocus
+      autoCorrect={false}
+      maxLength={MAX_AIRFIELD_NAME_LENGTH}
+      value={text}
+      onChangeText={changeText}
+      hint={hasNoMatch ? 'No airfield matches.' : undefined}
+    />
   );
 }
 

@@ -1,6 +1,5 @@
 import { SPEED_UNIT_LABELS } from '@chockmark/core/geo/units';
 import type { GpsFix } from '@chockmark/core/geo/fix';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/Banner';
@@ -13,6 +12,7 @@ import { MISSING_VALUE } from '../../../constants/text';
 import { useSetting } from '../../../storage/hooks';
 import { getAirfieldLabel } from '../../airfields/services/airfieldLabel';
 import { useDistanceFlownNm } from '../../flight/hooks/useActiveFlight';
+import { useIsScreenVisible } from '../../flight/hooks/useIsScreenVisible';
 import { BearingCard } from '../components/BearingCard';
 import { LocationAccessBanner } from '../components/LocationAccessBanner';
 import { MovingMapButton } from '../components/MovingMapButton';
@@ -30,9 +30,9 @@ function formatAccuracy({ hAccM, vAccM }: GpsFix): string {
 /** Serves both the Nav tab and the stack route that the flight view opens. */
 export function NavPanelScreen(): ReactElement {
   const units = useSetting('units');
-  const isFocused = useIsFocused();
-  const values = useNavigationValues(LISTED_AIRFIELD_COUNT, isFocused);
-  const distanceFlownNm = useDistanceFlownNm(isFocused);
+  const isVisible = useIsScreenVisible();
+  const values = useNavigationValues(LISTED_AIRFIELD_COUNT, isVisible);
+  const distanceFlownNm = useDistanceFlownNm(isVisible);
   const isMuted = !values?.isAccurate;
   const nextAirfields = values?.nearestAirfields.slice(1) ?? [];
   return (
