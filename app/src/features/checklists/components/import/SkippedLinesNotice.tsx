@@ -1,12 +1,13 @@
 import type { SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Banner } from '../../../../components/Banner';
 import { ModalPanel } from '../../../../components/modals/ModalPanel';
 import { ListRow } from '../../../../components/rows/ListRow';
+import { GUTTER } from '../../../../theme/layout';
 
 /** A skipped line can be as long as the whole file. */
 const MAX_EXCERPT_LENGTH = 200;
@@ -31,9 +32,17 @@ export function SkippedLinesNotice({ lines }: { lines: readonly SkippedLine[] })
           onClose={closeSheet}
           actions={[{ label: 'Done', onPress: closeSheet }]}
         >
-          <FlatList tabIndex={0} data={lines} renderItem={renderLine} ItemSeparatorComponent={Divider} />
+          <FlatList
+            tabIndex={0}
+            data={lines}
+            renderItem={renderLine}
+            ItemSeparatorComponent={Divider}
+            style={styles.list}
+          />
         </ModalPanel>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ list: { marginHorizontal: -GUTTER } });
