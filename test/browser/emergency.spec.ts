@@ -1,5 +1,14 @@
 import { createTestAircraft } from '../storage/seedDatabase';
-import { expect, getField, launchApp, openTab, pressButton, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getField,
+  getHeading,
+  launchApp,
+  openTab,
+  pressButton,
+  test,
+} from './support/app';
 
 test('opens over a dialog with a generic checklist, and keeps the typed text', async ({ page }) => {
   await launchApp(page);
@@ -32,4 +41,15 @@ test("starts with the last used aircraft, and falls back to another one's catego
   await pressButton(page, 'Change aircraft');
   await page.getByRole('radio', { name: 'D-GTWN' }).click();
   await expect(page.getByText(/^Generic: Multi-engine/)).toBeVisible();
+});
+
+test('a double tap that opens a checklist checks none of its items', async ({ page }) => {
+  await page.clock.install();
+  await launchApp(page, { aircraft: [createTestAircraft(), createTestAircraft({ tailNumber: 'D-EFGH' })] });
+  // With timers paused, the second tap is immediate on a machine of any speed.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await getButton(page, 'Emergency').dblclick();
+  await getButton(page, 'Engine fire').dblclick();
+  await expect(getHeading(page, 'Engine fire')).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
 });

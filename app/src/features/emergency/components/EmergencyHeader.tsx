@@ -19,15 +19,9 @@ interface EmergencyHeaderProps {
   title: string;
   subtitle: string;
   onBack: () => void;
-  onChangeAircraft?: () => void;
 }
 
-export function EmergencyHeader({
-  title,
-  subtitle,
-  onBack,
-  onChangeAircraft,
-}: EmergencyHeaderProps): ReactElement {
+export function EmergencyHeader({ title, subtitle, onBack }: EmergencyHeaderProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isCompactWidth = useIsCompactWidth();
@@ -62,14 +56,6 @@ export function EmergencyHeader({
             {subtitle}
           </AppText>
         </View>
-        {onChangeAircraft && (
-          <AppIconButton
-            icon="swap-horizontal"
-            accessibleName="Change aircraft"
-            color="onPrimary"
-            onPress={onChangeAircraft}
-          />
-        )}
       </ContentColumn>
     </LinearGradient>
   );

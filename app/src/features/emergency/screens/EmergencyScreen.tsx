@@ -54,11 +54,6 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
         title={page.type === 'checklist' ? page.checklist.title : 'Emergency'}
         subtitle={aircraft ? getAircraftLabel(aircraft) : 'No aircraft selected'}
         onBack={goBack}
-        onChangeAircraft={
-          page.type === 'picker' && aircraftList.length > 1
-            ? () => setPage({ type: 'aircraft-choice' })
-            : undefined
-        }
       />
       <View style={[styles.body, hasSideColumn && styles.columns]}>
         <ScrollView key={page.type} tabIndex={0} style={styles.body}>
@@ -75,6 +70,15 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
               <ScenarioGrid
                 checklists={checklists}
                 onSelect={(checklist) => setPage({ type: 'checklist', checklist })}
+              />
+            )}
+            {page.type === 'picker' && aircraftList.length > 1 && (
+              <AppButton
+                variant="secondary"
+                icon="swap-horizontal"
+                label="Change aircraft"
+                onPress={() => setPage({ type: 'aircraft-choice' })}
+                style={styles.pageButton}
               />
             )}
             {page.type === 'checklist' && <EmergencyChecklist items={page.checklist.items} />}
@@ -101,7 +105,7 @@ export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: stri
               icon="view-grid-outline"
               label="All emergencies"
               onPress={() => setPage(PICKER_PAGE)}
-              style={styles.pickerButton}
+              style={styles.pageButton}
             />
           </ContentColumn>
         )}
@@ -117,5 +121,5 @@ const useStyles = createThemedStyles((colors) => ({
   mainColumn: { paddingRight: CARD_GAP },
   sideColumn: { justifyContent: 'space-between', paddingLeft: 0, paddingTop: GUTTER },
   content: { gap: CARD_GAP, paddingVertical: GUTTER },
-  pickerButton: { minHeight: COCKPIT_TOUCH_SIZE, marginVertical: 8 },
+  pageButton: { minHeight: COCKPIT_TOUCH_SIZE, marginVertical: 8 },
 }));
