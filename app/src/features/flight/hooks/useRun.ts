@@ -6,6 +6,7 @@ import { useClockValue } from '../../../hooks/useClockValue';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { formatTimer, type TimerBounds } from '../services/flightTimers';
 import type { RunState } from '../store/runState';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Returns `selectValue` of the run, or null without one. Results are compared shallowly. */
 export function useRunValue<Value>(selectValue: (run: RunState) => Value): Value | null {
@@ -15,8 +16,9 @@ export function useRunValue<Value>(selectValue: (run: RunState) => Value): Value
   );
 }
 
-/** Returns the elapsed time as `1:04`, or null without a run. It re-renders once per minute. */
+/** Returns the elapsed time as `1:04`, or null without a run and on a hidden screen. It re-renders once per minute. */
 export function useTimerText(getBounds: (detector: DetectorState) => TimerBounds): string | null {
-  const bounds = useRunValue(({ detector }) => getBounds(detector));
+  const isVisible = useIsScreenVisible();
+  const bounds = useRunValue(({ detector }) => (isVisible ? getBounds(detector) : null));
   return useClockValue((nowMs) => bounds && formatTimer(bounds, nowMs));
 }
