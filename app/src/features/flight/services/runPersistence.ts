@@ -13,7 +13,8 @@ import { writeLegEntry } from './entryWriter';
 import { relocateLoggedLeg } from './relocateLoggedLeg';
 import type { TrackRecorder } from './trackRecorder';
 
-export const CHECKPOINT_INTERVAL_MS = 10_000;
+/** A force-quit loses the fixes of at most this interval, a dropout that detection tolerates. */
+export const CHECKPOINT_INTERVAL_MS = 15_000;
 
 /** Holds one record during a run, and none otherwise. */
 export const runDocument: DocumentDefinition<RunState> = { name: DOCUMENT_NAMES.run, schema: runStateSchema };
@@ -108,7 +109,7 @@ export class RunPersistence {
   }
 
   private async writeRunAndEntries(transaction: Transaction, run: RunState): Promise<void> {
-    await this.track.flushPoints(run.id);
+    await this.track.flushPointsIfDue(run.id);
     if (run.unloggedLegs.length === 0) return transaction.writeRecords(runDocument, [run]);
     const loggedLeg = await this.writeEntries(transaction, run);
     await transaction.writeRecords(runDocument, [{ ...run, loggedLeg, unloggedLegs: [] }]);

@@ -8,6 +8,8 @@ import { logServiceFailure } from '../../../services/logServiceFailure';
 /** Separate from the entries' tracks, because a recording is untrimmed and must not be backed up or exported. */
 const RECORDING_DIRECTORY = 'recordings';
 const POINT_INTERVAL_MS = 5000;
+/** Every third checkpoint appends, which keeps both kinds of write together below one per 10 s. */
+const MIN_APPEND_POINT_COUNT = 8;
 
 /** Returns the `points` within the block times of `flight`, or else within its other known times. */
 export function trimTrack(points: readonly TrackPoint[], flight: DetectedFlight): TrackPoint[] {
@@ -44,9 +46,9 @@ export class TrackRecorder {
   }
 
   /** After a failure, the points stay in memory for the next call. Calls must not overlap. */
-  async flushPoints(runId: string): Promise<void> {
+  async flushPointsIfDue(runId: string): Promise<void> {
     const points = this.unwrittenPoints.slice();
-    if (points.length === 0) return;
+    if (points.length < MIN_APPEND_POINT_COUNT) return;
     try {
       await this.fileStore.appendFile(getRecordingPath(runId), encodeTrackPoints(points));
       this.unwrittenPoints.splice(0, points.length);
