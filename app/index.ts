@@ -1,9 +1,12 @@
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import { defineTask } from 'expo-task-manager';
 
 import { createApp } from './src/createApp';
 import { createDeviceServices } from './src/services/deviceServices';
 import { LOCATION_TASK_NAME, type LocationTaskData } from './src/services/location/expoLocationSource';
+
+void SplashScreen.preventAutoHideAsync();
 
 const services = createDeviceServices(process.env.EXPO_PUBLIC_API_URL);
 

@@ -7,15 +7,13 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { scheduleFileSweep } from '../storage/fileSweep';
 import { FONT_ASSETS } from '../theme/typography';
 
-void SplashScreen.preventAutoHideAsync();
-
 interface Startup {
   isFinished: boolean;
   failure: { error: unknown } | null;
   retryStartup: () => void;
 }
 
-/** Holds the splash screen until fonts and stored data are ready. A font failure leaves the system font. */
+/** Hides the splash screen once fonts and stored data are ready. A font failure leaves the system font. */
 export function useStartup(): Startup {
   const { database, services, waitUntilReady } = useRuntime();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
