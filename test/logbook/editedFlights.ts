@@ -87,7 +87,7 @@ export const intermediateTypesArbitrary = fc
   .map((groups) => groups.flat());
 
 /** Any millisecond of 2026. */
-export const timeMsArbitrary = fc.integer({ min: Date.UTC(2026, 0, 1), max: Date.UTC(2027, 0, 1) });
+const timeMsArbitrary = fc.integer({ min: Date.UTC(2026, 0, 1), max: Date.UTC(2027, 0, 1) });
 
 export const recordedEntryArbitrary = fc
   .tuple(fc.noBias(timeMsArbitrary), intermediateTypesArbitrary)

@@ -14,7 +14,7 @@ export interface ReceiverOptions {
 const ALTITUDE_DRIFT_TIME_CONSTANT_S = 60;
 
 /** Returns a seeded generator (linear congruential) of uniform noise with mean 0 and standard deviation 1. */
-export function createNoiseGenerator(seed: number): () => number {
+function createNoiseGenerator(seed: number): () => number {
   let state = seed >>> 0;
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;

@@ -4,7 +4,6 @@ import path from 'node:path';
 
 import { outboxDocument, readMailContent } from '@chockmark/app/src/features/mail/store/outboxRepository';
 import { createRuntime } from '@chockmark/app/src/runtime/runtime';
-import { getMonthlyTotals } from '@chockmark/app/src/storage/flightRepository';
 import { createSnapshot } from '@chockmark/app/src/storage/snapshot';
 import { readTrack } from '@chockmark/app/src/storage/trackRepository';
 
@@ -28,10 +27,10 @@ async function expectVersion1Data(disk) {
     VERSION_1_RECORDS,
   );
   expect([...data.unreadableLinesByDocument]).toEqual([['flights/2026-03', ['{"id":"truncated","da']]]);
-  expect(getMonthlyTotals(database.store.getState().subtotals)).toMatchObject([
-    { month: '2026-10', entryCount: 1, flightMinutes: 78, blockMinutes: 100, landingCount: 2 },
-    { month: '2026-03', entryCount: 1, missingFlightTimeCount: 1, missingBlockTimeCount: 1 },
-  ]);
+  expect(database.store.getState().subtotals).toMatchObject({
+    'flights/2026-10': { entryCount: 1, flightMinutes: 78, blockMinutes: 100, landingCount: 2 },
+    'flights/2026-03': { entryCount: 1, missingFlightTimeCount: 1, missingBlockTimeCount: 1 },
+  });
   expect(Buffer.from(await services.fileStore.readFile('photos/photo-1.jpg')).toString()).toBe('JPEG');
   expect(await readTrack(services, 'tracks/track-1.track')).toEqual([
     { timestamp: 1792253400000, lat: 48.3538, lon: 11.7861, altitudeM: 453 },

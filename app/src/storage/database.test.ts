@@ -1,3 +1,4 @@
+import { sumTotals } from '@chockmark/core/logbook/totals';
 import { createManualClock } from '@chockmark/test/fakes/manualClock';
 import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueStore';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
@@ -6,13 +7,7 @@ import fc from 'fast-check';
 import { MANIFEST_KEY } from '../constants/storageKeys';
 import { Database, WRITE_RETRY_INTERVAL_MS } from './database';
 import { MAX_CHUNK_LENGTH } from './documentStore';
-import {
-  changeFlights,
-  findFlight,
-  getFlightsDocument,
-  getMonthlyTotals,
-  readFlights,
-} from './flightRepository';
+import { changeFlights, findFlight, getFlightsDocument, readFlights } from './flightRepository';
 import { openDatabase } from './openDatabase';
 import { selectSettings, updateSettings } from './settingsRepository';
 
@@ -61,9 +56,9 @@ it('keeps flights and monthly subtotals consistent through any sequence of edits
       const relaunched = (await relaunchDatabase()).database;
       const flights = await readFlights(relaunched);
       expect(new Set(flights)).toEqual(new Set([...expectedFlights.values()].flat()));
-      const monthlyTotals = getMonthlyTotals(relaunched.store.getState().subtotals);
-      expect(monthlyTotals).toEqual(getMonthlyTotals(database.store.getState().subtotals));
-      expect(monthlyTotals.reduce((sum, { landingCount }) => sum + landingCount, 0)).toBe(flights.length);
+      const { subtotals } = relaunched.store.getState();
+      expect(subtotals).toEqual(database.store.getState().subtotals);
+      expect(sumTotals(Object.values(subtotals)).landingCount).toBe(flights.length);
     }),
   );
 });
@@ -92,7 +87,10 @@ it('reads no month at launch', async () => {
   await addFlights([januaryFlight, marchFlight]);
   const { contents, subtotals } = (await relaunchDatabase()).database.store.getState();
   expect(Object.keys(contents).sort()).toEqual(['aircraft', 'airfields', 'settings']);
-  expect(getMonthlyTotals(subtotals).map(({ flightMinutes }) => flightMinutes)).toEqual([70, 50]);
+  expect(subtotals).toMatchObject({
+    'flights/2026-01': { flightMinutes: 50 },
+    'flights/2026-03': { flightMinutes: 70 },
+  });
 });
 
 it('changes a single small document with one write', async () => {
@@ -225,7 +223,7 @@ describe('corruption', () => {
     await addFlights([januaryFlight, marchFlight]);
     keyValueStore.entries.set(MANIFEST_KEY, '{"formatVer');
     const { database } = await relaunchDatabase();
-    expect(getMonthlyTotals(database.store.getState().subtotals)).toHaveLength(2);
+    expect(Object.values(database.store.getState().subtotals)).toHaveLength(2);
     expect(await readFlights(database)).toEqual([marchFlight, januaryFlight]);
   });
 
@@ -237,7 +235,7 @@ describe('corruption', () => {
     keyValueStore.entries.set(MANIFEST_KEY, staleManifest);
     const { database } = await (await relaunchDatabase()).relaunchDatabase();
     expect(await readFlights(database)).toEqual([januaryFlight, secondJanuaryFlight]);
-    expect(getMonthlyTotals(database.store.getState().subtotals)).toMatchObject([{ entryCount: 2 }]);
+    expect(Object.values(database.store.getState().subtotals)).toMatchObject([{ entryCount: 2 }]);
   });
 
   it('refuses the data of a newer format version', async () => {

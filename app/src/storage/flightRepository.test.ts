@@ -5,7 +5,6 @@ import {
   changeFlights,
   findLastFlight,
   getFlightsDocument,
-  getMonthlyTotals,
   readFlights,
   readRecentFlights,
 } from './flightRepository';
@@ -31,7 +30,7 @@ it('removes an unreadable flight from the totals once its month is read', async 
   const { database } = await launchPhone(
     editStoredDocument(disk, getFlightsDocument('2026-10').name, (text) => `x${text}`),
   );
-  const getEntryCount = () => getMonthlyTotals(database.store.getState().subtotals)[0].entryCount;
+  const getEntryCount = () => Object.values(database.store.getState().subtotals)[0].entryCount;
   expect(await readFlights(database)).toHaveLength(2);
   expect(getEntryCount()).toBe(2);
   await database.runTransaction((transaction) => changeFlights(transaction, { added: [firstFlight] }));

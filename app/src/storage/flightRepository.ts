@@ -2,12 +2,12 @@ import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
 import { compactFlight } from '@chockmark/core/logbook/compactFlight';
 import { type Flight, flightSchema } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
-import { getEntryTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { getMonth } from '@chockmark/core/time/calendarDate';
 
 import { FLIGHTS_DOCUMENT_PREFIX } from '../constants/storageKeys';
 import type { ReportProgress } from '../utils/progress';
-import type { DatabaseReader, DatabaseState, Transaction } from './database';
+import type { DatabaseReader, Transaction } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { updateRecords } from './records';
 
@@ -25,11 +25,6 @@ export const ALL_DATES: DateRange = { firstDate: null, lastDate: null };
 /** The recent flights end with the month that reaches either limit. */
 const RECENT_FLIGHT_COUNT = 100;
 const MAX_RECENT_MONTH_COUNT = 12;
-
-export interface MonthTotals extends Totals {
-  /** `YYYY-MM` */
-  month: string;
-}
 
 /** The flights dated in `month` (`YYYY-MM`), newest first. */
 export function getFlightsDocument(month: string): DocumentDefinition<Flight> {
@@ -49,14 +44,6 @@ export function listMonths(reader: DatabaseReader): string[] {
     .map((name) => name.slice(FLIGHTS_DOCUMENT_PREFIX.length))
     .sort()
     .reverse();
-}
-
-/** Returns the totals of each month that has entries, newest first. */
-export function getMonthlyTotals(subtotals: DatabaseState['subtotals']): MonthTotals[] {
-  return Object.entries(subtotals)
-    .filter(([, totals]) => totals.entryCount > 0)
-    .map(([name, totals]) => ({ ...totals, month: name.slice(FLIGHTS_DOCUMENT_PREFIX.length) }))
-    .sort((first, second) => (first.month < second.month ? 1 : -1));
 }
 
 /** Returns the flights whose stored `date` is in `range`, newest first. Reads only the months in `range`. */

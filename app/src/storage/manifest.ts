@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { DOCUMENT_KEY_PREFIX } from '../constants/storageKeys';
 import { parseRecord } from './recordCodec';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const manifestEntrySchema = z.object({
   revision: z.int(),

@@ -26,7 +26,7 @@ export function parseRecord<Item>(text: string, schema: z.ZodType<Item>): Item |
 }
 
 /** Throws if `record` fails the document's schema, because it could not be read back. */
-export function serializeRecord<Item>(document: DocumentDefinition<Item>, record: Item): string {
+function serializeRecord<Item>(document: DocumentDefinition<Item>, record: Item): string {
   const validRecord = document.schema.parse(record);
   return JSON.stringify(document.compactRecord?.(validRecord) ?? validRecord);
 }

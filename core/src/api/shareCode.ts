@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** Digits and capital letters without the look-alikes 0, O, 1, I and L. */
 export const SHARE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const SHARE_CODE_LENGTH = 8;
-export const SHARE_LINK_PREFIX = 'chockmark://import/';
+const SHARE_LINK_PREFIX = 'chockmark://import/';
 
 const SHARE_CODE_PATTERN = new RegExp(`^[${SHARE_CODE_ALPHABET}]{${SHARE_CODE_LENGTH}}$`);
 /** Whitespace, hyphens and dashes, and the zero-width characters that messengers add to copied text. */
@@ -12,7 +12,7 @@ const SEPARATOR_PATTERN = /[\s\-\u200b-\u2015\u2212]/g;
 export const shareCodeSchema = z.string().regex(SHARE_CODE_PATTERN);
 
 /** Converts a typed or pasted code to upper case without separators. It does not validate, so it suits partial input. */
-export function normalizeShareCode(text: string): string {
+function normalizeShareCode(text: string): string {
   return text.replace(SEPARATOR_PATTERN, '').toUpperCase();
 }
 

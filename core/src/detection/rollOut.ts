@@ -78,7 +78,7 @@ function findTouchdownMs({ state: { samples }, settings }: Transition, ground: S
 }
 
 /** Describes the landing that would have led to `sample`, the newest element of the history. */
-export function measureRollOut(transition: Transition, sample: Sample): RollOut {
+function measureRollOut(transition: Transition, sample: Sample): RollOut {
   const { samples, leg } = transition.state;
   const altitudesFt = getAltitudesFt(
     getRecentSamples(samples, transition.settings.landingDurationS * MS_PER_SECOND),

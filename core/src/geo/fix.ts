@@ -13,7 +13,7 @@ export interface GpsFix extends Position {
 }
 
 /** A larger horizontal error pauses detection and greys the navigation values. */
-export const MAX_HORIZONTAL_ERROR_M = 50;
+const MAX_HORIZONTAL_ERROR_M = 50;
 
 export function isFixAccurate(fix: GpsFix): boolean {
   return fix.hAccM === null || (fix.hAccM >= 0 && fix.hAccM <= MAX_HORIZONTAL_ERROR_M);

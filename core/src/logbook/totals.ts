@@ -15,7 +15,7 @@ export const totalsSchema = z.object({
 });
 export type Totals = z.infer<typeof totalsSchema>;
 
-export const EMPTY_TOTALS: Totals = {
+const EMPTY_TOTALS: Totals = {
   entryCount: 0,
   flightMinutes: 0,
   blockMinutes: 0,

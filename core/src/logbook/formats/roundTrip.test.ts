@@ -1,3 +1,4 @@
+import { exportCsv } from '@chockmark/test/logbook/exportCsv';
 import { planCsvImport } from '@chockmark/test/logbook/importCsv';
 import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
@@ -16,7 +17,6 @@ import {
 import { applyNightCalculation } from '../night/nightCalculation';
 import { LOGBOOK_FORMATS } from './logbookFormat';
 import { sortOldestFirst } from './sortFlights';
-import { writeLogbook } from './writeLogbook';
 
 const optionalMinutes = fc.option(fc.nat(1440), { freq: 2 });
 const locations = fc.constantFrom(
@@ -124,7 +124,7 @@ describe.each(LOGBOOK_FORMATS)('export then import as %s', (format) => {
   it('preserves dates, airfields, times, durations and landings', () => {
     fc.assert(
       fc.property(logs, fc.constantFrom(...DURATION_FORMATS), (flights, durationFormat) => {
-        const plan = planCsvImport(writeLogbook(flights, format, durationFormat));
+        const plan = planCsvImport(exportCsv(flights, format, durationFormat));
         expect(plan).toMatchObject({ format, skippedRows: [] });
         expect(
           plan.newFlights.map((flight) => getPreservedValues(flightSchema.parse(flight), format)),
@@ -136,7 +136,7 @@ describe.each(LOGBOOK_FORMATS)('export then import as %s', (format) => {
   it('adds nothing to the exported log', () => {
     fc.assert(
       fc.property(logs, (existingFlights) => {
-        const plan = planCsvImport(writeLogbook(existingFlights, format), { existingFlights });
+        const plan = planCsvImport(exportCsv(existingFlights, format), { existingFlights });
         expect(plan.duplicateLineNumbers).toHaveLength(existingFlights.length);
       }),
     );

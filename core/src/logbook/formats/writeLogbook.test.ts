@@ -1,3 +1,4 @@
+import { exportCsv } from '@chockmark/test/logbook/exportCsv';
 import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import Papa from 'papaparse';
@@ -8,10 +9,9 @@ import { applyNightCalculation } from '../night/nightCalculation';
 import { LOGBOOK_FORMATS } from './logbookFormat';
 import { REQUIRED_LOG_COLUMNS } from './logColumns';
 import { writeMailSummary } from './mailSummary';
-import { writeLogbook } from './writeLogbook';
 
 function writeCells(flight, format) {
-  const [header, row] = Papa.parse(writeLogbook([flight], format), {
+  const [header, row] = Papa.parse(exportCsv([flight], format), {
     delimiter: ',',
     skipEmptyLines: true,
   }).data.slice(-2);
@@ -69,7 +69,7 @@ describe('writeLogbook', () => {
   });
 
   it('starts a ForeFlight file with its marker and lists each aircraft once', () => {
-    const firstCells = writeLogbook(createSampleLog(4), 'foreflight')
+    const firstCells = exportCsv(createSampleLog(4), 'foreflight')
       .split('\r\n')
       .map((line) => line.split(',')[0]);
     expect(firstCells.slice(0, 10).join('|')).toBe(
@@ -93,7 +93,7 @@ describe('writeMailSummary', () => {
   it.each(DURATION_FORMATS)('forms a mail request that the server accepts, in the format %s', (format) => {
     const request = {
       to: 'pilot@example.com',
-      csv: writeLogbook(flights, 'chockmark', format),
+      csv: exportCsv(flights, 'chockmark', format),
       summary: writeMailSummary(flights, format),
     };
     expect(mailRequestSchema.safeParse(request).error).toBeUndefined();

@@ -2,7 +2,7 @@ import { type CsvValue, writeCsv } from '../../csv/writeCsv';
 import { BYTE_ORDER_MARK } from '../../text/lines';
 import type { DurationFormat } from '../../time/duration';
 import type { Flight } from '../flight';
-import { type BatchJob, completeJob, processBatches } from './batchJob';
+import { type BatchJob, processBatches } from './batchJob';
 import type { LogbookFormat } from './logbookFormat';
 import { sortOldestFirst } from './sortFlights';
 import { createChockmarkColumns } from './writers/chockmarkWriter';
@@ -23,7 +23,7 @@ function writeChunk(rows: CsvValue[][]): string {
 }
 
 /** Returns `flights` as CSV, oldest first and in UTC. `durationFormat` applies to Chockmark's own format only. */
-export function* writeLogbookInBatches(
+export function* writeLogbook(
   flights: readonly Flight[],
   format: LogbookFormat,
   durationFormat: DurationFormat = 'hoursMinutes',
@@ -37,8 +37,4 @@ export function* writeLogbookInBatches(
   const chunks = [writeChunk([...preambleRows, Object.keys(columns)])];
   yield* processBatches(sortedFlights, (batch) => chunks.push(writeChunk(createRows(columns, batch))));
   return (omitsByteOrderMark ? '' : BYTE_ORDER_MARK) + chunks.join('');
-}
-
-export function writeLogbook(...parameters: Parameters<typeof writeLogbookInBatches>): string {
-  return completeJob(writeLogbookInBatches(...parameters));
 }

@@ -21,7 +21,7 @@ export function isInDateRange(date: string, { firstDate, lastDate }: DateRange):
 }
 
 /** Returns the range of stored dates that contains every flight displayed within `range`. */
-export function getStoredDateRange(range: DateRange, timeReference: TimeReference): DateRange {
+function getStoredDateRange(range: DateRange, timeReference: TimeReference): DateRange {
   if (timeReference === 'utc') return range;
   return {
     firstDate: range.firstDate && addDays(range.firstDate, -1),

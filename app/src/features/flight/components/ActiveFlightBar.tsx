@@ -15,7 +15,7 @@ import { useOpenFlightView } from '../hooks/useStartFlight';
 import { getMainTimerBounds } from '../services/flightTimers';
 import { BAR_TEXT_PROPS } from './cockpitLayout';
 
-export const ACTIVE_FLIGHT_BAR_HEIGHT = 52;
+const ACTIVE_FLIGHT_BAR_HEIGHT = 52;
 
 function RunningFlightBar({ aircraft }: { aircraft: Aircraft }): ReactElement {
   const styles = useStyles();

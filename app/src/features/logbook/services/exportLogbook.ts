@@ -1,7 +1,7 @@
 import { InputError } from '@chockmark/core/errors';
 import type { LogbookFormat } from '@chockmark/core/logbook/formats/logbookFormat';
-import { renderLogbookHtmlInBatches } from '@chockmark/core/logbook/formats/print/logbookHtml';
-import { writeLogbookInBatches } from '@chockmark/core/logbook/formats/writeLogbook';
+import { renderLogbookHtml } from '@chockmark/core/logbook/formats/print/logbookHtml';
+import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
 
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { createTextFile } from '../../../services/files/fileExchange';
@@ -36,7 +36,7 @@ export async function exportLogbook(
     // The totals brought forward need the earlier entries too.
     const allFlights = await readFlights(database, ALL_DATES, scaleProgress(reportProgress, 0.3, 0.5));
     const html = await runBatchJob(
-      renderLogbookHtmlInBatches(flights, { allFlights, startingTotals: settings, durationFormat }),
+      renderLogbookHtml(flights, { allFlights, startingTotals: settings, durationFormat }),
       reportWriteProgress,
     );
     await services.fileExchange.sharePdf({
@@ -45,10 +45,7 @@ export async function exportLogbook(
       orientation: 'landscape',
     });
   } else {
-    const csv = await runBatchJob(
-      writeLogbookInBatches(flights, format, durationFormat),
-      reportWriteProgress,
-    );
+    const csv = await runBatchJob(writeLogbook(flights, format, durationFormat), reportWriteProgress);
     await services.fileExchange.shareFile(
       createTextFile(`${format}-log-${newestFlight.date}.csv`, 'text/csv', csv),
     );

@@ -1,6 +1,6 @@
 import { InputError } from '@chockmark/core/errors';
 import { writeMailSummary } from '@chockmark/core/logbook/formats/mailSummary';
-import { writeLogbookInBatches } from '@chockmark/core/logbook/formats/writeLogbook';
+import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
 
 import { createTextFile, type OutgoingFile } from '../../../services/files/fileExchange';
 import type { Database } from '../../../storage/database';
@@ -33,7 +33,7 @@ export async function createMailDraft(
   const [newestFlight, oldestFlight] = [flights[0], flights.at(-1)];
   if (!newestFlight || !oldestFlight) throw new InputError('There are no flights to send.');
   const csv = await runBatchJob(
-    writeLogbookInBatches(flights, 'chockmark', durationFormat),
+    writeLogbook(flights, 'chockmark', durationFormat),
     scaleProgress(reportProgress, READ_PROGRESS_FRACTION, 1),
   );
   return {

@@ -25,7 +25,7 @@ import {
 } from './outboxMail';
 
 /** Decoding a larger mail blocks the JavaScript thread noticeably, so it waits until the launch is over. */
-export const MAX_LAUNCH_FLIGHT_COUNT = 200;
+const MAX_LAUNCH_FLIGHT_COUNT = 200;
 export const LAUNCH_DELAY_MS = 10 * MS_PER_SECOND;
 
 type OutboxRuntime = Pick<BaseRuntime, 'services' | 'database' | 'waitUntilDatabaseOpen'>;

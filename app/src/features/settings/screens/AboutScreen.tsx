@@ -1,4 +1,5 @@
 import airfieldMetadata from '@chockmark/core/assets/generated/airfieldMetadata.json';
+import { MAGNETIC_MODEL } from '@chockmark/core/geo/declination';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import type { ReactElement } from 'react';
 
@@ -38,8 +39,7 @@ const ROWS_BY_SECTION: Record<string, RowLabelProps[]> = {
     {
       icon: 'compass-outline',
       title: 'Magnetic variation',
-      description:
-        'World Magnetic Model 2025 by NOAA and the British Geological Survey, valid until the end of 2029.',
+      description: `${MAGNETIC_MODEL.name} by NOAA and the British Geological Survey, valid until the end of ${MAGNETIC_MODEL.lastValidYear}.`,
     },
     { icon: 'earth', title: 'Mean sea level', description: 'EGM96 geoid by NASA and NGA.' },
     { icon: 'weather-sunset', title: 'Twilight', description: 'Calculated with SunCalc.' },

@@ -5,12 +5,15 @@ import { formatDuration } from '../../../time/duration';
 import { parseDuration } from '../../../time/parseDuration';
 import { applyNightCalculation } from '../../night/nightCalculation';
 import { addStartingTotals, getEntryTotals, sumTotals } from '../../totals';
+import { completeJob } from '../batchJob';
 import { renderLogbookHtml } from './logbookHtml';
 
 const startingTotals = { baseBlockMinutes: 78_765, baseFlightMinutes: 70_000, baseLandingCount: 2100 };
 
 function renderHtml(flights, allFlights = flights) {
-  return renderLogbookHtml(flights, { allFlights, startingTotals, durationFormat: 'hoursMinutes' });
+  return completeJob(
+    renderLogbookHtml(flights, { allFlights, startingTotals, durationFormat: 'hoursMinutes' }),
+  );
 }
 
 function findElements(html, tagName) {

@@ -4,7 +4,7 @@ import { formatCount } from '../../../text/formatCount';
 import { formatDateRange } from '../../../time/calendarDate';
 import { formatDuration } from '../../../time/duration';
 import type { Flight } from '../../flight';
-import { type BatchJob, completeJob } from '../batchJob';
+import { type BatchJob } from '../batchJob';
 import {
   formatColumnValue,
   getCumulativeTotals,
@@ -86,10 +86,7 @@ function renderNotes(notes: readonly LogbookNote[]): string {
 }
 
 /** Returns `flights` as a printable logbook in EASA column order, with the three total rows on each page. */
-export function* renderLogbookHtmlInBatches(
-  flights: readonly Flight[],
-  options: PrintOptions,
-): BatchJob<string> {
+export function* renderLogbookHtml(flights: readonly Flight[], options: PrintOptions): BatchJob<string> {
   const { pages, notes, omittedCount } = yield* paginateLogbook(flights, options);
   const dateRange = formatDateRange(flights.map((flight) => flight.date));
   const tableHead = renderTableHead();
@@ -104,8 +101,4 @@ export function* renderLogbookHtmlInBatches(
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><title>Pilot logbook</title><style>${PRINT_STYLES}</style></head>
 <body>${sections.join('')}${renderNotes(notes)}</body></html>`;
-}
-
-export function renderLogbookHtml(flights: readonly Flight[], options: PrintOptions): string {
-  return completeJob(renderLogbookHtmlInBatches(flights, options));
 }

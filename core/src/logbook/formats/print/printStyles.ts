@@ -1,7 +1,3 @@
-/** A4 landscape. iOS ignores the `@page` size, so the app passes these to the print service. */
-export const PAGE_WIDTH_POINTS = 842;
-export const PAGE_HEIGHT_POINTS = 595;
-
 export const FONT_SIZE_MM = 2.4;
 export const LINE_HEIGHT_MM = 2.9;
 /** Horizontal padding and border of a cell. */
