@@ -6,9 +6,6 @@ import { shareAsync } from 'expo-sharing';
 import type { FileExchange } from './fileExchange';
 
 const OUTGOING_DIRECTORY_NAME = 'outgoing';
-const A4_SIZE_PT = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
-/** 10 mm. Only iOS reads this option; Android takes its margins from the document's `@page` rule. */
-const IOS_MARGINS_PT = { top: 28, right: 28, bottom: 28, left: 28 };
 
 /**
  * Returns an empty file in the cache. The receiving app may read it after the share sheet has
@@ -56,9 +53,9 @@ export const expoFileExchange: FileExchange = {
     await shareAsync(file.uri, { mimeType: outgoingFile.mimeType });
   },
 
-  async sharePdf({ name, html, orientation, pageSize }) {
-    const pageLayout = pageSize ?? { ...A4_SIZE_PT[orientation], margins: IOS_MARGINS_PT };
-    const { uri } = await printToFileAsync({ html, ...pageLayout });
+  async sharePdf({ name, html, pageSize: { width, height, margin } }) {
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    const { uri } = await printToFileAsync({ html, width, height, margins });
     const file = createOutgoingFile(name);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });

@@ -16,9 +16,8 @@ export interface PrintableDocument {
   /** File name, including `.pdf`. */
   name: string;
   html: string;
-  orientation: 'portrait' | 'landscape';
-  /** In points. Replaces A4 and `orientation`, and leaves the margins entirely to `html`. */
-  pageSize?: { width: number; height: number };
+  /** In points. It repeats the `@page` rule of `html`, which iOS ignores. */
+  pageSize: { width: number; height: number; margin: number };
 }
 
 /** Moves files into and out of the app through the system's picker and share sheet. */

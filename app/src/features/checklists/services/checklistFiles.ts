@@ -41,7 +41,6 @@ export async function printKneeboardCard(
   await fileExchange.sharePdf({
     name: `${aircraft.tailNumber}-kneeboard-card.pdf`,
     html: renderKneeboardCard({ aircraft, checklists, printDate }),
-    orientation: 'portrait',
     pageSize: CARD_PAGE_SIZE,
   });
 }

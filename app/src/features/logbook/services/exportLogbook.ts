@@ -1,6 +1,7 @@
 import { InputError } from '@chockmark/core/errors';
 import type { LogbookFormat } from '@chockmark/core/logbook/formats/logbookFormat';
 import { renderLogbookHtml } from '@chockmark/core/logbook/formats/print/logbookHtml';
+import { LOGBOOK_PAGE_SIZE } from '@chockmark/core/logbook/formats/print/printStyles';
 import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
 
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
@@ -42,7 +43,7 @@ export async function exportLogbook(
     await services.fileExchange.sharePdf({
       name: `logbook-${newestFlight.date}.pdf`,
       html,
-      orientation: 'landscape',
+      pageSize: LOGBOOK_PAGE_SIZE,
     });
   } else {
     const csv = await runBatchJob(writeLogbook(flights, format, durationFormat), reportWriteProgress);

@@ -1,7 +1,7 @@
 import type { ItemContent } from '../../checklist';
 
-/** A5 portrait in points, as the `width` and `height` options of expo-print take it. */
-export const CARD_PAGE_SIZE = { width: 420, height: 595 } as const;
+/** A5 portrait in points. The card draws its own margin. */
+export const CARD_PAGE_SIZE = { width: 420, height: 595, margin: 0 } as const;
 
 /** Dimensions in points, shared by the style sheet and the height estimates. */
 export const CARD_METRICS = {

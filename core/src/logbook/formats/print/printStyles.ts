@@ -1,3 +1,6 @@
+/** A4 landscape in points. */
+export const LOGBOOK_PAGE_SIZE = { width: 842, height: 595, margin: 22 } as const;
+
 export const FONT_SIZE_MM = 2.4;
 export const LINE_HEIGHT_MM = 2.9;
 /** Horizontal padding and border of a cell. */
@@ -9,7 +12,7 @@ export const MIN_ROW_LINE_COUNT = 2;
 export const ENTRY_AREA_HEIGHT_MM = 139;
 
 export const PRINT_STYLES = `
-@page { size: A4 landscape; margin: 8mm; }
+@page { size: A4 landscape; margin: ${LOGBOOK_PAGE_SIZE.margin}pt; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0 0.5mm; color: #000; font: ${FONT_SIZE_MM}mm/${LINE_HEIGHT_MM}mm Helvetica, Arial, Roboto, sans-serif; }
 section + section { page-break-before: always; }
