@@ -1,10 +1,9 @@
 // `npm run check:bundles`: exports the production entry for both platforms, and fails on development code.
+import { formatMegabytes } from '@chockmark/core/text/fileSize';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-import { formatMegabytes } from '@chockmark/core/text/fileSize';
 
 import { findNonProductionSources } from './bundleSources';
 

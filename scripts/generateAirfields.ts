@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-
 import { parseOurAirports } from '@chockmark/core/airfields/ourAirports';
 import { packAirfields } from '@chockmark/core/airfields/packAirfields';
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { writeGeneratedAsset } from './generatedAsset';

@@ -1,7 +1,8 @@
+import { getErrorMessage } from '@chockmark/core/errors';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { getErrorMessage } from '@chockmark/core/errors';
+
 import { inspectChecklists } from './inspectChecklists';
 import { DATE_ORDER_USAGE, inspectLogbook } from './inspectLogbook';
 

@@ -1,10 +1,9 @@
+import { writeCsv } from '@chockmark/core/csv/writeCsv';
+import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-import { writeCsv } from '@chockmark/core/csv/writeCsv';
-import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
 
 const inputDirectory = mkdtempSync(join(tmpdir(), 'replay-'));
 const trackPath = join(inputDirectory, 'track.csv');

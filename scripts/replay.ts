@@ -1,12 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
-
 import { createAirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
 import { BUNDLED_AIRFIELDS } from '@chockmark/core/airfields/bundledAirfields';
 import { DEFAULT_DETECTION_SETTINGS } from '@chockmark/core/detection/detectionSettings';
 import { replayFixes } from '@chockmark/core/detection/replayFixes';
 import { getErrorMessage } from '@chockmark/core/errors';
 import { ALTITUDE_DATUMS, parseTrackCsv } from '@chockmark/core/tracks/trackCsv';
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
 
 import { formatReplayJson, formatReplayText } from './replayReport';
 

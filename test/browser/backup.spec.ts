@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
+import { readFile } from 'node:fs/promises';
 
 import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
 import { createTrackFiles } from '../storage/recordedLog';

@@ -1,5 +1,3 @@
-import { writeFile } from 'node:fs/promises';
-
 import { runDocument } from '@chockmark/app/src/features/flight/services/runPersistence';
 import { Database } from '@chockmark/app/src/storage/database';
 import { readFlights } from '@chockmark/app/src/storage/flightRepository';
@@ -8,6 +6,7 @@ import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { startFakeBackend } from '@chockmark/dev/backend/startFakeBackend';
 import type { Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
 import { createManualClock } from '../fakes/manualClock';
 import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';

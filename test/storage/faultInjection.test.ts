@@ -2,13 +2,13 @@ import {
   deleteAircraft,
   saveAircraft,
 } from '@chockmark/app/src/features/aircraft/services/aircraftOperations';
+import { runDocument } from '@chockmark/app/src/features/flight/services/runPersistence';
 import {
   deleteEntries,
   mergeEntries,
   saveEntry,
   splitEntry,
 } from '@chockmark/app/src/features/flight-log/services/entryOperations';
-import { runDocument } from '@chockmark/app/src/features/flight/services/runPersistence';
 import {
   applyLogbookImport,
   previewLogbookImport,
@@ -19,10 +19,6 @@ import { getReferencedPaths } from '@chockmark/app/src/storage/storedFiles';
 import { getAircraftFields } from '@chockmark/core/aircraft/aircraftForm';
 import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
 
-import { createPickedFile } from '../fakes/fakeFileExchange';
-import { createManualClock, DEFAULT_START_TIME_MS } from '../fakes/manualClock';
-import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
-import { createCircuitScenario } from '../scenarios/scenarios';
 import { createTrackFiles } from './recordedLog';
 import { createTestAircraft } from './seedDatabase';
 import {
@@ -33,6 +29,10 @@ import {
   launchPhone,
   restoreFile,
 } from './testPhone';
+import { createPickedFile } from '../fakes/fakeFileExchange';
+import { createManualClock, DEFAULT_START_TIME_MS } from '../fakes/manualClock';
+import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
+import { createCircuitScenario } from '../scenarios/scenarios';
 
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
 

@@ -1,11 +1,11 @@
 /** The fixtures stand for data on pilots' phones. If a test here fails, add a migration; never change a fixture. */
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { outboxDocument, readMailContent } from '@chockmark/app/src/features/mail/store/outboxRepository';
 import { createRuntime } from '@chockmark/app/src/runtime/runtime';
 import { createSnapshot } from '@chockmark/app/src/storage/snapshot';
 import { readTrack } from '@chockmark/app/src/storage/trackRepository';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { createPickedFile } from '../fakes/fakeFileExchange';
 import { createManualClock } from '../fakes/manualClock';

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
+
 import { InputError } from '../errors';
-import { countLineBreaks, normalizeLineEndings } from '../text/lines';
 import { unescapeFormula } from './formulaEscaping';
+import { countLineBreaks, normalizeLineEndings } from '../text/lines';
 
 export interface CsvRow {
   /** One-based number of the source line on which the row starts. */

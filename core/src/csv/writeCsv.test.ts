@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { readCsvRows } from './csvRows';
 import { unescapeFormula } from './formulaEscaping';
 import { writeCsv } from './writeCsv';

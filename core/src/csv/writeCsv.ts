@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
-import { BYTE_ORDER_MARK } from '../text/lines';
+
 import { FORMULA_PATTERN } from './formulaEscaping';
+import { BYTE_ORDER_MARK } from '../text/lines';
 
 /** A negative quantity must be a number, because a string with a leading minus sign is escaped. */
 export type CsvValue = string | number | null;

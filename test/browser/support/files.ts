@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Locator } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 /** Presses `button` and answers the file picker that it opens. */
 export async function chooseFile(

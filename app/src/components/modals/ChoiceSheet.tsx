@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { type ChoiceProps, RadioGroup } from '../rows/RadioGroup';
 import { ModalPanel } from './ModalPanel';
+import { type ChoiceProps, RadioGroup } from '../rows/RadioGroup';
 
 interface ChoiceSheetProps<Value> extends Omit<ChoiceProps<Value>, 'accessibleName'> {
   title: string;

@@ -6,10 +6,10 @@ import type { TrackPoint } from '../../tracks/trackPoints';
 import { type Flight, type GroundPosition, type ReviewReason, type RunwayEvent } from '../flight';
 import { getBlockMinutes, getStartTime } from '../flightTimes';
 import { carryOverDetails, type LogbookDetails } from '../logbookDetails';
+import { findParkedInterval } from './parkedInterval';
 import { applyNightCalculation } from '../night/nightCalculation';
 import { getViaIdents } from '../viaIdents';
 import { END_REASONS, getPartReviewReasons, START_REASONS } from './review';
-import { findParkedInterval } from './parkedInterval';
 import { getEventCounts } from './runwayEvents';
 import { findTimeOrderError } from './timeOrder';
 

@@ -1,6 +1,6 @@
+import { formatCount } from '../../text/formatCount';
 import { formatDateRange } from '../../time/calendarDate';
 import { type DurationFormat, formatDuration } from '../../time/duration';
-import { formatCount } from '../../text/formatCount';
 import type { Flight } from '../flight';
 import { getEntryTotals, sumTotals } from '../totals';
 

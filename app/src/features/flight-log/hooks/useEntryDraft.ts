@@ -16,8 +16,8 @@ import { useCallback, useState } from 'react';
 import { useFlightQuery } from '../../../hooks/useFlightQuery';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import type { DatabaseReader } from '../../../storage/database';
-import { useAircraftList, useSetting } from '../../../storage/hooks';
 import { findLastFlight } from '../../../storage/flightRepository';
+import { useAircraftList, useSetting } from '../../../storage/hooks';
 
 type FlightEdit = (flight: Flight) => Flight;
 

@@ -11,6 +11,7 @@ import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import isDeepEqual from 'fast-deep-equal';
 
+import { readReferencedFlights } from './readSelectedFlights';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import type { DatabaseReader } from '../../../storage/database';
 import {
@@ -20,7 +21,6 @@ import {
   readFlights,
 } from '../../../storage/flightRepository';
 import { createTrackFile, readTrack } from '../../../storage/trackRepository';
-import { readReferencedFlights } from './readSelectedFlights';
 
 const MISSING_ENTRY_MESSAGE = 'This entry is no longer in the log.';
 

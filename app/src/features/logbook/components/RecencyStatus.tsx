@@ -1,5 +1,5 @@
-import { describeRecencyClass, describeRecencyStatus } from '@chockmark/core/logbook/recency/recencyText';
 import type { Recency } from '@chockmark/core/logbook/recency/recency';
+import { describeRecencyClass, describeRecencyStatus } from '@chockmark/core/logbook/recency/recencyText';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 

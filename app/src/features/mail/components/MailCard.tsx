@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppButton } from '../../../components/AppButton';
 import type { IconName } from '../../../components/AppIcon';
 import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Card } from '../../../components/Card';
-import { AppButton } from '../../../components/AppButton';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { Card } from '../../../components/Card';
 import { ActionSheet } from '../../../components/modals/ActionSheet';
 import type { Tone } from '../../../components/tone';
 import { useRuntime } from '../../../runtime/RuntimeContext';

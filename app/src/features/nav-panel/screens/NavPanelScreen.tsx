@@ -1,5 +1,5 @@
-import { SPEED_UNIT_LABELS } from '@chockmark/core/geo/units';
 import type { GpsFix } from '@chockmark/core/geo/fix';
+import { SPEED_UNIT_LABELS } from '@chockmark/core/geo/units';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/Banner';

@@ -1,4 +1,5 @@
 import CRC32 from 'crc-32';
+
 import { readChecklistFile } from '../readChecklists';
 
 function createAceFile(bodyLines) {

@@ -1,4 +1,5 @@
 import CRC32 from 'crc-32';
+
 import { InputError } from '../../../errors';
 import { decodeLatin1 } from '../../../text/decodeText';
 import type { ItemContent, ItemKind } from '../../checklist';

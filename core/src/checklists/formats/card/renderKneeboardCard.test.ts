@@ -1,8 +1,9 @@
 import fc from 'fast-check';
-import { CHECKLIST_PHASES, ITEM_KINDS } from '../../checklist';
-import { getTemplates } from '../../templates';
+
 import { paginateCard } from './paginateCard';
 import { renderKneeboardCard } from './renderKneeboardCard';
+import { CHECKLIST_PHASES, ITEM_KINDS } from '../../checklist';
+import { getTemplates } from '../../templates';
 
 describe('renderKneeboardCard', () => {
   it('escapes all text', () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { CHECKLIST_PHASES, ITEM_KINDS } from '../../checklist';
 import { getTemplates } from '../../templates';
 import { readChecklistFile } from '../readChecklists';

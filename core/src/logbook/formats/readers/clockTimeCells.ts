@@ -1,3 +1,5 @@
+import { splitTimestamp } from './dateCells';
+import type { RowReader } from './RowReader';
 import { getDaysBetween } from '../../../time/calendarDate';
 import { DEFAULT_MAX_ROLLOVER_MINUTES, resolveClockTimes } from '../../../time/clockTime';
 import { parseClockTime } from '../../../time/parseClockTime';
@@ -5,8 +7,6 @@ import { DATE_ORDERS, parseDate } from '../../../time/parseDate';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY } from '../../../time/units';
 import type { Flight } from '../../flight';
 import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
-import { splitTimestamp } from './dateCells';
-import type { RowReader } from './RowReader';
 
 export type FlightTimes = Pick<
   Flight,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchField } from './SearchField';
 import { AppIconButton } from '../../../../components/AppIconButton';
 import { DateRangeField } from '../../../../components/dates/DateRangeField';
 import { ActionSheet } from '../../../../components/modals/ActionSheet';
@@ -8,7 +9,6 @@ import { ModalPanel } from '../../../../components/modals/ModalPanel';
 import { useAppNavigation } from '../../../../navigation/routes';
 import type { DateRange } from '../../../../storage/flightRepository';
 import { ExportSheet } from '../../../logbook/components/ExportSheet';
-import { SearchField } from './SearchField';
 
 interface LogToolbarProps {
   searchText: string;
