@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { getChromiumLaunchOptions } from './test/browser/support/chromium';
+
+const MAX_WORKER_COUNT = 4;
 
 const port = Number(process.env.BROWSER_TEST_PORT ?? 8090);
 const baseURL = `http://127.0.0.1:${port}`;
@@ -10,7 +13,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
