@@ -85,6 +85,8 @@ export const flightSchema = detectedFlightSchema.extend({
   remarks: z.string().default(''),
   /** Path of the recorded track, relative to the document directory. */
   trackPath: optionalText,
+  /** Ids of the entries that were merged into this one, so that a restore does not add them again. */
+  mergedIds: z.array(z.string()).default([]),
   editedByHand: z.boolean().default(false),
   details: logbookDetailsSchema.prefault({}),
 });

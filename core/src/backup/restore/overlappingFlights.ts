@@ -25,13 +25,20 @@ function getIntervals(flights: readonly Flight[], isCandidate: boolean): FlightI
   });
 }
 
-/** Returns the `candidates` during which one of `others` uses the same aircraft. */
+function getContainedIds({ id, mergedIds }: Flight): string[] {
+  return [id, ...mergedIds];
+}
+
+/** Returns the `candidates` that share a merged entry with one of `others`, or use its aircraft at the same time. */
 export function findOverlappingFlights(
   candidates: readonly Flight[],
   others: readonly Flight[],
 ): Set<Flight> {
-  const overlapping = new Set<Flight>();
-  if (candidates.length === 0 || others.length === 0) return overlapping;
+  if (candidates.length === 0 || others.length === 0) return new Set();
+  const otherIds = new Set(others.flatMap(getContainedIds));
+  const overlapping = new Set(
+    candidates.filter((flight) => getContainedIds(flight).some((id) => otherIds.has(id))),
+  );
   const intervals = [...getIntervals(candidates, true), ...getIntervals(others, false)];
   intervals.sort((first, second) => first.startMs - second.startMs);
   for (const group of groupItems(intervals, ({ flight }) =>

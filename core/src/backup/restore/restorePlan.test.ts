@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { compareBackup, getLogTotals, planRestore } from './restorePlan';
 import { createChecklist } from '../../checklists/checklist';
 import { getTemplateOrDefault } from '../../checklists/templates';
+import { mergeFlights } from '../../logbook/editing/mergeFlights';
 import { completeJob } from '../../logbook/formats/batchJob';
 import { DEFAULT_SETTINGS } from '../../settings/settings';
 
@@ -188,3 +189,18 @@ describe('flights with overlapping times', () => {
     );
   });
 });
+
+it.each(['phone', 'backup'])(
+  'counts merged entries without clock times once if the %s version is chosen',
+  (source) => {
+    const separate = ['first', 'second'].map((id) => createTestFlight({ id, manualBlockMinutes: 30 }));
+    const merged = [mergeFlights(separate[0], separate[1], [], { includesStop: false })];
+    for (const [phoneFlights, backupFlights] of [
+      [merged, separate],
+      [separate, merged],
+    ]) {
+      const plan = createPlan({ flights: phoneFlights }, { flights: backupFlights }, { flights: source });
+      expect(getLogTotals(plan.result)).toMatchObject({ blockMinutes: 60, landingCount: 2 });
+    }
+  },
+);

@@ -86,6 +86,7 @@ function concatenateFlights(first: Flight, second: Flight): Flight {
     reviewReasons: REVIEW_REASONS.filter((reason) => reasons.has(reason)),
     unobservedInterval: second.unobservedInterval ?? first.unobservedInterval,
     remarks: joinDistinctTexts(joinDistinctTexts(first.remarks, second.remarks, '\n'), stopRemark, '\n'),
+    mergedIds: [...first.mergedIds, second.id, ...second.mergedIds],
     editedByHand: true,
     details: mergeStatedDetails(first, second),
   };

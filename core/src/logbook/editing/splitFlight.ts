@@ -113,7 +113,13 @@ function cutFlight(flight: Flight, stop: Stop, { eventIndex, secondId }: SplitOp
   const secondCounts = getEventCounts(secondEvents);
   const landingCount = Math.min(flight.landingCount, secondCounts.landingCount);
   const goAroundCount = Math.min(flight.goAroundCount, secondCounts.goAroundCount);
-  const shared = { ...flight, manualBlockMinutes: null, manualFlightMinutes: null, editedByHand: true };
+  const shared = {
+    ...flight,
+    manualBlockMinutes: null,
+    manualFlightMinutes: null,
+    mergedIds: [],
+    editedByHand: true,
+  };
   const first = {
     ...shared,
     arrIdent: stop.fullStop.ident,

@@ -48,7 +48,7 @@ export function getSummaryRows(
       tone: 'warning',
       title: `${formatCount(flightChanges.skipped.length, 'flight')} left out`,
       description: [
-        'An entry on this phone already covers the same aircraft at the same time:',
+        'An entry on this phone already covers the same flying:',
         ...describeItems(flightChanges.skipped, describeFlight),
       ].join('\n'),
     },
