@@ -39,11 +39,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external', 'internal'],
-            ['parent', 'sibling'],
-          ],
-          'newlines-between': 'always',
+          groups: [['builtin', 'external', 'internal'], 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

@@ -7,9 +7,9 @@ import { expoPhotoPicker } from '@chockmark/app/src/services/photos/expoPhotoPic
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import type { SimulatedDevice } from '../simulator/simulatedDevice';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { createIndexedDbFileStore } from './indexedDbFileStore';
-import type { SimulatedDevice } from '../simulator/simulatedDevice';
 
 /** Reports a connection only while all `monitors` do. */
 function combineMonitors(monitors: readonly ConnectivityMonitor[]): ConnectivityMonitor {

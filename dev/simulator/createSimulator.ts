@@ -4,6 +4,8 @@ import { parseTrackCsv } from '@chockmark/core/tracks/trackCsv';
 import { Mutex } from 'async-mutex';
 import { createStore, get, set } from 'idb-keyval';
 
+import { createBrowserServices } from '../browser/browserServices';
+import { writeDemoData } from '../demo/writeDemoData';
 import { fetchMailbox, postFailureMode } from './fakeBackendControl';
 import { createScenarioTrack } from './scenarioCatalog';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
@@ -11,8 +13,6 @@ import type { SimulatorApi, SimulatorState } from './simulatorApi';
 import { createSimulatorStore } from './simulatorStore';
 import { createTrack, type Track } from './track';
 import { TrackPlayer } from './TrackPlayer';
-import { createBrowserServices } from '../browser/browserServices';
-import { writeDemoData } from '../demo/writeDemoData';
 
 const REAL_TIME_STEP_MS = 200;
 /** Browsers throttle timers in a hidden tab and stop them in standby. The excess is not simulated. */

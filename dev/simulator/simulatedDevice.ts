@@ -4,9 +4,9 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createManualClock } from '@chockmark/test/fakes/manualClock';
 
+import { DEFAULT_FAKE_BACKEND_PORT, FAKE_BACKEND_HOST } from '../backend/controlApi';
 import type { SimulatorSwitches } from './simulatorApi';
 import type { SimulatorStore } from './simulatorStore';
-import { DEFAULT_FAKE_BACKEND_PORT, FAKE_BACKEND_HOST } from '../backend/controlApi';
 
 const FAKE_BACKEND_URL =
   process.env.EXPO_PUBLIC_FAKE_BACKEND_URL ?? `http://${FAKE_BACKEND_HOST}:${DEFAULT_FAKE_BACKEND_PORT}`;

@@ -19,6 +19,10 @@ import { getReferencedPaths } from '@chockmark/app/src/storage/storedFiles';
 import { getAircraftFields } from '@chockmark/core/aircraft/aircraftForm';
 import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
 
+import { createPickedFile } from '../fakes/fakeFileExchange';
+import { createManualClock, DEFAULT_START_TIME_MS } from '../fakes/manualClock';
+import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
+import { createCircuitScenario } from '../scenarios/scenarios';
 import { createTrackFiles } from './recordedLog';
 import { createTestAircraft } from './seedDatabase';
 import {
@@ -29,10 +33,6 @@ import {
   launchPhone,
   restoreFile,
 } from './testPhone';
-import { createPickedFile } from '../fakes/fakeFileExchange';
-import { createManualClock, DEFAULT_START_TIME_MS } from '../fakes/manualClock';
-import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
-import { createCircuitScenario } from '../scenarios/scenarios';
 
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
 

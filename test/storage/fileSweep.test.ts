@@ -5,9 +5,9 @@ import {
   scheduleFileSweep,
 } from '@chockmark/app/src/storage/fileSweep';
 
+import { createTestFlight } from '../logbook/testFlights';
 import { createTestAircraft } from './seedDatabase';
 import { createDiskImage, editStoredDocument, launchPhone, startFlight } from './testPhone';
-import { createTestFlight } from '../logbook/testFlights';
 
 const aircraft = createTestAircraft({ photoPath: 'photos/used.jpg' });
 const flight = createTestFlight({ trackPath: 'tracks/used.track' });

@@ -6,6 +6,7 @@ import {
 } from '@chockmark/app/src/features/flight-log/services/entryOperations';
 import { getLogTotals, planRestore } from '@chockmark/core/backup/restore/restorePlan';
 
+import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
 import { createTrackFiles } from './recordedLog';
 import { createTestAircraft } from './seedDatabase';
 import {
@@ -18,7 +19,6 @@ import {
   restoreFile,
   startFlight,
 } from './testPhone';
-import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
 
 const aircraft = createTestAircraft({ tailNumber: 'D-EABC' });
 const circuits = createDuskCircuits({ id: 'circuits', trackPath: 'tracks/circuits.track' });

@@ -9,9 +9,9 @@ import type { RestoreChoices } from '@chockmark/core/backup/restore/mergeContext
 import { planRestore, type RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
 import { createStore } from 'zustand/vanilla';
 
-import { createSeededStore, type SeedData } from './seedDatabase';
 import { createPickedFile } from '../fakes/fakeFileExchange';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { createSeededStore, type SeedData } from './seedDatabase';
 
 /** Everything that outlives the process. */
 export interface DiskImage {

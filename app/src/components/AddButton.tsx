@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FAB } from 'react-native-paper';
 
-import { AppIcon } from './AppIcon';
 import { FAB_SIZE, SHADOWS } from '../theme/layout';
 import { createThemedStyles } from '../theme/theme';
+import { AppIcon } from './AppIcon';
 
 export interface AddButtonProps {
   accessibleName: string;

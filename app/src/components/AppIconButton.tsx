@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { AppIcon, type IconName } from './AppIcon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
 import { createThemedStyles } from '../theme/theme';
+import { AppIcon, type IconName } from './AppIcon';
+import { Touchable } from './Touchable';
 
 interface AppIconButtonProps {
   icon: IconName;

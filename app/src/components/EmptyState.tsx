@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactHeight } from '../hooks/useWindowLayout';
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
-import { useIsCompactHeight } from '../hooks/useWindowLayout';
 
 interface EmptyStateProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useColors } from '../theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { type Tone, TONE_COLORS } from './tone';
-import { useColors } from '../theme/theme';
 
 interface IconTileProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
 import { createThemedStyles } from '../theme/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
 import type { ChoiceProps } from './rows/RadioGroup';
 import { Touchable } from './Touchable';
 

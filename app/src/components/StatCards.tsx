@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
 import { CARD_GAP } from '../theme/layout';
 import { MAX_TITLE_FONT_SCALE } from '../theme/typography';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 /** A longer value, such as a career's hours, needs smaller figures to fit a third of a phone's width. */
 const MAX_SHORT_VALUE_LENGTH = 6;

@@ -2,8 +2,8 @@ import type { Totals } from '@chockmark/core/logbook/totals';
 import { formatDuration } from '@chockmark/core/time/duration';
 import type { ReactElement } from 'react';
 
-import { StatCards } from './StatCards';
 import { useSetting } from '../storage/hooks';
+import { StatCards } from './StatCards';
 
 export function TotalsCards({ totals }: { totals: Totals }): ReactElement {
   const durationFormat = useSetting('durationFormat');

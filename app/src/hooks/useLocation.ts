@@ -2,9 +2,9 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useClockValue } from './useClockValue';
 import type { LocationState } from '../runtime/locationController';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { useClockValue } from './useClockValue';
 
 /** Twice the longest regular interval between fixes; an older position misleads at flying speed. */
 const MAX_FIX_AGE_MS = 15_000;

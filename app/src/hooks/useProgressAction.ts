@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 import { createProgressReporter, type ReportProgress } from '../utils/progress';
+import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 
 export interface ProgressAction<Arguments extends unknown[]> extends AsyncAction<Arguments> {
   /** Null unless the operation has run long enough to need a `ProgressDialog`. */

@@ -2,7 +2,6 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { type ReactElement, use, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
-import type { TabRoutes } from './routes';
 import { AppIcon, type IconName } from '../components/AppIcon';
 import { AppText } from '../components/AppText';
 import { useContentPadding } from '../components/screen/ContentColumn';
@@ -11,6 +10,7 @@ import { useIsCompactHeight } from '../hooks/useWindowLayout';
 import { COMPACT_TAB_BAR, RADII, SHADOWS, TAB_BAR } from '../theme/layout';
 import { createThemedStyles } from '../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import type { TabRoutes } from './routes';
 
 export const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
   { name: 'Aircraft', icon: 'airplane' },

@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 
-import type { StackRoutes, StackScreenProps, TabRoutes } from './routes';
 import { AircraftEditorScreen } from '../features/aircraft/screens/AircraftEditorScreen';
 import { AircraftListScreen } from '../features/aircraft/screens/AircraftListScreen';
 import { UserAirfieldsScreen } from '../features/airfields/screens/UserAirfieldsScreen';
@@ -23,6 +22,7 @@ import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { StartingTotalsScreen } from '../features/settings/screens/StartingTotalsScreen';
 import { ImportByCodeScreen } from '../features/sharing/screens/ImportByCodeScreen';
 import { TimerSettingsScreen } from '../features/timer/screens/TimerSettingsScreen';
+import type { StackRoutes, StackScreenProps, TabRoutes } from './routes';
 
 export const TAB_SCREENS: Record<keyof TabRoutes, ComponentType> = {
   Aircraft: AircraftListScreen,

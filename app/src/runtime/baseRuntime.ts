@@ -1,9 +1,9 @@
-import { type AirfieldCatalog, createAirfieldCatalog } from './airfieldCatalog';
-import { LocationController } from './locationController';
 import type { AppServices } from '../services/appServices';
 import { Database } from '../storage/database';
 import { openDatabase } from '../storage/openDatabase';
 import { memoizeSuccess } from '../utils/memoizeSuccess';
+import { type AirfieldCatalog, createAirfieldCatalog } from './airfieldCatalog';
+import { LocationController } from './locationController';
 
 /** The long-lived objects that every feature service may depend on. */
 export interface BaseRuntime {

@@ -1,10 +1,10 @@
 import { type Aircraft, aircraftSchema } from '@chockmark/core/aircraft/aircraft';
 import { type Checklist, checklistSchema } from '@chockmark/core/checklists/checklist';
 
+import { CHECKLISTS_DOCUMENT_PREFIX, DOCUMENT_NAMES } from '../constants/storageKeys';
 import { type DatabaseState, selectRecords } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { selectSettings } from './settingsRepository';
-import { CHECKLISTS_DOCUMENT_PREFIX, DOCUMENT_NAMES } from '../constants/storageKeys';
 
 const NO_AIRCRAFT: readonly Aircraft[] = [];
 

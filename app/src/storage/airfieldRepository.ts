@@ -1,8 +1,8 @@
 import { type Airfield, airfieldSchema } from '@chockmark/core/airfields/airfield';
 
+import { DOCUMENT_NAMES } from '../constants/storageKeys';
 import { type DatabaseState, selectRecords } from './database';
 import type { DocumentDefinition } from './recordCodec';
-import { DOCUMENT_NAMES } from '../constants/storageKeys';
 
 const NO_AIRFIELDS: readonly Airfield[] = [];
 

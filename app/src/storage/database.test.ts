@@ -4,12 +4,12 @@ import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueS
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
+import { MANIFEST_KEY } from '../constants/storageKeys';
 import { Database, WRITE_RETRY_INTERVAL_MS } from './database';
 import { MAX_CHUNK_LENGTH } from './documentStore';
 import { changeFlights, findFlight, getFlightsDocument, readFlights } from './flightRepository';
 import { openDatabase } from './openDatabase';
 import { selectSettings, updateSettings } from './settingsRepository';
-import { MANIFEST_KEY } from '../constants/storageKeys';
 
 const januaryFlight = createTestFlight({ id: 'january', date: '2026-01-10', manualFlightMinutes: 50 });
 const secondJanuaryFlight = createTestFlight({ id: 'second', date: '2026-01-05' });

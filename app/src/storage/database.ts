@@ -3,6 +3,9 @@ import type { Totals } from '@chockmark/core/logbook/totals';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import type { Clock } from '../services/clock/clock';
+import type { KeyValueStore } from '../services/key-value/keyValueStore';
+import { memoizeSuccess } from '../utils/memoizeSuccess';
 import { type DocumentChange, DocumentStore } from './documentStore';
 import {
   addUnreadableLines,
@@ -11,9 +14,6 @@ import {
   parseDocument,
   serializeDocument,
 } from './recordCodec';
-import type { Clock } from '../services/clock/clock';
-import type { KeyValueStore } from '../services/key-value/keyValueStore';
-import { memoizeSuccess } from '../utils/memoizeSuccess';
 
 export const WRITE_RETRY_INTERVAL_MS = 5000;
 

@@ -1,5 +1,7 @@
 import type { Totals } from '@chockmark/core/logbook/totals';
 
+import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY } from '../constants/storageKeys';
+import type { KeyValueStore } from '../services/key-value/keyValueStore';
 import {
   getChunkKey,
   getChunkKeys,
@@ -8,8 +10,6 @@ import {
   rebuildManifest,
   repairManifest,
 } from './manifest';
-import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY } from '../constants/storageKeys';
-import type { KeyValueStore } from '../services/key-value/keyValueStore';
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays below Android's 2 MB row limit. */
 export const MAX_CHUNK_LENGTH = 500_000;

@@ -1,14 +1,14 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@chockmark/core/time/units';
 
+import { DOCUMENT_NAMES } from '../constants/storageKeys';
+import type { AppServices } from '../services/appServices';
+import { logServiceFailure } from '../services/logServiceFailure';
+import { createProgressReporter } from '../utils/progress';
 import { selectAircraftList } from './aircraftRepository';
 import type { Database, DatabaseState } from './database';
 import { readFlights } from './flightRepository';
 import { readAllRecords } from './snapshot';
 import { createNeededFilePredicate, listStoredFiles, removeFiles } from './storedFiles';
-import { DOCUMENT_NAMES } from '../constants/storageKeys';
-import type { AppServices } from '../services/appServices';
-import { logServiceFailure } from '../services/logServiceFailure';
-import { createProgressReporter } from '../utils/progress';
 
 export const FILE_SWEEP_DELAY_MS = 10 * MS_PER_SECOND;
 /** A sweep reads the whole log, which is too expensive for every launch. */

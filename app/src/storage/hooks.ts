@@ -6,11 +6,11 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '../runtime/RuntimeContext';
 import { getChecklistsDocument, selectAircraft, selectAircraftList } from './aircraftRepository';
 import { type DatabaseState, selectRecords } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { selectSettings, updateSettings } from './settingsRepository';
-import { useRuntime } from '../runtime/RuntimeContext';
 
 export function useDatabaseState<Value>(selectValue: (state: DatabaseState) => Value): Value {
   return useStore(useRuntime().database.store, selectValue);

@@ -2,8 +2,8 @@ import { InputError } from '@chockmark/core/errors';
 import { totalsSchema } from '@chockmark/core/logbook/totals';
 import { z } from 'zod';
 
-import { parseRecord } from './recordCodec';
 import { DOCUMENT_KEY_PREFIX } from '../constants/storageKeys';
+import { parseRecord } from './recordCodec';
 
 const STORAGE_FORMAT_VERSION = 1;
 

@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@chockmark/core/settings/settings';
 
+import { DOCUMENT_NAMES } from '../constants/storageKeys';
 import { type DatabaseState, selectRecords, type Transaction } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { updateRecords } from './records';
-import { DOCUMENT_NAMES } from '../constants/storageKeys';
 
 /** Holds one record, or none until the first change. */
 export const settingsDocument: DocumentDefinition<Settings> = {

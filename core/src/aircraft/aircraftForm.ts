@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { type Aircraft, aircraftSchema, normalizeTailNumber } from './aircraft';
 import { DEFAULT_TEMPLATE_ID } from '../checklists/templates';
+import { type Aircraft, aircraftSchema, normalizeTailNumber } from './aircraft';
 
 const MAX_TAIL_NUMBER_LENGTH = 20;
 const MAX_TYPE_LENGTH = 80;

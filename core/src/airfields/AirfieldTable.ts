@@ -1,10 +1,10 @@
 import Flatbush from 'flatbush';
 import { around } from 'geoflatbush';
 
+import { getDistanceNm, type Position } from '../geo/position';
 import type { Airfield } from './airfield';
 import { type AirfieldData, CODE_WIDTH, decodeAirfieldRow } from './airfieldData';
 import { findRankedLines } from './searchText';
-import { getDistanceNm, type Position } from '../geo/position';
 
 /** The spatial index has single precision, so it may misorder airfields whose distances differ by less. */
 const INDEX_TOLERANCE_NM = 0.002;

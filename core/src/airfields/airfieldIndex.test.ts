@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
+import metadata from '../../assets/generated/airfieldMetadata.json';
+import { getDistanceNm } from '../geo/position';
 import { airfieldSchema } from './airfield';
 import { decodeAirfieldRow } from './airfieldData';
 import { createAirfieldIndex } from './airfieldIndex';
 import { BUNDLED_AIRFIELDS } from './bundledAirfields';
 import { packAirfields } from './packAirfields';
 import { createUserAirfield } from './userAirfield';
-import metadata from '../../assets/generated/airfieldMetadata.json';
-import { getDistanceNm } from '../geo/position';
 
 const USER_AIRFIELDS = [
   createUserAirfield('user-1', {

@@ -1,9 +1,9 @@
+import { getDistanceNm, type Position } from '../geo/position';
+import { foldText } from '../text/foldText';
 import { type Airfield, type FindNearestAirfields, type NearbyAirfield, normalizeIdent } from './airfield';
 import type { AirfieldData } from './airfieldData';
 import { AirfieldTable } from './AirfieldTable';
 import { containsPatterns, createSearchLine, getRankedPatterns, getSearchWords } from './searchText';
-import { getDistanceNm, type Position } from '../geo/position';
-import { foldText } from '../text/foldText';
 
 /** Queries over the bundled and the user's airfields. The functions can be passed on without binding. */
 export interface AirfieldIndex {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { InputError } from '../errors';
+import { METERS_PER_FOOT } from '../geo/units';
+import { parseDecimal } from '../time/parseNumber';
 import { type Airfield, isPlaceholderIdent, normalizeIdent } from './airfield';
 import type { AirfieldIndex } from './airfieldIndex';
 import { parseCoordinate, roundCoordinate } from './coordinate';
-import { METERS_PER_FOOT } from '../geo/units';
-import { parseDecimal } from '../time/parseNumber';
 
 export type UserAirfieldFields = Pick<Airfield, 'ident' | 'name' | 'lat' | 'lon' | 'elevationFt'>;
 export type UserAirfieldForm = Record<keyof UserAirfieldFields, string>;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { mailRequestSchema, recipientSchema, summarySchema } from './mail';
 import { REQUIRED_LOG_COLUMNS } from '../logbook/formats/logColumns';
+import { mailRequestSchema, recipientSchema, summarySchema } from './mail';
 
 describe('to', () => {
   it.each(['pilot@example.com', " O'Brien+log@mail.example.co.uk "])('accepts and trims "%s"', (to) => {

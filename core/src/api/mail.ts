@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { containsLink } from './containsLink';
-import { createTextSchema } from './fieldSchemas';
 import { hasColumn, indexColumns } from '../csv/csvColumns';
 import { CSV_DELIMITERS } from '../csv/csvTable';
 import { REQUIRED_LOG_COLUMNS } from '../logbook/formats/logColumns';
+import { containsLink } from './containsLink';
+import { createTextSchema } from './fieldSchemas';
 
 export const MAIL_PATH = '/mail';
 export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';

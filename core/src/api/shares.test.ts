@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createShare, getSharedChecklists, shareSchema } from './shares';
 import { CHECKLIST_PHASES, createChecklist, ITEM_KINDS } from '../checklists/checklist';
+import { createShare, getSharedChecklists, shareSchema } from './shares';
 
 const textArbitrary = fc.string({ unit: 'grapheme' });
 const contentArbitrary = fc.record({

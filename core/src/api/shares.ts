@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { createArraySchema, createTextSchema } from './fieldSchemas';
-import { shareCodeSchema } from './shareCode';
 import {
   CHECKLIST_LIMITS,
   CHECKLIST_PHASES,
   type ChecklistContent,
   ITEM_KINDS,
 } from '../checklists/checklist';
+import { createArraySchema, createTextSchema } from './fieldSchemas';
+import { shareCodeSchema } from './shareCode';
 
 export const SHARES_PATH = '/shares';
 /** About 10,000 items of typical length. */

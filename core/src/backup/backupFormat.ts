@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { BACKUP_LIMITS } from './backupLimits';
 import { aircraftSchema } from '../aircraft/aircraft';
 import { airfieldSchema } from '../airfields/airfield';
 import { checklistSchema } from '../checklists/checklist';
 import { flightSchema } from '../logbook/flight';
 import { settingsSchema } from '../settings/settings';
+import { BACKUP_LIMITS } from './backupLimits';
 
 export const BACKUP_FORMAT_VERSION = 1;
 export const BACKUP_MIME_TYPE = 'application/zip';

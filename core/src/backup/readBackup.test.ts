@@ -5,10 +5,10 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { InputError } from '../errors';
+import { DEFAULT_SETTINGS } from '../settings/settings';
 import { BACKUP_LIMITS } from './backupLimits';
 import { readBackup } from './readBackup';
 import { writeBackup } from './writeBackup';
-import { DEFAULT_SETTINGS } from '../settings/settings';
 
 const INDEX_NAME = 'chockmark-backup.json';
 const FLIGHTS_NAME = 'flights/2026-10.json';

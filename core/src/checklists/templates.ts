@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { CHECKLIST_PHASES, type ChecklistContent, type ItemContent, type ItemKind } from './checklist';
 import { TEMPLATE_FILES } from '../../assets/templates/catalog';
 import { AIRCRAFT_CLASSES, type AircraftClass } from '../aircraft/aircraft';
+import { CHECKLIST_PHASES, type ChecklistContent, type ItemContent, type ItemKind } from './checklist';
 
 export const DEFAULT_TEMPLATE_ID = 'single-engine';
 

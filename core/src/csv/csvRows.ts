@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
 import { InputError } from '../errors';
-import { unescapeFormula } from './formulaEscaping';
 import { countLineBreaks, normalizeLineEndings } from '../text/lines';
+import { unescapeFormula } from './formulaEscaping';
 
 export interface CsvRow {
   /** One-based number of the source line on which the row starts. */

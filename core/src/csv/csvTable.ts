@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { normalizeLineEndings } from '../text/lines';
 import { type CsvColumns, indexColumns } from './csvColumns';
 import { type CsvRow, readCsvRows } from './csvRows';
-import { normalizeLineEndings } from '../text/lines';
 
 export interface CsvTable {
   /** Rows above the header: titles, metadata or another table. */

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
-import { FORMULA_PATTERN } from './formulaEscaping';
 import { BYTE_ORDER_MARK } from '../text/lines';
+import { FORMULA_PATTERN } from './formulaEscaping';
 
 /** A negative quantity must be a number, because a string with a leading minus sign is escaped. */
 export type CsvValue = string | number | null;

@@ -4,10 +4,10 @@ import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
 
+import { getDestination } from '../geo/position';
 import { createDetectorState } from './detectorState';
 import { getCurrentFlight } from './leg';
 import { reduceFixes, replayFixes } from './replayFixes';
-import { getDestination } from '../geo/position';
 
 const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
 const context = createScenarioContext({ EDMA, EDMQ });

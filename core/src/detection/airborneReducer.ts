@@ -1,3 +1,5 @@
+import { getDistanceNm } from '../geo/position';
+import { MS_PER_MINUTE } from '../time/units';
 import { classifyLowPass } from './classifyLowPass';
 import { detectContactBySpeed, type RunwayContact } from './contactBySpeed';
 import type { AirborneState, RollOut, Sample } from './detectorState';
@@ -19,8 +21,6 @@ import {
   isCompletedFlight,
 } from './takeOffEvidence';
 import { emitEvent, offerPhase, type Transition } from './transition';
-import { getDistanceNm } from '../geo/position';
-import { MS_PER_MINUTE } from '../time/units';
 
 /** The wheels touch after the flare, and leave before the climb shows: this share of the level time at each end. */
 const AIRBORNE_LEVEL_RATIO = 0.2;

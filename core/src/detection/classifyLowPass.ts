@@ -1,7 +1,7 @@
+import { MS_PER_SECOND } from '../time/units';
 import type { DetectionSettings } from './detectionSettings';
 import type { LowPass } from './lowPass';
 import { getTurnAngleDeg, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT, type Site, type Surroundings } from './sites';
-import { MS_PER_SECOND } from '../time/units';
 
 export interface PassClassification {
   type: 'touch-and-go' | 'stop-and-go' | 'go-around';

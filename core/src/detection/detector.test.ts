@@ -6,13 +6,13 @@ import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
 import fc from 'fast-check';
 
+import { getDestination } from '../geo/position';
+import { detectedFlightSchema } from '../logbook/flight';
 import { reduceClockTick, reduceFix } from './detector';
 import { createDetectorState, detectorStateSchema } from './detectorState';
 import { endDetection } from './endDetection';
 import { applyManualEvent, MANUAL_EVENT_TYPES } from './manualEvents';
 import { collectFlights, reduceFixes, replayFixes } from './replayFixes';
-import { getDestination } from '../geo/position';
-import { detectedFlightSchema } from '../logbook/flight';
 
 // Every generated flight crosses midnight.
 const startTimeMs = Date.parse('2026-07-29T23:55:00Z');

@@ -1,3 +1,5 @@
+import type { GpsFix } from '../geo/fix';
+import { MS_PER_HOUR } from '../time/units';
 import { reduceAirborneSample } from './airborneReducer';
 import { createDetectorState, createLeg, type DetectorState, type Sample } from './detectorState';
 import { endLeg, MAX_OBSERVATION_AGE_MS } from './endDetection';
@@ -14,8 +16,6 @@ import {
   runTransition,
   type Transition,
 } from './transition';
-import type { GpsFix } from '../geo/fix';
-import { MS_PER_HOUR } from '../time/units';
 
 /** Exceeds the endurance of a light aircraft, so a fix after a longer silence belongs to another flight. */
 export const MAX_LEG_SILENCE_MS = 10 * MS_PER_HOUR;

@@ -1,3 +1,5 @@
+import type { DetectedFlight } from '../logbook/flight';
+import { MS_PER_MINUTE } from '../time/units';
 import { completeRollOut } from './airborneReducer';
 import type { AirborneState, DetectorState } from './detectorState';
 import { getCurrentSample, getLastObservationMs } from './gaps';
@@ -8,8 +10,6 @@ import { findFinalRollOut } from './rollOut';
 import { UNOBSERVED_LOCATION } from './sites';
 import { isPlausibleFlight } from './takeOffEvidence';
 import { type DetectionContext, type DetectorResult, runTransition, type Transition } from './transition';
-import type { DetectedFlight } from '../logbook/flight';
-import { MS_PER_MINUTE } from '../time/units';
 
 export interface EndDetectionResult extends DetectorResult {
   /** The last leg if it has no take-off, for the pilot to keep or discard. It gets no `leg-closed` event. */

@@ -3,11 +3,11 @@ import { EDMA, EDML } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
 
+import { MS_PER_DAY } from '../time/units';
 import { reduceClockTick, reduceFix } from './detector';
 import { createDetectorState } from './detectorState';
 import { endDetection } from './endDetection';
 import { collectFlights, reduceFixes, replayFixes } from './replayFixes';
-import { MS_PER_DAY } from '../time/units';
 
 const getInstant = (clockTime) => new Date(`2026-05-02T${clockTime}Z`).toISOString();
 const getTimeMs = (clockTime) => Date.parse(getInstant(clockTime));

@@ -1,6 +1,6 @@
+import { getDistanceNm } from '../geo/position';
 import type { DetectorState, Sample } from './detectorState';
 import { MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
-import { getDistanceNm } from '../geo/position';
 
 /** An interval without usable fixes in which the aircraft may have moved. */
 export interface Gap {

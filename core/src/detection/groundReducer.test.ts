@@ -7,11 +7,11 @@ import { createDeparture, driveOverHills } from '@chockmark/test/scenarios/scena
 import { TrackBuilder } from '@chockmark/test/scenarios/TrackBuilder';
 import fc from 'fast-check';
 
+import { getDestination } from '../geo/position';
 import { reduceClockTick } from './detector';
 import { createDetectorState } from './detectorState';
 import { getCurrentFlight } from './leg';
 import { reduceFixes, replayFixes } from './replayFixes';
-import { getDestination } from '../geo/position';
 
 const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
 const context = createScenarioContext({ EDMA, EDMQ });

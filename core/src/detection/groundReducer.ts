@@ -1,3 +1,5 @@
+import { getDistanceNm } from '../geo/position';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../time/units';
 import type { Sample } from './detectorState';
 import type { Gap } from './gaps';
 import { addUnobservedInterval } from './leg';
@@ -9,8 +11,6 @@ import { MAX_AIRFIELD_EXTENT_NM, updateRoadTravel } from './roadTravel';
 import { getMeanSpeedKt } from './sampleHistory';
 import { getSurroundings, isOnAirfield } from './sites';
 import { requestStop, type Transition } from './transition';
-import { getDistanceNm } from '../geo/position';
-import { MS_PER_HOUR, MS_PER_SECOND } from '../time/units';
 
 const MAX_PARKED_DURATION_MS = 2 * MS_PER_HOUR;
 /** A car averages less than this along the straight line between two airfields. */

@@ -1,8 +1,8 @@
-import type { DetectorState, Leg } from './detectorState';
 import { type DetectedFlight, REVIEW_REASONS, type ReviewReason, type RunwayEvent } from '../logbook/flight';
 import { isLandingEvent } from '../logbook/logbookDetailsValues';
 import { getViaIdents } from '../logbook/viaIdents';
 import { getDateAt } from '../time/calendarDate';
+import type { DetectorState, Leg } from './detectorState';
 
 const UNOBSERVED_TIME_REASONS: readonly ReviewReason[] = [
   'block-off-unobserved',

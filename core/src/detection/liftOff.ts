@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '../time/units';
 import type { EventLocation, Sample, TakeOffEvidence } from './detectorState';
 import { MAX_STOPPING_SPEED_KT } from './motion';
 import {
@@ -14,7 +15,6 @@ import {
 import { getSurroundings, isOnAirfield, UNOBSERVED_LOCATION } from './sites';
 import { isCertainFlight, MAX_ROAD_SPEED_KT } from './takeOffEvidence';
 import type { Transition } from './transition';
-import { MS_PER_SECOND } from '../time/units';
 
 export interface LiftOff {
   /** Null if the aircraft was first seen in the air. */

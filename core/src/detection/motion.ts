@@ -1,7 +1,7 @@
+import { MS_PER_SECOND } from '../time/units';
 import type { Motion, Sample } from './detectorState';
 import { getMedianSpeedKt, getRecentSamples, hasHeldFor } from './sampleHistory';
 import type { Transition } from './transition';
-import { MS_PER_SECOND } from '../time/units';
 
 /** Block times are backdated to the first and last sample above this speed. */
 export const MIN_MOVING_SPEED_KT = 2;

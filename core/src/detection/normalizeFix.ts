@@ -1,3 +1,6 @@
+import { type GpsFix, isFixAccurate } from '../geo/fix';
+import { METERS_PER_FOOT, MPS_PER_KT } from '../geo/units';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
 import type { Sample } from './detectorState';
 import {
   findLastSample,
@@ -11,9 +14,6 @@ import {
   MAX_CONTINUOUS_INTERVAL_MS,
   type TimedPoint,
 } from './sampleHistory';
-import { type GpsFix, isFixAccurate } from '../geo/fix';
-import { METERS_PER_FOOT, MPS_PER_KT } from '../geo/units';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
 
 /** Keeps every second fix of a 1 Hz receiver despite jitter. The shortest runway event lasts 10 s. */
 const MIN_SAMPLE_INTERVAL_MS = 1750;

@@ -8,8 +8,8 @@ import {
   createGoAroundScenario,
 } from '@chockmark/test/scenarios/scenarios';
 
-import { replayFixes } from './replayFixes';
 import { getDestination } from '../geo/position';
+import { replayFixes } from './replayFixes';
 
 const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
 const context = createScenarioContext({ EDMA, EDML, EDMQ });

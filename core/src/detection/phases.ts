@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
 import type { AirborneState } from './detectorState';
 import { isClimbingSteadily } from './liftOff';
 import {
@@ -9,7 +10,6 @@ import {
 } from './sampleHistory';
 import { getSurroundings, getTurnAngleDeg } from './sites';
 import { emitEvent, offerPhase, type Transition } from './transition';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
 
 /** Position relative to the nearby airfields, in order of increasing certainty that a landing follows. */
 type ApproachZone = 'outside' | 'outbound' | 'inbound' | 'circuit' | 'final' | 'shortFinal';

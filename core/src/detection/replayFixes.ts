@@ -1,9 +1,9 @@
+import type { GpsFix } from '../geo/fix';
+import type { DetectedFlight } from '../logbook/flight';
 import { reduceFix } from './detector';
 import { createDetectorState, type DetectorState } from './detectorState';
 import { endDetection } from './endDetection';
 import type { DetectionContext, DetectorEvent, DetectorResult } from './transition';
-import type { GpsFix } from '../geo/fix';
-import type { DetectedFlight } from '../logbook/flight';
 
 export interface ReplayResult {
   flights: DetectedFlight[];

@@ -1,3 +1,4 @@
+import { getDistanceNm } from '../geo/position';
 import { createLeg, type Sample } from './detectorState';
 import { addUnobservedInterval } from './leg';
 import { closeLeg } from './legLifecycle';
@@ -6,7 +7,6 @@ import { hasAltitude, hasHeldFor, isLookupDue } from './sampleHistory';
 import { getSurroundings, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT } from './sites';
 import { MAX_ROAD_SPEED_KT } from './takeOffEvidence';
 import { requestStop, type Transition } from './transition';
-import { getDistanceNm } from '../geo/position';
 
 /** No taxi leads further from its start, even at the largest airport. */
 export const MAX_AIRFIELD_EXTENT_NM = 4;

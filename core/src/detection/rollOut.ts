@@ -1,3 +1,5 @@
+import { getDistanceNm } from '../geo/position';
+import { MS_PER_SECOND } from '../time/units';
 import type { AirborneState, RollOut, Sample } from './detectorState';
 import { getApproachSpeedKt, PASS_HEIGHT_FT } from './lowPass';
 import { MAX_STOPPING_SPEED_KT } from './motion';
@@ -22,8 +24,6 @@ import {
   UNOBSERVED_LOCATION,
 } from './sites';
 import type { Transition } from './transition';
-import { getDistanceNm } from '../geo/position';
-import { MS_PER_SECOND } from '../time/units';
 
 /** Altitude range within `landingDurationS` that noise and runway slope explain. A final descent exceeds it. */
 const MAX_LEVEL_RANGE_FT = 30;

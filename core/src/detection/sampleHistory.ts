@@ -1,6 +1,6 @@
-import type { Sample } from './detectorState';
 import { getDistanceNm } from '../geo/position';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
+import type { Sample } from './detectorState';
 
 export type TimedPoint = Omit<Sample, 'speedKt'>;
 export type AltitudeSample = Sample & { altitudeFt: number };

@@ -1,8 +1,8 @@
-import type { EventLocation, RollOut, Sample } from './detectorState';
-import type { Transition } from './transition';
 import type { Airfield } from '../airfields/airfield';
 import { getAngleDifferenceDeg, getDistanceNm, getTrueBearingDeg, type Position } from '../geo/position';
 import type { GroundPosition } from '../logbook/flight';
+import type { EventLocation, RollOut, Sample } from './detectorState';
+import type { Transition } from './transition';
 
 /** A listed airfield, or an unlisted strip used in this recording, as seen from one sample. */
 export interface Site extends Position {

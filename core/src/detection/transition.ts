@@ -1,7 +1,7 @@
-import type { DetectionSettings } from './detectionSettings';
-import type { DetectorState, FlightPhase } from './detectorState';
 import type { FindNearestAirfields } from '../airfields/airfield';
 import type { DetectedFlight } from '../logbook/flight';
+import type { DetectionSettings } from './detectionSettings';
+import type { DetectorState, FlightPhase } from './detectorState';
 
 export interface DetectionContext {
   findNearestAirfields: FindNearestAirfields;

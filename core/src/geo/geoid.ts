@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 
-import { normalizeDegrees, type Position } from './position';
 import geoidGrid from '../../assets/generated/geoid.json';
+import { normalizeDegrees, type Position } from './position';
 
 const decodedRows: (Int16Array | undefined)[] = [];
 

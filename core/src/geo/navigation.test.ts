@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { magvar } from 'magvar';
 
+import { createAirfieldIndex } from '../airfields/airfieldIndex';
+import { BUNDLED_AIRFIELDS } from '../airfields/bundledAirfields';
 import { convertEllipsoidalToMsl, getGeoidHeightM } from './geoid';
 import { createNavigationCalculator, formatDirection } from './navigation';
 import { getAngleDifferenceDeg, getDestination } from './position';
-import { createAirfieldIndex } from '../airfields/airfieldIndex';
-import { BUNDLED_AIRFIELDS } from '../airfields/bundledAirfields';
 
 jest.mock('magvar', () => {
   const actual = jest.requireActual('magvar');

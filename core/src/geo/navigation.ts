@@ -1,9 +1,9 @@
+import type { FindNearestAirfields, NearbyAirfield } from '../airfields/airfield';
+import { MS_PER_DAY } from '../time/units';
 import { convertTrueToMagnetic, getDeclinationDeg } from './declination';
 import { type GpsFix, isFixAccurate } from './fix';
 import { getDistanceNm, getTrueBearingDeg } from './position';
 import { METERS_PER_FOOT, MPS_PER_KT } from './units';
-import type { FindNearestAirfields, NearbyAirfield } from '../airfields/airfield';
-import { MS_PER_DAY } from '../time/units';
 
 export interface AirfieldBearing extends NearbyAirfield {
   /** From the fix to the airfield, with the declination at the fix. */

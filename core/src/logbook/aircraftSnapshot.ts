@@ -1,6 +1,6 @@
-import type { Flight } from './flight';
 import type { Aircraft } from '../aircraft/aircraft';
 import { findTemplate } from '../checklists/templates';
+import type { Flight } from './flight';
 
 /** The fields of an entry that describe its aircraft, also after that aircraft is deleted. */
 export type AircraftSnapshot = Pick<

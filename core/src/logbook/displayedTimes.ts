@@ -1,8 +1,8 @@
-import type { Flight } from './flight';
-import { getStartTime } from './flightTimes';
 import type { Settings } from '../settings/settings';
 import { getDateAt, getDaysBetween } from '../time/calendarDate';
 import { formatClockTime } from '../time/clockTime';
+import type { Flight } from './flight';
+import { getStartTime } from './flightTimes';
 
 export type TimeReference = Settings['timeReference'];
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { logbookDetailsSchema } from './logbookDetails';
 import { AIRCRAFT_CLASSES } from '../aircraft/aircraft';
+import { logbookDetailsSchema } from './logbookDetails';
 
 const optionalInstant = z.iso.datetime().nullable().default(null);
 const optionalText = z.string().nullable().default(null);

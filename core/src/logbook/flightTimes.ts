@@ -1,5 +1,5 @@
-import type { DetectedFlight, Flight } from './flight';
 import { getElapsedMinutes } from '../time/duration';
+import type { DetectedFlight, Flight } from './flight';
 
 function getMinutesBetween(start: string | null, end: string | null): number | null {
   return start === null || end === null ? null : getElapsedMinutes(Date.parse(start), Date.parse(end));

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { DEFAULT_SETTINGS } from '../settings/settings';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import {
   acknowledgeReminders,
   getPendingReminderMs,
@@ -8,8 +10,6 @@ import {
   listReminderTimesMs,
   startTankTimer,
 } from './tankTimer';
-import { DEFAULT_SETTINGS } from '../settings/settings';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 
 const delayArbitrary = fc.integer({ min: 1, max: 120 }).map((minutes) => minutes * MS_PER_MINUTE);
 const scheduleArbitrary = fc.record({ firstDelayMs: delayArbitrary, intervalMs: delayArbitrary });

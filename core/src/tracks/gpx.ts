@@ -1,8 +1,8 @@
 import escapeHtml from 'escape-html';
 
-import type { TrackPoint } from './trackPoints';
 import { getAngleDifferenceDeg } from '../geo/position';
 import { MS_PER_MINUTE } from '../time/units';
+import type { TrackPoint } from './trackPoints';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { writeCsv } from '../csv/writeCsv';
 import { InputError } from '../errors';
-import { parseTrackCsv } from './trackCsv';
 import { getGeoidHeightM } from '../geo/geoid';
+import { parseTrackCsv } from './trackCsv';
 
 describe('parseTrackCsv', () => {
   it('reads back any written fixes', () => {

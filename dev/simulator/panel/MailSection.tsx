@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import type { FailureMode, MailboxResponse } from '../../backend/controlApi';
 import { SelectField } from './SelectField';
 import type { RunAction } from './useSimulator';
-import type { FailureMode, MailboxResponse } from '../../backend/controlApi';
 
 const POLL_INTERVAL_MS = 2000;
 const MAX_PREVIEW_LENGTH = 5000;

@@ -1,8 +1,8 @@
 import { MAIL_LIMITS } from '@chockmark/core/api/mail';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { getClientNetwork } from './subjects';
 import { ApiError } from '../http/apiError';
+import { getClientNetwork } from './subjects';
 
 const MAX_RESERVED_BYTES_PER_CLIENT = 4 * MAIL_LIMITS.maxBodyBytes;
 

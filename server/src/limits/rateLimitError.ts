@@ -1,7 +1,7 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/units';
 
-import type { RateLimitName } from './rateLimits';
 import { ApiError } from '../http/apiError';
+import type { RateLimitName } from './rateLimits';
 
 const REASONS: Record<RateLimitName, string> = {
   uploadsPerClient: 'Too many requests came from your network.',

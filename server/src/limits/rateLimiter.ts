@@ -1,9 +1,9 @@
 import { toApiError } from '../http/apiError';
 import { computeKeyedHash } from '../keyedHash';
 import type { ServerContext } from '../serverContext';
+import type { RateLimitBucket } from '../storage/storage';
 import { createRateLimitError } from './rateLimitError';
 import type { RateLimitName } from './rateLimits';
-import type { RateLimitBucket } from '../storage/storage';
 
 export function createBucket(
   context: ServerContext,

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { test as appTest, launchApp } from './app';
-import { callSimulator } from './simulator';
 import { type RealBackend, startRealBackend } from '../../server/realBackend';
 import type { SeedData } from '../../storage/seedDatabase';
+import { test as appTest, launchApp } from './app';
+import { callSimulator } from './simulator';
 
 /** Adds the `backend` fixture: the production server with its own database and SMTP listener. */
 export const test = appTest.extend<{ backend: RealBackend }>({

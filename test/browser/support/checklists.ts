@@ -1,8 +1,8 @@
 import type { ChecklistContent, ChecklistPhase } from '@chockmark/core/checklists/checklist';
 import type { Locator, Page } from '@playwright/test';
 
-import { expect, launchApp, pressButton } from './app';
 import { createTestAircraft } from '../../storage/seedDatabase';
+import { expect, launchApp, pressButton } from './app';
 
 const DRAG_STEP_COUNT = 12;
 

@@ -2,12 +2,12 @@ import { Database } from '@chockmark/app/src/storage/database';
 import { readFlights } from '@chockmark/app/src/storage/flightRepository';
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, launchApp, pressButton } from './app';
-import { callSimulator } from './simulator';
 import { createManualClock, DEFAULT_START_TIME_MS } from '../../fakes/manualClock';
 import { createMemoryKeyValueStore } from '../../fakes/memoryKeyValueStore';
 import type { Scenario } from '../../scenarios/FlightBuilder';
 import { createTestAircraft, type SeedData } from '../../storage/seedDatabase';
+import { expect, getButton, launchApp, pressButton } from './app';
+import { callSimulator } from './simulator';
 
 /** The simulator starts a track at the next whole second, so with this start a scenario's times are the app's. */
 export const SCENARIO_OPTIONS = { startTimeMs: DEFAULT_START_TIME_MS + 1000 };

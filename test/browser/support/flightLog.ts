@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getField, getGroup, getHeading, launchApp, openTab, pressButton } from './app';
 import type { SeedData } from '../../storage/seedDatabase';
+import { expect, getField, getGroup, getHeading, launchApp, openTab, pressButton } from './app';
 
 export async function launchLog(page: Page, seedData: SeedData = {}) {
   await launchApp(page, seedData);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getGroup, openTab, pressButton } from './app';
 import { createDuskCircuits, createTestFlight } from '../../logbook/testFlights';
+import { expect, getGroup, openTab, pressButton } from './app';
 
 export const HOME_EMAIL = 'home@example.com';
 export const MAIL_FLIGHTS = [

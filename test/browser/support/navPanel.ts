@@ -2,9 +2,9 @@ import { getDestination } from '@chockmark/core/geo/position';
 import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
 import type { Page } from '@playwright/test';
 
+import { EDMA } from '../../scenarios/scenarioAirfields';
 import { expect, openTab } from './app';
 import { callSimulator } from './simulator';
-import { EDMA } from '../../scenarios/scenarioAirfields';
 
 /** Flies due east at 100 kt and 3,150 ft, and stops the clock 2 nm east of Augsburg. */
 export async function flyEastOfAugsburg(page: Page) {

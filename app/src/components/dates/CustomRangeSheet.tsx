@@ -2,9 +2,9 @@ import { parseTypedDate } from '@chockmark/core/logbook/editing/typedDate';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { type ReactElement, useState } from 'react';
 
-import { DateField } from './DateField';
 import type { DateRange } from '../../storage/flightRepository';
 import { ModalPanel } from '../modals/ModalPanel';
+import { DateField } from './DateField';
 
 interface CustomRangeSheetProps {
   initialRange: DateRange;

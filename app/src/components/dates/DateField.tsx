@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIconButton } from '../AppIconButton';
-import { CalendarSheet } from './CalendarSheet';
 import { TextField, type TextFieldProps } from '../forms/TextField';
+import { CalendarSheet } from './CalendarSheet';
 
 interface CalendarButtonProps {
   label: string;

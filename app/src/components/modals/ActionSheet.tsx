@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ModalPanel } from './ModalPanel';
 import { ListRow, type RowLabelProps } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
+import { ModalPanel } from './ModalPanel';
 
 export interface SheetAction extends RowLabelProps {
   onPress: () => void;

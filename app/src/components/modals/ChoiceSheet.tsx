@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ModalPanel } from './ModalPanel';
 import { type ChoiceProps, RadioGroup } from '../rows/RadioGroup';
+import { ModalPanel } from './ModalPanel';
 
 interface ChoiceSheetProps<Value> extends Omit<ChoiceProps<Value>, 'accessibleName'> {
   title: string;

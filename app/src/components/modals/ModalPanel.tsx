@@ -14,8 +14,8 @@ import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
 import { IsOnSurfaceContext } from '../Card';
 import { InertView } from '../InertView';
-import { useModalRegistration } from './modalStack';
 import { ContentColumn } from '../screen/ContentColumn';
+import { useModalRegistration } from './modalStack';
 
 export interface ModalPanelProps {
   /** A centred dialog or a bottom sheet. */

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import type { z } from 'zod';
 
-import { ModalPanel } from './ModalPanel';
 import { TextField, type TextFieldProps } from '../forms/TextField';
+import { ModalPanel } from './ModalPanel';
 
 interface TextPromptDialogProps extends Pick<TextFieldProps, 'label' | 'hint' | 'inputMode'> {
   title: string;

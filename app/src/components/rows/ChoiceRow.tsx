@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { ChoiceSheet } from '../modals/ChoiceSheet';
 import { ListRow, type RowLabelProps } from './ListRow';
 import type { ChoiceProps } from './RadioGroup';
-import { ChoiceSheet } from '../modals/ChoiceSheet';
 
 interface ChoiceRowProps<Value> extends RowLabelProps, Omit<ChoiceProps<Value>, 'accessibleName'> {
   /** Shown while no choice has `selectedValue`. */

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { dismissSnackbar, useSnackbarStore } from './snackbarStore';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
+import { dismissSnackbar, useSnackbarStore } from './snackbarStore';
 
 export function SnackbarHost(): ReactElement | null {
   const { sequenceNumber, text, action } = useSnackbarStore();

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { LocalNotification, NotificationScheduler } from './notificationScheduler';
 import type { Clock } from '../clock/clock';
+import type { LocalNotification, NotificationScheduler } from './notificationScheduler';
 
 const CHANNEL_ID = 'flight-reminders';
 /** iOS truncates a trigger to the second, and rejects it unless it is still in the future. */

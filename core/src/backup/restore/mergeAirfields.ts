@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
+import { type Airfield, normalizeIdent } from '../../airfields/airfield';
+import { formatCount } from '../../text/formatCount';
 import { describeChangedFields, describeItems, type FieldLabels } from './differenceText';
 import { getId, matchRecords, mergeRecords, type RecordMerge } from './matchRecords';
 import type { MergeContext } from './mergeContext';
-import { type Airfield, normalizeIdent } from '../../airfields/airfield';
-import { formatCount } from '../../text/formatCount';
 
 const AIRFIELD_LABELS: FieldLabels<Airfield> = {
   code: ['ident'],

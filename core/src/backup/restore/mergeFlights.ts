@@ -1,13 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
-import { describeChangedFields, describeFlight, describeItems, type FieldLabels } from './differenceText';
-import { filterPhoneOnly, getId, matchRecords, type MergeCounts } from './matchRecords';
-import type { MergeContext } from './mergeContext';
-import { findOverlappingFlights } from './overlappingFlights';
 import type { Flight } from '../../logbook/flight';
 import { type BatchJob, forEachInBatches } from '../../logbook/formats/batchJob';
 import { matchFlights } from '../../logbook/formats/duplicates';
 import { formatCount } from '../../text/formatCount';
+import { describeChangedFields, describeFlight, describeItems, type FieldLabels } from './differenceText';
+import { filterPhoneOnly, getId, matchRecords, type MergeCounts } from './matchRecords';
+import type { MergeContext } from './mergeContext';
+import { findOverlappingFlights } from './overlappingFlights';
 
 const FLIGHT_LABELS: FieldLabels<Flight> = {
   date: ['date'],

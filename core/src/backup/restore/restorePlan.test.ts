@@ -2,12 +2,12 @@ import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/te
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import fc from 'fast-check';
 
-import { compareBackup, getLogTotals, planRestore } from './restorePlan';
 import { createChecklist } from '../../checklists/checklist';
 import { getTemplateOrDefault } from '../../checklists/templates';
 import { mergeFlights } from '../../logbook/editing/mergeFlights';
 import { completeJob } from '../../logbook/formats/batchJob';
 import { DEFAULT_SETTINGS } from '../../settings/settings';
+import { compareBackup, getLogTotals, planRestore } from './restorePlan';
 
 let idCount = 0;
 const copyChecklist = (content) => createChecklist(content, () => `id-${++idCount}`, 0);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { MAX_CHECKLIST_FILE_BYTES, readChecklistFile, readChecklistText } from './readChecklists';
 import { InputError } from '../../errors';
+import { MAX_CHECKLIST_FILE_BYTES, readChecklistFile, readChecklistText } from './readChecklists';
 
 const OVERSIZED_TEXT = 'a'.repeat(MAX_CHECKLIST_FILE_BYTES + 1);
 

@@ -1,8 +1,8 @@
-import type { EntryErrors, EntryField, EntryForm } from './entryForm';
 import { parseClockTime } from '../../time/parseClockTime';
 import { parseDuration } from '../../time/parseDuration';
 import { parseCount, parseDecimal } from '../../time/parseNumber';
 import { MINUTES_PER_DAY } from '../../time/units';
+import type { EntryErrors, EntryField, EntryForm } from './entryForm';
 
 const MAX_COUNT = 999;
 const UTC_SUFFIX_PATTERN = /(?:z|utc)$/i;

@@ -14,9 +14,9 @@ import {
   getPilotFullStopCount,
   getPilotLandingCount,
 } from '../logbookDetailsValues';
+import { applyNightCalculation } from '../night/nightCalculation';
 import { LOGBOOK_FORMATS } from './logbookFormat';
 import { sortOldestFirst } from './sortFlights';
-import { applyNightCalculation } from '../night/nightCalculation';
 
 const optionalMinutes = fc.option(fc.nat(1440), { freq: 2 });
 const locations = fc.constantFrom(

@@ -3,12 +3,12 @@ import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import Papa from 'papaparse';
 
-import { LOGBOOK_FORMATS } from './logbookFormat';
-import { REQUIRED_LOG_COLUMNS } from './logColumns';
-import { writeMailSummary } from './mailSummary';
 import { mailRequestSchema } from '../../api/mail';
 import { DURATION_FORMATS } from '../../time/duration';
 import { applyNightCalculation } from '../night/nightCalculation';
+import { LOGBOOK_FORMATS } from './logbookFormat';
+import { REQUIRED_LOG_COLUMNS } from './logColumns';
+import { writeMailSummary } from './mailSummary';
 
 function writeCells(flight, format) {
   const [header, row] = Papa.parse(exportCsv([flight], format), {

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 
 import { addDays } from '../../time/calendarDate';
 import { getPilotLandingCount } from '../logbookDetailsValues';
+import { applyNightCalculation } from '../night/nightCalculation';
 import { getRecency } from './recency';
 import { describeRecencyClass, describeRecencyStatus } from './recencyText';
-import { applyNightCalculation } from '../night/nightCalculation';
 
 const TODAY = '2026-10-20';
 

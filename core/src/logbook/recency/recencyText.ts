@@ -1,7 +1,7 @@
-import type { ClassRecency, RecencyStatus } from './recency';
 import type { AircraftClass } from '../../aircraft/aircraft';
 import { formatCount } from '../../text/formatCount';
 import { formatDate } from '../../time/calendarDate';
+import type { ClassRecency, RecencyStatus } from './recency';
 
 export const AIRCRAFT_CLASS_LABELS: Record<AircraftClass, string> = {
   'single-engine-piston': 'Single-engine piston',

@@ -3,8 +3,6 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AircraftPicture } from './AircraftPicture';
-import { ManualNotice } from './ManualNotice';
 import { AppButton } from '../../../components/AppButton';
 import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText } from '../../../components/AppText';
@@ -16,6 +14,8 @@ import { useColors } from '../../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { useAircraftActions } from '../hooks/useAircraftActions';
 import { usePhotoUri } from '../hooks/usePhotoUri';
+import { AircraftPicture } from './AircraftPicture';
+import { ManualNotice } from './ManualNotice';
 
 /** Height of the picture as a fraction of the window's. */
 const PICTURE_HEIGHT_FRACTION = 0.21;

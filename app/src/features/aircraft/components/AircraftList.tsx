@@ -3,9 +3,6 @@ import { searchAircraft } from '@chockmark/core/aircraft/searchAircraft';
 import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AircraftHeroCard } from './AircraftHeroCard';
-import { AircraftRow } from './AircraftRow';
-import { AircraftSheet } from './AircraftSheet';
 import { AppText } from '../../../components/AppText';
 import { TextField } from '../../../components/forms/TextField';
 import type { ContentInsets } from '../../../components/screen/Screen';
@@ -14,6 +11,9 @@ import { useAircraft, useAircraftList } from '../../../storage/hooks';
 import { CARD_GAP } from '../../../theme/layout';
 import { useAircraftIdsWithChecklists } from '../../checklists/hooks/useChecklistSources';
 import { useAircraftSummary } from '../hooks/useAircraftSummary';
+import { AircraftHeroCard } from './AircraftHeroCard';
+import { AircraftRow } from './AircraftRow';
+import { AircraftSheet } from './AircraftSheet';
 
 const MIN_SEARCHABLE_AIRCRAFT_COUNT = 9;
 const INITIAL_ROW_COUNT = 5;

@@ -2,9 +2,6 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AircraftPicture } from './AircraftPicture';
-import { DeleteAircraftDialog } from './DeleteAircraftDialog';
-import { ManualNotice } from './ManualNotice';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { ModalPanel } from '../../../components/modals/ModalPanel';
@@ -13,6 +10,9 @@ import { RowGroup } from '../../../components/rows/RowGroup';
 import { RADII } from '../../../theme/layout';
 import { useAircraftActions } from '../hooks/useAircraftActions';
 import { usePhotoUri } from '../hooks/usePhotoUri';
+import { AircraftPicture } from './AircraftPicture';
+import { DeleteAircraftDialog } from './DeleteAircraftDialog';
+import { ManualNotice } from './ManualNotice';
 
 interface AircraftSheetProps {
   aircraft: Aircraft;

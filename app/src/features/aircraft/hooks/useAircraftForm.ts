@@ -10,12 +10,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
-import { type PhotoDraft, usePhotoDraft } from './usePhotoDraft';
 import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useAircraftList } from '../../../storage/hooks';
 import type { ChecklistSource } from '../../checklists/services/checklistSources';
 import { saveAircraft } from '../services/aircraftOperations';
+import { type PhotoDraft, usePhotoDraft } from './usePhotoDraft';
 
 interface AircraftForm {
   control: Control<AircraftFields>;

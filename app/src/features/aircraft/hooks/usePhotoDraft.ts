@@ -1,11 +1,11 @@
 import { fromByteArray } from 'base64-js';
 import { useEffect, useMemo, useState } from 'react';
 
-import { usePhotoUri } from './usePhotoUri';
 import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import type { PhotoSource } from '../../../services/photos/photoPicker';
 import type { PhotoChange } from '../services/aircraftOperations';
+import { usePhotoUri } from './usePhotoUri';
 
 export interface PhotoDraft {
   change: PhotoChange;

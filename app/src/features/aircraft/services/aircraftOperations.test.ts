@@ -3,12 +3,12 @@ import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
-import { deleteAircraft, saveAircraft } from './aircraftOperations';
-import { readLastFlownDates } from './lastFlownDates';
 import { createRuntime } from '../../../runtime/runtime';
 import { aircraftDocument, getChecklistsDocument } from '../../../storage/aircraftRepository';
 import { readFlights } from '../../../storage/flightRepository';
 import { importChecklists } from '../../checklists/services/checklistOperations';
+import { deleteAircraft, saveAircraft } from './aircraftOperations';
+import { readLastFlownDates } from './lastFlownDates';
 
 const AIRCRAFT = createTestAircraft();
 const CONTENT = { title: 'Oxygen', phase: 'cruise', items: [] };

@@ -6,12 +6,12 @@ import { type ReactElement, startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { UserAirfieldSheet } from './UserAirfieldSheet';
 import { TextField } from '../../../components/forms/TextField';
 import { ModalPanel } from '../../../components/modals/ModalPanel';
 import { ListRow } from '../../../components/rows/ListRow';
 import { useAirfieldIndex } from '../../../hooks/useAirfieldIndex';
 import { getAirfieldLabel } from '../services/airfieldLabel';
+import { UserAirfieldSheet } from './UserAirfieldSheet';
 
 const MAX_RESULT_COUNT = 20;
 const NEARBY_COUNT = 3;

@@ -3,7 +3,6 @@ import { getLogTotals, planRestore } from '@chockmark/core/backup/restore/restor
 import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { DifferenceCard } from './DifferenceCard';
 import { AppButton } from '../../../components/AppButton';
 import { Banner } from '../../../components/Banner';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -18,6 +17,7 @@ import { useProgressAction } from '../../../hooks/useProgressAction';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { type OpenedBackup, restoreBackup } from '../services/restoreBackup';
 import { getSummaryRows } from '../services/restoreSummary';
+import { DifferenceCard } from './DifferenceCard';
 
 interface RestorePreviewProps {
   openedBackup: OpenedBackup;

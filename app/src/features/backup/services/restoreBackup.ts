@@ -7,7 +7,6 @@ import {
 import { InputError } from '@chockmark/core/errors';
 import isEqual from 'fast-deep-equal/es6';
 
-import { writeRestoredRecords } from './restoreRecords';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import type { PickedFile } from '../../../services/files/fileExchange';
 import type { FileStore } from '../../../services/files/fileStore';
@@ -22,6 +21,7 @@ import {
 import { type ReportProgress, scaleProgress } from '../../../utils/progress';
 import { runBatchJob } from '../../../utils/runBatchJob';
 import { runDocument } from '../../flight/services/runPersistence';
+import { writeRestoredRecords } from './restoreRecords';
 
 export const RUNNING_FLIGHT_MESSAGE =
   'End the running flight first: a restore can change its checklists and entries.';

@@ -6,8 +6,8 @@ import { formatCount } from '@chockmark/core/text/formatCount';
 import { formatDateRange } from '@chockmark/core/time/calendarDate';
 import isEqual from 'fast-deep-equal';
 
-import type { OpenedBackup } from './restoreBackup';
 import type { RowLabelProps } from '../../../components/rows/ListRow';
+import type { OpenedBackup } from './restoreBackup';
 
 export interface SummaryRow extends RowLabelProps {
   value?: string;

@@ -2,9 +2,9 @@ import { type ReactElement, use, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { ScrollViewRefContext } from './SortableScrollView';
 import { AppIcon } from '../../../components/AppIcon';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
+import { ScrollViewRefContext } from './SortableScrollView';
 
 interface SortableListProps {
   rowIds: string[];

@@ -1,9 +1,9 @@
 import type { LibraryChange } from '@chockmark/core/checklists/editing/library';
 
-import { undoLibraryChange } from './checklistOperations';
 import { showSnackbar } from '../../../components/screen/snackbarStore';
 import type { Database } from '../../../storage/database';
 import { describeError } from '../../../utils/describeError';
+import { undoLibraryChange } from './checklistOperations';
 
 export function showFailure(error: unknown): void {
   showSnackbar(describeError(error));

@@ -2,7 +2,6 @@ import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import type { ReactNode } from 'react';
 
-import type { EntryEditor } from './useEntryEditor';
 import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
 import { showSnackbar } from '../../../components/screen/snackbarStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -11,6 +10,7 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { deleteEntries, saveEntry, splitEntry } from '../services/entryOperations';
 import { offerUndo } from '../services/offerUndo';
 import { createGpxFile } from '../services/trackFile';
+import type { EntryEditor } from './useEntryEditor';
 
 export interface EntryActions {
   saveAndClose: () => void;

@@ -6,10 +6,10 @@ import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import { type EntryDraft, useEntryDraft } from './useEntryDraft';
 import { useFlightQuery } from '../../../hooks/useFlightQuery';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { readTrack } from '../../../storage/trackRepository';
+import { type EntryDraft, useEntryDraft } from './useEntryDraft';
 
 type Picker = RouteEnd | 'aircraft';
 

@@ -4,6 +4,9 @@ import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createRecordedEntry, editFlight } from '@chockmark/test/logbook/editedFlights';
 import { createDuskCircuits } from '@chockmark/test/logbook/testFlights';
 
+import { createBaseRuntime } from '../../../runtime/baseRuntime';
+import { readFlights } from '../../../storage/flightRepository';
+import { createTrackFile, readTrack } from '../../../storage/trackRepository';
 import {
   deleteEntries,
   type EntryRuntime,
@@ -12,9 +15,6 @@ import {
   splitEntry,
   undoEntryChange,
 } from './entryOperations';
-import { createBaseRuntime } from '../../../runtime/baseRuntime';
-import { readFlights } from '../../../storage/flightRepository';
-import { createTrackFile, readTrack } from '../../../storage/trackRepository';
 
 const FIRST = createRecordedEntry('2026-04-30T23:00:00Z', ['full-stop', 'take-off']);
 const SECOND = createRecordedEntry('2026-05-01T00:10:00Z');

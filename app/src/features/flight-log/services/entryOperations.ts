@@ -11,7 +11,6 @@ import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import isDeepEqual from 'fast-deep-equal';
 
-import { readReferencedFlights } from './readSelectedFlights';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import type { DatabaseReader } from '../../../storage/database';
 import {
@@ -21,6 +20,7 @@ import {
   readFlights,
 } from '../../../storage/flightRepository';
 import { createTrackFile, readTrack } from '../../../storage/trackRepository';
+import { readReferencedFlights } from './readSelectedFlights';
 
 const MISSING_ENTRY_MESSAGE = 'This entry is no longer in the log.';
 

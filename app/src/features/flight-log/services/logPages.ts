@@ -2,11 +2,11 @@ import { getDisplayedDate, type TimeReference } from '@chockmark/core/logbook/di
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { addMonths, getMonth } from '@chockmark/core/time/calendarDate';
 
-import { createFlightMatcher } from './logSearch';
-import { isInDateRange, readSelectedFlights } from './readSelectedFlights';
 import { getMonthRange } from '../../../components/dates/dateRanges';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { type DateRange, listMonths } from '../../../storage/flightRepository';
+import { createFlightMatcher } from './logSearch';
+import { isInDateRange, readSelectedFlights } from './readSelectedFlights';
 
 export interface LogFilter {
   query: string;

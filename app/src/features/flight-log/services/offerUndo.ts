@@ -1,6 +1,6 @@
-import { type EntryChange, type EntryRuntime, undoEntryChange } from './entryOperations';
 import { showSnackbar } from '../../../components/screen/snackbarStore';
 import { describeError } from '../../../utils/describeError';
+import { type EntryChange, type EntryRuntime, undoEntryChange } from './entryOperations';
 
 /** Shows `message` with a button that reverts `change`. */
 export function offerUndo(runtime: EntryRuntime, message: string, change: EntryChange): void {

@@ -1,7 +1,6 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
 
-import { BAR_TEXT_PROPS } from './cockpitLayout';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
@@ -14,6 +13,7 @@ import { useChecklistSequence } from '../hooks/useChecklistSequence';
 import { useTimerText } from '../hooks/useRun';
 import { useOpenFlightView } from '../hooks/useStartFlight';
 import { getMainTimerBounds } from '../services/flightTimers';
+import { BAR_TEXT_PROPS } from './cockpitLayout';
 
 const ACTIVE_FLIGHT_BAR_HEIGHT = 52;
 

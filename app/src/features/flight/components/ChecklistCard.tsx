@@ -4,9 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { ChecklistItems } from './ChecklistItems';
-import { BAR_TEXT_PROPS } from './cockpitLayout';
-import { ReadAloudControls } from './ReadAloudControls';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -20,6 +17,9 @@ import { MIN_TOUCH_SIZE, RADII } from '../../../theme/layout';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { useRunValue } from '../hooks/useRun';
 import { getCheckedItemIds } from '../services/checklistProgress';
+import { ChecklistItems } from './ChecklistItems';
+import { BAR_TEXT_PROPS } from './cockpitLayout';
+import { ReadAloudControls } from './ReadAloudControls';
 
 interface ChecklistCardProps {
   checklist: Checklist;

@@ -3,7 +3,6 @@ import { getAdjacentChecklists } from '@chockmark/core/checklists/sequence';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { COCKPIT_GAP, cockpitStyles, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
@@ -13,6 +12,7 @@ import { createThemedStyles } from '../../../theme/theme';
 import { EmergencyButton } from '../../emergency/components/EmergencyButton';
 import { TankChip } from '../../timer/components/TankChip';
 import type { ChecklistSequence } from '../hooks/useChecklistSequence';
+import { COCKPIT_GAP, cockpitStyles, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 
 interface StepButtonProps {
   direction: 'Previous' | 'Next';

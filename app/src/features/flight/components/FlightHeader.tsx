@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
-import { GpsChip } from './GpsChip';
 import { AppButton } from '../../../components/AppButton';
 import { AppIconButton } from '../../../components/AppIconButton';
 import { AppText } from '../../../components/AppText';
@@ -12,6 +10,8 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { useRunValue } from '../hooks/useRun';
 import { getPhaseLabel } from '../services/flightText';
+import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
+import { GpsChip } from './GpsChip';
 
 /** In a narrower window, the badges move below the tail number. */
 const MIN_SINGLE_ROW_WIDTH = 385;

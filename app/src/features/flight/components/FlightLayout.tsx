@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COCKPIT_GAP } from './cockpitLayout';
 import { IsDenseBannerContext } from '../../../components/Banner';
 import { ContentColumn, useContentPadding } from '../../../components/screen/ContentColumn';
 import { StorageBanner } from '../../../components/screen/StorageBanner';
 import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
 import { CARD_GAP } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/theme';
+import { COCKPIT_GAP } from './cockpitLayout';
 
 type FlightLayoutProps = Record<'header' | 'stats' | 'checklist' | 'notices' | 'controls', ReactNode>;
 

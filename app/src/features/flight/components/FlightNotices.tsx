@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useLocationState } from '../../../hooks/useLocation';
+import { LocationAccessBanner } from '../../nav-panel/components/LocationAccessBanner';
+import { useRunValue } from '../hooks/useRun';
 import { ManualTimeButtons } from './ManualTimeButtons';
 import { NotificationAccessBanner } from './NotificationAccessBanner';
 import { PromptBanner } from './PromptBanner';
 import { RecordingBanner } from './RecordingBanner';
-import { useLocationState } from '../../../hooks/useLocation';
-import { LocationAccessBanner } from '../../nav-panel/components/LocationAccessBanner';
-import { useRunValue } from '../hooks/useRun';
 
 /** Ordered by urgency, because the later ones scroll out of a small window. */
 export function FlightNotices(): ReactElement {

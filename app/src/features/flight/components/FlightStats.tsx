@@ -2,7 +2,6 @@ import type { DetectorState } from '@chockmark/core/detection/detectorState';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Touchable } from '../../../components/Touchable';
@@ -14,6 +13,7 @@ import { formatBearing, formatDistance } from '../../nav-panel/services/formatNa
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { useTimerText } from '../hooks/useRun';
 import { getBlockTimerBounds, getFlightTimerBounds, type TimerBounds } from '../services/flightTimers';
+import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 
 const STAT_TEXT_PROPS = { ...BAR_TEXT_PROPS, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 

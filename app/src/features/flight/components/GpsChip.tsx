@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 import { Badge } from '../../../components/Badge';
 import { formatWholeNumber } from '../../nav-panel/services/formatNavigation';
 import { useGpsQuality } from '../hooks/useGpsQuality';
+import { MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 
 const APPEARANCES = {
   good: { tone: 'success', icon: 'crosshairs-gps', description: 'GPS' },

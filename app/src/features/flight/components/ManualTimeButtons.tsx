@@ -2,11 +2,11 @@ import { EXPECTED_MANUAL_EVENTS, type ManualEventType } from '@chockmark/core/de
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
-import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 import { AppButton, type AppButtonProps } from '../../../components/AppButton';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useGpsQuality } from '../hooks/useGpsQuality';
 import { useRunValue } from '../hooks/useRun';
+import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 
 const BUTTONS: Record<ManualEventType, Pick<AppButtonProps, 'label' | 'icon'>> = {
   'block-off': { label: 'Off block', icon: 'timer-play-outline' },

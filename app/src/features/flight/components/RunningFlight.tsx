@@ -2,13 +2,6 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ChecklistCard } from './ChecklistCard';
-import { EndFlightDialog } from './EndFlightDialog';
-import { FlightControls } from './FlightControls';
-import { FlightHeader } from './FlightHeader';
-import { FlightLayout } from './FlightLayout';
-import { FlightNotices } from './FlightNotices';
-import { FlightStats } from './FlightStats';
 import { AppButton } from '../../../components/AppButton';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
@@ -16,6 +9,13 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useChecklistSequence } from '../hooks/useChecklistSequence';
 import type { EndFlightFlow } from '../hooks/useEndFlight';
+import { ChecklistCard } from './ChecklistCard';
+import { EndFlightDialog } from './EndFlightDialog';
+import { FlightControls } from './FlightControls';
+import { FlightHeader } from './FlightHeader';
+import { FlightLayout } from './FlightLayout';
+import { FlightNotices } from './FlightNotices';
+import { FlightStats } from './FlightStats';
 
 function NoChecklistsCard({ aircraftId }: { aircraftId: string }): ReactElement {
   const navigation = useAppNavigation();

@@ -1,8 +1,8 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 
-import { useRunValue } from './useRun';
 import { useDatabaseState } from '../../../storage/hooks';
 import { selectRunAircraft } from '../store/runSelectors';
+import { useRunValue } from './useRun';
 
 /** Returns null while no flight is running. */
 export function useActiveAircraftId(): string | null {

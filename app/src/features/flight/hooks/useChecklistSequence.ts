@@ -2,8 +2,8 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { findChecklistAt, getChecklistSequence } from '@chockmark/core/checklists/sequence';
 
-import { useRunValue } from './useRun';
 import { useChecklists } from '../../../storage/hooks';
+import { useRunValue } from './useRun';
 
 export interface ChecklistSequence {
   sequence: readonly Checklist[];

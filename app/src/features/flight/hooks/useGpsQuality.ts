@@ -1,7 +1,7 @@
 import { type GpsFix, isFixAccurate } from '@chockmark/core/geo/fix';
 
-import { useIsScreenVisible } from './useIsScreenVisible';
 import { useCurrentFix } from '../../../hooks/useLocation';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** `unknown` applies while the screen is hidden and therefore follows no fixes. */
 export type GpsQuality = 'good' | 'poor' | 'none' | 'unknown';

@@ -2,11 +2,11 @@ import type { DetectorState } from '@chockmark/core/detection/detectorState';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useIsScreenVisible } from './useIsScreenVisible';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { formatTimer, type TimerBounds } from '../services/flightTimers';
 import type { RunState } from '../store/runState';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Returns `selectValue` of the run, or null without one. Results are compared shallowly. */
 export function useRunValue<Value>(selectValue: (run: RunState) => Value): Value | null {

@@ -4,8 +4,8 @@ import { comparePhases, findChecklistAt } from '@chockmark/core/checklists/seque
 import type { DetectorState, FlightPhase } from '@chockmark/core/detection/detectorState';
 import type { DetectorEvent, DetectorResult } from '@chockmark/core/detection/transition';
 
-import { clearCheckmarks, moveToChecklist, offerChecklist } from './checklistProgress';
 import type { ChecklistProgress } from '../store/runState';
+import { clearCheckmarks, moveToChecklist, offerChecklist } from './checklistProgress';
 
 export interface DetectorStep extends DetectorResult {
   previousState: DetectorState;

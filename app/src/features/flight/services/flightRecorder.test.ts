@@ -10,9 +10,9 @@ import {
 } from '@chockmark/test/scenarios/scenarios';
 import fc from 'fast-check';
 
-import { CHECKPOINT_INTERVAL_MS } from './runPersistence';
 import { selectSettings } from '../../../storage/settingsRepository';
 import { readTrack } from '../../../storage/trackRepository';
+import { CHECKPOINT_INTERVAL_MS } from './runPersistence';
 
 jest.mock('../../../services/logServiceFailure');
 

@@ -6,6 +6,13 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import { acknowledgeReminders, startTankTimer } from '@chockmark/core/timer/tankTimer';
 import { Mutex } from 'async-mutex';
 
+import type { BaseRuntime } from '../../../runtime/baseRuntime';
+import { logServiceFailure } from '../../../services/logServiceFailure';
+import { selectAircraft } from '../../../storage/aircraftRepository';
+import type { FlightReference } from '../../../storage/flightRepository';
+import { memoizeSuccess } from '../../../utils/memoizeSuccess';
+import { createRunState, type RunState } from '../store/runState';
+import { createRunStore, updateRun } from '../store/runStore';
 import { moveToChecklist, toggleCheckmark } from './checklistProgress';
 import { ChecklistReader } from './checklistReader';
 import { FutureFixFilter } from './futureFixFilter';
@@ -15,13 +22,6 @@ import { announceChecklist, type Cleanup, connectRunOutputs, type OutputContext 
 import { RunPersistence } from './runPersistence';
 import { endRun, hasUnflownLeg, isRunExpired, reduceRun, type RunContext, type RunInput } from './runReducer';
 import { TrackRecorder } from './trackRecorder';
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import { selectAircraft } from '../../../storage/aircraftRepository';
-import type { FlightReference } from '../../../storage/flightRepository';
-import { memoizeSuccess } from '../../../utils/memoizeSuccess';
-import { createRunState, type RunState } from '../store/runState';
-import { createRunStore, updateRun } from '../store/runStore';
 
 /** Runs the flight. It needs no view, because a headless background start mounts none. */
 export class FlightRecorder {

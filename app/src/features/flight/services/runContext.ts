@@ -1,11 +1,11 @@
 import { resolveDetectionSettings } from '@chockmark/core/detection/detectionSettings';
 
-import type { RunContext } from './runReducer';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { logServiceFailure } from '../../../services/logServiceFailure';
 import { selectSettings } from '../../../storage/settingsRepository';
 import { selectSequence } from '../store/runSelectors';
 import type { RunState } from '../store/runState';
+import type { RunContext } from './runReducer';
 
 /** Waits for the airfield table. If it cannot be loaded, detection continues with every airfield unlisted. */
 export async function loadRunContext(

@@ -1,6 +1,5 @@
 import { listReminderTimesMs } from '@chockmark/core/timer/tankTimer';
 
-import { AUTOMATIC_STOP_TITLE, describeAutomaticStop, describeUncheckedItems } from './flightText';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { logServiceFailure } from '../../../services/logServiceFailure';
 import type { LocalNotification } from '../../../services/notifications/notificationScheduler';
@@ -8,6 +7,7 @@ import { selectSettings } from '../../../storage/settingsRepository';
 import { selectTankSchedule } from '../store/runSelectors';
 import type { ChecklistPrompt, RunState } from '../store/runState';
 import type { AutomaticStop } from '../store/runStore';
+import { AUTOMATIC_STOP_TITLE, describeAutomaticStop, describeUncheckedItems } from './flightText';
 
 const PROMPT_ID = 'checklist-prompt';
 const STOP_ID = 'recording-stopped';

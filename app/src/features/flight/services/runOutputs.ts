@@ -2,14 +2,14 @@ import { findChecklistAt } from '@chockmark/core/checklists/sequence';
 import { isReminderDue } from '@chockmark/core/timer/tankTimer';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { getCheckedItemIds } from './checklistProgress';
-import type { ChecklistReader } from './checklistReader';
-import type { RunNotifier } from './runNotifier';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { selectSettings } from '../../../storage/settingsRepository';
 import { createReminderVibration } from '../../timer/services/reminderVibration';
 import { selectSequence, selectTankSchedule } from '../store/runSelectors';
 import type { RunStore } from '../store/runStore';
+import { getCheckedItemIds } from './checklistProgress';
+import type { ChecklistReader } from './checklistReader';
+import type { RunNotifier } from './runNotifier';
 
 export interface OutputContext extends BaseRuntime {
   store: RunStore;

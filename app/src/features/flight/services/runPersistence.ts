@@ -1,6 +1,3 @@
-import { writeLegEntry } from './entryWriter';
-import { relocateLoggedLeg } from './relocateLoggedLeg';
-import type { TrackRecorder } from './trackRecorder';
 import { DOCUMENT_NAMES } from '../../../constants/storageKeys';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { logServiceFailure } from '../../../services/logServiceFailure';
@@ -12,6 +9,9 @@ import { updateSettings } from '../../../storage/settingsRepository';
 import { selectRunAircraft } from '../store/runSelectors';
 import { type LoggedLeg, type RunState, runStateSchema } from '../store/runState';
 import { type RunStore, updateRun } from '../store/runStore';
+import { writeLegEntry } from './entryWriter';
+import { relocateLoggedLeg } from './relocateLoggedLeg';
+import type { TrackRecorder } from './trackRecorder';
 
 /** A force-quit loses the fixes of at most this interval, a dropout that detection tolerates. */
 export const CHECKPOINT_INTERVAL_MS = 15_000;

@@ -14,6 +14,7 @@ import {
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import fc from 'fast-check';
 
+import { createRunState, runStateSchema } from '../store/runState';
 import {
   MAX_EARLY_CHECK_AGE_MS,
   moveToChecklist,
@@ -22,7 +23,6 @@ import {
 } from './checklistProgress';
 import { applyChecklistRules } from './checklistRules';
 import { endRun, reduceRun } from './runReducer';
-import { createRunState, runStateSchema } from '../store/runState';
 
 const OPTIONS = { startTimeMs: DEFAULT_START_TIME_MS };
 const ITEMS = ['gear', 'flaps'].map((id) => ({ id, kind: 'check' }));

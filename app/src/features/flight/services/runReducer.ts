@@ -8,9 +8,9 @@ import type { DetectionContext, DetectorEvent, DetectorResult } from '@chockmark
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import { startTankTimer } from '@chockmark/core/timer/tankTimer';
 
+import type { RunState } from '../store/runState';
 import { applyChecklistRules, type DetectorStep } from './checklistRules';
 import { getEventTimeMs } from './flightTimers';
-import type { RunState } from '../store/runState';
 
 export interface RunContext extends DetectionContext {
   /** Called only when a detector event needs the checklists. */

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AutomaticStopReason, RunState } from './runState';
 import type { FlightReference } from '../../../storage/flightRepository';
+import type { AutomaticStopReason, RunState } from './runState';
 
 export interface AutomaticStop {
   reason: AutomaticStopReason;

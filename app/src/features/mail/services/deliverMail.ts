@@ -1,9 +1,9 @@
-import type { OutboxMail } from './outboxMail';
 import type { AppServices } from '../../../services/appServices';
 import type { BackendResult } from '../../../services/backend/backendClient';
 import { createFailure } from '../../../services/backend/backendFailures';
 import { describeError } from '../../../utils/describeError';
 import { readMailContent } from '../store/outboxRepository';
+import type { OutboxMail } from './outboxMail';
 
 const MISSING_CONTENT_MESSAGE =
   'The attachment is no longer on this phone. Send these flights again from the log.';

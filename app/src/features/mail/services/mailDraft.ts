@@ -2,7 +2,6 @@ import { InputError } from '@chockmark/core/errors';
 import { writeMailSummary } from '@chockmark/core/logbook/formats/mailSummary';
 import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
 
-import type { OutboxMail } from './outboxMail';
 import { createTextFile, type OutgoingFile } from '../../../services/files/fileExchange';
 import type { Database } from '../../../storage/database';
 import { selectSettings } from '../../../storage/settingsRepository';
@@ -10,6 +9,7 @@ import { type ReportProgress, scaleProgress } from '../../../utils/progress';
 import { runBatchJob } from '../../../utils/runBatchJob';
 import { type FlightSelection, readSelectedFlights } from '../../flight-log/services/readSelectedFlights';
 import type { MailContent } from '../store/outboxRepository';
+import type { OutboxMail } from './outboxMail';
 
 const READ_PROGRESS_FRACTION = 0.5;
 

@@ -3,12 +3,12 @@ import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createTestDraft, flushPromises, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
 import { createSeededStore } from '@chockmark/test/storage/seedDatabase';
 
-import { createMailDraft } from './mailDraft';
-import { LAUNCH_DELAY_MS } from './outbox';
-import { MAX_RETRY_DELAY_MS } from './outboxMail';
 import { createFailure } from '../../../services/backend/backendFailures';
 import { ALL_DATES, changeFlights } from '../../../storage/flightRepository';
 import { MAX_SENT_MAIL_COUNT } from '../store/outboxRepository';
+import { createMailDraft } from './mailDraft';
+import { LAUNCH_DELAY_MS } from './outbox';
+import { MAX_RETRY_DELAY_MS } from './outboxMail';
 
 const TO = 'pilot@example.com';
 

@@ -2,15 +2,6 @@ import { MS_PER_SECOND } from '@chockmark/core/time/units';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { deliverMail } from './deliverMail';
-import type { MailDraft } from './mailDraft';
-import {
-  applyAttemptResult,
-  createQueuedMail,
-  getRetryDelayMs,
-  type OutboxMail,
-  requeueMail,
-} from './outboxMail';
 import type { BaseRuntime } from '../../../runtime/baseRuntime';
 import { logServiceFailure } from '../../../services/logServiceFailure';
 import { putRecord } from '../../../storage/records';
@@ -23,6 +14,15 @@ import {
   updateMail,
   writeMailContent,
 } from '../store/outboxRepository';
+import { deliverMail } from './deliverMail';
+import type { MailDraft } from './mailDraft';
+import {
+  applyAttemptResult,
+  createQueuedMail,
+  getRetryDelayMs,
+  type OutboxMail,
+  requeueMail,
+} from './outboxMail';
 
 /** Decoding a larger mail blocks the JavaScript thread noticeably, so it waits until the launch is over. */
 const MAX_LAUNCH_FLIGHT_COUNT = 200;

@@ -2,9 +2,9 @@ import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createTestDraft, flushPromises, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
 import fc from 'fast-check';
 
-import { MAX_RETRY_DELAY_MS } from './outboxMail';
 import { createFailure } from '../../../services/backend/backendFailures';
 import { getContentPath } from '../store/outboxRepository';
+import { MAX_RETRY_DELAY_MS } from './outboxMail';
 
 const stepArbitrary = fc.record({
   type: fc.constantFrom(

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { ShareCodeDisplay } from './ShareCodeDisplay';
 import type { AppButtonProps } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
@@ -13,6 +12,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useBackendRequest } from '../hooks/useBackendRequest';
 import { shareChecklists } from '../services/shareChecklists';
+import { ShareCodeDisplay } from './ShareCodeDisplay';
 
 interface ShareChecklistsDialogProps {
   aircraftId: string;

@@ -1,11 +1,11 @@
 import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
-import { shareChecklists } from './shareChecklists';
 import { createBaseRuntime } from '../../../runtime/baseRuntime';
 import { createFailure } from '../../../services/backend/backendFailures';
 import { getChecklistsDocument } from '../../../storage/aircraftRepository';
 import { updateRecords } from '../../../storage/records';
+import { shareChecklists } from './shareChecklists';
 
 const aircraft = createTestAircraft();
 const checklistsDocument = getChecklistsDocument(aircraft.id);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ReminderFlash } from './ReminderFlash';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { RADII } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/theme';
 import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from '../../flight/components/cockpitLayout';
+import { ReminderFlash } from './ReminderFlash';
 
 export interface TankButtonProps {
   label: string;

@@ -2,13 +2,13 @@ import { formatDuration } from '@chockmark/core/time/duration';
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
 import { type ReactElement, useState } from 'react';
 
-import { TankButton, type TankButtonProps } from './TankButton';
 import { ActionSheet } from '../../../components/modals/ActionSheet';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useIsScreenVisible } from '../../flight/hooks/useIsScreenVisible';
 import { useTankReminder } from '../hooks/useTankReminder';
+import { TankButton, type TankButtonProps } from './TankButton';
 
 function TimerActionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { recorder } = useRuntime();

@@ -1,10 +1,10 @@
-import { COLUMN_HEIGHT_PT, estimateItemHeight, estimateTitleHeight } from './cardMetrics';
 import {
   CHECKLIST_PHASES,
   type ChecklistContent,
   isEmergencyChecklist,
   type ItemContent,
 } from '../../checklist';
+import { COLUMN_HEIGHT_PT, estimateItemHeight, estimateTitleHeight } from './cardMetrics';
 
 /** A checklist, or the part of it that fits in one column. */
 export interface CardBlock {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { paginateCard } from './paginateCard';
-import { renderKneeboardCard } from './renderKneeboardCard';
 import { CHECKLIST_PHASES, ITEM_KINDS } from '../../checklist';
 import { getTemplates } from '../../templates';
+import { paginateCard } from './paginateCard';
+import { renderKneeboardCard } from './renderKneeboardCard';
 
 describe('renderKneeboardCard', () => {
   it('escapes all text', () => {

@@ -1,10 +1,10 @@
 import escapeHtml from 'escape-html';
 
-import { CARD_STYLES } from './cardStyles';
-import { type CardBlock, type CardPage, paginateCard } from './paginateCard';
 import type { Aircraft } from '../../../aircraft/aircraft';
 import { InputError } from '../../../errors';
 import type { ChecklistContent, ItemContent } from '../../checklist';
+import { CARD_STYLES } from './cardStyles';
+import { type CardBlock, type CardPage, paginateCard } from './paginateCard';
 
 export interface KneeboardCard {
   aircraft: Pick<Aircraft, 'tailNumber' | 'type'>;

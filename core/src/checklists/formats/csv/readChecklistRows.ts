@@ -9,9 +9,9 @@ import {
 } from '../../checklist';
 import type { ChecklistDraft, ImportDraft, ItemDraft, SkippedLine } from '../checklistImport';
 import { recognizePhase } from '../proposePhase';
-import type { ChecklistColumns } from './checklistColumns';
 import { buildOutline } from '../text/buildOutline';
 import { parseCheck, parseNotice, type TextLine } from '../text/parseLine';
+import type { ChecklistColumns } from './checklistColumns';
 
 /** Normalised values of the kind column: Chockmark's and efis-editor's. A `space` is a blank line. */
 const KINDS_BY_NAME = new Map<string, ItemKind>([

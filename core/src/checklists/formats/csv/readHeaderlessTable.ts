@@ -3,10 +3,10 @@ import { type CsvRow, getCell, readCsvRows } from '../../../csv/csvRows';
 import { InputError } from '../../../errors';
 import type { ImportDraft, SourceLine } from '../checklistImport';
 import { isPhaseName } from '../proposePhase';
-import { type ChecklistColumns, resolveColumns } from './checklistColumns';
-import { findTextColumns, followsBlankRow, getFilledCells, readChecklistRows } from './readChecklistRows';
 import { readPlainText } from '../text/readPlainText';
 import { splitChallenge } from '../text/splitChallenge';
+import { type ChecklistColumns, resolveColumns } from './checklistColumns';
+import { findTextColumns, followsBlankRow, getFilledCells, readChecklistRows } from './readChecklistRows';
 
 const COLUMN_ORDER = ['checklist', 'challenge', 'response', 'note'];
 /** The columns above, an item number and a checkbox. */

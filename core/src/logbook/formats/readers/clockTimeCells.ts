@@ -1,5 +1,3 @@
-import { splitTimestamp } from './dateCells';
-import type { RowReader } from './RowReader';
 import { getDaysBetween } from '../../../time/calendarDate';
 import { DEFAULT_MAX_ROLLOVER_MINUTES, resolveClockTimes } from '../../../time/clockTime';
 import { parseClockTime } from '../../../time/parseClockTime';
@@ -7,6 +5,8 @@ import { DATE_ORDERS, parseDate } from '../../../time/parseDate';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY } from '../../../time/units';
 import type { Flight } from '../../flight';
 import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
+import { splitTimestamp } from './dateCells';
+import type { RowReader } from './RowReader';
 
 export type FlightTimes = Pick<
   Flight,

@@ -1,5 +1,3 @@
-import type { FlightTimes } from './clockTimeCells';
-import type { RowReader } from './RowReader';
 import { getBlockMinutes } from '../../flightTimes';
 import {
   type LogbookDetails,
@@ -9,6 +7,8 @@ import {
   type PilotFunction,
 } from '../../logbookDetails';
 import { isLoggedAs } from '../../logbookDetailsValues';
+import type { FlightTimes } from './clockTimeCells';
+import type { RowReader } from './RowReader';
 
 /** Of equal durations, PIC comes last: FAA pilots log it in addition to dual or instructor time. */
 const FUNCTIONS_BY_PRIORITY = ['instructor', 'dual', 'co-pilot', 'pic'] as const;

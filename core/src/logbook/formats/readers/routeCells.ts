@@ -1,6 +1,6 @@
-import { normalizeWidth, type RowReader } from './RowReader';
 import { isPlaceholderIdent, normalizeIdent } from '../../../airfields/airfield';
 import type { Flight } from '../../flight';
+import { normalizeWidth, type RowReader } from './RowReader';
 
 export type Route = Pick<Flight, 'depIdent' | 'depName' | 'arrIdent' | 'arrName' | 'viaIdents'>;
 

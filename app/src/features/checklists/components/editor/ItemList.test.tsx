@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { ItemList } from './ItemList';
 import { AppIconButton } from '../../../../components/AppIconButton';
 import { ItemDraft, ITEMS_PER_PAGE } from '../../store/itemDraft';
+import { ItemList } from './ItemList';
 
 // Each row renders one icon button, so its calls count the renders of rows.
 jest.mock('../../../../components/AppIconButton', () => ({ AppIconButton: jest.fn(() => null) }));

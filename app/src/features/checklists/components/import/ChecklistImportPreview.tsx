@@ -4,8 +4,6 @@ import { formatCount } from '@chockmark/core/text/formatCount';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { ImportedChecklistCard } from './ImportedChecklistCard';
-import { SkippedLinesNotice } from './SkippedLinesNotice';
 import { AppButton } from '../../../../components/AppButton';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
@@ -21,6 +19,8 @@ import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
 import { type ImportPlan, useImportPlan } from '../../hooks/useImportPlan';
 import { importChecklists } from '../../services/checklistOperations';
 import { offerUndo } from '../../services/libraryFeedback';
+import { ImportedChecklistCard } from './ImportedChecklistCard';
+import { SkippedLinesNotice } from './SkippedLinesNotice';
 
 interface ChecklistImportPreviewProps {
   aircraftId: string;

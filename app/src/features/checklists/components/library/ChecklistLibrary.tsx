@@ -3,11 +3,11 @@ import { isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
 import type { Library } from '@chockmark/core/checklists/editing/library';
 import { type ReactElement, useState } from 'react';
 
+import { ManualNotice } from '../../../aircraft/components/ManualNotice';
+import { ShareChecklistsDialog } from '../../../sharing/components/ShareChecklistsDialog';
 import { ChecklistGroup } from './ChecklistGroup';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryToolbar } from './LibraryToolbar';
-import { ManualNotice } from '../../../aircraft/components/ManualNotice';
-import { ShareChecklistsDialog } from '../../../sharing/components/ShareChecklistsDialog';
 
 interface ChecklistLibraryProps {
   aircraft: Aircraft;

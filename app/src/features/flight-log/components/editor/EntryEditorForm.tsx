@@ -3,13 +3,6 @@ import { type Flight, needsReview } from '@chockmark/core/logbook/flight';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import type { ReactElement } from 'react';
 
-import { DateAndAircraftRows } from './DateAndAircraftRows';
-import { EventRows } from './EventRows';
-import { LogbookDetailsSection } from './LogbookDetailsSection';
-import { ReviewSection } from './ReviewSection';
-import { RouteRows } from './RouteRows';
-import { TimesSection } from './TimesSection';
-import { TotalsSection } from './TotalsSection';
 import { AppButton } from '../../../../components/AppButton';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
@@ -25,6 +18,13 @@ import { useEntryEditor } from '../../hooks/useEntryEditor';
 import { formatRouteEnds } from '../../services/entryText';
 import { EntryStats } from '../EntryStats';
 import { AltitudeCard, GroundTrackCard } from '../track/TrackCards';
+import { DateAndAircraftRows } from './DateAndAircraftRows';
+import { EventRows } from './EventRows';
+import { LogbookDetailsSection } from './LogbookDetailsSection';
+import { ReviewSection } from './ReviewSection';
+import { RouteRows } from './RouteRows';
+import { TimesSection } from './TimesSection';
+import { TotalsSection } from './TotalsSection';
 
 const MAX_REMARKS_LENGTH = 4000;
 /** Two airfield codes fit the header; two place names do not. */

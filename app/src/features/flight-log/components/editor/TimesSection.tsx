@@ -10,12 +10,12 @@ import { formatUtcOffset } from '@chockmark/core/time/clockTime';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InputRow } from './InputRow';
 import type { IconName } from '../../../../components/AppIcon';
 import { Badge } from '../../../../components/Badge';
 import { RowGroup } from '../../../../components/rows/RowGroup';
 import { Section } from '../../../../components/Section';
 import type { EntryEditor } from '../../hooks/useEntryEditor';
+import { InputRow } from './InputRow';
 
 const TIME_ICONS: Record<ClockTimeField, IconName> = {
   blockOff: 'ray-start-arrow',

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
-import { EntryRow, type EntryRowContent } from './EntryRow';
-import { MonthHeader } from './MonthHeader';
 import type { ContentInsets } from '../../../../components/screen/Screen';
 import type { Selection } from '../../hooks/useSelection';
 import type { LogMonth } from '../../services/logPages';
+import { EntryRow, type EntryRowContent } from './EntryRow';
+import { MonthHeader } from './MonthHeader';
 
 type ListItem = LogMonth | EntryRowContent;
 

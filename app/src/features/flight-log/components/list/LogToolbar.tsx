@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchField } from './SearchField';
 import { AppIconButton } from '../../../../components/AppIconButton';
 import { DateRangeField } from '../../../../components/dates/DateRangeField';
 import { ActionSheet } from '../../../../components/modals/ActionSheet';
@@ -9,6 +8,7 @@ import { ModalPanel } from '../../../../components/modals/ModalPanel';
 import { useAppNavigation } from '../../../../navigation/routes';
 import type { DateRange } from '../../../../storage/flightRepository';
 import { ExportSheet } from '../../../logbook/components/ExportSheet';
+import { SearchField } from './SearchField';
 
 interface LogToolbarProps {
   searchText: string;

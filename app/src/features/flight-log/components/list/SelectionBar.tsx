@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MergeSheet } from './MergeSheet';
 import { AppIcon, type IconName } from '../../../../components/AppIcon';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
@@ -20,6 +19,7 @@ import { ExportSheet } from '../../../logbook/components/ExportSheet';
 import { deleteEntries } from '../../services/entryOperations';
 import { formatEntryCount } from '../../services/entryText';
 import { offerUndo } from '../../services/offerUndo';
+import { MergeSheet } from './MergeSheet';
 
 /** Five labels must fit side by side at 320 px. */
 const MAX_LABEL_FONT_SCALE = 1.2;

@@ -3,13 +3,13 @@ import type { FlightWithTrack } from '@chockmark/core/logbook/editing/splitFligh
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TrackChart } from './TrackChart';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { useSetting } from '../../../../storage/hooks';
 import { formatDistance, formatWholeNumber } from '../../../nav-panel/services/formatNavigation';
 import { describeEvents } from '../../services/entryText';
 import { getMaxAltitudeM, projectAltitudeProfile, projectGroundTrack } from '../../services/trackGeometry';
+import { TrackChart } from './TrackChart';
 
 const PROFILE_HEIGHT = 88;
 const GROUND_TRACK_HEIGHT = 190;

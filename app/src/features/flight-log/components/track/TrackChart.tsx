@@ -4,9 +4,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { EventMarker } from './EventMarker';
 import { useColors } from '../../../../theme/theme';
 import { createChartPaths, locateEvents, type ProjectTrack } from '../../services/trackGeometry';
+import { EventMarker } from './EventMarker';
 
 interface TrackChartProps {
   accessibleName: string;
