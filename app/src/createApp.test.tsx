@@ -76,9 +76,6 @@ function findStringsOutsideText(node) {
   return node.type === 'Text' ? [] : node.children.flatMap(findStringsOutsideText);
 }
 
-// With a cold cache, the first test also transforms the modules that React Native loads lazily.
-jest.setTimeout(120_000);
-
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(console, 'error').mockClear();
