@@ -24,6 +24,11 @@ export function getStartTime(flight: DetectedFlight): string | null {
   return flight.blockOff ?? flight.takeOff ?? flight.landing ?? flight.blockOn;
 }
 
+/** Returns the latest known clock time of `flight`. */
+export function getEndTime(flight: DetectedFlight): string | null {
+  return flight.blockOn ?? flight.landing ?? flight.takeOff ?? flight.blockOff;
+}
+
 /** Comparator that orders flights by date, then start time, descending. */
 export function compareFlightsNewestFirst(first: DetectedFlight, second: DetectedFlight): number {
   const firstKey = first.date + (getStartTime(first) ?? '');

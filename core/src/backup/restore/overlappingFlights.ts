@@ -1,6 +1,6 @@
 import { normalizeTailNumber } from '../../aircraft/aircraft';
 import type { Flight } from '../../logbook/flight';
-import { getStartTime } from '../../logbook/flightTimes';
+import { getEndTime, getStartTime } from '../../logbook/flightTimes';
 import { MS_PER_MINUTE } from '../../time/units';
 import { groupItems } from '../groupItems';
 
@@ -19,7 +19,7 @@ function getIntervals(flights: readonly Flight[], isCandidate: boolean): FlightI
     const start = getStartTime(flight);
     if (start === null) return [];
     const startMs = Date.parse(start);
-    const endMs = Date.parse(flight.blockOn ?? flight.landing ?? flight.takeOff ?? start);
+    const endMs = Date.parse(getEndTime(flight) ?? start);
     const marginMs = Math.min(ROUNDING_MARGIN_MS, (endMs - startMs) / 2);
     return { flight, isCandidate, startMs: startMs + marginMs, endMs: endMs - marginMs };
   });

@@ -4,7 +4,13 @@ import { getElapsedMinutes } from '../../time/duration';
 import { MINUTES_PER_DAY } from '../../time/units';
 import type { TrackPoint } from '../../tracks/trackPoints';
 import { type Flight, REVIEW_REASONS, type RunwayEvent } from '../flight';
-import { compareFlightsNewestFirst, getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
+import {
+  compareFlightsNewestFirst,
+  getBlockMinutes,
+  getEndTime,
+  getFlightMinutes,
+  getStartTime,
+} from '../flightTimes';
 import { applyNightCalculation } from '../night/nightCalculation';
 import { getIntermediateIdents } from '../viaIdents';
 import { joinDistinctTexts, mergeStatedDetails, preserveSummedValues, sumKnownValues } from './mergeDetails';
@@ -24,7 +30,7 @@ export function orderForMerge(one: Flight, other: Flight): [first: Flight, secon
 }
 
 function findRefusal(first: Flight, second: Flight): string | null {
-  const firstEnd = first.blockOn ?? first.landing ?? first.takeOff ?? first.blockOff;
+  const firstEnd = getEndTime(first);
   const secondStart = getStartTime(second);
   if (normalizeTailNumber(first.tailNumber) !== normalizeTailNumber(second.tailNumber))
     return 'These entries are for different aircraft.';
