@@ -8,15 +8,11 @@ import type { Flight } from '@chockmark/core/logbook/flight';
 import { createStore } from 'zustand/vanilla';
 
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { flushPromises } from '../fakes/flushPromises';
 import { createManualClock } from '../fakes/manualClock';
 import { createMemoryFileStore } from '../fakes/memoryFileStore';
 import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
 import { createSeededStore, createTestAircraft, type SeedData } from '../storage/seedDatabase';
-
-/** Waits for the work that a tick has started. The fakes use no timers, so one turn of the event loop suffices. */
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 /** One process of the app on fake services, without a view. */
 export class RecorderHarness {

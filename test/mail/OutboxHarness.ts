@@ -7,12 +7,8 @@ import type { BackendClient, BackendFailure } from '@chockmark/app/src/services/
 import type { Database } from '@chockmark/app/src/storage/database';
 
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { flushPromises } from '../fakes/flushPromises';
 import { createManualClock } from '../fakes/manualClock';
-
-/** The fakes use no timers, so all their work is complete by the next macrotask. */
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 export function createTestDraft(csv = 'Date\r\n'): MailDraft {
   return {

@@ -1,6 +1,7 @@
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { flushPromises } from '@chockmark/test/fakes/flushPromises';
 import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
-import { flushPromises, RecorderHarness, startTestFlight } from '@chockmark/test/flight/recorderHarness';
+import { RecorderHarness, startTestFlight } from '@chockmark/test/flight/recorderHarness';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import {

@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { flushPromises } from '@chockmark/test/fakes/flushPromises';
 import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
-import { flushPromises, startTestFlight } from '@chockmark/test/flight/recorderHarness';
+import { startTestFlight } from '@chockmark/test/flight/recorderHarness';
 import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
 

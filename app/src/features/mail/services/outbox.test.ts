@@ -1,6 +1,7 @@
 import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
+import { flushPromises } from '@chockmark/test/fakes/flushPromises';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
-import { createTestDraft, flushPromises, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
+import { createTestDraft, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
 import { createSeededStore } from '@chockmark/test/storage/seedDatabase';
 
 import { createFailure } from '../../../services/backend/backendFailures';

@@ -1,5 +1,6 @@
 import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
-import { createTestDraft, flushPromises, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
+import { flushPromises } from '@chockmark/test/fakes/flushPromises';
+import { createTestDraft, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
 import fc from 'fast-check';
 
 import { createFailure } from '../../../services/backend/backendFailures';
