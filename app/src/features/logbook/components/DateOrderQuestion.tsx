@@ -1,12 +1,10 @@
 import type { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/AmbiguousDateOrderError';
 import { formatDate } from '@chockmark/core/time/calendarDate';
-import type { DateOrder } from '@chockmark/core/time/parseDate';
+import { DATE_ORDERS, type DateOrder } from '@chockmark/core/time/parseDate';
 import type { ReactElement } from 'react';
 
 import { AppButton } from '../../../components/AppButton';
 import { EmptyState } from '../../../components/EmptyState';
-
-const DATE_ORDERS: DateOrder[] = ['day-first', 'month-first'];
 
 interface DateOrderQuestionProps {
   question: AmbiguousDateOrderError;

@@ -15,9 +15,9 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import type { ContentInsets } from '../../../components/screen/Screen';
 import { StatCards } from '../../../components/StatCards';
-import { MISSING_VALUE } from '../../../constants/text';
 import { useSetting } from '../../../storage/hooks';
 import { CARD_GAP } from '../../../theme/layout';
+import { formatKnownDuration } from '../../flight-log/services/entryText';
 
 const MAX_NAMED_AIRCRAFT_COUNT = 12;
 
@@ -66,11 +66,10 @@ function ImportSummary({ plan }: { plan: ImportPlan }): ReactElement {
 
 function FlightPreviewRow({ flight }: { flight: Flight }): ReactElement {
   const durationFormat = useSetting('durationFormat');
-  const blockMinutes = getBlockMinutes(flight);
   return (
     <ListRow
       title={`${flight.depIdent ?? flight.depName ?? '?'} → ${flight.arrIdent ?? flight.arrName ?? '?'}`}
-      value={blockMinutes === null ? MISSING_VALUE : formatDuration(blockMinutes, durationFormat)}
+      value={formatKnownDuration(getBlockMinutes(flight), durationFormat)}
       description={[formatDate(flight.date), flight.tailNumber, formatCount(flight.landingCount, 'landing')]
         .filter(Boolean)
         .join(' · ')}
