@@ -2,6 +2,7 @@ import type { AirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useRuntime } from '../runtime/RuntimeContext';
+import { logServiceFailure } from '../services/logServiceFailure';
 
 /** Returns the airfield index, or null while the bundled table loads. Loading starts after the first paint. */
 export function useAirfieldIndex(): AirfieldIndex | null {
@@ -11,7 +12,7 @@ export function useAirfieldIndex(): AirfieldIndex | null {
       const timer = setTimeout(() => {
         airfields
           .loadIndex()
-          .then(listener, (error: unknown) => console.warn('Loading the airfield table failed', error));
+          .then(listener, (error: unknown) => logServiceFailure('Loading the airfield table', error));
       });
       const unsubscribe = database.store.subscribe(listener);
       return () => {

@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../services/clock/clock';
 import type { KeyValueStore } from '../services/key-value/keyValueStore';
+import { logServiceFailure } from '../services/logServiceFailure';
 import { memoizeSuccess } from '../utils/memoizeSuccess';
 import { type DocumentChange, DocumentStore } from './documentStore';
 import {
@@ -219,7 +220,7 @@ export class Database implements DatabaseReader {
       this.unsaved = mergeChangeSets();
       return true;
     } catch (error) {
-      console.warn(`Storage write of ${changeSet.changes.size} documents failed`, error);
+      logServiceFailure(`Storage write of ${changeSet.changes.size} documents`, error);
       return false;
     } finally {
       this.updateRetrySchedule();

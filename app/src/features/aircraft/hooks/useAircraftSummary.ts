@@ -6,6 +6,7 @@ import { useCallback, useState } from 'react';
 
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { logServiceFailure } from '../../../services/logServiceFailure';
 import { useSetting } from '../../../storage/hooks';
 import { readLastFlownDates } from '../services/lastFlownDates';
 
@@ -20,7 +21,7 @@ function useLastFlownDates(): ReadonlyMap<string, string> | undefined {
     useCallback(() => {
       const refreshDates = (): void => {
         readLastFlownDates(database, timeReference).then(setDates, (error: unknown) =>
-          console.warn('Reading the last flown dates failed', error),
+          logServiceFailure('Reading the last flown dates', error),
         );
       };
       const timer = setTimeout(refreshDates, READ_DELAY_MS);

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { logServiceFailure } from '../../../services/logServiceFailure';
 import type { PhotoSource } from '../../../services/photos/photoPicker';
 import type { PhotoChange } from '../services/aircraftOperations';
 import { usePhotoUri } from './usePhotoUri';
@@ -35,7 +36,7 @@ export function usePhotoDraft(storedPath: string | null): PhotoDraft {
   useEffect(() => {
     photoPicker.recoverPendingPhoto().then(
       (result) => result.status === 'picked' && setChange(result),
-      (error: unknown) => console.warn('Recovering the pending photo failed', error),
+      (error: unknown) => logServiceFailure('Recovering the pending photo', error),
     );
   }, [photoPicker]);
 

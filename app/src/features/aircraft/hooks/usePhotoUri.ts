@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { logServiceFailure } from '../../../services/logServiceFailure';
 
 /** Returns a displayable URI, or null while it is resolved, if `photoPath` is null, or if the file is missing. */
 export function usePhotoUri(photoPath: string | null): string | null {
@@ -10,7 +11,7 @@ export function usePhotoUri(photoPath: string | null): string | null {
     if (photoPath === null) return;
     fileStore.getFileUri(photoPath).then(
       (uri) => setUriByPath((resolved) => ({ ...resolved, [photoPath]: uri })),
-      (error: unknown) => console.warn(`Resolving photoPath ${photoPath} failed`, error),
+      (error: unknown) => logServiceFailure(`Resolving photoPath ${photoPath}`, error),
     );
   }, [fileStore, photoPath]);
   return photoPath === null ? null : (uriByPath[photoPath] ?? null);
