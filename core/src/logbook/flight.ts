@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { AIRCRAFT_CLASSES } from '../aircraft/aircraft';
 import { logbookDetailsSchema } from './logbookDetails';
 
+/** Upper bound of a typed or imported count of landings, take-offs or go-arounds. */
+export const MAX_EVENT_COUNT = 999;
+
 const optionalInstant = z.iso.datetime().nullable().default(null);
 const optionalText = z.string().nullable().default(null);
 const optionalMinutes = z.int().nonnegative().nullable().default(null);

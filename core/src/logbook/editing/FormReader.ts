@@ -2,9 +2,9 @@ import { parseClockTime } from '../../time/parseClockTime';
 import { parseDuration } from '../../time/parseDuration';
 import { parseCount, parseDecimal } from '../../time/parseNumber';
 import { MINUTES_PER_DAY } from '../../time/units';
+import { MAX_EVENT_COUNT } from '../flight';
 import type { EntryErrors, EntryField, EntryForm } from './entryForm';
 
-const MAX_COUNT = 999;
 const UTC_SUFFIX_PATTERN = /(?:z|utc)$/i;
 const NEGATIVE_PATTERN = /^[-−–]/;
 
@@ -43,9 +43,9 @@ export class FormReader {
   }
 
   readCount(field: EntryField): number | null {
-    const message = `Enter a whole number from 0 to ${MAX_COUNT}.`;
+    const message = `Enter a whole number from 0 to ${MAX_EVENT_COUNT}.`;
     const count = this.readNumber(field, parseCount, message);
-    if (count !== null && count > MAX_COUNT) this.rejectField(field, message);
+    if (count !== null && count > MAX_EVENT_COUNT) this.rejectField(field, message);
     return count;
   }
 

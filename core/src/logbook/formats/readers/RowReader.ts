@@ -6,8 +6,8 @@ import { parseClockTime } from '../../../time/parseClockTime';
 import { parseDuration } from '../../../time/parseDuration';
 import { parseCount, parseDecimal } from '../../../time/parseNumber';
 import { MINUTES_PER_DAY } from '../../../time/units';
+import { MAX_EVENT_COUNT } from '../../flight';
 
-const MAX_COUNT = 999;
 const MAX_QUOTED_LENGTH = 40;
 /** People type a dash for "none", and accounting formats display zero as one. */
 const DASHES = ['-', '–', '—'];
@@ -29,7 +29,7 @@ function parseDurationCell(text: string): number | null {
 
 function parseCountCell(text: string): number | null {
   const count = parseCount(text);
-  return count !== null && count <= MAX_COUNT ? count : null;
+  return count !== null && count <= MAX_EVENT_COUNT ? count : null;
 }
 
 /**
@@ -88,7 +88,7 @@ export class RowReader<Column extends string = string> {
   }
 
   getCount(column: Column): number | null {
-    return this.getValue(column, parseCountCell, `a whole number from 0 to ${MAX_COUNT}`);
+    return this.getValue(column, parseCountCell, `a whole number from 0 to ${MAX_EVENT_COUNT}`);
   }
 
   getDecimal(column: Column): number | null {
