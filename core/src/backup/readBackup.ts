@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
+import { groupItems } from '../groupItems';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { getMonth } from '../time/calendarDate';
 import type { BackupData } from './backupData';
 import { createDamagedBackupError } from './backupErrors';
 import { BACKUP_RECORD_SCHEMAS, isBackupFilePath, RECORDS_ENTRY_PATTERN } from './backupFormat';
 import { assertWithinLimit, createLimitCounter } from './backupLimits';
-import { groupItems } from './groupItems';
 import { parseEntryValue, readBackupIndex, readJsonEntry } from './readBackupIndex';
 import { readZipEntry } from './zip/readZipEntry';
 import type { ByteSource, ZipEntry } from './zip/zipDirectory';

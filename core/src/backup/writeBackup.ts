@@ -1,9 +1,9 @@
+import { groupItems } from '../groupItems';
 import { compactFlight } from '../logbook/compactFlight';
 import { getMonth } from '../time/calendarDate';
 import type { BackupData } from './backupData';
 import { BACKUP_FORMAT_VERSION, INDEX_ENTRY_NAME, isBackupFilePath } from './backupFormat';
 import { createLimitCounter } from './backupLimits';
-import { groupItems } from './groupItems';
 import { createZipWriter } from './zip/zipWriter';
 
 export interface BackupContent {

@@ -1,4 +1,5 @@
 import { normalizeTailNumber } from '../../aircraft/aircraft';
+import { groupItems } from '../../groupItems';
 import { formatClockTime } from '../../time/clockTime';
 import type { Flight } from '../flight';
 import { getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
@@ -72,18 +73,11 @@ function applyRule(
   matches: Map<Flight, Flight>,
 ): void {
   if (![...imported].some((flight) => rule.getImportedKey(flight) !== null)) return;
-  const candidatesByKey = new Map<string, Flight[]>();
-  for (const flight of existing) {
-    const key = rule.getExistingKey(flight);
-    if (key === null) continue;
-    const candidates = candidatesByKey.get(key);
-    if (candidates) candidates.push(flight);
-    else candidatesByKey.set(key, [flight]);
-  }
+  const candidatesByKey = groupItems(existing, rule.getExistingKey);
+  candidatesByKey.delete(null);
   if (candidatesByKey.size === 0) return;
   for (const flight of imported) {
-    const key = rule.getImportedKey(flight);
-    const match = key === null ? undefined : candidatesByKey.get(key)?.pop();
+    const match = candidatesByKey.get(rule.getImportedKey(flight))?.pop();
     if (!match) continue;
     matches.set(flight, match);
     existing.delete(match);
