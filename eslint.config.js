@@ -40,6 +40,8 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external', 'internal'], 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'parent', position: 'before' }],
+          pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
@@ -59,7 +61,18 @@ module.exports = defineConfig([
   restrictImports(['server/src/**'], ['@chockmark/app/*', '**/app/src/**']),
   restrictImports(
     ['core/src/**'],
-    ['@chockmark/*', '**/app/src/**', '**/server/src/**', 'node:*', 'react', 'react-*', 'expo', 'expo-*'],
+    [
+      '@/*',
+      '@chockmark/app/*',
+      '@chockmark/server/*',
+      '**/app/src/**',
+      '**/server/src/**',
+      'node:*',
+      'react',
+      'react-*',
+      'expo',
+      'expo-*',
+    ],
   ),
   {
     files: ['core/src/**'],

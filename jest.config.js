@@ -4,6 +4,8 @@ const { availableParallelism } = require('node:os');
 const scriptPattern = '\\.[jt]sx?$';
 const [babelTransformer, babelOptions] = expoPreset.transform[scriptPattern];
 
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/app/src/$1' };
+
 const esmPackages = ['flatbush', 'flatqueue', 'geoflatbush'];
 const reactNativePackages = [
   'react-native',
@@ -25,6 +27,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      moduleNameMapper,
       testMatch: ['<rootDir>/{core,server,dev,test,scripts,bench}/**/*.test.ts'],
       transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')}))`],
@@ -33,6 +36,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      moduleNameMapper,
       testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
       transform: {
         // Metro handles `import()` itself, so Expo's Babel preset leaves it in place.

@@ -1,6 +1,6 @@
-import { createApp } from '@chockmark/app/src/createApp';
 import { registerRootComponent } from 'expo';
 
+import { createApp } from '@/createApp';
 import { createSimulator } from './simulator/createSimulator';
 import { isAppFrame, selectPageLayout } from './simulator/pageLayout';
 import { mountSimulatorPage } from './simulator/panel/mountSimulatorPage';

@@ -9,7 +9,7 @@ const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  // Expo would otherwise write a tsconfig.json into this directory.
+  // Expo would otherwise rewrite the tsconfig.json in this directory.
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   // Disables Bonjour and the download of the DevTools shell.
   EXPO_UNSTABLE_HEADLESS: '1',

@@ -1,9 +1,8 @@
 // `npm run generate:icons`: renders app/assets/logo.svg as the app's icons and splash image.
+import { getChromiumLaunchOptions } from '@chockmark/test/browser/support/chromium';
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { getChromiumLaunchOptions } from '../test/browser/support/chromium';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../app/assets');
 const BRAND_BACKGROUND = 'background: #0077CC;';

@@ -1,6 +1,7 @@
-import type { FileExchange, PrintableDocument } from '@chockmark/app/src/services/files/fileExchange';
 import { readOutgoingFile } from '@chockmark/test/fakes/fakeFileExchange';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileExchange, PrintableDocument } from '@/services/files/fileExchange';
 
 const PRINT_FRAME_ID = 'print-frame';
 

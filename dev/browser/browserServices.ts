@@ -1,13 +1,13 @@
-import type { AppServices } from '@chockmark/app/src/services/appServices';
-import { createHttpBackendClient } from '@chockmark/app/src/services/backend/httpBackendClient';
-import { expoClipboard } from '@chockmark/app/src/services/clipboard/expoClipboard';
-import type { ConnectivityMonitor } from '@chockmark/app/src/services/connectivity/connectivityMonitor';
-import { createNetInfoConnectivityMonitor } from '@chockmark/app/src/services/connectivity/netInfoConnectivityMonitor';
-import { expoPhotoPicker } from '@chockmark/app/src/services/photos/expoPhotoPicker';
+import type { SimulatedDevice } from '@chockmark/dev/simulator/simulatedDevice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import type { SimulatedDevice } from '../simulator/simulatedDevice';
+import type { AppServices } from '@/services/appServices';
+import { createHttpBackendClient } from '@/services/backend/httpBackendClient';
+import { expoClipboard } from '@/services/clipboard/expoClipboard';
+import type { ConnectivityMonitor } from '@/services/connectivity/connectivityMonitor';
+import { createNetInfoConnectivityMonitor } from '@/services/connectivity/netInfoConnectivityMonitor';
+import { expoPhotoPicker } from '@/services/photos/expoPhotoPicker';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { createIndexedDbFileStore } from './indexedDbFileStore';
 

@@ -1,7 +1,8 @@
-import type { FileStore } from '@chockmark/app/src/services/files/fileStore';
 import { concatenateBytes } from '@chockmark/test/fakes/concatenateBytes';
 import { filterPathsInDirectory } from '@chockmark/test/fakes/memoryFileStore';
 import { createStore, del, get, keys, update } from 'idb-keyval';
+
+import type { FileStore } from '@/services/files/fileStore';
 
 type StoredBytes = Uint8Array<ArrayBuffer>;
 

@@ -1,4 +1,3 @@
-import { getSystemUtcOffsetMinutes } from '@chockmark/app/src/services/clock/systemClock';
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import { getDistanceNm } from '@chockmark/core/geo/position';
@@ -11,6 +10,8 @@ import type { Scenario } from '@chockmark/test/scenarios/FlightBuilder';
 import { EDMA, EDML, EDMQ, EDMS } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createDeparture } from '@chockmark/test/scenarios/scenarios';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
+
+import { getSystemUtcOffsetMinutes } from '@/services/clock/systemClock';
 
 const AIRFIELDS = { EDMA, EDML, EDMQ, EDMS };
 const FIXES_PER_TRACK_POINT = 5;

@@ -1,12 +1,12 @@
-import { aircraftDocument } from '@chockmark/app/src/storage/aircraftRepository';
-import { Database } from '@chockmark/app/src/storage/database';
-import { readFlights } from '@chockmark/app/src/storage/flightRepository';
-import { readTrack } from '@chockmark/app/src/storage/trackRepository';
 import { MS_PER_DAY } from '@chockmark/core/time/units';
 import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
+import { aircraftDocument } from '@/storage/aircraftRepository';
+import { Database } from '@/storage/database';
+import { readFlights } from '@/storage/flightRepository';
+import { readTrack } from '@/storage/trackRepository';
 import { writeDemoData } from './writeDemoData';
 
 const FLYING_DAY_COUNT = 5;

@@ -1,13 +1,13 @@
-import type { AppServices } from '@chockmark/app/src/services/appServices';
-import { aircraftDocument, getChecklistsDocument } from '@chockmark/app/src/storage/aircraftRepository';
-import { Database, type Transaction } from '@chockmark/app/src/storage/database';
-import { changeFlights, readFlights } from '@chockmark/app/src/storage/flightRepository';
-import { putRecord } from '@chockmark/app/src/storage/records';
-import { updateSettings } from '@chockmark/app/src/storage/settingsRepository';
-import { createTrackFile } from '@chockmark/app/src/storage/trackRepository';
 import { createChecklist } from '@chockmark/core/checklists/checklist';
 import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 
+import type { AppServices } from '@/services/appServices';
+import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
+import { Database, type Transaction } from '@/storage/database';
+import { changeFlights, readFlights } from '@/storage/flightRepository';
+import { putRecord } from '@/storage/records';
+import { updateSettings } from '@/storage/settingsRepository';
+import { createTrackFile } from '@/storage/trackRepository';
 import { createDemoLog, DEMO_AIRCRAFT, type DemoEntry } from './demoLog';
 
 const FLYING_DAYS_PER_YEAR = 36;

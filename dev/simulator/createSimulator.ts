@@ -1,11 +1,11 @@
-import type { AppServices } from '@chockmark/app/src/services/appServices';
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import { parseTrackCsv } from '@chockmark/core/tracks/trackCsv';
+import { createBrowserServices } from '@chockmark/dev/browser/browserServices';
+import { writeDemoData } from '@chockmark/dev/demo/writeDemoData';
 import { Mutex } from 'async-mutex';
 import { createStore, get, set } from 'idb-keyval';
 
-import { createBrowserServices } from '../browser/browserServices';
-import { writeDemoData } from '../demo/writeDemoData';
+import type { AppServices } from '@/services/appServices';
 import { fetchMailbox, postFailureMode } from './fakeBackendControl';
 import { createScenarioTrack } from './scenarioCatalog';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';

@@ -4,7 +4,7 @@ import {
   type FailureModeRequest,
   MAILBOX_PATH,
   type MailboxResponse,
-} from '../backend/controlApi';
+} from '@chockmark/dev/backend/controlApi';
 
 async function sendControlRequest(url: string, init?: RequestInit): Promise<Response> {
   const response = await fetch(url, init);

@@ -1,10 +1,10 @@
-import { getSystemUtcOffsetMinutes } from '@chockmark/app/src/services/clock/systemClock';
-import type { PrintableDocument } from '@chockmark/app/src/services/files/fileExchange';
 import type { GpsFix } from '@chockmark/core/geo/fix';
+import { DEFAULT_FAKE_BACKEND_PORT, FAKE_BACKEND_HOST } from '@chockmark/dev/backend/controlApi';
 import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createManualClock } from '@chockmark/test/fakes/manualClock';
 
-import { DEFAULT_FAKE_BACKEND_PORT, FAKE_BACKEND_HOST } from '../backend/controlApi';
+import { getSystemUtcOffsetMinutes } from '@/services/clock/systemClock';
+import type { PrintableDocument } from '@/services/files/fileExchange';
 import type { SimulatorSwitches } from './simulatorApi';
 import type { SimulatorStore } from './simulatorStore';
 

@@ -1,14 +1,11 @@
 // Playwright tests import this file, so it must import only types.
-import type { PrintableDocument } from '@chockmark/app/src/services/files/fileExchange';
-import type { LocationAccess, LocationMode } from '@chockmark/app/src/services/location/locationSource';
-import type {
-  LocalNotification,
-  NotificationAccess,
-} from '@chockmark/app/src/services/notifications/notificationScheduler';
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
+import type { FailureMode, MailboxResponse } from '@chockmark/dev/backend/controlApi';
 
-import type { FailureMode, MailboxResponse } from '../backend/controlApi';
+import type { PrintableDocument } from '@/services/files/fileExchange';
+import type { LocationAccess, LocationMode } from '@/services/location/locationSource';
+import type { LocalNotification, NotificationAccess } from '@/services/notifications/notificationScheduler';
 
 /** All depart from EDMA. The cross-country lands at EDML; the circuits have two touch-and-goes and a full stop. */
 export type ScenarioName = 'cross-country' | 'circuits' | 'go-around';

@@ -3,11 +3,11 @@ import { getTemplateOrDefault, getTemplates } from '@chockmark/core/checklists/t
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import { formatDuration, getElapsedMinutes } from '@chockmark/core/time/duration';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { createTestFlight } from '@chockmark/test/logbook/testFlights';
+import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
+import { createCrossCountryScenario, createGoAroundScenario } from '@chockmark/test/scenarios/scenarios';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
-import { createTestFlight } from '../logbook/testFlights';
-import { EDMQ } from '../scenarios/scenarioAirfields';
-import { createCrossCountryScenario, createGoAroundScenario } from '../scenarios/scenarios';
-import { createTestAircraft } from '../storage/seedDatabase';
 import {
   expect,
   getButton,

@@ -1,5 +1,6 @@
-import { createTestFlight } from '../logbook/testFlights';
-import { createTestAircraft } from '../storage/seedDatabase';
+import { createTestFlight } from '@chockmark/test/logbook/testFlights';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
+
 import {
   expect,
   getButton,

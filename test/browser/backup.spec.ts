@@ -1,10 +1,10 @@
+import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
+import { createTrackFiles } from '@chockmark/test/storage/recordedLog';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 
-import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
-import { createTrackFiles } from '../storage/recordedLog';
-import { createTestAircraft } from '../storage/seedDatabase';
 import {
   expect,
   getButton,

@@ -1,4 +1,5 @@
-import { createTestAircraft } from '../storage/seedDatabase';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
+
 import {
   expect,
   getButton,

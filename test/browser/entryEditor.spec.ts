@@ -1,8 +1,8 @@
+import { createRecordedEntry } from '@chockmark/test/logbook/editedFlights';
+import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 
-import { createRecordedEntry } from '../logbook/editedFlights';
-import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
-import { createTestAircraft } from '../storage/seedDatabase';
 import {
   expect,
   getButton,

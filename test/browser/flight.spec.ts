@@ -1,6 +1,6 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
 
-import { createCrossCountryScenario } from '../scenarios/scenarios';
 import {
   expect,
   getButton,

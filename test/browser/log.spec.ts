@@ -1,7 +1,7 @@
+import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
+import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import type { Page } from '@playwright/test';
 
-import { createSampleLog } from '../logbook/sampleLog';
-import { createTestFlight } from '../logbook/testFlights';
 import {
   expect,
   getButton,

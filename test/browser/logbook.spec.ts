@@ -1,7 +1,7 @@
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
+import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 
-import { createSampleLog } from '../logbook/sampleLog';
-import { createTestFlight } from '../logbook/testFlights';
 import { expect, getButton, getGroup, openTab, pressButton, relaunchApp, test } from './support/app';
 import { chooseFile, receiveSharedFile } from './support/files';
 import { expectStats, launchLog } from './support/flightLog';

@@ -1,17 +1,17 @@
-import { runDocument } from '@chockmark/app/src/features/flight/services/runPersistence';
-import { Database } from '@chockmark/app/src/storage/database';
-import { readFlights } from '@chockmark/app/src/storage/flightRepository';
 import { isLandingEvent } from '@chockmark/core/logbook/logbookDetailsValues';
 import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { startFakeBackend } from '@chockmark/dev/backend/startFakeBackend';
+import { createManualClock } from '@chockmark/test/fakes/manualClock';
+import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueStore';
+import { createRecordedEntry } from '@chockmark/test/logbook/editedFlights';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 
-import { createManualClock } from '../fakes/manualClock';
-import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
-import { createRecordedEntry } from '../logbook/editedFlights';
-import { createTestAircraft } from '../storage/seedDatabase';
+import { runDocument } from '@/features/flight/services/runPersistence';
+import { Database } from '@/storage/database';
+import { readFlights } from '@/storage/flightRepository';
 import { expect, launchApp, pressButton, test } from './support/app';
 import { generateActions, reloadApp } from './support/randomActions';
 import { installTimerControl, settlePage } from './support/randomActionsTimers';

@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
+import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 
-import { createSampleLog } from '../logbook/sampleLog';
-import { createTestAircraft } from '../storage/seedDatabase';
 import { expect, getHeading, launchApp, pressButton, test } from './support/app';
 import { getCurrentRouteName, openRoute, ROUTE_NAMES } from './support/routes';
 

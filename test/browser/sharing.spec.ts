@@ -1,7 +1,7 @@
 import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 
-import { createTestAircraft } from '../storage/seedDatabase';
 import { expect, getButton, getField, getGroup, getHeading, pressButton } from './support/app';
 import { blockBackend, launchAppWithBackend, test } from './support/backend';
 

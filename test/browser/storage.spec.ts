@@ -1,4 +1,5 @@
-import { createTestFlight } from '../logbook/testFlights';
+import { createTestFlight } from '@chockmark/test/logbook/testFlights';
+
 import { expect, getButton, launchApp, openTab, pressButton, relaunchApp, test } from './support/app';
 import { receiveSharedFile } from './support/files';
 import { callSimulator } from './support/simulator';

@@ -1,9 +1,6 @@
-import type {
-  BackendClient,
-  BackendFailure,
-  LogMail,
-} from '@chockmark/app/src/services/backend/backendClient';
 import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
+
+import type { BackendClient, BackendFailure, LogMail } from '@/services/backend/backendClient';
 
 export interface FakeBackendClient extends BackendClient {
   /** While set, every request returns it. */

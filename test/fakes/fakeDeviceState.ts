@@ -1,6 +1,5 @@
-import type { AppVisibility } from '@chockmark/app/src/services/app-visibility/appVisibility';
-import type { ConnectivityMonitor } from '@chockmark/app/src/services/connectivity/connectivityMonitor';
-
+import type { AppVisibility } from '@/services/app-visibility/appVisibility';
+import type { ConnectivityMonitor } from '@/services/connectivity/connectivityMonitor';
 import { createObservableValue } from './observableValue';
 
 export interface FakeAppVisibility extends AppVisibility {

@@ -3,8 +3,7 @@ import type {
   OutgoingFile,
   PickedFile,
   PrintableDocument,
-} from '@chockmark/app/src/services/files/fileExchange';
-
+} from '@/services/files/fileExchange';
 import { concatenateBytes } from './concatenateBytes';
 
 export interface SharedFile {

@@ -1,5 +1,4 @@
-import type { AppServices } from '@chockmark/app/src/services/appServices';
-
+import type { AppServices } from '@/services/appServices';
 import { createFakeBackendClient, type FakeBackendClient } from './fakeBackendClient';
 import {
   createFakeAppVisibility,

@@ -1,5 +1,4 @@
-import type { Clock } from '@chockmark/app/src/services/clock/clock';
-
+import type { Clock } from '@/services/clock/clock';
 import { createObservableValue } from './observableValue';
 
 export interface ManualClock extends Clock {

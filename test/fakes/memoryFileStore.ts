@@ -1,5 +1,4 @@
-import type { FileStore } from '@chockmark/app/src/services/files/fileStore';
-
+import type { FileStore } from '@/services/files/fileStore';
 import { concatenateBytes } from './concatenateBytes';
 
 export interface MemoryFileStore extends FileStore {

@@ -1,10 +1,10 @@
-import type { AppVisibility } from '@chockmark/app/src/services/app-visibility/appVisibility';
-import type { Clock } from '@chockmark/app/src/services/clock/clock';
+import type { AppVisibility } from '@/services/app-visibility/appVisibility';
+import type { Clock } from '@/services/clock/clock';
 import type {
   LocalNotification,
   NotificationAccess,
   NotificationScheduler,
-} from '@chockmark/app/src/services/notifications/notificationScheduler';
+} from '@/services/notifications/notificationScheduler';
 
 export interface RecordingNotifications extends NotificationScheduler {
   /** `requestAccess` changes `undetermined` to `granted`. */

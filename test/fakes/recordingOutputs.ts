@@ -1,7 +1,7 @@
-import type { Clipboard } from '@chockmark/app/src/services/clipboard/clipboard';
-import type { Haptics } from '@chockmark/app/src/services/haptics/haptics';
-import type { LinkOpener } from '@chockmark/app/src/services/links/linkOpener';
-import type { ScreenWakeLock } from '@chockmark/app/src/services/wake-lock/screenWakeLock';
+import type { Clipboard } from '@/services/clipboard/clipboard';
+import type { Haptics } from '@/services/haptics/haptics';
+import type { LinkOpener } from '@/services/links/linkOpener';
+import type { ScreenWakeLock } from '@/services/wake-lock/screenWakeLock';
 
 export interface RecordingClipboard extends Clipboard {
   text: string | null;

@@ -1,12 +1,12 @@
-import type { AppVisibility } from '@chockmark/app/src/services/app-visibility/appVisibility';
+import type { GpsFix } from '@chockmark/core/geo/fix';
+
+import type { AppVisibility } from '@/services/app-visibility/appVisibility';
 import type {
   FixListener,
   LocationAccess,
   LocationMode,
   LocationSource,
-} from '@chockmark/app/src/services/location/locationSource';
-import type { GpsFix } from '@chockmark/core/geo/fix';
-
+} from '@/services/location/locationSource';
 import type { ManualClock } from './manualClock';
 
 export interface ReplayLocationSource extends LocationSource {

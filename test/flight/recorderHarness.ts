@@ -1,18 +1,18 @@
-import { FlightRecorder } from '@chockmark/app/src/features/flight/services/flightRecorder';
-import { selectSequence } from '@chockmark/app/src/features/flight/store/runSelectors';
-import type { RunState } from '@chockmark/app/src/features/flight/store/runState';
-import { type BaseRuntime, createBaseRuntime } from '@chockmark/app/src/runtime/baseRuntime';
-import { changeFlights, readFlights } from '@chockmark/app/src/storage/flightRepository';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import type { Flight } from '@chockmark/core/logbook/flight';
+import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
+import { flushPromises } from '@chockmark/test/fakes/flushPromises';
+import { createManualClock } from '@chockmark/test/fakes/manualClock';
+import { createMemoryFileStore } from '@chockmark/test/fakes/memoryFileStore';
+import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueStore';
+import { createSeededStore, createTestAircraft, type SeedData } from '@chockmark/test/storage/seedDatabase';
 import { createStore } from 'zustand/vanilla';
 
-import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
-import { flushPromises } from '../fakes/flushPromises';
-import { createManualClock } from '../fakes/manualClock';
-import { createMemoryFileStore } from '../fakes/memoryFileStore';
-import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
-import { createSeededStore, createTestAircraft, type SeedData } from '../storage/seedDatabase';
+import { FlightRecorder } from '@/features/flight/services/flightRecorder';
+import { selectSequence } from '@/features/flight/store/runSelectors';
+import type { RunState } from '@/features/flight/store/runState';
+import { type BaseRuntime, createBaseRuntime } from '@/runtime/baseRuntime';
+import { changeFlights, readFlights } from '@/storage/flightRepository';
 
 /** One process of the app on fake services, without a view. */
 export class RecorderHarness {

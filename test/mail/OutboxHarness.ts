@@ -1,14 +1,14 @@
-import type { MailDraft } from '@chockmark/app/src/features/mail/services/mailDraft';
-import { createOutbox, type Outbox } from '@chockmark/app/src/features/mail/services/outbox';
-import type { OutboxMail } from '@chockmark/app/src/features/mail/services/outboxMail';
-import { selectMails } from '@chockmark/app/src/features/mail/store/outboxRepository';
-import { createBaseRuntime } from '@chockmark/app/src/runtime/baseRuntime';
-import type { BackendClient, BackendFailure } from '@chockmark/app/src/services/backend/backendClient';
-import type { Database } from '@chockmark/app/src/storage/database';
+import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
+import { flushPromises } from '@chockmark/test/fakes/flushPromises';
+import { createManualClock } from '@chockmark/test/fakes/manualClock';
 
-import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
-import { flushPromises } from '../fakes/flushPromises';
-import { createManualClock } from '../fakes/manualClock';
+import type { MailDraft } from '@/features/mail/services/mailDraft';
+import { createOutbox, type Outbox } from '@/features/mail/services/outbox';
+import type { OutboxMail } from '@/features/mail/services/outboxMail';
+import { selectMails } from '@/features/mail/store/outboxRepository';
+import { createBaseRuntime } from '@/runtime/baseRuntime';
+import type { BackendClient, BackendFailure } from '@/services/backend/backendClient';
+import type { Database } from '@/storage/database';
 
 export function createTestDraft(csv = 'Date\r\n'): MailDraft {
   return {

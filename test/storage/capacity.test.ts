@@ -1,6 +1,6 @@
 import appConfig from '@chockmark/app/app.config';
-import { readFlights } from '@chockmark/app/src/storage/flightRepository';
 
+import { readFlights } from '@/storage/flightRepository';
 import { createRecordedLog } from './recordedLog';
 import { createDiskImage, launchPhone } from './testPhone';
 

@@ -1,28 +1,22 @@
-import {
-  deleteAircraft,
-  saveAircraft,
-} from '@chockmark/app/src/features/aircraft/services/aircraftOperations';
-import { runDocument } from '@chockmark/app/src/features/flight/services/runPersistence';
+import { getAircraftFields } from '@chockmark/core/aircraft/aircraftForm';
+import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { createPickedFile } from '@chockmark/test/fakes/fakeFileExchange';
+import { createManualClock, DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
+import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
+import { createCircuitScenario } from '@chockmark/test/scenarios/scenarios';
+
+import { deleteAircraft, saveAircraft } from '@/features/aircraft/services/aircraftOperations';
+import { runDocument } from '@/features/flight/services/runPersistence';
 import {
   deleteEntries,
   mergeEntries,
   saveEntry,
   splitEntry,
-} from '@chockmark/app/src/features/flight-log/services/entryOperations';
-import {
-  applyLogbookImport,
-  previewLogbookImport,
-} from '@chockmark/app/src/features/logbook/services/importLogbook';
-import { createRuntime } from '@chockmark/app/src/runtime/runtime';
-import { createSnapshot } from '@chockmark/app/src/storage/snapshot';
-import { getReferencedPaths } from '@chockmark/app/src/storage/storedFiles';
-import { getAircraftFields } from '@chockmark/core/aircraft/aircraftForm';
-import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
-
-import { createPickedFile } from '../fakes/fakeFileExchange';
-import { createManualClock, DEFAULT_START_TIME_MS } from '../fakes/manualClock';
-import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
-import { createCircuitScenario } from '../scenarios/scenarios';
+} from '@/features/flight-log/services/entryOperations';
+import { applyLogbookImport, previewLogbookImport } from '@/features/logbook/services/importLogbook';
+import { createRuntime } from '@/runtime/runtime';
+import { createSnapshot } from '@/storage/snapshot';
+import { getReferencedPaths } from '@/storage/storedFiles';
 import { createTrackFiles } from './recordedLog';
 import { createTestAircraft } from './seedDatabase';
 import {

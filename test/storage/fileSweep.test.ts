@@ -1,11 +1,7 @@
-import { deleteEntries } from '@chockmark/app/src/features/flight-log/services/entryOperations';
-import {
-  FILE_SWEEP_DELAY_MS,
-  FILE_SWEEP_INTERVAL_MS,
-  scheduleFileSweep,
-} from '@chockmark/app/src/storage/fileSweep';
+import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 
-import { createTestFlight } from '../logbook/testFlights';
+import { deleteEntries } from '@/features/flight-log/services/entryOperations';
+import { FILE_SWEEP_DELAY_MS, FILE_SWEEP_INTERVAL_MS, scheduleFileSweep } from '@/storage/fileSweep';
 import { createTestAircraft } from './seedDatabase';
 import { createDiskImage, editStoredDocument, launchPhone, startFlight } from './testPhone';
 

@@ -1,14 +1,14 @@
 /** The fixtures stand for data on pilots' phones. If a test here fails, add a migration; never change a fixture. */
 
-import { outboxDocument, readMailContent } from '@chockmark/app/src/features/mail/store/outboxRepository';
-import { createRuntime } from '@chockmark/app/src/runtime/runtime';
-import { createSnapshot } from '@chockmark/app/src/storage/snapshot';
-import { readTrack } from '@chockmark/app/src/storage/trackRepository';
+import { createPickedFile } from '@chockmark/test/fakes/fakeFileExchange';
+import { createManualClock } from '@chockmark/test/fakes/manualClock';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createPickedFile } from '../fakes/fakeFileExchange';
-import { createManualClock } from '../fakes/manualClock';
+import { outboxDocument, readMailContent } from '@/features/mail/store/outboxRepository';
+import { createRuntime } from '@/runtime/runtime';
+import { createSnapshot } from '@/storage/snapshot';
+import { readTrack } from '@/storage/trackRepository';
 import storageFixture from './fixtures/storage-v1.json';
 import { copyDiskImage, createDiskServices, launchPhone, restoreFile } from './testPhone';
 import { VERSION_1_RECORDS } from './version1Records';

@@ -1,7 +1,6 @@
 import type { Flight, RunwayEvent } from '@chockmark/core/logbook/flight';
 import { encodeTrackPoints } from '@chockmark/core/tracks/trackPoints';
-
-import { createSampleLog } from '../logbook/sampleLog';
+import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
 
 const POINT_INTERVAL_MS = 5000;
 

@@ -1,12 +1,8 @@
-import { openBackup, restoreBackup } from '@chockmark/app/src/features/backup/services/restoreBackup';
-import {
-  mergeEntries,
-  saveEntry,
-  splitEntry,
-} from '@chockmark/app/src/features/flight-log/services/entryOperations';
 import { getLogTotals, planRestore } from '@chockmark/core/backup/restore/restorePlan';
+import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 
-import { createDuskCircuits, createTestFlight } from '../logbook/testFlights';
+import { openBackup, restoreBackup } from '@/features/backup/services/restoreBackup';
+import { mergeEntries, saveEntry, splitEntry } from '@/features/flight-log/services/entryOperations';
 import { createTrackFiles } from './recordedLog';
 import { createTestAircraft } from './seedDatabase';
 import {

@@ -1,17 +1,20 @@
-import { aircraftDocument, getChecklistsDocument } from '@chockmark/app/src/storage/aircraftRepository';
-import { userAirfieldsDocument } from '@chockmark/app/src/storage/airfieldRepository';
-import { Database } from '@chockmark/app/src/storage/database';
-import { changeFlights } from '@chockmark/app/src/storage/flightRepository';
-import { updateSettings } from '@chockmark/app/src/storage/settingsRepository';
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Airfield } from '@chockmark/core/airfields/airfield';
 import { type ChecklistContent, createChecklist } from '@chockmark/core/checklists/checklist';
 import { DEFAULT_TEMPLATE_ID, getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import type { Settings } from '@chockmark/core/settings/settings';
+import { createManualClock, DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
+import {
+  createMemoryKeyValueStore,
+  type MemoryKeyValueStore,
+} from '@chockmark/test/fakes/memoryKeyValueStore';
 
-import { createManualClock, DEFAULT_START_TIME_MS } from '../fakes/manualClock';
-import { createMemoryKeyValueStore, type MemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
+import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
+import { userAirfieldsDocument } from '@/storage/airfieldRepository';
+import { Database } from '@/storage/database';
+import { changeFlights } from '@/storage/flightRepository';
+import { updateSettings } from '@/storage/settingsRepository';
 
 export interface SeedData {
   /** An aircraft without `checklists` gets those of its category's template. */

@@ -1,16 +1,16 @@
-import { openBackup, restoreBackup } from '@chockmark/app/src/features/backup/services/restoreBackup';
-import { shareBackup } from '@chockmark/app/src/features/backup/services/shareBackup';
-import { FlightRecorder } from '@chockmark/app/src/features/flight/services/flightRecorder';
-import { type BaseRuntime, createBaseRuntime } from '@chockmark/app/src/runtime/baseRuntime';
-import type { PickedFile } from '@chockmark/app/src/services/files/fileExchange';
-import { createSnapshot } from '@chockmark/app/src/storage/snapshot';
 import type { BackupData } from '@chockmark/core/backup/backupData';
 import type { RestoreChoices } from '@chockmark/core/backup/restore/mergeContext';
 import { planRestore, type RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
+import { createPickedFile } from '@chockmark/test/fakes/fakeFileExchange';
+import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createStore } from 'zustand/vanilla';
 
-import { createPickedFile } from '../fakes/fakeFileExchange';
-import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { openBackup, restoreBackup } from '@/features/backup/services/restoreBackup';
+import { shareBackup } from '@/features/backup/services/shareBackup';
+import { FlightRecorder } from '@/features/flight/services/flightRecorder';
+import { type BaseRuntime, createBaseRuntime } from '@/runtime/baseRuntime';
+import type { PickedFile } from '@/services/files/fileExchange';
+import { createSnapshot } from '@/storage/snapshot';
 import { createSeededStore, type SeedData } from './seedDatabase';
 
 /** Everything that outlives the process. */

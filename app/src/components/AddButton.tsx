@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FAB } from 'react-native-paper';
 
-import { FAB_SIZE, SHADOWS } from '../theme/layout';
-import { createThemedStyles } from '../theme/theme';
+import { FAB_SIZE, SHADOWS } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { AppIcon } from './AppIcon';
 
 export interface AddButtonProps {

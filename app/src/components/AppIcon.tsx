@@ -1,8 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '../theme/colors';
-import { useColors } from '../theme/theme';
+import type { ColorName } from '@/theme/colors';
+import { useColors } from '@/theme/theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '../theme/colors';
-import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
-import { createThemedStyles } from '../theme/theme';
+import type { ColorName } from '@/theme/colors';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { Touchable } from './Touchable';
 

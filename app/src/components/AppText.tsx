@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { ColorName } from '../theme/colors';
-import { useColors } from '../theme/theme';
-import { MAX_TITLE_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../theme/typography';
+import type { ColorName } from '@/theme/colors';
+import { useColors } from '@/theme/theme';
+import { MAX_TITLE_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
 const LARGE_VARIANTS: readonly TextVariant[] = ['pageTitle', 'title', 'figure'];
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '../theme/theme';
+import { useColors } from '@/theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { type Tone, TONE_COLORS } from './tone';

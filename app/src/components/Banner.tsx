@@ -1,10 +1,10 @@
 import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompactWidth } from '../hooks/useWindowLayout';
-import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
-import { useColors } from '../theme/theme';
-import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { useIsCompactWidth } from '@/hooks/useWindowLayout';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { useColors } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { AppButton } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppIconButton } from './AppIconButton';

@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, use } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { CARD_GAP, GUTTER, RADII, SHADOWS } from '../theme/layout';
-import { createThemedStyles } from '../theme/theme';
+import { CARD_GAP, GUTTER, RADII, SHADOWS } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 
 /** True in a dialog or sheet, which has the colour of a card. */
 export const IsOnSurfaceContext = createContext(false);

@@ -2,10 +2,10 @@ import type { ItemContent } from '@chockmark/core/checklists/checklist';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ColorName } from '../theme/colors';
-import { COCKPIT_TOUCH_SIZE, GUTTER } from '../theme/layout';
-import { createThemedStyles } from '../theme/theme';
-import type { TextVariant } from '../theme/typography';
+import type { ColorName } from '@/theme/colors';
+import { COCKPIT_TOUCH_SIZE, GUTTER } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
+import type { TextVariant } from '@/theme/typography';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
-import { createThemedStyles } from '../theme/theme';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import type { ChoiceProps } from './rows/RadioGroup';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_GAP } from '../theme/layout';
-import { MAX_TITLE_FONT_SCALE } from '../theme/typography';
+import { CARD_GAP } from '@/theme/layout';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import { AppText } from './AppText';
 import { Card } from './Card';
 

@@ -1,4 +1,4 @@
-import type { ColorName } from '../theme/colors';
+import type { ColorName } from '@/theme/colors';
 
 export type Tone = 'info' | 'success' | 'warning' | 'error';
 

@@ -1,8 +1,8 @@
 import type { AirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { useRuntime } from '../runtime/RuntimeContext';
-import { logServiceFailure } from '../services/logServiceFailure';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { logServiceFailure } from '@/services/logServiceFailure';
 
 /** Returns the airfield index, or null while the bundled table loads. Loading starts after the first paint. */
 export function useAirfieldIndex(): AirfieldIndex | null {

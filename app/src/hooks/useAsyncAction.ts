@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { describeError } from '../utils/describeError';
+import { describeError } from '@/utils/describeError';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Starts the operation, unless it is already running. Never throws. */

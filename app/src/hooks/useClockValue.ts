@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { useRuntime } from '../runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 /**
  * Returns `selectValue` of the current time, and re-renders only when that value changes.

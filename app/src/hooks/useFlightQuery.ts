@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { useRuntime } from '../runtime/RuntimeContext';
-import type { Database } from '../storage/database';
-import { useDatabaseState } from '../storage/hooks';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import type { Database } from '@/storage/database';
+import { useDatabaseState } from '@/storage/hooks';
 
 type FlightQuery<Value> = (database: Database) => Promise<Value>;
 

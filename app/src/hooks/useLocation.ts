@@ -2,8 +2,8 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { LocationState } from '../runtime/locationController';
-import { useRuntime } from '../runtime/RuntimeContext';
+import type { LocationState } from '@/runtime/locationController';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { useClockValue } from './useClockValue';
 
 /** Twice the longest regular interval between fixes; an older position misleads at flying speed. */

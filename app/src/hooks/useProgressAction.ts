@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { createProgressReporter, type ReportProgress } from '../utils/progress';
+import { createProgressReporter, type ReportProgress } from '@/utils/progress';
 import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 
 export interface ProgressAction<Arguments extends unknown[]> extends AsyncAction<Arguments> {

@@ -2,10 +2,10 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { ICON_FONT_ASSETS } from '../components/AppIcon';
-import { useRuntime } from '../runtime/RuntimeContext';
-import { scheduleFileSweep } from '../storage/fileSweep';
-import { FONT_ASSETS } from '../theme/typography';
+import { ICON_FONT_ASSETS } from '@/components/AppIcon';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { scheduleFileSweep } from '@/storage/fileSweep';
+import { FONT_ASSETS } from '@/theme/typography';
 
 interface Startup {
   isFinished: boolean;

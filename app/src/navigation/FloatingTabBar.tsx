@@ -2,14 +2,14 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { type ReactElement, use, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
-import { AppIcon, type IconName } from '../components/AppIcon';
-import { AppText } from '../components/AppText';
-import { useContentPadding } from '../components/screen/ContentColumn';
-import { Touchable } from '../components/Touchable';
-import { useIsCompactHeight } from '../hooks/useWindowLayout';
-import { COMPACT_TAB_BAR, RADII, SHADOWS, TAB_BAR } from '../theme/layout';
-import { createThemedStyles } from '../theme/theme';
-import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { AppIcon, type IconName } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { useContentPadding } from '@/components/screen/ContentColumn';
+import { Touchable } from '@/components/Touchable';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { COMPACT_TAB_BAR, RADII, SHADOWS, TAB_BAR } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import type { TabRoutes } from './routes';
 
 export const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [

@@ -4,11 +4,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { ModalBackground } from '../components/modals/ModalBackground';
-import { IntroductionScreen } from '../features/introduction/screens/IntroductionScreen';
-import { useRuntime } from '../runtime/RuntimeContext';
-import { useSetting } from '../storage/hooks';
-import { useColors } from '../theme/theme';
+import { ModalBackground } from '@/components/modals/ModalBackground';
+import { IntroductionScreen } from '@/features/introduction/screens/IntroductionScreen';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useSetting } from '@/storage/hooks';
+import { useColors } from '@/theme/theme';
 import { FloatingTabBar, TABS } from './FloatingTabBar';
 import type { StackRoutes, TabRoutes } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';

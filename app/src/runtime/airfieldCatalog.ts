@@ -1,8 +1,8 @@
 import type { AirfieldData } from '@chockmark/core/airfields/airfieldData';
 import { type AirfieldIndex, createAirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
 
-import { selectUserAirfields } from '../storage/airfieldRepository';
-import type { Database } from '../storage/database';
+import { selectUserAirfields } from '@/storage/airfieldRepository';
+import type { Database } from '@/storage/database';
 
 /** The bundled and the user's airfields. The bundled table is loaded on first use, never during launch. */
 export interface AirfieldCatalog {

@@ -1,7 +1,7 @@
-import type { AppServices } from '../services/appServices';
-import { Database } from '../storage/database';
-import { openDatabase } from '../storage/openDatabase';
-import { memoizeSuccess } from '../utils/memoizeSuccess';
+import type { AppServices } from '@/services/appServices';
+import { Database } from '@/storage/database';
+import { openDatabase } from '@/storage/openDatabase';
+import { memoizeSuccess } from '@/utils/memoizeSuccess';
 import { type AirfieldCatalog, createAirfieldCatalog } from './airfieldCatalog';
 import { LocationController } from './locationController';
 

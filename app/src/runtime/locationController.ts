@@ -2,8 +2,8 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { AppServices } from '../services/appServices';
-import type { FixListener, LocationAccess, LocationMode } from '../services/location/locationSource';
+import type { AppServices } from '@/services/appServices';
+import type { FixListener, LocationAccess, LocationMode } from '@/services/location/locationSource';
 
 export interface LocationState {
   /** Null until the system has been queried. */

@@ -1,7 +1,7 @@
-import { useEmergencyStore } from '../features/emergency/store/emergencyStore';
-import { FlightRecorder } from '../features/flight/services/flightRecorder';
-import { createOutbox, type Outbox } from '../features/mail/services/outbox';
-import type { AppServices } from '../services/appServices';
+import { useEmergencyStore } from '@/features/emergency/store/emergencyStore';
+import { FlightRecorder } from '@/features/flight/services/flightRecorder';
+import { createOutbox, type Outbox } from '@/features/mail/services/outbox';
+import type { AppServices } from '@/services/appServices';
 import { type BaseRuntime, createBaseRuntime } from './baseRuntime';
 
 /** The app without its views. A headless background start uses nothing else. */

@@ -1,7 +1,7 @@
 import { type Aircraft, aircraftSchema } from '@chockmark/core/aircraft/aircraft';
 import { type Checklist, checklistSchema } from '@chockmark/core/checklists/checklist';
 
-import { CHECKLISTS_DOCUMENT_PREFIX, DOCUMENT_NAMES } from '../constants/storageKeys';
+import { CHECKLISTS_DOCUMENT_PREFIX, DOCUMENT_NAMES } from '@/constants/storageKeys';
 import { type DatabaseState, selectRecords } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { selectSettings } from './settingsRepository';

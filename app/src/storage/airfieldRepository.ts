@@ -1,6 +1,6 @@
 import { type Airfield, airfieldSchema } from '@chockmark/core/airfields/airfield';
 
-import { DOCUMENT_NAMES } from '../constants/storageKeys';
+import { DOCUMENT_NAMES } from '@/constants/storageKeys';
 import { type DatabaseState, selectRecords } from './database';
 import type { DocumentDefinition } from './recordCodec';
 

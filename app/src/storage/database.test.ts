@@ -4,7 +4,7 @@ import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueS
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
-import { MANIFEST_KEY } from '../constants/storageKeys';
+import { MANIFEST_KEY } from '@/constants/storageKeys';
 import { Database, WRITE_RETRY_INTERVAL_MS } from './database';
 import { MAX_CHUNK_LENGTH } from './documentStore';
 import { changeFlights, findFlight, getFlightsDocument, readFlights } from './flightRepository';

@@ -3,10 +3,10 @@ import type { Totals } from '@chockmark/core/logbook/totals';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '../services/clock/clock';
-import type { KeyValueStore } from '../services/key-value/keyValueStore';
-import { logServiceFailure } from '../services/logServiceFailure';
-import { memoizeSuccess } from '../utils/memoizeSuccess';
+import type { Clock } from '@/services/clock/clock';
+import type { KeyValueStore } from '@/services/key-value/keyValueStore';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import { memoizeSuccess } from '@/utils/memoizeSuccess';
 import { type DocumentChange, DocumentStore } from './documentStore';
 import {
   addUnreadableLines,

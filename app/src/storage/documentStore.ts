@@ -1,7 +1,7 @@
 import type { Totals } from '@chockmark/core/logbook/totals';
 
-import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY } from '../constants/storageKeys';
-import type { KeyValueStore } from '../services/key-value/keyValueStore';
+import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY } from '@/constants/storageKeys';
+import type { KeyValueStore } from '@/services/key-value/keyValueStore';
 import {
   getChunkKey,
   getChunkKeys,

@@ -1,9 +1,9 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@chockmark/core/time/units';
 
-import { DOCUMENT_NAMES } from '../constants/storageKeys';
-import type { AppServices } from '../services/appServices';
-import { logServiceFailure } from '../services/logServiceFailure';
-import { createProgressReporter } from '../utils/progress';
+import { DOCUMENT_NAMES } from '@/constants/storageKeys';
+import type { AppServices } from '@/services/appServices';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import { createProgressReporter } from '@/utils/progress';
 import { selectAircraftList } from './aircraftRepository';
 import type { Database, DatabaseState } from './database';
 import { readFlights } from './flightRepository';

@@ -5,8 +5,8 @@ import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { getMonth } from '@chockmark/core/time/calendarDate';
 
-import { FLIGHTS_DOCUMENT_PREFIX } from '../constants/storageKeys';
-import type { ReportProgress } from '../utils/progress';
+import { FLIGHTS_DOCUMENT_PREFIX } from '@/constants/storageKeys';
+import type { ReportProgress } from '@/utils/progress';
 import type { DatabaseReader, Transaction } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { updateRecords } from './records';

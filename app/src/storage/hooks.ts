@@ -6,7 +6,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { getChecklistsDocument, selectAircraft, selectAircraftList } from './aircraftRepository';
 import { type DatabaseState, selectRecords } from './database';
 import type { DocumentDefinition } from './recordCodec';

@@ -2,7 +2,7 @@ import { InputError } from '@chockmark/core/errors';
 import { totalsSchema } from '@chockmark/core/logbook/totals';
 import { z } from 'zod';
 
-import { DOCUMENT_KEY_PREFIX } from '../constants/storageKeys';
+import { DOCUMENT_KEY_PREFIX } from '@/constants/storageKeys';
 import { parseRecord } from './recordCodec';
 
 const STORAGE_FORMAT_VERSION = 1;

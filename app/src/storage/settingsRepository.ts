@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@chockmark/core/settings/settings';
 
-import { DOCUMENT_NAMES } from '../constants/storageKeys';
+import { DOCUMENT_NAMES } from '@/constants/storageKeys';
 import { type DatabaseState, selectRecords, type Transaction } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { updateRecords } from './records';

@@ -5,8 +5,8 @@ import {
   FLIGHTS_DOCUMENT_PREFIX,
   PHOTO_DIRECTORY,
   TRACK_DIRECTORY,
-} from '../constants/storageKeys';
-import type { FileStore } from '../services/files/fileStore';
+} from '@/constants/storageKeys';
+import type { FileStore } from '@/services/files/fileStore';
 
 /** Returns the paths of all photos and tracks. The running flight and the outbox have directories of their own. */
 export async function listStoredFiles(fileStore: FileStore): Promise<string[]> {

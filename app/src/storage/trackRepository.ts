@@ -1,7 +1,7 @@
 import { decodeTrackPoints, encodeTrackPoints, type TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
-import { TRACK_DIRECTORY } from '../constants/storageKeys';
-import type { AppServices } from '../services/appServices';
+import { TRACK_DIRECTORY } from '@/constants/storageKeys';
+import type { AppServices } from '@/services/appServices';
 
 /** Returns null if `trackPath` is null or its file is missing. */
 export async function readTrack(

@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { useSetting } from '../storage/hooks';
+import { useSetting } from '@/storage/hooks';
 import { DAY_THEME, NIGHT_THEME } from './theme';
 
 const SYSTEM_SCHEMES = { automatic: 'unspecified', day: 'light', night: 'dark' } as const;

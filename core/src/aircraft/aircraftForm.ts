@@ -1,6 +1,6 @@
+import { DEFAULT_TEMPLATE_ID } from '@chockmark/core/checklists/templates';
 import { z } from 'zod';
 
-import { DEFAULT_TEMPLATE_ID } from '../checklists/templates';
 import { type Aircraft, aircraftSchema, normalizeTailNumber } from './aircraft';
 
 const MAX_TAIL_NUMBER_LENGTH = 20;

@@ -1,7 +1,7 @@
+import { getDistanceNm, type Position } from '@chockmark/core/geo/position';
 import Flatbush from 'flatbush';
 import { around } from 'geoflatbush';
 
-import { getDistanceNm, type Position } from '../geo/position';
 import type { Airfield } from './airfield';
 import { type AirfieldData, CODE_WIDTH, decodeAirfieldRow } from './airfieldData';
 import { findRankedLines } from './searchText';

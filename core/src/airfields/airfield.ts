@@ -1,6 +1,5 @@
+import type { Position } from '@chockmark/core/geo/position';
 import { z } from 'zod';
-
-import type { Position } from '../geo/position';
 
 export const airfieldSchema = z.object({
   /** Unique key: the OurAirports `ident`, or a generated id for a user airfield. */

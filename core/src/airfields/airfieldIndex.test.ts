@@ -1,7 +1,7 @@
+import metadata from '@chockmark/core/assets/generated/airfieldMetadata.json';
+import { getDistanceNm } from '@chockmark/core/geo/position';
 import fc from 'fast-check';
 
-import metadata from '../../assets/generated/airfieldMetadata.json';
-import { getDistanceNm } from '../geo/position';
 import { airfieldSchema } from './airfield';
 import { decodeAirfieldRow } from './airfieldData';
 import { createAirfieldIndex } from './airfieldIndex';

@@ -1,5 +1,6 @@
-import { getDistanceNm, type Position } from '../geo/position';
-import { foldText } from '../text/foldText';
+import { getDistanceNm, type Position } from '@chockmark/core/geo/position';
+import { foldText } from '@chockmark/core/text/foldText';
+
 import { type Airfield, type FindNearestAirfields, type NearbyAirfield, normalizeIdent } from './airfield';
 import type { AirfieldData } from './airfieldData';
 import { AirfieldTable } from './AirfieldTable';

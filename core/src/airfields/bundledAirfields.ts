@@ -1,4 +1,5 @@
-import airfieldData from '../../assets/generated/airfields.json';
+import airfieldData from '@chockmark/core/assets/generated/airfields.json';
+
 import type { AirfieldData } from './airfieldData';
 
 /** Several megabytes: the app imports this module lazily, so that its launch never waits for it. */

@@ -1,6 +1,6 @@
+import { InputError } from '@chockmark/core/errors';
 import fc from 'fast-check';
 
-import { InputError } from '../errors';
 import { parseCoordinate } from './coordinate';
 
 describe('parseCoordinate', () => {

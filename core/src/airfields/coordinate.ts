@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '@chockmark/core/errors';
 
 const AXES = {
   latitude: {

@@ -1,4 +1,4 @@
-import { foldText } from '../text/foldText';
+import { foldText } from '@chockmark/core/text/foldText';
 
 /** Latin letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = {

@@ -1,8 +1,8 @@
+import { InputError } from '@chockmark/core/errors';
+import { METERS_PER_FOOT } from '@chockmark/core/geo/units';
+import { parseDecimal } from '@chockmark/core/time/parseNumber';
 import { z } from 'zod';
 
-import { InputError } from '../errors';
-import { METERS_PER_FOOT } from '../geo/units';
-import { parseDecimal } from '../time/parseNumber';
 import { type Airfield, isPlaceholderIdent, normalizeIdent } from './airfield';
 import type { AirfieldIndex } from './airfieldIndex';
 import { parseCoordinate, roundCoordinate } from './coordinate';

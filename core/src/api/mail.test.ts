@@ -1,6 +1,6 @@
+import { REQUIRED_LOG_COLUMNS } from '@chockmark/core/logbook/formats/logColumns';
 import fc from 'fast-check';
 
-import { REQUIRED_LOG_COLUMNS } from '../logbook/formats/logColumns';
 import { mailRequestSchema, recipientSchema, summarySchema } from './mail';
 
 describe('to', () => {

@@ -1,8 +1,8 @@
+import { hasColumn, indexColumns } from '@chockmark/core/csv/csvColumns';
+import { CSV_DELIMITERS } from '@chockmark/core/csv/csvTable';
+import { REQUIRED_LOG_COLUMNS } from '@chockmark/core/logbook/formats/logColumns';
 import { z } from 'zod';
 
-import { hasColumn, indexColumns } from '../csv/csvColumns';
-import { CSV_DELIMITERS } from '../csv/csvTable';
-import { REQUIRED_LOG_COLUMNS } from '../logbook/formats/logColumns';
 import { containsLink } from './containsLink';
 import { createTextSchema } from './fieldSchemas';
 

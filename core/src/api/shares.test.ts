@@ -1,6 +1,6 @@
+import { CHECKLIST_PHASES, createChecklist, ITEM_KINDS } from '@chockmark/core/checklists/checklist';
 import fc from 'fast-check';
 
-import { CHECKLIST_PHASES, createChecklist, ITEM_KINDS } from '../checklists/checklist';
 import { createShare, getSharedChecklists, shareSchema } from './shares';
 
 const textArbitrary = fc.string({ unit: 'grapheme' });

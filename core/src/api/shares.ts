@@ -1,11 +1,11 @@
-import { z } from 'zod';
-
 import {
   CHECKLIST_LIMITS,
   CHECKLIST_PHASES,
   type ChecklistContent,
   ITEM_KINDS,
-} from '../checklists/checklist';
+} from '@chockmark/core/checklists/checklist';
+import { z } from 'zod';
+
 import { createArraySchema, createTextSchema } from './fieldSchemas';
 import { shareCodeSchema } from './shareCode';
 

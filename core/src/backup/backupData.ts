@@ -1,8 +1,8 @@
-import type { Aircraft } from '../aircraft/aircraft';
-import type { Airfield } from '../airfields/airfield';
-import type { Checklist } from '../checklists/checklist';
-import type { Flight } from '../logbook/flight';
-import type { Settings } from '../settings/settings';
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import type { Airfield } from '@chockmark/core/airfields/airfield';
+import type { Checklist } from '@chockmark/core/checklists/checklist';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import type { Settings } from '@chockmark/core/settings/settings';
 
 /** The pilot's records, on the phone or in a backup. Photos and tracks are files that they refer to. */
 export interface BackupData {

@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '@chockmark/core/errors';
 
 export function createDamagedBackupError(cause: string): InputError {
   return new InputError(`This backup is damaged: ${cause}. Try another copy of it, or an earlier backup.`);

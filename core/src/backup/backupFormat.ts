@@ -1,10 +1,10 @@
+import { aircraftSchema } from '@chockmark/core/aircraft/aircraft';
+import { airfieldSchema } from '@chockmark/core/airfields/airfield';
+import { checklistSchema } from '@chockmark/core/checklists/checklist';
+import { flightSchema } from '@chockmark/core/logbook/flight';
+import { settingsSchema } from '@chockmark/core/settings/settings';
 import { z } from 'zod';
 
-import { aircraftSchema } from '../aircraft/aircraft';
-import { airfieldSchema } from '../airfields/airfield';
-import { checklistSchema } from '../checklists/checklist';
-import { flightSchema } from '../logbook/flight';
-import { settingsSchema } from '../settings/settings';
 import { BACKUP_LIMITS } from './backupLimits';
 
 export const BACKUP_FORMAT_VERSION = 1;

@@ -1,5 +1,5 @@
-import { InputError } from '../errors';
-import { BYTES_PER_MEGABYTE, formatMegabytes } from '../text/fileSize';
+import { InputError } from '@chockmark/core/errors';
+import { BYTES_PER_MEGABYTE, formatMegabytes } from '@chockmark/core/text/fileSize';
 
 /** The writer and the reader apply the same limits. `fileSize` and `entryCount` keep the archive below ZIP64. */
 export const BACKUP_LIMITS = {

@@ -1,11 +1,11 @@
+import { InputError } from '@chockmark/core/errors';
+import { DEFAULT_SETTINGS } from '@chockmark/core/settings/settings';
 import { createPickedFile } from '@chockmark/test/fakes/fakeFileExchange';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { InputError } from '../errors';
-import { DEFAULT_SETTINGS } from '../settings/settings';
 import { BACKUP_LIMITS } from './backupLimits';
 import { readBackup } from './readBackup';
 import { writeBackup } from './writeBackup';

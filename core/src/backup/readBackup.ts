@@ -1,8 +1,8 @@
+import { groupItems } from '@chockmark/core/groupItems';
+import { DEFAULT_SETTINGS } from '@chockmark/core/settings/settings';
+import { getMonth } from '@chockmark/core/time/calendarDate';
 import { z } from 'zod';
 
-import { groupItems } from '../groupItems';
-import { DEFAULT_SETTINGS } from '../settings/settings';
-import { getMonth } from '../time/calendarDate';
 import type { BackupData } from './backupData';
 import { createDamagedBackupError } from './backupErrors';
 import { BACKUP_RECORD_SCHEMAS, isBackupFilePath, RECORDS_ENTRY_PATTERN } from './backupFormat';

@@ -1,6 +1,6 @@
+import { InputError } from '@chockmark/core/errors';
 import type { z } from 'zod';
 
-import { InputError } from '../errors';
 import { createDamagedBackupError, createForeignFileError } from './backupErrors';
 import {
   BACKUP_FORMAT_VERSION,

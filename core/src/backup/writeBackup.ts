@@ -1,6 +1,7 @@
-import { groupItems } from '../groupItems';
-import { compactFlight } from '../logbook/compactFlight';
-import { getMonth } from '../time/calendarDate';
+import { groupItems } from '@chockmark/core/groupItems';
+import { compactFlight } from '@chockmark/core/logbook/compactFlight';
+import { getMonth } from '@chockmark/core/time/calendarDate';
+
 import type { BackupData } from './backupData';
 import { BACKUP_FORMAT_VERSION, INDEX_ENTRY_NAME, isBackupFilePath } from './backupFormat';
 import { createLimitCounter } from './backupLimits';

@@ -1,7 +1,7 @@
+import { AIRCRAFT_CLASSES, type AircraftClass } from '@chockmark/core/aircraft/aircraft';
+import { TEMPLATE_FILES } from '@chockmark/core/assets/templates/catalog';
 import { z } from 'zod';
 
-import { TEMPLATE_FILES } from '../../assets/templates/catalog';
-import { AIRCRAFT_CLASSES, type AircraftClass } from '../aircraft/aircraft';
 import { CHECKLIST_PHASES, type ChecklistContent, type ItemContent, type ItemKind } from './checklist';
 
 export const DEFAULT_TEMPLATE_ID = 'single-engine';

@@ -1,4 +1,4 @@
-import { foldText } from '../text/foldText';
+import { foldText } from '@chockmark/core/text/foldText';
 
 /** Column indices by normalised column name. */
 export type CsvColumns = ReadonlyMap<string, number>;

@@ -1,7 +1,7 @@
+import { InputError } from '@chockmark/core/errors';
+import { countLineBreaks, normalizeLineEndings } from '@chockmark/core/text/lines';
 import Papa from 'papaparse';
 
-import { InputError } from '../errors';
-import { countLineBreaks, normalizeLineEndings } from '../text/lines';
 import { unescapeFormula } from './formulaEscaping';
 
 export interface CsvRow {

@@ -1,4 +1,5 @@
-import { InputError } from '../errors';
+import { InputError } from '@chockmark/core/errors';
+
 import { findColumnIndex, hasColumn, indexColumns } from './csvColumns';
 import { getCell } from './csvRows';
 import { findCsvTable, readCsvTable } from './csvTable';

@@ -1,6 +1,6 @@
+import { normalizeLineEndings } from '@chockmark/core/text/lines';
 import Papa from 'papaparse';
 
-import { normalizeLineEndings } from '../text/lines';
 import { type CsvColumns, indexColumns } from './csvColumns';
 import { type CsvRow, readCsvRows } from './csvRows';
 

@@ -1,6 +1,6 @@
+import { BYTE_ORDER_MARK } from '@chockmark/core/text/lines';
 import Papa from 'papaparse';
 
-import { BYTE_ORDER_MARK } from '../text/lines';
 import { FORMULA_PATTERN } from './formulaEscaping';
 
 /** A negative quantity must be a number, because a string with a leading minus sign is escaped. */

@@ -1,10 +1,10 @@
+import { getDestination } from '@chockmark/core/geo/position';
 import { AIRCRAFT_PERFORMANCE } from '@chockmark/test/scenarios/aircraftPerformance';
 import { getEventTypes, getTimeErrorS } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
 
-import { getDestination } from '../geo/position';
 import { createDetectorState } from './detectorState';
 import { getCurrentFlight } from './leg';
 import { reduceFixes, replayFixes } from './replayFixes';

@@ -1,5 +1,6 @@
-import { getDistanceNm } from '../geo/position';
-import { MS_PER_MINUTE } from '../time/units';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+
 import { classifyLowPass } from './classifyLowPass';
 import { detectContactBySpeed, type RunwayContact } from './contactBySpeed';
 import type { AirborneState, RollOut, Sample } from './detectorState';

@@ -1,4 +1,5 @@
-import { MS_PER_SECOND } from '../time/units';
+import { MS_PER_SECOND } from '@chockmark/core/time/units';
+
 import type { DetectionSettings } from './detectionSettings';
 import type { LowPass } from './lowPass';
 import { getTurnAngleDeg, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT, type Site, type Surroundings } from './sites';

@@ -1,3 +1,5 @@
+import { getDestination } from '@chockmark/core/geo/position';
+import { detectedFlightSchema } from '@chockmark/core/logbook/flight';
 import { AIRCRAFT_PERFORMANCE } from '@chockmark/test/scenarios/aircraftPerformance';
 import { degradeFixes } from '@chockmark/test/scenarios/degradeFixes';
 import { getEventTypes, getTimeErrorS } from '@chockmark/test/scenarios/detectionResults';
@@ -6,8 +8,6 @@ import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
 import fc from 'fast-check';
 
-import { getDestination } from '../geo/position';
-import { detectedFlightSchema } from '../logbook/flight';
 import { reduceClockTick, reduceFix } from './detector';
 import { createDetectorState, detectorStateSchema } from './detectorState';
 import { endDetection } from './endDetection';

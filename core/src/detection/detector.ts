@@ -1,5 +1,6 @@
-import type { GpsFix } from '../geo/fix';
-import { MS_PER_HOUR } from '../time/units';
+import type { GpsFix } from '@chockmark/core/geo/fix';
+import { MS_PER_HOUR } from '@chockmark/core/time/units';
+
 import { reduceAirborneSample } from './airborneReducer';
 import { createDetectorState, createLeg, type DetectorState, type Sample } from './detectorState';
 import { endLeg, MAX_OBSERVATION_AGE_MS } from './endDetection';

@@ -1,6 +1,5 @@
+import { groundPositionSchema, runwayEventSchema } from '@chockmark/core/logbook/flight';
 import { z } from 'zod';
-
-import { groundPositionSchema, runwayEventSchema } from '../logbook/flight';
 
 export const FLIGHT_STATES = ['idle', 'taxiOut', 'airborne', 'taxiIn', 'closed'] as const;
 export type FlightState = (typeof FLIGHT_STATES)[number];

@@ -1,5 +1,6 @@
-import type { DetectedFlight } from '../logbook/flight';
-import { MS_PER_MINUTE } from '../time/units';
+import type { DetectedFlight } from '@chockmark/core/logbook/flight';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+
 import { completeRollOut } from './airborneReducer';
 import type { AirborneState, DetectorState } from './detectorState';
 import { getCurrentSample, getLastObservationMs } from './gaps';

@@ -1,9 +1,9 @@
+import { MS_PER_DAY } from '@chockmark/core/time/units';
 import { getEventTypes, getOfferedPhases } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA, EDML } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
 
-import { MS_PER_DAY } from '../time/units';
 import { reduceClockTick, reduceFix } from './detector';
 import { createDetectorState } from './detectorState';
 import { endDetection } from './endDetection';

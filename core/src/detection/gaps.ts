@@ -1,4 +1,5 @@
-import { getDistanceNm } from '../geo/position';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+
 import type { DetectorState, Sample } from './detectorState';
 import { MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
 

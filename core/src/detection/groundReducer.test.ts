@@ -1,3 +1,4 @@
+import { getDestination } from '@chockmark/core/geo/position';
 import { degradeFixes } from '@chockmark/test/scenarios/degradeFixes';
 import { getEventTypes, getTimeErrorS } from '@chockmark/test/scenarios/detectionResults';
 import { FlightBuilder } from '@chockmark/test/scenarios/FlightBuilder';
@@ -7,7 +8,6 @@ import { createDeparture, driveOverHills } from '@chockmark/test/scenarios/scena
 import { TrackBuilder } from '@chockmark/test/scenarios/TrackBuilder';
 import fc from 'fast-check';
 
-import { getDestination } from '../geo/position';
 import { reduceClockTick } from './detector';
 import { createDetectorState } from './detectorState';
 import { getCurrentFlight } from './leg';

@@ -1,5 +1,6 @@
-import { getDistanceNm } from '../geo/position';
-import { MS_PER_HOUR, MS_PER_SECOND } from '../time/units';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+import { MS_PER_HOUR, MS_PER_SECOND } from '@chockmark/core/time/units';
+
 import type { Sample } from './detectorState';
 import type { Gap } from './gaps';
 import { addUnobservedInterval } from './leg';

@@ -1,7 +1,13 @@
-import { type DetectedFlight, REVIEW_REASONS, type ReviewReason, type RunwayEvent } from '../logbook/flight';
-import { isLandingEvent } from '../logbook/logbookDetailsValues';
-import { getViaIdents } from '../logbook/viaIdents';
-import { getDateAt } from '../time/calendarDate';
+import {
+  type DetectedFlight,
+  REVIEW_REASONS,
+  type ReviewReason,
+  type RunwayEvent,
+} from '@chockmark/core/logbook/flight';
+import { isLandingEvent } from '@chockmark/core/logbook/logbookDetailsValues';
+import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
+import { getDateAt } from '@chockmark/core/time/calendarDate';
+
 import type { DetectorState, Leg } from './detectorState';
 
 const UNOBSERVED_TIME_REASONS: readonly ReviewReason[] = [

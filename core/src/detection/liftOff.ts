@@ -1,4 +1,5 @@
-import { MS_PER_SECOND } from '../time/units';
+import { MS_PER_SECOND } from '@chockmark/core/time/units';
+
 import type { EventLocation, Sample, TakeOffEvidence } from './detectorState';
 import { MAX_STOPPING_SPEED_KT } from './motion';
 import {

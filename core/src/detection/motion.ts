@@ -1,4 +1,5 @@
-import { MS_PER_SECOND } from '../time/units';
+import { MS_PER_SECOND } from '@chockmark/core/time/units';
+
 import type { Motion, Sample } from './detectorState';
 import { getMedianSpeedKt, getRecentSamples, hasHeldFor } from './sampleHistory';
 import type { Transition } from './transition';

@@ -1,6 +1,7 @@
-import { type GpsFix, isFixAccurate } from '../geo/fix';
-import { METERS_PER_FOOT, MPS_PER_KT } from '../geo/units';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
+import { type GpsFix, isFixAccurate } from '@chockmark/core/geo/fix';
+import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
+
 import type { Sample } from './detectorState';
 import {
   findLastSample,

@@ -1,3 +1,4 @@
+import { getDestination } from '@chockmark/core/geo/position';
 import { getEventTypes, getOfferedPhases } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA, EDML, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
@@ -8,7 +9,6 @@ import {
   createGoAroundScenario,
 } from '@chockmark/test/scenarios/scenarios';
 
-import { getDestination } from '../geo/position';
 import { replayFixes } from './replayFixes';
 
 const startTimeMs = Date.parse('2026-05-02T10:00:00Z');

@@ -1,4 +1,5 @@
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
+
 import type { AirborneState } from './detectorState';
 import { isClimbingSteadily } from './liftOff';
 import {

@@ -1,5 +1,6 @@
-import type { GpsFix } from '../geo/fix';
-import type { DetectedFlight } from '../logbook/flight';
+import type { GpsFix } from '@chockmark/core/geo/fix';
+import type { DetectedFlight } from '@chockmark/core/logbook/flight';
+
 import { reduceFix } from './detector';
 import { createDetectorState, type DetectorState } from './detectorState';
 import { endDetection } from './endDetection';

@@ -1,4 +1,5 @@
-import { getDistanceNm } from '../geo/position';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+
 import { createLeg, type Sample } from './detectorState';
 import { addUnobservedInterval } from './leg';
 import { closeLeg } from './legLifecycle';

@@ -1,5 +1,6 @@
-import { getDistanceNm } from '../geo/position';
-import { MS_PER_SECOND } from '../time/units';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+import { MS_PER_SECOND } from '@chockmark/core/time/units';
+
 import type { AirborneState, RollOut, Sample } from './detectorState';
 import { getApproachSpeedKt, PASS_HEIGHT_FT } from './lowPass';
 import { MAX_STOPPING_SPEED_KT } from './motion';

@@ -1,6 +1,12 @@
-import type { Airfield } from '../airfields/airfield';
-import { getAngleDifferenceDeg, getDistanceNm, getTrueBearingDeg, type Position } from '../geo/position';
-import type { GroundPosition } from '../logbook/flight';
+import type { Airfield } from '@chockmark/core/airfields/airfield';
+import {
+  getAngleDifferenceDeg,
+  getDistanceNm,
+  getTrueBearingDeg,
+  type Position,
+} from '@chockmark/core/geo/position';
+import type { GroundPosition } from '@chockmark/core/logbook/flight';
+
 import type { EventLocation, RollOut, Sample } from './detectorState';
 import type { Transition } from './transition';
 

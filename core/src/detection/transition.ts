@@ -1,5 +1,6 @@
-import type { FindNearestAirfields } from '../airfields/airfield';
-import type { DetectedFlight } from '../logbook/flight';
+import type { FindNearestAirfields } from '@chockmark/core/airfields/airfield';
+import type { DetectedFlight } from '@chockmark/core/logbook/flight';
+
 import type { DetectionSettings } from './detectionSettings';
 import type { DetectorState, FlightPhase } from './detectorState';
 

@@ -1,6 +1,6 @@
+import geoidGrid from '@chockmark/core/assets/generated/geoid.json';
 import { toByteArray } from 'base64-js';
 
-import geoidGrid from '../../assets/generated/geoid.json';
 import { normalizeDegrees, type Position } from './position';
 
 const decodedRows: (Int16Array | undefined)[] = [];

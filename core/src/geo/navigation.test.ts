@@ -1,8 +1,8 @@
+import { createAirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
+import { BUNDLED_AIRFIELDS } from '@chockmark/core/airfields/bundledAirfields';
 import fc from 'fast-check';
 import { magvar } from 'magvar';
 
-import { createAirfieldIndex } from '../airfields/airfieldIndex';
-import { BUNDLED_AIRFIELDS } from '../airfields/bundledAirfields';
 import { convertEllipsoidalToMsl, getGeoidHeightM } from './geoid';
 import { createNavigationCalculator, formatDirection } from './navigation';
 import { getAngleDifferenceDeg, getDestination } from './position';

@@ -1,5 +1,6 @@
-import type { FindNearestAirfields, NearbyAirfield } from '../airfields/airfield';
-import { MS_PER_DAY } from '../time/units';
+import type { FindNearestAirfields, NearbyAirfield } from '@chockmark/core/airfields/airfield';
+import { MS_PER_DAY } from '@chockmark/core/time/units';
+
 import { convertTrueToMagnetic, getDeclinationDeg } from './declination';
 import { type GpsFix, isFixAccurate } from './fix';
 import { getDistanceNm, getTrueBearingDeg } from './position';

@@ -1,5 +1,6 @@
-import type { Aircraft } from '../aircraft/aircraft';
-import { findTemplate } from '../checklists/templates';
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import { findTemplate } from '@chockmark/core/checklists/templates';
+
 import type { Flight } from './flight';
 
 /** The fields of an entry that describe its aircraft, also after that aircraft is deleted. */

@@ -1,6 +1,7 @@
-import type { Settings } from '../settings/settings';
-import { getDateAt, getDaysBetween } from '../time/calendarDate';
-import { formatClockTime } from '../time/clockTime';
+import type { Settings } from '@chockmark/core/settings/settings';
+import { getDateAt, getDaysBetween } from '@chockmark/core/time/calendarDate';
+import { formatClockTime } from '@chockmark/core/time/clockTime';
+
 import type { Flight } from './flight';
 import { getStartTime } from './flightTimes';
 

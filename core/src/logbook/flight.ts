@@ -1,6 +1,6 @@
+import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraft';
 import { z } from 'zod';
 
-import { AIRCRAFT_CLASSES } from '../aircraft/aircraft';
 import { logbookDetailsSchema } from './logbookDetails';
 
 /** Upper bound of a typed or imported count of landings, take-offs or go-arounds. */

@@ -1,4 +1,5 @@
-import { getElapsedMinutes } from '../time/duration';
+import { getElapsedMinutes } from '@chockmark/core/time/duration';
+
 import type { DetectedFlight, Flight } from './flight';
 
 function getMinutesBetween(start: string | null, end: string | null): number | null {

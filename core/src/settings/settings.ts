@@ -1,7 +1,6 @@
+import { DISTANCE_UNITS } from '@chockmark/core/geo/units';
+import { DURATION_FORMATS } from '@chockmark/core/time/duration';
 import { z } from 'zod';
-
-import { DISTANCE_UNITS } from '../geo/units';
-import { DURATION_FORMATS } from '../time/duration';
 
 const count = z.int().nonnegative().default(0);
 

@@ -1,10 +1,9 @@
+import type { StartingTotals } from '@chockmark/core/logbook/totals';
+import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
+import { parseTotalDuration } from '@chockmark/core/time/parseDuration';
+import { parseCount } from '@chockmark/core/time/parseNumber';
+import { MINUTES_PER_HOUR } from '@chockmark/core/time/units';
 import { z } from 'zod';
-
-import type { StartingTotals } from '../logbook/totals';
-import { type DurationFormat, formatDuration } from '../time/duration';
-import { parseTotalDuration } from '../time/parseDuration';
-import { parseCount } from '../time/parseNumber';
-import { MINUTES_PER_HOUR } from '../time/units';
 
 export type StartingTotalsForm = Record<keyof StartingTotals, string>;
 

@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '@chockmark/core/errors';
 
 /** Decodes UTF-8, the only encoding of Expo's TextDecoder, and removes a byte order mark. */
 export function decodeText(bytes: Uint8Array): string {

@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '@chockmark/core/errors';
 
 /** Decimal megabytes, as the file pickers of iOS and Android display them. */
 export const BYTES_PER_MEGABYTE = 1_000_000;

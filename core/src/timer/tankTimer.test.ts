@@ -1,7 +1,7 @@
+import { DEFAULT_SETTINGS } from '@chockmark/core/settings/settings';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import fc from 'fast-check';
 
-import { DEFAULT_SETTINGS } from '../settings/settings';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import {
   acknowledgeReminders,
   getPendingReminderMs,

@@ -1,7 +1,6 @@
+import type { Settings } from '@chockmark/core/settings/settings';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { z } from 'zod';
-
-import type { Settings } from '../settings/settings';
-import { MS_PER_MINUTE } from '../time/units';
 
 export const TIMER_MINUTES_RANGE = { min: 5, max: 120, step: 5 } as const;
 

@@ -1,7 +1,7 @@
+import { getAngleDifferenceDeg } from '@chockmark/core/geo/position';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import escapeHtml from 'escape-html';
 
-import { getAngleDifferenceDeg } from '../geo/position';
-import { MS_PER_MINUTE } from '../time/units';
 import type { TrackPoint } from './trackPoints';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';

@@ -1,8 +1,8 @@
+import { writeCsv } from '@chockmark/core/csv/writeCsv';
+import { InputError } from '@chockmark/core/errors';
+import { getGeoidHeightM } from '@chockmark/core/geo/geoid';
 import fc from 'fast-check';
 
-import { writeCsv } from '../csv/writeCsv';
-import { InputError } from '../errors';
-import { getGeoidHeightM } from '../geo/geoid';
 import { parseTrackCsv } from './trackCsv';
 
 describe('parseTrackCsv', () => {

@@ -1,9 +1,9 @@
-import { findColumnIndex, hasColumn } from '../csv/csvColumns';
-import { type CsvRow, getCell } from '../csv/csvRows';
-import { type CsvTable, readCsvTable } from '../csv/csvTable';
-import { InputError } from '../errors';
-import type { GpsFix } from '../geo/fix';
-import { convertEllipsoidalToMsl } from '../geo/geoid';
+import { findColumnIndex, hasColumn } from '@chockmark/core/csv/csvColumns';
+import { type CsvRow, getCell } from '@chockmark/core/csv/csvRows';
+import { type CsvTable, readCsvTable } from '@chockmark/core/csv/csvTable';
+import { InputError } from '@chockmark/core/errors';
+import type { GpsFix } from '@chockmark/core/geo/fix';
+import { convertEllipsoidalToMsl } from '@chockmark/core/geo/geoid';
 
 export const ALTITUDE_DATUMS = ['msl', 'ellipsoidal'] as const;
 export type AltitudeDatum = (typeof ALTITUDE_DATUMS)[number];

@@ -1,4 +1,4 @@
-import type { GpsFix } from '../geo/fix';
+import type { GpsFix } from '@chockmark/core/geo/fix';
 
 /** One sample of a stored track. */
 export type TrackPoint = Pick<GpsFix, 'timestamp' | 'lat' | 'lon' | 'altitudeM'>;

@@ -1,6 +1,6 @@
+import type { FailureMode, MailboxResponse } from '@chockmark/dev/backend/controlApi';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import type { FailureMode, MailboxResponse } from '../../backend/controlApi';
 import { SelectField } from './SelectField';
 import type { RunAction } from './useSimulator';
 

@@ -1,8 +1,8 @@
-import type { LocalNotification } from '@chockmark/app/src/services/notifications/notificationScheduler';
 import { formatClockTime } from '@chockmark/core/time/clockTime';
+import type { SimulatorState } from '@chockmark/dev/simulator/simulatorApi';
 import type { ReactElement } from 'react';
 
-import type { SimulatorState } from '../simulatorApi';
+import type { LocalNotification } from '@/services/notifications/notificationScheduler';
 
 function describeNotification({ title, body, timeMs }: LocalNotification): string {
   return `${timeMs === null ? '' : `${formatClockTime(timeMs)} `}${title}: ${body}`;

@@ -1,10 +1,10 @@
 import { decodeText } from '@chockmark/core/text/decodeText';
 import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
+import { SCENARIOS } from '@chockmark/dev/simulator/scenarioCatalog';
+import type { PlaybackState, ScenarioName } from '@chockmark/dev/simulator/simulatorApi';
+import { MAX_SPEED_FACTOR } from '@chockmark/dev/simulator/TrackPlayer';
 import { type ChangeEvent, type ReactElement, useState } from 'react';
 
-import { SCENARIOS } from '../scenarioCatalog';
-import type { PlaybackState, ScenarioName } from '../simulatorApi';
-import { MAX_SPEED_FACTOR } from '../TrackPlayer';
 import { SelectField } from './SelectField';
 import type { SectionProps } from './useSimulator';
 

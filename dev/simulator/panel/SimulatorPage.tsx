@@ -1,6 +1,6 @@
+import { APP_FRAME_NAME } from '@chockmark/dev/simulator/pageLayout';
 import { type CSSProperties, type ReactElement, useState } from 'react';
 
-import { APP_FRAME_NAME } from '../pageLayout';
 import { MailSection } from './MailSection';
 import { OutputSection } from './OutputSection';
 import { PlaybackSection } from './PlaybackSection';

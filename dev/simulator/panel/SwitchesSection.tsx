@@ -1,7 +1,7 @@
-import type { LocationAccess } from '@chockmark/app/src/services/location/locationSource';
+import type { SimulatorSwitches } from '@chockmark/dev/simulator/simulatorApi';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import type { SimulatorSwitches } from '../simulatorApi';
+import type { LocationAccess } from '@/services/location/locationSource';
 import { SelectField } from './SelectField';
 import type { SectionProps } from './useSimulator';
 

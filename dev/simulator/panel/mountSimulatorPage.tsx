@@ -1,9 +1,8 @@
-import './simulatorPage.css';
-
+import type { PageLayout } from '@chockmark/dev/simulator/pageLayout';
 import { createRoot } from 'react-dom/client';
 
-import type { PageLayout } from '../pageLayout';
 import { SimulatorPage } from './SimulatorPage';
+import './simulatorPage.css';
 
 export function mountSimulatorPage(layout: Exclude<PageLayout, 'hidden'>): void {
   document.body.classList.add(`layout-${layout}`);

@@ -1,7 +1,6 @@
 import { getErrorMessage } from '@chockmark/core/errors';
+import type { SimulatorApi, SimulatorState } from '@chockmark/dev/simulator/simulatorApi';
 import { useEffect, useState } from 'react';
-
-import type { SimulatorApi, SimulatorState } from '../simulatorApi';
 
 const POLL_INTERVAL_MS = 250;
 

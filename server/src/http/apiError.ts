@@ -1,7 +1,6 @@
 import { ERROR_STATUS_CODES, type ErrorCode } from '@chockmark/core/api/errorResponse';
-
-import { type MailFailure, MailTransportError } from '../mail/mailTransport';
-import { StorageUnavailableError } from '../storage/storage';
+import { type MailFailure, MailTransportError } from '@chockmark/server/mail/mailTransport';
+import { StorageUnavailableError } from '@chockmark/server/storage/storage';
 
 interface ApiErrorDetails {
   field?: string;

@@ -1,7 +1,7 @@
 import { MAIL_LIMITS } from '@chockmark/core/api/mail';
+import { ApiError } from '@chockmark/server/http/apiError';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError } from '../http/apiError';
 import { getClientNetwork } from './subjects';
 
 const MAX_RESERVED_BYTES_PER_CLIENT = 4 * MAIL_LIMITS.maxBodyBytes;

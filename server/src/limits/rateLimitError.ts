@@ -1,6 +1,6 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { ApiError } from '@chockmark/server/http/apiError';
 
-import { ApiError } from '../http/apiError';
 import type { RateLimitName } from './rateLimits';
 
 const REASONS: Record<RateLimitName, string> = {

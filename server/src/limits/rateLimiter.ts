@@ -1,7 +1,8 @@
-import { toApiError } from '../http/apiError';
-import { computeKeyedHash } from '../keyedHash';
-import type { ServerContext } from '../serverContext';
-import type { RateLimitBucket } from '../storage/storage';
+import { toApiError } from '@chockmark/server/http/apiError';
+import { computeKeyedHash } from '@chockmark/server/keyedHash';
+import type { ServerContext } from '@chockmark/server/serverContext';
+import type { RateLimitBucket } from '@chockmark/server/storage/storage';
+
 import { createRateLimitError } from './rateLimitError';
 import type { RateLimitName } from './rateLimits';
 

@@ -1,7 +1,7 @@
+import type { ServerContext } from '@chockmark/server/serverContext';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 
-import type { ServerContext } from '../serverContext';
 import { createBodyMemoryLimit } from './bodyMemoryLimit';
 import { createBucket } from './rateLimiter';
 import { createRateLimitError } from './rateLimitError';

@@ -1,7 +1,6 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@chockmark/core/time/units';
-
-import { ApiError } from '../http/apiError';
-import type { ServerContext } from '../serverContext';
+import { ApiError } from '@chockmark/server/http/apiError';
+import type { ServerContext } from '@chockmark/server/serverContext';
 
 export const SEND_TIMEOUT_MS = 60 * MS_PER_SECOND;
 /** Exceeds the duration of any attempt, so a claim expires only if its instance crashed or lost the database. */

@@ -7,14 +7,14 @@ import {
   mailRequestSchema,
   type MailResponse,
 } from '@chockmark/core/api/mail';
+import { parseInput } from '@chockmark/server/http/parseInput';
+import { computeKeyedHash } from '@chockmark/server/keyedHash';
+import { runWithRateLimits } from '@chockmark/server/limits/rateLimiter';
+import { ALL_CLIENTS, getClientNetwork, normalizeMailbox } from '@chockmark/server/limits/subjects';
+import type { UploadHooks } from '@chockmark/server/limits/uploadLimit';
+import type { ServerContext } from '@chockmark/server/serverContext';
 import type { FastifyInstance } from 'fastify';
 
-import { parseInput } from '../http/parseInput';
-import { computeKeyedHash } from '../keyedHash';
-import { runWithRateLimits } from '../limits/rateLimiter';
-import { ALL_CLIENTS, getClientNetwork, normalizeMailbox } from '../limits/subjects';
-import type { UploadHooks } from '../limits/uploadLimit';
-import type { ServerContext } from '../serverContext';
 import { deliverOnce, SEND_TIMEOUT_MS } from './idempotentDelivery';
 import type { MailMessage } from './mailTransport';
 

@@ -5,15 +5,15 @@ import {
   selectShareSchema,
   SHARES_PATH,
 } from '@chockmark/core/api/shares';
+import { ApiError } from '@chockmark/server/http/apiError';
+import { parseInput } from '@chockmark/server/http/parseInput';
+import { createBucket, runWithRateLimits } from '@chockmark/server/limits/rateLimiter';
+import { createRateLimitError } from '@chockmark/server/limits/rateLimitError';
+import { ALL_CLIENTS, getClientNetwork } from '@chockmark/server/limits/subjects';
+import type { UploadHooks } from '@chockmark/server/limits/uploadLimit';
+import type { ServerContext } from '@chockmark/server/serverContext';
 import type { FastifyInstance } from 'fastify';
 
-import { ApiError } from '../http/apiError';
-import { parseInput } from '../http/parseInput';
-import { createBucket, runWithRateLimits } from '../limits/rateLimiter';
-import { createRateLimitError } from '../limits/rateLimitError';
-import { ALL_CLIENTS, getClientNetwork } from '../limits/subjects';
-import type { UploadHooks } from '../limits/uploadLimit';
-import type { ServerContext } from '../serverContext';
 import { storeShare } from './storeShare';
 
 export function registerShareRoutes(

@@ -1,8 +1,7 @@
 import { SHARE_CODE_ALPHABET, SHARE_CODE_LENGTH } from '@chockmark/core/api/shareCode';
 import type { Share } from '@chockmark/core/api/shares';
+import type { ShareRepository } from '@chockmark/server/storage/storage';
 import { randomInt } from 'node:crypto';
-
-import type { ShareRepository } from '../storage/storage';
 
 /** With a million shares, about one attempt in a million collides. */
 const MAX_ATTEMPT_COUNT = 5;

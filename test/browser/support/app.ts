@@ -1,7 +1,6 @@
+import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
+import { createSeededStore, type SeedData } from '@chockmark/test/storage/seedDatabase';
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
-
-import { DEFAULT_START_TIME_MS } from '../../fakes/manualClock';
-import { createSeededStore, type SeedData } from '../../storage/seedDatabase';
 
 export { expect };
 

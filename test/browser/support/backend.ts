@@ -1,7 +1,7 @@
+import { type RealBackend, startRealBackend } from '@chockmark/test/server/realBackend';
+import type { SeedData } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 
-import { type RealBackend, startRealBackend } from '../../server/realBackend';
-import type { SeedData } from '../../storage/seedDatabase';
 import { test as appTest, launchApp } from './app';
 import { callSimulator } from './simulator';
 

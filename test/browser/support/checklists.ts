@@ -1,7 +1,7 @@
 import type { ChecklistContent, ChecklistPhase } from '@chockmark/core/checklists/checklist';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import type { Locator, Page } from '@playwright/test';
 
-import { createTestAircraft } from '../../storage/seedDatabase';
 import { expect, launchApp, pressButton } from './app';
 
 const DRAG_STEP_COUNT = 12;

@@ -1,11 +1,11 @@
-import { Database } from '@chockmark/app/src/storage/database';
-import { readFlights } from '@chockmark/app/src/storage/flightRepository';
+import { createManualClock, DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
+import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueStore';
+import type { Scenario } from '@chockmark/test/scenarios/FlightBuilder';
+import { createTestAircraft, type SeedData } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 
-import { createManualClock, DEFAULT_START_TIME_MS } from '../../fakes/manualClock';
-import { createMemoryKeyValueStore } from '../../fakes/memoryKeyValueStore';
-import type { Scenario } from '../../scenarios/FlightBuilder';
-import { createTestAircraft, type SeedData } from '../../storage/seedDatabase';
+import { Database } from '@/storage/database';
+import { readFlights } from '@/storage/flightRepository';
 import { expect, getButton, launchApp, pressButton } from './app';
 import { callSimulator } from './simulator';
 

@@ -1,6 +1,6 @@
+import type { SeedData } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 
-import type { SeedData } from '../../storage/seedDatabase';
 import { expect, getField, getGroup, getHeading, launchApp, openTab, pressButton } from './app';
 
 export async function launchLog(page: Page, seedData: SeedData = {}) {

@@ -1,6 +1,6 @@
+import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import type { Page } from '@playwright/test';
 
-import { createDuskCircuits, createTestFlight } from '../../logbook/testFlights';
 import { expect, getGroup, openTab, pressButton } from './app';
 
 export const HOME_EMAIL = 'home@example.com';

@@ -1,8 +1,8 @@
 import { getDestination } from '@chockmark/core/geo/position';
 import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
+import { EDMA } from '@chockmark/test/scenarios/scenarioAirfields';
 import type { Page } from '@playwright/test';
 
-import { EDMA } from '../../scenarios/scenarioAirfields';
 import { expect, openTab } from './app';
 import { callSimulator } from './simulator';
 

@@ -1,6 +1,6 @@
-import type { StackRoutes, TabRoutes } from '@chockmark/app/src/navigation/routes';
 import type { Page } from '@playwright/test';
 
+import type { StackRoutes, TabRoutes } from '@/navigation/routes';
 import { openTab, pressButton } from './app';
 
 export type RouteName = keyof TabRoutes | Exclude<keyof StackRoutes, 'Tabs'>;

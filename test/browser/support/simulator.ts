@@ -1,6 +1,5 @@
+import type { SimulatorApi } from '@chockmark/dev/simulator/simulatorApi';
 import type { Page } from '@playwright/test';
-
-import type { SimulatorApi } from '../../../dev/simulator/simulatorApi';
 
 /** Calls `window.simulator[method]` in `page`, for example `callSimulator(page, 'advance', 60_000)`. */
 export function callSimulator<Method extends keyof SimulatorApi>(

@@ -1,5 +1,5 @@
-import { startControlledFakeBackend } from '../fakeBackend';
-import { startRealBackend } from '../realBackend';
+import { startControlledFakeBackend } from '@chockmark/test/server/fakeBackend';
+import { startRealBackend } from '@chockmark/test/server/realBackend';
 
 /** Every test in this directory runs against each of these. */
 export const BACKENDS = [

@@ -1,12 +1,12 @@
 import { errorResponseSchema } from '@chockmark/core/api/errorResponse';
 import { MAIL_LIMITS } from '@chockmark/core/api/mail';
 import { MAX_SHARE_BODY_BYTES } from '@chockmark/core/api/shares';
+import { ApiClient } from '@chockmark/test/server/apiClient';
+import type { TestBackend } from '@chockmark/test/server/testBackend';
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { json as readJson } from 'node:stream/consumers';
 
-import { ApiClient } from '../apiClient';
-import type { TestBackend } from '../testBackend';
 import { BACKENDS } from './backends';
 
 /** Sends the headers of a request with `byteCount` body bytes, but no body. */

@@ -1,6 +1,7 @@
-import { ApiClient, collectConcurrentStatuses, collectStatuses } from '../apiClient';
-import { createLogCsv, createMailRequest } from '../sampleRequests';
-import type { TestBackend } from '../testBackend';
+import { ApiClient, collectConcurrentStatuses, collectStatuses } from '@chockmark/test/server/apiClient';
+import { createLogCsv, createMailRequest } from '@chockmark/test/server/sampleRequests';
+import type { TestBackend } from '@chockmark/test/server/testBackend';
+
 import { BACKENDS } from './backends';
 
 describe.each(BACKENDS)('mail on $name', ({ startBackend }) => {

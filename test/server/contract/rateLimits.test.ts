@@ -1,9 +1,9 @@
 import type { BackendOptions } from '@chockmark/dev/backend/startFakeBackend';
+import { ApiClient, collectConcurrentStatuses, collectStatuses } from '@chockmark/test/server/apiClient';
+import { createLowLimitOptions } from '@chockmark/test/server/lowRateLimits';
+import { createMailRequest, SAMPLE_CHECKLIST, UNKNOWN_CODE } from '@chockmark/test/server/sampleRequests';
+import type { TestBackend } from '@chockmark/test/server/testBackend';
 
-import { ApiClient, collectConcurrentStatuses, collectStatuses } from '../apiClient';
-import { createLowLimitOptions } from '../lowRateLimits';
-import { createMailRequest, SAMPLE_CHECKLIST, UNKNOWN_CODE } from '../sampleRequests';
-import type { TestBackend } from '../testBackend';
 import { BACKENDS } from './backends';
 
 describe.each(BACKENDS)('rate limits on $name', ({ startBackend }) => {

@@ -1,8 +1,8 @@
 import { createShareResponseSchema } from '@chockmark/core/api/shares';
+import { ApiClient } from '@chockmark/test/server/apiClient';
+import { SAMPLE_CHECKLIST, UNKNOWN_CODE } from '@chockmark/test/server/sampleRequests';
+import type { TestBackend } from '@chockmark/test/server/testBackend';
 
-import { ApiClient } from '../apiClient';
-import { SAMPLE_CHECKLIST, UNKNOWN_CODE } from '../sampleRequests';
-import type { TestBackend } from '../testBackend';
 import { BACKENDS } from './backends';
 
 const withFields = (fields: object) => ({ ...SAMPLE_CHECKLIST, ...fields });

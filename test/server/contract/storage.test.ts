@@ -2,8 +2,7 @@ import { MS_PER_HOUR } from '@chockmark/core/time/units';
 import { createMemoryStorage } from '@chockmark/dev/backend/memoryStorage';
 import { openPostgresStorage } from '@chockmark/server/storage/postgres/openPostgresStorage';
 import type { ServerStorage } from '@chockmark/server/storage/storage';
-
-import { createTemporaryDatabase } from '../temporaryDatabase';
+import { createTemporaryDatabase } from '@chockmark/test/server/temporaryDatabase';
 
 async function openTemporaryStorage() {
   const database = await createTemporaryDatabase();

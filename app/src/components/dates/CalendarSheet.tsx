@@ -2,13 +2,13 @@ import { addDays, addMonths, formatDate, formatMonth, getMonth } from '@chockmar
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
-import { createThemedStyles } from '../../theme/theme';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { AppIconButton } from '../AppIconButton';
-import { AppText } from '../AppText';
-import { ModalPanel } from '../modals/ModalPanel';
-import { Touchable } from '../Touchable';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { Touchable } from '@/components/Touchable';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useToday } from './useToday';
 
 const WEEKDAY_NAMES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];

@@ -2,8 +2,8 @@ import { parseTypedDate } from '@chockmark/core/logbook/editing/typedDate';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { type ReactElement, useState } from 'react';
 
-import type { DateRange } from '../../storage/flightRepository';
-import { ModalPanel } from '../modals/ModalPanel';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import type { DateRange } from '@/storage/flightRepository';
 import { DateField } from './DateField';
 
 interface CustomRangeSheetProps {

@@ -3,8 +3,8 @@ import { formatDate } from '@chockmark/core/time/calendarDate';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIconButton } from '../AppIconButton';
-import { TextField, type TextFieldProps } from '../forms/TextField';
+import { AppIconButton } from '@/components/AppIconButton';
+import { TextField, type TextFieldProps } from '@/components/forms/TextField';
 import { CalendarSheet } from './CalendarSheet';
 
 interface CalendarButtonProps {

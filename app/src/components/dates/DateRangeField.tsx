@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { DateRange } from '../../storage/flightRepository';
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
-import { createThemedStyles } from '../../theme/theme';
-import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import type { DateRange } from '@/storage/flightRepository';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { CustomRangeSheet } from './CustomRangeSheet';
 import { describeDateRange, findDateRangePreset, getDateRangePresets } from './dateRanges';
 import { useToday } from './useToday';

@@ -7,7 +7,7 @@ import {
   getMonth,
 } from '@chockmark/core/time/calendarDate';
 
-import { ALL_DATES, type DateRange } from '../../storage/flightRepository';
+import { ALL_DATES, type DateRange } from '@/storage/flightRepository';
 
 export interface DateRangePreset {
   title: string;

@@ -2,8 +2,8 @@ import type { ReactElement, Ref } from 'react';
 import { type TextInput as NativeTextInput, type StyleProp, View, type ViewStyle } from 'react-native';
 import { HelperText, TextInput, type TextInputProps } from 'react-native-paper';
 
-import { RADII } from '../../theme/layout';
-import { createThemedStyles } from '../../theme/theme';
+import { RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref' | 'style'> {
   label: string;

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 
-import { ConfirmDialog } from '../modals/ConfirmDialog';
+import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 
 interface UnsavedChangesGuard {
   /** Render this anywhere in the screen. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ListRow, type RowLabelProps } from '../rows/ListRow';
-import { RowGroup } from '../rows/RowGroup';
+import { ListRow, type RowLabelProps } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
 import { ModalPanel } from './ModalPanel';
 
 export interface SheetAction extends RowLabelProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type ChoiceProps, RadioGroup } from '../rows/RadioGroup';
+import { type ChoiceProps, RadioGroup } from '@/components/rows/RadioGroup';
 import { ModalPanel } from './ModalPanel';
 
 interface ChoiceSheetProps<Value> extends Omit<ChoiceProps<Value>, 'accessibleName'> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../AppText';
+import { AppText } from '@/components/AppText';
 import { ModalPanel } from './ModalPanel';
 
 interface ConfirmDialogProps {

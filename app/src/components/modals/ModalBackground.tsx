@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { InertView } from '../InertView';
+import { InertView } from '@/components/InertView';
 import { useIsModalOpen } from './modalStack';
 
 /** Makes the children inert while a dialog or sheet is open. */

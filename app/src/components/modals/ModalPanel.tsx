@@ -3,18 +3,18 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmergencyButton } from '../../features/emergency/components/EmergencyButton';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useKeyboardLayout } from '../../hooks/useKeyboardLayout';
-import { CARD_GAP, GUTTER, HEADER_HEIGHT, RADII } from '../../theme/layout';
-import { createThemedStyles } from '../../theme/theme';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { AppButton, type AppButtonProps } from '../AppButton';
-import { AppText } from '../AppText';
-import { ButtonRow } from '../ButtonRow';
-import { IsOnSurfaceContext } from '../Card';
-import { InertView } from '../InertView';
-import { ContentColumn } from '../screen/ContentColumn';
+import { AppButton, type AppButtonProps } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { ButtonRow } from '@/components/ButtonRow';
+import { IsOnSurfaceContext } from '@/components/Card';
+import { InertView } from '@/components/InertView';
+import { ContentColumn } from '@/components/screen/ContentColumn';
+import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useKeyboardLayout } from '@/hooks/useKeyboardLayout';
+import { CARD_GAP, GUTTER, HEADER_HEIGHT, RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useModalRegistration } from './modalStack';
 
 export interface ModalPanelProps {

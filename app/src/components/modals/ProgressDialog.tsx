@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { AppText } from '../AppText';
+import { AppText } from '@/components/AppText';
 import { ModalPanel } from './ModalPanel';
 
 interface ProgressDialogProps {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { z } from 'zod';
 
-import { TextField, type TextFieldProps } from '../forms/TextField';
+import { TextField, type TextFieldProps } from '@/components/forms/TextField';
 import { ModalPanel } from './ModalPanel';
 
 interface TextPromptDialogProps extends Pick<TextFieldProps, 'label' | 'hint' | 'inputMode'> {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ChoiceSheet } from '../modals/ChoiceSheet';
+import { ChoiceSheet } from '@/components/modals/ChoiceSheet';
 import { ListRow, type RowLabelProps } from './ListRow';
 import type { ChoiceProps } from './RadioGroup';
 

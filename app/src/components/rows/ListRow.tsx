@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useWindowLayout';
-import { GUTTER } from '../../theme/layout';
-import { AppIcon, type IconName } from '../AppIcon';
-import { AppText } from '../AppText';
-import { IconTile } from '../IconTile';
-import type { Tone } from '../tone';
-import { Touchable } from '../Touchable';
+import { AppIcon, type IconName } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import type { Tone } from '@/components/tone';
+import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useWindowLayout';
+import { GUTTER } from '@/theme/layout';
 
 export interface RowLabelProps {
   title: string;

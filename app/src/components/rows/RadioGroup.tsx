@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppIcon } from '../AppIcon';
+import { AppIcon } from '@/components/AppIcon';
 import { ListRow, type RowLabelProps } from './ListRow';
 import { RowGroup } from './RowGroup';
 

@@ -2,8 +2,8 @@ import { Children, Fragment, isValidElement, type ReactElement, use } from 'reac
 import { StyleSheet, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { GUTTER } from '../../theme/layout';
-import { Card, IsOnSurfaceContext } from '../Card';
+import { Card, IsOnSurfaceContext } from '@/components/Card';
+import { GUTTER } from '@/theme/layout';
 
 /** A card of rows with a divider between each pair. */
 export function RowGroup({ children, ...viewProps }: ViewProps): ReactElement {

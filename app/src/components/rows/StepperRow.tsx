@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { GUTTER } from '../../theme/layout';
-import { AppIconButton } from '../AppIconButton';
-import { AppText } from '../AppText';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { GUTTER } from '@/theme/layout';
 
 const MIN_TITLE_WIDTH = 120;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native-paper';
 
-import { useColors } from '../../theme/theme';
-import { InertView } from '../InertView';
+import { InertView } from '@/components/InertView';
+import { useColors } from '@/theme/theme';
 import { ListRow, type RowLabelProps } from './ListRow';
 
 interface SwitchRowProps extends RowLabelProps {

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useColors } from '../../theme/theme';
+import { useColors } from '@/theme/theme';
 
 const TRANSITION_HEIGHT = 40;
 

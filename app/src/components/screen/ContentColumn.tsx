@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/layout';
+import { GUTTER, MAX_CONTENT_WIDTH } from '@/theme/layout';
 
 /** Returns the side padding that clears notches and centres the content on wide windows. */
 export function useContentPadding(): number {

@@ -2,9 +2,9 @@ import { getErrorMessage } from '@chockmark/core/errors';
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
-import { AppButton } from '../AppButton';
-import { AppText } from '../AppText';
-import { EmptyState } from '../EmptyState';
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { EmptyState } from '@/components/EmptyState';
 import { Screen } from './Screen';
 
 export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {

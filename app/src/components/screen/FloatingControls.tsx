@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_GAP, COMPACT_TAB_BAR, FAB_SIZE } from '../../theme/layout';
-import { AddButton, type AddButtonProps } from '../AddButton';
+import { AddButton, type AddButtonProps } from '@/components/AddButton';
+import { CARD_GAP, COMPACT_TAB_BAR, FAB_SIZE } from '@/theme/layout';
 import { ContentColumn } from './ContentColumn';
 import { SnackbarHost } from './SnackbarHost';
 

@@ -4,13 +4,13 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, use } from '
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActiveFlightBar } from '../../features/flight/components/ActiveFlightBar';
-import { useActiveAircraftId } from '../../features/flight/hooks/useActiveFlight';
-import { useKeyboardLayout } from '../../hooks/useKeyboardLayout';
-import { useIsCompactHeight } from '../../hooks/useWindowLayout';
-import { CARD_GAP, FAB_SIZE, GUTTER } from '../../theme/layout';
-import { createThemedStyles } from '../../theme/theme';
-import type { AddButtonProps } from '../AddButton';
+import type { AddButtonProps } from '@/components/AddButton';
+import { ActiveFlightBar } from '@/features/flight/components/ActiveFlightBar';
+import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
+import { useKeyboardLayout } from '@/hooks/useKeyboardLayout';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { CARD_GAP, FAB_SIZE, GUTTER } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { BottomFade } from './BottomFade';
 import { ContentColumn, useContentPadding } from './ContentColumn';
 import { FloatingControls } from './FloatingControls';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EmergencyButton } from '../../features/emergency/components/EmergencyButton';
-import { HEADER_HEIGHT } from '../../theme/layout';
-import { TEXT_STYLES } from '../../theme/typography';
-import { AppIconButton } from '../AppIconButton';
-import { AppText } from '../AppText';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
+import { HEADER_HEIGHT } from '@/theme/layout';
+import { TEXT_STYLES } from '@/theme/typography';
 import { ContentColumn } from './ContentColumn';
 
 /** In a narrower window the title shrinks, so that its words fit beside the emergency button. */

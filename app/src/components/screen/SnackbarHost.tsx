@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { dismissSnackbar, useSnackbarStore } from './snackbarStore';
 
 export function SnackbarHost(): ReactElement | null {

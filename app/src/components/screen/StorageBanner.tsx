@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useRuntime } from '../../runtime/RuntimeContext';
-import { createTextFile } from '../../services/files/fileExchange';
-import type { DatabaseState } from '../../storage/database';
-import { useDatabaseState } from '../../storage/hooks';
-import { Banner } from '../Banner';
+import { Banner } from '@/components/Banner';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { createTextFile } from '@/services/files/fileExchange';
+import type { DatabaseState } from '@/storage/database';
+import { useDatabaseState } from '@/storage/hooks';
 import { ContentColumn } from './ContentColumn';
 
 const useDismissedRecordCount = create<number>(() => 0);

@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-import { logServiceFailure } from '../logServiceFailure';
+import { logServiceFailure } from '@/services/logServiceFailure';
 import type { Haptics } from './haptics';
 
 export const expoHaptics: Haptics = {

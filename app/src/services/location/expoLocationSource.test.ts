@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { createExpoLocationSource, LOCATION_TASK_NAME } from './expoLocationSource';
 
-jest.mock('../logServiceFailure');
+jest.mock('@/services/logServiceFailure');
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   hasServicesEnabledAsync: async () => mockSystem.areServicesEnabled,

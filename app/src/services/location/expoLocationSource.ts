@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import type { TaskManagerTaskBody } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import { logServiceFailure } from '../logServiceFailure';
+import { logServiceFailure } from '@/services/logServiceFailure';
 import { convertLocation, type LocationApi } from './convertLocation';
 import { getLocationAccess, requestLocationAccess } from './expoLocationAccess';
 import type { FixListener, LocationMode, LocationSource } from './locationSource';

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Clock } from '../clock/clock';
+import type { Clock } from '@/services/clock/clock';
 import type { LocalNotification, NotificationScheduler } from './notificationScheduler';
 
 const CHANNEL_ID = 'flight-reminders';

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { createExpoSpeechSynthesizer } from './expoSpeechSynthesizer';
 
-jest.mock('../logServiceFailure');
+jest.mock('@/services/logServiceFailure');
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn().mockResolvedValue(undefined) }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn().mockResolvedValue(undefined) }));
 

@@ -2,7 +2,7 @@ import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
-import { logServiceFailure } from '../logServiceFailure';
+import { logServiceFailure } from '@/services/logServiceFailure';
 import type { SpeechOutcome, SpeechSynthesizer } from './speechSynthesizer';
 
 /**

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { logServiceFailure } from '../logServiceFailure';
+import { logServiceFailure } from '@/services/logServiceFailure';
 import type { ScreenWakeLock } from './screenWakeLock';
 
 function logFailure(error: unknown): void {

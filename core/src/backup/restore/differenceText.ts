@@ -1,8 +1,7 @@
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getArrivalText, getDepartureText } from '@chockmark/core/logbook/formats/writers/columns';
+import { formatDate } from '@chockmark/core/time/calendarDate';
 import isEqual from 'fast-deep-equal';
-
-import type { Flight } from '../../logbook/flight';
-import { getArrivalText, getDepartureText } from '../../logbook/formats/writers/columns';
-import { formatDate } from '../../time/calendarDate';
 
 const MAX_LISTED_COUNT = 8;
 

@@ -1,4 +1,4 @@
-import { groupItems } from '../../groupItems';
+import { groupItems } from '@chockmark/core/groupItems';
 
 export interface MergeCounts {
   addedCount: number;

@@ -1,8 +1,8 @@
+import { type Aircraft, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { getAircraftFields } from '@chockmark/core/aircraft/aircraftForm';
+import type { BackupData } from '@chockmark/core/backup/backupData';
 import isEqual from 'fast-deep-equal';
 
-import { type Aircraft, normalizeTailNumber } from '../../aircraft/aircraft';
-import { getAircraftFields } from '../../aircraft/aircraftForm';
-import type { BackupData } from '../backupData';
 import { describeChangedFields, type FieldLabels } from './differenceText';
 import { getId, matchRecords, mergeRecords, type RecordMerge } from './matchRecords';
 import type { MergeContext } from './mergeContext';

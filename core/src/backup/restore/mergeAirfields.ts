@@ -1,7 +1,7 @@
+import { type Airfield, normalizeIdent } from '@chockmark/core/airfields/airfield';
+import { formatCount } from '@chockmark/core/text/formatCount';
 import isEqual from 'fast-deep-equal';
 
-import { type Airfield, normalizeIdent } from '../../airfields/airfield';
-import { formatCount } from '../../text/formatCount';
 import { describeChangedFields, describeItems, type FieldLabels } from './differenceText';
 import { getId, matchRecords, mergeRecords, type RecordMerge } from './matchRecords';
 import type { MergeContext } from './mergeContext';

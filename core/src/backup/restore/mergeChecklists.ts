@@ -1,7 +1,8 @@
-import type { Checklist } from '../../checklists/checklist';
-import { isContentEqual, isTemplateChecklist } from '../../checklists/editing/compareContent';
-import { foldText } from '../../text/foldText';
-import type { BackupData } from '../backupData';
+import type { BackupData } from '@chockmark/core/backup/backupData';
+import type { Checklist } from '@chockmark/core/checklists/checklist';
+import { isContentEqual, isTemplateChecklist } from '@chockmark/core/checklists/editing/compareContent';
+import { foldText } from '@chockmark/core/text/foldText';
+
 import { describeItems } from './differenceText';
 import {
   filterPhoneOnly,

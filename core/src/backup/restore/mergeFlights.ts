@@ -1,9 +1,9 @@
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { type BatchJob, forEachInBatches } from '@chockmark/core/logbook/formats/batchJob';
+import { matchFlights } from '@chockmark/core/logbook/formats/duplicates';
+import { formatCount } from '@chockmark/core/text/formatCount';
 import isEqual from 'fast-deep-equal';
 
-import type { Flight } from '../../logbook/flight';
-import { type BatchJob, forEachInBatches } from '../../logbook/formats/batchJob';
-import { matchFlights } from '../../logbook/formats/duplicates';
-import { formatCount } from '../../text/formatCount';
 import { describeChangedFields, describeFlight, describeItems, type FieldLabels } from './differenceText';
 import { filterPhoneOnly, getId, matchRecords, type MergeCounts } from './matchRecords';
 import type { MergeContext } from './mergeContext';

@@ -1,11 +1,11 @@
+import type { BackupData } from '@chockmark/core/backup/backupData';
+import { hasStartingTotals } from '@chockmark/core/logbook/formats/importPlan';
+import type { StartingTotals } from '@chockmark/core/logbook/totals';
+import { DEFAULT_SETTINGS, type Settings } from '@chockmark/core/settings/settings';
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 import isEqual from 'fast-deep-equal';
 
-import { hasStartingTotals } from '../../logbook/formats/importPlan';
-import type { StartingTotals } from '../../logbook/totals';
-import { DEFAULT_SETTINGS, type Settings } from '../../settings/settings';
-import { formatCount } from '../../text/formatCount';
-import { type DurationFormat, formatDuration } from '../../time/duration';
-import type { BackupData } from '../backupData';
 import { describeChangedFields, type FieldLabels } from './differenceText';
 import type { DataSource, MergeContext } from './mergeContext';
 

@@ -1,8 +1,8 @@
-import { normalizeTailNumber } from '../../aircraft/aircraft';
-import { groupItems } from '../../groupItems';
-import type { Flight } from '../../logbook/flight';
-import { getEndTime, getStartTime } from '../../logbook/flightTimes';
-import { MS_PER_MINUTE } from '../../time/units';
+import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { groupItems } from '@chockmark/core/groupItems';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getEndTime, getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
 /** Rounded clock times can make two consecutive flights overlap by this much at each end. */
 const ROUNDING_MARGIN_MS = 3 * MS_PER_MINUTE;

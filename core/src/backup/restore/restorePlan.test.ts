@@ -1,12 +1,12 @@
+import { createChecklist } from '@chockmark/core/checklists/checklist';
+import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
+import { mergeFlights } from '@chockmark/core/logbook/editing/mergeFlights';
+import { completeJob } from '@chockmark/core/logbook/formats/batchJob';
+import { DEFAULT_SETTINGS } from '@chockmark/core/settings/settings';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import fc from 'fast-check';
 
-import { createChecklist } from '../../checklists/checklist';
-import { getTemplateOrDefault } from '../../checklists/templates';
-import { mergeFlights } from '../../logbook/editing/mergeFlights';
-import { completeJob } from '../../logbook/formats/batchJob';
-import { DEFAULT_SETTINGS } from '../../settings/settings';
 import { compareBackup, getLogTotals, planRestore } from './restorePlan';
 
 let idCount = 0;

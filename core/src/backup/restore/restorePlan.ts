@@ -1,8 +1,8 @@
+import type { BackupData } from '@chockmark/core/backup/backupData';
+import type { BatchJob } from '@chockmark/core/logbook/formats/batchJob';
+import { addStartingTotals, getEntryTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
 import isEqual from 'fast-deep-equal';
 
-import type { BatchJob } from '../../logbook/formats/batchJob';
-import { addStartingTotals, getEntryTotals, sumTotals, type Totals } from '../../logbook/totals';
-import type { BackupData } from '../backupData';
 import { getId, type MergeCounts } from './matchRecords';
 import { alignAircraftIds, mergeAircraft } from './mergeAircraft';
 import { mergeAirfields } from './mergeAirfields';

@@ -1,7 +1,7 @@
+import { createDamagedBackupError } from '@chockmark/core/backup/backupErrors';
 import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 
-import { createDamagedBackupError } from '../backupErrors';
 import { type ByteSource, hasRecordAt, LOCAL_HEADER, readView, type ZipEntry } from './zipDirectory';
 
 /** Deflate expands at most 1,032 times, which bounds the output of one step to 17 MB. */

@@ -1,7 +1,11 @@
-import { decodeLatin1 } from '../../text/decodeText';
-import { describeBinaryFile } from '../../text/fileType';
-import { createDamagedBackupError, createForeignFileError, createTruncatedFileError } from '../backupErrors';
-import { assertWithinLimit, createLimitCounter } from '../backupLimits';
+import {
+  createDamagedBackupError,
+  createForeignFileError,
+  createTruncatedFileError,
+} from '@chockmark/core/backup/backupErrors';
+import { assertWithinLimit, createLimitCounter } from '@chockmark/core/backup/backupLimits';
+import { decodeLatin1 } from '@chockmark/core/text/decodeText';
+import { describeBinaryFile } from '@chockmark/core/text/fileType';
 
 export interface ByteSource {
   sizeBytes: number;

@@ -1,6 +1,5 @@
+import { assertWithinLimit, createLimitCounter } from '@chockmark/core/backup/backupLimits';
 import { Zip, ZipPassThrough } from 'fflate';
-
-import { assertWithinLimit, createLimitCounter } from '../backupLimits';
 
 export interface ZipWriter {
   addEntry(name: string, bytes: Uint8Array): void;

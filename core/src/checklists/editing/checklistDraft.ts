@@ -1,7 +1,7 @@
+import { type Checklist, CHECKLIST_LIMITS, type ChecklistItem } from '@chockmark/core/checklists/checklist';
+import { InputError } from '@chockmark/core/errors';
 import { z } from 'zod';
 
-import { InputError } from '../../errors';
-import { type Checklist, CHECKLIST_LIMITS, type ChecklistItem } from '../checklist';
 import { isContentEqual } from './compareContent';
 
 const { maxTitleLength, maxChallengeLength, maxResponseLength, maxItemCount } = CHECKLIST_LIMITS;

@@ -1,5 +1,5 @@
-import type { ChecklistContent, ItemContent } from '../checklist';
-import { getTemplates } from '../templates';
+import type { ChecklistContent, ItemContent } from '@chockmark/core/checklists/checklist';
+import { getTemplates } from '@chockmark/core/checklists/templates';
 
 function isItemEqual(first: ItemContent, second: ItemContent | undefined): boolean {
   return (

@@ -1,6 +1,6 @@
+import { CHECKLIST_LIMITS, CHECKLIST_PHASES, createChecklist } from '@chockmark/core/checklists/checklist';
 import fc from 'fast-check';
 
-import { CHECKLIST_LIMITS, CHECKLIST_PHASES, createChecklist } from '../checklist';
 import { duplicateChecklist, moveChecklist, putChecklist, revertChange } from './library';
 
 function createEntry(id, phase = 'cruise') {

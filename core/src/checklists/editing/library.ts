@@ -5,7 +5,8 @@ import {
   type ChecklistPhase,
   createChecklist,
   isEmergencyChecklist,
-} from '../checklist';
+} from '@chockmark/core/checklists/checklist';
+
 import { insertElement, moveElement } from './listOperations';
 
 /** The checklists of one aircraft. The flight view steps through the normal ones in this order. */

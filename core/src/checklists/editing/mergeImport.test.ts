@@ -1,7 +1,7 @@
+import { CHECKLIST_PHASES, createChecklist } from '@chockmark/core/checklists/checklist';
+import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import fc from 'fast-check';
 
-import { CHECKLIST_PHASES, createChecklist } from '../checklist';
-import { getTemplateOrDefault } from '../templates';
 import { revertChange } from './library';
 import { findReplacementCandidates, mergeImport } from './mergeImport';
 

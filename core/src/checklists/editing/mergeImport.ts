@@ -1,10 +1,11 @@
-import { foldText } from '../../text/foldText';
 import {
   type Checklist,
   type ChecklistContent,
   type ChecklistPhase,
   isEmergencyChecklist,
-} from '../checklist';
+} from '@chockmark/core/checklists/checklist';
+import { foldText } from '@chockmark/core/text/foldText';
+
 import { isContentEqual, isTemplateChecklist } from './compareContent';
 import { type Library, putChecklist } from './library';
 import { insertElement } from './listOperations';

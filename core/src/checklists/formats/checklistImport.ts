@@ -1,5 +1,11 @@
-import { InputError } from '../../errors';
-import { CHECKLIST_LIMITS, type ChecklistContent, type ChecklistPhase, type ItemContent } from '../checklist';
+import {
+  CHECKLIST_LIMITS,
+  type ChecklistContent,
+  type ChecklistPhase,
+  type ItemContent,
+} from '@chockmark/core/checklists/checklist';
+import { InputError } from '@chockmark/core/errors';
+
 import { proposePhase } from './proposePhase';
 
 export interface ImportedChecklist extends ChecklistContent {

@@ -1,4 +1,4 @@
-import type { ChecklistPhase } from '../checklist';
+import type { ChecklistPhase } from '@chockmark/core/checklists/checklist';
 
 /*
  * Each list holds regular expression alternatives in English, German, French and Spanish. They match

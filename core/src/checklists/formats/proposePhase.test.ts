@@ -1,4 +1,5 @@
-import { getTemplates } from '../templates';
+import { getTemplates } from '@chockmark/core/checklists/templates';
+
 import { proposePhase, recognizePhase } from './proposePhase';
 
 describe('recognizePhase', () => {

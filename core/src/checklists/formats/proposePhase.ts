@@ -1,5 +1,6 @@
-import { foldText } from '../../text/foldText';
-import type { ChecklistPhase } from '../checklist';
+import type { ChecklistPhase } from '@chockmark/core/checklists/checklist';
+import { foldText } from '@chockmark/core/text/foldText';
+
 import {
   EMERGENCY_CATEGORY_KEYWORDS,
   FILLER_KEYWORDS,

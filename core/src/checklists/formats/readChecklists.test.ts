@@ -1,6 +1,6 @@
+import { InputError } from '@chockmark/core/errors';
 import fc from 'fast-check';
 
-import { InputError } from '../../errors';
 import { MAX_CHECKLIST_FILE_BYTES, readChecklistFile, readChecklistText } from './readChecklists';
 
 const OVERSIZED_TEXT = 'a'.repeat(MAX_CHECKLIST_FILE_BYTES + 1);

@@ -1,10 +1,11 @@
-import { readCsvTable } from '../../csv/csvTable';
-import { InputError } from '../../errors';
-import { decodeText } from '../../text/decodeText';
-import { assertFileSize, BYTES_PER_MEGABYTE, formatMegabytes } from '../../text/fileSize';
-import { type BinaryFileDescription, describeBinaryFile } from '../../text/fileType';
-import { normalizeLineEndings } from '../../text/lines';
-import { CHECKLIST_LIMITS } from '../checklist';
+import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
+import { readCsvTable } from '@chockmark/core/csv/csvTable';
+import { InputError } from '@chockmark/core/errors';
+import { decodeText } from '@chockmark/core/text/decodeText';
+import { assertFileSize, BYTES_PER_MEGABYTE, formatMegabytes } from '@chockmark/core/text/fileSize';
+import { type BinaryFileDescription, describeBinaryFile } from '@chockmark/core/text/fileType';
+import { normalizeLineEndings } from '@chockmark/core/text/lines';
+
 import { hasAceSignature, readAce } from './ace/readAce';
 import { type ChecklistImport, completeImport, type ImportDraft } from './checklistImport';
 import { isChecklistHeader } from './csv/checklistColumns';

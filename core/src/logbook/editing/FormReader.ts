@@ -1,8 +1,9 @@
-import { parseClockTime } from '../../time/parseClockTime';
-import { parseDuration } from '../../time/parseDuration';
-import { parseCount, parseDecimal } from '../../time/parseNumber';
-import { MINUTES_PER_DAY } from '../../time/units';
-import { MAX_EVENT_COUNT } from '../flight';
+import { MAX_EVENT_COUNT } from '@chockmark/core/logbook/flight';
+import { parseClockTime } from '@chockmark/core/time/parseClockTime';
+import { parseDuration } from '@chockmark/core/time/parseDuration';
+import { parseCount, parseDecimal } from '@chockmark/core/time/parseNumber';
+import { MINUTES_PER_DAY } from '@chockmark/core/time/units';
+
 import type { EntryErrors, EntryField, EntryForm } from './entryForm';
 
 const UTC_SUFFIX_PATTERN = /(?:z|utc)$/i;

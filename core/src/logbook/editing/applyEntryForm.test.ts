@@ -1,3 +1,7 @@
+import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
+import { flightSchema } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import { getFunctionMinutes } from '@chockmark/core/logbook/logbookDetailsValues';
 import {
   createRecordedEntry,
   editFlight,
@@ -7,10 +11,6 @@ import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import fc from 'fast-check';
 
-import { createAircraftSnapshot } from '../aircraftSnapshot';
-import { flightSchema } from '../flight';
-import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
-import { getFunctionMinutes } from '../logbookDetailsValues';
 import { DETAILS_FIELDS } from './entryForm';
 import { findTimeOrderError } from './timeOrder';
 

@@ -1,12 +1,13 @@
-import { AIRCRAFT_CLASSES, normalizeTailNumber } from '../../aircraft/aircraft';
-import { createAircraftSnapshot } from '../aircraftSnapshot';
+import { AIRCRAFT_CLASSES, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
 import {
   CLOCK_TIME_FIELDS,
   getDisplayedDate,
   getDisplayedTime,
   getDisplayOffsetMinutes,
-} from '../displayedTimes';
-import type { Flight } from '../flight';
+} from '@chockmark/core/logbook/displayedTimes';
+import type { Flight } from '@chockmark/core/logbook/flight';
+
 import {
   createEntryForm,
   type EntryContext,

@@ -1,8 +1,13 @@
-import { type Aircraft, normalizeTailNumber } from '../../aircraft/aircraft';
-import { formatDate } from '../../time/calendarDate';
-import { type DurationFormat, formatDuration } from '../../time/duration';
-import { type ClockTimeField, getDisplayedDate, getDisplayedTime } from '../displayedTimes';
-import type { Flight } from '../flight';
+import { type Aircraft, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import {
+  type ClockTimeField,
+  getDisplayedDate,
+  getDisplayedTime,
+} from '@chockmark/core/logbook/displayedTimes';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
+
 import type { TimeZoneContext } from './entryTimes';
 import { getEventCounts, lacksFinalLanding } from './runwayEvents';
 

@@ -1,3 +1,8 @@
+import { getDisplayedDate, getDisplayedTime } from '@chockmark/core/logbook/displayedTimes';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import { addDays } from '@chockmark/core/time/calendarDate';
+import { formatClockTime } from '@chockmark/core/time/clockTime';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import {
   createRecordedEntry,
   editFlight,
@@ -6,11 +11,6 @@ import {
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
-import { addDays } from '../../time/calendarDate';
-import { formatClockTime } from '../../time/clockTime';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../time/units';
-import { getDisplayedDate, getDisplayedTime } from '../displayedTimes';
-import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
 import { createNewEntry } from './newEntry';
 
 /** Central European time in the first half of 2026. */

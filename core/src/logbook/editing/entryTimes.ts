@@ -1,18 +1,22 @@
-import { getDateAt, getDaysBetween } from '../../time/calendarDate';
-import { DEFAULT_MAX_ROLLOVER_MINUTES, formatClockTime, resolveClockTimes } from '../../time/clockTime';
-import { getElapsedMinutes } from '../../time/duration';
-import { parseClockTime } from '../../time/parseClockTime';
-import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE } from '../../time/units';
-import type { TrackPoint } from '../../tracks/trackPoints';
 import {
   CLOCK_TIME_FIELDS,
   type ClockTimeField,
   getDisplayedDate,
   getDisplayOffsetMinutes,
   type TimeReference,
-} from '../displayedTimes';
-import type { Flight } from '../flight';
-import { getStartTime } from '../flightTimes';
+} from '@chockmark/core/logbook/displayedTimes';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { getDateAt, getDaysBetween } from '@chockmark/core/time/calendarDate';
+import {
+  DEFAULT_MAX_ROLLOVER_MINUTES,
+  formatClockTime,
+  resolveClockTimes,
+} from '@chockmark/core/time/clockTime';
+import { getElapsedMinutes } from '@chockmark/core/time/duration';
+import { parseClockTime } from '@chockmark/core/time/parseClockTime';
+import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
+import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
 const NOON_MINUTE = MINUTES_PER_DAY / 2;
 

@@ -1,5 +1,5 @@
-import { getDistanceNm } from '../../geo/position';
-import type { Flight, GroundPosition, RunwayEvent } from '../flight';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+import type { Flight, GroundPosition, RunwayEvent } from '@chockmark/core/logbook/flight';
 
 export const ROUTE_ENDS = ['departure', 'arrival'] as const;
 export type RouteEnd = (typeof ROUTE_ENDS)[number];

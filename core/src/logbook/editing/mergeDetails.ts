@@ -1,18 +1,18 @@
-import type { Flight } from '../flight';
+import type { Flight } from '@chockmark/core/logbook/flight';
 import {
   carryOverDetails,
   type LogbookDetails,
   type NightValues,
   NO_MANUAL_NIGHT,
   PILOT_FUNCTIONS,
-} from '../logbookDetails';
+} from '@chockmark/core/logbook/logbookDetails';
 import {
   getFunctionMinutes,
   getNightValues,
   getPilotFullStopCount,
   getPilotLandingCount,
   getPilotTakeOffCount,
-} from '../logbookDetailsValues';
+} from '@chockmark/core/logbook/logbookDetailsValues';
 
 /** Returns the sum of the known values, or null if neither is known. */
 export function sumKnownValues(first: number | null, second: number | null): number | null {

@@ -1,3 +1,12 @@
+import { type Flight, flightSchema } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import {
+  getFunctionMinutes,
+  getNightValues,
+  getPilotFullStopCount,
+  getPilotLandingCount,
+} from '@chockmark/core/logbook/logbookDetailsValues';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import {
   createRecordedEntry,
   intermediateTypesArbitrary,
@@ -6,15 +15,6 @@ import {
 import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
-import { MS_PER_MINUTE } from '../../time/units';
-import { type Flight, flightSchema } from '../flight';
-import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
-import {
-  getFunctionMinutes,
-  getNightValues,
-  getPilotFullStopCount,
-  getPilotLandingCount,
-} from '../logbookDetailsValues';
 import { mergeFlights, orderForMerge } from './mergeFlights';
 import { splitFlight } from './splitFlight';
 

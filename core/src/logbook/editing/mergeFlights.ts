@@ -1,18 +1,19 @@
-import { normalizeTailNumber } from '../../aircraft/aircraft';
-import { InputError } from '../../errors';
-import { getElapsedMinutes } from '../../time/duration';
-import { MINUTES_PER_DAY } from '../../time/units';
-import type { TrackPoint } from '../../tracks/trackPoints';
-import { type Flight, REVIEW_REASONS, type RunwayEvent } from '../flight';
+import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { InputError } from '@chockmark/core/errors';
+import { type Flight, REVIEW_REASONS, type RunwayEvent } from '@chockmark/core/logbook/flight';
 import {
   compareFlightsNewestFirst,
   getBlockMinutes,
   getEndTime,
   getFlightMinutes,
   getStartTime,
-} from '../flightTimes';
-import { applyNightCalculation } from '../night/nightCalculation';
-import { getIntermediateIdents } from '../viaIdents';
+} from '@chockmark/core/logbook/flightTimes';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { getIntermediateIdents } from '@chockmark/core/logbook/viaIdents';
+import { getElapsedMinutes } from '@chockmark/core/time/duration';
+import { MINUTES_PER_DAY } from '@chockmark/core/time/units';
+import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
+
 import { joinDistinctTexts, mergeStatedDetails, preserveSummedValues, sumKnownValues } from './mergeDetails';
 import { clearResolvedReasons, END_REASONS, START_REASONS } from './review';
 import { createOuterEvents } from './runwayEvents';

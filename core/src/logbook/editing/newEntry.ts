@@ -1,6 +1,7 @@
-import type { Aircraft } from '../../aircraft/aircraft';
-import { createAircraftSnapshot } from '../aircraftSnapshot';
-import { createFlight, type Flight } from '../flight';
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
+import { createFlight, type Flight } from '@chockmark/core/logbook/flight';
+
 import { getNoonMs, type TimeZoneContext } from './entryTimes';
 
 interface NewEntryOptions extends Pick<TimeZoneContext, 'getUtcOffsetMinutes'> {

@@ -1,7 +1,7 @@
-import { getDistanceNm } from '../../geo/position';
-import { MS_PER_HOUR } from '../../time/units';
-import type { TrackPoint } from '../../tracks/trackPoints';
-import type { Interval } from '../night/flightPath';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+import type { Interval } from '@chockmark/core/logbook/night/flightPath';
+import { MS_PER_HOUR } from '@chockmark/core/time/units';
+import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
 /** Above the apparent speed that position noise gives a parked aircraft, and below taxi speed. */
 const MAX_PARKED_SPEED_KT = 3;

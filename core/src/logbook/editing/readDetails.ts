@@ -1,7 +1,12 @@
-import type { Flight } from '../flight';
-import { getBlockMinutes } from '../flightTimes';
-import { type LogbookDetails, PILOT_FUNCTIONS, setPilotFunction } from '../logbookDetails';
-import { getPilotLandingCount, getPilotTakeOffCount } from '../logbookDetailsValues';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import {
+  type LogbookDetails,
+  PILOT_FUNCTIONS,
+  setPilotFunction,
+} from '@chockmark/core/logbook/logbookDetails';
+import { getPilotLandingCount, getPilotTakeOffCount } from '@chockmark/core/logbook/logbookDetailsValues';
+
 import type { DetailsField } from './entryForm';
 import type { FormReader } from './FormReader';
 

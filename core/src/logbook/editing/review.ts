@@ -1,5 +1,6 @@
-import { type Flight, REVIEW_REASONS, type ReviewReason } from '../flight';
-import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
+import { type Flight, REVIEW_REASONS, type ReviewReason } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+
 import { getLocation, getLocationText, ROUTE_ENDS, type RouteEnd } from './locations';
 import { getEventCounts, lacksFinalLanding } from './runwayEvents';
 

@@ -1,6 +1,6 @@
-import type { Flight, RunwayEvent, RunwayEventType } from '../flight';
-import { isLandingEvent } from '../logbookDetailsValues';
-import { getViaIdents } from '../viaIdents';
+import type { Flight, RunwayEvent, RunwayEventType } from '@chockmark/core/logbook/flight';
+import { isLandingEvent } from '@chockmark/core/logbook/logbookDetailsValues';
+import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
 
 export type LowPassType = Extract<RunwayEventType, 'touch-and-go' | 'go-around'>;
 

@@ -1,3 +1,5 @@
+import { flightSchema } from '@chockmark/core/logbook/flight';
+import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import {
   createRecordedEntry,
   editFlight,
@@ -5,8 +7,6 @@ import {
 } from '@chockmark/test/logbook/editedFlights';
 import fc from 'fast-check';
 
-import { flightSchema } from '../flight';
-import { getEntryTotals, sumTotals } from '../totals';
 import { getEventCounts } from './runwayEvents';
 import { canSplitAt, type FlightWithTrack, splitFlight } from './splitFlight';
 

@@ -1,13 +1,19 @@
-import { InputError } from '../../errors';
-import { getDistanceNm } from '../../geo/position';
-import { METERS_PER_FOOT } from '../../geo/units';
-import { getDateAt } from '../../time/calendarDate';
-import type { TrackPoint } from '../../tracks/trackPoints';
-import { type Flight, type GroundPosition, type ReviewReason, type RunwayEvent } from '../flight';
-import { getBlockMinutes, getStartTime } from '../flightTimes';
-import { carryOverDetails, type LogbookDetails } from '../logbookDetails';
-import { applyNightCalculation } from '../night/nightCalculation';
-import { getViaIdents } from '../viaIdents';
+import { InputError } from '@chockmark/core/errors';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+import { METERS_PER_FOOT } from '@chockmark/core/geo/units';
+import {
+  type Flight,
+  type GroundPosition,
+  type ReviewReason,
+  type RunwayEvent,
+} from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { carryOverDetails, type LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
+import { getDateAt } from '@chockmark/core/time/calendarDate';
+import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
+
 import { findParkedInterval } from './parkedInterval';
 import { END_REASONS, getPartReviewReasons, START_REASONS } from './review';
 import { getEventCounts } from './runwayEvents';

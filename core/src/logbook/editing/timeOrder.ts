@@ -1,7 +1,7 @@
-import { getElapsedMinutes } from '../../time/duration';
-import { MINUTES_PER_DAY } from '../../time/units';
-import { CLOCK_TIME_FIELDS, type ClockTimeField } from '../displayedTimes';
-import type { Flight } from '../flight';
+import { CLOCK_TIME_FIELDS, type ClockTimeField } from '@chockmark/core/logbook/displayedTimes';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getElapsedMinutes } from '@chockmark/core/time/duration';
+import { MINUTES_PER_DAY } from '@chockmark/core/time/units';
 
 export const CLOCK_TIME_LABELS: Record<ClockTimeField, string> = {
   blockOff: 'Off block',

@@ -1,5 +1,5 @@
-import { formatDate } from '../../time/calendarDate';
-import { parseDate } from '../../time/parseDate';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+import { parseDate } from '@chockmark/core/time/parseDate';
 
 export type TypedDate = { date: string; errorMessage?: undefined } | { date: null; errorMessage: string };
 

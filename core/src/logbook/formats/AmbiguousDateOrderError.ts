@@ -1,6 +1,6 @@
-import { InputError } from '../../errors';
-import { formatDate } from '../../time/calendarDate';
-import type { DateOrder } from '../../time/parseDate';
+import { InputError } from '@chockmark/core/errors';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+import type { DateOrder } from '@chockmark/core/time/parseDate';
 
 /** No date in the file shows the order of day and month. Ask the pilot, and read it again with `dateOrder`. */
 export class AmbiguousDateOrderError extends InputError {

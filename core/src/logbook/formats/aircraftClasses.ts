@@ -1,4 +1,4 @@
-import type { AircraftClass } from '../../aircraft/aircraft';
+import type { AircraftClass } from '@chockmark/core/aircraft/aircraft';
 
 export function isMultiEngine(aircraftClass: StatedAircraftClass): boolean {
   return aircraftClass === 'multi-engine-piston' || aircraftClass === 'multi-engine-turbine';

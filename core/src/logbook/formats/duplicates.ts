@@ -1,9 +1,10 @@
-import { normalizeTailNumber } from '../../aircraft/aircraft';
-import { groupItems } from '../../groupItems';
-import { formatClockTime } from '../../time/clockTime';
-import type { Flight } from '../flight';
-import { getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
-import { getPilotLandingCount } from '../logbookDetailsValues';
+import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { groupItems } from '@chockmark/core/groupItems';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { getPilotLandingCount } from '@chockmark/core/logbook/logbookDetailsValues';
+import { formatClockTime } from '@chockmark/core/time/clockTime';
+
 import type { BatchJob } from './batchJob';
 import { getArrivalText, getDepartureText } from './writers/columns';
 

@@ -1,6 +1,7 @@
-import { type Aircraft, type AircraftClass, normalizeTailNumber } from '../../aircraft/aircraft';
-import { findTemplate } from '../../checklists/templates';
-import type { Flight } from '../flight';
+import { type Aircraft, type AircraftClass, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { findTemplate } from '@chockmark/core/checklists/templates';
+import type { Flight } from '@chockmark/core/logbook/flight';
+
 import { isMultiEngine } from './aircraftClasses';
 import type { StatedAircraft } from './readers/formatReader';
 

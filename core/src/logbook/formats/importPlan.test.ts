@@ -1,12 +1,12 @@
+import { aircraftSchema } from '@chockmark/core/aircraft/aircraft';
+import { findTemplate } from '@chockmark/core/checklists/templates';
+import { mergeFlights } from '@chockmark/core/logbook/editing/mergeFlights';
+import { NO_MANUAL_NIGHT } from '@chockmark/core/logbook/logbookDetails';
+import { getNightValues } from '@chockmark/core/logbook/logbookDetailsValues';
+import { addStartingTotals } from '@chockmark/core/logbook/totals';
 import { planCsvImport } from '@chockmark/test/logbook/importCsv';
 import { AIRFIELD_POSITIONS, createDuskCircuits } from '@chockmark/test/logbook/testFlights';
 
-import { aircraftSchema } from '../../aircraft/aircraft';
-import { findTemplate } from '../../checklists/templates';
-import { mergeFlights } from '../editing/mergeFlights';
-import { NO_MANUAL_NIGHT } from '../logbookDetails';
-import { getNightValues } from '../logbookDetailsValues';
-import { addStartingTotals } from '../totals';
 import { hasStartingTotals, reduceStartingTotals } from './importPlan';
 
 const HEADER = 'Date,Tail number,From,To,Block time';

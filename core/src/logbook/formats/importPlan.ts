@@ -1,9 +1,10 @@
-import type { Aircraft } from '../../aircraft/aircraft';
-import type { Airfield } from '../../airfields/airfield';
-import type { AirfieldIndex } from '../../airfields/airfieldIndex';
-import type { Flight, GroundPosition } from '../flight';
-import { applyNightCalculation } from '../night/nightCalculation';
-import { getEntryTotals, type StartingTotals, sumTotals, type Totals } from '../totals';
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import type { Airfield } from '@chockmark/core/airfields/airfield';
+import type { AirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
+import type { Flight, GroundPosition } from '@chockmark/core/logbook/flight';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { getEntryTotals, type StartingTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+
 import { type BatchJob, forEachInBatches } from './batchJob';
 import { createLaterLegPredicate, matchFlights } from './duplicates';
 import { type AircraftContext, createAircraftResolver } from './importAircraft';

@@ -1,8 +1,8 @@
-import { formatCount } from '../../text/formatCount';
-import { formatDateRange } from '../../time/calendarDate';
-import { type DurationFormat, formatDuration } from '../../time/duration';
-import type { Flight } from '../flight';
-import { getEntryTotals, sumTotals } from '../totals';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatDateRange } from '@chockmark/core/time/calendarDate';
+import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
 /** Returns the mail body. It holds no text of the pilot's, because the server refuses anything like a link. */
 export function writeMailSummary(

@@ -1,9 +1,9 @@
+import { InputError } from '@chockmark/core/errors';
+import { flightSchema } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import { readLogbookText } from '@chockmark/test/logbook/importCsv';
 import fc from 'fast-check';
 
-import { InputError } from '../../errors';
-import { flightSchema } from '../flight';
-import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
 import { AmbiguousDateOrderError } from './AmbiguousDateOrderError';
 import { completeJob } from './batchJob';
 import { REQUIRED_LOG_COLUMNS } from './logColumns';

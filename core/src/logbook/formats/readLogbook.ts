@@ -1,13 +1,14 @@
-import type { CsvRow } from '../../csv/csvRows';
-import { type CsvTable, readCsvTable } from '../../csv/csvTable';
-import { InputError } from '../../errors';
-import { decodeText } from '../../text/decodeText';
-import { assertFileSize, BYTES_PER_MEGABYTE } from '../../text/fileSize';
-import { describeBinaryFile } from '../../text/fileType';
-import { countLineBreaks, normalizeLineEndings } from '../../text/lines';
-import type { DateOrder } from '../../time/parseDate';
-import { createFlight, type Flight } from '../flight';
-import { getBlockMinutes, getFlightMinutes, getStartTime } from '../flightTimes';
+import type { CsvRow } from '@chockmark/core/csv/csvRows';
+import { type CsvTable, readCsvTable } from '@chockmark/core/csv/csvTable';
+import { InputError } from '@chockmark/core/errors';
+import { createFlight, type Flight } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { decodeText } from '@chockmark/core/text/decodeText';
+import { assertFileSize, BYTES_PER_MEGABYTE } from '@chockmark/core/text/fileSize';
+import { describeBinaryFile } from '@chockmark/core/text/fileType';
+import { countLineBreaks, normalizeLineEndings } from '@chockmark/core/text/lines';
+import type { DateOrder } from '@chockmark/core/time/parseDate';
+
 import { type BatchJob, forEachInBatches } from './batchJob';
 import type { LogbookFormat } from './logbookFormat';
 import { chockmarkReader } from './readers/chockmarkReader';

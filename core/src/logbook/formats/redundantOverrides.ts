@@ -1,6 +1,10 @@
-import type { Flight } from '../flight';
-import { type LogbookDetails, NO_MANUAL_NIGHT } from '../logbookDetails';
-import { getNightValues, getPilotFullStopCount, getPilotTakeOffCount } from '../logbookDetailsValues';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { type LogbookDetails, NO_MANUAL_NIGHT } from '@chockmark/core/logbook/logbookDetails';
+import {
+  getNightValues,
+  getPilotFullStopCount,
+  getPilotTakeOffCount,
+} from '@chockmark/core/logbook/logbookDetailsValues';
 
 const RESETS: readonly Partial<LogbookDetails>[] = [
   { manualNight: NO_MANUAL_NIGHT },

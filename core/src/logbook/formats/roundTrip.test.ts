@@ -1,20 +1,20 @@
-import { exportCsv } from '@chockmark/test/logbook/exportCsv';
-import { planCsvImport } from '@chockmark/test/logbook/importCsv';
-import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
-import fc from 'fast-check';
-
-import { getDateAt } from '../../time/calendarDate';
-import { DURATION_FORMATS } from '../../time/duration';
-import { flightSchema } from '../flight';
-import { getBlockMinutes, getFlightMinutes } from '../flightTimes';
-import { PILOT_FUNCTIONS } from '../logbookDetails';
+import { flightSchema } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import { PILOT_FUNCTIONS } from '@chockmark/core/logbook/logbookDetails';
 import {
   getFunctionMinutes,
   getNightValues,
   getPilotFullStopCount,
   getPilotLandingCount,
-} from '../logbookDetailsValues';
-import { applyNightCalculation } from '../night/nightCalculation';
+} from '@chockmark/core/logbook/logbookDetailsValues';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { getDateAt } from '@chockmark/core/time/calendarDate';
+import { DURATION_FORMATS } from '@chockmark/core/time/duration';
+import { exportCsv } from '@chockmark/test/logbook/exportCsv';
+import { planCsvImport } from '@chockmark/test/logbook/importCsv';
+import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
+import fc from 'fast-check';
+
 import { LOGBOOK_FORMATS } from './logbookFormat';
 import { sortOldestFirst } from './sortFlights';
 

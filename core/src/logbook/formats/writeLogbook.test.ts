@@ -1,11 +1,11 @@
+import { mailRequestSchema } from '@chockmark/core/api/mail';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { DURATION_FORMATS } from '@chockmark/core/time/duration';
 import { exportCsv } from '@chockmark/test/logbook/exportCsv';
 import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import Papa from 'papaparse';
 
-import { mailRequestSchema } from '../../api/mail';
-import { DURATION_FORMATS } from '../../time/duration';
-import { applyNightCalculation } from '../night/nightCalculation';
 import { LOGBOOK_FORMATS } from './logbookFormat';
 import { REQUIRED_LOG_COLUMNS } from './logColumns';
 import { writeMailSummary } from './mailSummary';

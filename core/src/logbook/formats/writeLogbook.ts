@@ -1,7 +1,8 @@
-import { type CsvValue, writeCsv } from '../../csv/writeCsv';
-import { BYTE_ORDER_MARK } from '../../text/lines';
-import type { DurationFormat } from '../../time/duration';
-import type { Flight } from '../flight';
+import { type CsvValue, writeCsv } from '@chockmark/core/csv/writeCsv';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { BYTE_ORDER_MARK } from '@chockmark/core/text/lines';
+import type { DurationFormat } from '@chockmark/core/time/duration';
+
 import { type BatchJob, processBatches } from './batchJob';
 import type { LogbookFormat } from './logbookFormat';
 import { sortOldestFirst } from './sortFlights';

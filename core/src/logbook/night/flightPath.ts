@@ -1,5 +1,10 @@
-import { getDestination, getDistanceNm, getTrueBearingDeg, type Position } from '../../geo/position';
-import type { DetectedFlight } from '../flight';
+import {
+  getDestination,
+  getDistanceNm,
+  getTrueBearingDeg,
+  type Position,
+} from '@chockmark/core/geo/position';
+import type { DetectedFlight } from '@chockmark/core/logbook/flight';
 
 export interface TimedPosition extends Position {
   /** Epoch milliseconds. */

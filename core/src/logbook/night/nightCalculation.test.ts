@@ -1,3 +1,5 @@
+import { getDestination } from '@chockmark/core/geo/position';
+import { getDayValues, getNightValues } from '@chockmark/core/logbook/logbookDetailsValues';
 import {
   AIRFIELD_POSITIONS,
   createDuskCircuits,
@@ -5,8 +7,6 @@ import {
 } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
-import { getDestination } from '../../geo/position';
-import { getDayValues, getNightValues } from '../logbookDetailsValues';
 import { applyNightCalculation } from './nightCalculation';
 import { isNight } from './sun';
 

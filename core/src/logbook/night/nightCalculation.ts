@@ -1,7 +1,8 @@
-import { getElapsedMinutes } from '../../time/duration';
-import { MS_PER_MINUTE } from '../../time/units';
-import type { Flight } from '../flight';
-import { type ComputedNight, DEFAULT_COMPUTED_NIGHT } from '../logbookDetails';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { type ComputedNight, DEFAULT_COMPUTED_NIGHT } from '@chockmark/core/logbook/logbookDetails';
+import { getElapsedMinutes } from '@chockmark/core/time/duration';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+
 import { createFlightPath, type FlightPath, type Interval, type TimedPosition } from './flightPath';
 import { countNightEvents, type NightCounts } from './nightCounts';
 import { getNightMarginDeg, isFaaRecencyNight, isNight, type NightPredicate } from './sun';

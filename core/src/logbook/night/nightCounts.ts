@@ -1,6 +1,7 @@
-import { MS_PER_MINUTE } from '../../time/units';
-import type { DetectedFlight, RunwayEvent } from '../flight';
-import { isLandingEvent } from '../logbookDetailsValues';
+import type { DetectedFlight, RunwayEvent } from '@chockmark/core/logbook/flight';
+import { isLandingEvent } from '@chockmark/core/logbook/logbookDetailsValues';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+
 import type { Interval } from './flightPath';
 
 /** With only block times, the take-off and the landing are assumed to lie within this long of them. */

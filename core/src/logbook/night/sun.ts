@@ -1,7 +1,6 @@
+import type { Position } from '@chockmark/core/geo/position';
+import { MS_PER_HOUR } from '@chockmark/core/time/units';
 import { getPosition } from 'suncalc';
-
-import type { Position } from '../../geo/position';
-import { MS_PER_HOUR } from '../../time/units';
 
 /** suncalc adds this constant refraction to every altitude below the horizon. Twilight is defined without it. */
 const HORIZON_REFRACTION_DEG = 0.484;

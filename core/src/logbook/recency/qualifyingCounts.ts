@@ -1,11 +1,11 @@
-import type { Flight } from '../flight';
+import type { Flight } from '@chockmark/core/logbook/flight';
 import {
   getNightValues,
   getPilotFullStopCount,
   getPilotLandingCount,
   getPilotTakeOffCount,
   isLandingEvent,
-} from '../logbookDetailsValues';
+} from '@chockmark/core/logbook/logbookDetailsValues';
 
 export interface QualifyingCounts {
   takeOffCount: number;

@@ -1,9 +1,9 @@
+import { getPilotLandingCount } from '@chockmark/core/logbook/logbookDetailsValues';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { addDays } from '@chockmark/core/time/calendarDate';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
-import { addDays } from '../../time/calendarDate';
-import { getPilotLandingCount } from '../logbookDetailsValues';
-import { applyNightCalculation } from '../night/nightCalculation';
 import { getRecency } from './recency';
 import { describeRecencyClass, describeRecencyStatus } from './recencyText';
 

@@ -1,8 +1,9 @@
-import type { AircraftClass } from '../../aircraft/aircraft';
-import type { Settings } from '../../settings/settings';
-import { addDays, getDaysBetween } from '../../time/calendarDate';
-import type { Flight } from '../flight';
-import { compareFlightsNewestFirst } from '../flightTimes';
+import type { AircraftClass } from '@chockmark/core/aircraft/aircraft';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
+import type { Settings } from '@chockmark/core/settings/settings';
+import { addDays, getDaysBetween } from '@chockmark/core/time/calendarDate';
+
 import {
   EASA_NIGHT_RULE,
   FAA_NIGHT_RULE,

@@ -1,6 +1,7 @@
-import type { AircraftClass } from '../../aircraft/aircraft';
-import { formatCount } from '../../text/formatCount';
-import { formatDate } from '../../time/calendarDate';
+import type { AircraftClass } from '@chockmark/core/aircraft/aircraft';
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+
 import type { ClassRecency, RecencyStatus } from './recency';
 
 export const AIRCRAFT_CLASS_LABELS: Record<AircraftClass, string> = {

@@ -1,7 +1,6 @@
+import { type DeliveryStatus, StorageUnavailableError } from '@chockmark/server/storage/storage';
 import { Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
 import { Pool } from 'pg';
-
-import { type DeliveryStatus, StorageUnavailableError } from '../storage';
 
 interface Tables {
   shares: { code: string; content: string };

@@ -1,4 +1,5 @@
-import type { DeliveryRepository } from '../storage';
+import type { DeliveryRepository } from '@chockmark/server/storage/storage';
+
 import { createExpiryTime, CURRENT_TIME, type Database, throwUnavailableError } from './database';
 
 export function createDeliveryRepository(database: Database): DeliveryRepository {

@@ -1,7 +1,7 @@
+import type { ServerStorage } from '@chockmark/server/storage/storage';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 
-import type { ServerStorage } from '../storage';
 import { createDatabase, createPool, CURRENT_TIME, type Database, throwUnavailableError } from './database';
 import { createDeliveryRepository } from './deliveryRepository';
 import { migrateDatabase } from './migrateDatabase';

@@ -1,6 +1,6 @@
+import type { RateLimitRepository } from '@chockmark/server/storage/storage';
 import { sql } from 'kysely';
 
-import type { RateLimitRepository } from '../storage';
 import { type Database, throwUnavailableError } from './database';
 
 export function createRateLimitRepository(database: Database): RateLimitRepository {

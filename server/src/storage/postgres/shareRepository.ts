@@ -1,6 +1,6 @@
+import type { ShareLookup, ShareRepository } from '@chockmark/server/storage/storage';
 import type { Pool } from 'pg';
 
-import type { ShareLookup, ShareRepository } from '../storage';
 import { type Database, throwUnavailableError } from './database';
 
 /** Returns one row, also for an unknown code. Parameters: code, bucket key, maximum count, window in ms. */

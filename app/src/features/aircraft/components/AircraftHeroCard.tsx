@@ -3,17 +3,17 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppButton } from '../../../components/AppButton';
-import { AppIconButton } from '../../../components/AppIconButton';
-import { AppText } from '../../../components/AppText';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { Card } from '../../../components/Card';
-import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
-import { CARD_GAP, GUTTER, MIN_TOUCH_SIZE, RADII } from '../../../theme/layout';
-import { useColors } from '../../../theme/theme';
-import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { useAircraftActions } from '../hooks/useAircraftActions';
-import { usePhotoUri } from '../hooks/usePhotoUri';
+import { AppButton } from '@/components/AppButton';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { useAircraftActions } from '@/features/aircraft/hooks/useAircraftActions';
+import { usePhotoUri } from '@/features/aircraft/hooks/usePhotoUri';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { CARD_GAP, GUTTER, MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { useColors } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { AircraftPicture } from './AircraftPicture';
 import { ManualNotice } from './ManualNotice';
 

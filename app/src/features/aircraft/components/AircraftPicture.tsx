@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { useColors } from '../../../theme/theme';
+import { useColors } from '@/theme/theme';
 
 /** A light aircraft from above, nose up, centred on the origin. */
 const AIRCRAFT_PATH =

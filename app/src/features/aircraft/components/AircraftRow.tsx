@@ -2,14 +2,14 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '../../../components/AppIcon';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { Touchable } from '../../../components/Touchable';
-import { useIsLargeText } from '../../../hooks/useWindowLayout';
-import { CARD_GAP, GUTTER, RADII } from '../../../theme/layout';
-import { usePhotoUri } from '../hooks/usePhotoUri';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Touchable } from '@/components/Touchable';
+import { usePhotoUri } from '@/features/aircraft/hooks/usePhotoUri';
+import { useIsLargeText } from '@/hooks/useWindowLayout';
+import { CARD_GAP, GUTTER, RADII } from '@/theme/layout';
 
 const THUMBNAIL_SIZE = 56;
 

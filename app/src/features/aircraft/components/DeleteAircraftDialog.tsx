@@ -1,14 +1,14 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../../components/AppText';
-import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { ModalPanel } from '../../../components/modals/ModalPanel';
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { describeError } from '../../../utils/describeError';
-import { useActiveAircraftId } from '../../flight/hooks/useActiveFlight';
-import { deleteAircraft, FLYING_AIRCRAFT_MESSAGE } from '../services/aircraftOperations';
+import { AppText } from '@/components/AppText';
+import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import { deleteAircraft, FLYING_AIRCRAFT_MESSAGE } from '@/features/aircraft/services/aircraftOperations';
+import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { describeError } from '@/utils/describeError';
 
 interface DeleteAircraftDialogProps {
   aircraft: Aircraft;

@@ -1,10 +1,10 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useAircraftIdsWithChecklists } from '../../checklists/hooks/useChecklistSources';
-import { acknowledgeManualNotice } from '../services/aircraftOperations';
+import { Banner } from '@/components/Banner';
+import { acknowledgeManualNotice } from '@/features/aircraft/services/aircraftOperations';
+import { useAircraftIdsWithChecklists } from '@/features/checklists/hooks/useChecklistSources';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 /** Shown beside every Start flight button and in the library, until the pilot acknowledges it for this aircraft. */
 export function ManualNotice({ aircraft }: { aircraft: Aircraft }): ReactElement | null {

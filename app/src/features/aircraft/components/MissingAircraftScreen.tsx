@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/screen/Screen';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/screen/Screen';
 
 /** Replaces a screen whose aircraft no longer exists. */
 export function MissingAircraftScreen({ title }: { title: string }): ReactElement {

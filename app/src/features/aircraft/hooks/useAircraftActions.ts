@@ -1,7 +1,7 @@
-import type { AppButtonProps } from '../../../components/AppButton';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useActiveAircraftId } from '../../flight/hooks/useActiveFlight';
-import { useStartFlight } from '../../flight/hooks/useStartFlight';
+import type { AppButtonProps } from '@/components/AppButton';
+import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
+import { useStartFlight } from '@/features/flight/hooks/useStartFlight';
+import { useAppNavigation } from '@/navigation/routes';
 
 interface AircraftActions {
   /** Start flight and Checklists. */

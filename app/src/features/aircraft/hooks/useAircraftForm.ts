@@ -10,11 +10,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
-import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useAircraftList } from '../../../storage/hooks';
-import type { ChecklistSource } from '../../checklists/services/checklistSources';
-import { saveAircraft } from '../services/aircraftOperations';
+import { saveAircraft } from '@/features/aircraft/services/aircraftOperations';
+import type { ChecklistSource } from '@/features/checklists/services/checklistSources';
+import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useAircraftList } from '@/storage/hooks';
 import { type PhotoDraft, usePhotoDraft } from './usePhotoDraft';
 
 interface AircraftForm {

@@ -4,11 +4,11 @@ import { formatDate, formatDayAndMonth, getDateAt } from '@chockmark/core/time/c
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useClockValue } from '../../../hooks/useClockValue';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import { useSetting } from '../../../storage/hooks';
-import { readLastFlownDates } from '../services/lastFlownDates';
+import { readLastFlownDates } from '@/features/aircraft/services/lastFlownDates';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import { useSetting } from '@/storage/hooks';
 
 /** Lets the first paint, and a tap that directly follows the launch, go ahead of the read. */
 const READ_DELAY_MS = 300;

@@ -1,11 +1,11 @@
 import { fromByteArray } from 'base64-js';
 import { useEffect, useMemo, useState } from 'react';
 
-import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import type { PhotoSource } from '../../../services/photos/photoPicker';
-import type { PhotoChange } from '../services/aircraftOperations';
+import type { PhotoChange } from '@/features/aircraft/services/aircraftOperations';
+import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import type { PhotoSource } from '@/services/photos/photoPicker';
 import { usePhotoUri } from './usePhotoUri';
 
 export interface PhotoDraft {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { logServiceFailure } from '../../../services/logServiceFailure';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { logServiceFailure } from '@/services/logServiceFailure';
 
 /** Returns a displayable URI, or null while it is resolved, if `photoPath` is null, or if the file is missing. */
 export function usePhotoUri(photoPath: string | null): string | null {

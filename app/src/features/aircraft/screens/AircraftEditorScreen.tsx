@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useAircraft } from '../../../storage/hooks';
-import { AircraftEditor } from '../components/editor/AircraftEditor';
-import { MissingAircraftScreen } from '../components/MissingAircraftScreen';
+import { AircraftEditor } from '@/features/aircraft/components/editor/AircraftEditor';
+import { MissingAircraftScreen } from '@/features/aircraft/components/MissingAircraftScreen';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useAircraft } from '@/storage/hooks';
 
 export function AircraftEditorScreen({ route }: StackScreenProps<'AircraftEditor'>): ReactElement {
   const { aircraftId } = route.params;

@@ -2,14 +2,14 @@ import { formatCount } from '@chockmark/core/text/formatCount';
 import { formatDuration } from '@chockmark/core/time/duration';
 import type { ReactElement } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/screen/Screen';
-import { useAppNavigation } from '../../../navigation/routes';
-import { selectAircraft, selectLastUsedAircraft } from '../../../storage/aircraftRepository';
-import { useDatabaseState, useLogTotals, useSetting } from '../../../storage/hooks';
-import { useActiveAircraftId } from '../../flight/hooks/useActiveFlight';
-import { AircraftList } from '../components/AircraftList';
+import { AppButton } from '@/components/AppButton';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { AircraftList } from '@/features/aircraft/components/AircraftList';
+import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
+import { useAppNavigation } from '@/navigation/routes';
+import { selectAircraft, selectLastUsedAircraft } from '@/storage/aircraftRepository';
+import { useDatabaseState, useLogTotals, useSetting } from '@/storage/hooks';
 
 function useTotalsText(): string | undefined {
   const { flightMinutes, landingCount } = useLogTotals();

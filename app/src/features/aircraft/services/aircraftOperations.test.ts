@@ -3,10 +3,10 @@ import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
-import { createRuntime } from '../../../runtime/runtime';
-import { aircraftDocument, getChecklistsDocument } from '../../../storage/aircraftRepository';
-import { readFlights } from '../../../storage/flightRepository';
-import { importChecklists } from '../../checklists/services/checklistOperations';
+import { importChecklists } from '@/features/checklists/services/checklistOperations';
+import { createRuntime } from '@/runtime/runtime';
+import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
+import { readFlights } from '@/storage/flightRepository';
 import { deleteAircraft, saveAircraft } from './aircraftOperations';
 import { readLastFlownDates } from './lastFlownDates';
 

@@ -3,14 +3,14 @@ import type { AircraftFields } from '@chockmark/core/aircraft/aircraftForm';
 import { createChecklist } from '@chockmark/core/checklists/checklist';
 import { InputError } from '@chockmark/core/errors';
 
-import { PHOTO_DIRECTORY } from '../../../constants/storageKeys';
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import type { AppServices } from '../../../services/appServices';
-import { aircraftDocument, getChecklistsDocument } from '../../../storage/aircraftRepository';
-import type { Database, Transaction } from '../../../storage/database';
-import { putRecord, removeRecord, updateRecords } from '../../../storage/records';
-import { type ChecklistSource, readSourceChecklists } from '../../checklists/services/checklistSources';
-import { runDocument } from '../../flight/services/runPersistence';
+import { PHOTO_DIRECTORY } from '@/constants/storageKeys';
+import { type ChecklistSource, readSourceChecklists } from '@/features/checklists/services/checklistSources';
+import { runDocument } from '@/features/flight/services/runPersistence';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import type { AppServices } from '@/services/appServices';
+import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
+import type { Database, Transaction } from '@/storage/database';
+import { putRecord, removeRecord, updateRecords } from '@/storage/records';
 import { readAircraft } from './readAircraft';
 
 export const FLYING_AIRCRAFT_MESSAGE = 'End the flight before you delete this aircraft.';

@@ -1,7 +1,7 @@
 import { getDisplayedDate, type TimeReference } from '@chockmark/core/logbook/displayedTimes';
 
-import type { DatabaseReader } from '../../../storage/database';
-import { readRecentFlights } from '../../../storage/flightRepository';
+import type { DatabaseReader } from '@/storage/database';
+import { readRecentFlights } from '@/storage/flightRepository';
 
 /** Returns the date of the latest flight by aircraft id, among the recent flights. */
 export async function readLastFlownDates(

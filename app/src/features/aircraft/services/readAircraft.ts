@@ -1,8 +1,8 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { InputError } from '@chockmark/core/errors';
 
-import { aircraftDocument } from '../../../storage/aircraftRepository';
-import type { DatabaseReader } from '../../../storage/database';
+import { aircraftDocument } from '@/storage/aircraftRepository';
+import type { DatabaseReader } from '@/storage/database';
 
 /** Throws an InputError if no aircraft has `aircraftId`. */
 export async function readAircraft(reader: DatabaseReader, aircraftId: string): Promise<Aircraft> {

@@ -6,11 +6,11 @@ import { type ReactElement, startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { TextField } from '../../../components/forms/TextField';
-import { ModalPanel } from '../../../components/modals/ModalPanel';
-import { ListRow } from '../../../components/rows/ListRow';
-import { useAirfieldIndex } from '../../../hooks/useAirfieldIndex';
-import { getAirfieldLabel } from '../services/airfieldLabel';
+import { TextField } from '@/components/forms/TextField';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { ListRow } from '@/components/rows/ListRow';
+import { getAirfieldLabel } from '@/features/airfields/services/airfieldLabel';
+import { useAirfieldIndex } from '@/hooks/useAirfieldIndex';
 import { UserAirfieldSheet } from './UserAirfieldSheet';
 
 const MAX_RESULT_COUNT = 20;

@@ -10,13 +10,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Banner } from '../../../components/Banner';
-import { FormTextField } from '../../../components/forms/FormTextField';
-import { ModalPanel } from '../../../components/modals/ModalPanel';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { userAirfieldsDocument } from '../../../storage/airfieldRepository';
-import { putRecord } from '../../../storage/records';
+import { Banner } from '@/components/Banner';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { userAirfieldsDocument } from '@/storage/airfieldRepository';
+import { putRecord } from '@/storage/records';
 
 interface UserAirfieldSheetProps {
   /** Initial values. With an `id`, that airfield is edited; otherwise one is added. */

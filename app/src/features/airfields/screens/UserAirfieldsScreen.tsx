@@ -2,18 +2,18 @@ import type { Airfield } from '@chockmark/core/airfields/airfield';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIconButton } from '../../../components/AppIconButton';
-import { EmptyState } from '../../../components/EmptyState';
-import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { selectUserAirfields, userAirfieldsDocument } from '../../../storage/airfieldRepository';
-import { useDatabaseState } from '../../../storage/hooks';
-import { putRecord, removeRecord } from '../../../storage/records';
-import { UserAirfieldSheet } from '../components/UserAirfieldSheet';
-import { getAirfieldLabel } from '../services/airfieldLabel';
+import { AppIconButton } from '@/components/AppIconButton';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import { UserAirfieldSheet } from '@/features/airfields/components/UserAirfieldSheet';
+import { getAirfieldLabel } from '@/features/airfields/services/airfieldLabel';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { selectUserAirfields, userAirfieldsDocument } from '@/storage/airfieldRepository';
+import { useDatabaseState } from '@/storage/hooks';
+import { putRecord, removeRecord } from '@/storage/records';
 
 function describePosition({ lat, lon, elevationFt }: Airfield): string {
   return `${lat.toFixed(4)}, ${lon.toFixed(4)}${elevationFt === null ? '' : ` · ${elevationFt} ft`}`;

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../../components/AppIcon';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { CARD_GAP } from '../../../theme/layout';
+import type { IconName } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { CARD_GAP } from '@/theme/layout';
 
 interface ActionCardProps {
   icon: IconName;

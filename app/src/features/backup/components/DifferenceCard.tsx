@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import type { Choice } from '../../../components/rows/RadioGroup';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { GUTTER, RADII } from '../../../theme/layout';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import type { Choice } from '@/components/rows/RadioGroup';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { GUTTER, RADII } from '@/theme/layout';
 
 const SOURCE_CHOICES: Choice<DataSource>[] = [
   { value: 'phone', title: 'Keep phone’s' },

@@ -3,20 +3,20 @@ import { getLogTotals, planRestore } from '@chockmark/core/backup/restore/restor
 import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { Banner } from '../../../components/Banner';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { ProgressDialog } from '../../../components/modals/ProgressDialog';
-import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { Section } from '../../../components/Section';
-import { TotalsCards } from '../../../components/TotalsCards';
-import { useProgressAction } from '../../../hooks/useProgressAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { type OpenedBackup, restoreBackup } from '../services/restoreBackup';
-import { getSummaryRows } from '../services/restoreSummary';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { ButtonRow } from '@/components/ButtonRow';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import { Section } from '@/components/Section';
+import { TotalsCards } from '@/components/TotalsCards';
+import { type OpenedBackup, restoreBackup } from '@/features/backup/services/restoreBackup';
+import { getSummaryRows } from '@/features/backup/services/restoreSummary';
+import { useProgressAction } from '@/hooks/useProgressAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { DifferenceCard } from './DifferenceCard';
 
 interface RestorePreviewProps {

@@ -1,18 +1,22 @@
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { type ReactElement, useState } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { Banner } from '../../../components/Banner';
-import { ProgressDialog } from '../../../components/modals/ProgressDialog';
-import { Screen } from '../../../components/screen/Screen';
-import { useProgressAction } from '../../../hooks/useProgressAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useAircraftList, useLogTotals } from '../../../storage/hooks';
-import { useActiveAircraftId } from '../../flight/hooks/useActiveFlight';
-import { ActionCard } from '../components/ActionCard';
-import { RestorePreview } from '../components/RestorePreview';
-import { openBackup, type OpenedBackup, RUNNING_FLIGHT_MESSAGE } from '../services/restoreBackup';
-import { shareBackup } from '../services/shareBackup';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
+import { Screen } from '@/components/screen/Screen';
+import { ActionCard } from '@/features/backup/components/ActionCard';
+import { RestorePreview } from '@/features/backup/components/RestorePreview';
+import {
+  openBackup,
+  type OpenedBackup,
+  RUNNING_FLIGHT_MESSAGE,
+} from '@/features/backup/services/restoreBackup';
+import { shareBackup } from '@/features/backup/services/shareBackup';
+import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
+import { useProgressAction } from '@/hooks/useProgressAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useAircraftList, useLogTotals } from '@/storage/hooks';
 
 export function BackupScreen(): ReactElement {
   const runtime = useRuntime();

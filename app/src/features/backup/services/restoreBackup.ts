@@ -7,20 +7,20 @@ import {
 import { InputError } from '@chockmark/core/errors';
 import isEqual from 'fast-deep-equal/es6';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import type { PickedFile } from '../../../services/files/fileExchange';
-import type { FileStore } from '../../../services/files/fileStore';
-import { type Transaction, WRITE_FAILURE_MESSAGE } from '../../../storage/database';
-import { createSnapshot, readAllRecords } from '../../../storage/snapshot';
+import { runDocument } from '@/features/flight/services/runPersistence';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import type { PickedFile } from '@/services/files/fileExchange';
+import type { FileStore } from '@/services/files/fileStore';
+import { type Transaction, WRITE_FAILURE_MESSAGE } from '@/storage/database';
+import { createSnapshot, readAllRecords } from '@/storage/snapshot';
 import {
   createNeededFilePredicate,
   getReferencedPaths,
   listStoredFiles,
   removeFiles,
-} from '../../../storage/storedFiles';
-import { type ReportProgress, scaleProgress } from '../../../utils/progress';
-import { runBatchJob } from '../../../utils/runBatchJob';
-import { runDocument } from '../../flight/services/runPersistence';
+} from '@/storage/storedFiles';
+import { type ReportProgress, scaleProgress } from '@/utils/progress';
+import { runBatchJob } from '@/utils/runBatchJob';
 import { writeRestoredRecords } from './restoreRecords';
 
 export const RUNNING_FLIGHT_MESSAGE =

@@ -1,13 +1,13 @@
 import type { RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
 
-import { CHECKLISTS_DOCUMENT_PREFIX, FLIGHTS_DOCUMENT_PREFIX } from '../../../constants/storageKeys';
-import { aircraftDocument, getChecklistsDocument } from '../../../storage/aircraftRepository';
-import { userAirfieldsDocument } from '../../../storage/airfieldRepository';
-import type { Transaction } from '../../../storage/database';
-import { changeFlights, getFlightsDocument } from '../../../storage/flightRepository';
-import type { DocumentDefinition } from '../../../storage/recordCodec';
-import { settingsDocument } from '../../../storage/settingsRepository';
-import type { ReportProgress } from '../../../utils/progress';
+import { CHECKLISTS_DOCUMENT_PREFIX, FLIGHTS_DOCUMENT_PREFIX } from '@/constants/storageKeys';
+import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
+import { userAirfieldsDocument } from '@/storage/airfieldRepository';
+import type { Transaction } from '@/storage/database';
+import { changeFlights, getFlightsDocument } from '@/storage/flightRepository';
+import type { DocumentDefinition } from '@/storage/recordCodec';
+import { settingsDocument } from '@/storage/settingsRepository';
+import type { ReportProgress } from '@/utils/progress';
 
 function getDocumentByName(name: string): DocumentDefinition<unknown> {
   const document = [

@@ -6,7 +6,7 @@ import { formatCount } from '@chockmark/core/text/formatCount';
 import { formatDateRange } from '@chockmark/core/time/calendarDate';
 import isEqual from 'fast-deep-equal';
 
-import type { RowLabelProps } from '../../../components/rows/ListRow';
+import type { RowLabelProps } from '@/components/rows/ListRow';
 import type { OpenedBackup } from './restoreBackup';
 
 export interface SummaryRow extends RowLabelProps {

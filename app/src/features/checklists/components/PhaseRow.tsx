@@ -2,8 +2,8 @@ import { CHECKLIST_PHASES, type ChecklistPhase } from '@chockmark/core/checklist
 import { PHASE_LABELS } from '@chockmark/core/checklists/phaseLabels';
 import type { ReactElement } from 'react';
 
-import { ChoiceRow } from '../../../components/rows/ChoiceRow';
-import type { RowLabelProps } from '../../../components/rows/ListRow';
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import type { RowLabelProps } from '@/components/rows/ListRow';
 
 const AUTOMATIC_DESCRIPTION = 'Comes up by itself in flight';
 

@@ -2,8 +2,8 @@ import { type ReactElement, use, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { AppIcon } from '../../../components/AppIcon';
-import { MIN_TOUCH_SIZE } from '../../../theme/layout';
+import { AppIcon } from '@/components/AppIcon';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { ScrollViewRefContext } from './SortableScrollView';
 
 interface SortableListProps {

@@ -1,8 +1,8 @@
 import { createContext, type PropsWithChildren, type ReactElement } from 'react';
 import Animated, { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 
-import type { ContentInsets } from '../../../components/screen/Screen';
-import { CARD_GAP } from '../../../theme/layout';
+import type { ContentInsets } from '@/components/screen/Screen';
+import { CARD_GAP } from '@/theme/layout';
 
 export const ScrollViewRefContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(undefined);
 

@@ -1,8 +1,8 @@
 import type { ItemKind } from '@chockmark/core/checklists/checklist';
 
-import type { IconName } from '../../../components/AppIcon';
-import type { ColorName } from '../../../theme/colors';
-import type { TextVariant } from '../../../theme/typography';
+import type { IconName } from '@/components/AppIcon';
+import type { ColorName } from '@/theme/colors';
+import type { TextVariant } from '@/theme/typography';
 
 interface ItemKindAppearance {
   label: string;

@@ -1,4 +1,4 @@
-import type { SheetAction } from '../../../components/modals/ActionSheet';
+import type { SheetAction } from '@/components/modals/ActionSheet';
 
 /** Returns the moves that are possible for the row at `index`, as the accessible alternative to dragging. */
 export function createMoveActions(

@@ -12,10 +12,10 @@ import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { updateChecklists } from '../services/checklistOperations';
-import { ItemDraft } from '../store/itemDraft';
+import { updateChecklists } from '@/features/checklists/services/checklistOperations';
+import { ItemDraft } from '@/features/checklists/store/itemDraft';
+import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 interface ChecklistForm {
   control: Control<Pick<Checklist, 'title'>>;

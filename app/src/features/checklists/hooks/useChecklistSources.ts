@@ -1,12 +1,12 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useAircraftList, useDatabaseState } from '../../../storage/hooks';
 import {
   type ChecklistSource,
   listAircraftIdsWithChecklists,
   listChecklistSources,
-} from '../services/checklistSources';
+} from '@/features/checklists/services/checklistSources';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useAircraftList, useDatabaseState } from '@/storage/hooks';
 
 export function useAircraftIdsWithChecklists(): ReadonlySet<string> {
   const { database } = useRuntime();

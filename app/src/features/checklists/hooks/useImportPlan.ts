@@ -5,7 +5,7 @@ import {
 } from '@chockmark/core/checklists/editing/mergeImport';
 import { useMemo, useState } from 'react';
 
-import { useChecklists } from '../../../storage/hooks';
+import { useChecklists } from '@/storage/hooks';
 
 export interface PlannedChecklist extends IncomingChecklist {
   isSelected: boolean;

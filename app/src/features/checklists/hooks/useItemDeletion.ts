@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-import { dismissSnackbar, showSnackbar, useSnackbarStore } from '../../../components/screen/snackbarStore';
-import type { ItemDraft } from '../store/itemDraft';
+import { dismissSnackbar, showSnackbar, useSnackbarStore } from '@/components/screen/snackbarStore';
+import type { ItemDraft } from '@/features/checklists/store/itemDraft';
 
 /** Returns a function that deletes an item and offers to undo that for as long as the editor is in front. */
 export function useItemDeletion(draft: ItemDraft): (itemId: string) => void {

@@ -1,10 +1,10 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { duplicateChecklist, type Library, moveChecklist } from '@chockmark/core/checklists/editing/library';
 
-import { useAppNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { updateChecklists } from '../services/checklistOperations';
-import { offerUndo, showFailure } from '../services/libraryFeedback';
+import { updateChecklists } from '@/features/checklists/services/checklistOperations';
+import { offerUndo, showFailure } from '@/features/checklists/services/libraryFeedback';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 interface LibraryActions {
   /** Null opens a new checklist. */

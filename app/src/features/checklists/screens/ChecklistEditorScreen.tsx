@@ -1,13 +1,13 @@
 import { createChecklist } from '@chockmark/core/checklists/checklist';
 import { type ReactElement, useState } from 'react';
 
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/screen/Screen';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useAircraft, useChecklists } from '../../../storage/hooks';
-import { MissingAircraftScreen } from '../../aircraft/components/MissingAircraftScreen';
-import { ChecklistEditor } from '../components/editor/ChecklistEditor';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { MissingAircraftScreen } from '@/features/aircraft/components/MissingAircraftScreen';
+import { ChecklistEditor } from '@/features/checklists/components/editor/ChecklistEditor';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useAircraft, useChecklists } from '@/storage/hooks';
 
 export function ChecklistEditorScreen({ route }: StackScreenProps<'ChecklistEditor'>): ReactElement {
   const { aircraftId, checklistId } = route.params;

@@ -12,8 +12,8 @@ import { assertFileSize } from '@chockmark/core/text/fileSize';
 import { describeBinaryFile } from '@chockmark/core/text/fileType';
 import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
 
-import type { AppServices } from '../../../services/appServices';
-import { createTextFile, type PickedFile } from '../../../services/files/fileExchange';
+import type { AppServices } from '@/services/appServices';
+import { createTextFile, type PickedFile } from '@/services/files/fileExchange';
 
 /** Loads at most `MAX_CHECKLIST_FILE_BYTES`. An oversized photo or PDF is rejected for its type, not its size. */
 export async function readPickedChecklists(file: PickedFile): Promise<ChecklistImport> {

@@ -7,10 +7,10 @@ import { type Library, type LibraryChange, revertChange } from '@chockmark/core/
 import { mergeImport } from '@chockmark/core/checklists/editing/mergeImport';
 import { InputError } from '@chockmark/core/errors';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import { getChecklistsDocument } from '../../../storage/aircraftRepository';
-import type { Database, TransactionOptions } from '../../../storage/database';
-import { readAircraft } from '../../aircraft/services/readAircraft';
+import { readAircraft } from '@/features/aircraft/services/readAircraft';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { getChecklistsDocument } from '@/storage/aircraftRepository';
+import type { Database, TransactionOptions } from '@/storage/database';
 
 const { maxChecklistCount } = CHECKLIST_LIMITS;
 

@@ -2,9 +2,9 @@ import { type Aircraft, getAircraftLabel } from '@chockmark/core/aircraft/aircra
 import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
 import { getTemplateOrDefault, getTemplates } from '@chockmark/core/checklists/templates';
 
-import { CHECKLISTS_DOCUMENT_PREFIX } from '../../../constants/storageKeys';
-import { getChecklistsDocument } from '../../../storage/aircraftRepository';
-import type { DatabaseReader } from '../../../storage/database';
+import { CHECKLISTS_DOCUMENT_PREFIX } from '@/constants/storageKeys';
+import { getChecklistsDocument } from '@/storage/aircraftRepository';
+import type { DatabaseReader } from '@/storage/database';
 
 /** A template or an aircraft whose checklists can be copied. */
 export interface ChecklistSource extends Pick<Aircraft, 'category' | 'tailwheel'> {

@@ -1,8 +1,8 @@
 import type { LibraryChange } from '@chockmark/core/checklists/editing/library';
 
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import type { Database } from '../../../storage/database';
-import { describeError } from '../../../utils/describeError';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import type { Database } from '@/storage/database';
+import { describeError } from '@/utils/describeError';
 import { undoLibraryChange } from './checklistOperations';
 
 export function showFailure(error: unknown): void {

@@ -1,10 +1,10 @@
 import type { ItemContent } from '@chockmark/core/checklists/checklist';
 import { type ReactElement, useState } from 'react';
 
-import { ChecklistItemRow } from '../../../components/ChecklistItemRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { TouchDelayView } from '../../../components/TouchDelayView';
-import { useSetting } from '../../../storage/hooks';
+import { ChecklistItemRow } from '@/components/ChecklistItemRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { TouchDelayView } from '@/components/TouchDelayView';
+import { useSetting } from '@/storage/hooks';
 
 /** Checkmarks last only while the checklist is open, so that it never comes up already checked. */
 export function EmergencyChecklist({ items }: { items: readonly ItemContent[] }): ReactElement {

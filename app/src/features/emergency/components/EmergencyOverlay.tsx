@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { selectLastUsedAircraft } from '../../../storage/aircraftRepository';
-import { useDatabaseState } from '../../../storage/hooks';
-import { EmergencyScreen } from '../screens/EmergencyScreen';
-import { useEmergencyStore } from '../store/emergencyStore';
+import { EmergencyScreen } from '@/features/emergency/screens/EmergencyScreen';
+import { useEmergencyStore } from '@/features/emergency/store/emergencyStore';
+import { selectLastUsedAircraft } from '@/storage/aircraftRepository';
+import { useDatabaseState } from '@/storage/hooks';
 
 /** Covers the navigator and its dialogs. If the aircraft's checklists cannot be read, it shows the generic ones. */
 export function EmergencyOverlay(): ReactElement | null {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { useIsCompactWidth } from '../../../hooks/useWindowLayout';
-import { useSetting } from '../../../storage/hooks';
-import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { getAirfieldLabel } from '../../airfields/services/airfieldLabel';
-import { useNavigationValues } from '../../nav-panel/hooks/useNavigationValues';
-import { formatBearing, formatDistance } from '../../nav-panel/services/formatNavigation';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { getAirfieldLabel } from '@/features/airfields/services/airfieldLabel';
+import { useNavigationValues } from '@/features/nav-panel/hooks/useNavigationValues';
+import { formatBearing, formatDistance } from '@/features/nav-panel/services/formatNavigation';
+import { useIsCompactWidth } from '@/hooks/useWindowLayout';
+import { useSetting } from '@/storage/hooks';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 /** Has a constant height, so that an arriving fix does not move the scenarios under the pilot's finger. */
 export function NearestAirfieldCard(): ReactElement {

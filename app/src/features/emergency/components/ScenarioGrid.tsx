@@ -2,14 +2,14 @@ import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { IconTile } from '../../../components/IconTile';
-import { useContentPadding } from '../../../components/screen/ContentColumn';
-import { Touchable } from '../../../components/Touchable';
-import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
-import { CARD_GAP, COCKPIT_TOUCH_SIZE, RADII, SHADOWS } from '../../../theme/layout';
-import { createThemedStyles } from '../../../theme/theme';
-import { getScenarioIcon } from '../services/scenarioIcons';
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import { useContentPadding } from '@/components/screen/ContentColumn';
+import { Touchable } from '@/components/Touchable';
+import { getScenarioIcon } from '@/features/emergency/services/scenarioIcons';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { CARD_GAP, COCKPIT_TOUCH_SIZE, RADII, SHADOWS } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 
 const TILE_PADDING = 14;
 /** The average in a title at font scale 1. */

@@ -2,7 +2,7 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { type ChecklistContent, isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
 import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 
-import { useChecklists } from '../../../storage/hooks';
+import { useChecklists } from '@/storage/hooks';
 
 export interface EmergencyScenarios {
   /** Empty only while the aircraft's checklists are being read. */

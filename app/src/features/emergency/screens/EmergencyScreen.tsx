@@ -4,22 +4,22 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppButton } from '../../../components/AppButton';
-import { Banner } from '../../../components/Banner';
-import { RadioGroup } from '../../../components/rows/RadioGroup';
-import { ContentColumn, useContentPadding } from '../../../components/screen/ContentColumn';
-import { useHardwareBack } from '../../../hooks/useHardwareBack';
-import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useAircraft, useAircraftList } from '../../../storage/hooks';
-import { CARD_GAP, COCKPIT_TOUCH_SIZE, GUTTER } from '../../../theme/layout';
-import { createThemedStyles } from '../../../theme/theme';
-import { EmergencyChecklist } from '../components/EmergencyChecklist';
-import { EmergencyHeader } from '../components/EmergencyHeader';
-import { NearestAirfieldCard } from '../components/NearestAirfieldCard';
-import { ScenarioGrid } from '../components/ScenarioGrid';
-import { useEmergencyScenarios } from '../hooks/useEmergencyScenarios';
-import { closeEmergency } from '../store/emergencyStore';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { RadioGroup } from '@/components/rows/RadioGroup';
+import { ContentColumn, useContentPadding } from '@/components/screen/ContentColumn';
+import { EmergencyChecklist } from '@/features/emergency/components/EmergencyChecklist';
+import { EmergencyHeader } from '@/features/emergency/components/EmergencyHeader';
+import { NearestAirfieldCard } from '@/features/emergency/components/NearestAirfieldCard';
+import { ScenarioGrid } from '@/features/emergency/components/ScenarioGrid';
+import { useEmergencyScenarios } from '@/features/emergency/hooks/useEmergencyScenarios';
+import { closeEmergency } from '@/features/emergency/store/emergencyStore';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useAircraft, useAircraftList } from '@/storage/hooks';
+import { CARD_GAP, COCKPIT_TOUCH_SIZE, GUTTER } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 
 type Page =
   { type: 'picker' } | { type: 'aircraft-choice' } | { type: 'checklist'; checklist: ChecklistContent };

@@ -1,4 +1,4 @@
-import type { IconName } from '../../../components/AppIcon';
+import type { IconName } from '@/components/AppIcon';
 
 /** The first matching pattern wins. */
 const ICONS_BY_TITLE_PATTERN: readonly [RegExp, IconName][] = [

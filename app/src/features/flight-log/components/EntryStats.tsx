@@ -2,9 +2,9 @@ import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import type { ReactElement } from 'react';
 
-import { StatCards } from '../../../components/StatCards';
-import { useSetting } from '../../../storage/hooks';
-import { formatKnownDuration } from '../services/entryText';
+import { StatCards } from '@/components/StatCards';
+import { formatKnownDuration } from '@/features/flight-log/services/entryText';
+import { useSetting } from '@/storage/hooks';
 
 export function EntryStats({ flight }: { flight: Flight }): ReactElement {
   const durationFormat = useSetting('durationFormat');

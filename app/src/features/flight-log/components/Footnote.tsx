@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText } from '@/components/AppText';
 
 /** A remark on the card above it. */
 export function Footnote({ text }: { text: string }): ReactElement {

@@ -2,14 +2,14 @@ import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import type { ReactNode } from 'react';
 
-import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { deleteEntries, saveEntry, splitEntry } from '../services/entryOperations';
-import { offerUndo } from '../services/offerUndo';
-import { createGpxFile } from '../services/trackFile';
+import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import { deleteEntries, saveEntry, splitEntry } from '@/features/flight-log/services/entryOperations';
+import { offerUndo } from '@/features/flight-log/services/offerUndo';
+import { createGpxFile } from '@/features/flight-log/services/trackFile';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import type { EntryEditor } from './useEntryEditor';
 
 export interface EntryActions {

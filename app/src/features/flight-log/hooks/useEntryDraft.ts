@@ -13,11 +13,11 @@ import type { Flight } from '@chockmark/core/logbook/flight';
 import { carryOverDetails } from '@chockmark/core/logbook/logbookDetails';
 import { useCallback, useState } from 'react';
 
-import { useFlightQuery } from '../../../hooks/useFlightQuery';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import type { DatabaseReader } from '../../../storage/database';
-import { findLastFlight } from '../../../storage/flightRepository';
-import { useAircraftList, useSetting } from '../../../storage/hooks';
+import { useFlightQuery } from '@/hooks/useFlightQuery';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import type { DatabaseReader } from '@/storage/database';
+import { findLastFlight } from '@/storage/flightRepository';
+import { useAircraftList, useSetting } from '@/storage/hooks';
 
 type FlightEdit = (flight: Flight) => Flight;
 

@@ -6,9 +6,9 @@ import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import { useFlightQuery } from '../../../hooks/useFlightQuery';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { readTrack } from '../../../storage/trackRepository';
+import { useFlightQuery } from '@/hooks/useFlightQuery';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { readTrack } from '@/storage/trackRepository';
 import { type EntryDraft, useEntryDraft } from './useEntryDraft';
 
 type Picker = RouteEnd | 'aircraft';

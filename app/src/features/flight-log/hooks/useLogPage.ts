@@ -1,9 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useDatabaseState } from '../../../storage/hooks';
-import { type LogFilter, type LogMonth, type LogPage, readLogPage } from '../services/logPages';
+import {
+  type LogFilter,
+  type LogMonth,
+  type LogPage,
+  readLogPage,
+} from '@/features/flight-log/services/logPages';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useDatabaseState } from '@/storage/hooks';
 
 const FIRST_PAGE_ENTRY_COUNT = 30;
 /** A long search shows its matches, and lets the pilot type, at this interval. */

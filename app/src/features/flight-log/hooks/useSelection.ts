@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { FlightReference } from '../../../storage/flightRepository';
+import type { FlightReference } from '@/storage/flightRepository';
 
 export interface Selection {
   /** Null outside selection mode. */

@@ -2,16 +2,16 @@ import { createNewEntry } from '@chockmark/core/logbook/editing/newEntry';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { useToday } from '../../../components/dates/useToday';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/screen/Screen';
-import { useFlightQuery } from '../../../hooks/useFlightQuery';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { selectLastUsedAircraft } from '../../../storage/aircraftRepository';
-import type { DatabaseReader } from '../../../storage/database';
-import { findFlight, type FlightReference } from '../../../storage/flightRepository';
-import { EntryEditorForm } from '../components/editor/EntryEditorForm';
+import { useToday } from '@/components/dates/useToday';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { EntryEditorForm } from '@/features/flight-log/components/editor/EntryEditorForm';
+import { useFlightQuery } from '@/hooks/useFlightQuery';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { selectLastUsedAircraft } from '@/storage/aircraftRepository';
+import type { DatabaseReader } from '@/storage/database';
+import { findFlight, type FlightReference } from '@/storage/flightRepository';
 
 export function EntryEditorScreen({ route }: StackScreenProps<'EntryEditor'>): ReactElement {
   const reference = route.params.flight;

@@ -11,7 +11,7 @@ import {
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
-import { MISSING_VALUE } from '../../../constants/text';
+import { MISSING_VALUE } from '@/constants/text';
 import { formatKnownDuration } from './entryText';
 
 /** A field of the logbook details. Its `placeholder` is the value that applies while it is empty. */

@@ -4,9 +4,9 @@ import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createRecordedEntry, editFlight } from '@chockmark/test/logbook/editedFlights';
 import { createDuskCircuits } from '@chockmark/test/logbook/testFlights';
 
-import { createBaseRuntime } from '../../../runtime/baseRuntime';
-import { readFlights } from '../../../storage/flightRepository';
-import { createTrackFile, readTrack } from '../../../storage/trackRepository';
+import { createBaseRuntime } from '@/runtime/baseRuntime';
+import { readFlights } from '@/storage/flightRepository';
+import { createTrackFile, readTrack } from '@/storage/trackRepository';
 import {
   deleteEntries,
   type EntryRuntime,

@@ -11,15 +11,10 @@ import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import isDeepEqual from 'fast-deep-equal';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import type { DatabaseReader } from '../../../storage/database';
-import {
-  changeFlights,
-  findFlight,
-  type FlightReference,
-  readFlights,
-} from '../../../storage/flightRepository';
-import { createTrackFile, readTrack } from '../../../storage/trackRepository';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import type { DatabaseReader } from '@/storage/database';
+import { changeFlights, findFlight, type FlightReference, readFlights } from '@/storage/flightRepository';
+import { createTrackFile, readTrack } from '@/storage/trackRepository';
 import { readReferencedFlights } from './readSelectedFlights';
 
 const MISSING_ENTRY_MESSAGE = 'This entry is no longer in the log.';

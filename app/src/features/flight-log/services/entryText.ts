@@ -6,7 +6,7 @@ import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
-import { MISSING_VALUE } from '../../../constants/text';
+import { MISSING_VALUE } from '@/constants/text';
 
 export const EVENT_LABELS: Record<RunwayEventType, string> = {
   'take-off': 'Take-off',

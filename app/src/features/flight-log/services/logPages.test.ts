@@ -4,8 +4,8 @@ import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createSeededStore } from '@chockmark/test/storage/seedDatabase';
 
-import { createBaseRuntime } from '../../../runtime/baseRuntime';
-import { ALL_DATES } from '../../../storage/flightRepository';
+import { createBaseRuntime } from '@/runtime/baseRuntime';
+import { ALL_DATES } from '@/storage/flightRepository';
 import { type LogFilter, readLogPage } from './logPages';
 
 async function readFirstPage(flights: Flight[], filter: Partial<LogFilter> = {}) {

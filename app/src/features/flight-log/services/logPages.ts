@@ -2,9 +2,9 @@ import { getDisplayedDate, type TimeReference } from '@chockmark/core/logbook/di
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { addMonths, getMonth } from '@chockmark/core/time/calendarDate';
 
-import { getMonthRange } from '../../../components/dates/dateRanges';
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import { type DateRange, listMonths } from '../../../storage/flightRepository';
+import { getMonthRange } from '@/components/dates/dateRanges';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { type DateRange, listMonths } from '@/storage/flightRepository';
 import { createFlightMatcher } from './logSearch';
 import { isInDateRange, readSelectedFlights } from './readSelectedFlights';
 

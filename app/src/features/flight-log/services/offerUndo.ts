@@ -1,5 +1,5 @@
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { describeError } from '../../../utils/describeError';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import { describeError } from '@/utils/describeError';
 import { type EntryChange, type EntryRuntime, undoEntryChange } from './entryOperations';
 
 /** Shows `message` with a button that reverts `change`. */

@@ -3,15 +3,15 @@ import type { Flight } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import { addDays, getMonth } from '@chockmark/core/time/calendarDate';
 
-import type { DatabaseReader } from '../../../storage/database';
+import type { DatabaseReader } from '@/storage/database';
 import {
   type DateRange,
   type FlightReference,
   getFlightsDocument,
   listMonths,
   readFlights,
-} from '../../../storage/flightRepository';
-import type { ReportProgress } from '../../../utils/progress';
+} from '@/storage/flightRepository';
+import type { ReportProgress } from '@/utils/progress';
 
 /** Chosen entries, or a range of displayed dates. */
 export type FlightSelection = readonly FlightReference[] | DateRange;

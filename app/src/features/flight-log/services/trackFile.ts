@@ -2,7 +2,7 @@ import type { Flight } from '@chockmark/core/logbook/flight';
 import { GPX_MIME_TYPE, writeGpx } from '@chockmark/core/tracks/gpx';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
-import { createTextFile, type OutgoingFile } from '../../../services/files/fileExchange';
+import { createTextFile, type OutgoingFile } from '@/services/files/fileExchange';
 import { formatRouteEnds } from './entryText';
 
 /** Returns the track as a file such as `2027-01-03-D-EFGH-EDMA-EDNY.gpx`. */

@@ -1,18 +1,18 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ReactElement } from 'react';
 
-import { AppIcon } from '../../../components/AppIcon';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import { useClockValue } from '../../../hooks/useClockValue';
-import { GUTTER, RADII, SHADOWS } from '../../../theme/layout';
-import { createThemedStyles } from '../../../theme/theme';
-import { useTankReminder } from '../../timer/hooks/useTankReminder';
-import { useActiveAircraft } from '../hooks/useActiveFlight';
-import { useChecklistSequence } from '../hooks/useChecklistSequence';
-import { useTimerText } from '../hooks/useRun';
-import { useOpenFlightView } from '../hooks/useStartFlight';
-import { getMainTimerBounds } from '../services/flightTimers';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import { useActiveAircraft } from '@/features/flight/hooks/useActiveFlight';
+import { useChecklistSequence } from '@/features/flight/hooks/useChecklistSequence';
+import { useTimerText } from '@/features/flight/hooks/useRun';
+import { useOpenFlightView } from '@/features/flight/hooks/useStartFlight';
+import { getMainTimerBounds } from '@/features/flight/services/flightTimers';
+import { useTankReminder } from '@/features/timer/hooks/useTankReminder';
+import { useClockValue } from '@/hooks/useClockValue';
+import { GUTTER, RADII, SHADOWS } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { BAR_TEXT_PROPS } from './cockpitLayout';
 
 const ACTIVE_FLIGHT_BAR_HEIGHT = 52;

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { ChecklistItemRow } from '../../../components/ChecklistItemRow';
-import { TouchDelayView } from '../../../components/TouchDelayView';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useRowScrolling } from '../hooks/useRowScrolling';
+import { ChecklistItemRow } from '@/components/ChecklistItemRow';
+import { TouchDelayView } from '@/components/TouchDelayView';
+import { useRowScrolling } from '@/features/flight/hooks/useRowScrolling';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 interface ChecklistItemsProps {
   checklist: Checklist;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../../components/AppText';
-import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { ModalPanel } from '../../../components/modals/ModalPanel';
-import type { EndFlightFlow } from '../hooks/useEndFlight';
+import { AppText } from '@/components/AppText';
+import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import type { EndFlightFlow } from '@/features/flight/hooks/useEndFlight';
 
 export function EndFlightDialog({ question, confirmEnd, cancelEnd }: EndFlightFlow): ReactElement | null {
   if (!question) return null;

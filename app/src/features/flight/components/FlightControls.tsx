@@ -3,15 +3,15 @@ import { getAdjacentChecklists } from '@chockmark/core/checklists/sequence';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppIcon } from '../../../components/AppIcon';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { RADII } from '../../../theme/layout';
-import { createThemedStyles } from '../../../theme/theme';
-import { EmergencyButton } from '../../emergency/components/EmergencyButton';
-import { TankChip } from '../../timer/components/TankChip';
-import type { ChecklistSequence } from '../hooks/useChecklistSequence';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
+import type { ChecklistSequence } from '@/features/flight/hooks/useChecklistSequence';
+import { TankChip } from '@/features/timer/components/TankChip';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { COCKPIT_GAP, cockpitStyles, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 
 interface StepButtonProps {

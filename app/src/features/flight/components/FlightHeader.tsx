@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../components/AppButton';
-import { AppIconButton } from '../../../components/AppIconButton';
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { useIsCompactWidth, useScaledWidth } from '../../../hooks/useWindowLayout';
-import { useAppNavigation } from '../../../navigation/routes';
-import { MIN_TOUCH_SIZE } from '../../../theme/layout';
-import { useRunValue } from '../hooks/useRun';
-import { getPhaseLabel } from '../services/flightText';
+import { AppButton } from '@/components/AppButton';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { useRunValue } from '@/features/flight/hooks/useRun';
+import { getPhaseLabel } from '@/features/flight/services/flightText';
+import { useIsCompactWidth, useScaledWidth } from '@/hooks/useWindowLayout';
+import { useAppNavigation } from '@/navigation/routes';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 import { GpsChip } from './GpsChip';
 

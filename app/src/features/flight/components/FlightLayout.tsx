@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IsDenseBannerContext } from '../../../components/Banner';
-import { ContentColumn, useContentPadding } from '../../../components/screen/ContentColumn';
-import { StorageBanner } from '../../../components/screen/StorageBanner';
-import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
-import { CARD_GAP } from '../../../theme/layout';
-import { createThemedStyles } from '../../../theme/theme';
+import { IsDenseBannerContext } from '@/components/Banner';
+import { ContentColumn, useContentPadding } from '@/components/screen/ContentColumn';
+import { StorageBanner } from '@/components/screen/StorageBanner';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { CARD_GAP } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { COCKPIT_GAP } from './cockpitLayout';
 
 type FlightLayoutProps = Record<'header' | 'stats' | 'checklist' | 'notices' | 'controls', ReactNode>;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useLocationState } from '../../../hooks/useLocation';
-import { LocationAccessBanner } from '../../nav-panel/components/LocationAccessBanner';
-import { useRunValue } from '../hooks/useRun';
+import { useRunValue } from '@/features/flight/hooks/useRun';
+import { LocationAccessBanner } from '@/features/nav-panel/components/LocationAccessBanner';
+import { useLocationState } from '@/hooks/useLocation';
 import { ManualTimeButtons } from './ManualTimeButtons';
 import { NotificationAccessBanner } from './NotificationAccessBanner';
 import { PromptBanner } from './PromptBanner';

@@ -2,17 +2,21 @@ import type { DetectorState } from '@chockmark/core/detection/detectorState';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Touchable } from '../../../components/Touchable';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useSetting } from '../../../storage/hooks';
-import { GUTTER } from '../../../theme/layout';
-import { useNavigationValues } from '../../nav-panel/hooks/useNavigationValues';
-import { formatBearing, formatDistance } from '../../nav-panel/services/formatNavigation';
-import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
-import { useTimerText } from '../hooks/useRun';
-import { getBlockTimerBounds, getFlightTimerBounds, type TimerBounds } from '../services/flightTimers';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Touchable } from '@/components/Touchable';
+import { useIsScreenVisible } from '@/features/flight/hooks/useIsScreenVisible';
+import { useTimerText } from '@/features/flight/hooks/useRun';
+import {
+  getBlockTimerBounds,
+  getFlightTimerBounds,
+  type TimerBounds,
+} from '@/features/flight/services/flightTimers';
+import { useNavigationValues } from '@/features/nav-panel/hooks/useNavigationValues';
+import { formatBearing, formatDistance } from '@/features/nav-panel/services/formatNavigation';
+import { useAppNavigation } from '@/navigation/routes';
+import { useSetting } from '@/storage/hooks';
+import { GUTTER } from '@/theme/layout';
 import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 
 const STAT_TEXT_PROPS = { ...BAR_TEXT_PROPS, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };

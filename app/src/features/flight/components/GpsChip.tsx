@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '../../../components/Badge';
-import { formatWholeNumber } from '../../nav-panel/services/formatNavigation';
-import { useGpsQuality } from '../hooks/useGpsQuality';
+import { Badge } from '@/components/Badge';
+import { useGpsQuality } from '@/features/flight/hooks/useGpsQuality';
+import { formatWholeNumber } from '@/features/nav-panel/services/formatNavigation';
 import { MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 
 const APPEARANCES = {

@@ -2,10 +2,10 @@ import { EXPECTED_MANUAL_EVENTS, type ManualEventType } from '@chockmark/core/de
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
-import { AppButton, type AppButtonProps } from '../../../components/AppButton';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useGpsQuality } from '../hooks/useGpsQuality';
-import { useRunValue } from '../hooks/useRun';
+import { AppButton, type AppButtonProps } from '@/components/AppButton';
+import { useGpsQuality } from '@/features/flight/hooks/useGpsQuality';
+import { useRunValue } from '@/features/flight/hooks/useRun';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from './cockpitLayout';
 
 const BUTTONS: Record<ManualEventType, Pick<AppButtonProps, 'label' | 'icon'>> = {

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import type { NotificationAccess } from '../../../services/notifications/notificationScheduler';
+import { Banner } from '@/components/Banner';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import type { NotificationAccess } from '@/services/notifications/notificationScheduler';
 
 /** Shown while notifications are not allowed. */
 export function NotificationAccessBanner(): ReactElement | null {

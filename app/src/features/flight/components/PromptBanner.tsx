@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { useClockValue } from '../../../hooks/useClockValue';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useSetting } from '../../../storage/hooks';
-import { useRunValue } from '../hooks/useRun';
-import { describeUncheckedItems } from '../services/flightText';
+import { Banner } from '@/components/Banner';
+import { useRunValue } from '@/features/flight/hooks/useRun';
+import { describeUncheckedItems } from '@/features/flight/services/flightText';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useSetting } from '@/storage/hooks';
 
 const PROMPT_TIMEOUT_MS = 60_000;
 

@@ -2,8 +2,8 @@ import type { Checklist } from '@chockmark/core/checklists/checklist';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { AppIconButton } from '../../../components/AppIconButton';
-import { useRuntime } from '../../../runtime/RuntimeContext';
+import { AppIconButton } from '@/components/AppIconButton';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 /** The last button keeps its position in every status, so that a second tap pauses. */
 export function ReadAloudControls({ checklist }: { checklist: Checklist }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { useLocationState } from '../../../hooks/useLocation';
-import { LocationAccessBanner } from '../../nav-panel/components/LocationAccessBanner';
-import { useGpsQuality } from '../hooks/useGpsQuality';
-import { useRunValue } from '../hooks/useRun';
+import { Banner } from '@/components/Banner';
+import { useGpsQuality } from '@/features/flight/hooks/useGpsQuality';
+import { useRunValue } from '@/features/flight/hooks/useRun';
+import { LocationAccessBanner } from '@/features/nav-panel/components/LocationAccessBanner';
+import { useLocationState } from '@/hooks/useLocation';
 
 /** Shows what limits the recording. Before taxi, it also confirms that nothing does. */
 export function RecordingBanner(): ReactElement | null {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { AppButton } from '../../../components/AppButton';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/screen/Screen';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { selectLastUsedAircraft } from '../../../storage/aircraftRepository';
-import { useDatabaseState } from '../../../storage/hooks';
-import { useStartFlight } from '../hooks/useStartFlight';
-import { AUTOMATIC_STOP_TITLE, describeAutomaticStop } from '../services/flightText';
+import { AppButton } from '@/components/AppButton';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { useStartFlight } from '@/features/flight/hooks/useStartFlight';
+import { AUTOMATIC_STOP_TITLE, describeAutomaticStop } from '@/features/flight/services/flightText';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { selectLastUsedAircraft } from '@/storage/aircraftRepository';
+import { useDatabaseState } from '@/storage/hooks';
 
 /** The flight view without a run, usually because the recording has stopped by itself. */
 export function StoppedFlight(): ReactElement {

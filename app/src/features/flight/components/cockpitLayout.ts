@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { COCKPIT_TOUCH_SIZE } from '../../../theme/layout';
-import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { COCKPIT_TOUCH_SIZE } from '@/theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 export const COCKPIT_GAP = 8;
 

@@ -1,7 +1,7 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 
-import { useDatabaseState } from '../../../storage/hooks';
-import { selectRunAircraft } from '../store/runSelectors';
+import { selectRunAircraft } from '@/features/flight/store/runSelectors';
+import { useDatabaseState } from '@/storage/hooks';
 import { useRunValue } from './useRun';
 
 /** Returns null while no flight is running. */

@@ -2,7 +2,7 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { findChecklistAt, getChecklistSequence } from '@chockmark/core/checklists/sequence';
 
-import { useChecklists } from '../../../storage/hooks';
+import { useChecklists } from '@/storage/hooks';
 import { useRunValue } from './useRun';
 
 export interface ChecklistSequence {

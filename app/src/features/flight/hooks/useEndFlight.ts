@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 export interface EndFlightFlow {
   /** What the pilot must answer before the flight ends. */

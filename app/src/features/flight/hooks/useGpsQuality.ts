@@ -1,6 +1,6 @@
 import { type GpsFix, isFixAccurate } from '@chockmark/core/geo/fix';
 
-import { useCurrentFix } from '../../../hooks/useLocation';
+import { useCurrentFix } from '@/hooks/useLocation';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** `unknown` applies while the screen is hidden and therefore follows no fixes. */

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useEmergencyStore } from '../../emergency/store/emergencyStore';
+import { useEmergencyStore } from '@/features/emergency/store/emergencyStore';
 
 /** False while another screen or the emergency overlay covers the calling screen. */
 export function useIsScreenVisible(): boolean {

@@ -2,10 +2,10 @@ import type { DetectorState } from '@chockmark/core/detection/detectorState';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useClockValue } from '../../../hooks/useClockValue';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { formatTimer, type TimerBounds } from '../services/flightTimers';
-import type { RunState } from '../store/runState';
+import { formatTimer, type TimerBounds } from '@/features/flight/services/flightTimers';
+import type { RunState } from '@/features/flight/store/runState';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Returns `selectValue` of the run, or null without one. Results are compared shallowly. */

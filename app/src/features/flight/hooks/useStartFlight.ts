@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { describeError } from '../../../utils/describeError';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { describeError } from '@/utils/describeError';
 
 /** Returns to the flight view if it is in the stack, so that the stack never holds two. */
 export function useOpenFlightView(): () => void {

@@ -6,12 +6,12 @@ import {
 } from '@chockmark/core/detection/detectionSettings';
 import type { ReactElement } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { AppText } from '../../../components/AppText';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { StepperRow } from '../../../components/rows/StepperRow';
-import { Screen } from '../../../components/screen/Screen';
-import { useSetting, useUpdateSettings } from '../../../storage/hooks';
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { StepperRow } from '@/components/rows/StepperRow';
+import { Screen } from '@/components/screen/Screen';
+import { useSetting, useUpdateSettings } from '@/storage/hooks';
 
 function ThresholdRow({ threshold }: { threshold: AdjustableThreshold }): ReactElement {
   const { name, label, unit, min, max, step } = threshold;

@@ -4,20 +4,20 @@ import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios'
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { AppText } from '../../../components/AppText';
-import { ChecklistItemRow } from '../../../components/ChecklistItemRow';
-import { createApp } from '../../../createApp';
+import { AppText } from '@/components/AppText';
+import { ChecklistItemRow } from '@/components/ChecklistItemRow';
+import { createApp } from '@/createApp';
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('../../../components/AppText', () => ({
-  AppText: jest.fn(jest.requireActual('../../../components/AppText').AppText),
+jest.mock('@/components/AppText', () => ({
+  AppText: jest.fn(jest.requireActual('@/components/AppText').AppText),
 }));
-jest.mock('../../../components/ChecklistItemRow', () => ({
-  ChecklistItemRow: jest.fn(jest.requireActual('../../../components/ChecklistItemRow').ChecklistItemRow),
+jest.mock('@/components/ChecklistItemRow', () => ({
+  ChecklistItemRow: jest.fn(jest.requireActual('@/components/ChecklistItemRow').ChecklistItemRow),
 }));
 
 it('re-renders no checklist row and no hidden screen for a fix', async () => {

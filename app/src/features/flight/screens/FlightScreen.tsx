@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { RunningFlight } from '../components/RunningFlight';
-import { StoppedFlight } from '../components/StoppedFlight';
-import { useActiveAircraft } from '../hooks/useActiveFlight';
-import { useEndFlight } from '../hooks/useEndFlight';
+import { RunningFlight } from '@/features/flight/components/RunningFlight';
+import { StoppedFlight } from '@/features/flight/components/StoppedFlight';
+import { useActiveAircraft } from '@/features/flight/hooks/useActiveFlight';
+import { useEndFlight } from '@/features/flight/hooks/useEndFlight';
 
 export function FlightScreen(): ReactElement | null {
   const aircraft = useActiveAircraft();

@@ -2,7 +2,7 @@ import type { Checklist, ChecklistPhase } from '@chockmark/core/checklists/check
 import { comparePhases, findChecklistAt, listUncheckedItemIds } from '@chockmark/core/checklists/sequence';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
-import type { ChecklistProgress } from '../store/runState';
+import type { ChecklistProgress } from '@/features/flight/store/runState';
 
 type Sequence = readonly Checklist[];
 

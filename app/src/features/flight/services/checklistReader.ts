@@ -1,7 +1,7 @@
 import type { Checklist, ItemContent } from '@chockmark/core/checklists/checklist';
 import { createStore } from 'zustand/vanilla';
 
-import type { SpeechSynthesizer } from '../../../services/speech/speechSynthesizer';
+import type { SpeechSynthesizer } from '@/services/speech/speechSynthesizer';
 
 export type ReadingStatus = 'idle' | 'reading' | 'paused';
 

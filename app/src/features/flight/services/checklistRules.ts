@@ -4,7 +4,7 @@ import { comparePhases, findChecklistAt } from '@chockmark/core/checklists/seque
 import type { DetectorState, FlightPhase } from '@chockmark/core/detection/detectorState';
 import type { DetectorEvent, DetectorResult } from '@chockmark/core/detection/transition';
 
-import type { ChecklistProgress } from '../store/runState';
+import type { ChecklistProgress } from '@/features/flight/store/runState';
 import { clearCheckmarks, moveToChecklist, offerChecklist } from './checklistProgress';
 
 export interface DetectorStep extends DetectorResult {

@@ -14,7 +14,7 @@ import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 import isDeepEqual from 'fast-deep-equal';
 
-import type { LoggedLeg } from '../store/runState';
+import type { LoggedLeg } from '@/features/flight/store/runState';
 
 /** Three-way merge: `entry` was written from `previous`, and keeps every field in which it differs from it. */
 export function mergeDetection(entry: Flight, previous: DetectedFlight, next: DetectedFlight): Flight {

@@ -3,9 +3,9 @@ import { startTestFlight } from '@chockmark/test/flight/recorderHarness';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createDeparture } from '@chockmark/test/scenarios/scenarios';
 
-import { aircraftDocument } from '../../../storage/aircraftRepository';
-import { readTrack } from '../../../storage/trackRepository';
-import { mergeEntries, splitEntry } from '../../flight-log/services/entryOperations';
+import { mergeEntries, splitEntry } from '@/features/flight-log/services/entryOperations';
+import { aircraftDocument } from '@/storage/aircraftRepository';
+import { readTrack } from '@/storage/trackRepository';
 
 const taxiAgain = (flight) => flight.taxiToParking();
 const flyAgain = (flight) => flight.taxiToRunway().flyTakeOff().flyCircuit().flyFullStop().taxiToParking();

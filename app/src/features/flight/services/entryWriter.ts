@@ -6,12 +6,12 @@ import { carryOverDetails } from '@chockmark/core/logbook/logbookDetails';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
-import type { AppServices } from '../../../services/appServices';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import type { Transaction } from '../../../storage/database';
-import { changeFlights, findFlight, findLastFlight } from '../../../storage/flightRepository';
-import { createTrackFile, readTrack } from '../../../storage/trackRepository';
-import type { ClosedLeg, LoggedLeg } from '../store/runState';
+import type { ClosedLeg, LoggedLeg } from '@/features/flight/store/runState';
+import type { AppServices } from '@/services/appServices';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import type { Transaction } from '@/storage/database';
+import { changeFlights, findFlight, findLastFlight } from '@/storage/flightRepository';
+import { createTrackFile, readTrack } from '@/storage/trackRepository';
 import { getLegPart, hasEditedArrival, mergeDetection } from './entryMerge';
 import { trimTrack } from './trackRecorder';
 

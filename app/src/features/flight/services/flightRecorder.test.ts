@@ -11,11 +11,11 @@ import {
 } from '@chockmark/test/scenarios/scenarios';
 import fc from 'fast-check';
 
-import { selectSettings } from '../../../storage/settingsRepository';
-import { readTrack } from '../../../storage/trackRepository';
+import { selectSettings } from '@/storage/settingsRepository';
+import { readTrack } from '@/storage/trackRepository';
 import { CHECKPOINT_INTERVAL_MS } from './runPersistence';
 
-jest.mock('../../../services/logServiceFailure');
+jest.mock('@/services/logServiceFailure');
 
 const OPTIONS = { startTimeMs: DEFAULT_START_TIME_MS };
 const CIRCUITS = createCircuitScenario({ ...OPTIONS, touchAndGoCount: 1 });

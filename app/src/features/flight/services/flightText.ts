@@ -1,8 +1,8 @@
 import type { DetectorState, FlightPhase, FlightState } from '@chockmark/core/detection/detectorState';
 import { formatCount } from '@chockmark/core/text/formatCount';
 
-import type { AutomaticStopReason, ChecklistPrompt } from '../store/runState';
-import type { AutomaticStop } from '../store/runStore';
+import type { AutomaticStopReason, ChecklistPrompt } from '@/features/flight/store/runState';
+import type { AutomaticStop } from '@/features/flight/store/runStore';
 
 const GROUND_LABELS: Record<Exclude<FlightState, 'airborne'>, string> = {
   idle: 'Parked',

@@ -2,7 +2,7 @@ import type { DetectorState } from '@chockmark/core/detection/detectorState';
 import type { RunwayEvent } from '@chockmark/core/logbook/flight';
 import { formatDuration, getElapsedMinutes } from '@chockmark/core/time/duration';
 
-import { MISSING_VALUE } from '../../../constants/text';
+import { MISSING_VALUE } from '@/constants/text';
 
 /** Epoch milliseconds, `pending` before the event, or null if the event was not observed. */
 type TimerBound = number | 'pending' | null;

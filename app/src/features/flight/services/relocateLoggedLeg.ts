@@ -1,8 +1,8 @@
 import { addDays } from '@chockmark/core/time/calendarDate';
 
-import type { DatabaseReader } from '../../../storage/database';
-import { readFlights } from '../../../storage/flightRepository';
-import type { LoggedLeg } from '../store/runState';
+import type { LoggedLeg } from '@/features/flight/store/runState';
+import type { DatabaseReader } from '@/storage/database';
+import { readFlights } from '@/storage/flightRepository';
 
 /** Returns `loggedLeg` with the entry that ends with its landing, which has another id after a merge or split. */
 export async function relocateLoggedLeg(reader: DatabaseReader, loggedLeg: LoggedLeg): Promise<LoggedLeg> {

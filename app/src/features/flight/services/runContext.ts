@@ -1,10 +1,10 @@
 import { resolveDetectionSettings } from '@chockmark/core/detection/detectionSettings';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import { selectSettings } from '../../../storage/settingsRepository';
-import { selectSequence } from '../store/runSelectors';
-import type { RunState } from '../store/runState';
+import { selectSequence } from '@/features/flight/store/runSelectors';
+import type { RunState } from '@/features/flight/store/runState';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import { selectSettings } from '@/storage/settingsRepository';
 import type { RunContext } from './runReducer';
 
 /** Waits for the airfield table. If it cannot be loaded, detection continues with every airfield unlisted. */

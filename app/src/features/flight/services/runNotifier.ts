@@ -1,12 +1,12 @@
 import { listReminderTimesMs } from '@chockmark/core/timer/tankTimer';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import type { LocalNotification } from '../../../services/notifications/notificationScheduler';
-import { selectSettings } from '../../../storage/settingsRepository';
-import { selectTankSchedule } from '../store/runSelectors';
-import type { ChecklistPrompt, RunState } from '../store/runState';
-import type { AutomaticStop } from '../store/runStore';
+import { selectTankSchedule } from '@/features/flight/store/runSelectors';
+import type { ChecklistPrompt, RunState } from '@/features/flight/store/runState';
+import type { AutomaticStop } from '@/features/flight/store/runStore';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import type { LocalNotification } from '@/services/notifications/notificationScheduler';
+import { selectSettings } from '@/storage/settingsRepository';
 import { AUTOMATIC_STOP_TITLE, describeAutomaticStop, describeUncheckedItems } from './flightText';
 
 const PROMPT_ID = 'checklist-prompt';

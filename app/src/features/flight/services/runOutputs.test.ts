@@ -5,7 +5,7 @@ import { startTestFlight } from '@chockmark/test/flight/recorderHarness';
 import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
 
-import { updateSettings } from '../../../storage/settingsRepository';
+import { updateSettings } from '@/storage/settingsRepository';
 
 const UTTERANCE_MS = 2000;
 

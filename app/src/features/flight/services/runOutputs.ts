@@ -2,11 +2,11 @@ import { findChecklistAt } from '@chockmark/core/checklists/sequence';
 import { isReminderDue } from '@chockmark/core/timer/tankTimer';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import { selectSettings } from '../../../storage/settingsRepository';
-import { createReminderVibration } from '../../timer/services/reminderVibration';
-import { selectSequence, selectTankSchedule } from '../store/runSelectors';
-import type { RunStore } from '../store/runStore';
+import { selectSequence, selectTankSchedule } from '@/features/flight/store/runSelectors';
+import type { RunStore } from '@/features/flight/store/runStore';
+import { createReminderVibration } from '@/features/timer/services/reminderVibration';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { selectSettings } from '@/storage/settingsRepository';
 import { getCheckedItemIds } from './checklistProgress';
 import type { ChecklistReader } from './checklistReader';
 import type { RunNotifier } from './runNotifier';

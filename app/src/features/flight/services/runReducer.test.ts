@@ -14,7 +14,7 @@ import {
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import fc from 'fast-check';
 
-import { createRunState, runStateSchema } from '../store/runState';
+import { createRunState, runStateSchema } from '@/features/flight/store/runState';
 import {
   MAX_EARLY_CHECK_AGE_MS,
   moveToChecklist,

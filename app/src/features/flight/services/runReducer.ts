@@ -8,7 +8,7 @@ import type { DetectionContext, DetectorEvent, DetectorResult } from '@chockmark
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import { startTankTimer } from '@chockmark/core/timer/tankTimer';
 
-import type { RunState } from '../store/runState';
+import type { RunState } from '@/features/flight/store/runState';
 import { applyChecklistRules, type DetectorStep } from './checklistRules';
 import { getEventTimeMs } from './flightTimers';
 

@@ -2,8 +2,8 @@ import { type GpsFix, isFixAccurate } from '@chockmark/core/geo/fix';
 import type { DetectedFlight } from '@chockmark/core/logbook/flight';
 import { decodeTrackPoints, encodeTrackPoints, type TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
-import type { FileStore } from '../../../services/files/fileStore';
-import { logServiceFailure } from '../../../services/logServiceFailure';
+import type { FileStore } from '@/services/files/fileStore';
+import { logServiceFailure } from '@/services/logServiceFailure';
 
 /** Separate from the entries' tracks, because a recording is untrimmed and must not be backed up or exported. */
 const RECORDING_DIRECTORY = 'recordings';

@@ -4,9 +4,9 @@ import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { getChecklistSequence } from '@chockmark/core/checklists/sequence';
 import { getTankSchedule, type TankSchedule } from '@chockmark/core/timer/tankTimer';
 
-import { getChecklistsDocument, selectAircraft } from '../../../storage/aircraftRepository';
-import { type DatabaseState, selectRecords } from '../../../storage/database';
-import { selectSettings } from '../../../storage/settingsRepository';
+import { getChecklistsDocument, selectAircraft } from '@/storage/aircraftRepository';
+import { type DatabaseState, selectRecords } from '@/storage/database';
+import { selectSettings } from '@/storage/settingsRepository';
 import type { RunState } from './runState';
 
 type AircraftSource = Pick<RunState, 'aircraft'>;

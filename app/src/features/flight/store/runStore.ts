@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FlightReference } from '../../../storage/flightRepository';
+import type { FlightReference } from '@/storage/flightRepository';
 import type { AutomaticStopReason, RunState } from './runState';
 
 export interface AutomaticStop {

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { AppIcon, type IconName } from '../../../components/AppIcon';
-import { RADII } from '../../../theme/layout';
-import { useColors } from '../../../theme/theme';
+import { AppIcon, type IconName } from '@/components/AppIcon';
+import { RADII } from '@/theme/layout';
+import { useColors } from '@/theme/theme';
 
 const CHECKMARK_POSITIONS = ['75 50', '160 16', '245 50'];
 

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppButton } from '../../../components/AppButton';
-import type { IconName } from '../../../components/AppIcon';
-import { AppText } from '../../../components/AppText';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { ListRow, type RowLabelProps } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { useHardwareBack } from '../../../hooks/useHardwareBack';
-import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
-import { useUpdateSettings } from '../../../storage/hooks';
-import { createThemedStyles } from '../../../theme/theme';
-import { FlightProfileIllustration } from '../components/FlightProfileIllustration';
+import { AppButton } from '@/components/AppButton';
+import type { IconName } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { ButtonRow } from '@/components/ButtonRow';
+import { ListRow, type RowLabelProps } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { FlightProfileIllustration } from '@/features/introduction/components/FlightProfileIllustration';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { useUpdateSettings } from '@/storage/hooks';
+import { createThemedStyles } from '@/theme/theme';
 
 const PAGES: readonly { icon: IconName; title: string; rows: RowLabelProps[] }[] = [
   {

@@ -3,8 +3,8 @@ import { formatDate } from '@chockmark/core/time/calendarDate';
 import { DATE_ORDERS, type DateOrder } from '@chockmark/core/time/parseDate';
 import type { ReactElement } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { EmptyState } from '../../../components/EmptyState';
+import { AppButton } from '@/components/AppButton';
+import { EmptyState } from '@/components/EmptyState';
 
 interface DateOrderQuestionProps {
   question: AmbiguousDateOrderError;

@@ -1,17 +1,17 @@
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { type ReactElement, useState } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { DateRangeField } from '../../../components/dates/DateRangeField';
-import { ModalPanel } from '../../../components/modals/ModalPanel';
-import { ProgressDialog } from '../../../components/modals/ProgressDialog';
-import { ListRow } from '../../../components/rows/ListRow';
-import type { Choice } from '../../../components/rows/RadioGroup';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { useProgressAction } from '../../../hooks/useProgressAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { ALL_DATES, type DateRange, type FlightReference } from '../../../storage/flightRepository';
-import { type ExportFormat, exportLogbook } from '../services/exportLogbook';
+import { Banner } from '@/components/Banner';
+import { DateRangeField } from '@/components/dates/DateRangeField';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
+import { ListRow } from '@/components/rows/ListRow';
+import type { Choice } from '@/components/rows/RadioGroup';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { type ExportFormat, exportLogbook } from '@/features/logbook/services/exportLogbook';
+import { useProgressAction } from '@/hooks/useProgressAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { ALL_DATES, type DateRange, type FlightReference } from '@/storage/flightRepository';
 
 const FORMAT_CHOICES: Choice<ExportFormat>[] = [
   {

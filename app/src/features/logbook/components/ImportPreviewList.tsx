@@ -10,14 +10,14 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import type { ContentInsets } from '../../../components/screen/Screen';
-import { StatCards } from '../../../components/StatCards';
-import { useSetting } from '../../../storage/hooks';
-import { CARD_GAP } from '../../../theme/layout';
-import { formatKnownDuration } from '../../flight-log/services/entryText';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import type { ContentInsets } from '@/components/screen/Screen';
+import { StatCards } from '@/components/StatCards';
+import { formatKnownDuration } from '@/features/flight-log/services/entryText';
+import { useSetting } from '@/storage/hooks';
+import { CARD_GAP } from '@/theme/layout';
 
 const MAX_NAMED_AIRCRAFT_COUNT = 12;
 

@@ -3,13 +3,13 @@ import { describeRecencyClass, describeRecencyStatus } from '@chockmark/core/log
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppIcon } from '../../../components/AppIcon';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import { useAppNavigation } from '../../../navigation/routes';
-import type { ColorName } from '../../../theme/colors';
-import { MIN_TOUCH_SIZE } from '../../../theme/layout';
-import { useRecency } from '../hooks/useRecency';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import { useRecency } from '@/features/logbook/hooks/useRecency';
+import { useAppNavigation } from '@/navigation/routes';
+import type { ColorName } from '@/theme/colors';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
 function summarizeRecency(recency: Recency | null): { text: string; color: ColorName } {
   const latestClass = recency?.classes[0];

@@ -3,10 +3,10 @@ import type { ImportPlan } from '@chockmark/core/logbook/formats/importPlan';
 import type { DateOrder } from '@chockmark/core/time/parseDate';
 import { useState } from 'react';
 
-import { type ProgressAction, useProgressAction } from '../../../hooks/useProgressAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import type { PickedFile } from '../../../services/files/fileExchange';
-import { previewLogbookImport } from '../services/importLogbook';
+import { previewLogbookImport } from '@/features/logbook/services/importLogbook';
+import { type ProgressAction, useProgressAction } from '@/hooks/useProgressAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import type { PickedFile } from '@/services/files/fileExchange';
 
 interface PreviewState {
   file?: PickedFile;

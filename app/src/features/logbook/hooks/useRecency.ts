@@ -2,11 +2,11 @@ import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
 import { getRecency, getRecencyStartDate, type Recency } from '@chockmark/core/logbook/recency/recency';
 import { useCallback } from 'react';
 
-import { useToday } from '../../../components/dates/useToday';
-import { useFlightQuery } from '../../../hooks/useFlightQuery';
-import type { Database } from '../../../storage/database';
-import { useSetting } from '../../../storage/hooks';
-import { readSelectedFlights } from '../../flight-log/services/readSelectedFlights';
+import { useToday } from '@/components/dates/useToday';
+import { readSelectedFlights } from '@/features/flight-log/services/readSelectedFlights';
+import { useFlightQuery } from '@/hooks/useFlightQuery';
+import type { Database } from '@/storage/database';
+import { useSetting } from '@/storage/hooks';
 
 /** Counts days in the dates that the log displays. Returns null while the flights are read. */
 export function useRecency(): Recency | null {

@@ -2,22 +2,22 @@ import { hasStartingTotals } from '@chockmark/core/logbook/formats/importPlan';
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { type ReactElement, useState } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { Banner } from '../../../components/Banner';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { EmptyState } from '../../../components/EmptyState';
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { ProgressDialog } from '../../../components/modals/ProgressDialog';
-import { Screen } from '../../../components/screen/Screen';
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { useProgressAction } from '../../../hooks/useProgressAction';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useSettings } from '../../../storage/hooks';
-import { DateOrderQuestion } from '../components/DateOrderQuestion';
-import { ImportPreviewList } from '../components/ImportPreviewList';
-import { useLogbookPreview } from '../hooks/useLogbookPreview';
-import { applyLogbookImport } from '../services/importLogbook';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { ButtonRow } from '@/components/ButtonRow';
+import { EmptyState } from '@/components/EmptyState';
+import { ActionSheet } from '@/components/modals/ActionSheet';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
+import { Screen } from '@/components/screen/Screen';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import { DateOrderQuestion } from '@/features/logbook/components/DateOrderQuestion';
+import { ImportPreviewList } from '@/features/logbook/components/ImportPreviewList';
+import { useLogbookPreview } from '@/features/logbook/hooks/useLogbookPreview';
+import { applyLogbookImport } from '@/features/logbook/services/importLogbook';
+import { useProgressAction } from '@/hooks/useProgressAction';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useSettings } from '@/storage/hooks';
 
 export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImport'>): ReactElement {
   const { database } = useRuntime();

@@ -3,16 +3,16 @@ import { describeRecencyClass, describeRecencyStatus } from '@chockmark/core/log
 import { formatCount } from '@chockmark/core/text/formatCount';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { Section } from '../../../components/Section';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useSetting, useUpdateSettings } from '../../../storage/hooks';
-import { RecencyRing } from '../components/RecencyRing';
-import { useRecency } from '../hooks/useRecency';
-import { RECENCY_CHOICES } from '../services/recencyChoices';
+import { Banner } from '@/components/Banner';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/Section';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { RecencyRing } from '@/features/logbook/components/RecencyRing';
+import { useRecency } from '@/features/logbook/hooks/useRecency';
+import { RECENCY_CHOICES } from '@/features/logbook/services/recencyChoices';
+import { useSetting, useUpdateSettings } from '@/storage/hooks';
 
 const RULE_TEXTS: Record<RecencyRules, string> = {
   easa: 'You need 3 take-offs and landings in 90 days, and 1 of them at night for a night flight.',

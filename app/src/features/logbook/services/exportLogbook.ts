@@ -4,13 +4,16 @@ import { renderLogbookHtml } from '@chockmark/core/logbook/formats/print/logbook
 import { LOGBOOK_PAGE_SIZE } from '@chockmark/core/logbook/formats/print/printStyles';
 import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import { createTextFile } from '../../../services/files/fileExchange';
-import { ALL_DATES, readFlights } from '../../../storage/flightRepository';
-import { selectSettings } from '../../../storage/settingsRepository';
-import { type ReportProgress, scaleProgress } from '../../../utils/progress';
-import { runBatchJob } from '../../../utils/runBatchJob';
-import { type FlightSelection, readSelectedFlights } from '../../flight-log/services/readSelectedFlights';
+import {
+  type FlightSelection,
+  readSelectedFlights,
+} from '@/features/flight-log/services/readSelectedFlights';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { createTextFile } from '@/services/files/fileExchange';
+import { ALL_DATES, readFlights } from '@/storage/flightRepository';
+import { selectSettings } from '@/storage/settingsRepository';
+import { type ReportProgress, scaleProgress } from '@/utils/progress';
+import { runBatchJob } from '@/utils/runBatchJob';
 
 export type ExportFormat = LogbookFormat | 'pdf';
 

@@ -7,15 +7,15 @@ import { MAX_LOGBOOK_BYTE_COUNT, readLogbook } from '@chockmark/core/logbook/for
 import { assertFileSize } from '@chockmark/core/text/fileSize';
 import type { DateOrder } from '@chockmark/core/time/parseDate';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import type { PickedFile } from '../../../services/files/fileExchange';
-import { aircraftDocument } from '../../../storage/aircraftRepository';
-import type { Database } from '../../../storage/database';
-import { ALL_DATES, changeFlights, readFlights } from '../../../storage/flightRepository';
-import { updateRecords } from '../../../storage/records';
-import { selectSettings, updateSettings } from '../../../storage/settingsRepository';
-import { type ReportProgress, scaleProgress } from '../../../utils/progress';
-import { runBatchJob } from '../../../utils/runBatchJob';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import type { PickedFile } from '@/services/files/fileExchange';
+import { aircraftDocument } from '@/storage/aircraftRepository';
+import type { Database } from '@/storage/database';
+import { ALL_DATES, changeFlights, readFlights } from '@/storage/flightRepository';
+import { updateRecords } from '@/storage/records';
+import { selectSettings, updateSettings } from '@/storage/settingsRepository';
+import { type ReportProgress, scaleProgress } from '@/utils/progress';
+import { runBatchJob } from '@/utils/runBatchJob';
 
 /** Returns what importing `file` would add, and changes nothing. */
 export async function previewLogbookImport(

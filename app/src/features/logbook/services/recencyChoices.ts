@@ -1,6 +1,6 @@
 import type { RecencyRules } from '@chockmark/core/logbook/recency/recency';
 
-import type { Choice } from '../../../components/rows/RadioGroup';
+import type { Choice } from '@/components/rows/RadioGroup';
 
 export const RECENCY_CHOICES: Choice<RecencyRules>[] = [
   { value: 'easa', title: 'EASA', description: 'FCL.060' },

@@ -1,21 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../components/AppButton';
-import type { IconName } from '../../../components/AppIcon';
-import { AppIconButton } from '../../../components/AppIconButton';
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { Card } from '../../../components/Card';
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import type { Tone } from '../../../components/tone';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useSetting } from '../../../storage/hooks';
-import { useMailActions } from '../hooks/useMailActions';
-import { useIsOffline, useIsSending } from '../hooks/useOutboxState';
-import { describeContent, describeStatus } from '../services/mailText';
-import type { OutboxMail } from '../services/outboxMail';
+import { AppButton } from '@/components/AppButton';
+import type { IconName } from '@/components/AppIcon';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { ActionSheet } from '@/components/modals/ActionSheet';
+import type { Tone } from '@/components/tone';
+import { useMailActions } from '@/features/mail/hooks/useMailActions';
+import { useIsOffline, useIsSending } from '@/features/mail/hooks/useOutboxState';
+import { describeContent, describeStatus } from '@/features/mail/services/mailText';
+import type { OutboxMail } from '@/features/mail/services/outboxMail';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useSetting } from '@/storage/hooks';
 
 const BADGES: Record<OutboxMail['status'] | 'sending', { label: string; tone: Tone; icon: IconName }> = {
   queued: { label: 'Queued', tone: 'info', icon: 'clock-outline' },

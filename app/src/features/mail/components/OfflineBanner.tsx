@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { useIsOffline } from '../hooks/useOutboxState';
+import { Banner } from '@/components/Banner';
+import { useIsOffline } from '@/features/mail/hooks/useOutboxState';
 
 export function OfflineBanner(): ReactElement | null {
   if (!useIsOffline()) return null;

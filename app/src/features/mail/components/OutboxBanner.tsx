@@ -1,11 +1,11 @@
 import { formatCount } from '@chockmark/core/text/formatCount';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useRecords } from '../../../storage/hooks';
-import { useIsOffline } from '../hooks/useOutboxState';
-import { filterMails, outboxDocument } from '../store/outboxRepository';
+import { Banner } from '@/components/Banner';
+import { useIsOffline } from '@/features/mail/hooks/useOutboxState';
+import { filterMails, outboxDocument } from '@/features/mail/store/outboxRepository';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRecords } from '@/storage/hooks';
 
 /** Reports failed mail, or else queued mail. */
 export function OutboxBanner(): ReactElement | null {

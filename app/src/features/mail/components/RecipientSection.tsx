@@ -4,11 +4,11 @@ import { type Control, Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { FormTextField } from '../../../components/forms/FormTextField';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { Section } from '../../../components/Section';
-import { GUTTER } from '../../../theme/layout';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { SwitchRow } from '@/components/rows/SwitchRow';
+import { Section } from '@/components/Section';
+import { GUTTER } from '@/theme/layout';
 
 export const recipientFormSchema = z.object({ to: recipientSchema, savesHomeEmail: z.boolean() });
 export type RecipientForm = z.infer<typeof recipientFormSchema>;

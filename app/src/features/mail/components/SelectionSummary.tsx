@@ -2,8 +2,8 @@ import type { Totals } from '@chockmark/core/logbook/totals';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { Banner } from '../../../components/Banner';
-import { TotalsCards } from '../../../components/TotalsCards';
+import { Banner } from '@/components/Banner';
+import { TotalsCards } from '@/components/TotalsCards';
 
 interface SelectionSummaryProps {
   /** Null while the flights are read. */

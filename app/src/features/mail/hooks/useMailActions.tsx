@@ -1,13 +1,13 @@
 import { recipientSchema } from '@chockmark/core/api/mail';
 import { type ReactNode, useState } from 'react';
 
-import type { SheetAction } from '../../../components/modals/ActionSheet';
-import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { TextPromptDialog } from '../../../components/modals/TextPromptDialog';
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useSetting, useUpdateSettings } from '../../../storage/hooks';
-import type { OutboxMail } from '../services/outboxMail';
+import type { SheetAction } from '@/components/modals/ActionSheet';
+import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
+import { TextPromptDialog } from '@/components/modals/TextPromptDialog';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import type { OutboxMail } from '@/features/mail/services/outboxMail';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useSetting, useUpdateSettings } from '@/storage/hooks';
 
 interface MailActions {
   resendAction: SheetAction;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { AppText } from '../../../components/AppText';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/screen/Screen';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useRecords } from '../../../storage/hooks';
-import { MailCard } from '../components/MailCard';
-import { OfflineBanner } from '../components/OfflineBanner';
-import { filterMails, MAX_SENT_MAIL_COUNT, outboxDocument } from '../store/outboxRepository';
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { MailCard } from '@/features/mail/components/MailCard';
+import { OfflineBanner } from '@/features/mail/components/OfflineBanner';
+import { filterMails, MAX_SENT_MAIL_COUNT, outboxDocument } from '@/features/mail/store/outboxRepository';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useRecords } from '@/storage/hooks';
 
 const STATUS_ORDER = ['queued', 'failed', 'sent'] as const;
 

@@ -3,24 +3,28 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { AppButton } from '../../../components/AppButton';
-import { Banner } from '../../../components/Banner';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { DateRangeField } from '../../../components/dates/DateRangeField';
-import { ProgressDialog } from '../../../components/modals/ProgressDialog';
-import { Screen } from '../../../components/screen/Screen';
-import { Section } from '../../../components/Section';
-import { useFlightQuery } from '../../../hooks/useFlightQuery';
-import { useProgressAction } from '../../../hooks/useProgressAction';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { ALL_DATES } from '../../../storage/flightRepository';
-import { useSetting, useUpdateSettings } from '../../../storage/hooks';
-import { OfflineBanner } from '../components/OfflineBanner';
-import { type RecipientForm, recipientFormSchema, RecipientSection } from '../components/RecipientSection';
-import { SelectionSummary } from '../components/SelectionSummary';
-import { createCsvFile, createMailDraft, type MailDraft } from '../services/mailDraft';
-import { readSelectionTotals } from '../services/readSelectionTotals';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { ButtonRow } from '@/components/ButtonRow';
+import { DateRangeField } from '@/components/dates/DateRangeField';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
+import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/Section';
+import { OfflineBanner } from '@/features/mail/components/OfflineBanner';
+import {
+  type RecipientForm,
+  recipientFormSchema,
+  RecipientSection,
+} from '@/features/mail/components/RecipientSection';
+import { SelectionSummary } from '@/features/mail/components/SelectionSummary';
+import { createCsvFile, createMailDraft, type MailDraft } from '@/features/mail/services/mailDraft';
+import { readSelectionTotals } from '@/features/mail/services/readSelectionTotals';
+import { useFlightQuery } from '@/hooks/useFlightQuery';
+import { useProgressAction } from '@/hooks/useProgressAction';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { ALL_DATES } from '@/storage/flightRepository';
+import { useSetting, useUpdateSettings } from '@/storage/hooks';
 
 export function SendLogScreen({ navigation, route }: StackScreenProps<'SendLog'>): ReactElement {
   const { database, outbox, services } = useRuntime();

@@ -1,8 +1,8 @@
-import type { AppServices } from '../../../services/appServices';
-import type { BackendResult } from '../../../services/backend/backendClient';
-import { createFailure } from '../../../services/backend/backendFailures';
-import { describeError } from '../../../utils/describeError';
-import { readMailContent } from '../store/outboxRepository';
+import { readMailContent } from '@/features/mail/store/outboxRepository';
+import type { AppServices } from '@/services/appServices';
+import type { BackendResult } from '@/services/backend/backendClient';
+import { createFailure } from '@/services/backend/backendFailures';
+import { describeError } from '@/utils/describeError';
 import type { OutboxMail } from './outboxMail';
 
 const MISSING_CONTENT_MESSAGE =

@@ -2,13 +2,16 @@ import { InputError } from '@chockmark/core/errors';
 import { writeMailSummary } from '@chockmark/core/logbook/formats/mailSummary';
 import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
 
-import { createTextFile, type OutgoingFile } from '../../../services/files/fileExchange';
-import type { Database } from '../../../storage/database';
-import { selectSettings } from '../../../storage/settingsRepository';
-import { type ReportProgress, scaleProgress } from '../../../utils/progress';
-import { runBatchJob } from '../../../utils/runBatchJob';
-import { type FlightSelection, readSelectedFlights } from '../../flight-log/services/readSelectedFlights';
-import type { MailContent } from '../store/outboxRepository';
+import {
+  type FlightSelection,
+  readSelectedFlights,
+} from '@/features/flight-log/services/readSelectedFlights';
+import type { MailContent } from '@/features/mail/store/outboxRepository';
+import { createTextFile, type OutgoingFile } from '@/services/files/fileExchange';
+import type { Database } from '@/storage/database';
+import { selectSettings } from '@/storage/settingsRepository';
+import { type ReportProgress, scaleProgress } from '@/utils/progress';
+import { runBatchJob } from '@/utils/runBatchJob';
 import type { OutboxMail } from './outboxMail';
 
 const READ_PROGRESS_FRACTION = 0.5;

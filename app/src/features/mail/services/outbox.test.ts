@@ -4,9 +4,9 @@ import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createTestDraft, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
 import { createSeededStore } from '@chockmark/test/storage/seedDatabase';
 
-import { createFailure } from '../../../services/backend/backendFailures';
-import { ALL_DATES, changeFlights } from '../../../storage/flightRepository';
-import { MAX_SENT_MAIL_COUNT } from '../store/outboxRepository';
+import { MAX_SENT_MAIL_COUNT } from '@/features/mail/store/outboxRepository';
+import { createFailure } from '@/services/backend/backendFailures';
+import { ALL_DATES, changeFlights } from '@/storage/flightRepository';
 import { createMailDraft } from './mailDraft';
 import { LAUNCH_DELAY_MS } from './outbox';
 import { MAX_RETRY_DELAY_MS } from './outboxMail';

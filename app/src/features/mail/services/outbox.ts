@@ -2,10 +2,6 @@ import { MS_PER_SECOND } from '@chockmark/core/time/units';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import { putRecord } from '../../../storage/records';
-import { memoizeSuccess } from '../../../utils/memoizeSuccess';
 import {
   getContentPath,
   outboxDocument,
@@ -13,7 +9,11 @@ import {
   selectMails,
   updateMail,
   writeMailContent,
-} from '../store/outboxRepository';
+} from '@/features/mail/store/outboxRepository';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { logServiceFailure } from '@/services/logServiceFailure';
+import { putRecord } from '@/storage/records';
+import { memoizeSuccess } from '@/utils/memoizeSuccess';
 import { deliverMail } from './deliverMail';
 import type { MailDraft } from './mailDraft';
 import {

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
 import { z } from 'zod';
 
-import type { BackendFailure, BackendResult } from '../../../services/backend/backendClient';
+import type { BackendFailure, BackendResult } from '@/services/backend/backendClient';
 
 const FIRST_RETRY_DELAY_MS = 15 * MS_PER_SECOND;
 export const MAX_RETRY_DELAY_MS = 30 * MS_PER_MINUTE;

@@ -3,8 +3,8 @@ import { flushPromises } from '@chockmark/test/fakes/flushPromises';
 import { createTestDraft, OutboxHarness } from '@chockmark/test/mail/OutboxHarness';
 import fc from 'fast-check';
 
-import { createFailure } from '../../../services/backend/backendFailures';
-import { getContentPath } from '../store/outboxRepository';
+import { getContentPath } from '@/features/mail/store/outboxRepository';
+import { createFailure } from '@/services/backend/backendFailures';
 import { MAX_RETRY_DELAY_MS } from './outboxMail';
 
 const stepArbitrary = fc.record({

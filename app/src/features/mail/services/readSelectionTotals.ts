@@ -1,9 +1,12 @@
 import { getEntryTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
 
-import type { Database } from '../../../storage/database';
-import { selectSettings } from '../../../storage/settingsRepository';
-import { createProgressReporter } from '../../../utils/progress';
-import { type FlightSelection, readSelectedFlights } from '../../flight-log/services/readSelectedFlights';
+import {
+  type FlightSelection,
+  readSelectedFlights,
+} from '@/features/flight-log/services/readSelectedFlights';
+import type { Database } from '@/storage/database';
+import { selectSettings } from '@/storage/settingsRepository';
+import { createProgressReporter } from '@/utils/progress';
 
 /** Excludes the starting totals. An unbounded range needs no flights to be read. */
 export async function readSelectionTotals(database: Database, selection: FlightSelection): Promise<Totals> {

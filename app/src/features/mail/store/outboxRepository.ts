@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { DOCUMENT_NAMES } from '../../../constants/storageKeys';
-import type { FileStore } from '../../../services/files/fileStore';
-import { type DatabaseState, selectRecords, type Transaction } from '../../../storage/database';
-import { type DocumentDefinition, parseRecord } from '../../../storage/recordCodec';
-import { type OutboxMail, outboxMailSchema } from '../services/outboxMail';
+import { DOCUMENT_NAMES } from '@/constants/storageKeys';
+import { type OutboxMail, outboxMailSchema } from '@/features/mail/services/outboxMail';
+import type { FileStore } from '@/services/files/fileStore';
+import { type DatabaseState, selectRecords, type Transaction } from '@/storage/database';
+import { type DocumentDefinition, parseRecord } from '@/storage/recordCodec';
 
 export const MAX_SENT_MAIL_COUNT = 10;
 

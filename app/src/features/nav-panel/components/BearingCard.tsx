@@ -4,12 +4,12 @@ import type { DistanceUnit } from '@chockmark/core/geo/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
-import { RADII } from '../../../theme/layout';
-import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { formatBearing, formatDistance } from '../services/formatNavigation';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { formatBearing, formatDistance } from '@/features/nav-panel/services/formatNavigation';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { RADII } from '@/theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { BearingDial } from './BearingDial';
 
 function Reading({

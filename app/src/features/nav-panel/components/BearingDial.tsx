@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 
-import { useColors } from '../../../theme/theme';
-import { FONT_FAMILIES } from '../../../theme/typography';
+import { useColors } from '@/theme/theme';
+import { FONT_FAMILIES } from '@/theme/typography';
 
 const TICK_ANGLES_DEG = Array.from({ length: 35 }, (_, index) => (index + 1) * 10);
 

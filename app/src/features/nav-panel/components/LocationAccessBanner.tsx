@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useLocationState } from '../../../hooks/useLocation';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import type { LocationAccess } from '../../../services/location/locationSource';
+import { Banner } from '@/components/Banner';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useLocationState } from '@/hooks/useLocation';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import type { LocationAccess } from '@/services/location/locationSource';
 
 const TITLES: Record<Exclude<LocationAccess, 'granted'>, string> = {
   undetermined: 'Chockmark needs your location',

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { showSnackbar } from '../../../components/screen/snackbarStore';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useSettings } from '../../../storage/hooks';
-import { getSelectedMovingMap, openMovingMap } from '../services/movingMapApps';
+import { AppButton } from '@/components/AppButton';
+import { showSnackbar } from '@/components/screen/snackbarStore';
+import { getSelectedMovingMap, openMovingMap } from '@/features/nav-panel/services/movingMapApps';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { useSettings } from '@/storage/hooks';
 
 export function MovingMapButton(): ReactElement {
   const navigation = useAppNavigation();

@@ -2,8 +2,8 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import { createNavigationCalculator, type NavigationValues } from '@chockmark/core/geo/navigation';
 import { useMemo } from 'react';
 
-import { useAirfieldIndex } from '../../../hooks/useAirfieldIndex';
-import { useCurrentFix } from '../../../hooks/useLocation';
+import { useAirfieldIndex } from '@/hooks/useAirfieldIndex';
+import { useCurrentFix } from '@/hooks/useLocation';
 
 export interface CurrentNavigation extends NavigationValues {
   fix: GpsFix;

@@ -1,11 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { AppText } from '../../../components/AppText';
-import { TextPromptDialog } from '../../../components/modals/TextPromptDialog';
-import { RadioGroup } from '../../../components/rows/RadioGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { useSettings, useUpdateSettings } from '../../../storage/hooks';
-import { CUSTOM_APP_ID, customUrlSchema, listMovingMapApps } from '../services/movingMapApps';
+import { AppText } from '@/components/AppText';
+import { TextPromptDialog } from '@/components/modals/TextPromptDialog';
+import { RadioGroup } from '@/components/rows/RadioGroup';
+import { Screen } from '@/components/screen/Screen';
+import {
+  CUSTOM_APP_ID,
+  customUrlSchema,
+  listMovingMapApps,
+} from '@/features/nav-panel/services/movingMapApps';
+import { useSettings, useUpdateSettings } from '@/storage/hooks';
 
 export function MovingMapSettingsScreen(): ReactElement {
   const { movingMapAppId, movingMapCustomUrl } = useSettings();

@@ -2,22 +2,27 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import { SPEED_UNIT_LABELS } from '@chockmark/core/geo/units';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { Section } from '../../../components/Section';
-import { StatCards } from '../../../components/StatCards';
-import { MISSING_VALUE } from '../../../constants/text';
-import { useSetting } from '../../../storage/hooks';
-import { getAirfieldLabel } from '../../airfields/services/airfieldLabel';
-import { useDistanceFlownNm } from '../../flight/hooks/useActiveFlight';
-import { useIsScreenVisible } from '../../flight/hooks/useIsScreenVisible';
-import { BearingCard } from '../components/BearingCard';
-import { LocationAccessBanner } from '../components/LocationAccessBanner';
-import { MovingMapButton } from '../components/MovingMapButton';
-import { useNavigationValues } from '../hooks/useNavigationValues';
-import { formatBearing, formatDistance, formatSpeed, formatWholeNumber } from '../services/formatNavigation';
+import { Banner } from '@/components/Banner';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/Section';
+import { StatCards } from '@/components/StatCards';
+import { MISSING_VALUE } from '@/constants/text';
+import { getAirfieldLabel } from '@/features/airfields/services/airfieldLabel';
+import { useDistanceFlownNm } from '@/features/flight/hooks/useActiveFlight';
+import { useIsScreenVisible } from '@/features/flight/hooks/useIsScreenVisible';
+import { BearingCard } from '@/features/nav-panel/components/BearingCard';
+import { LocationAccessBanner } from '@/features/nav-panel/components/LocationAccessBanner';
+import { MovingMapButton } from '@/features/nav-panel/components/MovingMapButton';
+import { useNavigationValues } from '@/features/nav-panel/hooks/useNavigationValues';
+import {
+  formatBearing,
+  formatDistance,
+  formatSpeed,
+  formatWholeNumber,
+} from '@/features/nav-panel/services/formatNavigation';
+import { useSetting } from '@/storage/hooks';
 
 const LISTED_AIRFIELD_COUNT = 5;
 

@@ -1,7 +1,7 @@
 import { formatDirection } from '@chockmark/core/geo/navigation';
 import { convertFromNm, type DistanceUnit } from '@chockmark/core/geo/units';
 
-import { MISSING_VALUE } from '../../../constants/text';
+import { MISSING_VALUE } from '@/constants/text';
 
 type OptionalNumber = number | null | undefined;
 

@@ -2,7 +2,7 @@ import type { Settings } from '@chockmark/core/settings/settings';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import type { LinkOpener } from '../../../services/links/linkOpener';
+import type { LinkOpener } from '@/services/links/linkOpener';
 
 /** Neither target carries a position or route, because a payload can replace the pilot's active route. */
 type LaunchTarget = { url: string } | { packageName: string };

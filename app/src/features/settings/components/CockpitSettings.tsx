@@ -1,15 +1,15 @@
 import type { Settings } from '@chockmark/core/settings/settings';
 import type { ReactElement } from 'react';
 
-import { ChoiceRow } from '../../../components/rows/ChoiceRow';
-import { ListRow } from '../../../components/rows/ListRow';
-import type { Choice } from '../../../components/rows/RadioGroup';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { Section } from '../../../components/Section';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useSettings, useUpdateSettings } from '../../../storage/hooks';
-import { getSelectedMovingMap } from '../../nav-panel/services/movingMapApps';
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import { ListRow } from '@/components/rows/ListRow';
+import type { Choice } from '@/components/rows/RadioGroup';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { SwitchRow } from '@/components/rows/SwitchRow';
+import { Section } from '@/components/Section';
+import { getSelectedMovingMap } from '@/features/nav-panel/services/movingMapApps';
+import { useAppNavigation } from '@/navigation/routes';
+import { useSettings, useUpdateSettings } from '@/storage/hooks';
 
 const APPEARANCE_CHOICES: Choice<Settings['appearance']>[] = [
   { value: 'automatic', title: 'Automatic', description: 'Follows the phone' },

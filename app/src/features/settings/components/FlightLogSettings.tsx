@@ -4,15 +4,15 @@ import { formatDuration } from '@chockmark/core/time/duration';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 
-import { TextPromptDialog } from '../../../components/modals/TextPromptDialog';
-import { ChoiceRow } from '../../../components/rows/ChoiceRow';
-import { ListRow } from '../../../components/rows/ListRow';
-import type { Choice } from '../../../components/rows/RadioGroup';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Section } from '../../../components/Section';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useSettings, useUpdateSettings } from '../../../storage/hooks';
-import { RECENCY_CHOICES } from '../../logbook/services/recencyChoices';
+import { TextPromptDialog } from '@/components/modals/TextPromptDialog';
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import { ListRow } from '@/components/rows/ListRow';
+import type { Choice } from '@/components/rows/RadioGroup';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Section } from '@/components/Section';
+import { RECENCY_CHOICES } from '@/features/logbook/services/recencyChoices';
+import { useAppNavigation } from '@/navigation/routes';
+import { useSettings, useUpdateSettings } from '@/storage/hooks';
 
 const TIME_CHOICES: Choice<Settings['timeReference']>[] = [
   { value: 'utc', title: 'UTC' },

@@ -3,13 +3,13 @@ import { MAGNETIC_MODEL } from '@chockmark/core/geo/declination';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { ListRow, type RowLabelProps } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { Section } from '../../../components/Section';
-import { APP_VERSION } from '../../../constants/appVersion';
-import { formatWholeNumber } from '../../nav-panel/services/formatNavigation';
+import { Banner } from '@/components/Banner';
+import { ListRow, type RowLabelProps } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/Section';
+import { APP_VERSION } from '@/constants/appVersion';
+import { formatWholeNumber } from '@/features/nav-panel/services/formatNavigation';
 
 const ROWS_BY_SECTION: Record<string, RowLabelProps[]> = {
   'What leaves the phone': [

@@ -1,16 +1,16 @@
 import type { DistanceUnit } from '@chockmark/core/geo/units';
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../../components/rows/ListRow';
-import type { Choice } from '../../../components/rows/RadioGroup';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { APP_VERSION } from '../../../constants/appVersion';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useSetting, useUpdateSettings } from '../../../storage/hooks';
-import { CockpitSettings } from '../components/CockpitSettings';
-import { FlightLogSettings } from '../components/FlightLogSettings';
+import { ListRow } from '@/components/rows/ListRow';
+import type { Choice } from '@/components/rows/RadioGroup';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { APP_VERSION } from '@/constants/appVersion';
+import { CockpitSettings } from '@/features/settings/components/CockpitSettings';
+import { FlightLogSettings } from '@/features/settings/components/FlightLogSettings';
+import { useAppNavigation } from '@/navigation/routes';
+import { useSetting, useUpdateSettings } from '@/storage/hooks';
 
 const UNIT_CHOICES: Choice<DistanceUnit>[] = [
   { value: 'nm', title: 'Nautical' },

@@ -6,14 +6,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { AppButton } from '../../../components/AppButton';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { FormTextField } from '../../../components/forms/FormTextField';
-import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
-import { Screen } from '../../../components/screen/Screen';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useSettings, useUpdateSettings } from '../../../storage/hooks';
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
+import { Screen } from '@/components/screen/Screen';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useSettings, useUpdateSettings } from '@/storage/hooks';
 
 export function StartingTotalsScreen({ navigation }: StackScreenProps<'StartingTotals'>): ReactElement {
   const settings = useSettings();

@@ -3,16 +3,16 @@ import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '../../../components/AppButton';
-import { Banner } from '../../../components/Banner';
-import { Card } from '../../../components/Card';
-import { FormTextField } from '../../../components/forms/FormTextField';
-import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import type { BackendFailure } from '../../../services/backend/backendClient';
-import { FONT_FAMILIES } from '../../../theme/typography';
-import { codeFormSchema, MAX_CODE_TEXT_LENGTH } from '../services/importInput';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { codeFormSchema, MAX_CODE_TEXT_LENGTH } from '@/features/sharing/services/importInput';
+import type { BackendFailure } from '@/services/backend/backendClient';
+import { FONT_FAMILIES } from '@/theme/typography';
 
 interface CodeEntryStepProps {
   initialText: string;

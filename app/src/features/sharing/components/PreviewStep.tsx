@@ -2,15 +2,15 @@ import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
 import { formatCount } from '@chockmark/core/text/formatCount';
 import { type ReactElement, useState } from 'react';
 
-import { AppButton } from '../../../components/AppButton';
-import { EmptyState } from '../../../components/EmptyState';
-import { ChoiceRow } from '../../../components/rows/ChoiceRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { useAppNavigation } from '../../../navigation/routes';
-import { selectAircraft, selectLastUsedAircraft } from '../../../storage/aircraftRepository';
-import { useAircraftList, useDatabaseState } from '../../../storage/hooks';
-import { ChecklistImportPreview } from '../../checklists/components/import/ChecklistImportPreview';
+import { AppButton } from '@/components/AppButton';
+import { EmptyState } from '@/components/EmptyState';
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { ChecklistImportPreview } from '@/features/checklists/components/import/ChecklistImportPreview';
+import { useAppNavigation } from '@/navigation/routes';
+import { selectAircraft, selectLastUsedAircraft } from '@/storage/aircraftRepository';
+import { useAircraftList, useDatabaseState } from '@/storage/hooks';
 
 interface PreviewStepProps {
   checklists: ChecklistContent[];

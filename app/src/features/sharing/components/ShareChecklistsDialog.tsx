@@ -4,14 +4,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import type { AppButtonProps } from '../../../components/AppButton';
-import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
-import { ModalPanel } from '../../../components/modals/ModalPanel';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useBackendRequest } from '../hooks/useBackendRequest';
-import { shareChecklists } from '../services/shareChecklists';
+import type { AppButtonProps } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { useBackendRequest } from '@/features/sharing/hooks/useBackendRequest';
+import { shareChecklists } from '@/features/sharing/services/shareChecklists';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { ShareCodeDisplay } from './ShareCodeDisplay';
 
 interface ShareChecklistsDialogProps {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { AppText } from '../../../components/AppText';
-import { useIsCompactHeight } from '../../../hooks/useWindowLayout';
-import { CARD_GAP, RADII } from '../../../theme/layout';
-import { createThemedStyles, useColors } from '../../../theme/theme';
+import { AppText } from '@/components/AppText';
+import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { CARD_GAP, RADII } from '@/theme/layout';
+import { createThemedStyles, useColors } from '@/theme/theme';
 
 const MAX_QR_SIZE = 176;
 const QR_WINDOW_HEIGHT_FRACTION = 0.23;

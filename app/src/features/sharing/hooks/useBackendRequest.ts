@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { BackendResult } from '../../../services/backend/backendClient';
+import type { BackendResult } from '@/services/backend/backendClient';
 
 interface BackendRequest<Input, Value> {
   /** Null before the first request and while one is pending. */

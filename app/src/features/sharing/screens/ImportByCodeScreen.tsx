@@ -1,12 +1,12 @@
 import { parseShareCode } from '@chockmark/core/api/shareCode';
 import type { ReactElement } from 'react';
 
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { CodeEntryStep } from '../components/CodeEntryStep';
-import { PreviewStep } from '../components/PreviewStep';
-import { useBackendRequest } from '../hooks/useBackendRequest';
-import { type ImportParams, importParamsSchema } from '../services/importInput';
+import { CodeEntryStep } from '@/features/sharing/components/CodeEntryStep';
+import { PreviewStep } from '@/features/sharing/components/PreviewStep';
+import { useBackendRequest } from '@/features/sharing/hooks/useBackendRequest';
+import { type ImportParams, importParamsSchema } from '@/features/sharing/services/importInput';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 function ImportSteps({ aircraftId, code: linkText }: ImportParams): ReactElement {
   const { backend } = useRuntime().services;

@@ -1,10 +1,10 @@
 import { createFakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
-import { createBaseRuntime } from '../../../runtime/baseRuntime';
-import { createFailure } from '../../../services/backend/backendFailures';
-import { getChecklistsDocument } from '../../../storage/aircraftRepository';
-import { updateRecords } from '../../../storage/records';
+import { createBaseRuntime } from '@/runtime/baseRuntime';
+import { createFailure } from '@/services/backend/backendFailures';
+import { getChecklistsDocument } from '@/storage/aircraftRepository';
+import { updateRecords } from '@/storage/records';
 import { shareChecklists } from './shareChecklists';
 
 const aircraft = createTestAircraft();

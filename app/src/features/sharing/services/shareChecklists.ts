@@ -1,10 +1,10 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { isContentEqual } from '@chockmark/core/checklists/editing/compareContent';
 
-import type { BaseRuntime } from '../../../runtime/baseRuntime';
-import type { BackendResult } from '../../../services/backend/backendClient';
-import { logServiceFailure } from '../../../services/logServiceFailure';
-import { updateChecklists } from '../../checklists/services/checklistOperations';
+import { updateChecklists } from '@/features/checklists/services/checklistOperations';
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import type { BackendResult } from '@/services/backend/backendClient';
+import { logServiceFailure } from '@/services/logServiceFailure';
 
 /** Changes nothing if the checklist was edited or deleted during the upload. */
 function setSharedCode(library: readonly Checklist[], uploaded: Checklist, sharedCode: string): Checklist[] {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '../../../components/AppIcon';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import { RADII } from '../../../theme/layout';
-import { createThemedStyles } from '../../../theme/theme';
-import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from '../../flight/components/cockpitLayout';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from '@/features/flight/components/cockpitLayout';
+import { RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { ReminderFlash } from './ReminderFlash';
 
 export interface TankButtonProps {

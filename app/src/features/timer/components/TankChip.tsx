@@ -2,12 +2,12 @@ import { formatDuration } from '@chockmark/core/time/duration';
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
 import { type ReactElement, useState } from 'react';
 
-import { ActionSheet } from '../../../components/modals/ActionSheet';
-import { useClockValue } from '../../../hooks/useClockValue';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
-import { useIsScreenVisible } from '../../flight/hooks/useIsScreenVisible';
-import { useTankReminder } from '../hooks/useTankReminder';
+import { ActionSheet } from '@/components/modals/ActionSheet';
+import { useIsScreenVisible } from '@/features/flight/hooks/useIsScreenVisible';
+import { useTankReminder } from '@/features/timer/hooks/useTankReminder';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { TankButton, type TankButtonProps } from './TankButton';
 
 function TimerActionSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,7 +1,7 @@
 import { getPendingReminderMs, getTankSchedule } from '@chockmark/core/timer/tankTimer';
 
-import { useSettings } from '../../../storage/hooks';
-import { useRunValue } from '../../flight/hooks/useRun';
+import { useRunValue } from '@/features/flight/hooks/useRun';
+import { useSettings } from '@/storage/hooks';
 
 /** `reminderMs` is the time of the first unacknowledged reminder, or null while the timer is not running. */
 export function useTankReminder(isLowWing: boolean): { isEnabled: boolean; reminderMs: number | null } {

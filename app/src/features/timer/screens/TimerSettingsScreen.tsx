@@ -9,14 +9,14 @@ import {
 } from '@chockmark/core/timer/tankTimer';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { type Choice, RadioGroup } from '../../../components/rows/RadioGroup';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { StepperRow } from '../../../components/rows/StepperRow';
-import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { Screen } from '../../../components/screen/Screen';
-import { Section } from '../../../components/Section';
-import { useSettings, useUpdateSettings } from '../../../storage/hooks';
+import { Banner } from '@/components/Banner';
+import { type Choice, RadioGroup } from '@/components/rows/RadioGroup';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { StepperRow } from '@/components/rows/StepperRow';
+import { SwitchRow } from '@/components/rows/SwitchRow';
+import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/Section';
+import { useSettings, useUpdateSettings } from '@/storage/hooks';
 
 const MODE_CHOICES: Choice<TimerSettings['timerMode']>[] = [
   { value: 'off', icon: 'timer-off-outline', title: 'Off' },

@@ -1,4 +1,4 @@
-import type { AppServices } from '../../../services/appServices';
+import type { AppServices } from '@/services/appServices';
 
 const VIBRATION_INTERVAL_MS = 3000;
 

@@ -1,6 +1,5 @@
+import { readChecklistFile } from '@chockmark/core/checklists/formats/readChecklists';
 import CRC32 from 'crc-32';
-
-import { readChecklistFile } from '../readChecklists';
 
 function createAceFile(bodyLines) {
   // The default group and checklist indices, 13 and 10, equal CRLF.

@@ -1,9 +1,8 @@
+import type { ItemContent, ItemKind } from '@chockmark/core/checklists/checklist';
+import type { ChecklistDraft, ImportDraft } from '@chockmark/core/checklists/formats/checklistImport';
+import { InputError } from '@chockmark/core/errors';
+import { decodeLatin1 } from '@chockmark/core/text/decodeText';
 import CRC32 from 'crc-32';
-
-import { InputError } from '../../../errors';
-import { decodeLatin1 } from '../../../text/decodeText';
-import type { ItemContent, ItemKind } from '../../checklist';
-import type { ChecklistDraft, ImportDraft } from '../checklistImport';
 
 const SIGNATURE = [0xf0, 0xf0, 0xf0, 0xf0];
 /** Signature, version, default group and checklist indices, and CRLF. It counts as line 1. */

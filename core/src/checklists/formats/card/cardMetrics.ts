@@ -1,4 +1,4 @@
-import type { ItemContent } from '../../checklist';
+import type { ItemContent } from '@chockmark/core/checklists/checklist';
 
 /** A5 portrait in points. The card draws its own margin. */
 export const CARD_PAGE_SIZE = { width: 420, height: 595, margin: 0 } as const;

@@ -3,7 +3,8 @@ import {
   type ChecklistContent,
   isEmergencyChecklist,
   type ItemContent,
-} from '../../checklist';
+} from '@chockmark/core/checklists/checklist';
+
 import { COLUMN_HEIGHT_PT, estimateItemHeight, estimateTitleHeight } from './cardMetrics';
 
 /** A checklist, or the part of it that fits in one column. */

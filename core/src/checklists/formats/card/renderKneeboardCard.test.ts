@@ -1,7 +1,7 @@
+import { CHECKLIST_PHASES, ITEM_KINDS } from '@chockmark/core/checklists/checklist';
+import { getTemplates } from '@chockmark/core/checklists/templates';
 import fc from 'fast-check';
 
-import { CHECKLIST_PHASES, ITEM_KINDS } from '../../checklist';
-import { getTemplates } from '../../templates';
 import { paginateCard } from './paginateCard';
 import { renderKneeboardCard } from './renderKneeboardCard';
 

@@ -1,8 +1,8 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import type { ChecklistContent, ItemContent } from '@chockmark/core/checklists/checklist';
+import { InputError } from '@chockmark/core/errors';
 import escapeHtml from 'escape-html';
 
-import type { Aircraft } from '../../../aircraft/aircraft';
-import { InputError } from '../../../errors';
-import type { ChecklistContent, ItemContent } from '../../checklist';
 import { CARD_STYLES } from './cardStyles';
 import { type CardBlock, type CardPage, paginateCard } from './paginateCard';
 

@@ -1,4 +1,4 @@
-import type { CsvColumns } from '../../../csv/csvColumns';
+import type { CsvColumns } from '@chockmark/core/csv/csvColumns';
 
 /** Normalised column names by role, in order of preference. A column takes the first role that claims it. */
 const COLUMN_NAMES = {

@@ -1,16 +1,22 @@
-import { normalizeColumnName } from '../../../csv/csvColumns';
-import { type CsvRow, getCell } from '../../../csv/csvRows';
 import {
   CHECKLIST_LIMITS,
   CHECKLIST_PHASES,
   type ChecklistPhase,
   type ItemContent,
   type ItemKind,
-} from '../../checklist';
-import type { ChecklistDraft, ImportDraft, ItemDraft, SkippedLine } from '../checklistImport';
-import { recognizePhase } from '../proposePhase';
-import { buildOutline } from '../text/buildOutline';
-import { parseCheck, parseNotice, type TextLine } from '../text/parseLine';
+} from '@chockmark/core/checklists/checklist';
+import type {
+  ChecklistDraft,
+  ImportDraft,
+  ItemDraft,
+  SkippedLine,
+} from '@chockmark/core/checklists/formats/checklistImport';
+import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
+import { buildOutline } from '@chockmark/core/checklists/formats/text/buildOutline';
+import { parseCheck, parseNotice, type TextLine } from '@chockmark/core/checklists/formats/text/parseLine';
+import { normalizeColumnName } from '@chockmark/core/csv/csvColumns';
+import { type CsvRow, getCell } from '@chockmark/core/csv/csvRows';
+
 import type { ChecklistColumns } from './checklistColumns';
 
 /** Normalised values of the kind column: Chockmark's and efis-editor's. A `space` is a blank line. */

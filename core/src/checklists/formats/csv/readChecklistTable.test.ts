@@ -1,4 +1,4 @@
-import { readChecklistFile, readChecklistText } from '../readChecklists';
+import { readChecklistFile, readChecklistText } from '@chockmark/core/checklists/formats/readChecklists';
 
 const readCsv = (text) => readChecklistFile(Buffer.from(text), 'Club_Cessna.csv');
 const createItem = (challenge, response = '', kind = 'check') => ({ kind, challenge, response });

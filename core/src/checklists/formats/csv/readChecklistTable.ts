@@ -1,9 +1,10 @@
-import { normalizeColumnName } from '../../../csv/csvColumns';
-import { type CsvRow, getCell } from '../../../csv/csvRows';
-import type { CsvTable } from '../../../csv/csvTable';
-import { InputError } from '../../../errors';
-import type { ImportDraft, SkippedLine } from '../checklistImport';
-import { recognizePhase } from '../proposePhase';
+import type { ImportDraft, SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
+import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
+import { normalizeColumnName } from '@chockmark/core/csv/csvColumns';
+import { type CsvRow, getCell } from '@chockmark/core/csv/csvRows';
+import type { CsvTable } from '@chockmark/core/csv/csvTable';
+import { InputError } from '@chockmark/core/errors';
+
 import { type ChecklistColumns, FORMATTING_COLUMN_NAMES, resolveColumns } from './checklistColumns';
 import { findTextColumns, getFilledCells, readChecklistRows, skipRow } from './readChecklistRows';
 

@@ -1,10 +1,11 @@
-import { indexColumns } from '../../../csv/csvColumns';
-import { type CsvRow, getCell, readCsvRows } from '../../../csv/csvRows';
-import { InputError } from '../../../errors';
-import type { ImportDraft, SourceLine } from '../checklistImport';
-import { isPhaseName } from '../proposePhase';
-import { readPlainText } from '../text/readPlainText';
-import { splitChallenge } from '../text/splitChallenge';
+import type { ImportDraft, SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
+import { isPhaseName } from '@chockmark/core/checklists/formats/proposePhase';
+import { readPlainText } from '@chockmark/core/checklists/formats/text/readPlainText';
+import { splitChallenge } from '@chockmark/core/checklists/formats/text/splitChallenge';
+import { indexColumns } from '@chockmark/core/csv/csvColumns';
+import { type CsvRow, getCell, readCsvRows } from '@chockmark/core/csv/csvRows';
+import { InputError } from '@chockmark/core/errors';
+
 import { type ChecklistColumns, resolveColumns } from './checklistColumns';
 import { findTextColumns, followsBlankRow, getFilledCells, readChecklistRows } from './readChecklistRows';
 

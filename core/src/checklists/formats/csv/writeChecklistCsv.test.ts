@@ -1,8 +1,8 @@
+import { CHECKLIST_PHASES, ITEM_KINDS } from '@chockmark/core/checklists/checklist';
+import { readChecklistFile } from '@chockmark/core/checklists/formats/readChecklists';
+import { getTemplates } from '@chockmark/core/checklists/templates';
 import fc from 'fast-check';
 
-import { CHECKLIST_PHASES, ITEM_KINDS } from '../../checklist';
-import { getTemplates } from '../../templates';
-import { readChecklistFile } from '../readChecklists';
 import { writeChecklistCsv } from './writeChecklistCsv';
 
 const textArbitrary = fc

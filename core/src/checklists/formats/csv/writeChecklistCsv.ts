@@ -1,5 +1,5 @@
-import { type CsvValue, writeCsv } from '../../../csv/writeCsv';
-import type { ChecklistContent } from '../../checklist';
+import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
+import { type CsvValue, writeCsv } from '@chockmark/core/csv/writeCsv';
 
 /** The checklist number keeps checklists with equal titles apart. */
 const HEADER = ['Checklist number', 'Checklist', 'Phase', 'Kind', 'Challenge', 'Response'];

@@ -1,6 +1,7 @@
-import { CHECKLIST_LIMITS } from '../../checklist';
-import type { ChecklistDraft } from '../checklistImport';
-import { isEmergencyCategory, recognizePhase } from '../proposePhase';
+import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
+import type { ChecklistDraft } from '@chockmark/core/checklists/formats/checklistImport';
+import { isEmergencyCategory, recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
+
 import { markTitles } from './markTitles';
 import { getMarkerNumber, isNextNumber, type TextLine } from './parseLine';
 import { PAGE_HEADER_PATTERN } from './scanLines';

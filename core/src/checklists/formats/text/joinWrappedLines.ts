@@ -1,4 +1,5 @@
-import { isPhaseName, recognizePhase } from '../proposePhase';
+import { isPhaseName, recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
+
 import { isNextNumber, isUpperCase, type TextLine } from './parseLine';
 import { isAwaitingResponse, MAX_LINE_LENGTH } from './scanLines';
 import { collapseWhitespace, hasLongLeader, splitChallenge } from './splitChallenge';

@@ -1,5 +1,6 @@
-import { CHECKLIST_LIMITS } from '../../checklist';
-import { isPhaseName, recognizePhase } from '../proposePhase';
+import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
+import { isPhaseName, recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
+
 import { getMarkerNumber, isNextNumber, isUpperCase, type TextLine, TITLE_LEVELS } from './parseLine';
 import { collapseWhitespace, hasLongLeader } from './splitChallenge';
 

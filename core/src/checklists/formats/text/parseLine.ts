@@ -1,5 +1,6 @@
-import type { ItemContent } from '../../checklist';
-import type { SourceLine } from '../checklistImport';
+import type { ItemContent } from '@chockmark/core/checklists/checklist';
+import type { SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
+
 import { collapseWhitespace, splitChallenge } from './splitChallenge';
 
 /** A non-blank line, read as an item, with the layout that may show it to be a title instead. */

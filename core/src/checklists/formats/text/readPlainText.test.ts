@@ -1,5 +1,5 @@
-import { getTemplates } from '../../templates';
-import { readChecklistText } from '../readChecklists';
+import { readChecklistText } from '@chockmark/core/checklists/formats/readChecklists';
+import { getTemplates } from '@chockmark/core/checklists/templates';
 
 const formatItem = ({ kind, challenge, response }) =>
   kind === 'check' ? `${challenge}=${response}` : `${kind}:${challenge}`;

@@ -1,4 +1,5 @@
-import type { ImportDraft, SourceLine } from '../checklistImport';
+import type { ImportDraft, SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
+
 import { buildOutline } from './buildOutline';
 import { joinWrappedLines } from './joinWrappedLines';
 import { scanLines } from './scanLines';

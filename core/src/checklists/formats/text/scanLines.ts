@@ -1,8 +1,9 @@
-import { indexColumns } from '../../../csv/csvColumns';
-import { CHECKLIST_LIMITS } from '../../checklist';
-import type { SkippedLine, SourceLine } from '../checklistImport';
-import { isChecklistHeader } from '../csv/checklistColumns';
-import { isPhaseName } from '../proposePhase';
+import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
+import type { SkippedLine, SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
+import { isChecklistHeader } from '@chockmark/core/checklists/formats/csv/checklistColumns';
+import { isPhaseName } from '@chockmark/core/checklists/formats/proposePhase';
+import { indexColumns } from '@chockmark/core/csv/csvColumns';
+
 import { getMarkerNumber, parseLine, type TextLine, TITLE_LEVELS } from './parseLine';
 import { collapseWhitespace, hasAdjacentItems, hasLongLeader, splitChallenge } from './splitChallenge';
 

@@ -1,11 +1,11 @@
+import { completeJob } from '@chockmark/core/logbook/formats/batchJob';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { addStartingTotals, getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { formatDuration } from '@chockmark/core/time/duration';
+import { parseDuration } from '@chockmark/core/time/parseDuration';
 import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 
-import { formatDuration } from '../../../time/duration';
-import { parseDuration } from '../../../time/parseDuration';
-import { applyNightCalculation } from '../../night/nightCalculation';
-import { addStartingTotals, getEntryTotals, sumTotals } from '../../totals';
-import { completeJob } from '../batchJob';
 import { renderLogbookHtml } from './logbookHtml';
 
 const startingTotals = { baseBlockMinutes: 78_765, baseFlightMinutes: 70_000, baseLandingCount: 2100 };

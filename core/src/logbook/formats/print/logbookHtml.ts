@@ -1,10 +1,10 @@
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { type BatchJob } from '@chockmark/core/logbook/formats/batchJob';
+import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatDateRange } from '@chockmark/core/time/calendarDate';
+import { formatDuration } from '@chockmark/core/time/duration';
 import escapeHtml from 'escape-html';
 
-import { formatCount } from '../../../text/formatCount';
-import { formatDateRange } from '../../../time/calendarDate';
-import { formatDuration } from '../../../time/duration';
-import type { Flight } from '../../flight';
-import { type BatchJob } from '../batchJob';
 import {
   formatColumnValue,
   getCumulativeTotals,

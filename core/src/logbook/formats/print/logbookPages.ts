@@ -1,11 +1,12 @@
-import { formatDate } from '../../../time/calendarDate';
-import { type DurationFormat, formatDuration } from '../../../time/duration';
-import type { Flight } from '../../flight';
-import { getBlockMinutes } from '../../flightTimes';
-import { getNightValues } from '../../logbookDetailsValues';
-import type { StartingTotals } from '../../totals';
-import { type BatchJob, forEachInBatches } from '../batchJob';
-import { sortOldestFirst } from '../sortFlights';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import { type BatchJob, forEachInBatches } from '@chockmark/core/logbook/formats/batchJob';
+import { sortOldestFirst } from '@chockmark/core/logbook/formats/sortFlights';
+import { getNightValues } from '@chockmark/core/logbook/logbookDetailsValues';
+import type { StartingTotals } from '@chockmark/core/logbook/totals';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
+
 import { fitText, type FittedText } from './cellText';
 import { DAY_LANDINGS_COLUMN, PRINT_COLUMNS, type PrintColumn, type TextColumn } from './printColumns';
 import { ENTRY_AREA_HEIGHT_MM, LINE_HEIGHT_MM, MIN_ROW_LINE_COUNT, ROW_INSET_MM } from './printStyles';

@@ -1,16 +1,20 @@
-import { getDateAt } from '../../../time/calendarDate';
-import type { Flight } from '../../flight';
-import { getBlockMinutes } from '../../flightTimes';
-import type { PilotFunction } from '../../logbookDetails';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import { isMultiEngine } from '@chockmark/core/logbook/formats/aircraftClasses';
+import {
+  formatOptionalClockTime,
+  getArrivalText,
+  getDepartureText,
+} from '@chockmark/core/logbook/formats/writers/columns';
+import type { PilotFunction } from '@chockmark/core/logbook/logbookDetails';
 import {
   getFunctionMinutes,
   getNightValues,
   getPilotLandingCount,
   isLoggedAs,
-} from '../../logbookDetailsValues';
-import type { StartingTotals } from '../../totals';
-import { isMultiEngine } from '../aircraftClasses';
-import { formatOptionalClockTime, getArrivalText, getDepartureText } from '../writers/columns';
+} from '@chockmark/core/logbook/logbookDetailsValues';
+import type { StartingTotals } from '@chockmark/core/logbook/totals';
+import { getDateAt } from '@chockmark/core/time/calendarDate';
 
 interface ColumnLayout {
   title: string;

@@ -1,12 +1,12 @@
-import { findColumnIndex } from '../../../csv/csvColumns';
-import { type CsvRow, getCell } from '../../../csv/csvRows';
-import type { CsvTable } from '../../../csv/csvTable';
-import { InputError } from '../../../errors';
-import { parseClockTime } from '../../../time/parseClockTime';
-import { parseDuration } from '../../../time/parseDuration';
-import { parseCount, parseDecimal } from '../../../time/parseNumber';
-import { MINUTES_PER_DAY } from '../../../time/units';
-import { MAX_EVENT_COUNT } from '../../flight';
+import { findColumnIndex } from '@chockmark/core/csv/csvColumns';
+import { type CsvRow, getCell } from '@chockmark/core/csv/csvRows';
+import type { CsvTable } from '@chockmark/core/csv/csvTable';
+import { InputError } from '@chockmark/core/errors';
+import { MAX_EVENT_COUNT } from '@chockmark/core/logbook/flight';
+import { parseClockTime } from '@chockmark/core/time/parseClockTime';
+import { parseDuration } from '@chockmark/core/time/parseDuration';
+import { parseCount, parseDecimal } from '@chockmark/core/time/parseNumber';
+import { MINUTES_PER_DAY } from '@chockmark/core/time/units';
 
 const MAX_QUOTED_LENGTH = 40;
 /** People type a dash for "none", and accounting formats display zero as one. */

@@ -1,8 +1,9 @@
-import { AIRCRAFT_CLASSES } from '../../../aircraft/aircraft';
-import { hasColumn, normalizeColumnName } from '../../../csv/csvColumns';
-import { parseCount } from '../../../time/parseNumber';
-import { PILOT_FUNCTIONS } from '../../logbookDetails';
-import type { LogColumn } from '../logColumns';
+import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraft';
+import { hasColumn, normalizeColumnName } from '@chockmark/core/csv/csvColumns';
+import type { LogColumn } from '@chockmark/core/logbook/formats/logColumns';
+import { PILOT_FUNCTIONS } from '@chockmark/core/logbook/logbookDetails';
+import { parseCount } from '@chockmark/core/time/parseNumber';
+
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
 import { createFunctionDetails, readMeters } from './detailCells';
 import type { FormatReader, ParsedRow } from './formatReader';

@@ -1,10 +1,11 @@
-import { getDaysBetween } from '../../../time/calendarDate';
-import { DEFAULT_MAX_ROLLOVER_MINUTES, resolveClockTimes } from '../../../time/clockTime';
-import { parseClockTime } from '../../../time/parseClockTime';
-import { DATE_ORDERS, parseDate } from '../../../time/parseDate';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY } from '../../../time/units';
-import type { Flight } from '../../flight';
-import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import { getDaysBetween } from '@chockmark/core/time/calendarDate';
+import { DEFAULT_MAX_ROLLOVER_MINUTES, resolveClockTimes } from '@chockmark/core/time/clockTime';
+import { parseClockTime } from '@chockmark/core/time/parseClockTime';
+import { DATE_ORDERS, parseDate } from '@chockmark/core/time/parseDate';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY } from '@chockmark/core/time/units';
+
 import { splitTimestamp } from './dateCells';
 import type { RowReader } from './RowReader';
 

@@ -1,9 +1,10 @@
-import { findColumnIndex } from '../../../csv/csvColumns';
-import { getCell } from '../../../csv/csvRows';
-import type { CsvTable } from '../../../csv/csvTable';
-import { InputError } from '../../../errors';
-import { type DateOrder, parseDate } from '../../../time/parseDate';
-import { AmbiguousDateOrderError } from '../AmbiguousDateOrderError';
+import { findColumnIndex } from '@chockmark/core/csv/csvColumns';
+import { getCell } from '@chockmark/core/csv/csvRows';
+import type { CsvTable } from '@chockmark/core/csv/csvTable';
+import { InputError } from '@chockmark/core/errors';
+import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/AmbiguousDateOrderError';
+import { type DateOrder, parseDate } from '@chockmark/core/time/parseDate';
+
 import type { RowReader } from './RowReader';
 
 const TIMESTAMP_PATTERN = /^(.{6,40}?)[T\s](\d\d?:\d\d.{0,20})$/i;

@@ -1,12 +1,13 @@
-import { getBlockMinutes } from '../../flightTimes';
+import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
 import {
   type LogbookDetails,
   type NightValues,
   NO_MANUAL_NIGHT,
   PILOT_FUNCTIONS,
   type PilotFunction,
-} from '../../logbookDetails';
-import { isLoggedAs } from '../../logbookDetailsValues';
+} from '@chockmark/core/logbook/logbookDetails';
+import { isLoggedAs } from '@chockmark/core/logbook/logbookDetailsValues';
+
 import type { FlightTimes } from './clockTimeCells';
 import type { RowReader } from './RowReader';
 

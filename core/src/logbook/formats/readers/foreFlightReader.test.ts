@@ -1,7 +1,6 @@
+import { PILOT_FUNCTIONS } from '@chockmark/core/logbook/logbookDetails';
+import { getFunctionMinutes, getNightValues } from '@chockmark/core/logbook/logbookDetailsValues';
 import { readLogbookText } from '@chockmark/test/logbook/importCsv';
-
-import { PILOT_FUNCTIONS } from '../../logbookDetails';
-import { getFunctionMinutes, getNightValues } from '../../logbookDetailsValues';
 
 const PREAMBLE = `ForeFlight Logbook Import ,Notice
 

@@ -1,9 +1,10 @@
-import { normalizeTailNumber } from '../../../aircraft/aircraft';
-import { hasColumn } from '../../../csv/csvColumns';
-import { type CsvTable, findCsvTable } from '../../../csv/csvTable';
-import { InputError } from '../../../errors';
-import { getBlockMinutes } from '../../flightTimes';
-import { parseFaaClass } from '../aircraftClasses';
+import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { hasColumn } from '@chockmark/core/csv/csvColumns';
+import { type CsvTable, findCsvTable } from '@chockmark/core/csv/csvTable';
+import { InputError } from '@chockmark/core/errors';
+import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import { parseFaaClass } from '@chockmark/core/logbook/formats/aircraftClasses';
+
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
 import { createFaaNight, createFunctionDetails, readMeters } from './detailCells';
 import { type ForeFlightCounts, readForeFlightCounts } from './foreFlightCounts';

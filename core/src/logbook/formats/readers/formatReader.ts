@@ -1,8 +1,9 @@
-import type { CsvTable, HeaderPredicate } from '../../../csv/csvTable';
-import type { Flight } from '../../flight';
-import type { LogbookDetails } from '../../logbookDetails';
-import type { StatedAircraftClass } from '../aircraftClasses';
-import type { LogbookFormat } from '../logbookFormat';
+import type { CsvTable, HeaderPredicate } from '@chockmark/core/csv/csvTable';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import type { StatedAircraftClass } from '@chockmark/core/logbook/formats/aircraftClasses';
+import type { LogbookFormat } from '@chockmark/core/logbook/formats/logbookFormat';
+import type { LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
+
 import type { RowReader } from './RowReader';
 
 export interface StatedAircraft {

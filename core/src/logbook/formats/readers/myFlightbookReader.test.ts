@@ -1,6 +1,5 @@
+import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
 import { readLogbookText } from '@chockmark/test/logbook/importCsv';
-
-import { getBlockMinutes } from '../../flightTimes';
 
 function readRow(cells) {
   const row = {

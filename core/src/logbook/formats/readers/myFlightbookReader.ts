@@ -1,6 +1,7 @@
-import { hasColumn } from '../../../csv/csvColumns';
-import { InputError } from '../../../errors';
-import { parseFaaClass } from '../aircraftClasses';
+import { hasColumn } from '@chockmark/core/csv/csvColumns';
+import { InputError } from '@chockmark/core/errors';
+import { parseFaaClass } from '@chockmark/core/logbook/formats/aircraftClasses';
+
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
 import { createFaaNight, createFunctionDetails, readMeters } from './detailCells';
 import {

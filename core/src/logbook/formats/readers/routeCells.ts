@@ -1,5 +1,6 @@
-import { isPlaceholderIdent, normalizeIdent } from '../../../airfields/airfield';
-import type { Flight } from '../../flight';
+import { isPlaceholderIdent, normalizeIdent } from '@chockmark/core/airfields/airfield';
+import type { Flight } from '@chockmark/core/logbook/flight';
+
 import { normalizeWidth, type RowReader } from './RowReader';
 
 export type Route = Pick<Flight, 'depIdent' | 'depName' | 'arrIdent' | 'arrName' | 'viaIdents'>;

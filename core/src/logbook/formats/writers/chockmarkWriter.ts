@@ -1,14 +1,15 @@
-import type { DurationFormat } from '../../../time/duration';
-import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
-import { PILOT_FUNCTION_LABELS } from '../../logbookDetails';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import type { LogColumn } from '@chockmark/core/logbook/formats/logColumns';
+import { PILOT_FUNCTION_LABELS } from '@chockmark/core/logbook/logbookDetails';
 import {
   getFunctionMinutes,
   getPilotFullStopCount,
   getPilotLandingCount,
   getPilotTakeOffCount,
-} from '../../logbookDetailsValues';
-import { AIRCRAFT_CLASS_LABELS } from '../../recency/recencyText';
-import type { LogColumn } from '../logColumns';
+} from '@chockmark/core/logbook/logbookDetailsValues';
+import { AIRCRAFT_CLASS_LABELS } from '@chockmark/core/logbook/recency/recencyText';
+import type { DurationFormat } from '@chockmark/core/time/duration';
+
 import {
   type Columns,
   formatDistanceNm,

@@ -1,9 +1,9 @@
-import type { CsvValue } from '../../../csv/writeCsv';
-import { formatClockTime } from '../../../time/clockTime';
-import { type DurationFormat, formatDuration } from '../../../time/duration';
-import type { Flight } from '../../flight';
-import type { NightValues } from '../../logbookDetails';
-import { getNightValues, getPilotFullStopCount } from '../../logbookDetailsValues';
+import type { CsvValue } from '@chockmark/core/csv/writeCsv';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import type { NightValues } from '@chockmark/core/logbook/logbookDetails';
+import { getNightValues, getPilotFullStopCount } from '@chockmark/core/logbook/logbookDetailsValues';
+import { formatClockTime } from '@chockmark/core/time/clockTime';
+import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
 /** Cell functions by column name, in column order. */
 export type Columns = Record<string, (flight: Flight, night: NightValues) => CsvValue>;

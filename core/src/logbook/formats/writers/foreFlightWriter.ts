@@ -1,8 +1,13 @@
-import type { CsvValue } from '../../../csv/writeCsv';
-import type { Flight } from '../../flight';
-import { getBlockMinutes } from '../../flightTimes';
-import { getFunctionMinutes, getPilotLandingCount, getPilotTakeOffCount } from '../../logbookDetailsValues';
-import { isMultiEngine, isTurbine } from '../aircraftClasses';
+import type { CsvValue } from '@chockmark/core/csv/writeCsv';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import { isMultiEngine, isTurbine } from '@chockmark/core/logbook/formats/aircraftClasses';
+import {
+  getFunctionMinutes,
+  getPilotLandingCount,
+  getPilotTakeOffCount,
+} from '@chockmark/core/logbook/logbookDetailsValues';
+
 import {
   type Columns,
   createRows,

@@ -1,8 +1,9 @@
-import { getDateAt } from '../../../time/calendarDate';
-import { formatClockTime } from '../../../time/clockTime';
-import { getBlockMinutes, getFlightMinutes } from '../../flightTimes';
-import { getFunctionMinutes, getPilotLandingCount } from '../../logbookDetailsValues';
-import { isMultiEngine, isTurbine } from '../aircraftClasses';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import { isMultiEngine, isTurbine } from '@chockmark/core/logbook/formats/aircraftClasses';
+import { getFunctionMinutes, getPilotLandingCount } from '@chockmark/core/logbook/logbookDetailsValues';
+import { getDateAt } from '@chockmark/core/time/calendarDate';
+import { formatClockTime } from '@chockmark/core/time/clockTime';
+
 import {
   type Columns,
   formatDecimalHours,

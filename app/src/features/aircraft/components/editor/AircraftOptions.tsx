@@ -3,10 +3,10 @@ import { getTemplateOrDefault, getTemplates } from '@chockmark/core/checklists/t
 import type { ReactElement } from 'react';
 import { type Control, Controller, type FieldPathByValue, useWatch } from 'react-hook-form';
 
-import { ChoiceRow } from '../../../../components/rows/ChoiceRow';
-import type { RowLabelProps } from '../../../../components/rows/ListRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { SwitchRow } from '../../../../components/rows/SwitchRow';
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import type { RowLabelProps } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { SwitchRow } from '@/components/rows/SwitchRow';
 
 const SWITCHES: (RowLabelProps & { name: FieldPathByValue<AircraftFields, boolean> })[] = [
   {

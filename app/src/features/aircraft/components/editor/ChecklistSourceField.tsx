@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { RadioGroup } from '../../../../components/rows/RadioGroup';
-import { Section } from '../../../../components/Section';
-import { useChecklistSources } from '../../../checklists/hooks/useChecklistSources';
-import type { ChecklistSource } from '../../../checklists/services/checklistSources';
+import { RadioGroup } from '@/components/rows/RadioGroup';
+import { Section } from '@/components/Section';
+import { useChecklistSources } from '@/features/checklists/hooks/useChecklistSources';
+import type { ChecklistSource } from '@/features/checklists/services/checklistSources';
 
 const TITLE = 'Start from template?';
 const NO_SOURCE_CHOICE = {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '../../../../components/AppButton';
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { Banner } from '../../../../components/Banner';
-import { ButtonRow } from '../../../../components/ButtonRow';
-import { Card } from '../../../../components/Card';
-import { useRuntime } from '../../../../runtime/RuntimeContext';
-import type { PhotoSource } from '../../../../services/photos/photoPicker';
-import { RADII } from '../../../../theme/layout';
-import type { PhotoDraft } from '../../hooks/usePhotoDraft';
-import { AircraftPicture } from '../AircraftPicture';
+import { AppButton } from '@/components/AppButton';
+import { AppIconButton } from '@/components/AppIconButton';
+import { Banner } from '@/components/Banner';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { AircraftPicture } from '@/features/aircraft/components/AircraftPicture';
+import type { PhotoDraft } from '@/features/aircraft/hooks/usePhotoDraft';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import type { PhotoSource } from '@/services/photos/photoPicker';
+import { RADII } from '@/theme/layout';
 
 const DENIED_MESSAGES: Record<PhotoSource, string> = {
   camera: 'Chockmark is not allowed to use the camera. You can save the aircraft without a photo.',

@@ -3,17 +3,17 @@ import type { Checklist } from '@chockmark/core/checklists/checklist';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '../../../../components/AppButton';
-import { Banner } from '../../../../components/Banner';
-import { FormTextField } from '../../../../components/forms/FormTextField';
-import { useUnsavedChangesGuard } from '../../../../components/forms/useUnsavedChangesGuard';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { Screen } from '../../../../components/screen/Screen';
-import { useAppNavigation } from '../../../../navigation/routes';
-import { GUTTER } from '../../../../theme/layout';
-import { useChecklistForm } from '../../hooks/useChecklistForm';
-import { PhaseRow } from '../PhaseRow';
-import { SortableScrollView } from '../SortableScrollView';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { PhaseRow } from '@/features/checklists/components/PhaseRow';
+import { SortableScrollView } from '@/features/checklists/components/SortableScrollView';
+import { useChecklistForm } from '@/features/checklists/hooks/useChecklistForm';
+import { useAppNavigation } from '@/navigation/routes';
+import { GUTTER } from '@/theme/layout';
 import { ItemList } from './ItemList';
 
 interface ChecklistEditorProps {

@@ -3,15 +3,15 @@ import { type TextInput, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { AppIcon } from '../../../../components/AppIcon';
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { MIN_TOUCH_SIZE, RADII } from '../../../../theme/layout';
-import { createThemedStyles } from '../../../../theme/theme';
-import type { ItemDraft } from '../../store/itemDraft';
-import { ITEM_KIND_APPEARANCES } from '../itemKindAppearances';
-import { DragHandle } from '../SortableList';
+import { AppIcon } from '@/components/AppIcon';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ITEM_KIND_APPEARANCES } from '@/features/checklists/components/itemKindAppearances';
+import { DragHandle } from '@/features/checklists/components/SortableList';
+import type { ItemDraft } from '@/features/checklists/store/itemDraft';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
 import { FocusRequest } from './FocusRequest';
 import { ItemInput } from './ItemInput';
 

@@ -1,10 +1,10 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import type { ColorName } from '../../../../theme/colors';
-import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
-import { createThemedStyles, useColors } from '../../../../theme/theme';
-import { TEXT_STYLES, type TextVariant } from '../../../../theme/typography';
+import type { ColorName } from '@/theme/colors';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
+import { createThemedStyles, useColors } from '@/theme/theme';
+import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
 /** A native multiline input grows with its text; a browser's needs `field-sizing`. The border shows the focus. */
 const BROWSER_STYLE = Platform.select<object>({

@@ -1,13 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { ItemDraft, ITEMS_PER_PAGE } from '../../store/itemDraft';
+import { AppIconButton } from '@/components/AppIconButton';
+import { ItemDraft, ITEMS_PER_PAGE } from '@/features/checklists/store/itemDraft';
 import { ItemList } from './ItemList';
 
 // Each row renders one icon button, so its calls count the renders of rows.
-jest.mock('../../../../components/AppIconButton', () => ({ AppIconButton: jest.fn(() => null) }));
-jest.mock('../../../../components/AppIcon', () => ({ AppIcon: () => null }));
-jest.mock('../../hooks/useItemDeletion', () => ({ useItemDeletion: jest.fn() }));
+jest.mock('@/components/AppIconButton', () => ({ AppIconButton: jest.fn(() => null) }));
+jest.mock('@/components/AppIcon', () => ({ AppIcon: () => null }));
+jest.mock('@/features/checklists/hooks/useItemDeletion', () => ({ useItemDeletion: jest.fn() }));
 
 it('mounts one page of 500 items, and re-renders one row per keystroke', () => {
   const items = Array.from({ length: 500 }, (_, index) => ({

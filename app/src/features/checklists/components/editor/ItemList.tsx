@@ -3,12 +3,12 @@ import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { AppButton } from '../../../../components/AppButton';
-import { Banner } from '../../../../components/Banner';
-import { Section } from '../../../../components/Section';
-import { useItemDeletion } from '../../hooks/useItemDeletion';
-import { type ItemDraft, ITEMS_PER_PAGE } from '../../store/itemDraft';
-import { SortableList } from '../SortableList';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { Section } from '@/components/Section';
+import { SortableList } from '@/features/checklists/components/SortableList';
+import { useItemDeletion } from '@/features/checklists/hooks/useItemDeletion';
+import { type ItemDraft, ITEMS_PER_PAGE } from '@/features/checklists/store/itemDraft';
 import { ItemEditorRow } from './ItemEditorRow';
 import { ItemMenu } from './ItemMenu';
 import { ItemPager } from './ItemPager';

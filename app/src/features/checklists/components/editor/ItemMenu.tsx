@@ -1,10 +1,10 @@
 import { CHECKLIST_LIMITS, ITEM_KINDS } from '@chockmark/core/checklists/checklist';
 import type { ReactElement } from 'react';
 
-import { ActionSheet } from '../../../../components/modals/ActionSheet';
-import type { ItemDraft } from '../../store/itemDraft';
-import { ITEM_KIND_APPEARANCES } from '../itemKindAppearances';
-import { createMoveActions } from '../moveActions';
+import { ActionSheet } from '@/components/modals/ActionSheet';
+import { ITEM_KIND_APPEARANCES } from '@/features/checklists/components/itemKindAppearances';
+import { createMoveActions } from '@/features/checklists/components/moveActions';
+import type { ItemDraft } from '@/features/checklists/store/itemDraft';
 
 interface ItemMenuProps {
   draft: ItemDraft;

@@ -2,10 +2,10 @@ import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { AppText } from '../../../../components/AppText';
-import { type ItemDraft, ITEMS_PER_PAGE } from '../../store/itemDraft';
-import { ScrollViewRefContext } from '../SortableScrollView';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { ScrollViewRefContext } from '@/features/checklists/components/SortableScrollView';
+import { type ItemDraft, ITEMS_PER_PAGE } from '@/features/checklists/store/itemDraft';
 
 /** Renders nothing for a checklist that fits on one page. */
 export function ItemPager({ draft }: { draft: ItemDraft }): ReactElement | null {

@@ -3,14 +3,18 @@ import { formatCount } from '@chockmark/core/text/formatCount';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '../../../../components/AppIcon';
-import { AppText } from '../../../../components/AppText';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { SwitchRow } from '../../../../components/rows/SwitchRow';
-import { Touchable } from '../../../../components/Touchable';
-import { GUTTER } from '../../../../theme/layout';
-import type { ChecklistChoices, ImportPlan, PlannedChecklist } from '../../hooks/useImportPlan';
-import { PhaseRow } from '../PhaseRow';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { SwitchRow } from '@/components/rows/SwitchRow';
+import { Touchable } from '@/components/Touchable';
+import { PhaseRow } from '@/features/checklists/components/PhaseRow';
+import type {
+  ChecklistChoices,
+  ImportPlan,
+  PlannedChecklist,
+} from '@/features/checklists/hooks/useImportPlan';
+import { GUTTER } from '@/theme/layout';
 import { ImportedItems } from './ImportedItems';
 
 interface ImportedChecklistCardProps extends Pick<ImportPlan, 'replacedIds' | 'setReplaced'> {

@@ -2,11 +2,11 @@ import type { ItemContent } from '@chockmark/core/checklists/checklist';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../../components/AppButton';
-import { AppIcon } from '../../../../components/AppIcon';
-import { AppText } from '../../../../components/AppText';
-import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
-import { ITEM_KIND_APPEARANCES } from '../itemKindAppearances';
+import { AppButton } from '@/components/AppButton';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { ITEM_KIND_APPEARANCES } from '@/features/checklists/components/itemKindAppearances';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
 const COLLAPSED_ITEM_COUNT = 4;
 

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { Banner } from '../../../../components/Banner';
-import { ModalPanel } from '../../../../components/modals/ModalPanel';
-import { ListRow } from '../../../../components/rows/ListRow';
-import { GUTTER } from '../../../../theme/layout';
+import { Banner } from '@/components/Banner';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { ListRow } from '@/components/rows/ListRow';
+import { GUTTER } from '@/theme/layout';
 
 /** A skipped line can be as long as the whole file. */
 const MAX_EXCERPT_LENGTH = 200;

@@ -2,14 +2,14 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../../components/Banner';
-import { ListRow } from '../../../../components/rows/ListRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { Screen } from '../../../../components/screen/Screen';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../../runtime/RuntimeContext';
-import { useChecklistSources } from '../../hooks/useChecklistSources';
-import { type ChecklistSource, readSourceChecklists } from '../../services/checklistSources';
+import { Banner } from '@/components/Banner';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { useChecklistSources } from '@/features/checklists/hooks/useChecklistSources';
+import { type ChecklistSource, readSourceChecklists } from '@/features/checklists/services/checklistSources';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 interface TemplateSourceStepProps {
   aircraft: Aircraft;

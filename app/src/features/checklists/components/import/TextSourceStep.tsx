@@ -8,18 +8,18 @@ import { formatMegabytes } from '@chockmark/core/text/fileSize';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '../../../../components/AppButton';
-import { AppText } from '../../../../components/AppText';
-import { Banner } from '../../../../components/Banner';
-import { Card } from '../../../../components/Card';
-import { TextField } from '../../../../components/forms/TextField';
-import { ListRow } from '../../../../components/rows/ListRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { Screen } from '../../../../components/screen/Screen';
-import { Section } from '../../../../components/Section';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../../runtime/RuntimeContext';
-import { readPickedChecklists } from '../../services/checklistFiles';
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/forms/TextField';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/Section';
+import { readPickedChecklists } from '@/features/checklists/services/checklistFiles';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 const EXAMPLE_TEXT = 'BEFORE LANDING\nFuel selector ..... BOTH\nMixture - RICH\nLanding light: ON';
 

@@ -2,13 +2,13 @@ import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { ActionSheet, type SheetAction } from '../../../../components/modals/ActionSheet';
-import { Section } from '../../../../components/Section';
-import { useLibraryActions } from '../../hooks/useLibraryActions';
-import { createMoveActions } from '../moveActions';
-import { SortableList } from '../SortableList';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ActionSheet, type SheetAction } from '@/components/modals/ActionSheet';
+import { Section } from '@/components/Section';
+import { createMoveActions } from '@/features/checklists/components/moveActions';
+import { SortableList } from '@/features/checklists/components/SortableList';
+import { useLibraryActions } from '@/features/checklists/hooks/useLibraryActions';
 import { ChecklistRow } from './ChecklistRow';
 
 interface ChecklistGroupProps {

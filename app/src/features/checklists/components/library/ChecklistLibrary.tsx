@@ -3,8 +3,8 @@ import { isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
 import type { Library } from '@chockmark/core/checklists/editing/library';
 import { type ReactElement, useState } from 'react';
 
-import { ManualNotice } from '../../../aircraft/components/ManualNotice';
-import { ShareChecklistsDialog } from '../../../sharing/components/ShareChecklistsDialog';
+import { ManualNotice } from '@/features/aircraft/components/ManualNotice';
+import { ShareChecklistsDialog } from '@/features/sharing/components/ShareChecklistsDialog';
 import { ChecklistGroup } from './ChecklistGroup';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryToolbar } from './LibraryToolbar';

@@ -4,15 +4,15 @@ import { formatCount } from '@chockmark/core/text/formatCount';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { Touchable } from '../../../../components/Touchable';
-import { useAppNavigation } from '../../../../navigation/routes';
-import { getChecklistsDocument } from '../../../../storage/aircraftRepository';
-import { selectRecords } from '../../../../storage/database';
-import { useAircraft, useDatabaseState } from '../../../../storage/hooks';
-import { DragHandle } from '../SortableList';
+import { AppIconButton } from '@/components/AppIconButton';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Touchable } from '@/components/Touchable';
+import { DragHandle } from '@/features/checklists/components/SortableList';
+import { useAppNavigation } from '@/navigation/routes';
+import { getChecklistsDocument } from '@/storage/aircraftRepository';
+import { selectRecords } from '@/storage/database';
+import { useAircraft, useDatabaseState } from '@/storage/hooks';
 
 /** Above this scale, a ten-letter word does not fit between the two controls at 320 px. */
 const MAX_FONT_SCALE = 1.8;

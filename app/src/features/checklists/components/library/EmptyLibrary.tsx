@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../../../components/EmptyState';
-import { ListRow } from '../../../../components/rows/ListRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { useImportActions } from '../../hooks/useImportActions';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { useImportActions } from '@/features/checklists/hooks/useImportActions';
 
 export function EmptyLibrary({ aircraftId }: { aircraftId: string }): ReactElement {
   const importActions = useImportActions(aircraftId);

@@ -2,14 +2,14 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Library } from '@chockmark/core/checklists/editing/library';
 import { type ReactElement, useState } from 'react';
 
-import { AppButton } from '../../../../components/AppButton';
-import { Banner } from '../../../../components/Banner';
-import { ButtonRow } from '../../../../components/ButtonRow';
-import { ActionSheet, type SheetAction } from '../../../../components/modals/ActionSheet';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useRuntime } from '../../../../runtime/RuntimeContext';
-import { useImportActions } from '../../hooks/useImportActions';
-import { exportChecklistCsv, printKneeboardCard } from '../../services/checklistFiles';
+import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
+import { ButtonRow } from '@/components/ButtonRow';
+import { ActionSheet, type SheetAction } from '@/components/modals/ActionSheet';
+import { useImportActions } from '@/features/checklists/hooks/useImportActions';
+import { exportChecklistCsv, printKneeboardCard } from '@/features/checklists/services/checklistFiles';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRuntime } from '@/runtime/RuntimeContext';
 
 interface LibraryToolbarProps {
   aircraft: Aircraft;

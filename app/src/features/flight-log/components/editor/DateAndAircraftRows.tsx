@@ -5,13 +5,13 @@ import { parseTypedDate } from '@chockmark/core/logbook/editing/typedDate';
 import { AIRCRAFT_CLASS_LABELS } from '@chockmark/core/logbook/recency/recencyText';
 import type { ReactElement } from 'react';
 
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { CalendarButton } from '../../../../components/dates/DateField';
-import { useToday } from '../../../../components/dates/useToday';
-import { ChoiceSheet } from '../../../../components/modals/ChoiceSheet';
-import { ChoiceRow } from '../../../../components/rows/ChoiceRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import type { EntryEditor } from '../../hooks/useEntryEditor';
+import { AppIconButton } from '@/components/AppIconButton';
+import { CalendarButton } from '@/components/dates/DateField';
+import { useToday } from '@/components/dates/useToday';
+import { ChoiceSheet } from '@/components/modals/ChoiceSheet';
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import type { EntryEditor } from '@/features/flight-log/hooks/useEntryEditor';
 import { InputRow } from './InputRow';
 
 const CLASS_CHOICES = AIRCRAFT_CLASSES.map((value) => ({ value, title: AIRCRAFT_CLASS_LABELS[value] }));

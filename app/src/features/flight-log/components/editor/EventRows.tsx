@@ -6,15 +6,15 @@ import { formatClockTime } from '@chockmark/core/time/clockTime';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton, type AppButtonProps } from '../../../../components/AppButton';
-import { AppText } from '../../../../components/AppText';
-import { Badge } from '../../../../components/Badge';
-import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { GUTTER, MIN_TOUCH_SIZE } from '../../../../theme/layout';
-import type { EntryEditor } from '../../hooks/useEntryEditor';
-import { EVENT_LABELS } from '../../services/entryText';
-import { EventSymbol } from '../track/EventMarker';
+import { AppButton, type AppButtonProps } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { EventSymbol } from '@/features/flight-log/components/track/EventMarker';
+import type { EntryEditor } from '@/features/flight-log/hooks/useEntryEditor';
+import { EVENT_LABELS } from '@/features/flight-log/services/entryText';
+import { GUTTER, MIN_TOUCH_SIZE } from '@/theme/layout';
 
 interface EventRowsProps {
   editor: EntryEditor;

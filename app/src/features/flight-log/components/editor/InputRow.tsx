@@ -2,15 +2,15 @@ import type { EntryField } from '@chockmark/core/logbook/editing/entryForm';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 
-import type { IconName } from '../../../../components/AppIcon';
-import { AppText } from '../../../../components/AppText';
-import { IconTile } from '../../../../components/IconTile';
-import { MISSING_VALUE } from '../../../../constants/text';
-import { useIsLargeText } from '../../../../hooks/useWindowLayout';
-import { GUTTER, MIN_TOUCH_SIZE, RADII } from '../../../../theme/layout';
-import { createThemedStyles, useColors } from '../../../../theme/theme';
-import { TEXT_STYLES } from '../../../../theme/typography';
-import type { EntryEditor } from '../../hooks/useEntryEditor';
+import type { IconName } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import { MISSING_VALUE } from '@/constants/text';
+import type { EntryEditor } from '@/features/flight-log/hooks/useEntryEditor';
+import { useIsLargeText } from '@/hooks/useWindowLayout';
+import { GUTTER, MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { createThemedStyles, useColors } from '@/theme/theme';
+import { TEXT_STYLES } from '@/theme/typography';
 
 /** The keypad of each kind of value, and the width below which the input moves under its label. */
 const INPUT_KINDS = {

@@ -3,13 +3,13 @@ import { PILOT_FUNCTION_LABELS, PILOT_FUNCTIONS } from '@chockmark/core/logbook/
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import { type ReactElement, useState } from 'react';
 
-import { AppIcon } from '../../../../components/AppIcon';
-import { ChoiceRow } from '../../../../components/rows/ChoiceRow';
-import { ListRow } from '../../../../components/rows/ListRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { Section } from '../../../../components/Section';
-import { useSetting } from '../../../../storage/hooks';
-import type { EntryEditor } from '../../hooks/useEntryEditor';
+import { AppIcon } from '@/components/AppIcon';
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Section } from '@/components/Section';
+import { Footnote } from '@/features/flight-log/components/Footnote';
+import type { EntryEditor } from '@/features/flight-log/hooks/useEntryEditor';
 import {
   type DetailRow,
   getCountRows,
@@ -18,8 +18,8 @@ import {
   describeDetails,
   describeNight,
   METER_ROWS,
-} from '../../services/detailRows';
-import { Footnote } from '../Footnote';
+} from '@/features/flight-log/services/detailRows';
+import { useSetting } from '@/storage/hooks';
 import { InputRow } from './InputRow';
 
 const FUNCTION_CHOICES = [

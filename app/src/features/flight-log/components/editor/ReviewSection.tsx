@@ -4,14 +4,14 @@ import type { ReviewReason } from '@chockmark/core/logbook/flight';
 import { formatClockTime } from '@chockmark/core/time/clockTime';
 import type { ReactElement } from 'react';
 
-import { AppButton } from '../../../../components/AppButton';
-import { AppText } from '../../../../components/AppText';
-import { ListRow } from '../../../../components/rows/ListRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { Section } from '../../../../components/Section';
-import type { EntryEditor } from '../../hooks/useEntryEditor';
-import { getReviewLabel } from '../../services/entryText';
-import { SECTION_ACTION_STYLE } from '../sectionActionStyle';
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Section } from '@/components/Section';
+import { SECTION_ACTION_STYLE } from '@/features/flight-log/components/sectionActionStyle';
+import type { EntryEditor } from '@/features/flight-log/hooks/useEntryEditor';
+import { getReviewLabel } from '@/features/flight-log/services/entryText';
 
 interface ReviewStep {
   description: string;

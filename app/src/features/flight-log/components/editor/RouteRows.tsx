@@ -1,13 +1,13 @@
 import { getLocation, type RouteEnd, setLocation } from '@chockmark/core/logbook/editing/locations';
 import { type ReactElement, useMemo } from 'react';
 
-import type { IconName } from '../../../../components/AppIcon';
-import { ListRow } from '../../../../components/rows/ListRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { useAirfieldIndex } from '../../../../hooks/useAirfieldIndex';
-import { AirfieldPickerSheet } from '../../../airfields/components/AirfieldPickerSheet';
-import { getAirfieldLabel } from '../../../airfields/services/airfieldLabel';
-import type { EntryEditor } from '../../hooks/useEntryEditor';
+import type { IconName } from '@/components/AppIcon';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { AirfieldPickerSheet } from '@/features/airfields/components/AirfieldPickerSheet';
+import { getAirfieldLabel } from '@/features/airfields/services/airfieldLabel';
+import type { EntryEditor } from '@/features/flight-log/hooks/useEntryEditor';
+import { useAirfieldIndex } from '@/hooks/useAirfieldIndex';
 
 const END_LABELS: Record<RouteEnd, { title: string; icon: IconName }> = {
   departure: { title: 'From', icon: 'map-marker-outline' },

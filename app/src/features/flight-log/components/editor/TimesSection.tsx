@@ -10,11 +10,11 @@ import { formatUtcOffset } from '@chockmark/core/time/clockTime';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../../../components/AppIcon';
-import { Badge } from '../../../../components/Badge';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { Section } from '../../../../components/Section';
-import type { EntryEditor } from '../../hooks/useEntryEditor';
+import type { IconName } from '@/components/AppIcon';
+import { Badge } from '@/components/Badge';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Section } from '@/components/Section';
+import type { EntryEditor } from '@/features/flight-log/hooks/useEntryEditor';
 import { InputRow } from './InputRow';
 
 const TIME_ICONS: Record<ClockTimeField, IconName> = {

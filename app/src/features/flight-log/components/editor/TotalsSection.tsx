@@ -3,11 +3,11 @@ import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/fligh
 import { formatCount } from '@chockmark/core/text/formatCount';
 import type { ReactElement } from 'react';
 
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { Section } from '../../../../components/Section';
-import type { EntryEditor } from '../../hooks/useEntryEditor';
-import { formatKnownDuration } from '../../services/entryText';
+import { AppIconButton } from '@/components/AppIconButton';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { Section } from '@/components/Section';
+import type { EntryEditor } from '@/features/flight-log/hooks/useEntryEditor';
+import { formatKnownDuration } from '@/features/flight-log/services/entryText';
 import { InputRow, type InputRowProps } from './InputRow';
 
 /** An empty duration shows the calculated one in grey; a typed one overrides it until it is cleared. */

@@ -4,23 +4,23 @@ import { formatDate } from '@chockmark/core/time/calendarDate';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '../../../../components/AppIcon';
-import { AppText } from '../../../../components/AppText';
-import { Badge } from '../../../../components/Badge';
-import { Touchable } from '../../../../components/Touchable';
-import { useScaledWidth } from '../../../../hooks/useWindowLayout';
-import { useAppNavigation } from '../../../../navigation/routes';
-import { useSetting } from '../../../../storage/hooks';
-import { GUTTER, RADII } from '../../../../theme/layout';
-import { createThemedStyles } from '../../../../theme/theme';
-import { MAX_BAR_FONT_SCALE } from '../../../../theme/typography';
-import type { Selection } from '../../hooks/useSelection';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Touchable } from '@/components/Touchable';
+import type { Selection } from '@/features/flight-log/hooks/useSelection';
 import {
   describeEntry,
   formatKnownDuration,
   formatRouteEnds,
   getReviewLabel,
-} from '../../services/entryText';
+} from '@/features/flight-log/services/entryText';
+import { useScaledWidth } from '@/hooks/useWindowLayout';
+import { useAppNavigation } from '@/navigation/routes';
+import { useSetting } from '@/storage/hooks';
+import { GUTTER, RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 /** The gutters, day tile and durations beside the route. */
 const RESERVED_WIDTH = 190;

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
-import type { ContentInsets } from '../../../../components/screen/Screen';
-import type { Selection } from '../../hooks/useSelection';
-import type { LogMonth } from '../../services/logPages';
+import type { ContentInsets } from '@/components/screen/Screen';
+import type { Selection } from '@/features/flight-log/hooks/useSelection';
+import type { LogMonth } from '@/features/flight-log/services/logPages';
 import { EntryRow, type EntryRowContent } from './EntryRow';
 import { MonthHeader } from './MonthHeader';
 

@@ -5,20 +5,20 @@ import { formatDuration } from '@chockmark/core/time/duration';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { getLast90Days } from '../../../../components/dates/dateRanges';
-import { useToday } from '../../../../components/dates/useToday';
-import { TotalsCards } from '../../../../components/TotalsCards';
-import { MISSING_VALUE } from '../../../../constants/text';
-import { useFlightQuery } from '../../../../hooks/useFlightQuery';
-import { useIsCompactWidth, useIsLargeText } from '../../../../hooks/useWindowLayout';
-import type { DatabaseReader } from '../../../../storage/database';
-import { useSetting } from '../../../../storage/hooks';
-import { RecencyStatus } from '../../../logbook/components/RecencyStatus';
-import { formatEntryCount } from '../../services/entryText';
-import { readSelectedFlights } from '../../services/readSelectedFlights';
-import { Footnote } from '../Footnote';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { getLast90Days } from '@/components/dates/dateRanges';
+import { useToday } from '@/components/dates/useToday';
+import { TotalsCards } from '@/components/TotalsCards';
+import { MISSING_VALUE } from '@/constants/text';
+import { Footnote } from '@/features/flight-log/components/Footnote';
+import { formatEntryCount } from '@/features/flight-log/services/entryText';
+import { readSelectedFlights } from '@/features/flight-log/services/readSelectedFlights';
+import { RecencyStatus } from '@/features/logbook/components/RecencyStatus';
+import { useFlightQuery } from '@/hooks/useFlightQuery';
+import { useIsCompactWidth, useIsLargeText } from '@/hooks/useWindowLayout';
+import type { DatabaseReader } from '@/storage/database';
+import { useSetting } from '@/storage/hooks';
 import { MonthlyBars } from './MonthlyBars';
 
 function describeMissingTimes({ missingFlightTimeCount, missingBlockTimeCount }: Totals): string {

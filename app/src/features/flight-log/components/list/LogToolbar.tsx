@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { DateRangeField } from '../../../../components/dates/DateRangeField';
-import { ActionSheet } from '../../../../components/modals/ActionSheet';
-import { ModalPanel } from '../../../../components/modals/ModalPanel';
-import { useAppNavigation } from '../../../../navigation/routes';
-import type { DateRange } from '../../../../storage/flightRepository';
-import { ExportSheet } from '../../../logbook/components/ExportSheet';
+import { AppIconButton } from '@/components/AppIconButton';
+import { DateRangeField } from '@/components/dates/DateRangeField';
+import { ActionSheet } from '@/components/modals/ActionSheet';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { ExportSheet } from '@/features/logbook/components/ExportSheet';
+import { useAppNavigation } from '@/navigation/routes';
+import type { DateRange } from '@/storage/flightRepository';
 import { SearchField } from './SearchField';
 
 interface LogToolbarProps {

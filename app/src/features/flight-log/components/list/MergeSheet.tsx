@@ -5,20 +5,20 @@ import { getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../../../components/AppText';
-import { Banner } from '../../../../components/Banner';
-import { ModalPanel } from '../../../../components/modals/ModalPanel';
-import { RowGroup } from '../../../../components/rows/RowGroup';
-import { SwitchRow } from '../../../../components/rows/SwitchRow';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useFlightQuery } from '../../../../hooks/useFlightQuery';
-import { useRuntime } from '../../../../runtime/RuntimeContext';
-import type { DatabaseReader } from '../../../../storage/database';
-import type { FlightReference } from '../../../../storage/flightRepository';
-import { mergeEntries, readConsecutiveEntries } from '../../services/entryOperations';
-import { describeEntry, formatRouteEnds } from '../../services/entryText';
-import { offerUndo } from '../../services/offerUndo';
-import { EntryStats } from '../EntryStats';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { SwitchRow } from '@/components/rows/SwitchRow';
+import { EntryStats } from '@/features/flight-log/components/EntryStats';
+import { mergeEntries, readConsecutiveEntries } from '@/features/flight-log/services/entryOperations';
+import { describeEntry, formatRouteEnds } from '@/features/flight-log/services/entryText';
+import { offerUndo } from '@/features/flight-log/services/offerUndo';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useFlightQuery } from '@/hooks/useFlightQuery';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import type { DatabaseReader } from '@/storage/database';
+import type { FlightReference } from '@/storage/flightRepository';
 
 interface MergeSheetProps {
   /** Must be memoised. */

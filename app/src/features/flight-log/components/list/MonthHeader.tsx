@@ -2,12 +2,12 @@ import { formatMonth } from '@chockmark/core/time/calendarDate';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton, type AppButtonProps } from '../../../../components/AppButton';
-import { Section } from '../../../../components/Section';
-import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
-import type { Selection } from '../../hooks/useSelection';
-import type { LogMonth } from '../../services/logPages';
-import { SECTION_ACTION_STYLE } from '../sectionActionStyle';
+import { AppButton, type AppButtonProps } from '@/components/AppButton';
+import { Section } from '@/components/Section';
+import { SECTION_ACTION_STYLE } from '@/features/flight-log/components/sectionActionStyle';
+import type { Selection } from '@/features/flight-log/hooks/useSelection';
+import type { LogMonth } from '@/features/flight-log/services/logPages';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
 interface MonthHeaderProps extends LogMonth {
   /** The first header offers to start a selection. */

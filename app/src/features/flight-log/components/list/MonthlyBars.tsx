@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 
-import { getFlightsDocument } from '../../../../storage/flightRepository';
-import { useDatabaseState, useSetting } from '../../../../storage/hooks';
-import { useColors } from '../../../../theme/theme';
-import { FONT_FAMILIES } from '../../../../theme/typography';
+import { getFlightsDocument } from '@/storage/flightRepository';
+import { useDatabaseState, useSetting } from '@/storage/hooks';
+import { useColors } from '@/theme/theme';
+import { FONT_FAMILIES } from '@/theme/typography';
 
 const MONTH_COUNT = 8;
 const HIGHLIGHTED_MONTH_COUNT = 3;

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { AppIcon } from '../../../../components/AppIcon';
-import { AppIconButton } from '../../../../components/AppIconButton';
-import { useIsCompactWidth } from '../../../../hooks/useWindowLayout';
-import { MIN_TOUCH_SIZE, RADII } from '../../../../theme/layout';
-import { createThemedStyles, useColors } from '../../../../theme/theme';
-import { TEXT_STYLES } from '../../../../theme/typography';
+import { AppIcon } from '@/components/AppIcon';
+import { AppIconButton } from '@/components/AppIconButton';
+import { useIsCompactWidth } from '@/hooks/useWindowLayout';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { createThemedStyles, useColors } from '@/theme/theme';
+import { TEXT_STYLES } from '@/theme/typography';
 
 const MAX_QUERY_LENGTH = 80;
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { ColorName } from '../../../../theme/colors';
-import { useColors } from '../../../../theme/theme';
+import type { ColorName } from '@/theme/colors';
+import { useColors } from '@/theme/theme';
 
 const SYMBOL_SIZE = 20;
 

@@ -3,12 +3,16 @@ import type { FlightWithTrack } from '@chockmark/core/logbook/editing/splitFligh
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { useSetting } from '../../../../storage/hooks';
-import { formatDistance, formatWholeNumber } from '../../../nav-panel/services/formatNavigation';
-import { describeEvents } from '../../services/entryText';
-import { getMaxAltitudeM, projectAltitudeProfile, projectGroundTrack } from '../../services/trackGeometry';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { describeEvents } from '@/features/flight-log/services/entryText';
+import {
+  getMaxAltitudeM,
+  projectAltitudeProfile,
+  projectGroundTrack,
+} from '@/features/flight-log/services/trackGeometry';
+import { formatDistance, formatWholeNumber } from '@/features/nav-panel/services/formatNavigation';
+import { useSetting } from '@/storage/hooks';
 import { TrackChart } from './TrackChart';
 
 const PROFILE_HEIGHT = 88;

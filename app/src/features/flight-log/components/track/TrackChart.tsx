@@ -4,8 +4,12 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useColors } from '../../../../theme/theme';
-import { createChartPaths, locateEvents, type ProjectTrack } from '../../services/trackGeometry';
+import {
+  createChartPaths,
+  locateEvents,
+  type ProjectTrack,
+} from '@/features/flight-log/services/trackGeometry';
+import { useColors } from '@/theme/theme';
 import { EventMarker } from './EventMarker';
 
 interface TrackChartProps {
