@@ -2,7 +2,30 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
+const SERVER_MODULES = ['@chockmark/server/*', 'node:*'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+
+/** The directories of app/src. Each imports only those before it. */
+const APP_LAYERS = [
+  'constants',
+  'utils',
+  'services',
+  'theme',
+  'storage',
+  'runtime',
+  'routes',
+  'components',
+  'features/nav',
+  'features/emergency',
+  'features/cockpit',
+  'features/checklists',
+  'features/mail',
+  'features/logbook',
+  'features/aircraft',
+  'features/backup',
+  'features/settings',
+  'navigation',
+];
 
 /** Forbids production files matching `files` to import dev/, test/ and `forbiddenModules`. */
 function restrictImports(files, forbiddenModules) {
@@ -11,7 +34,14 @@ function restrictImports(files, forbiddenModules) {
       regex: '^(@chockmark|(\\.\\./)*\\.\\.)/(dev|test|scripts|bench)(/|$)',
       message: 'Production code must not import development or test code.',
     },
-    { group: forbiddenModules, message: 'This import violates the workspace dependency direction.' },
+    {
+      regex: '(^|/)\\.\\./|^@chockmark/app/src/',
+      message: 'Import from the root: @/ in the app, @chockmark/<workspace>/ elsewhere.',
+    },
+    {
+      group: forbiddenModules,
+      message: 'This import violates the dependency direction in docs/architecture.md.',
+    },
   ];
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -57,22 +87,44 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'off',
     },
   },
-  restrictImports(['app/index.ts', 'app/src/**'], ['@chockmark/server/*', '**/server/src/**', 'node:*']),
-  restrictImports(['server/src/**'], ['@chockmark/app/*', '**/app/src/**']),
+  restrictImports(['app/index.ts', 'app/src/**'], SERVER_MODULES),
+  APP_LAYERS.map((layer, index) =>
+    restrictImports(
+      [`app/src/${layer}/**`],
+      [
+        ...SERVER_MODULES,
+        '@/createApp',
+        ...APP_LAYERS.slice(index + 1).map((laterLayer) => `@/${laterLayer}/*`),
+      ],
+    ),
+  ),
+  {
+    files: ['app/src/*/**'],
+    ignores: APP_LAYERS.map((layer) => `app/src/${layer}/**`),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Program', message: 'Add this directory to APP_LAYERS.' },
+      ],
+    },
+  },
+  {
+    files: ['app/src/**/*.tsx', 'app/src/features/*/hooks/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'runTransaction',
+          message: 'A view calls a service or repository, which runs the transaction.',
+        },
+      ],
+    },
+  },
+  restrictImports(['server/src/**'], ['@/*', '@chockmark/app/*']),
   restrictImports(
     ['core/src/**'],
-    [
-      '@/*',
-      '@chockmark/app/*',
-      '@chockmark/server/*',
-      '**/app/src/**',
-      '**/server/src/**',
-      'node:*',
-      'react',
-      'react-*',
-      'expo',
-      'expo-*',
-    ],
+    ['@/*', '@chockmark/app/*', '@chockmark/server/*', 'node:*', 'react', 'react-*', 'expo', 'expo-*'],
   ),
   {
     files: ['core/src/**'],

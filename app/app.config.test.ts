@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import config from './app.config';
-import { listMovingMapApps } from './src/features/nav-panel/services/movingMapApps';
+import { listMovingMapApps } from './src/features/nav/services/movingMapApps';
 
 it('declares a package query for exactly the moving-map apps that Android offers', () => {
   jest.replaceProperty(Platform, 'OS', 'android');

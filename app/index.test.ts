@@ -6,8 +6,8 @@ import { createCircuitScenario } from '@chockmark/test/scenarios/scenarios';
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
 import { createRuntime } from './src/runtime/runtime';
-import { Database } from './src/storage/database';
 import { readFlights } from './src/storage/flightRepository';
+import { createDatabase } from './src/storage/openDatabase';
 import { readTrack } from './src/storage/trackRepository';
 
 const BATCH_SIZE = 5;
@@ -15,7 +15,7 @@ const mockDefineTask = jest.fn();
 const mockScheduleNotification = jest.fn();
 let mockKeyValueStore;
 
-jest.mock('./src/AppRoot', () => ({}));
+jest.mock('./src/navigation/AppRoot', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => mockKeyValueStore);
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -75,7 +75,7 @@ it.each(['ios', 'android'])(
     mockKeyValueStore = await createSeededStore({ aircraft: [aircraft] });
     mockScheduleNotification.mockClear();
     const services = createFakeServices({ keyValueStore: mockKeyValueStore });
-    await createRuntime(services).recorder.startFlight(aircraft.id);
+    await createRuntime(services).recorder.startRecording(aircraft.id);
     const startTimeMs = services.clock.getNowMs();
     const { fixes } = createCircuitScenario({ startTimeMs, touchAndGoCount: 1 });
 
@@ -89,13 +89,13 @@ it.each(['ios', 'android'])(
       await executeTask({ data: { locations }, error: null });
     }
 
-    const database = new Database(mockKeyValueStore, services.clock);
+    const database = createDatabase(mockKeyValueStore, services.clock);
     await database.loadManifest();
     const flights = await readFlights(database);
     expect(flights).toMatchObject([
       { depIdent: 'EDMA', arrIdent: 'EDMA', landingCount: 2, goAroundCount: 0, reviewReasons: [] },
     ]);
-    const { expoFileStore } = jest.requireActual('./src/services/files/expoFileStore');
+    const { expoFileStore } = jest.requireActual('./src/services/fileStore');
     const track = await readTrack({ fileStore: expoFileStore }, flights[0].trackPath);
     expect(track![0].altitudeM).toBe(Math.round(EDMA.elevationFt * METERS_PER_FOOT));
     expect(JSON.stringify(mockScheduleNotification.mock.calls)).toMatch(/after take-off.*before landing/i);

@@ -4,7 +4,7 @@ import { defineTask } from 'expo-task-manager';
 
 import { createApp } from './src/createApp';
 import { createDeviceServices } from './src/services/deviceServices';
-import { LOCATION_TASK_NAME, type LocationTaskData } from './src/services/location/expoLocationSource';
+import { LOCATION_TASK_NAME, type LocationTaskData } from './src/services/expoLocationSource';
 
 void SplashScreen.preventAutoHideAsync();
 

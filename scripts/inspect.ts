@@ -9,7 +9,7 @@ import { DATE_ORDER_USAGE, inspectLogbook } from './inspectLogbook';
 const USAGE = `Usage: npm run inspect -- checklists FILE
        npm run inspect -- logbook FILE [${DATE_ORDER_USAGE}]`;
 
-function inspectFile(): object {
+async function inspectFile(): Promise<object> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
     options: { 'date-order': { type: 'string' } },
@@ -23,9 +23,10 @@ function inspectFile(): object {
     : inspectLogbook(bytes, values['date-order']);
 }
 
-try {
-  console.log(JSON.stringify(inspectFile(), null, 2));
-} catch (error) {
-  console.error(getErrorMessage(error));
-  process.exitCode = 1;
-}
+inspectFile().then(
+  (report) => console.log(JSON.stringify(report, null, 2)),
+  (error: unknown) => {
+    console.error(getErrorMessage(error));
+    process.exitCode = 1;
+  },
+);

@@ -1,7 +1,6 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
-import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/AmbiguousDateOrderError';
-import { completeJob } from '@chockmark/core/logbook/formats/batchJob';
+import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/ambiguousDateOrderError';
 import { type LogbookFile, readLogbook, type SkippedRow } from '@chockmark/core/logbook/formats/readLogbook';
 import { DATE_ORDERS } from '@chockmark/core/time/parseDate';
 
@@ -15,12 +14,12 @@ interface InspectedFlight extends Pick<
   flightMinutes: number | null;
 }
 
-function readLogbookFile(bytes: Uint8Array, dateOrderOption: string | undefined): LogbookFile {
+async function readLogbookFile(bytes: Uint8Array, dateOrderOption: string | undefined): Promise<LogbookFile> {
   const dateOrder = DATE_ORDERS.find((order) => order === dateOrderOption);
   if (dateOrder !== dateOrderOption)
     throw new RangeError(`Expected ${DATE_ORDER_USAGE}, got "${dateOrderOption}"`);
   try {
-    return completeJob(readLogbook(bytes, dateOrder));
+    return await readLogbook(bytes, dateOrder);
   } catch (error) {
     if (!(error instanceof AmbiguousDateOrderError)) throw error;
     throw new Error(`${error.message} Pass ${DATE_ORDER_USAGE}.`, { cause: error });
@@ -28,11 +27,11 @@ function readLogbookFile(bytes: Uint8Array, dateOrderOption: string | undefined)
 }
 
 /** Returns what the app's importer reads. */
-export function inspectLogbook(
+export async function inspectLogbook(
   bytes: Uint8Array,
   dateOrderOption?: string,
-): { flights: InspectedFlight[]; skippedRows: SkippedRow[] } {
-  const { rows, skippedRows } = readLogbookFile(bytes, dateOrderOption);
+): Promise<{ flights: InspectedFlight[]; skippedRows: SkippedRow[] }> {
+  const { rows, skippedRows } = await readLogbookFile(bytes, dateOrderOption);
   const flights = rows.map(({ flight }) => ({
     date: flight.date,
     tailNumber: flight.tailNumber,

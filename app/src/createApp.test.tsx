@@ -32,7 +32,7 @@ const PARAMS_BY_ROUTE = {
   ChecklistEditor: { aircraftId: AIRCRAFT.id, checklistId: null },
   ChecklistImport: { aircraftId: AIRCRAFT.id, source: 'text' },
   ChecklistLibrary: { aircraftId: AIRCRAFT.id },
-  EntryEditor: { flight: { id: FLIGHTS[0].id, date: FLIGHTS[0].date } },
+  FlightEditor: { flight: { id: FLIGHTS[0].id, date: FLIGHTS[0].date } },
   SendLog: { flights: null },
 };
 

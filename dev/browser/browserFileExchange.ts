@@ -1,7 +1,7 @@
 import { readOutgoingFile } from '@chockmark/test/fakes/fakeFileExchange';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { FileExchange, PrintableDocument } from '@/services/files/fileExchange';
+import type { FileExchange, PrintableDocument } from '@/services/fileExchange';
 
 const PRINT_FRAME_ID = 'print-frame';
 

@@ -3,11 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '@/services/appServices';
-import { createHttpBackendClient } from '@/services/backend/httpBackendClient';
-import { expoClipboard } from '@/services/clipboard/expoClipboard';
-import type { ConnectivityMonitor } from '@/services/connectivity/connectivityMonitor';
-import { createNetInfoConnectivityMonitor } from '@/services/connectivity/netInfoConnectivityMonitor';
-import { expoPhotoPicker } from '@/services/photos/expoPhotoPicker';
+import { expoClipboard } from '@/services/clipboard';
+import { type ConnectivityMonitor, createNetInfoConnectivityMonitor } from '@/services/connectivityMonitor';
+import { createHttpBackendClient } from '@/services/httpBackendClient';
+import { expoPhotoPicker } from '@/services/photoPicker';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { createIndexedDbFileStore } from './indexedDbFileStore';
 

@@ -2,7 +2,7 @@ import { concatenateBytes } from '@chockmark/test/fakes/concatenateBytes';
 import { filterPathsInDirectory } from '@chockmark/test/fakes/memoryFileStore';
 import { createStore, del, get, keys, update } from 'idb-keyval';
 
-import type { FileStore } from '@/services/files/fileStore';
+import type { FileStore } from '@/services/fileStore';
 
 type StoredBytes = Uint8Array<ArrayBuffer>;
 

@@ -6,12 +6,12 @@ import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalcul
 import { addDays, getDateAt } from '@chockmark/core/time/calendarDate';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
-import type { Scenario } from '@chockmark/test/scenarios/FlightBuilder';
+import type { Scenario } from '@chockmark/test/scenarios/flightBuilder';
 import { EDMA, EDML, EDMQ, EDMS } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createDeparture } from '@chockmark/test/scenarios/scenarios';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
-import { getSystemUtcOffsetMinutes } from '@/services/clock/systemClock';
+import { getSystemUtcOffsetMinutes } from '@/services/clock';
 
 const AIRFIELDS = { EDMA, EDML, EDMQ, EDMS };
 const FIXES_PER_TRACK_POINT = 5;
@@ -64,7 +64,7 @@ const FLYING_DAYS: DemoLeg[][] = [
   ],
 ];
 
-export interface DemoEntry {
+export interface DemoFlight {
   flight: Flight;
   trackPoints: TrackPoint[];
 }
@@ -78,7 +78,7 @@ function simulateLeg(leg: DemoLeg, startTimeMs: number, runwayCourseDeg: number)
   return builder.flyFullStop().taxiToParking().buildScenario();
 }
 
-function createEntry(id: string, leg: DemoLeg, scenario: Scenario): DemoEntry {
+function createEntry(id: string, leg: DemoLeg, scenario: Scenario): DemoFlight {
   const { aircraft, depIdent, arrIdent, remarks } = leg;
   const { blockOffMs, blockOnMs } = scenario;
   const events = scenario.events.map(({ type, timeMs }) => ({
@@ -121,7 +121,7 @@ function createEntry(id: string, leg: DemoLeg, scenario: Scenario): DemoEntry {
 }
 
 /** Returns club flights from Augsburg on about every tenth day before `nowMs`, newest day first. */
-export function createDemoLog(nowMs: number, flyingDayCount: number): DemoEntry[] {
+export function createDemoLog(nowMs: number, flyingDayCount: number): DemoFlight[] {
   return Array.from({ length: flyingDayCount }, (_, dayIndex) => {
     // The remainders scatter the dates and times deterministically.
     const date = addDays(getDateAt(nowMs), -(2 + dayIndex * 10 + ((dayIndex * 5) % 9)));

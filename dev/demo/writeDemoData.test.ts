@@ -4,15 +4,15 @@ import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
 import { aircraftDocument } from '@/storage/aircraftRepository';
-import { Database } from '@/storage/database';
 import { readFlights } from '@/storage/flightRepository';
+import { createDatabase } from '@/storage/openDatabase';
 import { readTrack } from '@/storage/trackRepository';
 import { writeDemoData } from './writeDemoData';
 
 const FLYING_DAY_COUNT = 5;
 
 async function readStoredData({ keyValueStore, clock }) {
-  const database = new Database(keyValueStore, clock);
+  const database = createDatabase(keyValueStore, clock);
   await database.loadManifest();
   return { aircraft: await database.readRecords(aircraftDocument), flights: await readFlights(database) };
 }

@@ -3,12 +3,13 @@ import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 
 import type { AppServices } from '@/services/appServices';
 import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
-import { Database, type Transaction } from '@/storage/database';
+import type { Transaction } from '@/storage/database';
 import { changeFlights, readFlights } from '@/storage/flightRepository';
+import { createDatabase } from '@/storage/openDatabase';
 import { putRecord } from '@/storage/records';
 import { updateSettings } from '@/storage/settingsRepository';
 import { createTrackFile } from '@/storage/trackRepository';
-import { createDemoLog, DEMO_AIRCRAFT, type DemoEntry } from './demoLog';
+import { createDemoLog, DEMO_AIRCRAFT, type DemoFlight } from './demoLog';
 
 const FLYING_DAYS_PER_YEAR = 36;
 const RECORDED_TRACK_COUNT = 12;
@@ -30,7 +31,7 @@ async function addMissingAircraft(transaction: Transaction, { clock, createId }:
 async function addMissingFlights(
   transaction: Transaction,
   services: AppServices,
-  demoLog: DemoEntry[],
+  demoLog: DemoFlight[],
 ): Promise<void> {
   const storedIds = new Set((await readFlights(transaction)).map(({ id }) => id));
   const added = [];
@@ -48,7 +49,7 @@ export async function writeDemoData(
   flyingDayCount = FLYING_DAYS_PER_YEAR,
 ): Promise<void> {
   const demoLog = createDemoLog(services.clock.getNowMs(), flyingDayCount);
-  const database = new Database(services.keyValueStore, services.clock);
+  const database = createDatabase(services.keyValueStore, services.clock);
   await database.loadManifest();
   await database.runTransaction(
     async (transaction) => {

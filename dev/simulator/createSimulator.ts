@@ -12,7 +12,7 @@ import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
 import type { SimulatorApi, SimulatorState } from './simulatorApi';
 import { createSimulatorStore } from './simulatorStore';
 import { createTrack, type Track } from './track';
-import { TrackPlayer } from './TrackPlayer';
+import { TrackPlayer } from './trackPlayer';
 
 const REAL_TIME_STEP_MS = 200;
 /** Browsers throttle timers in a hidden tab and stop them in standby. The excess is not simulated. */

@@ -1,4 +1,4 @@
-import type { Scenario } from '@chockmark/test/scenarios/FlightBuilder';
+import type { Scenario } from '@chockmark/test/scenarios/flightBuilder';
 import {
   createCircuitScenario,
   createCrossCountryScenario,

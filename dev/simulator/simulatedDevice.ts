@@ -3,8 +3,8 @@ import { DEFAULT_FAKE_BACKEND_PORT, FAKE_BACKEND_HOST } from '@chockmark/dev/bac
 import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
 import { createManualClock } from '@chockmark/test/fakes/manualClock';
 
-import { getSystemUtcOffsetMinutes } from '@/services/clock/systemClock';
-import type { PrintableDocument } from '@/services/files/fileExchange';
+import { getSystemUtcOffsetMinutes } from '@/services/clock';
+import type { PrintableDocument } from '@/services/fileExchange';
 import type { SimulatorSwitches } from './simulatorApi';
 import type { SimulatorStore } from './simulatorStore';
 

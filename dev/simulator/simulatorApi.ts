@@ -3,9 +3,9 @@ import type { GpsFix } from '@chockmark/core/geo/fix';
 import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
 import type { FailureMode, MailboxResponse } from '@chockmark/dev/backend/controlApi';
 
-import type { PrintableDocument } from '@/services/files/fileExchange';
-import type { LocationAccess, LocationMode } from '@/services/location/locationSource';
-import type { LocalNotification, NotificationAccess } from '@/services/notifications/notificationScheduler';
+import type { PrintableDocument } from '@/services/fileExchange';
+import type { LocationAccess, LocationMode } from '@/services/locationSource';
+import type { LocalNotification, NotificationAccess } from '@/services/notificationScheduler';
 
 /** All depart from EDMA. The cross-country lands at EDML; the circuits have two touch-and-goes and a full stop. */
 export type ScenarioName = 'cross-country' | 'circuits' | 'go-around';

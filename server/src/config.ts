@@ -41,8 +41,8 @@ export function readConfig(environment: Record<string, string | undefined>): Ser
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value?.trim());
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (error) {
-    const problems = error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
-    throw new Error(`Invalid configuration (see .env.example): ${problems.join('; ')}`);
+    const errorMessages = error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
+    throw new Error(`Invalid configuration (see .env.example): ${errorMessages.join('; ')}`);
   }
   return {
     databaseUrl: data.DATABASE_URL,

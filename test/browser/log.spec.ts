@@ -14,7 +14,7 @@ import {
   test,
 } from './support/app';
 import { receiveSharedFile } from './support/files';
-import { expectStats, fillFields, launchLog, saveOpenEntry } from './support/flightLog';
+import { expectStats, fillFields, launchLog, saveOpenFlight } from './support/flightLog';
 
 async function launchDemoLog(page: Page) {
   await launchApp(page);
@@ -103,7 +103,7 @@ test('a recorded flight shows its track, takes a corrected event, and survives d
   await expectStats(page, { Landings: '4' });
   await expect(getField(page, 'Go-arounds')).toHaveValue('1');
   await expect(page.getByText('3 touch-and-goes · 1 full stop · 1 go-around')).toBeVisible();
-  await saveOpenEntry(page);
+  await saveOpenFlight(page);
 
   await pressButton(page, /D-ECUB · 4 landings/);
   await pressButton(page, 'Delete entry');

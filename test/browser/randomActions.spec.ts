@@ -1,17 +1,17 @@
 import { isLandingEvent } from '@chockmark/core/logbook/logbookDetailsValues';
-import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { startFakeBackend } from '@chockmark/dev/backend/startFakeBackend';
 import { createManualClock } from '@chockmark/test/fakes/manualClock';
 import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueStore';
-import { createRecordedEntry } from '@chockmark/test/logbook/editedFlights';
+import { createRecordedFlight } from '@chockmark/test/logbook/editedFlights';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 
-import { runDocument } from '@/features/flight/services/runPersistence';
-import { Database } from '@/storage/database';
-import { readFlights } from '@/storage/flightRepository';
+import { recordingDocument } from '@/runtime/recorder/recordingPersistence';
+import { readFlights, selectMonthlyTotals } from '@/storage/flightRepository';
+import { createDatabase } from '@/storage/openDatabase';
 import { expect, launchApp, pressButton, test } from './support/app';
 import { generateActions, reloadApp } from './support/randomActions';
 import { installTimerControl, settlePage } from './support/randomActionsTimers';
@@ -23,7 +23,7 @@ const ACTION_COUNT = Number(process.env.RANDOM_ACTIONS_COUNT ?? 150);
 const SEED_DATA = {
   aircraft: [createTestAircraft({ lowWing: true }), createTestAircraft({ tailNumber: 'D-EABC' })],
   flights: ['2026-04-30T23:40:00Z', '2026-05-01T08:00:00Z'].map(
-    (blockOff) => createRecordedEntry(blockOff, ['touch-and-go', 'full-stop', 'take-off']).flight,
+    (blockOff) => createRecordedFlight(blockOff, ['touch-and-go', 'full-stop', 'take-off']).flight,
   ),
 };
 const ENTRY_REMOVAL_PATTERN = /^tap (Delete|Merge|Undo)/;
@@ -36,38 +36,42 @@ function listLandingTimes({ events }) {
 /** Returns what the next launch would read. */
 async function readStoredState(page: Page) {
   const entries = await page.evaluate(() => Object.entries<string>(localStorage));
-  const database = new Database(createMemoryKeyValueStore(entries), createManualClock());
-  const [run] = await database.readRecords(runDocument);
+  const database = createDatabase(createMemoryKeyValueStore(entries), createManualClock());
+  const [recording] = await database.readRecords(recordingDocument);
   const flights = await readFlights(database);
-  return { run, flights, totals: sumTotals(Object.values(database.store.getState().subtotals)) };
+  return {
+    recording,
+    flights,
+    totals: sumTotals(Object.values(selectMonthlyTotals(database.store.getState()))),
+  };
 }
 
 /** Returns a function that checks the stored state against the one before `action`. */
 function createStateChecker(page: Page) {
   const unloggedLandingTimes = new Set<string>();
-  let previous = { run: undefined, flights: [] };
+  let previous = { recording: undefined, flights: [] };
   return async (action: string, mayEndRun = RUN_END_PATTERN.test(action)) => {
     await settlePage(page);
     expect(await page.getByText(/Something went wrong|That did not work/).count(), 'error messages').toBe(0);
-    const { run, flights, totals } = await readStoredState(page);
+    const { recording, flights, totals } = await readStoredState(page);
     const ids = flights.map(({ id }) => id);
     expect(ids).toEqual([...new Set(ids)]);
-    expect(totals).toEqual(sumTotals(flights.map(getEntryTotals)));
+    expect(totals).toEqual(sumTotals(flights.map(getFlightTotals)));
     if (!ENTRY_REMOVAL_PATTERN.test(action))
       expect(
         previous.flights.filter(({ id }) => !ids.includes(id)),
         'lost entries',
       ).toEqual([]);
-    if (previous.run && !mayEndRun) expect(run?.id, 'running flight').toBe(previous.run.id);
+    if (previous.recording && !mayEndRun) expect(recording?.id, 'running flight').toBe(previous.recording.id);
 
-    const knownTimes = previous.run ? listLandingTimes(previous.run.detector.leg) : [];
-    for (const time of run ? listLandingTimes(run.detector.leg) : []) {
+    const knownTimes = previous.recording ? listLandingTimes(previous.recording.detector.leg) : [];
+    for (const time of recording ? listLandingTimes(recording.detector.leg) : []) {
       if (!knownTimes.includes(time)) unloggedLandingTimes.add(time);
     }
     for (const time of flights.flatMap(listLandingTimes)) unloggedLandingTimes.delete(time);
-    if (!run) expect([...unloggedLandingTimes], 'lost landings').toEqual([]);
-    previous = { run, flights };
-    return run;
+    if (!recording) expect([...unloggedLandingTimes], 'lost landings').toEqual([]);
+    previous = { recording, flights };
+    return recording;
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
 
-import type { BackendClient, BackendFailure, LogMail } from '@/services/backend/backendClient';
+import type { BackendClient, BackendFailure, LogMail } from '@/services/backendClient';
 
 export interface FakeBackendClient extends BackendClient {
   /** While set, every request returns it. */

@@ -1,5 +1,5 @@
-import type { AppVisibility } from '@/services/app-visibility/appVisibility';
-import type { ConnectivityMonitor } from '@/services/connectivity/connectivityMonitor';
+import type { AppVisibility } from '@/services/appVisibility';
+import type { ConnectivityMonitor } from '@/services/connectivityMonitor';
 import { createObservableValue } from './observableValue';
 
 export interface FakeAppVisibility extends AppVisibility {

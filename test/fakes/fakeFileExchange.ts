@@ -1,9 +1,4 @@
-import type {
-  FileExchange,
-  OutgoingFile,
-  PickedFile,
-  PrintableDocument,
-} from '@/services/files/fileExchange';
+import type { FileExchange, OutgoingFile, PickedFile, PrintableDocument } from '@/services/fileExchange';
 import { concatenateBytes } from './concatenateBytes';
 
 export interface SharedFile {

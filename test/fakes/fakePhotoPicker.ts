@@ -1,4 +1,4 @@
-import type { PhotoPicker, PhotoResult } from '@/services/photos/photoPicker';
+import type { PhotoPicker, PhotoResult } from '@/services/photoPicker';
 
 export interface FakePhotoPicker extends PhotoPicker {
   pickResult: PhotoResult;

@@ -1,4 +1,4 @@
-import type { Clock } from '@/services/clock/clock';
+import type { Clock } from '@/services/clock';
 import { createObservableValue } from './observableValue';
 
 export interface ManualClock extends Clock {

@@ -1,4 +1,4 @@
-import type { FileStore } from '@/services/files/fileStore';
+import type { FileStore } from '@/services/fileStore';
 import { concatenateBytes } from './concatenateBytes';
 
 export interface MemoryFileStore extends FileStore {

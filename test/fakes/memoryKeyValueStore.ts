@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@/services/key-value/keyValueStore';
+import type { KeyValueStore } from '@/services/appServices';
 
 export interface MemoryKeyValueStore extends KeyValueStore {
   readonly entries: Map<string, string>;

@@ -1,10 +1,10 @@
-import type { AppVisibility } from '@/services/app-visibility/appVisibility';
-import type { Clock } from '@/services/clock/clock';
+import type { AppVisibility } from '@/services/appVisibility';
+import type { Clock } from '@/services/clock';
 import type {
   LocalNotification,
   NotificationAccess,
   NotificationScheduler,
-} from '@/services/notifications/notificationScheduler';
+} from '@/services/notificationScheduler';
 
 export interface RecordingNotifications extends NotificationScheduler {
   /** `requestAccess` changes `undetermined` to `granted`. */

@@ -1,7 +1,7 @@
-import type { Clipboard } from '@/services/clipboard/clipboard';
-import type { Haptics } from '@/services/haptics/haptics';
-import type { LinkOpener } from '@/services/links/linkOpener';
-import type { ScreenWakeLock } from '@/services/wake-lock/screenWakeLock';
+import type { Clipboard } from '@/services/clipboard';
+import type { Haptics } from '@/services/haptics';
+import type { LinkOpener } from '@/services/linkOpener';
+import type { ScreenWakeLock } from '@/services/screenWakeLock';
 
 export interface RecordingClipboard extends Clipboard {
   text: string | null;

@@ -1,5 +1,5 @@
-import type { Clock } from '@/services/clock/clock';
-import type { SpeechOutcome, SpeechSynthesizer } from '@/services/speech/speechSynthesizer';
+import type { Clock } from '@/services/clock';
+import type { SpeechOutcome, SpeechSynthesizer } from '@/services/speechSynthesizer';
 
 export interface RecordingSpeech extends SpeechSynthesizer {
   readonly spokenTexts: string[];

@@ -1,12 +1,7 @@
 import type { GpsFix } from '@chockmark/core/geo/fix';
 
-import type { AppVisibility } from '@/services/app-visibility/appVisibility';
-import type {
-  FixListener,
-  LocationAccess,
-  LocationMode,
-  LocationSource,
-} from '@/services/location/locationSource';
+import type { AppVisibility } from '@/services/appVisibility';
+import type { FixListener, LocationAccess, LocationMode, LocationSource } from '@/services/locationSource';
 import type { ManualClock } from './manualClock';
 
 export interface ReplayLocationSource extends LocationSource {

@@ -1,9 +1,9 @@
-import { applyEntryForm, type EntryFormResult } from '@chockmark/core/logbook/editing/applyEntryForm';
+import { applyFlightForm, type FlightFormResult } from '@chockmark/core/logbook/editing/applyFlightForm';
 import {
-  createEntryForm,
-  type EntryContext,
-  type EntryForm,
-} from '@chockmark/core/logbook/editing/entryForm';
+  createFlightForm,
+  type FlightFormContext,
+  type FlightForm,
+} from '@chockmark/core/logbook/editing/flightForm';
 import { getEventCounts } from '@chockmark/core/logbook/editing/runwayEvents';
 import type { FlightWithTrack } from '@chockmark/core/logbook/editing/splitFlight';
 import type { Flight, RunwayEventType } from '@chockmark/core/logbook/flight';
@@ -19,24 +19,24 @@ const EVENT_INTERVAL_MINUTES = 6;
 /** Applies `texts` as if the pilot had typed them into the editor of `flight`, by default in UTC. */
 export function editFlight(
   flight: Flight,
-  texts: Partial<EntryForm>,
-  overrides: Partial<EntryContext> = {},
-): EntryFormResult {
-  const context: EntryContext = {
+  texts: Partial<FlightForm>,
+  overrides: Partial<FlightFormContext> = {},
+): FlightFormResult {
+  const context: FlightFormContext = {
     timeReference: 'utc',
     durationFormat: 'hoursMinutes',
     aircraftList: [],
     getUtcOffsetMinutes: () => 0,
     ...overrides,
   };
-  return applyEntryForm(flight, { ...createEntryForm(flight, context), ...texts }, context);
+  return applyFlightForm(flight, { ...createFlightForm(flight, context), ...texts }, context);
 }
 
 /**
  * Returns a local flight at EDMA with one track point per minute. Block-off, the take-off,
  * each of `intermediateTypes`, the last full stop and block-on are six minutes apart.
  */
-export function createRecordedEntry(
+export function createRecordedFlight(
   blockOff: string | number,
   intermediateTypes: readonly RunwayEventType[] = [],
   fields: TestFlightFields = {},
@@ -89,6 +89,6 @@ export const intermediateTypesArbitrary = fc
 /** Any millisecond of 2026. */
 const timeMsArbitrary = fc.integer({ min: Date.UTC(2026, 0, 1), max: Date.UTC(2027, 0, 1) });
 
-export const recordedEntryArbitrary = fc
+export const recordedFlightArbitrary = fc
   .tuple(fc.noBias(timeMsArbitrary), intermediateTypesArbitrary)
-  .map(([blockOffMs, types]) => createRecordedEntry(blockOffMs, types));
+  .map(([blockOffMs, types]) => createRecordedFlight(blockOffMs, types));

@@ -1,6 +1,5 @@
-import { completeJob } from '@chockmark/core/logbook/formats/batchJob';
 import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
 
-export function exportCsv(...parameters: Parameters<typeof writeLogbook>): string {
-  return completeJob(writeLogbook(...parameters));
+export function exportCsv(...parameters: Parameters<typeof writeLogbook>): Promise<string> {
+  return writeLogbook(...parameters);
 }

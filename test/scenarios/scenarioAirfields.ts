@@ -1,5 +1,5 @@
 // Positions and elevations equal those of the bundled airfield database.
-import type { ScenarioAirfield } from './FlightBuilder';
+import type { ScenarioAirfield } from './flightBuilder';
 
 /** Augsburg Airport */
 export const EDMA: ScenarioAirfield = { lat: 48.42528, lon: 10.93167, elevationFt: 1516 };

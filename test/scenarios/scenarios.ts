@@ -1,8 +1,8 @@
 import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
 
-import { FlightBuilder, type FlightOptions, type Scenario, type ScenarioAirfield } from './FlightBuilder';
+import { FlightBuilder, type FlightOptions, type Scenario, type ScenarioAirfield } from './flightBuilder';
 import { EDMA, EDML } from './scenarioAirfields';
-import type { TrackBuilder } from './TrackBuilder';
+import type { TrackBuilder } from './trackBuilder';
 
 export type ScenarioOptions = Partial<FlightOptions> & Pick<FlightOptions, 'startTimeMs'>;
 

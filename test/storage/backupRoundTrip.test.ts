@@ -9,10 +9,10 @@ import {
   createBackupFile,
   createDiskImage,
   editStoredDocument,
-  launchPhone,
+  launchTestRuntime,
   readDiskData,
   restoreFile,
-} from './testPhone';
+} from './testRuntime';
 
 const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('\uD83D', 'a\nb', '\uFEFF'));
 const ZIP_SIGNATURES = Uint8Array.from([
@@ -88,16 +88,16 @@ const seedArbitrary = fc.record({
 });
 
 /** Inserts a quote into the first record of the documents that `damageIndexes` select. */
-async function createDamagedDisk(seedData, fileContents, damageIndexes) {
+async function createCorruptDisk(seedData, fileContents, damageIndexes) {
   const paths = [...seedData.aircraft, ...seedData.flights].flatMap(
     (record) => record.photoPath ?? record.trackPath ?? [],
   );
   const files = new Map(paths.map((path, index) => [path, fileContents[index % fileContents.length]]));
   const disk = await createDiskImage(seedData, files);
-  const names = (await launchPhone(disk)).database.listDocumentNames();
+  const names = (await launchTestRuntime(disk)).database.listDocumentNames();
   return damageIndexes.reduce(
-    (damagedDisk, index) =>
-      editStoredDocument(damagedDisk, names[index % names.length], (text) => `"${text}`),
+    (corruptDisk, index) =>
+      editStoredDocument(corruptDisk, names[index % names.length], (text) => `"${text}`),
     disk,
   );
 }
@@ -109,17 +109,17 @@ it('restores a backup on an empty app as the identity, and changes nothing the s
       fc.array(bytesArbitrary, { minLength: 1 }),
       fc.array(fc.nat(), { maxLength: 2 }),
       async (seedData, fileContents, damageIndexes) => {
-        const disk = await createDamagedDisk(seedData, fileContents, damageIndexes);
+        const disk = await createCorruptDisk(seedData, fileContents, damageIndexes);
         const expectedData = await readDiskData(disk);
-        const backupFile = await createBackupFile(await launchPhone(disk));
-        const phone = await launchPhone();
+        const backupFile = await createBackupFile(await launchTestRuntime(disk));
+        const runtime = await launchTestRuntime();
 
-        await restoreFile(phone, backupFile);
-        expect(await readDiskData(copyDiskImage(phone.services))).toEqual(expectedData);
-        expect(phone.services.fileStore.files).toEqual(disk.files);
+        await restoreFile(runtime, backupFile);
+        expect(await readDiskData(copyDiskImage(runtime.services))).toEqual(expectedData);
+        expect(runtime.services.fileStore.files).toEqual(disk.files);
 
-        expect(await restoreFile(phone, backupFile)).toMatchObject({ hasChanges: false, differences: [] });
-        expect(await readDiskData(copyDiskImage(phone.services))).toEqual(expectedData);
+        expect(await restoreFile(runtime, backupFile)).toMatchObject({ hasChanges: false, differences: [] });
+        expect(await readDiskData(copyDiskImage(runtime.services))).toEqual(expectedData);
       },
     ),
   );

@@ -2,7 +2,7 @@ import appConfig from '@chockmark/app/app.config';
 
 import { readFlights } from '@/storage/flightRepository';
 import { createRecordedLog } from './recordedLog';
-import { createDiskImage, launchPhone } from './testPhone';
+import { createDiskImage, launchTestRuntime } from './testRuntime';
 
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 /** A restore that replaces every flight stores the old and the new keys until it commits. */
@@ -21,5 +21,5 @@ it('stores 20,000 recorded flights, 3,000 of them in one month, within the row a
   const totalSize = rowSizes.reduce((sum, size) => sum + size);
   expect(Math.max(...rowSizes)).toBeLessThan(ANDROID_ROW_LIMIT_BYTES);
   expect(totalSize * COPY_COUNT * SQLITE_OVERHEAD_FACTOR).toBeLessThan(maxSizeMb * 1_000_000);
-  expect((await readFlights((await launchPhone(disk)).database)).length).toBe(20_000);
+  expect((await readFlights((await launchTestRuntime(disk)).database)).length).toBe(20_000);
 }, 90_000);

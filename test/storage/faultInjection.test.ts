@@ -1,20 +1,21 @@
 import { getAircraftFields } from '@chockmark/core/aircraft/aircraftForm';
-import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { createPickedFile } from '@chockmark/test/fakes/fakeFileExchange';
 import { createManualClock, DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createCircuitScenario } from '@chockmark/test/scenarios/scenarios';
 
 import { deleteAircraft, saveAircraft } from '@/features/aircraft/services/aircraftOperations';
-import { runDocument } from '@/features/flight/services/runPersistence';
 import {
-  deleteEntries,
-  mergeEntries,
-  saveEntry,
-  splitEntry,
-} from '@/features/flight-log/services/entryOperations';
+  deleteFlights,
+  mergeStoredFlights,
+  saveFlight,
+  splitStoredFlight,
+} from '@/features/logbook/services/flightOperations';
 import { applyLogbookImport, previewLogbookImport } from '@/features/logbook/services/importLogbook';
+import { recordingDocument } from '@/runtime/recorder/recordingPersistence';
 import { createRuntime } from '@/runtime/runtime';
+import { selectMonthlyTotals } from '@/storage/flightRepository';
 import { createSnapshot } from '@/storage/snapshot';
 import { getReferencedPaths } from '@/storage/storedFiles';
 import { createTrackFiles } from './recordedLog';
@@ -24,9 +25,9 @@ import {
   createBackupFile,
   createDiskImage,
   createDiskServices,
-  launchPhone,
+  launchTestRuntime,
   restoreFile,
-} from './testPhone';
+} from './testRuntime';
 
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
 
@@ -79,23 +80,23 @@ async function launchRuntime(disk, nowMs = parkedMs, idPrefix = 'new') {
 
 async function createParkedDisk() {
   const { recorder, services } = await launchRuntime(await createDisk(), DEFAULT_START_TIME_MS, 'run');
-  await recorder.startFlight(aircraft.id);
+  await recorder.startRecording(aircraft.id);
   await services.location.replayFixes(fixesUntilParked, fixesUntilParked.length);
   return copyDiskImage(services);
 }
 
 /** Relaunches on `disk`, asserts the invariants of stored data, and returns all that the pilot could see. */
 async function readVerifiedState(disk) {
-  const { database } = await launchPhone(disk);
+  const { database } = await launchTestRuntime(disk);
   const data = await createSnapshot(database);
   const paths = [...getReferencedPaths(data)];
   expect(paths.filter((path) => !disk.files.has(path))).toEqual([]);
   expect(data.unreadableLinesByDocument.size).toBe(0);
-  expect(sumTotals(Object.values(database.store.getState().subtotals))).toEqual(
-    sumTotals(data.flights.map(getEntryTotals)),
+  expect(sumTotals(Object.values(selectMonthlyTotals(database.store.getState())))).toEqual(
+    sumTotals(data.flights.map(getFlightTotals)),
   );
   const fileContents = paths.map((path) => Buffer.from(disk.files.get(path)).toString());
-  return { data, fileContents, runs: await database.readRecords(runDocument) };
+  return { data, fileContents, runs: await database.readRecords(recordingDocument) };
 }
 
 async function restoreOtherLog(runtime) {
@@ -111,7 +112,7 @@ async function restoreOtherLog(runtime) {
     { baseLandingCount: 100 },
   );
   const choices = { flights: 'backup', [`aircraft/${aircraft.id}`]: 'backup' };
-  await restoreFile(runtime, await createBackupFile(await launchPhone(disk)), choices);
+  await restoreFile(runtime, await createBackupFile(await launchTestRuntime(disk)), choices);
 }
 
 async function importLogbook(runtime) {
@@ -125,7 +126,7 @@ const CLOSING_OPERATIONS = [
     'close a flight after parking',
     ({ services }) => services.location.replayFixes(closingFixes, closingFixes.length),
   ],
-  ['end a flight', ({ recorder }) => recorder.endFlight()],
+  ['end a flight', ({ recorder }) => recorder.endRecording()],
 ];
 
 const EDITING_OPERATIONS = [
@@ -147,13 +148,13 @@ const EDITING_OPERATIONS = [
     (runtime) =>
       saveAircraft(runtime, { aircraftId: aircraft.id, fields: getAircraftFields(aircraft), photoChange }),
   ],
-  ['merge entries of two months', (runtime) => mergeEntries(runtime, [marchLeg, aprilLeg])],
-  ['split an entry', (runtime) => splitEntry(runtime, circuits, 1)],
-  ['delete entries of two months', (runtime) => deleteEntries(runtime, [marchLeg, circuits])],
+  ['merge entries of two months', (runtime) => mergeStoredFlights(runtime, [marchLeg, aprilLeg])],
+  ['split an entry', (runtime) => splitStoredFlight(runtime, circuits, 1)],
+  ['delete entries of two months', (runtime) => deleteFlights(runtime, [marchLeg, circuits])],
   [
     'move an entry to another month',
     (runtime) =>
-      saveEntry(runtime, {
+      saveFlight(runtime, {
         stored: aprilLeg,
         flight: createLeg('april', '2026-03-31T00:10'),
         timeShiftMs: -86_400_000,

@@ -2,7 +2,11 @@ import { getLogTotals, planRestore } from '@chockmark/core/backup/restore/restor
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 
 import { openBackup, restoreBackup } from '@/features/backup/services/restoreBackup';
-import { mergeEntries, saveEntry, splitEntry } from '@/features/flight-log/services/entryOperations';
+import {
+  mergeStoredFlights,
+  saveFlight,
+  splitStoredFlight,
+} from '@/features/logbook/services/flightOperations';
 import { createTrackFiles } from './recordedLog';
 import { createTestAircraft } from './seedDatabase';
 import {
@@ -10,11 +14,11 @@ import {
   createBackupFile,
   createDiskImage,
   EMPTY_DISK,
-  launchPhone,
+  launchTestRuntime,
   readDiskData,
   restoreFile,
-  startFlight,
-} from './testPhone';
+  startRecording,
+} from './testRuntime';
 
 const aircraft = createTestAircraft({ tailNumber: 'D-EABC' });
 const circuits = createDuskCircuits({ id: 'circuits', trackPath: 'tracks/circuits.track' });
@@ -27,80 +31,82 @@ const nextLeg = createTestFlight({
   trackPath: 'tracks/next-leg.track',
 });
 
-async function launchBackedUpPhone() {
+async function launchRuntimeWithBackup() {
   const flights = [circuits, nextLeg];
   const disk = await createDiskImage({ aircraft: [aircraft], flights }, createTrackFiles(flights));
-  const phone = await launchPhone(disk);
-  const readStoredData = () => readDiskData(copyDiskImage(phone.services));
-  return { disk, phone, readStoredData, backupFile: await createBackupFile(phone) };
+  const runtime = await launchTestRuntime(disk);
+  const readStoredData = () => readDiskData(copyDiskImage(runtime.services));
+  return { disk, runtime, readStoredData, backupFile: await createBackupFile(runtime) };
 }
 
 describe('entries that were merged or split after the backup', () => {
   it.each([
-    ['merge', (phone) => mergeEntries(phone, [circuits, nextLeg]), 'phone'],
-    ['split', (phone) => splitEntry(phone, circuits, 1), 'phone'],
-    ['split', (phone) => splitEntry(phone, circuits, 1), 'backup'],
+    ['merge', (runtime) => mergeStoredFlights(runtime, [circuits, nextLeg]), 'local'],
+    ['split', (runtime) => splitStoredFlight(runtime, circuits, 1), 'local'],
+    ['split', (runtime) => splitStoredFlight(runtime, circuits, 1), 'backup'],
   ])('counts no landing twice after a %s (case %#)', async (_name, editLog, source) => {
-    const { phone, backupFile, readStoredData } = await launchBackedUpPhone();
-    await editLog(phone);
+    const { runtime, backupFile, readStoredData } = await launchRuntimeWithBackup();
+    await editLog(runtime);
     const expectedData = await readStoredData();
-    const plan = await restoreFile(phone, backupFile, { flights: source });
+    const plan = await restoreFile(runtime, backupFile, { flights: source });
     expect(plan.flightChanges.skipped).toHaveLength(1);
     expect(await readStoredData()).toEqual(expectedData);
     expect(getLogTotals(plan.result).landingCount).toBe(4);
   });
 
   it('undoes a merge, with both tracks, if the backup is chosen', async () => {
-    const { disk, phone, backupFile, readStoredData } = await launchBackedUpPhone();
-    await mergeEntries(phone, [circuits, nextLeg]);
-    disk.files.forEach((_, path) => phone.services.fileStore.files.delete(path));
-    await restoreFile(phone, backupFile, { flights: 'backup' });
+    const { disk, runtime, backupFile, readStoredData } = await launchRuntimeWithBackup();
+    await mergeStoredFlights(runtime, [circuits, nextLeg]);
+    disk.files.forEach((_, path) => runtime.services.fileStore.files.delete(path));
+    await restoreFile(runtime, backupFile, { flights: 'backup' });
     expect(await readStoredData()).toEqual(await readDiskData(disk));
-    expect(phone.services.fileStore.files).toEqual(disk.files);
+    expect(runtime.services.fileStore.files).toEqual(disk.files);
   });
 });
 
 it('recovers a track file that the phone has lost', async () => {
-  const { disk, phone, backupFile } = await launchBackedUpPhone();
-  phone.services.fileStore.files.delete(circuits.trackPath);
-  expect((await openBackup(phone, backupFile)).recoverableFileCount).toBe(1);
-  await restoreFile(phone, backupFile);
-  expect(phone.services.fileStore.files).toEqual(disk.files);
+  const { disk, runtime, backupFile } = await launchRuntimeWithBackup();
+  runtime.services.fileStore.files.delete(circuits.trackPath);
+  expect((await openBackup(runtime, backupFile)).recoverableFileCount).toBe(1);
+  await restoreFile(runtime, backupFile);
+  expect(runtime.services.fileStore.files).toEqual(disk.files);
 });
 
 it('backs up an entry whose track file is missing, and no file without a record', async () => {
-  const { phone } = await launchBackedUpPhone();
-  const { files } = phone.services.fileStore;
+  const { runtime } = await launchRuntimeWithBackup();
+  const { files } = runtime.services.fileStore;
   files.delete(circuits.trackPath);
   for (const path of ['tracks/deleted.track', 'recordings/run.track', 'outbox/mail.json'])
     files.set(path, new Uint8Array(1));
-  const { backup } = await openBackup(phone, await createBackupFile(phone));
+  const { backup } = await openBackup(runtime, await createBackupFile(runtime));
   expect(backup.data.flights).toEqual([nextLeg, circuits]);
   expect(backup.filePaths).toEqual([nextLeg.trackPath]);
 });
 
 it('backs up but does not restore while a flight is running', async () => {
-  const { phone } = await launchBackedUpPhone();
-  await startFlight(phone, aircraft.id);
-  await expect(restoreFile(phone, await createBackupFile(phone))).rejects.toThrow('End the running flight');
+  const { runtime } = await launchRuntimeWithBackup();
+  await startRecording(runtime, aircraft.id);
+  await expect(restoreFile(runtime, await createBackupFile(runtime))).rejects.toThrow(
+    'End the running flight',
+  );
 });
 
 it('refuses a plan that predates an edit', async () => {
-  const { phone, backupFile, readStoredData } = await launchBackedUpPhone();
-  const openedBackup = await openBackup(phone, backupFile);
-  await saveEntry(phone, { stored: nextLeg, flight: { ...nextLeg, remarks: 'Edited' } });
-  await expect(restoreBackup(phone, openedBackup, planRestore(openedBackup.comparison, {}))).rejects.toThrow(
-    'changed since this preview',
-  );
+  const { runtime, backupFile, readStoredData } = await launchRuntimeWithBackup();
+  const openedBackup = await openBackup(runtime, backupFile);
+  await saveFlight(runtime, { stored: nextLeg, flight: { ...nextLeg, remarks: 'Edited' } });
+  await expect(
+    restoreBackup(runtime, openedBackup, planRestore(openedBackup.comparison, {})),
+  ).rejects.toThrow('changed since this preview');
   expect((await readStoredData()).flights[0].remarks).toBe('Edited');
 });
 
 it('leaves nothing behind when it is cancelled after writing files', async () => {
-  const phone = await launchPhone();
-  const openedBackup = await openBackup(phone, (await launchBackedUpPhone()).backupFile);
-  const result = restoreBackup(phone, openedBackup, planRestore(openedBackup.comparison, {}), async () => {
-    if (phone.services.fileStore.files.size === 2) throw new Error('cancelled');
+  const runtime = await launchTestRuntime();
+  const openedBackup = await openBackup(runtime, (await launchRuntimeWithBackup()).backupFile);
+  const result = restoreBackup(runtime, openedBackup, planRestore(openedBackup.comparison, {}), async () => {
+    if (runtime.services.fileStore.files.size === 2) throw new Error('cancelled');
   });
   await expect(result).rejects.toThrow('cancelled');
-  expect(copyDiskImage(phone.services)).toEqual(EMPTY_DISK);
+  expect(copyDiskImage(runtime.services)).toEqual(EMPTY_DISK);
 });

@@ -12,8 +12,8 @@ import {
 
 import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
 import { userAirfieldsDocument } from '@/storage/airfieldRepository';
-import { Database } from '@/storage/database';
 import { changeFlights } from '@/storage/flightRepository';
+import { createDatabase } from '@/storage/openDatabase';
 import { updateSettings } from '@/storage/settingsRepository';
 
 export interface SeedData {
@@ -53,7 +53,7 @@ export async function createSeededStore({
   const keyValueStore = createMemoryKeyValueStore();
   let idCount = 0;
   const createId = (): string => `seed-${++idCount}`;
-  await new Database(keyValueStore, createManualClock()).runTransaction(async (transaction) => {
+  await createDatabase(keyValueStore, createManualClock()).runTransaction(async (transaction) => {
     await transaction.writeRecords(aircraftDocument, aircraft);
     for (const { id, category, checklists = getTemplateOrDefault(category).checklists } of aircraft) {
       await transaction.writeRecords(

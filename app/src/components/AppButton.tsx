@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { useIsCompactWidth } from '@/hooks/useWindowLayout';
 import type { ColorName } from '@/theme/colors';
 import { RADII, SHADOWS } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
+import { useIsCompactWidth } from '@/theme/useWindowLayout';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';

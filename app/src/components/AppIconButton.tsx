@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { IconButton } from 'react-native-paper';
 
 import type { ColorName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
-import { Touchable } from './Touchable';
 
 interface AppIconButtonProps {
   icon: IconName;
@@ -25,14 +25,14 @@ export function AppIconButton({
 }: AppIconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={accessibleName}
+    <IconButton
+      icon={() => <AppIcon name={icon} size={24} color={color} />}
+      accessibilityLabel={accessibleName}
       disabled={disabled}
-      onPress={onPress}
+      hitSlop={0}
+      onPress={() => onPress()}
       style={[styles.button, isTinted && styles.tinted, disabled && styles.disabled]}
-    >
-      <AppIcon name={icon} size={24} color={color} />
-    </Touchable>
+    />
   );
 }
 
@@ -40,8 +40,7 @@ const useStyles = createThemedStyles((colors) => ({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    margin: 0,
     borderRadius: RADII.control,
   },
   tinted: { backgroundColor: colors.primaryContainer },

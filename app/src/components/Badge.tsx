@@ -13,6 +13,7 @@ interface BadgeProps {
   maxFontScale?: number;
 }
 
+/** Not Paper's `Badge` or `Chip`, which truncate the label to one line. */
 export function Badge({ label, tone = 'info', icon, maxFontScale }: BadgeProps): ReactElement {
   const { background, foreground } = TONE_COLORS[tone];
   const backgroundColor = useColors()[background];

@@ -1,10 +1,10 @@
 import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompactWidth } from '@/hooks/useWindowLayout';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { useIsCompactWidth } from '@/theme/useWindowLayout';
 import { AppButton } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppIconButton } from './AppIconButton';
@@ -30,6 +30,7 @@ interface BannerProps {
   onDismiss?: () => void;
 }
 
+/** Not Paper's `Banner`, which gives its actions a row of their own and animates the content below it. */
 export function Banner({
   tone = 'info',
   icon = DEFAULT_ICONS[tone],

@@ -12,6 +12,7 @@ interface CardProps extends ViewProps {
   isFlush?: boolean;
 }
 
+/** Not Paper's `Card`, whose inner container keeps `style` from laying out the children. */
 export function Card({ isFlush = false, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
   const edgeStyle = use(IsOnSurfaceContext) ? styles.outlined : styles.raised;

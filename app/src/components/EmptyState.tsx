@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { useIsCompactHeight } from '@/theme/useWindowLayout';
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';

@@ -7,6 +7,7 @@ import { Card } from './Card';
 import type { ChoiceProps } from './rows/RadioGroup';
 import { Touchable } from './Touchable';
 
+/** Not Paper's `SegmentedButtons`, which truncates labels and reports no selection to a browser. */
 export function SegmentedControl<Value extends string>({
   accessibleName,
   choices,

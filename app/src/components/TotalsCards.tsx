@@ -2,7 +2,7 @@ import type { Totals } from '@chockmark/core/logbook/totals';
 import { formatDuration } from '@chockmark/core/time/duration';
 import type { ReactElement } from 'react';
 
-import { useSetting } from '@/storage/hooks';
+import { useSetting } from '@/runtime/hooks/useDatabase';
 import { StatCards } from './StatCards';
 
 export function TotalsCards({ totals }: { totals: Totals }): ReactElement {

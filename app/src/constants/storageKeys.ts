@@ -7,7 +7,7 @@ export const DOCUMENT_NAMES = {
   settings: 'settings',
   aircraft: 'aircraft',
   userAirfields: 'airfields',
-  run: 'run',
+  recording: 'run',
   outbox: 'outbox',
 } as const;
 

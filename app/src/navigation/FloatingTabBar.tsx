@@ -6,11 +6,11 @@ import { AppIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { useContentPadding } from '@/components/screen/ContentColumn';
 import { Touchable } from '@/components/Touchable';
-import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import type { TabRoutes } from '@/routes/routes';
 import { COMPACT_TAB_BAR, RADII, SHADOWS, TAB_BAR } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
-import type { TabRoutes } from './routes';
+import { useIsCompactHeight } from '@/theme/useWindowLayout';
 
 export const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
   { name: 'Aircraft', icon: 'airplane' },

@@ -5,12 +5,12 @@ import { type ComponentType, type ReactElement, useMemo, useState } from 'react'
 import { Linking } from 'react-native';
 
 import { ModalBackground } from '@/components/modals/ModalBackground';
-import { IntroductionScreen } from '@/features/introduction/screens/IntroductionScreen';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useSetting } from '@/storage/hooks';
+import { IntroductionScreen } from '@/features/settings/screens/IntroductionScreen';
+import type { StackRoutes, TabRoutes } from '@/routes/routes';
+import { useSetting } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { useColors } from '@/theme/theme';
 import { FloatingTabBar, TABS } from './FloatingTabBar';
-import type { StackRoutes, TabRoutes } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -28,7 +28,7 @@ const LINKING: LinkingOptions<StackRoutes> = {
   config: { initialRouteName: 'Tabs', screens: { ImportByCode: 'import/:code?' } },
 };
 
-const RUNNING_FLIGHT_STATE = { routes: [{ name: 'Tabs' }, { name: 'Flight' }] };
+const RECORDING_NAVIGATION_STATE = { routes: [{ name: 'Tabs' }, { name: 'Flight' }] };
 
 function TabNavigator(): ReactElement {
   return (
@@ -47,7 +47,9 @@ export function RootNavigator(): ReactElement {
     [background],
   );
   const { recorder } = useRuntime();
-  const [initialState] = useState(recorder.store.getState().run ? RUNNING_FLIGHT_STATE : undefined);
+  const [initialState] = useState(
+    recorder.store.getState().recording ? RECORDING_NAVIGATION_STATE : undefined,
+  );
   if (!useSetting('introductionCompleted')) return <IntroductionScreen />;
   return (
     <ModalBackground>

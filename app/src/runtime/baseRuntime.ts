@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/appServices';
-import { Database } from '@/storage/database';
-import { openDatabase } from '@/storage/openDatabase';
+import { type Database } from '@/storage/database';
+import { createDatabase, openDatabase } from '@/storage/openDatabase';
 import { memoizeSuccess } from '@/utils/memoizeSuccess';
 import { type AirfieldCatalog, createAirfieldCatalog } from './airfieldCatalog';
 import { LocationController } from './locationController';
@@ -16,7 +16,7 @@ export interface BaseRuntime {
 }
 
 export function createBaseRuntime(services: AppServices): BaseRuntime {
-  const database = new Database(services.keyValueStore, services.clock);
+  const database = createDatabase(services.keyValueStore, services.clock);
   return {
     services,
     database,

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { AppServices } from '@/services/appServices';
-import type { FixListener, LocationAccess, LocationMode } from '@/services/location/locationSource';
+import type { FixListener, LocationAccess, LocationMode } from '@/services/locationSource';
 
 export interface LocationState {
   /** Null until the system has been queried. */

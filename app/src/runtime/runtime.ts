@@ -1,12 +1,12 @@
-import { useEmergencyStore } from '@/features/emergency/store/emergencyStore';
-import { FlightRecorder } from '@/features/flight/services/flightRecorder';
-import { createOutbox, type Outbox } from '@/features/mail/services/outbox';
 import type { AppServices } from '@/services/appServices';
 import { type BaseRuntime, createBaseRuntime } from './baseRuntime';
+import { useEmergencyStore } from './emergencyStore';
+import { createOutbox, type Outbox } from './outbox/outbox';
+import { Recorder } from './recorder/recorder';
 
 /** The app without its views. A headless background start uses nothing else. */
 export interface AppRuntime extends BaseRuntime {
-  recorder: FlightRecorder;
+  recorder: Recorder;
   outbox: Outbox;
   /** Resolves once the first screen can be rendered. After a failure, the next call tries again. */
   waitUntilReady: () => Promise<void>;
@@ -14,6 +14,6 @@ export interface AppRuntime extends BaseRuntime {
 
 export function createRuntime(services: AppServices): AppRuntime {
   const base = createBaseRuntime(services);
-  const recorder = new FlightRecorder(base, useEmergencyStore);
+  const recorder = new Recorder(base, useEmergencyStore);
   return { ...base, recorder, outbox: createOutbox(base), waitUntilReady: recorder.waitUntilRestored };
 }

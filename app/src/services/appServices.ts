@@ -1,18 +1,25 @@
-import type { AppVisibility } from './app-visibility/appVisibility';
-import type { BackendClient } from './backend/backendClient';
-import type { Clipboard } from './clipboard/clipboard';
-import type { Clock } from './clock/clock';
-import type { ConnectivityMonitor } from './connectivity/connectivityMonitor';
-import type { FileExchange } from './files/fileExchange';
-import type { FileStore } from './files/fileStore';
-import type { Haptics } from './haptics/haptics';
-import type { KeyValueStore } from './key-value/keyValueStore';
-import type { LinkOpener } from './links/linkOpener';
-import type { LocationSource } from './location/locationSource';
-import type { NotificationScheduler } from './notifications/notificationScheduler';
-import type { PhotoPicker } from './photos/photoPicker';
-import type { SpeechSynthesizer } from './speech/speechSynthesizer';
-import type { ScreenWakeLock } from './wake-lock/screenWakeLock';
+import type { AppVisibility } from './appVisibility';
+import type { BackendClient } from './backendClient';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { ConnectivityMonitor } from './connectivityMonitor';
+import type { FileExchange } from './fileExchange';
+import type { FileStore } from './fileStore';
+import type { Haptics } from './haptics';
+import type { LinkOpener } from './linkOpener';
+import type { LocationSource } from './locationSource';
+import type { NotificationScheduler } from './notificationScheduler';
+import type { PhotoPicker } from './photoPicker';
+import type { ScreenWakeLock } from './screenWakeLock';
+import type { SpeechSynthesizer } from './speechSynthesizer';
+
+/** The subset of AsyncStorage that the app uses. Only a single `setItem` is assumed to be atomic. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
 
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
 export interface AppServices {

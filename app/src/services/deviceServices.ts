@@ -1,24 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { appStateVisibility } from './app-visibility/appStateVisibility';
 import type { AppServices } from './appServices';
-import { createHttpBackendClient } from './backend/httpBackendClient';
-import { expoClipboard } from './clipboard/expoClipboard';
-import { createSystemClock } from './clock/systemClock';
-import { createNetInfoConnectivityMonitor } from './connectivity/netInfoConnectivityMonitor';
-import { expoFileExchange } from './files/expoFileExchange';
-import { expoFileStore } from './files/expoFileStore';
-import { expoHaptics } from './haptics/expoHaptics';
-import { systemLinkOpener } from './links/systemLinkOpener';
-import { createExpoLocationSource, type ExpoLocationSource } from './location/expoLocationSource';
-import {
-  createExpoNotificationScheduler,
-  type ExpoNotificationScheduler,
-} from './notifications/expoNotificationScheduler';
-import { expoPhotoPicker } from './photos/expoPhotoPicker';
-import { createExpoSpeechSynthesizer } from './speech/expoSpeechSynthesizer';
-import { createExpoScreenWakeLock } from './wake-lock/expoScreenWakeLock';
+import { appStateVisibility } from './appVisibility';
+import { expoClipboard } from './clipboard';
+import { createSystemClock } from './clock';
+import { createNetInfoConnectivityMonitor } from './connectivityMonitor';
+import { expoFileExchange } from './expoFileExchange';
+import { createExpoLocationSource, type ExpoLocationSource } from './expoLocationSource';
+import { createExpoNotificationScheduler, type ExpoNotificationScheduler } from './expoNotificationScheduler';
+import { expoFileStore } from './fileStore';
+import { expoHaptics } from './haptics';
+import { createHttpBackendClient } from './httpBackendClient';
+import { systemLinkOpener } from './linkOpener';
+import { expoPhotoPicker } from './photoPicker';
+import { createExpoScreenWakeLock } from './screenWakeLock';
+import { createExpoSpeechSynthesizer } from './speechSynthesizer';
 
 export interface DeviceServices extends AppServices {
   location: ExpoLocationSource;

@@ -5,10 +5,16 @@ import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
 import { MANIFEST_KEY } from '@/constants/storageKeys';
-import { Database, WRITE_RETRY_INTERVAL_MS } from './database';
+import { WRITE_RETRY_INTERVAL_MS } from './database';
 import { MAX_CHUNK_LENGTH } from './documentStore';
-import { changeFlights, findFlight, getFlightsDocument, readFlights } from './flightRepository';
-import { openDatabase } from './openDatabase';
+import {
+  changeFlights,
+  findFlight,
+  getFlightsDocument,
+  readFlights,
+  selectMonthlyTotals,
+} from './flightRepository';
+import { createDatabase, openDatabase } from './openDatabase';
 import { selectSettings, updateSettings } from './settingsRepository';
 
 const januaryFlight = createTestFlight({ id: 'january', date: '2026-01-10', manualFlightMinutes: 50 });
@@ -18,7 +24,7 @@ const marchFlight = createTestFlight({ id: 'march', date: '2026-03-01', manualFl
 async function launchDatabase(entries: Iterable<[string, string]> = []) {
   const keyValueStore = createMemoryKeyValueStore(entries);
   const clock = createManualClock();
-  const database = new Database(keyValueStore, clock);
+  const database = createDatabase(keyValueStore, clock);
   await openDatabase(database);
   const addFlights = (added, options?) =>
     database.runTransaction((transaction) => changeFlights(transaction, { added }), options);
@@ -56,9 +62,9 @@ it('keeps flights and monthly subtotals consistent through any sequence of edits
       const relaunched = (await relaunchDatabase()).database;
       const flights = await readFlights(relaunched);
       expect(new Set(flights)).toEqual(new Set([...expectedFlights.values()].flat()));
-      const { subtotals } = relaunched.store.getState();
-      expect(subtotals).toEqual(database.store.getState().subtotals);
-      expect(sumTotals(Object.values(subtotals)).landingCount).toBe(flights.length);
+      const { summaries } = relaunched.store.getState();
+      expect(summaries).toEqual(selectMonthlyTotals(database.store.getState()));
+      expect(sumTotals(Object.values(summaries)).landingCount).toBe(flights.length);
     }),
   );
 });
@@ -85,9 +91,9 @@ it('applies nothing if the operation throws', async () => {
 it('reads no month at launch', async () => {
   const { addFlights, relaunchDatabase } = await launchDatabase();
   await addFlights([januaryFlight, marchFlight]);
-  const { contents, subtotals } = (await relaunchDatabase()).database.store.getState();
+  const { contents, summaries } = (await relaunchDatabase()).database.store.getState();
   expect(Object.keys(contents).sort()).toEqual(['aircraft', 'airfields', 'settings']);
-  expect(subtotals).toMatchObject({
+  expect(summaries).toMatchObject({
     'flights/2026-01': { flightMinutes: 50 },
     'flights/2026-03': { flightMinutes: 70 },
   });
@@ -127,7 +133,7 @@ it('refuses reads and writes while the manifest cannot be read, and loses nothin
   const { keyValueStore, clock, addFlights, relaunchDatabase } = await launchDatabase();
   await addFlights([januaryFlight]);
   const getItem = jest.spyOn(keyValueStore, 'getItem').mockRejectedValue(new Error('device is locked'));
-  const database = new Database(keyValueStore, clock);
+  const database = createDatabase(keyValueStore, clock);
   const addMarchFlight = () =>
     database.runTransaction((transaction) => changeFlights(transaction, { added: [marchFlight] }));
   await expect(openDatabase(database)).rejects.toThrow('locked');
@@ -223,7 +229,7 @@ describe('corruption', () => {
     await addFlights([januaryFlight, marchFlight]);
     keyValueStore.entries.set(MANIFEST_KEY, '{"formatVer');
     const { database } = await relaunchDatabase();
-    expect(Object.values(database.store.getState().subtotals)).toHaveLength(2);
+    expect(Object.values(selectMonthlyTotals(database.store.getState()))).toHaveLength(2);
     expect(await readFlights(database)).toEqual([marchFlight, januaryFlight]);
   });
 
@@ -235,10 +241,10 @@ describe('corruption', () => {
     keyValueStore.entries.set(MANIFEST_KEY, staleManifest);
     const { database } = await (await relaunchDatabase()).relaunchDatabase();
     expect(await readFlights(database)).toEqual([januaryFlight, secondJanuaryFlight]);
-    expect(Object.values(database.store.getState().subtotals)).toMatchObject([{ entryCount: 2 }]);
+    expect(Object.values(selectMonthlyTotals(database.store.getState()))).toMatchObject([{ entryCount: 2 }]);
   });
 
   it('refuses the data of a newer format version', async () => {
-    await expect(launchDatabase([[MANIFEST_KEY, '{"formatVersion":2}']])).rejects.toThrow('newer version');
+    await expect(launchDatabase([[MANIFEST_KEY, '{"formatVersion":99}']])).rejects.toThrow('newer version');
   });
 });

@@ -1,17 +1,17 @@
 import { InputError } from '@chockmark/core/errors';
-import type { Totals } from '@chockmark/core/logbook/totals';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '@/services/clock/clock';
-import type { KeyValueStore } from '@/services/key-value/keyValueStore';
-import { logServiceFailure } from '@/services/logServiceFailure';
+import type { KeyValueStore } from '@/services/appServices';
+import type { Clock } from '@/services/clock';
+import { logServiceFailure } from '@/utils/errors';
 import { memoizeSuccess } from '@/utils/memoizeSuccess';
-import { type DocumentChange, DocumentStore } from './documentStore';
+import { type DocumentChange, type DocumentChanges, DocumentStore } from './documentStore';
 import {
   addUnreadableLines,
   type DocumentContent,
   type DocumentDefinition,
+  type DocumentSummary,
   parseDocument,
   serializeDocument,
 } from './recordCodec';
@@ -47,15 +47,16 @@ export interface TransactionOptions {
 export interface DatabaseState {
   /** Documents that have been read, by name. */
   contents: Readonly<Record<string, DocumentContent>>;
-  /** Subtotals of every month of flights, read or not, by document name. */
-  subtotals: Readonly<Record<string, Totals>>;
-  /** Counts the transactions since launch that changed flights. */
-  flightChangeCount: number;
+  /** The summary of every document that has one, read or not, by document name. */
+  summaries: Readonly<Record<string, DocumentSummary>>;
+  /** Counts the transactions since launch that changed a document with a summary. */
+  summaryChangeCount: number;
   hasUnsavedChanges: boolean;
 }
 
 interface ChangeSet {
-  changes: Map<string, DocumentChange & { content: DocumentContent }>;
+  /** A migrated document has no `content`, because it is parsed on demand. */
+  changes: Map<string, DocumentChange & { content?: DocumentContent }>;
   cleanups: (() => Promise<void>)[];
 }
 
@@ -74,35 +75,41 @@ async function runCleanups({ cleanups }: ChangeSet): Promise<void> {
 export class Database implements DatabaseReader {
   readonly store = createStore<DatabaseState>(() => ({
     contents: {},
-    subtotals: {},
-    flightChangeCount: 0,
+    summaries: {},
+    summaryChangeCount: 0,
     hasUnsavedChanges: false,
   }));
   private readonly documentStore: DocumentStore;
   private readonly mutex = new Mutex();
   private readonly activeReads = new Map<string, Promise<DocumentContent>>();
-  /** Overrides the manifest's subtotals, which still count records that have become unreadable. */
-  private readonly readableTotals = new Map<string, Totals>();
+  /** Overrides the manifest's summaries, which still count records that have become unreadable. */
+  private readonly readableSummaries = new Map<string, DocumentSummary>();
   private unsaved = mergeChangeSets();
   private cancelRetry: (() => void) | null = null;
 
   constructor(
     keyValueStore: KeyValueStore,
     private readonly clock: Clock,
+    private readonly planMigration: (documentStore: DocumentStore) => Promise<DocumentChanges>,
   ) {
     this.documentStore = new DocumentStore(keyValueStore);
   }
 
-  /** Reads and transactions wait for this: without the manifest they would take the store for empty. */
+  /**
+   * Reads and transactions wait for this. A migration whose write fails stays among the unsaved
+   * changes, so the app opens on a full disk and no later commit can omit it.
+   */
   readonly loadManifest = memoizeSuccess(async () => {
     await this.documentStore.loadManifest();
-    this.store.setState({ subtotals: this.getSubtotals() });
+    this.unsaved = { changes: new Map(await this.planMigration(this.documentStore)), cleanups: [] };
+    await this.storeUnsavedChanges();
+    this.store.setState({ summaries: this.getSummaries() });
   });
 
   async readContent<Item>(document: DocumentDefinition<Item>): Promise<DocumentContent<Item>> {
     const { name } = document;
-    const known = this.store.getState().contents[name] ?? this.activeReads.get(name);
-    if (known) return (await known) as DocumentContent<Item>;
+    const cachedContent = this.store.getState().contents[name] ?? this.activeReads.get(name);
+    if (cachedContent) return (await cachedContent) as DocumentContent<Item>;
     const read = this.loadContent(document).finally(() => this.activeReads.delete(name));
     this.activeReads.set(name, read);
     return read;
@@ -154,7 +161,11 @@ export class Database implements DatabaseReader {
       this.readContent(document);
     const writeContent = <Item>(document: DocumentDefinition<Item>, content: DocumentContent<Item>): void => {
       const text = serializeDocument(document, content);
-      changeSet.changes.set(document.name, { content, text, totals: document.getTotals?.(content.records) });
+      changeSet.changes.set(document.name, {
+        content,
+        text,
+        summary: document.getSummary?.(content.records),
+      });
     };
     return {
       readContent,
@@ -170,19 +181,23 @@ export class Database implements DatabaseReader {
 
   private async loadContent<Item>(document: DocumentDefinition<Item>): Promise<DocumentContent<Item>> {
     await this.loadManifest();
-    const text = await this.documentStore.readText(document.name);
+    const { text } = this.unsaved.changes.get(document.name) ?? {
+      text: await this.documentStore.readText(document.name),
+    };
     const content = text === null ? { records: [], unreadableLines: [] } : parseDocument(document, text);
     this.store.setState(({ contents }) => ({ contents: { ...contents, [document.name]: content } }));
-    if (document.getTotals && content.unreadableLines.length > 0) {
-      this.readableTotals.set(document.name, document.getTotals(content.records));
-      this.store.setState({ subtotals: this.getSubtotals() });
+    if (document.getSummary && content.unreadableLines.length > 0) {
+      this.readableSummaries.set(document.name, document.getSummary(content.records));
+      this.store.setState({ summaries: this.getSummaries() });
     }
     return content;
   }
 
   /** Returns the manifest entries as they are after `changeSet`, by document name. */
-  private getEntries(changeSet: ChangeSet): Map<string, { totals?: Totals }> {
-    const entries = new Map<string, { totals?: Totals }>(Object.entries(this.documentStore.getEntries()));
+  private getEntries(changeSet: ChangeSet): Map<string, { summary?: DocumentSummary }> {
+    const entries = new Map<string, { summary?: DocumentSummary }>(
+      Object.entries(this.documentStore.getEntries()),
+    );
     for (const [name, change] of changeSet.changes) {
       if (change.text === null) entries.delete(name);
       else entries.set(name, change);
@@ -190,25 +205,25 @@ export class Database implements DatabaseReader {
     return entries;
   }
 
-  private getSubtotals(): DatabaseState['subtotals'] {
-    const subtotals: Record<string, Totals> = {};
-    for (const [name, { totals }] of this.getEntries(this.unsaved)) {
-      if (totals) subtotals[name] = this.readableTotals.get(name) ?? totals;
+  private getSummaries(): DatabaseState['summaries'] {
+    const summaries: Record<string, DocumentSummary> = {};
+    for (const [name, { summary }] of this.getEntries(this.unsaved)) {
+      if (summary) summaries[name] = this.readableSummaries.get(name) ?? summary;
     }
-    return subtotals;
+    return summaries;
   }
 
   private publishChanges({ changes }: ChangeSet): void {
     const state = this.store.getState();
     const contents = { ...state.contents };
     for (const [name, { content }] of changes) {
-      contents[name] = content;
-      this.readableTotals.delete(name);
+      if (content) contents[name] = content;
+      this.readableSummaries.delete(name);
     }
-    const changesTotals = [...changes.values()].some(({ totals }) => totals);
+    const changesSummaries = [...changes.values()].some(({ summary }) => summary);
     this.store.setState(
-      changesTotals
-        ? { contents, subtotals: this.getSubtotals(), flightChangeCount: state.flightChangeCount + 1 }
+      changesSummaries
+        ? { contents, summaries: this.getSummaries(), summaryChangeCount: state.summaryChangeCount + 1 }
         : { contents },
     );
   }

@@ -1,7 +1,7 @@
-import type { Totals } from '@chockmark/core/logbook/totals';
+import { FORMAT_VERSION } from '@chockmark/core/migrations/migrateDocuments';
 
 import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY } from '@/constants/storageKeys';
-import type { KeyValueStore } from '@/services/key-value/keyValueStore';
+import type { KeyValueStore } from '@/services/appServices';
 import {
   getChunkKey,
   getChunkKeys,
@@ -10,6 +10,7 @@ import {
   rebuildManifest,
   repairManifest,
 } from './manifest';
+import type { DocumentSummary } from './recordCodec';
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays below Android's 2 MB row limit. */
 export const MAX_CHUNK_LENGTH = 500_000;
@@ -17,7 +18,7 @@ export const MAX_CHUNK_LENGTH = 500_000;
 export interface DocumentChange {
   /** Null removes the document. */
   text: string | null;
-  totals?: Totals;
+  summary?: DocumentSummary;
 }
 
 export type DocumentChanges = ReadonlyMap<string, DocumentChange>;
@@ -63,6 +64,10 @@ export class DocumentStore {
     );
   }
 
+  getFormatVersion(): number {
+    return this.manifest.formatVersion;
+  }
+
   getEntries(): Manifest['documents'] {
     return this.manifest.documents;
   }
@@ -75,6 +80,7 @@ export class DocumentStore {
     return chunks.join('');
   }
 
+  /** Stamps `FORMAT_VERSION`, so the first commit to an older store must include its migration. */
   async commitChanges(changes: DocumentChanges): Promise<void> {
     if (changes.size === 0) return;
     // Without a stored manifest, the next launch would rebuild one from the keys of an interrupted commit.
@@ -85,10 +91,10 @@ export class DocumentStore {
   /** A change to one existing key is atomic by itself, which makes an in-flight checkpoint a single write. */
   private async overwriteSingleKey(changes: DocumentChanges): Promise<boolean> {
     const [firstChange] = changes;
-    if (!firstChange || changes.size > 1) return false;
-    const [name, { text, totals }] = firstChange;
+    if (!firstChange || changes.size > 1 || this.manifest.formatVersion !== FORMAT_VERSION) return false;
+    const [name, { text, summary }] = firstChange;
     const entry = this.manifest.documents[name];
-    if (entry?.chunkCount !== 1 || totals || text === null || text.length > MAX_CHUNK_LENGTH) return false;
+    if (entry?.chunkCount !== 1 || summary || text === null || text.length > MAX_CHUNK_LENGTH) return false;
     await this.keyValueStore.setItem(getChunkKey(name, entry.revision, 0), text);
     return true;
   }
@@ -98,15 +104,15 @@ export class DocumentStore {
     const previousEntries = Object.entries(this.manifest.documents);
     const documents = Object.fromEntries(previousEntries.filter(([name]) => !changes.has(name)));
     const newValues = new Map<string, string>();
-    for (const [name, { text, totals }] of changes) {
+    for (const [name, { text, summary }] of changes) {
       if (text === null) continue;
       const chunks = splitIntoChunks(text);
-      documents[name] = { revision, chunkCount: chunks.length, totals };
+      documents[name] = { revision, chunkCount: chunks.length, summary };
       chunks.forEach((chunk, chunkIndex) => newValues.set(getChunkKey(name, revision, chunkIndex), chunk));
     }
     try {
       for (const [key, value] of newValues) await this.keyValueStore.setItem(key, value);
-      await this.writeManifest({ ...this.manifest, revision, documents });
+      await this.writeManifest({ formatVersion: FORMAT_VERSION, revision, documents });
     } catch (error) {
       await this.rollBackRevision([...newValues.keys()]);
       throw error;

@@ -2,8 +2,8 @@ import { MS_PER_DAY, MS_PER_SECOND } from '@chockmark/core/time/units';
 
 import { DOCUMENT_NAMES } from '@/constants/storageKeys';
 import type { AppServices } from '@/services/appServices';
-import { logServiceFailure } from '@/services/logServiceFailure';
-import { createProgressReporter } from '@/utils/progress';
+import { logServiceFailure } from '@/utils/errors';
+import { createProgressReporter } from '@/utils/progressReporter';
 import { selectAircraftList } from './aircraftRepository';
 import type { Database, DatabaseState } from './database';
 import { readFlights } from './flightRepository';
@@ -21,9 +21,9 @@ type SweepServices = Pick<AppServices, 'clock' | 'fileStore' | 'keyValueStore'>;
 /** An undo does not outlive the process, so none is pending while no entry or aircraft has changed since launch. */
 function isSweepAllowed(state: DatabaseState, launchState: DatabaseState): boolean {
   return (
-    state.flightChangeCount === launchState.flightChangeCount &&
+    state.summaryChangeCount === launchState.summaryChangeCount &&
     selectAircraftList(state) === selectAircraftList(launchState) &&
-    !state.contents[DOCUMENT_NAMES.run]?.records.length
+    !state.contents[DOCUMENT_NAMES.recording]?.records.length
   );
 }
 
@@ -52,11 +52,7 @@ async function sweepFiles(
   if (paths.length === 0) return;
   // An operation that has just written one of `paths` commits meanwhile, which cancels the sweep.
   await waitForDuration(clock, FILE_SWEEP_DELAY_MS);
-  await readFlights(
-    database,
-    undefined,
-    createProgressReporter(() => undefined),
-  );
+  await readFlights(database, undefined, createProgressReporter());
   await database.runTransaction(async (transaction) => {
     if (!isSweepAllowed(database.store.getState(), launchState)) return;
     const isNeeded = createNeededFilePredicate(await readAllRecords(transaction));

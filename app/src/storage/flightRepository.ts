@@ -2,12 +2,12 @@ import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
 import { compactFlight } from '@chockmark/core/logbook/compactFlight';
 import { type Flight, flightSchema } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
-import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import type { ReportProgress } from '@chockmark/core/progress';
 import { getMonth } from '@chockmark/core/time/calendarDate';
 
 import { FLIGHTS_DOCUMENT_PREFIX } from '@/constants/storageKeys';
-import type { ReportProgress } from '@/utils/progress';
-import type { DatabaseReader, Transaction } from './database';
+import type { DatabaseReader, DatabaseState, Transaction } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { updateRecords } from './records';
 
@@ -32,8 +32,13 @@ export function getFlightsDocument(month: string): DocumentDefinition<Flight> {
     name: FLIGHTS_DOCUMENT_PREFIX + month,
     schema: flightSchema,
     compactRecord: compactFlight,
-    getTotals: (flights) => sumTotals(flights.map(getEntryTotals)),
+    getSummary: (flights) => sumTotals(flights.map(getFlightTotals)),
   };
+}
+
+/** Returns the totals of every month, read or not, by document name. No other document has a summary. */
+export function selectMonthlyTotals(state: DatabaseState): Readonly<Record<string, Totals>> {
+  return state.summaries as Record<string, Totals>;
 }
 
 /** Returns the stored months, newest first. */

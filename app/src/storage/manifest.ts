@@ -1,17 +1,14 @@
 import { InputError } from '@chockmark/core/errors';
-import { totalsSchema } from '@chockmark/core/logbook/totals';
+import { FORMAT_VERSION } from '@chockmark/core/migrations/migrateDocuments';
 import { z } from 'zod';
 
 import { DOCUMENT_KEY_PREFIX } from '@/constants/storageKeys';
 import { parseRecord } from './recordCodec';
 
-const STORAGE_FORMAT_VERSION = 1;
-
 const manifestEntrySchema = z.object({
   revision: z.int(),
   chunkCount: z.int().positive(),
-  /** Present for a month of flights, so that totals need no month to be read. */
-  totals: totalsSchema.optional(),
+  summary: z.record(z.string(), z.number()).optional(),
 });
 export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
 
@@ -34,9 +31,8 @@ export function getChunkKeys(name: string, { revision, chunkCount }: ManifestEnt
 /** Returns null if `text` is corrupt. Throws if a newer app version wrote it. */
 export function parseManifest(text: string): Manifest | null {
   const manifest = parseRecord(text, manifestSchema);
-  const formatVersion =
-    (manifest ?? parseRecord(text, versionSchema))?.formatVersion ?? STORAGE_FORMAT_VERSION;
-  if (formatVersion > STORAGE_FORMAT_VERSION) {
+  const formatVersion = (manifest ?? parseRecord(text, versionSchema))?.formatVersion ?? FORMAT_VERSION;
+  if (formatVersion > FORMAT_VERSION) {
     throw new InputError('Your data was saved by a newer version of Chockmark. Update the app to open it.');
   }
   return manifest;
@@ -44,17 +40,24 @@ export function parseManifest(text: string): Manifest | null {
 
 const CHUNK_KEY_PATTERN = new RegExp(`^${DOCUMENT_KEY_PREFIX}(.+):(\\d+):(\\d+)$`);
 
-/** Derives a manifest, without totals, from the highest revision of each document in `keys`. */
+/**
+ * Derives a manifest, without summaries, from the highest revision of each document in `keys`.
+ * Their format version is unknown, so it is set to 1 and every migration step runs.
+ */
 export function rebuildManifest(keys: readonly string[]): Manifest {
-  const manifest: Manifest = { formatVersion: STORAGE_FORMAT_VERSION, revision: 0, documents: {} };
+  const manifest: Manifest = { formatVersion: FORMAT_VERSION, revision: 0, documents: {} };
   for (const key of keys) {
     const [, name, revisionText, chunkIndexText] = CHUNK_KEY_PATTERN.exec(key) ?? [];
     if (name === undefined) continue;
     const entry = { revision: Number(revisionText), chunkCount: Number(chunkIndexText) + 1 };
-    const known = manifest.documents[name];
-    if (!known || (entry.revision - known.revision || entry.chunkCount - known.chunkCount) > 0) {
+    const previousEntry = manifest.documents[name];
+    if (
+      !previousEntry ||
+      (entry.revision - previousEntry.revision || entry.chunkCount - previousEntry.chunkCount) > 0
+    ) {
       manifest.documents[name] = entry;
     }
+    manifest.formatVersion = 1;
     manifest.revision = Math.max(manifest.revision, entry.revision);
   }
   return manifest;

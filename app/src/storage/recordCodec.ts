@@ -1,5 +1,7 @@
-import type { Totals } from '@chockmark/core/logbook/totals';
 import type { z } from 'zod';
+
+/** Figures about a document that the manifest holds, so that they are available without reading it. */
+export type DocumentSummary = Readonly<Record<string, number>>;
 
 /** A named list of records. It is stored as JSON Lines, so that a corrupt record hides no other. */
 export interface DocumentDefinition<Item> {
@@ -7,7 +9,7 @@ export interface DocumentDefinition<Item> {
   schema: z.ZodType<Item>;
   /** Returns a smaller form of `record` that `schema` parses to the same value. */
   compactRecord?(record: Item): unknown;
-  getTotals?(records: readonly Item[]): Totals;
+  getSummary?(records: readonly Item[]): DocumentSummary;
 }
 
 export interface DocumentContent<Item = unknown> {

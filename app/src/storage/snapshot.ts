@@ -1,9 +1,9 @@
 import type { BackupData } from '@chockmark/core/backup/backupData';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
+import type { ReportProgress } from '@chockmark/core/progress';
 import { DEFAULT_SETTINGS } from '@chockmark/core/settings/settings';
 
 import { CHECKLISTS_DOCUMENT_PREFIX } from '@/constants/storageKeys';
-import type { ReportProgress } from '@/utils/progress';
 import { aircraftDocument, getChecklistsDocument } from './aircraftRepository';
 import { userAirfieldsDocument } from './airfieldRepository';
 import type { Database, DatabaseReader, Transaction } from './database';

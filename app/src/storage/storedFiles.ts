@@ -6,7 +6,7 @@ import {
   PHOTO_DIRECTORY,
   TRACK_DIRECTORY,
 } from '@/constants/storageKeys';
-import type { FileStore } from '@/services/files/fileStore';
+import type { FileStore } from '@/services/fileStore';
 
 /** Returns the paths of all photos and tracks. The running flight and the outbox have directories of their own. */
 export async function listStoredFiles(fileStore: FileStore): Promise<string[]> {
@@ -23,9 +23,9 @@ export function getReferencedPaths({ aircraft, flights }: BackupData): Set<strin
 /** The path in an unreadable record may be its damaged part, so such a record needs every file of its kind. */
 export function createNeededFilePredicate(data: BackupData): (path: string) => boolean {
   const referencedPaths = getReferencedPaths(data);
-  const damagedNames = [...data.unreadableLinesByDocument.keys()];
-  const needsAllPhotos = damagedNames.includes(DOCUMENT_NAMES.aircraft);
-  const needsAllTracks = damagedNames.some((name) => name.startsWith(FLIGHTS_DOCUMENT_PREFIX));
+  const corruptDocumentNames = [...data.unreadableLinesByDocument.keys()];
+  const needsAllPhotos = corruptDocumentNames.includes(DOCUMENT_NAMES.aircraft);
+  const needsAllTracks = corruptDocumentNames.some((name) => name.startsWith(FLIGHTS_DOCUMENT_PREFIX));
   return (path) =>
     referencedPaths.has(path) || (path.startsWith(PHOTO_DIRECTORY) ? needsAllPhotos : needsAllTracks);
 }

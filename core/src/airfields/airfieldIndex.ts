@@ -3,7 +3,7 @@ import { foldText } from '@chockmark/core/text/foldText';
 
 import { type Airfield, type FindNearestAirfields, type NearbyAirfield, normalizeIdent } from './airfield';
 import type { AirfieldData } from './airfieldData';
-import { AirfieldTable } from './AirfieldTable';
+import { AirfieldTable } from './airfieldTable';
 import { containsPatterns, createSearchLine, getRankedPatterns, getSearchWords } from './searchText';
 
 /** Queries over the bundled and the user's airfields. The functions can be passed on without binding. */

@@ -1,6 +1,6 @@
 import { InputError } from '@chockmark/core/errors';
 
-export function createDamagedBackupError(cause: string): InputError {
+export function createCorruptBackupError(cause: string): InputError {
   return new InputError(`This backup is damaged: ${cause}. Try another copy of it, or an earlier backup.`);
 }
 

@@ -7,7 +7,6 @@ import { z } from 'zod';
 
 import { BACKUP_LIMITS } from './backupLimits';
 
-export const BACKUP_FORMAT_VERSION = 1;
 export const BACKUP_MIME_TYPE = 'application/zip';
 export const INDEX_ENTRY_NAME = 'chockmark-backup.json';
 const MAX_ENTRY_NAME_LENGTH = 200;

@@ -104,7 +104,7 @@ it.each([
 });
 
 it.each([
-  [INDEX_NAME, () => ({ formatVersion: 2 }), 'newer version of Chockmark'],
+  [INDEX_NAME, () => ({ formatVersion: 99 }), 'newer version of Chockmark'],
   [INDEX_NAME, (index) => ({ ...index, entryNames: ['flights/2026-09.json'] }), '2026-09.json is missing'],
   [INDEX_NAME, (index) => ({ ...index, entryNames: ['tracks/../x'] }), 'does not belong in a backup'],
   [FLIGHTS_NAME, ([flight]) => [{ ...flight, date: 'soon' }], 'invalid date'],

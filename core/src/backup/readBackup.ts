@@ -1,10 +1,13 @@
 import { groupItems } from '@chockmark/core/groupItems';
+import { migrateDocuments } from '@chockmark/core/migrations/migrateDocuments';
+import type { StoredDocuments } from '@chockmark/core/migrations/migrationStep';
+import type { ReportProgress } from '@chockmark/core/progress';
 import { DEFAULT_SETTINGS } from '@chockmark/core/settings/settings';
 import { getMonth } from '@chockmark/core/time/calendarDate';
 import { z } from 'zod';
 
 import type { BackupData } from './backupData';
-import { createDamagedBackupError } from './backupErrors';
+import { createCorruptBackupError } from './backupErrors';
 import { BACKUP_RECORD_SCHEMAS, isBackupFilePath, RECORDS_ENTRY_PATTERN } from './backupFormat';
 import { assertWithinLimit, createLimitCounter } from './backupLimits';
 import { parseEntryValue, readBackupIndex, readJsonEntry } from './readBackupIndex';
@@ -24,17 +27,33 @@ type RecordKind = keyof typeof BACKUP_RECORD_SCHEMAS;
 /** The records of each entry, by the aircraft id or month in its name. An entry without one has the key ''. */
 type RecordsByKind = { [Kind in RecordKind]: Map<string, z.infer<(typeof BACKUP_RECORD_SCHEMAS)[Kind]>[]> };
 
-async function readRecords(
+async function readDocuments(
   source: ByteSource,
   entries: readonly [name: string, entry: ZipEntry][],
-  completeEntry: () => Promise<void>,
-): Promise<RecordsByKind> {
+  completeStep: () => Promise<void>,
+): Promise<StoredDocuments> {
   assertWithinLimit('documentCount', entries.length);
   assertWithinLimit(
     'recordsSize',
     entries.reduce((sum, [, { size }]) => sum + size, 0),
   );
   const addRecordCount = createLimitCounter('recordCount');
+  const documents = new Map<string, unknown[]>();
+  for (const [name, entry] of entries) {
+    const documentName = RECORDS_ENTRY_PATTERN.exec(name)?.[1];
+    if (!documentName) throw createCorruptBackupError(`${name} does not belong in a backup`);
+    const values = parseEntryValue(name, await readJsonEntry(source, entry), z.array(z.unknown()));
+    addRecordCount(values.length);
+    documents.set(documentName, values);
+    await completeStep();
+  }
+  return documents;
+}
+
+async function parseDocuments(
+  documents: StoredDocuments,
+  completeStep: () => Promise<void>,
+): Promise<RecordsByKind> {
   const records = {
     settings: new Map(),
     aircraft: new Map(),
@@ -43,17 +62,13 @@ async function readRecords(
     flights: new Map(),
     unreadable: new Map(),
   };
-  for (const [name, entry] of entries) {
-    const documentName = RECORDS_ENTRY_PATTERN.exec(name)?.[1];
-    if (!documentName) throw createDamagedBackupError(`${name} does not belong in a backup`);
-    const [kind, key = ''] = documentName.split('/') as [RecordKind, string?];
-    const values = parseEntryValue(name, await readJsonEntry(source, entry), z.array(z.unknown()));
-    addRecordCount(values.length);
+  for (const [name, values] of documents) {
+    const [kind, key = ''] = name.split('/') as [RecordKind, string?];
     records[kind].set(
       key,
-      values.map((value) => parseEntryValue<unknown>(name, value, BACKUP_RECORD_SCHEMAS[kind])),
+      values.map((value) => parseEntryValue<unknown>(`${name}.json`, value, BACKUP_RECORD_SCHEMAS[kind])),
     );
-    await completeEntry();
+    await completeStep();
   }
   return records;
 }
@@ -82,27 +97,29 @@ function validateBackupData(data: BackupData): void {
     ...data.checklistsByAircraftId.values(),
   ]) {
     if (new Set(records.map(({ id }) => id)).size < records.length) {
-      throw createDamagedBackupError('it contains a record twice');
+      throw createCorruptBackupError('it contains a record twice');
     }
   }
 }
 
 /** Reads the records and verifies every file. Throws an InputError with the reason if anything is wrong. */
-export async function readBackup(
-  source: ByteSource,
-  reportProgress?: (fraction: number) => Promise<void>,
-): Promise<Backup> {
-  const { createdAt, entriesByName } = await readBackupIndex(source);
+export async function readBackup(source: ByteSource, reportProgress?: ReportProgress): Promise<Backup> {
+  const { formatVersion, createdAt, entriesByName } = await readBackupIndex(source);
   const fileEntries = new Map([...entriesByName].filter(([name]) => isBackupFilePath(name)));
   const recordsEntries = [...entriesByName].filter(([name]) => !fileEntries.has(name));
+  // A records entry counts twice: it is read, then parsed.
+  const stepCount = entriesByName.size + recordsEntries.length;
   let completedCount = 0;
-  const completeEntry = async (): Promise<void> => reportProgress?.(++completedCount / entriesByName.size);
+  const completeStep = async (): Promise<void> => reportProgress?.(++completedCount / stepCount);
 
-  const data = createBackupData(await readRecords(source, recordsEntries, completeEntry));
+  const documents = await readDocuments(source, recordsEntries, completeStep);
+  const data = createBackupData(
+    await parseDocuments(migrateDocuments(documents, formatVersion), completeStep),
+  );
   validateBackupData(data);
   for (const entry of fileEntries.values()) {
     await readZipEntry(source, entry);
-    await completeEntry();
+    await completeStep();
   }
   return {
     createdAt,

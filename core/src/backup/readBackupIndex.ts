@@ -1,17 +1,14 @@
 import { InputError } from '@chockmark/core/errors';
+import { FORMAT_VERSION } from '@chockmark/core/migrations/migrateDocuments';
 import type { z } from 'zod';
 
-import { createDamagedBackupError, createForeignFileError } from './backupErrors';
-import {
-  BACKUP_FORMAT_VERSION,
-  backupIndexSchema,
-  backupVersionSchema,
-  INDEX_ENTRY_NAME,
-} from './backupFormat';
+import { createCorruptBackupError, createForeignFileError } from './backupErrors';
+import { backupIndexSchema, backupVersionSchema, INDEX_ENTRY_NAME } from './backupFormat';
 import { readZipEntry } from './zip/readZipEntry';
 import { assertEntrySizes, type ByteSource, readZipDirectory, type ZipEntry } from './zip/zipDirectory';
 
 export interface BackupIndex {
+  formatVersion: number;
   createdAt: string;
   /** The archive's entry for each name that the index lists. Other entries are ignored. */
   entriesByName: ReadonlyMap<string, ZipEntry>;
@@ -22,7 +19,7 @@ export async function readJsonEntry(source: ByteSource, entry: ZipEntry): Promis
   try {
     return JSON.parse(new TextDecoder().decode(bytes));
   } catch {
-    throw createDamagedBackupError(`${entry.name} cannot be read`);
+    throw createCorruptBackupError(`${entry.name} cannot be read`);
   }
 }
 
@@ -30,7 +27,7 @@ export function parseEntryValue<Value>(entryName: string, value: unknown, schema
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const fieldName = result.error.issues[0]?.path[0] ?? 'content';
-  throw createDamagedBackupError(`${entryName} has an invalid ${String(fieldName)}`);
+  throw createCorruptBackupError(`${entryName} has an invalid ${String(fieldName)}`);
 }
 
 export async function readBackupIndex(source: ByteSource): Promise<BackupIndex> {
@@ -41,20 +38,24 @@ export async function readBackupIndex(source: ByteSource): Promise<BackupIndex> 
   assertEntrySizes(entries);
 
   const index = await readJsonEntry(source, indexEntry);
-  if (parseEntryValue(INDEX_ENTRY_NAME, index, backupVersionSchema).formatVersion > BACKUP_FORMAT_VERSION) {
+  if (parseEntryValue(INDEX_ENTRY_NAME, index, backupVersionSchema).formatVersion > FORMAT_VERSION) {
     throw new InputError(
       'This backup was made by a newer version of Chockmark. Update the app to restore it.',
     );
   }
-  const { createdAt, entryNames } = parseEntryValue(INDEX_ENTRY_NAME, index, backupIndexSchema);
+  const { formatVersion, createdAt, entryNames } = parseEntryValue(
+    INDEX_ENTRY_NAME,
+    index,
+    backupIndexSchema,
+  );
 
   const directoryPrefix = indexEntry.name.slice(0, -INDEX_ENTRY_NAME.length);
   const archiveEntries = new Map(entries.map((entry) => [entry.name, entry]));
   const entriesByName = new Map<string, ZipEntry>();
   for (const name of entryNames) {
     const entry = archiveEntries.get(directoryPrefix + name);
-    if (!entry) throw createDamagedBackupError(`${name} is missing`);
+    if (!entry) throw createCorruptBackupError(`${name} is missing`);
     entriesByName.set(name, entry);
   }
-  return { createdAt, entriesByName };
+  return { formatVersion, createdAt, entriesByName };
 }

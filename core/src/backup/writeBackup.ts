@@ -1,9 +1,11 @@
 import { groupItems } from '@chockmark/core/groupItems';
 import { compactFlight } from '@chockmark/core/logbook/compactFlight';
+import { FORMAT_VERSION } from '@chockmark/core/migrations/migrateDocuments';
+import type { ReportProgress } from '@chockmark/core/progress';
 import { getMonth } from '@chockmark/core/time/calendarDate';
 
 import type { BackupData } from './backupData';
-import { BACKUP_FORMAT_VERSION, INDEX_ENTRY_NAME, isBackupFilePath } from './backupFormat';
+import { INDEX_ENTRY_NAME, isBackupFilePath } from './backupFormat';
 import { createLimitCounter } from './backupLimits';
 import { createZipWriter } from './zip/zipWriter';
 
@@ -47,7 +49,7 @@ function encodeJson(value: unknown): Uint8Array {
 export async function writeBackup(
   { data, createdMs, filePaths, readFile }: BackupContent,
   writeChunk: (bytes: Uint8Array) => void,
-  reportProgress?: (fraction: number) => Promise<void>,
+  reportProgress?: ReportProgress,
 ): Promise<void> {
   const zip = createZipWriter(writeChunk, createdMs);
   const recordsEntries = listRecordsEntries(data);
@@ -74,6 +76,6 @@ export async function writeBackup(
     if (bytes) await addEntry(path, bytes);
   }
   const createdAt = new Date(createdMs).toISOString();
-  zip.addEntry(INDEX_ENTRY_NAME, encodeJson({ formatVersion: BACKUP_FORMAT_VERSION, createdAt, entryNames }));
+  zip.addEntry(INDEX_ENTRY_NAME, encodeJson({ formatVersion: FORMAT_VERSION, createdAt, entryNames }));
   zip.finishArchive();
 }

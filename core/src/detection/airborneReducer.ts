@@ -1,6 +1,7 @@
 import { getDistanceNm } from '@chockmark/core/geo/position';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
+import { getAirfieldProximity } from './airfieldProximity';
 import { classifyLowPass } from './classifyLowPass';
 import { detectContactBySpeed, type RunwayContact } from './contactBySpeed';
 import type { AirborneState, RollOut, Sample } from './detectorState';
@@ -13,10 +14,9 @@ import { MAX_STOPPING_SPEED_KT } from './motion';
 import { offerAfterTakeOffIfDue, updatePhase } from './phases';
 import { trackRollOut } from './rollOut';
 import { hasAltitude, hasClimbed, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
-import { getSurroundings } from './sites';
 import {
   addHeightEvidence,
-  addValleyEvidence,
+  addAltitudeMinimum,
   hasFailedToClimb,
   isCertainFlight,
   isCompletedFlight,
@@ -68,9 +68,9 @@ function updateLowPass(
     : null;
   if (!pass) return null;
   const { timeMs, altitudeFt } = pass.lowest;
-  const surroundings = getSurroundings(transition, pass.lowest);
+  const surroundings = getAirfieldProximity(transition, pass.lowest);
   if (airborne.evidence && surroundings.proximity !== 'runway') {
-    airborne.evidence = addValleyEvidence(airborne.evidence, altitudeFt - (airborne.groundAltitudeFt ?? 0));
+    airborne.evidence = addAltitudeMinimum(airborne.evidence, altitudeFt - (airborne.groundAltitudeFt ?? 0));
   }
   const classification = classifyLowPass(pass, surroundings, transition.settings);
   if (!classification) return null;
@@ -149,8 +149,8 @@ function mayGapHideLanding(
   airborne: AirborneState,
 ): boolean {
   if (!lastGap || lastGap.startMs < airborne.climbStartMs) return false;
-  const isHarmless = phase === 'cruise' && lastGap.endMs - lastGap.startMs <= MAX_HARMLESS_GAP_MS;
-  return !isHarmless && nowMs - lastGap.endMs <= MAX_CONTINUOUS_INTERVAL_MS;
+  const isGapIgnored = phase === 'cruise' && lastGap.endMs - lastGap.startMs <= MAX_HARMLESS_GAP_MS;
+  return !isGapIgnored && nowMs - lastGap.endMs <= MAX_CONTINUOUS_INTERVAL_MS;
 }
 
 export function reduceAirborneSample(

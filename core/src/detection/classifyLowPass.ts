@@ -1,8 +1,14 @@
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
 
+import {
+  getTurnAngleDeg,
+  isOnAirfield,
+  MIN_AIR_WORK_HEIGHT_FT,
+  type AirfieldCandidate,
+  type AirfieldProximity,
+} from './airfieldProximity';
 import type { DetectionSettings } from './detectionSettings';
 import type { LowPass } from './lowPass';
-import { getTurnAngleDeg, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT, type Site, type Surroundings } from './sites';
 
 export interface PassClassification {
   type: 'touch-and-go' | 'stop-and-go' | 'go-around';
@@ -41,8 +47,8 @@ const MAX_FINAL_TURN_DEG = 25;
 /** An early go-around on a shallow glide path begins up to this far outside the airfield's radius. */
 const FINAL_EXTENSION_NM = 0.5;
 
-function hasElevation({ sites }: Surroundings): boolean {
-  return (sites[0]?.heightFt ?? null) !== null;
+function hasElevation({ candidates }: AirfieldProximity): boolean {
+  return (candidates[0]?.heightFt ?? null) !== null;
 }
 
 function getLevelDurationS(pass: LowPass): number {
@@ -62,7 +68,7 @@ function getLandingType(pass: LowPass): PassClassification['type'] {
 
 function classifyAtRunwayHeight(
   pass: LowPass,
-  { heightFt }: Surroundings,
+  { heightFt }: AirfieldProximity,
   settings: DetectionSettings,
 ): PassClassification {
   const excessHeightFt = Math.max(0, (heightFt ?? 0) - MAX_TYPICAL_RUNWAY_HEIGHT_FT);
@@ -88,17 +94,17 @@ function hasGroundRoll(pass: LowPass): boolean {
   );
 }
 
-function isApproachTo(site: Site, pass: LowPass, heightFt: number): boolean {
-  if (site.distanceNm <= site.radiusNm / 2) return true;
-  if (site.distanceNm <= site.radiusNm && heightFt <= MAX_SHORT_FINAL_HEIGHT_FT) return true;
-  const isOnFinal = getTurnAngleDeg(pass.entry, pass.lowest, site) <= MAX_FINAL_TURN_DEG;
-  return isOnFinal && site.distanceNm <= site.radiusNm + FINAL_EXTENSION_NM;
+function isApproachTo(airfield: AirfieldCandidate, pass: LowPass, heightFt: number): boolean {
+  if (airfield.distanceNm <= airfield.radiusNm / 2) return true;
+  if (airfield.distanceNm <= airfield.radiusNm && heightFt <= MAX_SHORT_FINAL_HEIGHT_FT) return true;
+  const isOnFinal = getTurnAngleDeg(pass.entry, pass.lowest, airfield) <= MAX_FINAL_TURN_DEG;
+  return isOnFinal && airfield.distanceNm <= airfield.radiusNm + FINAL_EXTENSION_NM;
 }
 
 /** Covers passes above the runway, and airfields that are unlisted or have a missing or wrong elevation. */
 function classifyAtOtherHeight(
   pass: LowPass,
-  surroundings: Surroundings,
+  surroundings: AirfieldProximity,
   settings: DetectionSettings,
 ): PassClassification | null {
   if (pass.sustainedDescentFt < MIN_FULL_DESCENT_FT) return null;
@@ -109,8 +115,8 @@ function classifyAtOtherHeight(
   const mayBeOnGround = surroundings.proximity === 'runway' ? heightFt < maxHeightFt : isLow;
   if (mayBeOnGround && hasGroundRoll(pass)) return { type: getLandingType(pass), needsReview: true };
 
-  const site = surroundings.sites[0];
-  if (!isLow || !site || !isApproachTo(site, pass, Math.abs(heightFt))) return null;
+  const airfield = surroundings.candidates[0];
+  if (!isLow || !airfield || !isApproachTo(airfield, pass, Math.abs(heightFt))) return null;
   const isHeightReliable = hasElevation(surroundings) && pass.maxIntervalMs <= MAX_RELIABLE_INTERVAL_MS;
   return { type: 'go-around', needsReview: !isHeightReliable || getTouchdownScore(pass, settings) >= 0 };
 }
@@ -118,7 +124,7 @@ function classifyAtOtherHeight(
 /** Returns what `pass` was, or null for a descent that is high above or away from every airfield. */
 export function classifyLowPass(
   pass: LowPass,
-  surroundings: Surroundings,
+  surroundings: AirfieldProximity,
   settings: DetectionSettings,
 ): PassClassification | null {
   if (pass.sustainedDescentFt < MIN_SUSTAINED_DESCENT_FT) return null;

@@ -1,3 +1,4 @@
+import { getAirfieldProximity, getTurnAngleDeg, RUNWAY_HEIGHT_TOLERANCE_FT } from './airfieldProximity';
 import { MAX_GROUND_ROLL_TURN_DEG } from './classifyLowPass';
 import type { AirborneState, EventLocation, Sample } from './detectorState';
 import {
@@ -10,7 +11,6 @@ import {
   isLookupDue,
   mapIntervals,
 } from './sampleHistory';
-import { getSurroundings, getTurnAngleDeg, RUNWAY_HEIGHT_TOLERANCE_FT } from './sites';
 import type { Transition } from './transition';
 
 /** A landing that is recognised only after the following lift-off. */
@@ -73,20 +73,20 @@ export function detectContactBySpeed(
 ): RunwayContact | null {
   const { samples } = transition.state;
   // A go-around from a disturbed profile must be corrected before it is confirmed.
-  const isUrgent = airborne.pendingGoAround !== null;
-  if (!isUrgent && !isLookupDue(samples)) return null;
+  const hasPendingGoAround = airborne.pendingGoAround !== null;
+  if (!hasPendingGoAround && !isLookupDue(samples)) return null;
   const recent = getRecentSamples(samples, SEARCH_DURATION_MS);
   const slowest = recent.reduce((minimum, next) => (next.speedKt < minimum.speedKt ? next : minimum));
   const isCandidate =
     slowest.timeMs - airborne.climbStartMs >= MIN_CIRCUIT_DURATION_MS &&
-    sample.timeMs - slowest.timeMs >= (isUrgent ? LIFT_OFF_MS : PROFILE_TIMEOUT_MS) &&
+    sample.timeMs - slowest.timeMs >= (hasPendingGoAround ? LIFT_OFF_MS : PROFILE_TIMEOUT_MS) &&
     sample.speedKt > Math.max(getMinFlyingSpeedKt(slowest), transition.settings.takeOffSpeedKt);
   if (!isCandidate) return null;
   const pass = getSamplesBetween(recent, slowest.timeMs + FINAL_START_MS, slowest.timeMs + RECOVERY_MS);
   if (!isStraightSpeedDip(pass, slowest) || isAltitudeReliable(recent)) return null;
 
   const altitudeFt = getLowestAltitudeFt(samples, slowest);
-  const { proximity, heightFt, location } = getSurroundings(transition, { ...slowest, altitudeFt });
+  const { proximity, heightFt, location } = getAirfieldProximity(transition, { ...slowest, altitudeFt });
   // If the altitude is missing at the slowest point, the lowest known one may be from the final.
   const maxHeightFt = hasAltitude(slowest)
     ? RUNWAY_HEIGHT_TOLERANCE_FT

@@ -19,13 +19,13 @@ import {
 } from './transition';
 
 /** Exceeds the endurance of a light aircraft, so a fix after a longer silence belongs to another flight. */
-export const MAX_LEG_SILENCE_MS = 10 * MS_PER_HOUR;
+export const LEG_TIMEOUT_MS = 10 * MS_PER_HOUR;
 /** The start of the year 10000, which an ISO 8601 date cannot represent. */
 const MAX_TIMESTAMP_MS = 253_402_300_800_000;
 
 function endExpiredLeg(transition: Transition): void {
   const { state, nowMs } = transition;
-  if (nowMs - (getLastObservationMs(state) ?? nowMs) <= MAX_LEG_SILENCE_MS) return;
+  if (nowMs - (getLastObservationMs(state) ?? nowMs) <= LEG_TIMEOUT_MS) return;
   endLeg(transition);
   requestStop(transition, 'parked');
   if (state.leg.events.length > 0) return;

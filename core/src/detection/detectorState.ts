@@ -1,10 +1,10 @@
 import { groundPositionSchema, runwayEventSchema } from '@chockmark/core/logbook/flight';
 import { z } from 'zod';
 
-export const FLIGHT_STATES = ['idle', 'taxiOut', 'airborne', 'taxiIn', 'closed'] as const;
+const FLIGHT_STATES = ['idle', 'taxiOut', 'airborne', 'taxiIn', 'closed'] as const;
 export type FlightState = (typeof FLIGHT_STATES)[number];
 
-export const FLIGHT_PHASES = ['ground', 'afterTakeoff', 'cruise', 'approach'] as const;
+const FLIGHT_PHASES = ['ground', 'afterTakeoff', 'cruise', 'approach'] as const;
 export type FlightPhase = (typeof FLIGHT_PHASES)[number];
 
 const optionalNumber = z.number().nullable();

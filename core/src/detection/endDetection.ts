@@ -2,13 +2,13 @@ import type { DetectedFlight } from '@chockmark/core/logbook/flight';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
 import { completeRollOut } from './airborneReducer';
+import { UNOBSERVED_LOCATION } from './airfieldProximity';
 import type { AirborneState, DetectorState } from './detectorState';
 import { getCurrentSample, getLastObservationMs } from './gaps';
 import { addUnobservedInterval, getCurrentFlight } from './leg';
 import { closeLeg, recordFullStop, retractTakeOff } from './legLifecycle';
 import { MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT, MIN_MOVING_SPEED_KT } from './motion';
 import { findFinalRollOut } from './rollOut';
-import { UNOBSERVED_LOCATION } from './sites';
 import { isPlausibleFlight } from './takeOffEvidence';
 import { type DetectionContext, type DetectorResult, runTransition, type Transition } from './transition';
 

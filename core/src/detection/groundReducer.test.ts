@@ -1,11 +1,11 @@
 import { getDestination } from '@chockmark/core/geo/position';
 import { degradeFixes } from '@chockmark/test/scenarios/degradeFixes';
 import { getEventTypes, getTimeErrorS } from '@chockmark/test/scenarios/detectionResults';
-import { FlightBuilder } from '@chockmark/test/scenarios/FlightBuilder';
+import { FlightBuilder } from '@chockmark/test/scenarios/flightBuilder';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createDeparture, driveOverHills } from '@chockmark/test/scenarios/scenarios';
-import { TrackBuilder } from '@chockmark/test/scenarios/TrackBuilder';
+import { TrackBuilder } from '@chockmark/test/scenarios/trackBuilder';
 import fc from 'fast-check';
 
 import { reduceClockTick } from './detector';

@@ -1,6 +1,7 @@
 import { getDistanceNm } from '@chockmark/core/geo/position';
 import { MS_PER_HOUR, MS_PER_SECOND } from '@chockmark/core/time/units';
 
+import { getAirfieldProximity, isOnAirfield } from './airfieldProximity';
 import type { Sample } from './detectorState';
 import type { Gap } from './gaps';
 import { addUnobservedInterval } from './leg';
@@ -10,7 +11,6 @@ import { isManualEventRecent, locateManualLanding } from './manualEvents';
 import { getStopDurationMs, isParked, MIN_MOVING_SPEED_KT } from './motion';
 import { MAX_AIRFIELD_EXTENT_NM, updateRoadTravel } from './roadTravel';
 import { getMeanSpeedKt } from './sampleHistory';
-import { getSurroundings, isOnAirfield } from './sites';
 import { requestStop, type Transition } from './transition';
 
 const MAX_PARKED_DURATION_MS = 2 * MS_PER_HOUR;
@@ -23,7 +23,7 @@ function detectFlightInGap(transition: Transition, sample: Sample, { previous }:
   const wasDeparting = transition.state.flightState === 'taxiOut';
   if (!wasDeparting && getMeanSpeedKt(previous, sample) < MIN_MEAN_FLIGHT_SPEED_KT) return null;
   const isBetweenAirfields = [previous, sample].every((point) =>
-    isOnAirfield(getSurroundings(transition, point)),
+    isOnAirfield(getAirfieldProximity(transition, point)),
   );
   return isBetweenAirfields && !transition.state.isOnRoad ? UNOBSERVED_LIFT_OFF : null;
 }
@@ -33,7 +33,7 @@ function locateLiftOff(transition: Transition, liftOff: LiftOff, sample: Sample)
   const { groundOrigin, isOnRoad } = transition.state;
   if (liftOff.location.position || !groundOrigin?.isAirfield || isOnRoad) return liftOff;
   const origin = { ...sample, lat: groundOrigin.lat, lon: groundOrigin.lon, altitudeFt: null };
-  return { ...liftOff, location: getSurroundings(transition, origin).location };
+  return { ...liftOff, location: getAirfieldProximity(transition, origin).location };
 }
 
 function updateTakeOff(transition: Transition, sample: Sample, gap: Gap | null): void {

@@ -1,5 +1,6 @@
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
 
+import { getAirfieldProximity, isOnAirfield, UNOBSERVED_LOCATION } from './airfieldProximity';
 import type { EventLocation, Sample, TakeOffEvidence } from './detectorState';
 import { MAX_STOPPING_SPEED_KT } from './motion';
 import {
@@ -13,7 +14,6 @@ import {
   interpolateTimeMs,
   isLookupDue,
 } from './sampleHistory';
-import { getSurroundings, isOnAirfield, UNOBSERVED_LOCATION } from './sites';
 import { isCertainFlight, MAX_ROAD_SPEED_KT } from './takeOffEvidence';
 import type { Transition } from './transition';
 
@@ -86,7 +86,7 @@ function detectClimbOut(transition: Transition, hasTakeOffSpeed: boolean): LiftO
   const startsDuringRoll = roll.length === history.length;
   if (!hasAccelerated && !startsDuringRoll) return null;
 
-  const surroundings = getSurroundings(transition, start);
+  const surroundings = getAirfieldProximity(transition, start);
   const hasTaxied = hasAccelerated && !state.isOnRoad && state.motion.movement?.isStartObserved === true;
   const isNearAirfield = surroundings.location.ident !== null;
   if (!isOnAirfield(surroundings) && !(hasTaxied && (isNearAirfield || isSteady))) return null;
@@ -106,7 +106,7 @@ function detectAcceleration(transition: Transition, sample: Sample): LiftOff | n
   const history = getRecentSamples(state.samples, Infinity);
   const start = findLastSample(history, ({ speedKt }) => speedKt <= settings.takeOffSpeedKt);
   if (!start || getRecentSamples(history, RUNWAY_SEARCH_DURATION_MS).some(hasAltitude)) return null;
-  const { proximity, location } = getSurroundings(transition, start);
+  const { proximity, location } = getAirfieldProximity(transition, start);
   if (proximity !== 'runway') return null;
   return { timeMs: start.timeMs, location, groundAltitudeFt: null, origin: 'runway', needsReview: true };
 }
@@ -114,7 +114,7 @@ function detectAcceleration(transition: Transition, sample: Sample): LiftOff | n
 function detectFlightInProgress(transition: Transition, sample: AltitudeSample): LiftOff | null {
   const isStartObserved = transition.state.motion.movement?.isStartObserved === true;
   if (isStartObserved && sample.speedKt <= MAX_ROAD_SPEED_KT) return null;
-  const { proximity, heightFt } = getSurroundings(transition, sample);
+  const { proximity, heightFt } = getAirfieldProximity(transition, sample);
   if (heightFt === null) return null;
   const minHeightFt =
     proximity === 'elsewhere' ? MIN_AIRBORNE_HEIGHT_ELSEWHERE_FT : MIN_AIRBORNE_HEIGHT_AT_AIRFIELD_FT;

@@ -1,10 +1,10 @@
+import { getAirfieldProximity, isOnAirfield, UNOBSERVED_LOCATION } from './airfieldProximity';
 import type { DetectorState, EventLocation, FlightState, Sample } from './detectorState';
 import { getCurrentSample } from './gaps';
 import { addRunwayEvent } from './leg';
 import { closeLeg, recordFullStop, recordTakeOff, startTaxi } from './legLifecycle';
 import { UNOBSERVED_LIFT_OFF } from './liftOff';
 import { isLookupDue } from './sampleHistory';
-import { getSurroundings, isOnAirfield, UNOBSERVED_LOCATION } from './sites';
 import {
   type DetectionContext,
   type DetectorResult,
@@ -37,7 +37,7 @@ export function locateManualLanding(transition: Transition, sample: Sample): voi
   const { flightState, leg, samples } = transition.state;
   const landing = leg.events.at(-1);
   if (flightState !== 'taxiIn' || leg.arrPosition || !landing || !isLookupDue(samples)) return;
-  const surroundings = getSurroundings(transition, sample);
+  const surroundings = getAirfieldProximity(transition, sample);
   if (!isOnAirfield(surroundings)) return;
   leg.arrPosition = surroundings.location.position;
   leg.events = [...leg.events.slice(0, -1), { ...landing, ident: surroundings.location.ident }];
@@ -50,7 +50,7 @@ function locateTap(transition: Transition): EventLocation {
   if (!sample) return UNOBSERVED_LOCATION;
   // The altitude of an aircraft at flying speed need not be the runway's.
   const altitudeFt = sample.speedKt < settings.landingSpeedKt ? sample.altitudeFt : null;
-  return getSurroundings(transition, { ...sample, altitudeFt }).location;
+  return getAirfieldProximity(transition, { ...sample, altitudeFt }).location;
 }
 
 /** Gives the tap's time to the newest runway event, if that was detected without one. */

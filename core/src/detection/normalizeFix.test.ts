@@ -1,4 +1,4 @@
-import { TrackBuilder } from '@chockmark/test/scenarios/TrackBuilder';
+import { TrackBuilder } from '@chockmark/test/scenarios/trackBuilder';
 
 import { normalizeFix } from './normalizeFix';
 

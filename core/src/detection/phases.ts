@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
 
+import { getAirfieldProximity, getTurnAngleDeg } from './airfieldProximity';
 import type { AirborneState } from './detectorState';
 import { isClimbingSteadily } from './liftOff';
 import {
@@ -9,7 +10,6 @@ import {
   hasClimbed,
   isLookupDue,
 } from './sampleHistory';
-import { getSurroundings, getTurnAngleDeg } from './sites';
 import { emitEvent, offerPhase, type Transition } from './transition';
 
 /** Position relative to the nearby airfields, in order of increasing certainty that a landing follows. */
@@ -37,27 +37,27 @@ const OFFER_TIMEOUT_MS = 7 * MS_PER_MINUTE;
 const MIN_APPROACH_DURATION_MS = 4 * MS_PER_MINUTE;
 
 function getApproachZone(transition: Transition, sample: AltitudeSample): ApproachZone {
-  const surroundings = getSurroundings(transition, sample);
-  const sites = surroundings.sites.map((site) => ({
-    ...site,
-    heightFt: site.heightFt ?? surroundings.heightFt ?? 0,
+  const surroundings = getAirfieldProximity(transition, sample);
+  const candidates = surroundings.candidates.map((airfield) => ({
+    ...airfield,
+    heightFt: airfield.heightFt ?? surroundings.heightFt ?? 0,
   }));
   const isWithin = (maxDistanceNm: number, maxHeightFt: number): boolean =>
-    sites.some(({ distanceNm, heightFt }) => distanceNm <= maxDistanceNm && heightFt <= maxHeightFt);
+    candidates.some(({ distanceNm, heightFt }) => distanceNm <= maxDistanceNm && heightFt <= maxHeightFt);
   if (isWithin(CIRCUIT_RADIUS_NM, MIN_REPEAT_HEIGHT_FT)) return 'shortFinal';
   if (isWithin(CIRCUIT_RADIUS_NM, MAX_FINAL_HEIGHT_FT)) return 'final';
   if (isWithin(CIRCUIT_RADIUS_NM, MAX_CIRCUIT_HEIGHT_FT)) return 'circuit';
 
   const courseOrigin = getRecentSamples(transition.state.samples, COURSE_DURATION_MS)[0] ?? sample;
-  const isInbound = sites.some((site) => {
-    const turnDeg = getTurnAngleDeg(courseOrigin, sample, site);
-    if (site.distanceNm <= JOINING_RADIUS_NM && site.heightFt <= MAX_CIRCUIT_HEIGHT_FT) {
+  const isInbound = candidates.some((airfield) => {
+    const turnDeg = getTurnAngleDeg(courseOrigin, sample, airfield);
+    if (airfield.distanceNm <= JOINING_RADIUS_NM && airfield.heightFt <= MAX_CIRCUIT_HEIGHT_FT) {
       return turnDeg <= MAX_JOINING_TURN_DEG;
     }
     return (
-      site.distanceNm <= transition.settings.approachDistanceNm &&
-      site.heightFt <= MAX_INBOUND_HEIGHT_FT &&
-      site.heightFt >= site.distanceNm * MIN_INBOUND_SLOPE_FT_PER_NM &&
+      airfield.distanceNm <= transition.settings.approachDistanceNm &&
+      airfield.heightFt <= MAX_INBOUND_HEIGHT_FT &&
+      airfield.heightFt >= airfield.distanceNm * MIN_INBOUND_SLOPE_FT_PER_NM &&
       turnDeg <= MAX_INBOUND_TURN_DEG
     );
   });

@@ -1,11 +1,11 @@
 import { getDistanceNm } from '@chockmark/core/geo/position';
 
+import { getAirfieldProximity, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT } from './airfieldProximity';
 import { createLeg, type Sample } from './detectorState';
 import { addUnobservedInterval } from './leg';
 import { closeLeg } from './legLifecycle';
 import { isParked, MAX_STOPPING_SPEED_KT } from './motion';
 import { hasAltitude, hasHeldFor, isLookupDue } from './sampleHistory';
-import { getSurroundings, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT } from './sites';
 import { MAX_ROAD_SPEED_KT } from './takeOffEvidence';
 import { requestStop, type Transition } from './transition';
 
@@ -24,7 +24,7 @@ function hasLeftOrigin(transition: Transition, sample: Sample, distanceNm: numbe
   const isObserved = isFar && hasAltitude(sample) && state.motion.movement?.isStartObserved === true;
   const maxSpeedKt = isObserved ? MAX_ROAD_SPEED_KT : settings.landingSpeedKt;
   if (!hasHeldFor(state.samples, MIN_ROAD_DURATION_MS, ({ speedKt }) => speedKt < maxSpeedKt)) return false;
-  const { proximity, heightFt } = getSurroundings(transition, sample);
+  const { proximity, heightFt } = getAirfieldProximity(transition, sample);
   const mayBeAirborne = sample.speedKt > MAX_STOPPING_SPEED_KT && (heightFt ?? 0) >= MIN_AIR_WORK_HEIGHT_FT;
   return !mayBeAirborne && (isFar || proximity === 'elsewhere');
 }
@@ -52,7 +52,7 @@ function leaveOrigin(transition: Transition): void {
 function relocateOrigin(transition: Transition, sample: Sample): void {
   const { state } = transition;
   if (!state.groundOrigin || getDistanceNm(state.groundOrigin, sample) <= MAX_AIRFIELD_EXTENT_NM) return;
-  if (isOnAirfield(getSurroundings(transition, sample))) leaveOrigin(transition);
+  if (isOnAirfield(getAirfieldProximity(transition, sample))) leaveOrigin(transition);
 }
 
 /** Recognises that the phone travels on the ground outside an airfield, until it is parked again. */
@@ -69,7 +69,7 @@ export function updateRoadTravel(transition: Transition, sample: Sample, isAfter
     discardRoadMovement(transition);
     state.isOnRoad = !isParked(transition);
   } else if (!groundOrigin && sample.speedKt < settings.landingSpeedKt) {
-    const isAirfield = getSurroundings(transition, sample).proximity === 'runway';
+    const isAirfield = getAirfieldProximity(transition, sample).proximity === 'runway';
     state.groundOrigin = { lat: sample.lat, lon: sample.lon, isAirfield };
   }
 }

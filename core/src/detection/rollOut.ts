@@ -1,6 +1,13 @@
 import { getDistanceNm } from '@chockmark/core/geo/position';
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
 
+import {
+  getAirfieldProximity,
+  isOnAirfield,
+  MIN_AIR_WORK_HEIGHT_FT,
+  RUNWAY_HEIGHT_TOLERANCE_FT,
+  UNOBSERVED_LOCATION,
+} from './airfieldProximity';
 import type { AirborneState, RollOut, Sample } from './detectorState';
 import { getApproachSpeedKt, PASS_HEIGHT_FT } from './lowPass';
 import { MAX_STOPPING_SPEED_KT } from './motion';
@@ -17,13 +24,6 @@ import {
   isLookupDue,
   MAX_SAMPLE_INTERVAL_MS,
 } from './sampleHistory';
-import {
-  getSurroundings,
-  isOnAirfield,
-  MIN_AIR_WORK_HEIGHT_FT,
-  RUNWAY_HEIGHT_TOLERANCE_FT,
-  UNOBSERVED_LOCATION,
-} from './sites';
 import type { Transition } from './transition';
 
 /** Altitude range within `landingDurationS` that noise and runway slope explain. A final descent exceeds it. */
@@ -96,7 +96,7 @@ function measureRollOut(transition: Transition, sample: Sample): RollOut {
       ? []
       : getSamplesBetween(samples, touchdownMs - FINAL_DESCENT_DURATION_MS, touchdownMs);
   const entry = findLastSample(final, (candidate) => getHeightFt(candidate) >= PASS_HEIGHT_FT) ?? final[0];
-  const { location, proximity, heightFt } = getSurroundings(transition, ground);
+  const { location, proximity, heightFt } = getAirfieldProximity(transition, ground);
   const groundStartMs = touchdownMs ?? getRecentSamples(samples, Infinity)[0]?.timeMs ?? sample.timeMs;
   // After an unobserved landing, a phone away from every airfield may already be at the pilot's home.
   const isLocated = touchdownMs !== null || proximity !== 'elsewhere' || location.ident !== null;

@@ -40,11 +40,11 @@ export function addHeightEvidence(
 }
 
 /** Adds a low point away from a runway. A road returns to its starting altitude between hills. */
-export function addValleyEvidence(evidence: TakeOffEvidence, valleyHeightFt: number): TakeOffEvidence {
+export function addAltitudeMinimum(evidence: TakeOffEvidence, valleyHeightFt: number): TakeOffEvidence {
   return valleyHeightFt < MIN_FLIGHT_HEIGHT_FT ? { ...evidence, hasFollowedTerrain: true } : evidence;
 }
 
-function isHillyRoad({ hasFollowedTerrain, maxHeightFt }: TakeOffEvidence): boolean {
+function isTerrainFollowing({ hasFollowedTerrain, maxHeightFt }: TakeOffEvidence): boolean {
   return hasFollowedTerrain && maxHeightFt < MAX_HILL_HEIGHT_FT;
 }
 
@@ -55,7 +55,7 @@ export function hasFailedToClimb({ observedDurationMs, maxHeightFt }: TakeOffEvi
 /** Judges a movement whose end was not observed. Missing fixes are no evidence of ground travel. */
 export function isPlausibleFlight(evidence: TakeOffEvidence): boolean {
   const { origin, observedDurationMs, heightFt, maxHeightFt } = evidence;
-  if (isHillyRoad(evidence)) return false;
+  if (isTerrainFollowing(evidence)) return false;
   if (origin === 'unobserved') return maxHeightFt >= MAX_HILL_HEIGHT_FT;
   if (evidence.hasAircraftClimb) return true;
   const climbProgress = observedDurationMs / LONG_CLIMB_DURATION_MS;
@@ -72,7 +72,7 @@ export function isCompletedFlight(evidence: TakeOffEvidence, rollOut: RollOut): 
   // In a strong headwind the final can be too shallow to show, unlike the descent from cruise.
   const hasDescended =
     rollOut.hasFinalDescent || (origin === 'runway' && maxHeightFt - heightFt >= MAX_HILL_HEIGHT_FT);
-  if (evidence.hasAircraftClimb && !isHillyRoad(evidence)) return isOnRunway || hasDescended;
+  if (evidence.hasAircraftClimb && !isTerrainFollowing(evidence)) return isOnRunway || hasDescended;
   const minHeightFt = origin === 'elsewhere' ? LONG_CLIMB_GAIN_FT : MIN_FLIGHT_HEIGHT_FT;
   return isOnRunway && rollOut.hasFinalDescent && maxHeightFt >= minHeightFt;
 }

@@ -4,7 +4,7 @@ import type { Flight } from './flight';
 import { getBlockMinutes, getFlightMinutes } from './flightTimes';
 import { getPilotLandingCount } from './logbookDetailsValues';
 
-export const totalsSchema = z.object({
+const totalsSchema = z.object({
   entryCount: z.int(),
   flightMinutes: z.int(),
   blockMinutes: z.int(),
@@ -34,7 +34,7 @@ export function sumTotals(subtotals: Iterable<Totals>): Totals {
   return sum;
 }
 
-export function getEntryTotals(flight: Flight): Totals {
+export function getFlightTotals(flight: Flight): Totals {
   const flightMinutes = getFlightMinutes(flight);
   const blockMinutes = getBlockMinutes(flight);
   return {

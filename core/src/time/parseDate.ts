@@ -48,13 +48,13 @@ export function parseDate(text: string, order: DateOrder): string | null {
   if (/^\d{8}$/.test(trimmedText)) {
     return parseDateFields(trimmedText.slice(0, 4), trimmedText.slice(4, 6), trimmedText.slice(6));
   }
-  const [first, second, third, surplus] = trimmedText
+  const [first, second, third, extraField] = trimmedText
     .toLowerCase()
     .replace(WEEKDAY_PATTERN, '')
     .replace(ORDINAL_SUFFIX_PATTERN, '$1')
     .split(SEPARATOR_PATTERN)
     .filter(Boolean);
-  if (!first || !second || !third || surplus) return null;
+  if (!first || !second || !third || extraField) return null;
   if (/^\d{4}$/.test(first)) return parseDateFields(first, second, third);
   const isMonthFirst =
     findMonthByName(first) > 0 || (order === 'month-first' && findMonthByName(second) === 0);

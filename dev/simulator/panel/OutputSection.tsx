@@ -2,7 +2,7 @@ import { formatClockTime } from '@chockmark/core/time/clockTime';
 import type { SimulatorState } from '@chockmark/dev/simulator/simulatorApi';
 import type { ReactElement } from 'react';
 
-import type { LocalNotification } from '@/services/notifications/notificationScheduler';
+import type { LocalNotification } from '@/services/notificationScheduler';
 
 function describeNotification({ title, body, timeMs }: LocalNotification): string {
   return `${timeMs === null ? '' : `${formatClockTime(timeMs)} `}${title}: ${body}`;

@@ -2,7 +2,7 @@ import { decodeText } from '@chockmark/core/text/decodeText';
 import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
 import { SCENARIOS } from '@chockmark/dev/simulator/scenarioCatalog';
 import type { PlaybackState, ScenarioName } from '@chockmark/dev/simulator/simulatorApi';
-import { MAX_SPEED_FACTOR } from '@chockmark/dev/simulator/TrackPlayer';
+import { MAX_SPEED_FACTOR } from '@chockmark/dev/simulator/trackPlayer';
 import { type ChangeEvent, type ReactElement, useState } from 'react';
 
 import { SelectField } from './SelectField';

@@ -1,7 +1,7 @@
 import type { SimulatorSwitches } from '@chockmark/dev/simulator/simulatorApi';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import type { LocationAccess } from '@/services/location/locationSource';
+import type { LocationAccess } from '@/services/locationSource';
 import { SelectField } from './SelectField';
 import type { SectionProps } from './useSimulator';
 

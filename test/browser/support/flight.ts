@@ -1,11 +1,11 @@
 import { createManualClock, DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
 import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueStore';
-import type { Scenario } from '@chockmark/test/scenarios/FlightBuilder';
+import type { Scenario } from '@chockmark/test/scenarios/flightBuilder';
 import { createTestAircraft, type SeedData } from '@chockmark/test/storage/seedDatabase';
 import type { Page } from '@playwright/test';
 
-import { Database } from '@/storage/database';
 import { readFlights } from '@/storage/flightRepository';
+import { createDatabase } from '@/storage/openDatabase';
 import { expect, getButton, launchApp, pressButton } from './app';
 import { callSimulator } from './simulator';
 
@@ -41,7 +41,7 @@ export async function chooseChecklist(page: Page, title: string) {
 /** Returns the log as the next launch would read it, newest entry first. */
 export async function readStoredFlights(page: Page) {
   const entries = await page.evaluate(() => Object.entries<string>(localStorage));
-  const database = new Database(createMemoryKeyValueStore(entries), createManualClock());
+  const database = createDatabase(createMemoryKeyValueStore(entries), createManualClock());
   await database.loadManifest();
   return readFlights(database);
 }

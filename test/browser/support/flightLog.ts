@@ -19,7 +19,7 @@ export async function expectStats(page: Page, valuesByLabel: Record<string, stri
 }
 
 /** Saves the open entry and waits for the log. */
-export async function saveOpenEntry(page: Page) {
+export async function saveOpenFlight(page: Page) {
   await pressButton(page, 'Save');
   await expect(getHeading(page, 'Flight log')).toBeVisible();
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { StackRoutes, TabRoutes } from '@/navigation/routes';
+import type { StackRoutes, TabRoutes } from '@/routes/routes';
 import { openTab, pressButton } from './app';
 
 export type RouteName = keyof TabRoutes | Exclude<keyof StackRoutes, 'Tabs'>;
@@ -18,7 +18,7 @@ const ROUTE_PATHS: Record<RouteName, [tab: keyof TabRoutes, ...buttonNames: (str
   ImportByCode: ['Aircraft', 'Checklists', 'Import', /^Import by code/],
   Nav: ['Nav'],
   Log: ['Log'],
-  EntryEditor: ['Log', 'Add entry'],
+  FlightEditor: ['Log', 'Add entry'],
   Recency: ['Log', /by day$|^Passenger recency/],
   SendLog: ['Log', 'Send, export or import', /^Send/],
   LogbookImport: ['Log', 'Send, export or import', /^Import/],

@@ -1,8 +1,8 @@
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 
-import { useClockValue } from '@/hooks/useClockValue';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useSetting } from '@/storage/hooks';
+import { useClockValue } from '@/runtime/hooks/useClockValue';
+import { useSetting } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 
 /** Returns the current date in UTC or in the device's time zone, whichever the log displays. */
 export function useToday(): string {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,12 +9,12 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { IsOnSurfaceContext } from '@/components/Card';
 import { InertView } from '@/components/InertView';
 import { ContentColumn } from '@/components/screen/ContentColumn';
-import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useKeyboardLayout } from '@/hooks/useKeyboardLayout';
+import { ScreenSlotsContext } from '@/components/screen/screenSlots';
 import { CARD_GAP, GUTTER, HEADER_HEIGHT, RADII } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { useKeyboardLayout } from '@/theme/useKeyboardLayout';
+import { useHardwareBack } from '@/utils/useHardwareBack';
 import { useModalRegistration } from './modalStack';
 
 export interface ModalPanelProps {
@@ -43,6 +43,7 @@ export function ModalPanel({
   children,
 }: ModalPanelProps): ReactElement {
   const styles = useStyles();
+  const { EmergencyButton } = use(ScreenSlotsContext);
   const insets = useSafeAreaInsets();
   const isCovered = useModalRegistration();
   const isSheet = presentation === 'sheet';

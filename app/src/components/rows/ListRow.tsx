@@ -6,8 +6,8 @@ import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import type { Tone } from '@/components/tone';
 import { Touchable } from '@/components/Touchable';
-import { useIsLargeText } from '@/hooks/useWindowLayout';
 import { GUTTER } from '@/theme/layout';
+import { useIsLargeText } from '@/theme/useWindowLayout';
 
 export interface RowLabelProps {
   title: string;

@@ -1,10 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 
 import { AddButton, type AddButtonProps } from '@/components/AddButton';
-import { CARD_GAP, COMPACT_TAB_BAR, FAB_SIZE } from '@/theme/layout';
+import { CARD_GAP, COMPACT_TAB_BAR, FAB_SIZE, MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { ContentColumn } from './ContentColumn';
-import { SnackbarHost } from './SnackbarHost';
+import { dismissSnackbar, useSnackbarStore } from './snackbarStore';
+
+function SnackbarHost(): ReactElement | null {
+  const { sequenceNumber, text, action } = useSnackbarStore();
+  if (text === null) return null;
+  return (
+    <Snackbar
+      key={sequenceNumber}
+      visible
+      action={action && { ...action, contentStyle: styles.action }}
+      duration={Infinity}
+      onDismiss={dismissSnackbar}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      {text}
+    </Snackbar>
+  );
+}
 
 /** Moves the row from above the compact tab bar to its vertical centre. */
 const TAB_ROW_OFFSET = CARD_GAP + (COMPACT_TAB_BAR.height + FAB_SIZE) / 2;
@@ -39,4 +58,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP, pointerEvents: 'box-none' },
   tabRow: { height: FAB_SIZE, marginLeft: COMPACT_TAB_BAR.maxWidth + CARD_GAP },
   bar: { flex: 1 },
+  wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
+  snackbar: { margin: 0, borderRadius: RADII.control },
+  action: { minHeight: MIN_TOUCH_SIZE },
 });

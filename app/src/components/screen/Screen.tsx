@@ -1,21 +1,39 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AddButtonProps } from '@/components/AddButton';
-import { ActiveFlightBar } from '@/features/flight/components/ActiveFlightBar';
-import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
-import { useKeyboardLayout } from '@/hooks/useKeyboardLayout';
-import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { useActiveAircraftId } from '@/runtime/hooks/useRecording';
 import { CARD_GAP, FAB_SIZE, GUTTER } from '@/theme/layout';
-import { createThemedStyles } from '@/theme/theme';
-import { BottomFade } from './BottomFade';
+import { createThemedStyles, useColors } from '@/theme/theme';
+import { useKeyboardLayout } from '@/theme/useKeyboardLayout';
+import { useIsCompactHeight } from '@/theme/useWindowLayout';
 import { ContentColumn, useContentPadding } from './ContentColumn';
 import { FloatingControls } from './FloatingControls';
 import { ScreenHeader } from './ScreenHeader';
+import { ScreenSlotsContext } from './screenSlots';
 import { StorageBanner } from './StorageBanner';
+
+const TRANSITION_HEIGHT = 40;
+
+/** Hides the content that scrolls behind and around the floating bars. */
+function BottomFade({ height }: { height: number }): ReactElement {
+  const { background, backgroundClear } = useColors();
+  return (
+    <LinearGradient
+      colors={[backgroundClear, background]}
+      locations={[0, Math.min(1, TRANSITION_HEIGHT / height)]}
+      style={[styles.fade, { height }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+});
 
 /** Padding that keeps scrolling content clear of the window's edges, the tab bar and the floating controls. */
 export interface ContentInsets {
@@ -42,19 +60,20 @@ function FocusedOnly({ children }: PropsWithChildren): ReactNode {
 /** The frame of a tab or stack screen. A stack screen gets a back button. */
 export function Screen({ title, subtitle, footer, addButton, children }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const { RecordingBar } = use(ScreenSlotsContext);
   const navigation = use(NavigationContext);
   const tabBarHeight = use(BottomTabBarHeightContext);
   const insets = useSafeAreaInsets();
   const { isKeyboardOpen, canShowBars } = useKeyboardLayout();
   const isCompactHeight = useIsCompactHeight();
-  const isFlying = useActiveAircraftId() !== null;
+  const isRecording = useActiveAircraftId() !== null;
   // The keyboard covers the tab bar and the home indicator.
   const bottomInset = (isKeyboardOpen ? 0 : (tabBarHeight ?? insets.bottom)) + CARD_GAP;
   const isOverTabBar = tabBarHeight !== undefined && !footer && !isKeyboardOpen;
   const isBesideTabBar = isOverTabBar && isCompactHeight;
   const floatingBottom = footer ? CARD_GAP : bottomInset;
   // In a form the bar joins the footer, where it cannot cover the focused field.
-  const hasFloatingBar = isFlying && !footer;
+  const hasFloatingBar = isRecording && !footer;
   const floatingRowHeight = isBesideTabBar ? 0 : FAB_SIZE + GUTTER;
   const contentInsets = {
     paddingTop: 4,
@@ -92,7 +111,7 @@ export function Screen({ title, subtitle, footer, addButton, children }: ScreenP
               isBesideTabBar={isBesideTabBar}
               addButton={isKeyboardOpen ? undefined : addButton}
             >
-              {hasFloatingBar && <ActiveFlightBar />}
+              {hasFloatingBar && <RecordingBar />}
             </FloatingControls>
           </FocusedOnly>
         )}
@@ -101,7 +120,7 @@ export function Screen({ title, subtitle, footer, addButton, children }: ScreenP
         <ContentColumn style={[styles.footer, { paddingBottom: bottomInset }, !canShowBars && styles.hidden]}>
           {navigation && (
             <FocusedOnly>
-              <ActiveFlightBar />
+              <RecordingBar />
             </FocusedOnly>
           )}
           {footer}

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppIconButton } from '@/components/AppIconButton';
 import { AppText } from '@/components/AppText';
-import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
 import { HEADER_HEIGHT } from '@/theme/layout';
 import { TEXT_STYLES } from '@/theme/typography';
 import { ContentColumn } from './ContentColumn';
+import { ScreenSlotsContext } from './screenSlots';
 
 /** In a narrower window the title shrinks, so that its words fit beside the emergency button. */
 const FULL_SIZE_WINDOW_WIDTH = 410;
@@ -19,6 +19,7 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, onBack }: ScreenHeaderProps): ReactElement {
+  const { EmergencyButton } = use(ScreenSlotsContext);
   const variant = onBack ? 'title' : 'pageTitle';
   const { fontSize, lineHeight } = TEXT_STYLES[variant];
   const scale = Math.min(1, useWindowDimensions().width / FULL_SIZE_WINDOW_WIDTH);

@@ -1,14 +1,14 @@
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { Banner } from '@/components/Banner';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { createTextFile } from '@/services/files/fileExchange';
+import { useDatabaseState } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { createTextFile } from '@/services/fileExchange';
 import type { DatabaseState } from '@/storage/database';
-import { useDatabaseState } from '@/storage/hooks';
+import { useAsyncAction } from '@/utils/useAsyncAction';
 import { ContentColumn } from './ContentColumn';
 
 const useDismissedRecordCount = create<number>(() => 0);
@@ -51,7 +51,7 @@ export function StorageBanner(): ReactElement | null {
           message={
             exportAction.errorMessage ?? 'The damaged data is kept on the phone, and you can export it.'
           }
-          action={{ label: 'Export', onPress: exportAction.run }}
+          action={{ label: 'Export', onPress: exportAction.runAction }}
           onDismiss={() => useDismissedRecordCount.setState(unreadableCount)}
         />
       )}

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { describeError } from '@/utils/errors';
+
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 10_000;
 
@@ -30,4 +32,13 @@ export function showSnackbar(text: string, action?: SnackbarAction): void {
 export function dismissSnackbar(): void {
   clearTimeout(dismissalTimer);
   useSnackbarStore.setState({ text: null, action: undefined });
+}
+
+export function showFailure(error: unknown): void {
+  showSnackbar(describeError(error));
+}
+
+/** Shows `text` with a button that calls `undoChange`, on whichever screen is focused by then. */
+export function offerUndo(text: string, undoChange: () => Promise<unknown>): void {
+  showSnackbar(text, { label: 'Undo', onPress: () => void undoChange().catch(showFailure) });
 }

@@ -4,7 +4,7 @@ export interface MergeCounts {
   addedCount: number;
   /** Records that both have, equal or not. */
   matchedCount: number;
-  phoneOnlyCount: number;
+  localOnlyCount: number;
 }
 
 export interface RecordMerge<Item> {
@@ -14,13 +14,13 @@ export interface RecordMerge<Item> {
 
 /** Returns the phone's record for each backup record that has one, trying each key in turn. A record matches once. */
 export function matchRecords<Item>(
-  phoneRecords: readonly Item[],
+  localRecords: readonly Item[],
   backupRecords: readonly Item[],
   ...keyGetters: ((record: Item) => string)[]
 ): Map<Item, Item> {
   const matches = new Map<Item, Item>();
   for (const getKey of keyGetters) {
-    const candidatesByKey = groupItems(filterPhoneOnly(phoneRecords, matches).reverse(), getKey);
+    const candidatesByKey = groupItems(filterLocalOnly(localRecords, matches).reverse(), getKey);
     for (const record of backupRecords) {
       const match = matches.get(record) ?? candidatesByKey.get(getKey(record))?.pop();
       if (match) matches.set(record, match);
@@ -29,12 +29,12 @@ export function matchRecords<Item>(
   return matches;
 }
 
-export function filterPhoneOnly<Item>(
-  phoneRecords: readonly Item[],
+export function filterLocalOnly<Item>(
+  localRecords: readonly Item[],
   matches: ReadonlyMap<Item, Item>,
 ): Item[] {
   const matchedRecords = new Set(matches.values());
-  return phoneRecords.filter((record) => !matchedRecords.has(record));
+  return localRecords.filter((record) => !matchedRecords.has(record));
 }
 
 export function getId({ id }: { id: string }): string {
@@ -43,19 +43,19 @@ export function getId({ id }: { id: string }): string {
 
 /** Returns the phone's records, each match in its selected version, followed by those only in the backup. */
 export function mergeRecords<Item>(
-  phoneRecords: readonly Item[],
+  localRecords: readonly Item[],
   backupRecords: readonly Item[],
   matches: ReadonlyMap<Item, Item>,
-  selectVersion: (phone: Item, backup: Item) => Item,
+  selectVersion: (local: Item, backup: Item) => Item,
 ): RecordMerge<Item> {
-  const versions = new Map([...matches].map(([backup, phone]) => [phone, selectVersion(phone, backup)]));
+  const versions = new Map([...matches].map(([backup, local]) => [local, selectVersion(local, backup)]));
   const addedRecords = backupRecords.filter((record) => !matches.has(record));
   return {
-    records: [...phoneRecords.map((record) => versions.get(record) ?? record), ...addedRecords],
+    records: [...localRecords.map((record) => versions.get(record) ?? record), ...addedRecords],
     counts: {
       addedCount: addedRecords.length,
       matchedCount: matches.size,
-      phoneOnlyCount: phoneRecords.length - matches.size,
+      localOnlyCount: localRecords.length - matches.size,
     },
   };
 }

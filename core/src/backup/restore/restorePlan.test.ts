@@ -1,7 +1,6 @@
 import { createChecklist } from '@chockmark/core/checklists/checklist';
 import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import { mergeFlights } from '@chockmark/core/logbook/editing/mergeFlights';
-import { completeJob } from '@chockmark/core/logbook/formats/batchJob';
 import { DEFAULT_SETTINGS } from '@chockmark/core/settings/settings';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
@@ -28,8 +27,8 @@ function createData({ aircraft = [], checklists = [], flights = [], userAirfield
   };
 }
 
-function createPlan(phone, backup, choices = {}) {
-  const plan = planRestore(completeJob(compareBackup(createData(phone), createData(backup))), choices);
+async function createPlan(local, backup, choices = {}) {
+  const plan = planRestore(await compareBackup(createData(local), createData(backup)), choices);
   return { ...plan, sources: Object.fromEntries(plan.differences.map(({ key, source }) => [key, source])) };
 }
 
@@ -55,7 +54,7 @@ const backup = {
 
 describe('a new phone with the same aircraft and a first flight', () => {
   const newFlight = createTestFlight({ id: 'new-flight', date: '2026-11-01', aircraftId: 'new' });
-  const phone = {
+  const local = {
     aircraft: [createTestAircraft({ id: 'new', tailNumber: 'DEABC' })],
     checklists: copyTemplate(),
     flights: [newFlight],
@@ -63,8 +62,8 @@ describe('a new phone with the same aircraft and a first flight', () => {
     settings: { appearance: 'night' },
   };
 
-  it('ends with one aircraft, its own checklists, both flights and the settings of both', () => {
-    const { result, sources } = createPlan(phone, backup);
+  it('ends with one aircraft, its own checklists, both flights and the settings of both', async () => {
+    const { result, sources } = await createPlan(local, backup);
     expect(sources).toEqual({
       'aircraft/new': 'backup',
       'checklists/new': 'backup',
@@ -81,38 +80,40 @@ describe('a new phone with the same aircraft and a first flight', () => {
     });
   });
 
-  it('does not count flights twice that were typed in as starting totals', () => {
-    const { result } = createPlan({ ...phone, settings: { baseLandingCount: 503 } }, backup);
+  it('does not count flights twice that were typed in as starting totals', async () => {
+    const { result } = await createPlan({ ...local, settings: { baseLandingCount: 503 } }, backup);
     expect(getLogTotals(result).landingCount).toBe(504);
   });
 
-  it('keeps zero starting totals if the phone has the earlier flights', () => {
+  it('keeps zero starting totals if the phone has the earlier flights', async () => {
     const earlierFlight = createTestFlight({ id: 'imported', date: '2010-01-01', landingCount: 500 });
-    expect(getLogTotals(createPlan({ ...phone, flights: [earlierFlight] }, backup).result).landingCount).toBe(
-      503,
-    );
+    expect(
+      getLogTotals((await createPlan({ ...local, flights: [earlierFlight] }, backup)).result).landingCount,
+    ).toBe(503);
   });
 
-  it('keeps a checklist that was edited on the phone, and one that was written there under either choice', () => {
+  it('keeps a checklist that was edited on the phone, and one that was written there under either choice', async () => {
     const ownChecklist = copyChecklist({ title: 'Night', phase: 'before-start', items: [] });
-    const checklists = [shortenChecklist(phone.checklists[0], 2), ownChecklist];
-    const getChecklists = (choices) =>
-      createPlan({ ...phone, checklists }, backup, choices).result.checklistsByAircraftId.get('new');
-    expect(getChecklists({})).toEqual([...checklists, ...laterChecklists]);
-    expect(getChecklists({ 'checklists/new': 'backup' })).toEqual([...backup.checklists, ownChecklist]);
+    const checklists = [shortenChecklist(local.checklists[0], 2), ownChecklist];
+    const getChecklists = async (choices) =>
+      (await createPlan({ ...local, checklists }, backup, choices)).result.checklistsByAircraftId.get('new');
+    expect(await getChecklists({})).toEqual([...checklists, ...laterChecklists]);
+    expect(await getChecklists({ 'checklists/new': 'backup' })).toEqual([...backup.checklists, ownChecklist]);
   });
 
-  it('recognises a flight that was imported from a CSV file, and adds its track', () => {
+  it('recognises a flight that was imported from a CSV file, and adds its track', async () => {
     const importedFlight = { ...oldFlight, id: 'imported', aircraftId: 'new', events: [], trackPath: null };
-    const getFlights = (choices) =>
-      createPlan({ ...phone, flights: [importedFlight] }, backup, choices).result.flights;
-    expect(getFlights({})).toEqual([importedFlight]);
-    expect(getFlights({ flights: 'backup' })).toEqual([{ ...oldFlight, id: 'imported', aircraftId: 'new' }]);
+    const getFlights = async (choices) =>
+      (await createPlan({ ...local, flights: [importedFlight] }, backup, choices)).result.flights;
+    expect(await getFlights({})).toEqual([importedFlight]);
+    expect(await getFlights({ flights: 'backup' })).toEqual([
+      { ...oldFlight, id: 'imported', aircraftId: 'new' },
+    ]);
   });
 });
 
 describe('an older backup over newer edits', () => {
-  const phone = {
+  const local = {
     aircraft: [{ ...oldAircraft, photoPath: null }],
     checklists: [firstChecklist, ...laterChecklists],
     flights: [{ ...oldFlight, date: '2026-09-17', landingCount: 4 }],
@@ -122,18 +123,18 @@ describe('an older backup over newer edits', () => {
   const KEYS = ['flights', 'aircraft/old', 'checklists/old', 'airfields', 'starting-totals', 'settings'];
   const chooseAll = (source) => Object.fromEntries(KEYS.map((key) => [key, source]));
 
-  it('lists every difference and changes nothing by default', () => {
-    const { result, sources, differences, hasChanges } = createPlan(phone, backup);
-    expect(sources).toEqual(chooseAll('phone'));
+  it('lists every difference and changes nothing by default', async () => {
+    const { result, sources, differences, hasChanges } = await createPlan(local, backup);
+    expect(sources).toEqual(chooseAll('local'));
     expect(differences[0].details).toEqual(['17 Sep 2026 · EDDM → EDDM: date, landings']);
-    expect(result).toEqual(createData(phone));
+    expect(result).toEqual(createData(local));
     expect(hasChanges).toBe(false);
   });
 
-  it('returns to the backup where the pilot chooses it', () => {
-    expect(createPlan(phone, backup, chooseAll('backup')).result).toEqual(createData(backup));
-    expect(createPlan(phone, backup, { flights: 'backup' }).result).toEqual(
-      createData({ ...phone, flights: backup.flights }),
+  it('returns to the backup where the pilot chooses it', async () => {
+    expect((await createPlan(local, backup, chooseAll('backup'))).result).toEqual(createData(backup));
+    expect((await createPlan(local, backup, { flights: 'backup' })).result).toEqual(
+      createData({ ...local, flights: backup.flights }),
     );
   });
 });
@@ -153,33 +154,33 @@ describe('flights with overlapping times', () => {
     ['uses another aircraft', createLeg('b', 10, 30, 'N18CB'), 1],
     ['lies within the entry', createLeg('b', 10, 30), 0],
     ['contains the entry', createLeg('b', -10, 90), 0],
-  ])('compares an entry with a flight that %s', (_description, flight, expectedAddedCount) => {
-    const { counts } = createPlan({ flights: [createLeg('a', 0, 60)] }, { flights: [flight] });
+  ])('compares an entry with a flight that %s', async (_description, flight, expectedAddedCount) => {
+    const { counts } = await createPlan({ flights: [createLeg('a', 0, 60)] }, { flights: [flight] });
     expect(counts.flights.addedCount).toBe(expectedAddedCount);
   });
 
-  it('never removes an entry, and accounts for every flight of the backup', () => {
+  it('never removes an entry, and accounts for every flight of the backup', async () => {
     const logArbitrary = fc.uniqueArray(
       fc
         .tuple(fc.constantFrom(...'abcdefgh'), fc.nat(12), fc.nat(4))
         .map(([id, start, duration]) => createLeg(id, start * 20, duration * 20)),
       { selector: ({ id }) => id },
     );
-    fc.assert(
-      fc.property(
+    await fc.assert(
+      fc.asyncProperty(
         logArbitrary,
         logArbitrary,
-        fc.constantFrom('phone', 'backup'),
-        (phoneFlights, backupFlights, source) => {
-          const { result, counts, flightChanges } = createPlan(
-            { flights: phoneFlights },
+        fc.constantFrom('local', 'backup'),
+        async (localFlights, backupFlights, source) => {
+          const { result, counts, flightChanges } = await createPlan(
+            { flights: localFlights },
             { flights: backupFlights },
             { flights: source },
           );
           const ids = result.flights.map(({ id }) => id);
           expect(new Set(ids).size).toBe(ids.length);
-          expect(ids).toEqual(expect.arrayContaining(phoneFlights.map(({ id }) => id)));
-          if (source === 'phone') expect(result.flights).toEqual(expect.arrayContaining(phoneFlights));
+          expect(ids).toEqual(expect.arrayContaining(localFlights.map(({ id }) => id)));
+          if (source === 'local') expect(result.flights).toEqual(expect.arrayContaining(localFlights));
           const skippedCount = flightChanges.skipped.filter(({ id }) => !ids.includes(id)).length;
           expect(counts.flights.addedCount + counts.flights.matchedCount + skippedCount).toBe(
             backupFlights.length,
@@ -190,16 +191,20 @@ describe('flights with overlapping times', () => {
   });
 });
 
-it.each(['phone', 'backup'])(
+it.each(['local', 'backup'])(
   'counts merged entries without clock times once if the %s version is chosen',
-  (source) => {
+  async (source) => {
     const separate = ['first', 'second'].map((id) => createTestFlight({ id, manualBlockMinutes: 30 }));
     const merged = [mergeFlights(separate[0], separate[1], [], { includesStop: false })];
-    for (const [phoneFlights, backupFlights] of [
+    for (const [localFlights, backupFlights] of [
       [merged, separate],
       [separate, merged],
     ]) {
-      const plan = createPlan({ flights: phoneFlights }, { flights: backupFlights }, { flights: source });
+      const plan = await createPlan(
+        { flights: localFlights },
+        { flights: backupFlights },
+        { flights: source },
+      );
       expect(getLogTotals(plan.result)).toMatchObject({ blockMinutes: 60, landingCount: 2 });
     }
   },

@@ -1,19 +1,19 @@
 import type { BackupData } from '@chockmark/core/backup/backupData';
-import type { BatchJob } from '@chockmark/core/logbook/formats/batchJob';
-import { addStartingTotals, getEntryTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import { addStartingTotals, getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import type { ReportProgress } from '@chockmark/core/progress';
 import isEqual from 'fast-deep-equal';
 
 import { getId, type MergeCounts } from './matchRecords';
-import { alignAircraftIds, mergeAircraft } from './mergeAircraft';
-import { mergeAirfields } from './mergeAirfields';
-import { mergeChecklists } from './mergeChecklists';
-import type { Difference, MergeContext, RestoreChoices } from './mergeContext';
-import { compareFlights, type FlightComparison, type FlightMerge, mergeFlights } from './mergeFlights';
-import { mergeSettings } from './mergeSettings';
+import { alignAircraftIds, restoreAircraft } from './restoreAircraft';
+import { restoreAirfields } from './restoreAirfields';
+import { restoreChecklists } from './restoreChecklists';
+import type { Difference, RestoreContext, RestoreChoices } from './restoreContext';
+import { compareFlights, type FlightComparison, type FlightMerge, restoreFlights } from './restoreFlights';
+import { restoreSettings } from './restoreSettings';
 
 /** The part of a restore plan that does not depend on the pilot's choices. */
 export interface BackupComparison {
-  phone: BackupData;
+  local: BackupData;
   /** With the phone's ids for the aircraft that both have. */
   backup: BackupData;
   hasCommonHistory: boolean;
@@ -30,33 +30,37 @@ export interface RestorePlan {
 }
 
 export function getLogTotals({ flights, settings }: BackupData): Totals {
-  return addStartingTotals(sumTotals(flights.map(getEntryTotals)), settings);
+  return addStartingTotals(sumTotals(flights.map(getFlightTotals)), settings);
 }
 
 function listRecordIds({ aircraft, userAirfields, flights }: BackupData): string[] {
   return [...aircraft, ...userAirfields, ...flights].map(getId);
 }
 
-export function* compareBackup(phone: BackupData, backupData: BackupData): BatchJob<BackupComparison> {
-  const phoneIds = new Set(listRecordIds(phone));
-  const backup = alignAircraftIds(phone.aircraft, backupData);
+export async function compareBackup(
+  local: BackupData,
+  backupData: BackupData,
+  reportProgress?: ReportProgress,
+): Promise<BackupComparison> {
+  const localIds = new Set(listRecordIds(local));
+  const backup = alignAircraftIds(local.aircraft, backupData);
   return {
-    phone,
+    local,
     backup,
-    hasCommonHistory: listRecordIds(backupData).some((id) => phoneIds.has(id)),
-    flights: yield* compareFlights(phone.flights, backup.flights),
+    hasCommonHistory: listRecordIds(backupData).some((id) => localIds.has(id)),
+    flights: await compareFlights(local.flights, backup.flights, reportProgress),
   };
 }
 
 function mergeUnreadableLines(
-  phone: BackupData,
+  local: BackupData,
   backup: BackupData,
 ): BackupData['unreadableLinesByDocument'] {
-  const linesByDocument = new Map(phone.unreadableLinesByDocument);
+  const linesByDocument = new Map(local.unreadableLinesByDocument);
   for (const [name, backupLines] of backup.unreadableLinesByDocument) {
-    const phoneLines = linesByDocument.get(name) ?? [];
-    const knownLines = new Set(phoneLines);
-    linesByDocument.set(name, [...phoneLines, ...backupLines.filter((line) => !knownLines.has(line))]);
+    const localLines = linesByDocument.get(name) ?? [];
+    const knownLines = new Set(localLines);
+    linesByDocument.set(name, [...localLines, ...backupLines.filter((line) => !knownLines.has(line))]);
   }
   return linesByDocument;
 }
@@ -69,9 +73,9 @@ function getComparableFields(data: BackupData): unknown[] {
 
 /** Determines what a restore does. It changes nothing, so the plan is also the preview. */
 export function planRestore(comparison: BackupComparison, choices: RestoreChoices): RestorePlan {
-  const { phone, backup, hasCommonHistory } = comparison;
+  const { local, backup, hasCommonHistory } = comparison;
   const differences: Difference[] = [];
-  const context: MergeContext = {
+  const context: RestoreContext = {
     hasCommonHistory,
     resolveDifference(difference, defaultSource) {
       const source = choices[difference.key] ?? defaultSource;
@@ -79,18 +83,18 @@ export function planRestore(comparison: BackupComparison, choices: RestoreChoice
       return source;
     },
   };
-  const flightChanges = mergeFlights(comparison.flights, context);
-  const aircraft = mergeAircraft(phone.aircraft, backup.aircraft, context);
-  const checklists = mergeChecklists(phone, backup, context);
-  const userAirfields = mergeAirfields(phone.userAirfields, backup.userAirfields, context);
+  const flightChanges = restoreFlights(comparison.flights, context);
+  const aircraft = restoreAircraft(local.aircraft, backup.aircraft, context);
+  const checklists = restoreChecklists(local, backup, context);
+  const userAirfields = restoreAirfields(local.userAirfields, backup.userAirfields, context);
   const removedFlights = new Set(flightChanges.removed);
   const result = {
-    settings: mergeSettings(phone, backup, context),
+    settings: restoreSettings(local, backup, context),
     aircraft: aircraft.records,
     checklistsByAircraftId: checklists.recordsByAircraftId,
     userAirfields: userAirfields.records,
-    flights: [...phone.flights.filter((flight) => !removedFlights.has(flight)), ...flightChanges.added],
-    unreadableLinesByDocument: mergeUnreadableLines(phone, backup),
+    flights: [...local.flights.filter((flight) => !removedFlights.has(flight)), ...flightChanges.added],
+    unreadableLinesByDocument: mergeUnreadableLines(local, backup),
   };
   return {
     result,
@@ -103,6 +107,6 @@ export function planRestore(comparison: BackupComparison, choices: RestoreChoice
     },
     differences,
     hasChanges:
-      flightChanges.added.length > 0 || !isEqual(getComparableFields(phone), getComparableFields(result)),
+      flightChanges.added.length > 0 || !isEqual(getComparableFields(local), getComparableFields(result)),
   };
 }

@@ -1,4 +1,4 @@
-import { createDamagedBackupError } from '@chockmark/core/backup/backupErrors';
+import { createCorruptBackupError } from '@chockmark/core/backup/backupErrors';
 import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 
@@ -48,7 +48,7 @@ async function readEntryContent(source: ByteSource, entry: ZipEntry): Promise<Ui
 export async function readZipEntry(source: ByteSource, entry: ZipEntry): Promise<Uint8Array> {
   const bytes = await readEntryContent(source, entry);
   if (bytes?.length !== entry.size || CRC32.buf(bytes) !== entry.crc) {
-    throw createDamagedBackupError(`${entry.name} has changed since it was saved`);
+    throw createCorruptBackupError(`${entry.name} has changed since it was saved`);
   }
   return bytes;
 }

@@ -1,5 +1,5 @@
 import {
-  createDamagedBackupError,
+  createCorruptBackupError,
   createForeignFileError,
   createTruncatedFileError,
 } from '@chockmark/core/backup/backupErrors';
@@ -70,7 +70,7 @@ function parseDirectory(directory: DataView, entryCount: number): ZipEntry[] {
   const entries: ZipEntry[] = [];
   for (let offset = 0; entries.length < entryCount;) {
     if (!hasRecordAt(directory, offset, DIRECTORY_HEADER)) {
-      throw createDamagedBackupError('its table of contents cannot be read');
+      throw createCorruptBackupError('its table of contents cannot be read');
     }
     const nameLength = directory.getUint16(offset + 28, true);
     const extraLength = directory.getUint16(offset + 30, true);

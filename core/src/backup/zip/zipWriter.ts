@@ -12,7 +12,7 @@ export interface ZipWriter {
  */
 export function createZipWriter(writeChunk: (bytes: Uint8Array) => void, modifiedMs: number): ZipWriter {
   const addFileSize = createLimitCounter('fileSize');
-  const addEntryCount = createLimitCounter('entryCount');
+  const addFlightCount = createLimitCounter('entryCount');
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     addFileSize(chunk.length);
@@ -21,7 +21,7 @@ export function createZipWriter(writeChunk: (bytes: Uint8Array) => void, modifie
   return {
     addEntry(name, bytes) {
       assertWithinLimit('entrySize', bytes.length);
-      addEntryCount(1);
+      addFlightCount(1);
       const entry = new ZipPassThrough(name);
       entry.mtime = modifiedMs;
       zip.add(entry);

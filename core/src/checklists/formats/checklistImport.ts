@@ -32,7 +32,7 @@ export interface ChecklistImport {
   skippedLines: SkippedLine[];
 }
 
-export interface ItemDraft extends ItemContent {
+export interface ImportedItem extends ItemContent {
   lineNumber: number;
 }
 
@@ -43,7 +43,7 @@ export interface ChecklistDraft {
   groupTitle: string;
   /** Set only if the file states the phase. */
   phase?: ChecklistPhase;
-  items: ItemDraft[];
+  items: ImportedItem[];
 }
 
 /** The output of a format's reader, before limits and phases are applied. */

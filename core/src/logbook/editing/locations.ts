@@ -5,7 +5,7 @@ export const ROUTE_ENDS = ['departure', 'arrival'] as const;
 export type RouteEnd = (typeof ROUTE_ENDS)[number];
 
 /** An airfield has an `ident`; a location without a code has a `name`. */
-export interface EntryLocation {
+export interface FlightLocation {
   ident: string | null;
   name: string | null;
   position: GroundPosition | null;
@@ -14,7 +14,7 @@ export interface EntryLocation {
 /** Lift-off and touchdown on one strip are less than its length apart. */
 const MAX_SAME_STRIP_DISTANCE_NM = 1;
 
-export function getLocation(flight: Flight, end: RouteEnd): EntryLocation {
+export function getLocation(flight: Flight, end: RouteEnd): FlightLocation {
   return end === 'departure'
     ? { ident: flight.depIdent, name: flight.depName, position: flight.depPosition }
     : { ident: flight.arrIdent, name: flight.arrName, position: flight.arrPosition };
@@ -38,7 +38,7 @@ function renameLeadingEvents(
   return events.map((event, index) => (endIndex < 0 || index < endIndex ? { ...event, ident } : event));
 }
 
-function replaceLocation(flight: Flight, end: RouteEnd, { ident, name, position }: EntryLocation): Flight {
+function replaceLocation(flight: Flight, end: RouteEnd, { ident, name, position }: FlightLocation): Flight {
   const previous = getLocation(flight, end);
   // Circuits follow a corrected airfield unless the other end of the route still names it.
   const misidentifiedIdent = flight.depIdent === flight.arrIdent ? null : previous.ident;
@@ -66,7 +66,7 @@ function isLocalFlightAtUnlistedAirfield(flight: Flight): boolean {
 }
 
 /** Sets one end of the route, or both if the flight returned to the same unlisted airfield. */
-export function setLocation(flight: Flight, end: RouteEnd, location: EntryLocation): Flight {
+export function setLocation(flight: Flight, end: RouteEnd, location: FlightLocation): Flight {
   const ends: readonly RouteEnd[] = isLocalFlightAtUnlistedAirfield(flight) ? ROUTE_ENDS : [end];
   return ends.reduce((current, changedEnd) => replaceLocation(current, changedEnd, location), flight);
 }

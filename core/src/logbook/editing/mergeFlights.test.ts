@@ -8,9 +8,9 @@ import {
 } from '@chockmark/core/logbook/logbookDetailsValues';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import {
-  createRecordedEntry,
+  createRecordedFlight,
   intermediateTypesArbitrary,
-  recordedEntryArbitrary,
+  recordedFlightArbitrary,
 } from '@chockmark/test/logbook/editedFlights';
 import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
@@ -20,10 +20,10 @@ import { splitFlight } from './splitFlight';
 
 const SUMMED = { includesStop: false };
 
-const consecutiveEntriesArbitrary = fc
-  .tuple(recordedEntryArbitrary, fc.integer({ min: 1, max: 600 }), intermediateTypesArbitrary)
+const consecutiveFlightsArbitrary = fc
+  .tuple(recordedFlightArbitrary, fc.integer({ min: 1, max: 600 }), intermediateTypesArbitrary)
   .map(([first, stopMinutes, types]) => {
-    const second = createRecordedEntry(
+    const second = createRecordedFlight(
       Date.parse(first.flight.blockOn!) + stopMinutes * MS_PER_MINUTE,
       types,
     );
@@ -42,11 +42,11 @@ function listLoggedValues(flight: Flight) {
 }
 
 describe('mergeFlights', () => {
-  const { flight: morning } = createRecordedEntry('2026-05-01T09:00:00Z', [], {
+  const { flight: morning } = createRecordedFlight('2026-05-01T09:00:00Z', [], {
     arrIdent: 'EDML',
     remarks: 'Out',
   });
-  const { flight: noon } = createRecordedEntry('2026-05-01T10:00:00Z', [], {
+  const { flight: noon } = createRecordedFlight('2026-05-01T10:00:00Z', [], {
     depIdent: 'EDML',
     remarks: 'Back',
     reviewReasons: ['aircraft-unconfirmed'],
@@ -54,7 +54,7 @@ describe('mergeFlights', () => {
 
   it('changes no total', () => {
     fc.assert(
-      fc.property(consecutiveEntriesArbitrary, ({ first, second, trackPoints }) => {
+      fc.property(consecutiveFlightsArbitrary, ({ first, second, trackPoints }) => {
         const merged = flightSchema.parse(mergeFlights(first.flight, second.flight, trackPoints, SUMMED));
         const secondValues = listLoggedValues(second.flight);
         expect(listLoggedValues(merged)).toEqual(
@@ -67,7 +67,7 @@ describe('mergeFlights', () => {
   it('is reverted by a split at the stop', () => {
     fc.assert(
       fc.property(
-        consecutiveEntriesArbitrary,
+        consecutiveFlightsArbitrary,
         fc.boolean(),
         ({ first, second, trackPoints }, includesStop) => {
           const flight = mergeFlights(first.flight, second.flight, trackPoints, { includesStop });
@@ -129,8 +129,8 @@ describe('mergeFlights', () => {
       'Add the missing times',
       createTestFlight({ ...noon, blockOn: null, reviewReasons: ['block-on-unobserved'] }),
     ],
-    ['overlap', createRecordedEntry('2026-05-01T09:10:00Z').flight],
-    ['longer than 24 hours', createRecordedEntry('2026-05-02T09:00:00Z').flight],
+    ['overlap', createRecordedFlight('2026-05-01T09:10:00Z').flight],
+    ['longer than 24 hours', createRecordedFlight('2026-05-02T09:00:00Z').flight],
     ['Only one of these entries has clock times', createTestFlight({ manualBlockMinutes: 30 })],
   ])('refuses with "%s"', (expectedMessage, second) => {
     expect(() => mergeFlights(morning, second, [], SUMMED)).toThrow(expectedMessage);

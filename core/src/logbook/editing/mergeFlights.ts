@@ -25,12 +25,14 @@ export interface MergeOptions {
 }
 
 /** Returns the two entries chronologically. Without clock times, the route decides. */
-export function orderForMerge(one: Flight, other: Flight): [first: Flight, second: Flight] {
-  const order = compareFlightsNewestFirst(one, other) || (one.arrIdent === other.depIdent ? 1 : -1);
-  return order > 0 ? [one, other] : [other, one];
+export function orderForMerge(firstFlight: Flight, secondFlight: Flight): [first: Flight, second: Flight] {
+  const order =
+    compareFlightsNewestFirst(firstFlight, secondFlight) ||
+    (firstFlight.arrIdent === secondFlight.depIdent ? 1 : -1);
+  return order > 0 ? [firstFlight, secondFlight] : [secondFlight, firstFlight];
 }
 
-function findRefusal(first: Flight, second: Flight): string | null {
+function findMergeError(first: Flight, second: Flight): string | null {
   const firstEnd = getEndTime(first);
   const secondStart = getStartTime(second);
   if (normalizeTailNumber(first.tailNumber) !== normalizeTailNumber(second.tailNumber))
@@ -109,8 +111,8 @@ export function mergeFlights(
   trackPoints: readonly TrackPoint[],
   { includesStop }: MergeOptions,
 ): Flight {
-  const refusal = findRefusal(first, second);
-  if (refusal) throw new InputError(refusal);
+  const errorMessage = findMergeError(first, second);
+  if (errorMessage) throw new InputError(errorMessage);
   const concatenated = concatenateFlights(first, second);
   const getManualMinutes = (getMinutes: (flight: Flight) => number | null): number | null => {
     const clockMinutes = getMinutes(concatenated);

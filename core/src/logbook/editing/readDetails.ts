@@ -7,8 +7,8 @@ import {
 } from '@chockmark/core/logbook/logbookDetails';
 import { getPilotLandingCount, getPilotTakeOffCount } from '@chockmark/core/logbook/logbookDetailsValues';
 
-import type { DetailsField } from './entryForm';
-import type { FormReader } from './FormReader';
+import type { DetailsField } from './flightForm';
+import type { FormReader } from './formReader';
 
 export function readDetails(reader: FormReader, storedDetails: LogbookDetails): LogbookDetails {
   return {

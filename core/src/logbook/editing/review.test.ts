@@ -1,7 +1,7 @@
 import {
-  createRecordedEntry,
+  createRecordedFlight,
   editFlight,
-  recordedEntryArbitrary,
+  recordedFlightArbitrary,
 } from '@chockmark/test/logbook/editedFlights';
 import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
@@ -11,7 +11,7 @@ import { clearResolvedReasons, confirmReviewReasons } from './review';
 import { getEventCounts, setLowPassType } from './runwayEvents';
 
 const MUNICH = { ident: 'EDDM', name: null, position: AIRFIELD_POSITIONS.EDDM };
-const { flight: CIRCUITS } = createRecordedEntry('2026-05-01T09:00:00Z', ['touch-and-go']);
+const { flight: CIRCUITS } = createRecordedFlight('2026-05-01T09:00:00Z', ['touch-and-go']);
 
 describe('a recording that ended in the air', () => {
   const interrupted = createTestFlight({
@@ -105,7 +105,7 @@ describe('setLowPassType', () => {
   it('keeps the counts equal to the events through any changes', () => {
     const changes = fc.array(fc.tuple(fc.nat(12), fc.constantFrom('touch-and-go', 'go-around')));
     fc.assert(
-      fc.property(recordedEntryArbitrary, changes, (entry, steps) => {
+      fc.property(recordedFlightArbitrary, changes, (entry, steps) => {
         const flight = steps.reduce(
           (current, [index, type]) => setLowPassType(current, index, type),
           entry.flight,

@@ -1,9 +1,9 @@
 import { flightSchema } from '@chockmark/core/logbook/flight';
-import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import {
-  createRecordedEntry,
+  createRecordedFlight,
   editFlight,
-  recordedEntryArbitrary,
+  recordedFlightArbitrary,
 } from '@chockmark/test/logbook/editedFlights';
 import fc from 'fast-check';
 
@@ -17,19 +17,19 @@ function splitAt(entry: FlightWithTrack, eventIndex: number) {
 }
 
 describe('splitFlight', () => {
-  const taxiBack = createRecordedEntry('2026-05-01T23:48:00Z', ['full-stop', 'take-off', 'touch-and-go'], {
+  const taxiBack = createRecordedFlight('2026-05-01T23:48:00Z', ['full-stop', 'take-off', 'touch-and-go'], {
     details: { ifrMinutes: 20, otherPilotLandingCount: 2, hobbsStart: 10, hobbsEnd: 10.6 },
   });
 
   it('preserves block time and landings at every full stop', () => {
     fc.assert(
-      fc.property(recordedEntryArbitrary, (entry) => {
-        const { blockMinutes, landingCount } = getEntryTotals(entry.flight);
+      fc.property(recordedFlightArbitrary, (entry) => {
+        const { blockMinutes, landingCount } = getFlightTotals(entry.flight);
         for (const eventIndex of [...entry.flight.events.keys()].filter((index) =>
           canSplitAt(entry.flight, index),
         )) {
           const parts = splitAt(entry, eventIndex);
-          expect(sumTotals(parts.map(getEntryTotals))).toMatchObject({ blockMinutes, landingCount });
+          expect(sumTotals(parts.map(getFlightTotals))).toMatchObject({ blockMinutes, landingCount });
           for (const part of parts)
             expect(part).toMatchObject({ ...getEventCounts(part.events), reviewReasons: [] });
         }

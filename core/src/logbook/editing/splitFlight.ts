@@ -9,15 +9,40 @@ import {
 } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { carryOverDetails, type LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
+import type { Interval } from '@chockmark/core/logbook/night/flightPath';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
+import { MS_PER_HOUR } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
-import { findParkedInterval } from './parkedInterval';
 import { END_REASONS, getPartReviewReasons, START_REASONS } from './review';
 import { getEventCounts } from './runwayEvents';
 import { findTimeOrderError } from './timeOrder';
+
+/** Above the apparent speed that position noise gives a parked aircraft, and below taxi speed. */
+const MAX_PARKED_SPEED_KT = 3;
+
+/**
+ * Returns the longest standstill in the chronological `groundPoints`. If the aircraft kept
+ * moving, it is the instant halfway through them. Returns null if there are no points.
+ */
+function findParkedInterval(groundPoints: readonly TrackPoint[]): Interval | null {
+  const middlePoint = groundPoints[Math.floor(groundPoints.length / 2)];
+  if (!middlePoint) return null;
+  let longest = { startMs: middlePoint.timestamp, endMs: middlePoint.timestamp };
+  let startMs = 0;
+  for (const [index, point] of groundPoints.entries()) {
+    const previous = groundPoints[index - 1];
+    const endMs = point.timestamp;
+    const hasMoved =
+      !previous ||
+      getDistanceNm(previous, point) > (MAX_PARKED_SPEED_KT * (endMs - previous.timestamp)) / MS_PER_HOUR;
+    if (hasMoved) startMs = endMs;
+    else if (endMs - startMs > longest.endMs - longest.startMs) longest = { startMs, endMs };
+  }
+  return longest;
+}
 
 export interface FlightWithTrack {
   flight: Flight;

@@ -3,9 +3,9 @@ import { groupItems } from '@chockmark/core/groupItems';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { getPilotLandingCount } from '@chockmark/core/logbook/logbookDetailsValues';
+import type { ReportProgress } from '@chockmark/core/progress';
 import { formatClockTime } from '@chockmark/core/time/clockTime';
 
-import type { BatchJob } from './batchJob';
 import { getArrivalText, getDepartureText } from './writers/columns';
 
 const MINUTES_PER_TENTH_OF_HOUR = 6;
@@ -90,16 +90,17 @@ function applyRule(
  * Maps each of `importedFlights` that the log already has to its entry. Each existing flight matches at most one,
  * so two identical rows are two flights, and importing them again adds none.
  */
-export function* matchFlights(
+export async function matchFlights(
   importedFlights: readonly Flight[],
   existingFlights: readonly Flight[],
-): BatchJob<Map<Flight, Flight>> {
+  reportProgress?: ReportProgress,
+): Promise<Map<Flight, Flight>> {
   const matches = new Map<Flight, Flight>();
   const unmatchedImported = new Set(importedFlights);
   const unmatchedExisting = new Set(existingFlights);
   for (const rule of MATCH_RULES) {
     if (unmatchedImported.size === 0 || unmatchedExisting.size === 0) break;
-    yield 0;
+    await reportProgress?.(0);
     applyRule(rule, unmatchedExisting, unmatchedImported, matches);
   }
   return matches;

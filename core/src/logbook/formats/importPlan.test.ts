@@ -14,28 +14,28 @@ const ROW = '2026-05-02,D-EABC,EDMA,EDMA,0.5';
 const findByIdent = (ident) => AIRFIELD_POSITIONS[ident] ?? null;
 
 describe('duplicates', () => {
-  it.each(['Off block,On block', 'Take-off,Landing'])('recognises merged legs by %s', (timeColumns) => {
+  it.each(['Off block,On block', 'Take-off,Landing'])('recognises merged legs by %s', async (timeColumns) => {
     const csv = [`${HEADER},Landings,${timeColumns}`, `${ROW},1,09:00,09:30`, `${ROW},1,10:00,10:30`].join(
       '\n',
     );
-    const [first, second] = planCsvImport(csv).newFlights;
+    const [first, second] = (await planCsvImport(csv)).newFlights;
     const existingFlights = [mergeFlights(first, second, [], { includesStop: false })];
-    expect(planCsvImport(`${csv}\n${ROW},1,10:30,11:00`, { existingFlights })).toMatchObject({
+    expect(await planCsvImport(`${csv}\n${ROW},1,10:30,11:00`, { existingFlights })).toMatchObject({
       duplicateLineNumbers: [2, 3],
       totals: { entryCount: 1 },
     });
   });
 
-  it('imports identical rows as separate flights, and only once', () => {
+  it('imports identical rows as separate flights, and only once', async () => {
     const csv = [HEADER, ROW, ROW].join('\n');
-    const { newFlights: existingFlights, totals } = planCsvImport(csv);
+    const { newFlights: existingFlights, totals } = await planCsvImport(csv);
     expect(totals).toMatchObject({ entryCount: 2, blockMinutes: 60 });
-    expect(planCsvImport(csv, { existingFlights })).toMatchObject({
+    expect(await planCsvImport(csv, { existingFlights })).toMatchObject({
       newFlights: [],
       newAircraft: [],
       duplicateLineNumbers: [2, 3],
     });
-    expect(planCsvImport(`${csv}\n${ROW}`, { existingFlights }).newFlights).toHaveLength(1);
+    expect((await planCsvImport(`${csv}\n${ROW}`, { existingFlights })).newFlights).toHaveLength(1);
   });
 
   it.each([
@@ -45,9 +45,9 @@ describe('duplicates', () => {
     ['another off-block time', 'D-EABC,1:40,09:00,3', 1],
     ['no clock times and other landings', 'D-EABC,1:40,,1', 1],
     ['another aircraft', 'D-EXYZ,1:40,16:00,3', 1],
-  ])('compares a recorded flight with a row that has %s', (_description, cells, expectedCount) => {
+  ])('compares a recorded flight with a row that has %s', async (_description, cells, expectedCount) => {
     const csv = `Date,From,To,Tail number,Block time,Off block,Landings\n2026-10-17,EDDM,EDDM,${cells}`;
-    expect(planCsvImport(csv, { existingFlights: [createDuskCircuits()] }).newFlights).toHaveLength(
+    expect((await planCsvImport(csv, { existingFlights: [createDuskCircuits()] })).newFlights).toHaveLength(
       expectedCount,
     );
   });
@@ -66,8 +66,8 @@ describe('aircraft', () => {
     ['ASEL,,Yes', 'complex-single'],
     ['ASEL,,Yes,Turboprop', 'turboprop'],
     ['AMEL', 'multi-engine'],
-  ])('creates an aircraft described as %j once, in the category %s', (cells, category) => {
-    const { newAircraft, newFlights } = planCsvImport(createCsv(`d-eabc,${cells}`, `DEABC,${cells}`));
+  ])('creates an aircraft described as %j once, in the category %s', async (cells, category) => {
+    const { newAircraft, newFlights } = await planCsvImport(createCsv(`d-eabc,${cells}`, `DEABC,${cells}`));
     expect(newAircraft.map((aircraft) => aircraftSchema.parse(aircraft))).toMatchObject([
       { tailNumber: 'D-EABC', category },
     ]);
@@ -79,15 +79,17 @@ describe('aircraft', () => {
     expect(newFlights).toMatchObject([snapshot, snapshot]);
   });
 
-  it('takes an unstated class from an existing aircraft, and never from a default', () => {
-    const existingAircraft = planCsvImport(createCsv('D-GABC,AMEL')).newAircraft;
-    const { newAircraft, newFlights } = planCsvImport(createCsv('dgabc', 'D-EXYZ'), { existingAircraft });
+  it('takes an unstated class from an existing aircraft, and never from a default', async () => {
+    const existingAircraft = (await planCsvImport(createCsv('D-GABC,AMEL'))).newAircraft;
+    const { newAircraft, newFlights } = await planCsvImport(createCsv('dgabc', 'D-EXYZ'), {
+      existingAircraft,
+    });
     expect(newAircraft).toMatchObject([{ tailNumber: 'D-EXYZ' }]);
     expect(newFlights.map((flight) => flight.aircraftClass)).toEqual(['multi-engine-piston', null]);
   });
 
-  it('imports a glider flight without an aircraft or a class', () => {
-    expect(planCsvImport(createCsv('D-1234,Glider'))).toMatchObject({
+  it('imports a glider flight without an aircraft or a class', async () => {
+    expect(await planCsvImport(createCsv('D-1234,Glider'))).toMatchObject({
       newAircraft: [],
       newFlights: [{ tailNumber: 'D-1234', aircraftId: null, aircraftClass: null }],
     });
@@ -95,18 +97,18 @@ describe('aircraft', () => {
 });
 
 describe('night', () => {
-  it('computes night where a Chockmark file states none', () => {
+  it('computes night where a Chockmark file states none', async () => {
     const csv =
       'Date,Tail number,From,To,Off block,On block,Landings,Take-offs\n2026-10-17,D-EABC,EDDM,EDDM,16:00,17:40,1,1';
-    const [flight] = planCsvImport(csv, { findByIdent }).newFlights;
+    const [flight] = (await planCsvImport(csv, { findByIdent })).newFlights;
     expect(getNightValues(flight)).toMatchObject({ minutes: 48, landingCount: 1 });
     expect(flight.details).toMatchObject({ manualNight: NO_MANUAL_NIGHT, manualTakeOffCount: null });
   });
 
-  it('adds no night to a ForeFlight row, whose clock times may be local', () => {
+  it('adds no night to a ForeFlight row, whose clock times may be local', async () => {
     const csv =
       'Date,AircraftID,From,To,TimeOut,TimeIn,Night,AllLandings\n2026-03-14,N18CB,KPAE,KPAE,09:00,10:00,,3';
-    expect(getNightValues(planCsvImport(csv, { findByIdent }).newFlights[0])).toMatchObject({
+    expect(getNightValues((await planCsvImport(csv, { findByIdent })).newFlights[0])).toMatchObject({
       minutes: 0,
       landingCount: 0,
     });
@@ -114,7 +116,10 @@ describe('night', () => {
 });
 
 describe('starting totals', () => {
-  const { totals } = planCsvImport(`${HEADER},Landings\n${ROW},2`);
+  let totals;
+  beforeAll(async () => {
+    ({ totals } = await planCsvImport(`${HEADER},Landings\n${ROW},2`));
+  });
 
   it('keeps the grand totals when they already include the imported flights', () => {
     const reduced = reduceStartingTotals(

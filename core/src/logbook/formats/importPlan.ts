@@ -2,21 +2,49 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Airfield } from '@chockmark/core/airfields/airfield';
 import type { AirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
 import type { Flight, GroundPosition } from '@chockmark/core/logbook/flight';
+import { type LogbookDetails, NO_MANUAL_NIGHT } from '@chockmark/core/logbook/logbookDetails';
+import {
+  getNightValues,
+  getPilotFullStopCount,
+  getPilotTakeOffCount,
+} from '@chockmark/core/logbook/logbookDetailsValues';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
-import { getEntryTotals, type StartingTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import { getFlightTotals, type StartingTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import { type ReportProgress, forEachInBatches } from '@chockmark/core/progress';
 
-import { type BatchJob, forEachInBatches } from './batchJob';
 import { createLaterLegPredicate, matchFlights } from './duplicates';
 import { type AircraftContext, createAircraftResolver } from './importAircraft';
 import type { LogbookFile } from './readLogbook';
-import { removeRedundantOverrides } from './redundantOverrides';
+
+const RESETS: readonly Partial<LogbookDetails>[] = [
+  { manualNight: NO_MANUAL_NIGHT },
+  { manualTakeOffCount: null },
+  { manualFullStopCount: null },
+];
+
+function serializeEffectiveValues(flight: Flight): string {
+  return [
+    getPilotTakeOffCount(flight),
+    getPilotFullStopCount(flight),
+    ...Object.values(getNightValues(flight)),
+  ].join();
+}
+
+/** Clears imported values that the entry yields by itself, so that they follow later edits of times and landings. */
+function removeRedundantOverrides(flight: Flight): Flight {
+  const expectedValues = serializeEffectiveValues(flight);
+  return RESETS.reduce((current, reset) => {
+    const candidate = { ...current, details: { ...current.details, ...reset } };
+    return serializeEffectiveValues(candidate) === expectedValues ? candidate : current;
+  }, flight);
+}
 
 export interface ImportContext extends AircraftContext {
   existingFlights: readonly Flight[];
   findByIdent: AirfieldIndex['findByIdent'];
 }
 
-export interface ImportPlan extends Omit<LogbookFile, 'rows'> {
+export interface LogbookImportPlan extends Omit<LogbookFile, 'rows'> {
   /** Complete entries, to be stored together with `newAircraft` in one transaction. */
   newFlights: Flight[];
   newAircraft: Aircraft[];
@@ -45,20 +73,22 @@ function locateAirfields(
 }
 
 /** Determines what importing `file` would add. It changes nothing, so the plan is also the preview. */
-export function* planLogbookImport(
+export async function planLogbookImport(
   { format, rows, skippedRows }: LogbookFile,
   context: ImportContext,
-): BatchJob<ImportPlan> {
-  const duplicates = yield* matchFlights(
+  reportProgress?: ReportProgress,
+): Promise<LogbookImportPlan> {
+  const duplicates = await matchFlights(
     rows.map((row) => row.flight),
     context.existingFlights,
+    reportProgress,
   );
   const isLaterLeg = createLaterLegPredicate(context.existingFlights);
   const { resolveAircraft, newAircraft } = createAircraftResolver(context);
   const positionsByRoute = new Map<string, ReturnType<typeof locateAirfields>>();
   const newFlights: Flight[] = [];
   const duplicateLineNumbers: number[] = [];
-  yield* forEachInBatches(rows, ({ lineNumber, flight, aircraft }) => {
+  await forEachInBatches(rows, reportProgress, ({ lineNumber, flight, aircraft }) => {
     if (duplicates.has(flight) || isLaterLeg(flight)) {
       duplicateLineNumbers.push(lineNumber);
       return;
@@ -75,7 +105,7 @@ export function* planLogbookImport(
     newFlights,
     newAircraft,
     duplicateLineNumbers,
-    totals: sumTotals(newFlights.map(getEntryTotals)),
+    totals: sumTotals(newFlights.map(getFlightTotals)),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDateRange } from '@chockmark/core/time/calendarDate';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
@@ -9,7 +9,7 @@ export function writeMailSummary(
   flights: readonly Flight[],
   durationFormat: DurationFormat = 'hoursMinutes',
 ): string {
-  const totals = sumTotals(flights.map(getEntryTotals));
+  const totals = sumTotals(flights.map(getFlightTotals));
   const formatTotal = (minutes: number, missingCount: number): string =>
     formatDuration(minutes, durationFormat) +
     (missingCount > 0 ? ` (missing for ${formatCount(missingCount, 'flight')})` : '');

@@ -4,8 +4,7 @@ import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/fligh
 import { readLogbookText } from '@chockmark/test/logbook/importCsv';
 import fc from 'fast-check';
 
-import { AmbiguousDateOrderError } from './AmbiguousDateOrderError';
-import { completeJob } from './batchJob';
+import { AmbiguousDateOrderError } from './ambiguousDateOrderError';
 import { REQUIRED_LOG_COLUMNS } from './logColumns';
 import { MAX_LOGBOOK_BYTE_COUNT, readLogbook } from './readLogbook';
 
@@ -16,14 +15,14 @@ function readRows(...rows) {
   return readLogbookText([HEADER, ...rows].join('\n'));
 }
 
-function readDates(dates, dateOrder = undefined) {
+async function readDates(dates, dateOrder = undefined) {
   const csv = [HEADER, ...dates.map((date) => ROW.replace('2026-07-29', date))].join('\n');
-  return readLogbookText(csv, dateOrder).rows.map(({ flight }) => flight.date);
+  return (await readLogbookText(csv, dateOrder)).rows.map(({ flight }) => flight.date);
 }
 
 describe('readLogbook', () => {
-  it('reads a flight across midnight as one entry', () => {
-    const [{ flight }] = readRows('2026-07-29,D-EABC,EDMA,EDDM,23:40,23:50,01:15,01:20,,,1').rows;
+  it('reads a flight across midnight as one entry', async () => {
+    const [{ flight }] = (await readRows('2026-07-29,D-EABC,EDMA,EDDM,23:40,23:50,01:15,01:20,,,1')).rows;
     expect(flight).toMatchObject({
       date: '2026-07-29',
       blockOn: '2026-07-30T01:20:00.000Z',
@@ -32,8 +31,8 @@ describe('readLogbook', () => {
     expect([getBlockMinutes(flight), getFlightMinutes(flight)]).toEqual([100, 85]);
   });
 
-  it('stores a duration as manual only if the clock times disagree', () => {
-    expect(readRows(ROW.replace('1:30', '1:36')).rows[0].flight).toMatchObject({
+  it('stores a duration as manual only if the clock times disagree', async () => {
+    expect((await readRows(ROW.replace('1:30', '1:36'))).rows[0].flight).toMatchObject({
       manualBlockMinutes: 96,
       manualFlightMinutes: null,
     });
@@ -59,11 +58,11 @@ describe('readLogbook', () => {
       '12-hour times',
       (csv) => csv.replace('23:40', '11:40:00 PM').replace('1:30,0:15', '01:30:00 AM,12:15:00 AM'),
     ],
-  ])('reads the same flight from a file with %s', (_description, transform) => {
-    const { rows, skippedRows } = readLogbookText(transform(`${HEADER}\n${ROW}`));
+  ])('reads the same flight from a file with %s', async (_description, transform) => {
+    const { rows, skippedRows } = await readLogbookText(transform(`${HEADER}\n${ROW}`));
     expect(skippedRows).toEqual([]);
     expect(rows.map(({ flight }) => flight)).toEqual([
-      { ...readRows(ROW).rows[0].flight, id: expect.any(String) },
+      { ...(await readRows(ROW)).rows[0].flight, id: expect.any(String) },
     ]);
   });
 
@@ -78,8 +77,8 @@ describe('readLogbook', () => {
     ['00:05', '23:45', 'Landing “23:45” is before Take-off'],
     [/1$/, '1.5', 'Landings “1.5” is not a whole number'],
     [/,.*/, '', 'The row has no aircraft, airfield, time or landing'],
-  ])('skips a row with %s replaced by %j', (pattern, replacement, reason) => {
-    const { rows, skippedRows } = readRows(
+  ])('skips a row with %s replaced by %j', async (pattern, replacement, reason) => {
+    const { rows, skippedRows } = await readRows(
       ROW.replace('EDMA', '"North\nFarm"'),
       '',
       ROW.replace(pattern, replacement),
@@ -89,12 +88,14 @@ describe('readLogbook', () => {
     expect(skippedRows).toEqual([{ lineNumber: 5, reason: expect.stringContaining(reason) }]);
   });
 
-  it('marks a row without a landing count for review', () => {
-    expect(readRows(ROW.replace(/1$/, '')).rows[0].flight.reviewReasons).toEqual(['incomplete-import']);
+  it('marks a row without a landing count for review', async () => {
+    expect((await readRows(ROW.replace(/1$/, ''))).rows[0].flight.reviewReasons).toEqual([
+      'incomplete-import',
+    ]);
   });
 
-  it('skips a row in another time zone', () => {
-    expect(readLogbookText(`${HEADER},Time zone\n${ROW},CET`).skippedRows[0].reason).toBe(
+  it('skips a row in another time zone', async () => {
+    expect((await readLogbookText(`${HEADER},Time zone\n${ROW},CET`)).skippedRows[0].reason).toBe(
       'Time zone “CET” is not UTC.',
     );
   });
@@ -104,36 +105,38 @@ describe('readLogbook', () => {
     [`${HEADER}\n46306,D-EABC,,,,,,,0.0625`, '“46306” on line 2 is a spreadsheet’s serial number'],
     ['%PDF-1.7', 'This file is a PDF'],
     ['Challenge,Response\nFuel,On', 'It needs the columns Date, Tail number and Block time'],
-  ])('rejects the file %j', (text, message) => {
-    expect(() => readLogbookText(text)).toThrow(message);
+  ])('rejects the file %j', async (text, message) => {
+    await expect(readLogbookText(text)).rejects.toThrow(message);
   });
 
-  it('rejects a file over the size limit', () => {
-    expect(() => completeJob(readLogbook(new Uint8Array(MAX_LOGBOOK_BYTE_COUNT + 1)))).toThrow(
+  it('rejects a file over the size limit', async () => {
+    await expect(readLogbook(new Uint8Array(MAX_LOGBOOK_BYTE_COUNT + 1))).rejects.toThrow(
       'The limit is 30 MB',
     );
   });
 
-  it('rejects a file over the line limit', () => {
-    expect(() => readLogbookText(HEADER + '\nx'.repeat(200_001))).toThrow('too many lines');
+  it('rejects a file over the line limit', async () => {
+    await expect(readLogbookText(HEADER + '\nx'.repeat(200_001))).rejects.toThrow('too many lines');
   });
 
-  it('restores an airfield code that a spreadsheet saved as a number', () => {
-    expect(readRows(ROW.replace('EDMA', '3.00E+08')).rows[0].flight.depIdent).toBe('3E8');
+  it('restores an airfield code that a spreadsheet saved as a number', async () => {
+    expect((await readRows(ROW.replace('EDMA', '3.00E+08'))).rows[0].flight.depIdent).toBe('3E8');
   });
 
-  it('reports progress between batches', () => {
+  it('reports progress between batches', async () => {
     const bytes = new TextEncoder().encode(HEADER + `\n${ROW}`.repeat(1000));
-    expect([...readLogbook(bytes)]).toEqual([0, 0.25, 0.5, 0.75]);
+    const reportProgress = jest.fn();
+    await readLogbook(bytes, undefined, reportProgress);
+    expect(reportProgress.mock.calls.flat()).toEqual([0, 0.25, 0.5, 0.75]);
   });
 
-  it('reads, skips or rejects a row with any cell content', () => {
+  it('reads, skips or rejects a row with any cell content', async () => {
     const cellTexts = fc.string({ unit: fc.constantFrom(...'012359:./-+ TZe') });
-    fc.assert(
-      fc.property(fc.nat(10), cellTexts, (cellIndex, text) => {
+    await fc.assert(
+      fc.asyncProperty(fc.nat(10), cellTexts, async (cellIndex, text) => {
         const row = ROW.split(',').map((cell, index) => (index === cellIndex ? text : cell));
         try {
-          const { rows, skippedRows } = readRows(row.join(','));
+          const { rows, skippedRows } = await readRows(row.join(','));
           expect(rows.length + skippedRows.length).toBe(1);
           for (const { flight } of rows) expect(flightSchema.parse(flight)).toEqual(flight);
         } catch (error) {
@@ -145,24 +148,24 @@ describe('readLogbook', () => {
 });
 
 describe('date order', () => {
-  it('applies the evidence of one date to the whole file', () => {
-    expect(readDates(['01/02/2026', '13/02/2026'])).toEqual(['2026-02-01', '2026-02-13']);
-    expect(readDates(['01/02/2026', '02/13/2026'])).toEqual(['2026-01-02', '2026-02-13']);
+  it('applies the evidence of one date to the whole file', async () => {
+    expect(await readDates(['01/02/2026', '13/02/2026'])).toEqual(['2026-02-01', '2026-02-13']);
+    expect(await readDates(['01/02/2026', '02/13/2026'])).toEqual(['2026-01-02', '2026-02-13']);
   });
 
-  it('needs no evidence for dotted dates or equal day and month', () => {
-    expect(readDates(['01.02.2026', '03/03/2026'])).toEqual(['2026-02-01', '2026-03-03']);
+  it('needs no evidence for dotted dates or equal day and month', async () => {
+    expect(await readDates(['01.02.2026', '03/03/2026'])).toEqual(['2026-02-01', '2026-03-03']);
   });
 
-  it('names an ambiguous date, and accepts a stated order', () => {
-    expect(() => readDates(['01/02/2026'])).toThrow(AmbiguousDateOrderError);
-    expect(() => readDates(['01/02/2026'])).toThrow(
+  it('names an ambiguous date, and accepts a stated order', async () => {
+    await expect(readDates(['01/02/2026'])).rejects.toThrow(AmbiguousDateOrderError);
+    await expect(readDates(['01/02/2026'])).rejects.toThrow(
       'line 2 is ambiguous: it could be 1 Feb 2026 or 2 Jan 2026',
     );
-    expect(readDates(['01/02/2026'], 'month-first')).toEqual(['2026-01-02']);
+    expect(await readDates(['01/02/2026'], 'month-first')).toEqual(['2026-01-02']);
   });
 
-  it('rejects a file with both orders', () => {
-    expect(() => readDates(['13/02/2026', '02/13/2026'])).toThrow('mixes two date orders');
+  it('rejects a file with both orders', async () => {
+    await expect(readDates(['13/02/2026', '02/13/2026'])).rejects.toThrow('mixes two date orders');
   });
 });

@@ -3,20 +3,20 @@ import { type CsvTable, readCsvTable } from '@chockmark/core/csv/csvTable';
 import { InputError } from '@chockmark/core/errors';
 import { createFlight, type Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { type ReportProgress, forEachInBatches } from '@chockmark/core/progress';
 import { decodeText } from '@chockmark/core/text/decodeText';
 import { assertFileSize, BYTES_PER_MEGABYTE } from '@chockmark/core/text/fileSize';
 import { describeBinaryFile } from '@chockmark/core/text/fileType';
 import { countLineBreaks, normalizeLineEndings } from '@chockmark/core/text/lines';
 import type { DateOrder } from '@chockmark/core/time/parseDate';
 
-import { type BatchJob, forEachInBatches } from './batchJob';
 import type { LogbookFormat } from './logbookFormat';
 import { chockmarkReader } from './readers/chockmarkReader';
 import { assertNoSerialDates, detectDateOrder, readDate } from './readers/dateCells';
 import { foreFlightReader } from './readers/foreFlightReader';
 import type { FormatReader, ParsedRow, StatedAircraft } from './readers/formatReader';
 import { myFlightbookReader } from './readers/myFlightbookReader';
-import { RowReader } from './readers/RowReader';
+import { RowReader } from './readers/rowReader';
 
 export const MAX_LOGBOOK_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE;
 const MAX_LINE_COUNT = 200_000;
@@ -118,7 +118,11 @@ function createImportedRow(
  * Reads a Chockmark, ForeFlight or MyFlightbook CSV. Each unreadable row is skipped with its reason.
  * The job throws an InputError for an unusable file, and an AmbiguousDateOrderError if it needs `dateOrder`.
  */
-export function* readLogbook(bytes: Uint8Array, dateOrder?: DateOrder): BatchJob<LogbookFile> {
+export async function readLogbook(
+  bytes: Uint8Array,
+  dateOrder?: DateOrder,
+  reportProgress?: ReportProgress,
+): Promise<LogbookFile> {
   const { table, reader } = readFlightTable(bytes);
   const order = dateOrder ?? detectDateOrder(table);
   const parseRow = reader.createRowParser(table);
@@ -126,7 +130,7 @@ export function* readLogbook(bytes: Uint8Array, dateOrder?: DateOrder): BatchJob
   const maxCellCount = getMaxCellCount(table);
   const defaults = createFlight({ id: 'defaults', date: '2000-01-01', tailNumber: '' });
   const file: LogbookFile = { format: reader.format, rows: [], skippedRows: [] };
-  yield* forEachInBatches(table.rows, (csvRow) => {
+  await forEachInBatches(table.rows, reportProgress, (csvRow) => {
     try {
       assertCellsAligned(csvRow, maxCellCount);
       const row = createRowReader(csvRow);

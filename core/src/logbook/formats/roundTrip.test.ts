@@ -121,10 +121,10 @@ function getPreservedValues(flight, format) {
 }
 
 describe.each(LOGBOOK_FORMATS)('export then import as %s', (format) => {
-  it('preserves dates, airfields, times, durations and landings', () => {
-    fc.assert(
-      fc.property(logs, fc.constantFrom(...DURATION_FORMATS), (flights, durationFormat) => {
-        const plan = planCsvImport(exportCsv(flights, format, durationFormat));
+  it('preserves dates, airfields, times, durations and landings', async () => {
+    await fc.assert(
+      fc.asyncProperty(logs, fc.constantFrom(...DURATION_FORMATS), async (flights, durationFormat) => {
+        const plan = await planCsvImport(await exportCsv(flights, format, durationFormat));
         expect(plan).toMatchObject({ format, skippedRows: [] });
         expect(
           plan.newFlights.map((flight) => getPreservedValues(flightSchema.parse(flight), format)),
@@ -133,10 +133,10 @@ describe.each(LOGBOOK_FORMATS)('export then import as %s', (format) => {
     );
   });
 
-  it('adds nothing to the exported log', () => {
-    fc.assert(
-      fc.property(logs, (existingFlights) => {
-        const plan = planCsvImport(exportCsv(existingFlights, format), { existingFlights });
+  it('adds nothing to the exported log', async () => {
+    await fc.assert(
+      fc.asyncProperty(logs, async (existingFlights) => {
+        const plan = await planCsvImport(await exportCsv(existingFlights, format), { existingFlights });
         expect(plan.duplicateLineNumbers).toHaveLength(existingFlights.length);
       }),
     );

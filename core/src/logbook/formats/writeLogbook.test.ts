@@ -10,8 +10,8 @@ import { LOGBOOK_FORMATS } from './logbookFormat';
 import { REQUIRED_LOG_COLUMNS } from './logColumns';
 import { writeMailSummary } from './mailSummary';
 
-function writeCells(flight, format) {
-  const [header, row] = Papa.parse(exportCsv([flight], format), {
+async function writeCells(flight, format) {
+  const [header, row] = Papa.parse(await exportCsv([flight], format), {
     delimiter: ',',
     skipEmptyLines: true,
   }).data.slice(-2);
@@ -19,8 +19,8 @@ function writeCells(flight, format) {
 }
 
 describe('writeLogbook', () => {
-  it('starts with the required columns and states the time zone', () => {
-    const cells = writeCells(createTestFlight(), 'chockmark');
+  it('starts with the required columns and states the time zone', async () => {
+    const cells = await writeCells(createTestFlight(), 'chockmark');
     expect(Object.keys(cells).slice(0, REQUIRED_LOG_COLUMNS.length)).toEqual(REQUIRED_LOG_COLUMNS);
     expect(cells).toMatchObject({
       'Time zone': 'UTC',
@@ -34,17 +34,17 @@ describe('writeLogbook', () => {
     ['chockmark', { 'Off block': '10:00', 'On block': '10:45', 'Block time': '0:45', 'PIC time': '0:45' }],
     ['foreflight', { TimeOut: '10:00', TimeIn: '10:45', TotalTime: '0.75', PIC: '0.75' }],
     ['myflightbook', { 'Block Out Time': '2026-10-17 10:00:00Z', 'Total Flight Time': '0.75', PIC: '0.75' }],
-  ])('writes a block time that agrees with the truncated clock times as %s', (format, expected) => {
+  ])('writes a block time that agrees with the truncated clock times as %s', async (format, expected) => {
     const flight = createTestFlight({
       blockOff: '2026-10-17T10:00:50Z',
       blockOn: '2026-10-17T10:45:10Z',
       details: { pilotFunction: 'pic' },
     });
-    expect(writeCells(flight, format)).toMatchObject(expected);
+    expect(await writeCells(flight, format)).toMatchObject(expected);
   });
 
-  it.each(LOGBOOK_FORMATS)('writes location names, and no formula, as %s', (format) => {
-    const cells = writeCells(
+  it.each(LOGBOOK_FORMATS)('writes location names, and no formula, as %s', async (format) => {
+    const cells = await writeCells(
       createTestFlight({ depName: 'North Farm', arrName: 'South Farm', remarks: '=1+1' }),
       format,
     );
@@ -61,15 +61,15 @@ describe('writeLogbook', () => {
       'myflightbook',
       { Landings: '3', 'FS Day Landings': '2', 'FS Night Landings': '1', 'Takeoffs - Night': '0' },
     ],
-  ])('creates no false FAA night recency in %s', (format, expected) => {
-    expect(writeCells(applyNightCalculation(createDuskCircuits(), null), format)).toMatchObject({
+  ])('creates no false FAA night recency in %s', async (format, expected) => {
+    expect(await writeCells(applyNightCalculation(createDuskCircuits(), null), format)).toMatchObject({
       Night: '0.80',
       ...expected,
     });
   });
 
-  it('starts a ForeFlight file with its marker and lists each aircraft once', () => {
-    const firstCells = exportCsv(createSampleLog(4), 'foreflight')
+  it('starts a ForeFlight file with its marker and lists each aircraft once', async () => {
+    const firstCells = (await exportCsv(createSampleLog(4), 'foreflight'))
       .split('\r\n')
       .map((line) => line.split(',')[0]);
     expect(firstCells.slice(0, 10).join('|')).toBe(
@@ -90,12 +90,15 @@ describe('writeMailSummary', () => {
     );
   });
 
-  it.each(DURATION_FORMATS)('forms a mail request that the server accepts, in the format %s', (format) => {
-    const request = {
-      to: 'pilot@example.com',
-      csv: exportCsv(flights, 'chockmark', format),
-      summary: writeMailSummary(flights, format),
-    };
-    expect(mailRequestSchema.safeParse(request).error).toBeUndefined();
-  });
+  it.each(DURATION_FORMATS)(
+    'forms a mail request that the server accepts, in the format %s',
+    async (format) => {
+      const request = {
+        to: 'pilot@example.com',
+        csv: await exportCsv(flights, 'chockmark', format),
+        summary: writeMailSummary(flights, format),
+      };
+      expect(mailRequestSchema.safeParse(request).error).toBeUndefined();
+    },
+  );
 });

@@ -1,9 +1,9 @@
 import { type CsvValue, writeCsv } from '@chockmark/core/csv/writeCsv';
 import type { Flight } from '@chockmark/core/logbook/flight';
+import { type ReportProgress, processBatches } from '@chockmark/core/progress';
 import { BYTE_ORDER_MARK } from '@chockmark/core/text/lines';
 import type { DurationFormat } from '@chockmark/core/time/duration';
 
-import { type BatchJob, processBatches } from './batchJob';
 import type { LogbookFormat } from './logbookFormat';
 import { sortOldestFirst } from './sortFlights';
 import { createChockmarkColumns } from './writers/chockmarkWriter';
@@ -24,11 +24,12 @@ function writeChunk(rows: CsvValue[][]): string {
 }
 
 /** Returns `flights` as CSV, oldest first and in UTC. `durationFormat` applies to Chockmark's own format only. */
-export function* writeLogbook(
+export async function writeLogbook(
   flights: readonly Flight[],
   format: LogbookFormat,
   durationFormat: DurationFormat = 'hoursMinutes',
-): BatchJob<string> {
+  reportProgress?: ReportProgress,
+): Promise<string> {
   const sortedFlights = sortOldestFirst(flights);
   const {
     preambleRows = [],
@@ -36,6 +37,8 @@ export function* writeLogbook(
     omitsByteOrderMark,
   } = LAYOUT_FACTORIES[format](sortedFlights, durationFormat);
   const chunks = [writeChunk([...preambleRows, Object.keys(columns)])];
-  yield* processBatches(sortedFlights, (batch) => chunks.push(writeChunk(createRows(columns, batch))));
+  await processBatches(sortedFlights, reportProgress, (batch) =>
+    chunks.push(writeChunk(createRows(columns, batch))),
+  );
   return (omitsByteOrderMark ? '' : BYTE_ORDER_MARK) + chunks.join('');
 }

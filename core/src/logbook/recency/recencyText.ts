@@ -1,5 +1,5 @@
 import type { AircraftClass } from '@chockmark/core/aircraft/aircraft';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 
 import type { ClassRecency, RecencyStatus } from './recency';

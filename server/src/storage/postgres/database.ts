@@ -8,7 +8,7 @@ interface Tables {
   deliveries: { key: string; status: DeliveryStatus; expires_at: Date };
   hash_key: { secret: Buffer };
 }
-export type Database = Kysely<Tables>;
+export type PostgresDatabase = Kysely<Tables>;
 
 /** Their sum is below the app's timeout of 10 s, so an unresponsive database still yields a 503. */
 const CONNECTION_TIMEOUT_MS = 4000;
@@ -38,11 +38,11 @@ export function createPool(databaseUrl: string): Pool {
 }
 
 /** Destroying the database ends `pool`. */
-export function createDatabase(pool: Pool): Database {
+export function createDatabase(pool: Pool): PostgresDatabase {
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
 /** Rejection handler for queries. Their input is validated, so a failure is never the client's fault. */
 export function throwUnavailableError(cause: unknown): never {
-  throw new StorageUnavailableError('Database query failed', { cause });
+  throw new StorageUnavailableError('PostgresDatabase query failed', { cause });
 }

@@ -1,8 +1,8 @@
 import type { DeliveryRepository } from '@chockmark/server/storage/storage';
 
-import { createExpiryTime, CURRENT_TIME, type Database, throwUnavailableError } from './database';
+import { createExpiryTime, CURRENT_TIME, type PostgresDatabase, throwUnavailableError } from './database';
 
-export function createDeliveryRepository(database: Database): DeliveryRepository {
+export function createDeliveryRepository(database: PostgresDatabase): DeliveryRepository {
   return {
     async claimDelivery(key, leaseMs) {
       const claim = { status: 'pending', expires_at: createExpiryTime(leaseMs) } as const;

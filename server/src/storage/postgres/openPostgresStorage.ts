@@ -1,12 +1,29 @@
 import type { ServerStorage } from '@chockmark/server/storage/storage';
-import { sql } from 'kysely';
+import { type Migration, Migrator, sql } from 'kysely';
 import type { Pool } from 'pg';
 
-import { createDatabase, createPool, CURRENT_TIME, type Database, throwUnavailableError } from './database';
+import {
+  createDatabase,
+  createPool,
+  CURRENT_TIME,
+  type PostgresDatabase,
+  throwUnavailableError,
+} from './database';
 import { createDeliveryRepository } from './deliveryRepository';
-import { migrateDatabase } from './migrateDatabase';
+import { createSchema } from './migrations/001-createSchema';
 import { createRateLimitRepository } from './rateLimitRepository';
 import { createShareRepository } from './shareRepository';
+
+const MIGRATIONS: Record<string, Migration> = {
+  '001-createSchema': { up: createSchema },
+};
+
+/** Applies pending migrations in one transaction. The migrator's lock serialises instances that start together. */
+async function migrateDatabase(database: PostgresDatabase): Promise<void> {
+  const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}
 
 export interface PostgresStorage extends ServerStorage {
   close(): Promise<void>;
@@ -26,7 +43,7 @@ export async function openPostgresStorage(databaseUrl: string): Promise<Postgres
   }
 }
 
-function createStorage(database: Database, pool: Pool, hashKey: Buffer): PostgresStorage {
+function createStorage(database: PostgresDatabase, pool: Pool, hashKey: Buffer): PostgresStorage {
   return {
     hashKey,
     shares: createShareRepository(database, pool),

@@ -1,9 +1,9 @@
 import type { RateLimitRepository } from '@chockmark/server/storage/storage';
 import { sql } from 'kysely';
 
-import { type Database, throwUnavailableError } from './database';
+import { type PostgresDatabase, throwUnavailableError } from './database';
 
-export function createRateLimitRepository(database: Database): RateLimitRepository {
+export function createRateLimitRepository(database: PostgresDatabase): RateLimitRepository {
   return {
     async consumeToken({ key, maxCount, windowMs }) {
       const { retryAfterMs } = await database

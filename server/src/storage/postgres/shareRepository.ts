@@ -1,14 +1,14 @@
 import type { ShareLookup, ShareRepository } from '@chockmark/server/storage/storage';
 import type { Pool } from 'pg';
 
-import { type Database, throwUnavailableError } from './database';
+import { type PostgresDatabase, throwUnavailableError } from './database';
 
 /** Returns one row, also for an unknown code. Parameters: code, bucket key, maximum count, window in ms. */
 export const FIND_SHARE_SQL = `
   select content::text as "contentJson", check_rate_limit($2, $3, $4, content is null) as "retryAfterMs"
   from (select) as request left join shares on code = $1`;
 
-export function createShareRepository(database: Database, pool: Pool): ShareRepository {
+export function createShareRepository(database: PostgresDatabase, pool: Pool): ShareRepository {
   return {
     async insertShare(code, contentJson) {
       const insertedRow = await database

@@ -10,12 +10,12 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { useAircraftActions } from '@/features/aircraft/hooks/useAircraftActions';
 import { usePhotoUri } from '@/features/aircraft/hooks/usePhotoUri';
-import { useIsCompactHeight } from '@/hooks/useWindowLayout';
+import { ManualNotice } from '@/features/checklists/components/ManualNotice';
 import { CARD_GAP, GUTTER, MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { useIsCompactHeight } from '@/theme/useWindowLayout';
 import { AircraftPicture } from './AircraftPicture';
-import { ManualNotice } from './ManualNotice';
 
 /** Height of the picture as a fraction of the window's. */
 const PICTURE_HEIGHT_FRACTION = 0.21;

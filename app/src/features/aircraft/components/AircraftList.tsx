@@ -9,7 +9,7 @@ import type { ContentInsets } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { useAircraftSummary } from '@/features/aircraft/hooks/useAircraftSummary';
 import { useAircraftIdsWithChecklists } from '@/features/checklists/hooks/useChecklistSources';
-import { useAircraft, useAircraftList } from '@/storage/hooks';
+import { useAircraft, useAircraftList } from '@/runtime/hooks/useDatabase';
 import { CARD_GAP } from '@/theme/layout';
 import { AircraftHeroCard } from './AircraftHeroCard';
 import { AircraftRow } from './AircraftRow';

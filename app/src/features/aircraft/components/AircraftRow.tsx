@@ -8,8 +8,8 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Touchable } from '@/components/Touchable';
 import { usePhotoUri } from '@/features/aircraft/hooks/usePhotoUri';
-import { useIsLargeText } from '@/hooks/useWindowLayout';
 import { CARD_GAP, GUTTER, RADII } from '@/theme/layout';
+import { useIsLargeText } from '@/theme/useWindowLayout';
 
 const THUMBNAIL_SIZE = 56;
 

@@ -9,10 +9,10 @@ import { ListRow } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useAircraftActions } from '@/features/aircraft/hooks/useAircraftActions';
 import { usePhotoUri } from '@/features/aircraft/hooks/usePhotoUri';
+import { ManualNotice } from '@/features/checklists/components/ManualNotice';
 import { RADII } from '@/theme/layout';
 import { AircraftPicture } from './AircraftPicture';
 import { DeleteAircraftDialog } from './DeleteAircraftDialog';
-import { ManualNotice } from './ManualNotice';
 
 interface AircraftSheetProps {
   aircraft: Aircraft;

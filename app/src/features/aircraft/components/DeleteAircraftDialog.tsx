@@ -6,9 +6,9 @@ import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { ModalPanel } from '@/components/modals/ModalPanel';
 import { showSnackbar } from '@/components/screen/snackbarStore';
 import { deleteAircraft, FLYING_AIRCRAFT_MESSAGE } from '@/features/aircraft/services/aircraftOperations';
-import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { describeError } from '@/utils/describeError';
+import { useActiveAircraftId } from '@/runtime/hooks/useRecording';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { describeError } from '@/utils/errors';
 
 interface DeleteAircraftDialogProps {
   aircraft: Aircraft;

@@ -1,7 +1,7 @@
 import type { AppButtonProps } from '@/components/AppButton';
-import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
-import { useStartFlight } from '@/features/flight/hooks/useStartFlight';
-import { useAppNavigation } from '@/navigation/routes';
+import { useStartRecording } from '@/features/cockpit/hooks/useStartRecording';
+import { useAppNavigation } from '@/routes/routes';
+import { useActiveAircraftId } from '@/runtime/hooks/useRecording';
 
 interface AircraftActions {
   /** Start flight and Checklists. */
@@ -12,10 +12,10 @@ interface AircraftActions {
 
 export function useAircraftActions(aircraftId: string, beforeAction?: () => void): AircraftActions {
   const navigation = useAppNavigation();
-  const startFlight = useStartFlight();
+  const startRecording = useStartRecording();
   const activeAircraftId = useActiveAircraftId();
-  const isFlying = activeAircraftId === aircraftId;
-  const isOtherAircraftFlying = activeAircraftId !== null && !isFlying;
+  const isRecording = activeAircraftId === aircraftId;
+  const isOtherAircraftFlying = activeAircraftId !== null && !isRecording;
   const createHandler = (action: () => void) => (): void => {
     beforeAction?.();
     action();
@@ -23,10 +23,10 @@ export function useAircraftActions(aircraftId: string, beforeAction?: () => void
   return {
     buttons: [
       {
-        label: isFlying ? 'Open flight' : 'Start flight',
-        icon: isFlying ? 'airplane' : 'airplane-takeoff',
+        label: isRecording ? 'Open flight' : 'Start flight',
+        icon: isRecording ? 'airplane' : 'airplane-takeoff',
         disabled: isOtherAircraftFlying,
-        onPress: createHandler(() => startFlight(aircraftId)),
+        onPress: createHandler(() => startRecording(aircraftId)),
       },
       {
         label: 'Checklists',

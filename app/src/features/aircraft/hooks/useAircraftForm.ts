@@ -12,9 +12,9 @@ import { type Control, useForm } from 'react-hook-form';
 
 import { saveAircraft } from '@/features/aircraft/services/aircraftOperations';
 import type { ChecklistSource } from '@/features/checklists/services/checklistSources';
-import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useAircraftList } from '@/storage/hooks';
+import { useAircraftList } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { type AsyncAction, useAsyncAction } from '@/utils/useAsyncAction';
 import { type PhotoDraft, usePhotoDraft } from './usePhotoDraft';
 
 interface AircraftForm {

@@ -1,40 +1,30 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import { formatDate, formatDayAndMonth, getDateAt } from '@chockmark/core/time/calendarDate';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 
 import { readLastFlownDates } from '@/features/aircraft/services/lastFlownDates';
-import { useClockValue } from '@/hooks/useClockValue';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { logServiceFailure } from '@/services/logServiceFailure';
-import { useSetting } from '@/storage/hooks';
+import { useClockValue } from '@/runtime/hooks/useClockValue';
+import { useSetting } from '@/runtime/hooks/useDatabase';
+import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
+import { logServiceFailure } from '@/utils/errors';
 
 /** Lets the first paint, and a tap that directly follows the launch, go ahead of the read. */
 const READ_DELAY_MS = 300;
 
-function useLastFlownDates(): ReadonlyMap<string, string> | undefined {
-  const { database } = useRuntime();
+function useLastFlownDates(): ReadonlyMap<string, string> | null {
   const timeReference = useSetting('timeReference');
-  const [dates, setDates] = useState<ReadonlyMap<string, string>>();
-  useFocusEffect(
-    useCallback(() => {
-      const refreshDates = (): void => {
-        readLastFlownDates(database, timeReference).then(setDates, (error: unknown) =>
-          logServiceFailure('Reading the last flown dates', error),
-        );
-      };
-      const timer = setTimeout(refreshDates, READ_DELAY_MS);
-      const unsubscribe = database.store.subscribe(({ subtotals }, previous) => {
-        if (subtotals !== previous.subtotals) refreshDates();
+  return useFlightQuery(
+    ['lastFlownDates', timeReference],
+    async (database) => {
+      await new Promise((resolve) => setTimeout(resolve, READ_DELAY_MS));
+      return readLastFlownDates(database, timeReference).catch((error: unknown) => {
+        logServiceFailure('Reading the last flown dates', error);
+        return null;
       });
-      return () => {
-        clearTimeout(timer);
-        unsubscribe();
-      };
-    }, [database, timeReference]),
+    },
+    { isEnabled: useIsFocused() },
   );
-  return dates;
 }
 
 /** Returns a function that formats an aircraft as `Piper PA-28 · last flown 5 Jan`. */

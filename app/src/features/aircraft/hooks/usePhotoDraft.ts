@@ -2,10 +2,10 @@ import { fromByteArray } from 'base64-js';
 import { useEffect, useMemo, useState } from 'react';
 
 import type { PhotoChange } from '@/features/aircraft/services/aircraftOperations';
-import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { logServiceFailure } from '@/services/logServiceFailure';
-import type { PhotoSource } from '@/services/photos/photoPicker';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { PhotoSource } from '@/services/photoPicker';
+import { logServiceFailure } from '@/utils/errors';
+import { type AsyncAction, useAsyncAction } from '@/utils/useAsyncAction';
 import { usePhotoUri } from './usePhotoUri';
 
 export interface PhotoDraft {

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { AircraftEditor } from '@/features/aircraft/components/editor/AircraftEditor';
-import { MissingAircraftScreen } from '@/features/aircraft/components/MissingAircraftScreen';
-import type { StackScreenProps } from '@/navigation/routes';
-import { useAircraft } from '@/storage/hooks';
+import { MissingAircraftScreen } from '@/features/checklists/components/MissingAircraftScreen';
+import type { StackScreenProps } from '@/routes/routes';
+import { useAircraft } from '@/runtime/hooks/useDatabase';
 
 export function AircraftEditorScreen({ route }: StackScreenProps<'AircraftEditor'>): ReactElement {
   const { aircraftId } = route.params;

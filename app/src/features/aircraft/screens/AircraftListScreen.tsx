@@ -1,4 +1,4 @@
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDuration } from '@chockmark/core/time/duration';
 import type { ReactElement } from 'react';
 
@@ -6,10 +6,10 @@ import { AppButton } from '@/components/AppButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { AircraftList } from '@/features/aircraft/components/AircraftList';
-import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/routes/routes';
+import { useDatabaseState, useLogTotals, useSetting } from '@/runtime/hooks/useDatabase';
+import { useActiveAircraftId } from '@/runtime/hooks/useRecording';
 import { selectAircraft, selectLastUsedAircraft } from '@/storage/aircraftRepository';
-import { useDatabaseState, useLogTotals, useSetting } from '@/storage/hooks';
 
 function useTotalsText(): string | undefined {
   const { flightMinutes, landingCount } = useLogTotals();

@@ -59,9 +59,9 @@ it('deletes the checklists and photo of an aircraft, and keeps its flights', asy
 
 it('refuses to delete an aircraft until its flight has ended', async () => {
   const runtime = await launchRuntime();
-  await runtime.recorder.startFlight(AIRCRAFT.id);
+  await runtime.recorder.startRecording(AIRCRAFT.id);
   await expect(deleteAircraft(runtime, AIRCRAFT.id)).rejects.toThrow('End the flight');
-  await runtime.recorder.endFlight();
+  await runtime.recorder.endRecording();
   await expect(deleteAircraft(runtime, AIRCRAFT.id)).resolves.toBeUndefined();
 });
 

@@ -5,13 +5,12 @@ import { InputError } from '@chockmark/core/errors';
 
 import { PHOTO_DIRECTORY } from '@/constants/storageKeys';
 import { type ChecklistSource, readSourceChecklists } from '@/features/checklists/services/checklistSources';
-import { runDocument } from '@/features/flight/services/runPersistence';
 import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { recordingDocument } from '@/runtime/recorder/recordingPersistence';
 import type { AppServices } from '@/services/appServices';
-import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
-import type { Database, Transaction } from '@/storage/database';
-import { putRecord, removeRecord, updateRecords } from '@/storage/records';
-import { readAircraft } from './readAircraft';
+import { aircraftDocument, getChecklistsDocument, readAircraft } from '@/storage/aircraftRepository';
+import type { Transaction } from '@/storage/database';
+import { putRecord, removeRecord } from '@/storage/records';
 
 export const FLYING_AIRCRAFT_MESSAGE = 'End the flight before you delete this aircraft.';
 
@@ -85,21 +84,11 @@ export async function saveAircraft(
 /** Deletes the aircraft with its checklists and photo, and keeps its flights. Throws an InputError during its flight. */
 export function deleteAircraft({ database, services }: StorageRuntime, aircraftId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const [run] = await transaction.readRecords(runDocument);
+    const [run] = await transaction.readRecords(recordingDocument);
     if (run?.aircraft.id === aircraftId) throw new InputError(FLYING_AIRCRAFT_MESSAGE);
     const { photoPath } = await readAircraft(transaction, aircraftId);
     await removeRecord(transaction, aircraftDocument, aircraftId);
     await transaction.writeRecords(getChecklistsDocument(aircraftId), []);
     if (photoPath !== null) transaction.addCleanup(() => services.fileStore.removeFile(photoPath));
   });
-}
-
-export function acknowledgeManualNotice(database: Database, aircraftId: string): Promise<void> {
-  return database.runTransaction((transaction) =>
-    updateRecords(transaction, aircraftDocument, (aircraftList) =>
-      aircraftList.map((aircraft) =>
-        aircraft.id === aircraftId ? { ...aircraft, manualNoticeAcknowledged: true } : aircraft,
-      ),
-    ),
-  );
 }

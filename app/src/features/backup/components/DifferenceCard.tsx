@@ -1,4 +1,4 @@
-import type { DataSource, Difference } from '@chockmark/core/backup/restore/mergeContext';
+import type { DataSource, Difference } from '@chockmark/core/backup/restore/restoreContext';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -10,7 +10,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { GUTTER, RADII } from '@/theme/layout';
 
 const SOURCE_CHOICES: Choice<DataSource>[] = [
-  { value: 'phone', title: 'Keep phone’s' },
+  { value: 'local', title: 'Keep phone’s' },
   { value: 'backup', title: 'Use backup’s' },
 ];
 

@@ -1,4 +1,4 @@
-import type { RestoreChoices } from '@chockmark/core/backup/restore/mergeContext';
+import type { RestoreChoices } from '@chockmark/core/backup/restore/restoreContext';
 import { getLogTotals, planRestore } from '@chockmark/core/backup/restore/restorePlan';
 import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -15,8 +15,8 @@ import { Section } from '@/components/Section';
 import { TotalsCards } from '@/components/TotalsCards';
 import { type OpenedBackup, restoreBackup } from '@/features/backup/services/restoreBackup';
 import { getSummaryRows } from '@/features/backup/services/restoreSummary';
-import { useProgressAction } from '@/hooks/useProgressAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { useProgressAction } from '@/utils/useProgressAction';
 import { DifferenceCard } from './DifferenceCard';
 
 interface RestorePreviewProps {
@@ -60,7 +60,7 @@ export function RestorePreview({
               label="Restore"
               disabled={!hasChanges}
               isBusy={restoreAction.isRunning}
-              onPress={restoreAction.run}
+              onPress={restoreAction.runAction}
             />
           </ButtonRow>
         </>
@@ -98,7 +98,11 @@ export function RestorePreview({
         <TotalsCards totals={totals} />
       </Section>
       {restoreAction.fraction !== null && (
-        <ProgressDialog title="Restoring" fraction={restoreAction.fraction} onCancel={restoreAction.cancel} />
+        <ProgressDialog
+          title="Restoring"
+          fraction={restoreAction.fraction}
+          onCancel={restoreAction.cancelAction}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { type ReactElement, useState } from 'react';
 
 import { AppButton } from '@/components/AppButton';
@@ -10,19 +10,19 @@ import { RestorePreview } from '@/features/backup/components/RestorePreview';
 import {
   openBackup,
   type OpenedBackup,
-  RUNNING_FLIGHT_MESSAGE,
+  ACTIVE_RECORDING_MESSAGE,
 } from '@/features/backup/services/restoreBackup';
 import { shareBackup } from '@/features/backup/services/shareBackup';
-import { useActiveAircraftId } from '@/features/flight/hooks/useActiveFlight';
-import { useProgressAction } from '@/hooks/useProgressAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useAircraftList, useLogTotals } from '@/storage/hooks';
+import { useAircraftList, useLogTotals } from '@/runtime/hooks/useDatabase';
+import { useActiveAircraftId } from '@/runtime/hooks/useRecording';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { useProgressAction } from '@/utils/useProgressAction';
 
 export function BackupScreen(): ReactElement {
   const runtime = useRuntime();
   const aircraftCount = useAircraftList().length;
   const flightsText = formatCount(useLogTotals().entryCount, 'flight');
-  const isFlightRunning = useActiveAircraftId() !== null;
+  const isRecording = useActiveAircraftId() !== null;
   const [openedBackup, setOpenedBackup] = useState<OpenedBackup | null>(null);
   const backUpAction = useProgressAction((reportProgress) => shareBackup(runtime, reportProgress));
   const openAction = useProgressAction(async (reportProgress) => {
@@ -44,7 +44,7 @@ export function BackupScreen(): ReactElement {
           icon="export-variant"
           label="Create backup"
           isBusy={backUpAction.isRunning}
-          onPress={backUpAction.run}
+          onPress={backUpAction.runAction}
         />
       </ActionCard>
       <ActionCard
@@ -52,7 +52,7 @@ export function BackupScreen(): ReactElement {
         title="Restore"
         description="You see what would change before anything does. Flights that exist only on this phone are always kept."
       >
-        {isFlightRunning && <Banner message={RUNNING_FLIGHT_MESSAGE} />}
+        {isRecording && <Banner message={ACTIVE_RECORDING_MESSAGE} />}
         {openAction.errorMessage && (
           <Banner tone="error" title="Nothing was restored" message={openAction.errorMessage} />
         )}
@@ -60,19 +60,23 @@ export function BackupScreen(): ReactElement {
           variant="secondary"
           icon="folder-open-outline"
           label="Choose backup file"
-          disabled={isFlightRunning}
-          onPress={openAction.run}
+          disabled={isRecording}
+          onPress={openAction.runAction}
         />
       </ActionCard>
       {backUpAction.fraction !== null && (
         <ProgressDialog
           title="Creating backup"
           fraction={backUpAction.fraction}
-          onCancel={backUpAction.cancel}
+          onCancel={backUpAction.cancelAction}
         />
       )}
       {openAction.fraction !== null && (
-        <ProgressDialog title="Checking backup" fraction={openAction.fraction} onCancel={openAction.cancel} />
+        <ProgressDialog
+          title="Checking backup"
+          fraction={openAction.fraction}
+          onCancel={openAction.cancelAction}
+        />
       )}
     </Screen>
   );

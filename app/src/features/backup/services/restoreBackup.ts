@@ -5,12 +5,13 @@ import {
   type RestorePlan,
 } from '@chockmark/core/backup/restore/restorePlan';
 import { InputError } from '@chockmark/core/errors';
+import { type ReportProgress, scaleProgress } from '@chockmark/core/progress';
 import isEqual from 'fast-deep-equal/es6';
 
-import { runDocument } from '@/features/flight/services/runPersistence';
 import type { BaseRuntime } from '@/runtime/baseRuntime';
-import type { PickedFile } from '@/services/files/fileExchange';
-import type { FileStore } from '@/services/files/fileStore';
+import { recordingDocument } from '@/runtime/recorder/recordingPersistence';
+import type { PickedFile } from '@/services/fileExchange';
+import type { FileStore } from '@/services/fileStore';
 import { type Transaction, WRITE_FAILURE_MESSAGE } from '@/storage/database';
 import { createSnapshot, readAllRecords } from '@/storage/snapshot';
 import {
@@ -19,11 +20,9 @@ import {
   listStoredFiles,
   removeFiles,
 } from '@/storage/storedFiles';
-import { type ReportProgress, scaleProgress } from '@/utils/progress';
-import { runBatchJob } from '@/utils/runBatchJob';
 import { writeRestoredRecords } from './restoreRecords';
 
-export const RUNNING_FLIGHT_MESSAGE =
+export const ACTIVE_RECORDING_MESSAGE =
   'End the running flight first: a restore can change its checklists and entries.';
 
 type RestoreRuntime = Pick<BaseRuntime, 'database' | 'services'>;
@@ -42,12 +41,9 @@ export async function openBackup(
   reportProgress?: ReportProgress,
 ): Promise<OpenedBackup> {
   const backup = await readBackup(file, scaleProgress(reportProgress, 0, 0.85));
-  const phone = await createSnapshot(database, scaleProgress(reportProgress, 0.85, 0.95));
-  const comparison = await runBatchJob(
-    compareBackup(phone, backup.data),
-    scaleProgress(reportProgress, 0.95, 1),
-  );
-  const referencedPaths = getReferencedPaths(phone);
+  const local = await createSnapshot(database, scaleProgress(reportProgress, 0.85, 0.95));
+  const comparison = await compareBackup(local, backup.data, scaleProgress(reportProgress, 0.95, 1));
+  const referencedPaths = getReferencedPaths(local);
   const absentPaths = await listAbsentFiles(services.fileStore, backup);
   return {
     backup,
@@ -62,9 +58,10 @@ async function listAbsentFiles(fileStore: FileStore, backup: Backup): Promise<st
   return backup.filePaths.filter((path) => !storedPaths.has(path));
 }
 
-async function assertRestorable(transaction: Transaction, { phone }: BackupComparison): Promise<void> {
-  if ((await transaction.readRecords(runDocument)).length > 0) throw new InputError(RUNNING_FLIGHT_MESSAGE);
-  if (!isEqual(await readAllRecords(transaction), phone)) {
+async function assertRestorable(transaction: Transaction, { local }: BackupComparison): Promise<void> {
+  if ((await transaction.readRecords(recordingDocument)).length > 0)
+    throw new InputError(ACTIVE_RECORDING_MESSAGE);
+  if (!isEqual(await readAllRecords(transaction), local)) {
     throw new InputError('Your data has changed since this preview. Cancel, and choose the backup again.');
   }
 }
@@ -77,7 +74,7 @@ export async function restoreBackup(
   reportProgress?: ReportProgress,
 ): Promise<void> {
   const isNeeded = createNeededFilePredicate(plan.result);
-  const replacedPaths = [...getReferencedPaths(comparison.phone)].filter((path) => !isNeeded(path));
+  const replacedPaths = [...getReferencedPaths(comparison.local)].filter((path) => !isNeeded(path));
   const reportFileProgress = scaleProgress(reportProgress, 0, 0.8);
   const writtenPaths: string[] = [];
 

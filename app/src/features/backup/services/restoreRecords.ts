@@ -1,4 +1,5 @@
 import type { RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
+import type { ReportProgress } from '@chockmark/core/progress';
 
 import { CHECKLISTS_DOCUMENT_PREFIX, FLIGHTS_DOCUMENT_PREFIX } from '@/constants/storageKeys';
 import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
@@ -7,7 +8,6 @@ import type { Transaction } from '@/storage/database';
 import { changeFlights, getFlightsDocument } from '@/storage/flightRepository';
 import type { DocumentDefinition } from '@/storage/recordCodec';
 import { settingsDocument } from '@/storage/settingsRepository';
-import type { ReportProgress } from '@/utils/progress';
 
 function getDocumentByName(name: string): DocumentDefinition<unknown> {
   const document = [

@@ -1,8 +1,8 @@
 import { describeFlight, describeItems } from '@chockmark/core/backup/restore/differenceText';
 import type { MergeCounts } from '@chockmark/core/backup/restore/matchRecords';
-import { describeChangedSettings } from '@chockmark/core/backup/restore/mergeSettings';
 import type { RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { describeChangedSettings } from '@chockmark/core/backup/restore/restoreSettings';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDateRange } from '@chockmark/core/time/calendarDate';
 import isEqual from 'fast-deep-equal';
 
@@ -14,13 +14,13 @@ export interface SummaryRow extends RowLabelProps {
 }
 
 function describeCounts(
-  { addedCount, matchedCount, phoneOnlyCount }: MergeCounts,
+  { addedCount, matchedCount, localOnlyCount }: MergeCounts,
   addedDescription = '',
 ): Pick<SummaryRow, 'value' | 'description'> {
   const lines = [
     addedDescription,
     matchedCount > 0 && `${matchedCount} already on this phone`,
-    phoneOnlyCount > 0 && `${phoneOnlyCount} only on this phone, kept`,
+    localOnlyCount > 0 && `${localOnlyCount} only on this phone, kept`,
   ];
   return {
     value: addedCount > 0 ? `${addedCount} new` : 'None new',
@@ -34,7 +34,7 @@ export function getSummaryRows(
   plan: RestorePlan,
 ): SummaryRow[] {
   const { counts, flightChanges, result } = plan;
-  const { phone, backup } = comparison;
+  const { local, backup } = comparison;
   const newDates = flightChanges.added.slice(0, counts.flights.addedCount).map(({ date }) => date);
   const unreadableCount = [...backup.unreadableLinesByDocument.values()].flat().length;
   const rows: (SummaryRow | false)[] = [
@@ -59,10 +59,10 @@ export function getSummaryRows(
       title: 'Your airfields',
       ...describeCounts(counts.userAirfields),
     },
-    !isEqual(phone.settings, result.settings) && {
+    !isEqual(local.settings, result.settings) && {
       icon: 'cog-outline',
       title: 'Settings',
-      description: `From the backup: ${describeChangedSettings(phone.settings, result.settings)}`,
+      description: `From the backup: ${describeChangedSettings(local.settings, result.settings)}`,
     },
     recoverableFileCount > 0 && {
       icon: 'image-outline',

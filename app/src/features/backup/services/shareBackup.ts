@@ -1,11 +1,11 @@
 import { BACKUP_MIME_TYPE } from '@chockmark/core/backup/backupFormat';
 import { writeBackup } from '@chockmark/core/backup/writeBackup';
+import { type ReportProgress, scaleProgress } from '@chockmark/core/progress';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 
 import type { BaseRuntime } from '@/runtime/baseRuntime';
 import { createSnapshot } from '@/storage/snapshot';
 import { createNeededFilePredicate, listStoredFiles } from '@/storage/storedFiles';
-import { type ReportProgress, scaleProgress } from '@/utils/progress';
 
 export async function shareBackup(
   { database, services }: Pick<BaseRuntime, 'database' | 'services'>,

@@ -14,8 +14,8 @@ import { useStore } from 'zustand';
 
 import { updateChecklists } from '@/features/checklists/services/checklistOperations';
 import { ItemDraft } from '@/features/checklists/store/itemDraft';
-import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { type AsyncAction, useAsyncAction } from '@/utils/useAsyncAction';
 
 interface ChecklistForm {
   control: Control<Pick<Checklist, 'title'>>;

@@ -5,8 +5,8 @@ import {
   listAircraftIdsWithChecklists,
   listChecklistSources,
 } from '@/features/checklists/services/checklistSources';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useAircraftList, useDatabaseState } from '@/storage/hooks';
+import { useAircraftList, useDatabaseState } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 
 export function useAircraftIdsWithChecklists(): ReadonlySet<string> {
   const { database } = useRuntime();

@@ -1,5 +1,5 @@
 import type { SheetAction } from '@/components/modals/ActionSheet';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/routes/routes';
 
 /** Returns the ways to bring checklists into an aircraft. */
 export function useImportActions(aircraftId: string): SheetAction[] {

@@ -5,7 +5,7 @@ import {
 } from '@chockmark/core/checklists/editing/mergeImport';
 import { useMemo, useState } from 'react';
 
-import { useChecklists } from '@/storage/hooks';
+import { useChecklists } from '@/runtime/hooks/useDatabase';
 
 export interface PlannedChecklist extends IncomingChecklist {
   isSelected: boolean;
@@ -13,7 +13,7 @@ export interface PlannedChecklist extends IncomingChecklist {
 
 export type ChecklistChoices = Partial<Pick<PlannedChecklist, 'isSelected' | 'phase' | 'isPhaseRecognized'>>;
 
-export interface ImportPlan {
+export interface ChecklistImportPlan {
   /** False until the aircraft's stored checklists have been read. */
   isReady: boolean;
   /** The incoming checklists, with the pilot's choices applied. */
@@ -26,7 +26,10 @@ export interface ImportPlan {
 }
 
 /** Holds the pilot's choices in the import preview. It writes nothing. */
-export function useImportPlan(aircraftId: string, incoming: readonly IncomingChecklist[]): ImportPlan {
+export function useImportPlan(
+  aircraftId: string,
+  incoming: readonly IncomingChecklist[],
+): ChecklistImportPlan {
   const library = useChecklists(aircraftId);
   const [choicesByIndex, setChoicesByIndex] = useState<Record<number, ChecklistChoices>>({});
   const [isReplacedById, setIsReplacedById] = useState<Record<string, boolean>>({});

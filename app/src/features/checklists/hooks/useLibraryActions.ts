@@ -1,10 +1,10 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { duplicateChecklist, type Library, moveChecklist } from '@chockmark/core/checklists/editing/library';
 
-import { updateChecklists } from '@/features/checklists/services/checklistOperations';
-import { offerUndo, showFailure } from '@/features/checklists/services/libraryFeedback';
-import { useAppNavigation } from '@/navigation/routes';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { offerUndo, showFailure } from '@/components/screen/snackbarStore';
+import { undoLibraryChange, updateChecklists } from '@/features/checklists/services/checklistOperations';
+import { useAppNavigation } from '@/routes/routes';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 
 interface LibraryActions {
   /** Null opens a new checklist. */
@@ -19,7 +19,7 @@ export function useLibraryActions(aircraftId: string): LibraryActions {
   const { database, services } = useRuntime();
   const applyUpdate = (update: (library: Library) => Library, undoMessage?: string): void => {
     updateChecklists(database, aircraftId, update).then((change) => {
-      if (undoMessage) offerUndo(undoMessage, database, aircraftId, change);
+      if (undoMessage) offerUndo(undoMessage, () => undoLibraryChange(database, aircraftId, change));
     }, showFailure);
   };
   return {

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
-import { MissingAircraftScreen } from '@/features/aircraft/components/MissingAircraftScreen';
 import { ChecklistEditor } from '@/features/checklists/components/editor/ChecklistEditor';
-import type { StackScreenProps } from '@/navigation/routes';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useAircraft, useChecklists } from '@/storage/hooks';
+import { MissingAircraftScreen } from '@/features/checklists/components/MissingAircraftScreen';
+import type { StackScreenProps } from '@/routes/routes';
+import { useAircraft, useChecklists } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 
 export function ChecklistEditorScreen({ route }: StackScreenProps<'ChecklistEditor'>): ReactElement {
   const { aircraftId, checklistId } = route.params;

@@ -1,12 +1,12 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
-import { MissingAircraftScreen } from '@/features/aircraft/components/MissingAircraftScreen';
 import { ChecklistImportPreview } from '@/features/checklists/components/import/ChecklistImportPreview';
 import { TemplateSourceStep } from '@/features/checklists/components/import/TemplateSourceStep';
 import { TextSourceStep } from '@/features/checklists/components/import/TextSourceStep';
-import type { StackScreenProps } from '@/navigation/routes';
-import { useAircraft } from '@/storage/hooks';
+import { MissingAircraftScreen } from '@/features/checklists/components/MissingAircraftScreen';
+import type { StackScreenProps } from '@/routes/routes';
+import { useAircraft } from '@/runtime/hooks/useDatabase';
 
 type PreviewContent = Pick<ComponentProps<typeof ChecklistImportPreview>, 'checklists' | 'skippedLines'>;
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/screen/Screen';
-import { MissingAircraftScreen } from '@/features/aircraft/components/MissingAircraftScreen';
 import { ChecklistLibrary } from '@/features/checklists/components/library/ChecklistLibrary';
+import { MissingAircraftScreen } from '@/features/checklists/components/MissingAircraftScreen';
 import { SortableScrollView } from '@/features/checklists/components/SortableScrollView';
 import { useLibraryActions } from '@/features/checklists/hooks/useLibraryActions';
-import type { StackScreenProps } from '@/navigation/routes';
-import { useAircraft, useChecklists } from '@/storage/hooks';
+import type { StackScreenProps } from '@/routes/routes';
+import { useAircraft, useChecklists } from '@/runtime/hooks/useDatabase';
 
 export function ChecklistLibraryScreen({ route }: StackScreenProps<'ChecklistLibrary'>): ReactElement {
   const { aircraftId } = route.params;

@@ -13,7 +13,7 @@ import { describeBinaryFile } from '@chockmark/core/text/fileType';
 import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
 
 import type { AppServices } from '@/services/appServices';
-import { createTextFile, type PickedFile } from '@/services/files/fileExchange';
+import { createTextFile, type PickedFile } from '@/services/fileExchange';
 
 /** Loads at most `MAX_CHECKLIST_FILE_BYTES`. An oversized photo or PDF is rejected for its type, not its size. */
 export async function readPickedChecklists(file: PickedFile): Promise<ChecklistImport> {

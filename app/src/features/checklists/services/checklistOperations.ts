@@ -7,9 +7,8 @@ import { type Library, type LibraryChange, revertChange } from '@chockmark/core/
 import { mergeImport } from '@chockmark/core/checklists/editing/mergeImport';
 import { InputError } from '@chockmark/core/errors';
 
-import { readAircraft } from '@/features/aircraft/services/readAircraft';
 import type { BaseRuntime } from '@/runtime/baseRuntime';
-import { getChecklistsDocument } from '@/storage/aircraftRepository';
+import { getChecklistsDocument, readAircraft } from '@/storage/aircraftRepository';
 import type { Database, TransactionOptions } from '@/storage/database';
 
 const { maxChecklistCount } = CHECKLIST_LIMITS;

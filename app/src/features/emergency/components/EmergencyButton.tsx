@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Keyboard, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
-import { openEmergency } from '@/features/emergency/store/emergencyStore';
+import { openEmergency } from '@/runtime/emergencyStore';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 
 /** Above this scale the pill would leave no room for a title in a 320 px header. */

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { ChecklistItemRow } from '@/components/ChecklistItemRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { TouchDelayView } from '@/components/TouchDelayView';
-import { useSetting } from '@/storage/hooks';
+import { useSetting } from '@/runtime/hooks/useDatabase';
 
 /** Checkmarks last only while the checklist is open, so that it never comes up already checked. */
 export function EmergencyChecklist({ items }: { items: readonly ItemContent[] }): ReactElement {

@@ -7,10 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIconButton } from '@/components/AppIconButton';
 import { AppText } from '@/components/AppText';
 import { ContentColumn } from '@/components/screen/ContentColumn';
-import { useIsCompactHeight, useIsCompactWidth } from '@/hooks/useWindowLayout';
 import { HEADER_HEIGHT } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { useIsCompactHeight, useIsCompactWidth } from '@/theme/useWindowLayout';
 
 /** A longer title is set smaller, so that it does not displace the checklist. */
 const MAX_SHORT_TITLE_LENGTH = 32;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { EmergencyScreen } from '@/features/emergency/screens/EmergencyScreen';
-import { useEmergencyStore } from '@/features/emergency/store/emergencyStore';
+import { useEmergencyStore } from '@/runtime/emergencyStore';
+import { useDatabaseState } from '@/runtime/hooks/useDatabase';
 import { selectLastUsedAircraft } from '@/storage/aircraftRepository';
-import { useDatabaseState } from '@/storage/hooks';
 
 /** Covers the navigator and its dialogs. If the aircraft's checklists cannot be read, it shows the generic ones. */
 export function EmergencyOverlay(): ReactElement | null {

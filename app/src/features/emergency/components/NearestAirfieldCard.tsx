@@ -1,14 +1,14 @@
+import { getAirfieldLabel } from '@chockmark/core/airfields/airfieldName';
+import { formatBearing, formatDistance } from '@chockmark/core/geo/formatNavigation';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { getAirfieldLabel } from '@/features/airfields/services/airfieldLabel';
-import { useNavigationValues } from '@/features/nav-panel/hooks/useNavigationValues';
-import { formatBearing, formatDistance } from '@/features/nav-panel/services/formatNavigation';
-import { useIsCompactWidth } from '@/hooks/useWindowLayout';
-import { useSetting } from '@/storage/hooks';
+import { useNavigationValues } from '@/features/nav/hooks/useNavigationValues';
+import { useSetting } from '@/runtime/hooks/useDatabase';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { useIsCompactWidth } from '@/theme/useWindowLayout';
 
 /** Has a constant height, so that an arriving fix does not move the scenarios under the pilot's finger. */
 export function NearestAirfieldCard(): ReactElement {

@@ -2,14 +2,39 @@ import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { useContentPadding } from '@/components/screen/ContentColumn';
 import { Touchable } from '@/components/Touchable';
-import { getScenarioIcon } from '@/features/emergency/services/scenarioIcons';
-import { useIsCompactHeight } from '@/hooks/useWindowLayout';
 import { CARD_GAP, COCKPIT_TOUCH_SIZE, RADII, SHADOWS } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
+import { useIsCompactHeight } from '@/theme/useWindowLayout';
+
+/** The first matching pattern wins. */
+const ICONS_BY_TITLE_PATTERN: readonly [RegExp, IconName][] = [
+  [/smoke|fumes|monoxide/i, 'smoke'],
+  [/fire/i, 'fire'],
+  [/take-?off/i, 'airplane-alert'],
+  [/ditch/i, 'waves'],
+  [/gear|tyre|tire|brake/i, 'tire'],
+  [/landing|descent/i, 'airplane-landing'],
+  [/electric|alternator|generator|battery/i, 'flash-alert'],
+  [/radio|comm/i, 'radio-handheld'],
+  [/engine (failure|out)|flame-?out/i, 'engine-off'],
+  [/\boil\b/i, 'oil'],
+  [/engine|power|start/i, 'engine'],
+  [/prop/i, 'fan-alert'],
+  [/fuel/i, 'gas-station'],
+  [/\bic(e|ing)\b/i, 'snowflake-alert'],
+  [/spin|loop/i, 'rotate-3d-variant'],
+  [/parachute/i, 'parachute'],
+  [/door|canopy/i, 'door-open'],
+];
+
+function getScenarioIcon(title: string): IconName {
+  return ICONS_BY_TITLE_PATTERN.find(([pattern]) => pattern.test(title))?.[1] ?? 'alert';
+}
 
 const TILE_PADDING = 14;
 /** The average in a title at font scale 1. */

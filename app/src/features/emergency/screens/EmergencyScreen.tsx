@@ -1,5 +1,6 @@
-import { getAircraftLabel } from '@chockmark/core/aircraft/aircraft';
-import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
+import { type Aircraft, getAircraftLabel } from '@chockmark/core/aircraft/aircraft';
+import { type ChecklistContent, isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
+import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,14 +13,32 @@ import { EmergencyChecklist } from '@/features/emergency/components/EmergencyChe
 import { EmergencyHeader } from '@/features/emergency/components/EmergencyHeader';
 import { NearestAirfieldCard } from '@/features/emergency/components/NearestAirfieldCard';
 import { ScenarioGrid } from '@/features/emergency/components/ScenarioGrid';
-import { useEmergencyScenarios } from '@/features/emergency/hooks/useEmergencyScenarios';
-import { closeEmergency } from '@/features/emergency/store/emergencyStore';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useIsCompactHeight } from '@/hooks/useWindowLayout';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useAircraft, useAircraftList } from '@/storage/hooks';
+import { closeEmergency } from '@/runtime/emergencyStore';
+import { useAircraft, useAircraftList, useChecklists } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { CARD_GAP, COCKPIT_TOUCH_SIZE, GUTTER } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
+import { useIsCompactHeight } from '@/theme/useWindowLayout';
+import { useHardwareBack } from '@/utils/useHardwareBack';
+
+export interface EmergencyScenarios {
+  /** Empty only while the aircraft's checklists are being read. */
+  checklists: readonly ChecklistContent[];
+  /** The template's label if `checklists` are not the aircraft's own. */
+  genericTemplateLabel: string | null;
+}
+
+function useEmergencyScenarios(aircraft: Aircraft | undefined): EmergencyScenarios {
+  const storedChecklists = useChecklists(aircraft?.id ?? null);
+  const checklists = storedChecklists?.filter(isEmergencyChecklist) ?? [];
+  const isLoading = aircraft !== undefined && storedChecklists === undefined;
+  if (isLoading || checklists.length > 0) return { checklists, genericTemplateLabel: null };
+  const template = getTemplateOrDefault(aircraft?.category);
+  return {
+    checklists: template.checklists.filter(isEmergencyChecklist),
+    genericTemplateLabel: template.label,
+  };
+}
 
 type Page =
   { type: 'picker' } | { type: 'aircraft-choice' } | { type: 'checklist'; checklist: ChecklistContent };

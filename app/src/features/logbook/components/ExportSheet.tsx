@@ -1,4 +1,4 @@
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { type ReactElement, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -9,9 +9,9 @@ import { ListRow } from '@/components/rows/ListRow';
 import type { Choice } from '@/components/rows/RadioGroup';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { type ExportFormat, exportLogbook } from '@/features/logbook/services/exportLogbook';
-import { useProgressAction } from '@/hooks/useProgressAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { ALL_DATES, type DateRange, type FlightReference } from '@/storage/flightRepository';
+import { useProgressAction } from '@/utils/useProgressAction';
 
 const FORMAT_CHOICES: Choice<ExportFormat>[] = [
   {
@@ -60,12 +60,16 @@ export function ExportSheet({ flights, initialRange = ALL_DATES, onClose }: Expo
         {exportAction.errorMessage && <Banner tone="error" message={exportAction.errorMessage} />}
         <RowGroup>
           {FORMAT_CHOICES.map(({ value, ...labelProps }) => (
-            <ListRow key={value} {...labelProps} onPress={() => exportAction.run(value)} />
+            <ListRow key={value} {...labelProps} onPress={() => exportAction.runAction(value)} />
           ))}
         </RowGroup>
       </ModalPanel>
       {exportAction.fraction !== null && (
-        <ProgressDialog title="Exporting" fraction={exportAction.fraction} onCancel={exportAction.cancel} />
+        <ProgressDialog
+          title="Exporting"
+          fraction={exportAction.fraction}
+          onCancel={exportAction.cancelAction}
+        />
       )}
     </>
   );

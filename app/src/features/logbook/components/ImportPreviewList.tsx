@@ -1,9 +1,9 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst, getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
-import type { ImportPlan } from '@chockmark/core/logbook/formats/importPlan';
+import type { LogbookImportPlan } from '@chockmark/core/logbook/formats/importPlan';
 import { LOGBOOK_FORMAT_LABELS } from '@chockmark/core/logbook/formats/logbookFormat';
 import type { SkippedRow } from '@chockmark/core/logbook/formats/readLogbook';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { formatDuration } from '@chockmark/core/time/duration';
 import { FlashList } from '@shopify/flash-list';
@@ -15,13 +15,13 @@ import { ListRow } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import type { ContentInsets } from '@/components/screen/Screen';
 import { StatCards } from '@/components/StatCards';
-import { formatKnownDuration } from '@/features/flight-log/services/entryText';
-import { useSetting } from '@/storage/hooks';
+import { formatKnownDuration } from '@/features/logbook/services/flightText';
+import { useSetting } from '@/runtime/hooks/useDatabase';
 import { CARD_GAP } from '@/theme/layout';
 
 const MAX_NAMED_AIRCRAFT_COUNT = 12;
 
-function ImportSummary({ plan }: { plan: ImportPlan }): ReactElement {
+function ImportSummary({ plan }: { plan: LogbookImportPlan }): ReactElement {
   const durationFormat = useSetting('durationFormat');
   const { totals, newAircraft, duplicateLineNumbers, skippedRows } = plan;
   const tailNumbers = newAircraft.slice(0, MAX_NAMED_AIRCRAFT_COUNT).map(({ tailNumber }) => tailNumber);
@@ -99,7 +99,7 @@ export function ImportPreviewList({
   plan,
   contentInsets,
 }: {
-  plan: ImportPlan;
+  plan: LogbookImportPlan;
   contentInsets: ContentInsets;
 }): ReactElement {
   const rows = useMemo(

@@ -1,5 +1,5 @@
 import { RECENCY_WINDOW_DAYS } from '@chockmark/core/logbook/recency/recency';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';

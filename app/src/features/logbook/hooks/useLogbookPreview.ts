@@ -1,16 +1,16 @@
-import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/AmbiguousDateOrderError';
-import type { ImportPlan } from '@chockmark/core/logbook/formats/importPlan';
+import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/ambiguousDateOrderError';
+import type { LogbookImportPlan } from '@chockmark/core/logbook/formats/importPlan';
 import type { DateOrder } from '@chockmark/core/time/parseDate';
 import { useState } from 'react';
 
 import { previewLogbookImport } from '@/features/logbook/services/importLogbook';
-import { type ProgressAction, useProgressAction } from '@/hooks/useProgressAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import type { PickedFile } from '@/services/files/fileExchange';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { PickedFile } from '@/services/fileExchange';
+import { type ProgressAction, useProgressAction } from '@/utils/useProgressAction';
 
 interface PreviewState {
   file?: PickedFile;
-  plan?: ImportPlan;
+  plan?: LogbookImportPlan;
   /** Set while the pilot has to state the order of day and month. */
   dateQuestion?: AmbiguousDateOrderError;
 }

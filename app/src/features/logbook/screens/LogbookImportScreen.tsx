@@ -1,5 +1,8 @@
+import type { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/ambiguousDateOrderError';
 import { hasStartingTotals } from '@chockmark/core/logbook/formats/importPlan';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+import { DATE_ORDERS, type DateOrder } from '@chockmark/core/time/parseDate';
 import { type ReactElement, useState } from 'react';
 
 import { AppButton } from '@/components/AppButton';
@@ -10,14 +13,36 @@ import { ActionSheet } from '@/components/modals/ActionSheet';
 import { ProgressDialog } from '@/components/modals/ProgressDialog';
 import { Screen } from '@/components/screen/Screen';
 import { showSnackbar } from '@/components/screen/snackbarStore';
-import { DateOrderQuestion } from '@/features/logbook/components/DateOrderQuestion';
 import { ImportPreviewList } from '@/features/logbook/components/ImportPreviewList';
 import { useLogbookPreview } from '@/features/logbook/hooks/useLogbookPreview';
 import { applyLogbookImport } from '@/features/logbook/services/importLogbook';
-import { useProgressAction } from '@/hooks/useProgressAction';
-import type { StackScreenProps } from '@/navigation/routes';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useSettings } from '@/storage/hooks';
+import type { StackScreenProps } from '@/routes/routes';
+import { useSettings } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { useProgressAction } from '@/utils/useProgressAction';
+
+interface DateOrderQuestionProps {
+  question: AmbiguousDateOrderError;
+  onAnswer: (dateOrder: DateOrder) => void;
+}
+
+function DateOrderQuestion({ question, onAnswer }: DateOrderQuestionProps): ReactElement {
+  return (
+    <EmptyState
+      icon="calendar-question"
+      title={`Which date is ${question.dateText}?`}
+      message="The file does not show whether the day or the month comes first."
+    >
+      {DATE_ORDERS.map((order) => (
+        <AppButton
+          key={order}
+          label={formatDate(question.datesByOrder[order])}
+          onPress={() => onAnswer(order)}
+        />
+      ))}
+    </EmptyState>
+  );
+}
 
 export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImport'>): ReactElement {
   const { database } = useRuntime();
@@ -32,7 +57,7 @@ export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImp
     if (navigation.isFocused()) navigation.goBack();
   });
   const startImport = (): void =>
-    hasStartingTotals(settings) ? setIsAskingAboutTotals(true) : importAction.run(false);
+    hasStartingTotals(settings) ? setIsAskingAboutTotals(true) : importAction.runAction(false);
 
   const errorMessage = readAction.errorMessage ?? importAction.errorMessage;
   const footer = (
@@ -42,7 +67,7 @@ export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImp
         <AppButton
           variant={flightCount > 0 || dateQuestion ? 'secondary' : 'primary'}
           label="Choose file"
-          onPress={readAction.run}
+          onPress={readAction.runAction}
         />
         {flightCount > 0 && (
           <AppButton label="Import" isBusy={importAction.isRunning} onPress={startImport} />
@@ -51,7 +76,7 @@ export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImp
     </>
   );
   const prompt = dateQuestion ? (
-    <DateOrderQuestion question={dateQuestion} onAnswer={readAction.run} />
+    <DateOrderQuestion question={dateQuestion} onAnswer={readAction.runAction} />
   ) : (
     <EmptyState
       icon="file-import-outline"
@@ -72,13 +97,13 @@ export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImp
               icon: 'equal',
               title: 'Yes, they are included',
               description: 'They are taken off the starting totals, so nothing counts twice.',
-              onPress: () => importAction.run(true),
+              onPress: () => importAction.runAction(true),
             },
             {
               icon: 'plus',
               title: 'No, add them',
               description: 'Your totals rise by these flights.',
-              onPress: () => importAction.run(false),
+              onPress: () => importAction.runAction(false),
             },
           ]}
           onClose={() => setIsAskingAboutTotals(false)}
@@ -88,11 +113,15 @@ export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImp
         <ProgressDialog
           title="Reading the file"
           fraction={readAction.fraction}
-          onCancel={readAction.cancel}
+          onCancel={readAction.cancelAction}
         />
       )}
       {importAction.fraction !== null && (
-        <ProgressDialog title="Importing" fraction={importAction.fraction} onCancel={importAction.cancel} />
+        <ProgressDialog
+          title="Importing"
+          fraction={importAction.fraction}
+          onCancel={importAction.cancelAction}
+        />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import type { RecencyRules, RecencyStatus } from '@chockmark/core/logbook/recency/recency';
 import { describeRecencyClass, describeRecencyStatus } from '@chockmark/core/logbook/recency/recencyText';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -12,7 +12,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { RecencyRing } from '@/features/logbook/components/RecencyRing';
 import { useRecency } from '@/features/logbook/hooks/useRecency';
 import { RECENCY_CHOICES } from '@/features/logbook/services/recencyChoices';
-import { useSetting, useUpdateSettings } from '@/storage/hooks';
+import { useSetting, useUpdateSettings } from '@/runtime/hooks/useDatabase';
 
 const RULE_TEXTS: Record<RecencyRules, string> = {
   easa: 'You need 3 take-offs and landings in 90 days, and 1 of them at night for a night flight.',

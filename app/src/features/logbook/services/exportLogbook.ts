@@ -3,17 +3,13 @@ import type { LogbookFormat } from '@chockmark/core/logbook/formats/logbookForma
 import { renderLogbookHtml } from '@chockmark/core/logbook/formats/print/logbookHtml';
 import { LOGBOOK_PAGE_SIZE } from '@chockmark/core/logbook/formats/print/printStyles';
 import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
+import { type ReportProgress, scaleProgress } from '@chockmark/core/progress';
 
-import {
-  type FlightSelection,
-  readSelectedFlights,
-} from '@/features/flight-log/services/readSelectedFlights';
 import type { BaseRuntime } from '@/runtime/baseRuntime';
-import { createTextFile } from '@/services/files/fileExchange';
+import { createTextFile } from '@/services/fileExchange';
 import { ALL_DATES, readFlights } from '@/storage/flightRepository';
+import { type FlightSelection, readSelectedFlights } from '@/storage/flightSelection';
 import { selectSettings } from '@/storage/settingsRepository';
-import { type ReportProgress, scaleProgress } from '@/utils/progress';
-import { runBatchJob } from '@/utils/runBatchJob';
 
 export type ExportFormat = LogbookFormat | 'pdf';
 
@@ -39,8 +35,9 @@ export async function exportLogbook(
   if (format === 'pdf') {
     // The totals brought forward need the earlier entries too.
     const allFlights = await readFlights(database, ALL_DATES, scaleProgress(reportProgress, 0.3, 0.5));
-    const html = await runBatchJob(
-      renderLogbookHtml(flights, { allFlights, startingTotals: settings, durationFormat }),
+    const html = await renderLogbookHtml(
+      flights,
+      { allFlights, startingTotals: settings, durationFormat },
       reportWriteProgress,
     );
     await services.fileExchange.sharePdf({
@@ -49,7 +46,7 @@ export async function exportLogbook(
       pageSize: LOGBOOK_PAGE_SIZE,
     });
   } else {
-    const csv = await runBatchJob(writeLogbook(flights, format, durationFormat), reportWriteProgress);
+    const csv = await writeLogbook(flights, format, durationFormat, reportWriteProgress);
     await services.fileExchange.shareFile(
       createTextFile(`${format}-log-${newestFlight.date}.csv`, 'text/csv', csv),
     );

@@ -1,3 +1,6 @@
+import { formatCount } from '@chockmark/core/text/formatValues';
+import { formatDate, formatDateRange, getDateAt } from '@chockmark/core/time/calendarDate';
+import { formatClockTime, formatUtcOffset } from '@chockmark/core/time/clockTime';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +15,26 @@ import { ActionSheet } from '@/components/modals/ActionSheet';
 import type { Tone } from '@/components/tone';
 import { useMailActions } from '@/features/mail/hooks/useMailActions';
 import { useIsOffline, useIsSending } from '@/features/mail/hooks/useOutboxState';
-import { describeContent, describeStatus } from '@/features/mail/services/mailText';
-import type { OutboxMail } from '@/features/mail/services/outboxMail';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useSetting } from '@/storage/hooks';
+import { useSetting } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { OutboxMail } from '@/runtime/outbox/outboxMail';
+
+/** Returns `2 flights · 3 Jan 2027 to 9 Feb 2027`. */
+function describeContent({ flightCount, firstDate, lastDate }: OutboxMail): string {
+  return `${formatCount(flightCount, 'flight')} · ${formatDateRange([firstDate, lastDate])}`;
+}
+
+function describeStatus(mail: OutboxMail, isOffline: boolean, utcOffsetMinutes: number): string {
+  const { status, statusChangedAt, attemptCount, failureMessage } = mail;
+  if (status === 'sent') {
+    const date = formatDate(getDateAt(statusChangedAt, utcOffsetMinutes));
+    return `Sent on ${date} at ${formatClockTime(statusChangedAt, utcOffsetMinutes)} ${formatUtcOffset(utcOffsetMinutes)}`;
+  }
+  if (status === 'failed') return failureMessage ?? '';
+  if (isOffline) return 'It will be sent when you are back online.';
+  if (attemptCount === 0) return 'It will be sent in a moment.';
+  return `${failureMessage} Chockmark keeps trying (${formatCount(attemptCount, 'attempt')} so far).`;
+}
 
 const BADGES: Record<OutboxMail['status'] | 'sending', { label: string; tone: Tone; icon: IconName }> = {
   queued: { label: 'Queued', tone: 'info', icon: 'clock-outline' },

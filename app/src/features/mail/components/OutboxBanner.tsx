@@ -1,11 +1,11 @@
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { useIsOffline } from '@/features/mail/hooks/useOutboxState';
-import { filterMails, outboxDocument } from '@/features/mail/store/outboxRepository';
-import { useAppNavigation } from '@/navigation/routes';
-import { useRecords } from '@/storage/hooks';
+import { useAppNavigation } from '@/routes/routes';
+import { useRecords } from '@/runtime/hooks/useDatabase';
+import { filterMails, outboxDocument } from '@/runtime/outbox/outboxRepository';
 
 /** Reports failed mail, or else queued mail. */
 export function OutboxBanner(): ReactElement | null {

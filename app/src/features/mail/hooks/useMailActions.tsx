@@ -5,9 +5,9 @@ import type { SheetAction } from '@/components/modals/ActionSheet';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { TextPromptDialog } from '@/components/modals/TextPromptDialog';
 import { showSnackbar } from '@/components/screen/snackbarStore';
-import type { OutboxMail } from '@/features/mail/services/outboxMail';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useSetting, useUpdateSettings } from '@/storage/hooks';
+import { useSetting, useUpdateSettings } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { OutboxMail } from '@/runtime/outbox/outboxMail';
 
 interface MailActions {
   resendAction: SheetAction;

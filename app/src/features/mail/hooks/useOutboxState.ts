@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 
 export function useIsOffline(): boolean {
   return useStore(useRuntime().outbox.store, ({ isConnected }) => isConnected === false);

@@ -6,9 +6,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { MailCard } from '@/features/mail/components/MailCard';
 import { OfflineBanner } from '@/features/mail/components/OfflineBanner';
-import { filterMails, MAX_SENT_MAIL_COUNT, outboxDocument } from '@/features/mail/store/outboxRepository';
-import type { StackScreenProps } from '@/navigation/routes';
-import { useRecords } from '@/storage/hooks';
+import type { StackScreenProps } from '@/routes/routes';
+import { useRecords } from '@/runtime/hooks/useDatabase';
+import { filterMails, MAX_SENT_MAIL_COUNT, outboxDocument } from '@/runtime/outbox/outboxRepository';
 
 const STATUS_ORDER = ['queued', 'failed', 'sent'] as const;
 

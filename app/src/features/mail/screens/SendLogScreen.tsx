@@ -1,7 +1,9 @@
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { AppButton } from '@/components/AppButton';
 import { Banner } from '@/components/Banner';
@@ -10,21 +12,56 @@ import { DateRangeField } from '@/components/dates/DateRangeField';
 import { ProgressDialog } from '@/components/modals/ProgressDialog';
 import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
+import { TotalsCards } from '@/components/TotalsCards';
 import { OfflineBanner } from '@/features/mail/components/OfflineBanner';
 import {
   type RecipientForm,
   recipientFormSchema,
   RecipientSection,
 } from '@/features/mail/components/RecipientSection';
-import { SelectionSummary } from '@/features/mail/components/SelectionSummary';
-import { createCsvFile, createMailDraft, type MailDraft } from '@/features/mail/services/mailDraft';
-import { readSelectionTotals } from '@/features/mail/services/readSelectionTotals';
-import { useFlightQuery } from '@/hooks/useFlightQuery';
-import { useProgressAction } from '@/hooks/useProgressAction';
-import type { StackScreenProps } from '@/navigation/routes';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { ALL_DATES } from '@/storage/flightRepository';
-import { useSetting, useUpdateSettings } from '@/storage/hooks';
+import { createCsvFile, createMailDraft } from '@/features/mail/services/mailDraft';
+import type { StackScreenProps } from '@/routes/routes';
+import { useSetting, useUpdateSettings } from '@/runtime/hooks/useDatabase';
+import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { MailDraft } from '@/runtime/outbox/outboxRepository';
+import type { Database } from '@/storage/database';
+import { ALL_DATES, selectMonthlyTotals } from '@/storage/flightRepository';
+import { type FlightSelection, readSelectedFlights } from '@/storage/flightSelection';
+import { selectSettings } from '@/storage/settingsRepository';
+import { createProgressReporter } from '@/utils/progressReporter';
+import { useProgressAction } from '@/utils/useProgressAction';
+
+/** Excludes the starting totals. An unbounded range needs no flights to be read. */
+async function readSelectionTotals(database: Database, selection: FlightSelection): Promise<Totals> {
+  const state = database.store.getState();
+  if ('firstDate' in selection && selection.firstDate === null && selection.lastDate === null) {
+    return sumTotals(Object.values(selectMonthlyTotals(state)));
+  }
+  const yieldToEventLoop = createProgressReporter();
+  const flights = await readSelectedFlights(
+    database,
+    selection,
+    selectSettings(state).timeReference,
+    yieldToEventLoop,
+  );
+  return sumTotals(flights.map(getFlightTotals));
+}
+
+interface SelectionSummaryProps {
+  /** Null while the flights are read. */
+  totals: Totals | null;
+  isDateRange: boolean;
+}
+
+function SelectionSummary({ totals, isDateRange }: SelectionSummaryProps): ReactElement {
+  if (!totals) return <ActivityIndicator aria-label="Counting flights" />;
+  if (totals.entryCount > 0) return <TotalsCards totals={totals} />;
+  const message = isDateRange
+    ? 'Choose other dates, or add a flight to the log.'
+    : 'The selected flights are no longer in the log.';
+  return <Banner title="No flights to send" message={message} />;
+}
 
 export function SendLogScreen({ navigation, route }: StackScreenProps<'SendLog'>): ReactElement {
   const { database, outbox, services } = useRuntime();
@@ -33,8 +70,8 @@ export function SendLogScreen({ navigation, route }: StackScreenProps<'SendLog'>
   const [range, setRange] = useState(ALL_DATES);
   const { flights: references } = route.params;
   const selection = references ?? range;
-  const totals = useFlightQuery(
-    useCallback(() => readSelectionTotals(database, selection), [database, selection]),
+  const totals = useFlightQuery(['selectionTotals', selection], () =>
+    readSelectionTotals(database, selection),
   );
   const flightCount = totals?.entryCount ?? 0;
   const { control, handleSubmit } = useForm({
@@ -47,9 +84,9 @@ export function SendLogScreen({ navigation, route }: StackScreenProps<'SendLog'>
       consumeDraft(await createMailDraft(database, selection, reportProgress)),
   );
   const shareCsv = (): void =>
-    draftAction.run((draft) => services.fileExchange.shareFile(createCsvFile(draft)));
+    draftAction.runAction((draft) => services.fileExchange.shareFile(createCsvFile(draft)));
   const sendMail = ({ to, savesHomeEmail }: RecipientForm): void =>
-    draftAction.run(async (draft) => {
+    draftAction.runAction(async (draft) => {
       await outbox.queueMail(to, draft);
       if (savesHomeEmail) await updateSettings({ homeEmail: to });
       if (navigation.isFocused()) navigation.replace('Outbox');
@@ -93,7 +130,7 @@ export function SendLogScreen({ navigation, route }: StackScreenProps<'SendLog'>
         <ProgressDialog
           title="Preparing the log"
           fraction={draftAction.fraction}
-          onCancel={draftAction.cancel}
+          onCancel={draftAction.cancelAction}
         />
       )}
     </Screen>

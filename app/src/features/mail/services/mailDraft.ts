@@ -1,24 +1,15 @@
 import { InputError } from '@chockmark/core/errors';
 import { writeMailSummary } from '@chockmark/core/logbook/formats/mailSummary';
 import { writeLogbook } from '@chockmark/core/logbook/formats/writeLogbook';
+import { type ReportProgress, scaleProgress } from '@chockmark/core/progress';
 
-import {
-  type FlightSelection,
-  readSelectedFlights,
-} from '@/features/flight-log/services/readSelectedFlights';
-import type { MailContent } from '@/features/mail/store/outboxRepository';
-import { createTextFile, type OutgoingFile } from '@/services/files/fileExchange';
+import type { MailDraft } from '@/runtime/outbox/outboxRepository';
+import { createTextFile, type OutgoingFile } from '@/services/fileExchange';
 import type { Database } from '@/storage/database';
+import { type FlightSelection, readSelectedFlights } from '@/storage/flightSelection';
 import { selectSettings } from '@/storage/settingsRepository';
-import { type ReportProgress, scaleProgress } from '@/utils/progress';
-import { runBatchJob } from '@/utils/runBatchJob';
-import type { OutboxMail } from './outboxMail';
 
 const READ_PROGRESS_FRACTION = 0.5;
-
-export interface MailDraft extends Pick<OutboxMail, 'flightCount' | 'firstDate' | 'lastDate'> {
-  content: MailContent;
-}
 
 /** Returns a snapshot of the selected flights, which later edits and deletions do not affect. */
 export async function createMailDraft(
@@ -35,8 +26,10 @@ export async function createMailDraft(
   );
   const [newestFlight, oldestFlight] = [flights[0], flights.at(-1)];
   if (!newestFlight || !oldestFlight) throw new InputError('There are no flights to send.');
-  const csv = await runBatchJob(
-    writeLogbook(flights, 'chockmark', durationFormat),
+  const csv = await writeLogbook(
+    flights,
+    'chockmark',
+    durationFormat,
     scaleProgress(reportProgress, READ_PROGRESS_FRACTION, 1),
   );
   return {

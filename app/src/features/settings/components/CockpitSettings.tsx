@@ -7,9 +7,9 @@ import type { Choice } from '@/components/rows/RadioGroup';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { Section } from '@/components/Section';
-import { getSelectedMovingMap } from '@/features/nav-panel/services/movingMapApps';
-import { useAppNavigation } from '@/navigation/routes';
-import { useSettings, useUpdateSettings } from '@/storage/hooks';
+import { getSelectedMovingMap } from '@/features/nav/services/movingMapApps';
+import { useAppNavigation } from '@/routes/routes';
+import { useSettings, useUpdateSettings } from '@/runtime/hooks/useDatabase';
 
 const APPEARANCE_CHOICES: Choice<Settings['appearance']>[] = [
   { value: 'automatic', title: 'Automatic', description: 'Follows the phone' },

@@ -11,8 +11,8 @@ import type { Choice } from '@/components/rows/RadioGroup';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Section } from '@/components/Section';
 import { RECENCY_CHOICES } from '@/features/logbook/services/recencyChoices';
-import { useAppNavigation } from '@/navigation/routes';
-import { useSettings, useUpdateSettings } from '@/storage/hooks';
+import { useAppNavigation } from '@/routes/routes';
+import { useSettings, useUpdateSettings } from '@/runtime/hooks/useDatabase';
 
 const TIME_CHOICES: Choice<Settings['timeReference']>[] = [
   { value: 'utc', title: 'UTC' },

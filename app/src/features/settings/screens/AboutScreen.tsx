@@ -1,5 +1,6 @@
 import airfieldMetadata from '@chockmark/core/assets/generated/airfieldMetadata.json';
 import { MAGNETIC_MODEL } from '@chockmark/core/geo/declination';
+import { formatWholeNumber } from '@chockmark/core/geo/formatNavigation';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import type { ReactElement } from 'react';
 
@@ -9,7 +10,6 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { APP_VERSION } from '@/constants/appVersion';
-import { formatWholeNumber } from '@/features/nav-panel/services/formatNavigation';
 
 const ROWS_BY_SECTION: Record<string, RowLabelProps[]> = {
   'What leaves the phone': [

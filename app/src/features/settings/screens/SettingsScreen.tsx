@@ -9,8 +9,8 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { APP_VERSION } from '@/constants/appVersion';
 import { CockpitSettings } from '@/features/settings/components/CockpitSettings';
 import { FlightLogSettings } from '@/features/settings/components/FlightLogSettings';
-import { useAppNavigation } from '@/navigation/routes';
-import { useSetting, useUpdateSettings } from '@/storage/hooks';
+import { useAppNavigation } from '@/routes/routes';
+import { useSetting, useUpdateSettings } from '@/runtime/hooks/useDatabase';
 
 const UNIT_CHOICES: Choice<DistanceUnit>[] = [
   { value: 'nm', title: 'Nautical' },

@@ -12,8 +12,8 @@ import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
 import { Screen } from '@/components/screen/Screen';
-import type { StackScreenProps } from '@/navigation/routes';
-import { useSettings, useUpdateSettings } from '@/storage/hooks';
+import type { StackScreenProps } from '@/routes/routes';
+import { useSettings, useUpdateSettings } from '@/runtime/hooks/useDatabase';
 
 export function StartingTotalsScreen({ navigation }: StackScreenProps<'StartingTotals'>): ReactElement {
   const settings = useSettings();

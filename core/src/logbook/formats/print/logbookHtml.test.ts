@@ -1,6 +1,5 @@
-import { completeJob } from '@chockmark/core/logbook/formats/batchJob';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
-import { addStartingTotals, getEntryTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { addStartingTotals, getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { formatDuration } from '@chockmark/core/time/duration';
 import { parseDuration } from '@chockmark/core/time/parseDuration';
 import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
@@ -11,9 +10,7 @@ import { renderLogbookHtml } from './logbookHtml';
 const startingTotals = { baseBlockMinutes: 78_765, baseFlightMinutes: 70_000, baseLandingCount: 2100 };
 
 function renderHtml(flights, allFlights = flights) {
-  return completeJob(
-    renderLogbookHtml(flights, { allFlights, startingTotals, durationFormat: 'hoursMinutes' }),
-  );
+  return renderLogbookHtml(flights, { allFlights, startingTotals, durationFormat: 'hoursMinutes' });
 }
 
 function findElements(html, tagName) {
@@ -34,24 +31,24 @@ function getPrintedTotals([, , , totalTime, , dayLandings, nightLandings]) {
 }
 
 function getAppTotals(flights) {
-  const totals = addStartingTotals(sumTotals(flights.map(getEntryTotals)), startingTotals);
+  const totals = addStartingTotals(sumTotals(flights.map(getFlightTotals)), startingTotals);
   return [formatDuration(totals.blockMinutes), totals.landingCount];
 }
 
 describe('renderLogbookHtml', () => {
-  it('prints an entry in EASA column order', () => {
+  it('prints an entry in EASA column order', async () => {
     const flight = applyNightCalculation(
       createDuskCircuits({ viaIdents: ['EDMA'], details: { pilotFunction: 'pic', ifrMinutes: 20 } }),
       null,
     );
-    expect(getCellTexts(renderHtml([flight]), 'tbody')[0][0].join('|')).toBe(
+    expect(getCellTexts(await renderHtml([flight]), 'tbody')[0][0].join('|')).toBe(
       '17/10/26|EDDM|16:00|EDDM|17:40|C172|D-EABC|1:40|||1:40|SELF|1|2|0:48|0:20|1:40|||||||Via EDMA.',
     );
   });
 
-  it("brings totals forward over every page and ends on the app's totals", () => {
+  it("brings totals forward over every page and ends on the app's totals", async () => {
     const log = createSampleLog(80);
-    const html = renderHtml(log.slice(10, 70).reverse(), log);
+    const html = await renderHtml(log.slice(10, 70).reverse(), log);
     const footers = getCellTexts(html, 'tfoot');
     expect(getCellTexts(html, 'tbody').flat()).toHaveLength(60);
     expect(footers.length).toBeGreaterThan(2);
@@ -64,15 +61,19 @@ describe('renderLogbookHtml', () => {
     }
   });
 
-  it('puts fewer entries on a page when remarks are long', () => {
-    const getFirstPageRowCount = (remarks) =>
-      getCellTexts(renderHtml(createSampleLog(30).map((flight) => ({ ...flight, remarks }))), 'tbody')[0]
-        .length;
-    expect(getFirstPageRowCount('steep turns '.repeat(10))).toBeLessThan(getFirstPageRowCount('') * 0.6);
+  it('puts fewer entries on a page when remarks are long', async () => {
+    const getFirstPageRowCount = async (remarks) =>
+      getCellTexts(
+        await renderHtml(createSampleLog(30).map((flight) => ({ ...flight, remarks }))),
+        'tbody',
+      )[0].length;
+    expect(await getFirstPageRowCount('steep turns '.repeat(10))).toBeLessThan(
+      (await getFirstPageRowCount('')) * 0.6,
+    );
   });
 
-  it('continues very long remarks in a note, and escapes them', () => {
-    const html = renderHtml([
+  it('continues very long remarks in a note, and escapes them', async () => {
+    const html = await renderHtml([
       createTestFlight({ tailNumber: '<b>', remarks: `<b> ${'stalls '.repeat(200)}<b>end` }),
     ]);
     expect(html).toContain('(see note 1)');
@@ -80,9 +81,9 @@ describe('renderLogbookHtml', () => {
     expect(html).not.toContain('<b>');
   });
 
-  it('states what the totals lack', () => {
+  it('states what the totals lack', async () => {
     const log = [...createSampleLog(2, '2026-01-01'), createTestFlight()];
-    const html = renderHtml([log[0], log[2]], log);
+    const html = await renderHtml([log[0], log[2]], log);
     expect(html).toContain('leave out 1 flight of the same period');
     expect(html).toContain('Block time is missing for 1 flight');
     expect(html).toContain('<td>1*</td>');

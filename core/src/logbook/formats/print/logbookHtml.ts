@@ -1,6 +1,6 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { type BatchJob } from '@chockmark/core/logbook/formats/batchJob';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { type ReportProgress } from '@chockmark/core/progress';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDateRange } from '@chockmark/core/time/calendarDate';
 import { formatDuration } from '@chockmark/core/time/duration';
 import escapeHtml from 'escape-html';
@@ -30,7 +30,7 @@ function renderTableHead(): string {
   return `<colgroup>${widths.join('')}</colgroup><thead><tr>${groupCells.join('')}</tr><tr>${columnCells.join('')}</tr></thead>`;
 }
 
-function renderEntryRow(cellTexts: readonly string[]): string {
+function renderFlightRow(cellTexts: readonly string[]): string {
   const cells = cellTexts.map(
     (text, index) =>
       `<td${PRINT_COLUMNS[index] === REMARKS_COLUMN ? ' class="remarks"' : ''}>${escapeHtml(text)}</td>`,
@@ -86,15 +86,19 @@ function renderNotes(notes: readonly LogbookNote[]): string {
 }
 
 /** Returns `flights` as a printable logbook in EASA column order, with the three total rows on each page. */
-export function* renderLogbookHtml(flights: readonly Flight[], options: PrintOptions): BatchJob<string> {
-  const { pages, notes, omittedCount } = yield* paginateLogbook(flights, options);
+export async function renderLogbookHtml(
+  flights: readonly Flight[],
+  options: PrintOptions,
+  reportProgress?: ReportProgress,
+): Promise<string> {
+  const { pages, notes, omittedCount } = await paginateLogbook(flights, options, reportProgress);
   const dateRange = formatDateRange(flights.map((flight) => flight.date));
   const tableHead = renderTableHead();
   const sections = pages.map((page, pageIndex) => {
     const footnotes = getFootnotes(page, omittedCount, options).map((footnote) => `<p>${footnote}</p>`);
     return `<section>
 <header><div><h1>Pilot logbook</h1>${dateRange}</div><div>Chockmark · Page ${pageIndex + 1} of ${pages.length}</div></header>
-<table>${tableHead}<tbody>${page.rows.map(renderEntryRow).join('')}</tbody><tfoot>${renderTotals(page, options)}</tfoot></table>
+<table>${tableHead}<tbody>${page.rows.map(renderFlightRow).join('')}</tbody><tfoot>${renderTotals(page, options)}</tfoot></table>
 <footer><div>${footnotes.join('')}</div><p class="signature">I certify that the entries in this log are true. Pilot’s signature:</p></footer>
 </section>`;
   });

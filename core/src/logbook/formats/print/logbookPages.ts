@@ -1,9 +1,9 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
-import { type BatchJob, forEachInBatches } from '@chockmark/core/logbook/formats/batchJob';
 import { sortOldestFirst } from '@chockmark/core/logbook/formats/sortFlights';
 import { getNightValues } from '@chockmark/core/logbook/logbookDetailsValues';
 import type { StartingTotals } from '@chockmark/core/logbook/totals';
+import { type ReportProgress, forEachInBatches } from '@chockmark/core/progress';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
@@ -133,10 +133,11 @@ function appendEntry(
 }
 
 /** Distributes `flights`, which are entries of `options.allFlights`, over pages in chronological order. */
-export function* paginateLogbook(
+export async function paginateLogbook(
   flights: readonly Flight[],
   options: PrintOptions,
-): BatchJob<PrintedLogbook> {
+  reportProgress?: ReportProgress,
+): Promise<PrintedLogbook> {
   const selectedIds = new Set(flights.map((flight) => flight.id));
   const log = sortOldestFirst([
     ...options.allFlights.filter((flight) => !selectedIds.has(flight.id)),
@@ -148,7 +149,7 @@ export function* paginateLogbook(
   let page = createPage(startingValues);
   let remainingCount = flights.length;
   const logbook: PrintedLogbook = { pages: [page], notes: [], omittedCount: 0 };
-  yield* forEachInBatches(log, (flight) => {
+  await forEachInBatches(log, reportProgress, (flight) => {
     if (selectedIds.has(flight.id)) {
       page = appendEntry(logbook, page, flight, options.durationFormat);
       remainingCount--;

@@ -8,7 +8,7 @@ import { type FlightTimes, readFlightTimes } from './clockTimeCells';
 import { createFunctionDetails, readMeters } from './detailCells';
 import type { FormatReader, ParsedRow } from './formatReader';
 import { parseLocation, parseViaIdents } from './routeCells';
-import type { RowReader } from './RowReader';
+import type { RowReader } from './rowReader';
 
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 

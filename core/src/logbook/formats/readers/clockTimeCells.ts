@@ -7,7 +7,7 @@ import { DATE_ORDERS, parseDate } from '@chockmark/core/time/parseDate';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY } from '@chockmark/core/time/units';
 
 import { splitTimestamp } from './dateCells';
-import type { RowReader } from './RowReader';
+import type { RowReader } from './rowReader';
 
 export type FlightTimes = Pick<
   Flight,

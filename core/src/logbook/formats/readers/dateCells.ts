@@ -2,10 +2,10 @@ import { findColumnIndex } from '@chockmark/core/csv/csvColumns';
 import { getCell } from '@chockmark/core/csv/csvRows';
 import type { CsvTable } from '@chockmark/core/csv/csvTable';
 import { InputError } from '@chockmark/core/errors';
-import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/AmbiguousDateOrderError';
+import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/ambiguousDateOrderError';
 import { type DateOrder, parseDate } from '@chockmark/core/time/parseDate';
 
-import type { RowReader } from './RowReader';
+import type { RowReader } from './rowReader';
 
 const TIMESTAMP_PATTERN = /^(.{6,40}?)[T\s](\d\d?:\d\d.{0,20})$/i;
 const ORDER_DEPENDENT_PATTERN = /^\D{0,12}\d\d?[\s,./-]{1,3}\d/;

@@ -9,7 +9,7 @@ import {
 import { isLoggedAs } from '@chockmark/core/logbook/logbookDetailsValues';
 
 import type { FlightTimes } from './clockTimeCells';
-import type { RowReader } from './RowReader';
+import type { RowReader } from './rowReader';
 
 /** Of equal durations, PIC comes last: FAA pilots log it in addition to dual or instructor time. */
 const FUNCTIONS_BY_PRIORITY = ['instructor', 'dual', 'co-pilot', 'pic'] as const;

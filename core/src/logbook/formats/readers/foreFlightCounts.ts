@@ -1,4 +1,4 @@
-import type { RowReader } from './RowReader';
+import type { RowReader } from './rowReader';
 
 export interface ForeFlightCounts {
   /** Null if the row logs no take-off, which many pilots omit. */

@@ -20,13 +20,13 @@ function readRow(cells) {
   return readLogbookText([PREAMBLE, Object.keys(row), Object.values(row)].join('\n'));
 }
 
-function readFlight(cells) {
-  return readRow(cells).rows[0].flight;
+async function readFlight(cells) {
+  return (await readRow(cells)).rows[0].flight;
 }
 
 describe('ForeFlight reader', () => {
-  it('reads no flight from the type rows of a template', () => {
-    expect(readLogbookText(`${PREAMBLE}\nDate,AircraftID,TotalTime`)).toEqual({
+  it('reads no flight from the type rows of a template', async () => {
+    expect(await readLogbookText(`${PREAMBLE}\nDate,AircraftID,TotalTime`)).toEqual({
       format: 'foreflight',
       rows: [],
       skippedRows: [],
@@ -38,33 +38,37 @@ describe('ForeFlight reader', () => {
     ['N90KA', { aircraftClass: 'multi-engine-turbine', tailwheel: false }],
     ['N21GL', { aircraftClass: 'unsupported' }],
     ['N404', { aircraftClass: null }],
-  ])('looks up %s in the aircraft table', (AircraftID, expected) => {
-    expect(readRow({ AircraftID }).rows[0].aircraft).toMatchObject(expected);
+  ])('looks up %s in the aircraft table', async (AircraftID, expected) => {
+    expect((await readRow({ AircraftID })).rows[0].aircraft).toMatchObject(expected);
   });
 
   it.each([
     [{ AircraftID: '', TotalTime: '', GroundTraining: '2.0' }, 'A ground lesson is not a flight.'],
     [{ TotalTime: '0.0', SimulatedFlight: '1.0' }, 'A simulator session is not a flight.'],
     [{ AircraftID: 'SIM1' }, 'A simulator session is not a flight.'],
-  ])('skips %j', (cells, reason) => {
-    expect(readRow(cells).skippedRows).toEqual([{ lineNumber: 14, reason }]);
+  ])('skips %j', async (cells, reason) => {
+    expect((await readRow(cells)).skippedRows).toEqual([{ lineNumber: 14, reason }]);
   });
 
-  it('never adds the older and the current counts', () => {
+  it('never adds the older and the current counts', async () => {
     const currentCounts = {
       'Landing Full-Stop Day': 1,
       'Landing Full-Stop Night Towered': 1,
       'Landing Touch-and-Go Night': 2,
     };
     const olderCounts = { DayLandingsFullStop: 1, NightLandingsFullStop: 1, AllLandings: 4 };
-    const flight = readFlight({ ...currentCounts, ...olderCounts });
-    expect(flight).toEqual(readFlight(currentCounts));
+    const flight = await readFlight({ ...currentCounts, ...olderCounts });
+    expect(flight).toEqual(await readFlight(currentCounts));
     expect(flight).toMatchObject({ landingCount: 4, details: { manualFullStopCount: 2 } });
     expect(getNightValues(flight)).toMatchObject({ landingCount: 3, faaFullStopCount: 1 });
   });
 
-  it('retains PIC time that overlaps dual time', () => {
-    const flight = readFlight({ PIC: '0.5', DualReceived: '1:30', Person2: 'Chief instructor;Instructor;;' });
+  it('retains PIC time that overlaps dual time', async () => {
+    const flight = await readFlight({
+      PIC: '0.5',
+      DualReceived: '1:30',
+      Person2: 'Chief instructor;Instructor;;',
+    });
     expect(flight.details).toMatchObject({ pilotFunction: 'dual', picName: 'Chief instructor' });
     expect(PILOT_FUNCTIONS.map((name) => getFunctionMinutes(flight, name))).toEqual([30, 90, 0, 0]);
   });
@@ -74,17 +78,17 @@ describe('ForeFlight reader', () => {
     ['KPAE 0S9', []],
     ['KPAE-KAWO-0S9', ['KAWO']],
     ['kawo', ['KAWO']],
-  ])('reads the route %j', (Route, viaIdents) => {
-    expect(readFlight({ From: 'KPAE', To: '0S9', Route })).toMatchObject({
+  ])('reads the route %j', async (Route, viaIdents) => {
+    expect(await readFlight({ From: 'KPAE', To: '0S9', Route })).toMatchObject({
       depIdent: 'KPAE',
       arrIdent: '0S9',
       viaIdents,
     });
   });
 
-  it('removes the extra quotation marks of comments, and zero meter readings', () => {
+  it('removes the extra quotation marks of comments, and zero meter readings', async () => {
     expect(
-      readFlight({ PilotComments: '"""Gusty, 20 kt"""', HobbsStart: '812.4', HobbsEnd: '0.00' }),
+      await readFlight({ PilotComments: '"""Gusty, 20 kt"""', HobbsStart: '812.4', HobbsEnd: '0.00' }),
     ).toMatchObject({
       remarks: 'Gusty, 20 kt',
       details: { hobbsStart: 812.4, hobbsEnd: null },

@@ -18,7 +18,7 @@ import {
   type StatedAircraft,
 } from './formatReader';
 import { readRoute } from './routeCells';
-import { RowReader } from './RowReader';
+import { RowReader } from './rowReader';
 
 type AircraftProfile = Omit<StatedAircraft, 'tailNumber'> & { isSimulator: boolean };
 

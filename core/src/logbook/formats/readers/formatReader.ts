@@ -4,7 +4,7 @@ import type { StatedAircraftClass } from '@chockmark/core/logbook/formats/aircra
 import type { LogbookFormat } from '@chockmark/core/logbook/formats/logbookFormat';
 import type { LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
 
-import type { RowReader } from './RowReader';
+import type { RowReader } from './rowReader';
 
 export interface StatedAircraft {
   tailNumber: string;

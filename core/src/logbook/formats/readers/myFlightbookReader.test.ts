@@ -12,8 +12,8 @@ function readRow(cells) {
   return readLogbookText([Object.keys(row), Object.values(row)].join('\n'));
 }
 
-function readFlight(cells) {
-  return readRow(cells).rows[0].flight;
+async function readFlight(cells) {
+  return (await readRow(cells)).rows[0].flight;
 }
 
 describe('MyFlightbook reader', () => {
@@ -21,8 +21,8 @@ describe('MyFlightbook reader', () => {
     ['KPAE', { depIdent: 'KPAE', arrIdent: 'KPAE', viaIdents: [] }],
     ['kpae - KAWO - KPAE', { depIdent: 'KPAE', arrIdent: 'KPAE', viaIdents: ['KAWO'] }],
     ['LFLG FR-0329', { depIdent: 'LFLG', arrIdent: 'FR-0329', viaIdents: [] }],
-  ])('takes the airfields from the route %j', (Route, expected) => {
-    expect(readFlight({ Route })).toMatchObject(expected);
+  ])('takes the airfields from the route %j', async (Route, expected) => {
+    expect(await readFlight({ Route })).toMatchObject(expected);
   });
 
   it.each([
@@ -31,15 +31,15 @@ describe('MyFlightbook reader', () => {
     '2026-04-09 19:30:00-07:00',
     '4/10/2026 2:30 AM',
     '10/04/2026 02:30',
-  ])('reads the timestamp %j beside a local date', (timestamp) => {
-    expect(readFlight({ 'Flight Start': timestamp })).toMatchObject({
+  ])('reads the timestamp %j beside a local date', async (timestamp) => {
+    expect(await readFlight({ 'Flight Start': timestamp })).toMatchObject({
       date: '2026-04-09',
       takeOff: '2026-04-10T02:30:00.000Z',
     });
   });
 
-  it('does not turn engine time into a missing total', () => {
-    const flight = readFlight({
+  it('does not turn engine time into a missing total', async () => {
+    const flight = await readFlight({
       Route: 'KPAE',
       'Total Flight Time': '',
       'Engine Start': '2026-04-09 10:00:00Z',
@@ -49,17 +49,17 @@ describe('MyFlightbook reader', () => {
     expect(flight.reviewReasons).toEqual(['incomplete-import']);
   });
 
-  it('treats Landings as the total that includes the full stops', () => {
+  it('treats Landings as the total that includes the full stops', async () => {
     const fullStops = { 'FS Day Landings': 1, 'FS Night Landings': 2 };
-    expect(readFlight({ Landings: 5, ...fullStops })).toMatchObject({
+    expect(await readFlight({ Landings: 5, ...fullStops })).toMatchObject({
       landingCount: 5,
       details: { manualFullStopCount: 3 },
     });
-    expect(readFlight(fullStops).landingCount).toBe(3);
+    expect((await readFlight(fullStops)).landingCount).toBe(3);
   });
 
-  it('skips a simulator session', () => {
-    expect(readRow({ 'Ground Simulator': '1.0' }).skippedRows).toEqual([
+  it('skips a simulator session', async () => {
+    expect((await readRow({ 'Ground Simulator': '1.0' })).skippedRows).toEqual([
       { lineNumber: 2, reason: 'A simulator session is not a flight.' },
     ]);
   });

@@ -13,7 +13,7 @@ import {
   type StatedAircraft,
 } from './formatReader';
 import { readRoute } from './routeCells';
-import type { RowReader } from './RowReader';
+import type { RowReader } from './rowReader';
 
 function readAircraft(row: RowReader): StatedAircraft {
   const engineText = row.getBoolean('Turbine') ? 'turbine' : row.getText('Turbine');

@@ -1,7 +1,7 @@
 import { isPlaceholderIdent, normalizeIdent } from '@chockmark/core/airfields/airfield';
 import type { Flight } from '@chockmark/core/logbook/flight';
 
-import { normalizeWidth, type RowReader } from './RowReader';
+import { normalizeWidth, type RowReader } from './rowReader';
 
 export type Route = Pick<Flight, 'depIdent' | 'depName' | 'arrIdent' | 'arrName' | 'viaIdents'>;
 

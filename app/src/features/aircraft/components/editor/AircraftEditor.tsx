@@ -12,7 +12,7 @@ import { showSnackbar } from '@/components/screen/snackbarStore';
 import { Section } from '@/components/Section';
 import { DeleteAircraftDialog } from '@/features/aircraft/components/DeleteAircraftDialog';
 import { useAircraftForm } from '@/features/aircraft/hooks/useAircraftForm';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/routes/routes';
 import { AircraftOptions } from './AircraftOptions';
 import { ChecklistSourceField } from './ChecklistSourceField';
 import { PhotoField } from './PhotoField';
@@ -39,7 +39,7 @@ export function AircraftEditor({ aircraft }: { aircraft: Aircraft | undefined })
       <AppButton
         label="Save"
         isBusy={saveAction.isRunning || photo.pickAction.isRunning}
-        onPress={() => saveAction.run(handleSaved)}
+        onPress={() => saveAction.runAction(handleSaved)}
       />
     </>
   );

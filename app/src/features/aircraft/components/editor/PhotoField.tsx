@@ -8,8 +8,8 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { AircraftPicture } from '@/features/aircraft/components/AircraftPicture';
 import type { PhotoDraft } from '@/features/aircraft/hooks/usePhotoDraft';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import type { PhotoSource } from '@/services/photos/photoPicker';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { PhotoSource } from '@/services/photoPicker';
 import { RADII } from '@/theme/layout';
 
 const DENIED_MESSAGES: Record<PhotoSource, string> = {
@@ -46,13 +46,13 @@ export function PhotoField({ uri, deniedSource, pickAction, removePhoto }: Photo
           variant="secondary"
           icon="camera-outline"
           label="Take photo"
-          onPress={() => pickAction.run('camera')}
+          onPress={() => pickAction.runAction('camera')}
         />
         <AppButton
           variant="secondary"
           icon="image-outline"
           label="Choose photo"
-          onPress={() => pickAction.run('library')}
+          onPress={() => pickAction.runAction('library')}
         />
       </ButtonRow>
     </Card>

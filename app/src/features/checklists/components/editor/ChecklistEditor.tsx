@@ -12,7 +12,7 @@ import { Screen } from '@/components/screen/Screen';
 import { PhaseRow } from '@/features/checklists/components/PhaseRow';
 import { SortableScrollView } from '@/features/checklists/components/SortableScrollView';
 import { useChecklistForm } from '@/features/checklists/hooks/useChecklistForm';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/routes/routes';
 import { GUTTER } from '@/theme/layout';
 import { ItemList } from './ItemList';
 
@@ -35,7 +35,11 @@ export function ChecklistEditor({ aircraft, original }: ChecklistEditorProps): R
       {saveAction.errorMessage && (
         <Banner tone="error" message={saveAction.errorMessage} onDismiss={saveAction.clearError} />
       )}
-      <AppButton label="Save" isBusy={saveAction.isRunning} onPress={() => saveAction.run(closeEditor)} />
+      <AppButton
+        label="Save"
+        isBusy={saveAction.isRunning}
+        onPress={() => saveAction.runAction(closeEditor)}
+      />
     </>
   );
   return (

@@ -1,6 +1,6 @@
 import type { IncomingChecklist } from '@chockmark/core/checklists/editing/mergeImport';
 import type { SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -11,14 +11,14 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { Screen } from '@/components/screen/Screen';
-import { type ImportPlan, useImportPlan } from '@/features/checklists/hooks/useImportPlan';
-import { importChecklists } from '@/features/checklists/services/checklistOperations';
-import { offerUndo } from '@/features/checklists/services/libraryFeedback';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useAircraft } from '@/storage/hooks';
+import { offerUndo } from '@/components/screen/snackbarStore';
+import { type ChecklistImportPlan, useImportPlan } from '@/features/checklists/hooks/useImportPlan';
+import { importChecklists, undoLibraryChange } from '@/features/checklists/services/checklistOperations';
+import { useAircraft } from '@/runtime/hooks/useDatabase';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { CARD_GAP } from '@/theme/layout';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { useAsyncAction } from '@/utils/useAsyncAction';
 import { ImportedChecklistCard } from './ImportedChecklistCard';
 import { SkippedLinesNotice } from './SkippedLinesNotice';
 
@@ -33,7 +33,7 @@ interface ChecklistImportPreviewProps {
   children?: ReactNode;
 }
 
-function describePlan({ selectedChecklists, replacedIds }: ImportPlan): string {
+function describePlan({ selectedChecklists, replacedIds }: ChecklistImportPlan): string {
   const guessCount = selectedChecklists.filter(({ isPhaseRecognized }) => isPhaseRecognized === false).length;
   const effect =
     replacedIds.size > 0 ? `Replaces ${formatCount(replacedIds.size, 'checklist')}` : 'Replaces nothing';
@@ -56,7 +56,7 @@ export function ChecklistImportPreview({
   const countText = formatCount(selectedChecklists.length, 'checklist');
   const importAction = useAsyncAction(async () => {
     const change = await importChecklists(runtime, aircraftId, selectedChecklists, replacedIds);
-    offerUndo(`${countText} imported`, runtime.database, aircraftId, change);
+    offerUndo(`${countText} imported`, () => undoLibraryChange(runtime.database, aircraftId, change));
     onImported();
   });
 
@@ -91,7 +91,7 @@ export function ChecklistImportPreview({
           accessibleName={`Import ${countText}`}
           disabled={!plan.isReady || selectedChecklists.length === 0}
           isBusy={importAction.isRunning}
-          onPress={importAction.run}
+          onPress={importAction.runAction}
         />
       </ButtonRow>
     </>

@@ -1,5 +1,5 @@
 import type { ReplacementCandidate } from '@chockmark/core/checklists/editing/mergeImport';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,13 +11,13 @@ import { Touchable } from '@/components/Touchable';
 import { PhaseRow } from '@/features/checklists/components/PhaseRow';
 import type {
   ChecklistChoices,
-  ImportPlan,
+  ChecklistImportPlan,
   PlannedChecklist,
 } from '@/features/checklists/hooks/useImportPlan';
 import { GUTTER } from '@/theme/layout';
 import { ImportedItems } from './ImportedItems';
 
-interface ImportedChecklistCardProps extends Pick<ImportPlan, 'replacedIds' | 'setReplaced'> {
+interface ImportedChecklistCardProps extends Pick<ChecklistImportPlan, 'replacedIds' | 'setReplaced'> {
   checklist: PlannedChecklist;
   candidates: readonly ReplacementCandidate[];
   onChange: (choices: ChecklistChoices) => void;

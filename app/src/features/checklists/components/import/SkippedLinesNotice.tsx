@@ -1,5 +1,5 @@
 import type { SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';

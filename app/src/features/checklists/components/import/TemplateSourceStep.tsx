@@ -8,8 +8,8 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { Screen } from '@/components/screen/Screen';
 import { useChecklistSources } from '@/features/checklists/hooks/useChecklistSources';
 import { type ChecklistSource, readSourceChecklists } from '@/features/checklists/services/checklistSources';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { useAsyncAction } from '@/utils/useAsyncAction';
 
 interface TemplateSourceStepProps {
   aircraft: Aircraft;
@@ -31,7 +31,7 @@ export function TemplateSourceStep({ aircraft, onRead }: TemplateSourceStepProps
             key={source.id}
             title={source.title}
             description={source.description}
-            onPress={() => readAction.run(source)}
+            onPress={() => readAction.runAction(source)}
           />
         ))}
       </RowGroup>

@@ -18,8 +18,8 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { readPickedChecklists } from '@/features/checklists/services/checklistFiles';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { useAsyncAction } from '@/utils/useAsyncAction';
 
 const EXAMPLE_TEXT = 'BEFORE LANDING\nFuel selector ..... BOTH\nMixture - RICH\nLanding light: ON';
 
@@ -46,7 +46,7 @@ export function TextSourceStep({ aircraft, text, onChangeText, onRead }: TextSou
         label="Preview"
         disabled={text.trim() === ''}
         isBusy={readAction.isRunning}
-        onPress={() => readAction.run('text')}
+        onPress={() => readAction.runAction('text')}
       />
     </>
   );
@@ -57,7 +57,7 @@ export function TextSourceStep({ aircraft, text, onChangeText, onRead }: TextSou
           icon="folder-open-outline"
           title="Choose a file"
           description={`TXT, CSV or Garmin .ace, up to ${formatMegabytes(MAX_CHECKLIST_FILE_BYTES)}`}
-          onPress={() => readAction.run('file')}
+          onPress={() => readAction.runAction('file')}
         />
       </RowGroup>
       <Section title="Or paste text">

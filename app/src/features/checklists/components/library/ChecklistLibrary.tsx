@@ -2,12 +2,34 @@ import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
 import type { Library } from '@chockmark/core/checklists/editing/library';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
-import { ManualNotice } from '@/features/aircraft/components/ManualNotice';
-import { ShareChecklistsDialog } from '@/features/sharing/components/ShareChecklistsDialog';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { ManualNotice } from '@/features/checklists/components/ManualNotice';
+import { ShareChecklistsDialog } from '@/features/checklists/components/sharing/ShareChecklistsDialog';
+import { useImportActions } from '@/features/checklists/hooks/useImportActions';
 import { ChecklistGroup } from './ChecklistGroup';
-import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryToolbar } from './LibraryToolbar';
+
+function EmptyLibrary({ aircraftId }: { aircraftId: string }): ReactElement {
+  const importActions = useImportActions(aircraftId);
+  return (
+    <View>
+      <EmptyState
+        icon="format-list-checks"
+        title="No checklists yet"
+        message="Bring the ones you have, or tap + to write the first."
+      />
+      <RowGroup>
+        {importActions.map((action) => (
+          <ListRow key={action.title} {...action} />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
 
 interface ChecklistLibraryProps {
   aircraft: Aircraft;

@@ -1,6 +1,6 @@
 import { type Checklist, isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
 import { PHASE_LABELS } from '@chockmark/core/checklists/phaseLabels';
-import { formatCount } from '@chockmark/core/text/formatCount';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,10 +9,10 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Touchable } from '@/components/Touchable';
 import { DragHandle } from '@/features/checklists/components/SortableList';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/routes/routes';
+import { useAircraft, useDatabaseState } from '@/runtime/hooks/useDatabase';
 import { getChecklistsDocument } from '@/storage/aircraftRepository';
 import { selectRecords } from '@/storage/database';
-import { useAircraft, useDatabaseState } from '@/storage/hooks';
 
 /** Above this scale, a ten-letter word does not fit between the two controls at 320 px. */
 const MAX_FONT_SCALE = 1.8;

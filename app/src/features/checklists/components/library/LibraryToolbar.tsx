@@ -8,8 +8,8 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { ActionSheet, type SheetAction } from '@/components/modals/ActionSheet';
 import { useImportActions } from '@/features/checklists/hooks/useImportActions';
 import { exportChecklistCsv, printKneeboardCard } from '@/features/checklists/services/checklistFiles';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { useAsyncAction } from '@/utils/useAsyncAction';
 
 interface LibraryToolbarProps {
   aircraft: Aircraft;
@@ -36,13 +36,13 @@ export function LibraryToolbar({ aircraft, library, onShare }: LibraryToolbarPro
       icon: 'printer-outline',
       title: 'Print kneeboard card',
       description: 'Two columns on A5 pages',
-      onPress: () => exportAction.run(printKneeboardCard),
+      onPress: () => exportAction.runAction(printKneeboardCard),
     },
     {
       icon: 'file-delimited-outline',
       title: 'Export as CSV',
       description: 'Edit it in a spreadsheet and import it again',
-      onPress: () => exportAction.run(exportChecklistCsv),
+      onPress: () => exportAction.runAction(exportChecklistCsv),
     },
   ];
   return (

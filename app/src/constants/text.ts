@@ -1,2 +1,0 @@
-/** Displayed in place of an unknown value. */
-export const MISSING_VALUE = '–';

@@ -1,0 +1,35 @@
+import { parseShareCode } from '@chockmark/core/api/shareCode';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+
+import { CodeEntryStep } from '@/features/checklists/components/sharing/CodeEntryStep';
+import { PreviewStep } from '@/features/checklists/components/sharing/PreviewStep';
+import { type ImportParams, importParamsSchema } from '@/features/checklists/services/importInput';
+import type { StackScreenProps } from '@/routes/routes';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+
+function ImportSteps({ aircraftId, code: linkText }: ImportParams): ReactElement {
+  const { backend } = useRuntime().services;
+  const [code, setCode] = useState(parseShareCode(linkText));
+  const { data, isFetching, refetch } = useQuery({
+    queryKey: ['getShare', code],
+    queryFn: code === null ? skipToken : () => backend.getShare(code),
+  });
+  const result = isFetching ? null : (data ?? null);
+  if (result?.ok) return <PreviewStep checklists={result.value} initialAircraftId={aircraftId} />;
+  return (
+    <CodeEntryStep
+      initialText={linkText}
+      isPending={isFetching}
+      failure={result}
+      onSubmit={(submittedCode) => (submittedCode === code ? refetch() : setCode(submittedCode))}
+      onEdit={() => setCode(null)}
+    />
+  );
+}
+
+export function ImportByCodeScreen({ route }: StackScreenProps<'ImportByCode'>): ReactElement {
+  const params = importParamsSchema.parse(route.params);
+  // A second link changes the params of the open screen, and must restart the steps.
+  return <ImportSteps key={params.code} {...params} />;
+}

@@ -1,9 +1,0 @@
-import { useIsFocused } from '@react-navigation/native';
-
-import { useEmergencyStore } from '@/features/emergency/store/emergencyStore';
-
-/** False while another screen or the emergency overlay covers the calling screen. */
-export function useIsScreenVisible(): boolean {
-  const isEmergencyOpen = useEmergencyStore((state) => state.isOpen);
-  return useIsFocused() && !isEmergencyOpen;
-}

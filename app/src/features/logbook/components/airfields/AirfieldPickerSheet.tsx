@@ -1,0 +1,139 @@
+import type { Airfield } from '@chockmark/core/airfields/airfield';
+import { getAirfieldLabel } from '@chockmark/core/airfields/airfieldName';
+import { MAX_AIRFIELD_NAME_LENGTH } from '@chockmark/core/airfields/userAirfield';
+import type { GroundPosition } from '@chockmark/core/logbook/flight';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, startTransition, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { TextField } from '@/components/forms/TextField';
+import { ModalPanel } from '@/components/modals/ModalPanel';
+import { ListRow } from '@/components/rows/ListRow';
+import { useAirfieldIndex } from '@/runtime/hooks/useAirfieldIndex';
+import { UserAirfieldSheet } from './UserAirfieldSheet';
+
+const MAX_RESULT_COUNT = 20;
+const NEARBY_COUNT = 3;
+
+/** An airfield has an `ident` and a `position`; a location without a code has only a `name`. */
+export interface PickedLocation {
+  ident: string | null;
+  name: string | null;
+  position: GroundPosition | null;
+}
+
+interface AirfieldPickerSheetProps {
+  title: string;
+  /** A known position. Nearby airfields are offered before a search, and a new airfield starts from it. */
+  position: GroundPosition | null;
+  onPick: (location: PickedLocation) => void;
+  /** Called on dismissal, and before `onPick`. */
+  onClose: () => void;
+}
+
+function describeAirfield({ userAdded, town, country }: Airfield): string {
+  return userAdded ? 'Your airfield' : [town, country].filter(Boolean).join(', ');
+}
+
+export function AirfieldPickerSheet({
+  title,
+  position,
+  onPick,
+  onClose,
+}: AirfieldPickerSheetProps): ReactElement {
+  const index = useAirfieldIndex();
+  const [query, setQuery] = useState('');
+  const [isAddingAirfield, setIsAddingAirfield] = useState(false);
+  const results = useMemo(() => {
+    if (query) return index?.search(query, MAX_RESULT_COUNT);
+    return position && index?.findNearest(position, NEARBY_COUNT).map(({ airfield }) => airfield);
+  }, [index, query, position]);
+
+  const pickLocation = (location: PickedLocation): void => {
+    onClose();
+    onPick(location);
+  };
+  const pickAirfield = ({ ident, lat, lon, elevationFt }: Airfield): void =>
+    pickLocation({ ident, name: null, position: { lat, lon, elevationFt } });
+
+  return (
+    <>
+      <ModalPanel presentation="sheet" title={title} hasOwnList onClose={onClose}>
+        <QueryField hasNoMatch={query !== '' && results?.length === 0} onChangeQuery={setQuery} />
+        <View style={styles.list}>
+          <FlashList
+            data={results}
+            keyExtractor={({ id }) => id}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ItemSeparatorComponent={RowSeparator}
+            renderItem={({ item }) => (
+              <ListRow
+                title={getAirfieldLabel(item)}
+                description={describeAirfield(item)}
+                trailing={null}
+                onPress={() => pickAirfield(item)}
+              />
+            )}
+            ListFooterComponent={
+              <>
+                {query !== '' && (
+                  <ListRow
+                    icon="form-textbox"
+                    title={`Use “${query}” without a code`}
+                    trailing={null}
+                    onPress={() => pickLocation({ ident: null, name: query, position: null })}
+                  />
+                )}
+                <ListRow
+                  icon="map-marker-plus-outline"
+                  title="Add unknown airfield"
+                  onPress={() => setIsAddingAirfield(true)}
+                />
+              </>
+            }
+          />
+        </View>
+      </ModalPanel>
+      {isAddingAirfield && (
+        <UserAirfieldSheet
+          airfield={{ ...position }}
+          onSaved={pickAirfield}
+          onClose={() => setIsAddingAirfield(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface QueryFieldProps {
+  hasNoMatch: boolean;
+  onChangeQuery: (query: string) => void;
+}
+
+/** Owns the text, so that a keystroke renders only the field. The results follow in a transition. */
+function QueryField({ hasNoMatch, onChangeQuery }: QueryFieldProps): ReactElement {
+  const [text, setText] = useState('');
+  const changeText = (nextText: string): void => {
+    setText(nextText);
+    startTransition(() => onChangeQuery(nextText.trim()));
+  };
+  return (
+    <TextField
+      label="Code, name or town"
+      autoFocus
+      autoCorrect={false}
+      maxLength={MAX_AIRFIELD_NAME_LENGTH}
+      value={text}
+      onChangeText={changeText}
+      hint={hasNoMatch ? 'No airfield matches.' : undefined}
+    />
+  );
+}
+
+function RowSeparator(): ReactElement {
+  return <Divider />;
+}
+
+const styles = StyleSheet.create({ list: { flex: 1, marginHorizontal: -16 } });

@@ -1,0 +1,80 @@
+import { getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import { formatCount, MISSING_VALUE } from '@chockmark/core/text/formatValues';
+import { getMonth } from '@chockmark/core/time/calendarDate';
+import { formatDuration } from '@chockmark/core/time/duration';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { getLast90Days } from '@/components/dates/dateRanges';
+import { useToday } from '@/components/dates/useToday';
+import { TotalsCards } from '@/components/TotalsCards';
+import { Footnote } from '@/features/logbook/components/Footnote';
+import { RecencySummary } from '@/features/logbook/components/RecencySummary';
+import { formatFlightCount } from '@/features/logbook/services/flightText';
+import { useSetting } from '@/runtime/hooks/useDatabase';
+import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
+import { readSelectedFlights } from '@/storage/flightSelection';
+import { useIsCompactWidth, useIsLargeText } from '@/theme/useWindowLayout';
+import { MonthlyBars } from './MonthlyBars';
+
+function describeMissingTimes({ missingFlightTimeCount, missingBlockTimeCount }: Totals): string {
+  return Object.entries({ flight: missingFlightTimeCount, block: missingBlockTimeCount })
+    .filter(([, count]) => count > 0)
+    .map(([timeName, count]) => `${formatFlightCount(count)} without ${timeName} time`)
+    .join(' · ');
+}
+
+/** `totals` are those of the whole log, starting totals included. */
+export function LogSummary({ totals }: { totals: Totals }): ReactElement {
+  const missingTimesText = describeMissingTimes(totals);
+  return (
+    <>
+      <TotalsCards totals={totals} />
+      {missingTimesText !== '' && <Footnote text={missingTimesText} />}
+      {totals.entryCount > 0 && (
+        <RecentCard usesBlockTime={totals.missingFlightTimeCount > totals.entryCount / 2} />
+      )}
+    </>
+  );
+}
+
+/** An imported logbook often has block times only, and its flight times would understate the flying. */
+function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement {
+  const isCompactWidth = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
+  const today = useToday();
+  const timeReference = useSetting('timeReference');
+  const durationFormat = useSetting('durationFormat');
+  const timeField = usesBlockTime ? 'blockMinutes' : 'flightMinutes';
+  const flights = useFlightQuery(['last90Days', today, timeReference], (reader) =>
+    readSelectedFlights(reader, getLast90Days(today), timeReference),
+  );
+  const totals = flights && sumTotals(flights.map(getFlightTotals));
+  return (
+    <Card role="group" aria-label="Last 90 days" style={styles.card}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        <View style={!isLargeText && styles.texts}>
+          <AppText variant="caption" color="mutedText">
+            Last 90 days · {usesBlockTime ? 'block' : 'flight'} time
+          </AppText>
+          <AppText variant={isCompactWidth ? 'titleSmall' : 'title'}>
+            {totals
+              ? `${formatCount(totals.landingCount, 'landing')} · ${formatDuration(totals[timeField], durationFormat)}`
+              : MISSING_VALUE}
+          </AppText>
+        </View>
+        <MonthlyBars lastMonth={getMonth(today)} timeField={timeField} />
+      </View>
+      <RecencySummary />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 14, paddingBottom: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  column: { gap: 8 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import {
+  applyFlightForm,
+  type FlightFormResult,
+  validateNewFlight,
+} from '@chockmark/core/logbook/editing/applyFlightForm';
+import {
+  createFlightForm,
+  type FlightFormContext,
+  type FlightFormField,
+  type FlightForm,
+} from '@chockmark/core/logbook/editing/flightForm';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { carryOverDetails } from '@chockmark/core/logbook/logbookDetails';
+import { useState } from 'react';
+
+import { useAircraftList, useSetting } from '@/runtime/hooks/useDatabase';
+import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { findLastFlight } from '@/storage/flightRepository';
+
+type FlightEdit = (flight: Flight) => Flight;
+
+export interface FlightDraft extends FlightFormResult {
+  form: FlightForm;
+  context: FlightFormContext;
+  isDirty: boolean;
+  setText: (field: FlightFormField, text: string) => void;
+  /** Rewrites a valid time or duration as the app displays it: `942` becomes `09:42`. */
+  normalizeText: (field: FlightFormField) => void;
+  /** Adds a change that is not typed, such as an airfield. */
+  addEdit: (edit: FlightEdit) => void;
+}
+
+/**
+ * Holds only what the pilot changed, and applies it to `original`. The recorder may update
+ * an entry while its editor is open, and every other field then shows the new value.
+ */
+export function useFlightDraft(original: Flight, isNew: boolean): FlightDraft {
+  const { clock } = useRuntime().services;
+  const context: FlightFormContext = {
+    timeReference: useSetting('timeReference'),
+    durationFormat: useSetting('durationFormat'),
+    aircraftList: useAircraftList(),
+    getUtcOffsetMinutes: (timeMs) => clock.getUtcOffsetMinutes(timeMs),
+  };
+  const [typedTexts, setTypedTexts] = useState<Partial<FlightForm>>({});
+  const [edits, setEdits] = useState<readonly FlightEdit[]>([]);
+
+  const tailNumber = isNew ? (typedTexts.tailNumber ?? original.tailNumber) : '';
+  const lastFlight = useFlightQuery(['lastFlight', tailNumber], async (reader) =>
+    tailNumber ? findLastFlight(reader, tailNumber) : undefined,
+  );
+  const base = edits.reduce(
+    (flight, edit) => edit(flight),
+    isNew ? { ...original, details: carryOverDetails(lastFlight?.details) } : original,
+  );
+  const baseForm = createFlightForm(base, context);
+  const form = { ...baseForm, ...typedTexts };
+  const result = applyFlightForm(base, form, context);
+
+  const setText = (field: FlightFormField, text: string): void =>
+    setTypedTexts(({ [field]: _replaced, ...others }) =>
+      text === baseForm[field] ? others : { ...others, [field]: text },
+    );
+  return {
+    ...result,
+    errors: isNew ? { ...validateNewFlight(form), ...result.errors } : result.errors,
+    form,
+    context,
+    isDirty: edits.length > 0 || Object.keys(typedTexts).length > 0,
+    setText,
+    normalizeText: (field) => {
+      const text = createFlightForm(result.flight, context)[field];
+      if (field in typedTexts && !result.errors[field]) setText(field, text);
+    },
+    addEdit: (edit) => setEdits((previous) => [...previous, edit]),
+  };
+}

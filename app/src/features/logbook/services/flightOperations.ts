@@ -1,0 +1,148 @@
+/**
+ * Each operation is one transaction. None changes or removes a track file, so that undo needs only
+ * the entries; files that no entry refers to are removed on a later launch.
+ */
+import { InputError } from '@chockmark/core/errors';
+import { mergeFlights, type MergeOptions, orderForMerge } from '@chockmark/core/logbook/editing/mergeFlights';
+import { splitFlight } from '@chockmark/core/logbook/editing/splitFlight';
+import { shiftTrackPoints } from '@chockmark/core/logbook/editing/typedTimes';
+import { type Flight, groundPositionSchema } from '@chockmark/core/logbook/flight';
+import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import isDeepEqual from 'fast-deep-equal';
+
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import type { DatabaseReader } from '@/storage/database';
+import { changeFlights, findFlight, type FlightReference, readFlights } from '@/storage/flightRepository';
+import { readReferencedFlights } from '@/storage/flightSelection';
+import { createTrackFile, readTrack } from '@/storage/trackRepository';
+
+const MISSING_FLIGHT_MESSAGE = 'This entry is no longer in the log.';
+
+export type LogbookRuntime = Pick<BaseRuntime, 'database' | 'services' | 'airfields'>;
+
+/** What an operation did to the log; `undoFlightChange` reverts it. */
+export interface FlightChange {
+  removed: readonly Flight[];
+  added: readonly Flight[];
+}
+
+export interface EditedFlight {
+  /** The stored entry that was edited, or null for a new one. */
+  stored: FlightReference | Flight | null;
+  flight: Flight;
+  /** How far a changed date moved the entry; its track is moved likewise. */
+  timeShiftMs?: number;
+}
+
+function commitFlightChange(
+  { database }: LogbookRuntime,
+  createChange: (reader: DatabaseReader) => Promise<FlightChange>,
+): Promise<FlightChange> {
+  return database.runTransaction(async (transaction) => {
+    const change = await createChange(transaction);
+    await changeFlights(transaction, change);
+    return change;
+  });
+}
+
+/** Stores `flight` with recalculated night values, and returns it as stored. */
+export async function saveFlight(
+  runtime: LogbookRuntime,
+  { stored, flight, timeShiftMs = 0 }: EditedFlight,
+): Promise<Flight> {
+  const { services } = runtime;
+  const points = shiftTrackPoints((await readTrack(services, flight.trackPath)) ?? [], timeShiftMs);
+  const trackPath = timeShiftMs === 0 ? flight.trackPath : await createTrackFile(services, points);
+  const saved = applyNightCalculation({ ...flight, trackPath }, points);
+  await commitFlightChange(runtime, async (reader) => {
+    const current = stored && (await findFlight(reader, stored));
+    if (stored && !current) throw new InputError(MISSING_FLIGHT_MESSAGE);
+    // The editor follows the recorder's updates, but one may commit between its last render and this transaction.
+    if (
+      current &&
+      'blockOn' in stored &&
+      (current.blockOn !== stored.blockOn || current.events.length !== stored.events.length)
+    )
+      throw new InputError('The recording has just added to this entry. Check it and save again.');
+    return { removed: current ? [current] : [], added: [saved] };
+  });
+  return saved;
+}
+
+export function deleteFlights(
+  runtime: LogbookRuntime,
+  references: readonly FlightReference[],
+): Promise<FlightChange> {
+  return commitFlightChange(runtime, async (reader) => ({
+    removed: await readReferencedFlights(reader, references),
+    added: [],
+  }));
+}
+
+/** Throws an InputError if an entry that `change` added has changed since, because reverting would lose that. */
+export function undoFlightChange(runtime: LogbookRuntime, change: FlightChange): Promise<FlightChange> {
+  return commitFlightChange(runtime, async (reader) => {
+    const removed = await readReferencedFlights(reader, change.added);
+    if (!change.added.every((added) => removed.some((stored) => isDeepEqual(stored, added))))
+      throw new InputError('Not undone, because the entry has changed since.');
+    return { removed, added: change.removed };
+  });
+}
+
+/** Returns the entries chronologically. Throws an InputError unless they are two, with none between them. */
+export async function readConsecutiveFlights(
+  reader: DatabaseReader,
+  references: readonly FlightReference[],
+): Promise<[first: Flight, second: Flight]> {
+  const [newer, older, extraField] = await readReferencedFlights(reader, references);
+  if (!newer || !older || extraField) throw new InputError('Select two entries to merge.');
+  const nearbyFlights = await readFlights(reader, { firstDate: older.date, lastDate: newer.date });
+  const isBetween = (flight: Flight): boolean =>
+    compareFlightsNewestFirst(newer, flight) < 0 && compareFlightsNewestFirst(flight, older) < 0;
+  if (nearbyFlights.some(isBetween)) throw new InputError('Another entry lies between these two.');
+  return orderForMerge(older, newer);
+}
+
+export function mergeStoredFlights(
+  runtime: LogbookRuntime,
+  references: readonly FlightReference[],
+  options: MergeOptions = { includesStop: false },
+): Promise<FlightChange> {
+  const { services } = runtime;
+  return commitFlightChange(runtime, async (reader) => {
+    const removed = await readConsecutiveFlights(reader, references);
+    const tracks = await Promise.all(removed.map(({ trackPath }) => readTrack(services, trackPath)));
+    const points = tracks.flatMap((track) => track ?? []);
+    const merged = mergeFlights(...removed, points, options);
+    return { removed, added: [{ ...merged, trackPath: await createTrackFile(services, points) }] };
+  });
+}
+
+/** Splits the entry at the full stop that has `eventIndex` in its events. */
+export async function splitStoredFlight(
+  runtime: LogbookRuntime,
+  reference: FlightReference,
+  eventIndex: number,
+): Promise<FlightChange> {
+  const { airfields, services } = runtime;
+  const { findByIdent } = await airfields.loadIndex();
+  return commitFlightChange(runtime, async (reader) => {
+    const flight = await findFlight(reader, reference);
+    if (!flight) throw new InputError(MISSING_FLIGHT_MESSAGE);
+    const ident = flight.events[eventIndex]?.ident;
+    const airfield = ident ? findByIdent(ident, flight.depPosition ?? undefined) : null;
+    const parts = splitFlight(
+      { flight, trackPoints: (await readTrack(services, flight.trackPath)) ?? [] },
+      {
+        eventIndex,
+        secondId: services.createId(),
+        airfieldPosition: airfield && groundPositionSchema.parse(airfield),
+      },
+    );
+    const added: Flight[] = [];
+    for (const part of parts)
+      added.push({ ...part.flight, trackPath: await createTrackFile(services, part.trackPoints) });
+    return { removed: [flight], added };
+  });
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppThemeProvider } from '@/components/AppThemeProvider';
+import { InertView } from '@/components/InertView';
+import { ErrorScreen } from '@/components/screen/ErrorScreen';
+import { type ScreenSlots, ScreenSlotsContext } from '@/components/screen/screenSlots';
+import { RecordingBar } from '@/features/cockpit/components/RecordingBar';
+import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
+import { EmergencyOverlay } from '@/features/emergency/components/EmergencyOverlay';
+import { useEmergencyStore } from '@/runtime/emergencyStore';
+import { RootNavigator } from './RootNavigator';
+import { useStartup } from './useStartup';
+
+const SCREEN_SLOTS: ScreenSlots = { EmergencyButton, RecordingBar };
+
+/** Holds the screens and their dialogs, which keep their state while the emergency overlay covers them. */
+function ScreenLayer({ children }: { children: ReactElement }): ReactElement {
+  const isEmergencyOpen = useEmergencyStore((state) => state.isOpen);
+  return (
+    <InertView isInert={isEmergencyOpen} style={styles.fill}>
+      <ErrorBoundary FallbackComponent={ErrorScreen}>
+        <Portal.Host>{children}</Portal.Host>
+      </ErrorBoundary>
+    </InertView>
+  );
+}
+
+export function AppRoot(): ReactElement | null {
+  const { isFinished, failure, retryStartup } = useStartup();
+  if (!isFinished) return null;
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider>
+        <ScreenSlotsContext value={SCREEN_SLOTS}>
+          <AppThemeProvider>
+            <ScreenLayer>
+              {failure ? (
+                <ErrorScreen error={failure.error} resetErrorBoundary={retryStartup} />
+              ) : (
+                <RootNavigator />
+              )}
+            </ScreenLayer>
+            <EmergencyOverlay />
+          </AppThemeProvider>
+        </ScreenSlotsContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,43 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { ICON_FONT_ASSETS } from '@/components/AppIcon';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { scheduleFileSweep } from '@/storage/fileSweep';
+import { FONT_ASSETS } from '@/theme/typography';
+
+interface Startup {
+  isFinished: boolean;
+  failure: { error: unknown } | null;
+  retryStartup: () => void;
+}
+
+/** Hides the splash screen once fonts and stored data are ready. A font failure leaves the system font. */
+export function useStartup(): Startup {
+  const { database, services, waitUntilReady } = useRuntime();
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const [attemptNumber, setAttemptNumber] = useState(1);
+  const [outcome, setOutcome] = useState<Pick<Startup, 'failure'> | null>(null);
+  const isFinished = outcome !== null && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    waitUntilReady().then(
+      () => {
+        setOutcome({ failure: null });
+        void scheduleFileSweep(database, services);
+      },
+      (error: unknown) => setOutcome({ failure: { error } }),
+    );
+  }, [database, services, waitUntilReady, attemptNumber]);
+
+  useEffect(() => {
+    if (isFinished) SplashScreen.hide();
+  }, [isFinished]);
+
+  return {
+    isFinished,
+    failure: outcome?.failure ?? null,
+    retryStartup: () => setAttemptNumber(attemptNumber + 1),
+  };
+}

@@ -1,0 +1,38 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Aircraft: undefined;
+  Nav: undefined;
+  Log: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  About: undefined;
+  AircraftEditor: { aircraftId: string | null };
+  Backup: undefined;
+  ChecklistEditor: { aircraftId: string; checklistId: string | null };
+  ChecklistImport: { aircraftId: string; source: 'text' | 'template' };
+  ChecklistLibrary: { aircraftId: string };
+  DetectionSettings: undefined;
+  FlightEditor: { flight: { id: string; date: string } | null };
+  Flight: undefined;
+  ImportByCode: { aircraftId?: string; code?: string };
+  LogbookImport: undefined;
+  MovingMapSettings: undefined;
+  NavPanel: undefined;
+  Outbox: undefined;
+  Recency: undefined;
+  SendLog: { flights: { id: string; date: string }[] | null };
+  StartingTotals: undefined;
+  TimerSettings: undefined;
+  UserAirfields: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

@@ -1,0 +1,104 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
+import { createFlight, type DetectedFlight, type Flight } from '@chockmark/core/logbook/flight';
+import { getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { carryOverDetails } from '@chockmark/core/logbook/logbookDetails';
+import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { getLegPart, hasEditedArrival, mergeDetection } from '@chockmark/core/recording/legReconciliation';
+import type { ClosedLeg, LoggedLeg } from '@chockmark/core/recording/recordingState';
+import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
+
+import type { AppServices } from '@/services/appServices';
+import type { Transaction } from '@/storage/database';
+import { changeFlights, findFlight, findLastFlight } from '@/storage/flightRepository';
+import { createTrackFile, readTrack } from '@/storage/trackRepository';
+import { logServiceFailure } from '@/utils/errors';
+import { trimTrack } from './trackRecorder';
+
+export interface FlightWriteContext {
+  services: AppServices;
+  transaction: Transaction;
+  aircraft: Aircraft;
+  /** The track of the whole recording. */
+  trackPoints: readonly TrackPoint[];
+}
+
+async function createLegFlight(context: FlightWriteContext, flight: DetectedFlight): Promise<Flight> {
+  const { services, transaction, aircraft } = context;
+  return createFlight({
+    ...flight,
+    id: services.createId(),
+    ...createAircraftSnapshot(aircraft),
+    utcOffsetMinutes: services.clock.getUtcOffsetMinutes(Date.parse(getStartTime(flight) ?? flight.date)),
+    details: carryOverDetails((await findLastFlight(transaction, aircraft.tailNumber))?.details),
+  });
+}
+
+/** Returns the path of the new track file, or `previousPath` if there is none. */
+async function replaceTrackFile(
+  { services, transaction }: FlightWriteContext,
+  previousPath: string | null,
+  points: readonly TrackPoint[],
+): Promise<string | null> {
+  try {
+    const trackPath = await createTrackFile(services, points);
+    if (trackPath && previousPath) transaction.addCleanup(() => services.fileStore.removeFile(previousPath));
+    return trackPath ?? previousPath;
+  } catch (error) {
+    logServiceFailure('createTrackFile', error);
+    return previousPath;
+  }
+}
+
+/** An entry that the pilot merged with that of an earlier recording has points from before this recording. */
+async function collectTrack(
+  { services, trackPoints }: FlightWriteContext,
+  entry: Flight,
+): Promise<TrackPoint[]> {
+  const storedPoints = (await readTrack(services, entry.trackPath).catch(() => null)) ?? [];
+  const recordingStartMs = trackPoints[0]?.timestamp ?? Infinity;
+  return trimTrack(
+    [...storedPoints.filter(({ timestamp }) => timestamp < recordingStartMs), ...trackPoints],
+    entry,
+  );
+}
+
+async function storeFlight(
+  context: FlightWriteContext,
+  entry: Flight,
+  replacedFlight?: Flight,
+): Promise<LoggedLeg['entry']> {
+  const points = await collectTrack(context, entry);
+  const trackPath = await replaceTrackFile(context, entry.trackPath, points);
+  await changeFlights(context.transaction, {
+    removed: replacedFlight && [replacedFlight],
+    added: [applyNightCalculation({ ...entry, trackPath }, points)],
+  });
+  return { id: entry.id, date: entry.date };
+}
+
+/**
+ * Writes `leg` to the log, updating its entry if `loggedLeg` is the same leg. If the aircraft flew
+ * again after the pilot deleted that entry or edited its arrival, the further flying gets its own entry.
+ */
+export async function writeLegFlight(
+  context: FlightWriteContext,
+  { legNumber, flight, reopenedMs }: ClosedLeg,
+  loggedLeg: LoggedLeg | null,
+): Promise<LoggedLeg> {
+  const addFlight = async (split: LoggedLeg['split']): Promise<LoggedLeg> => {
+    const entry = await storeFlight(context, await createLegFlight(context, getLegPart(flight, split)));
+    return { legNumber, flight, entry, split };
+  };
+  if (loggedLeg?.legNumber !== legNumber) return addFlight(null);
+
+  const storedFlight = await findFlight(context.transaction, loggedLeg.entry);
+  const previousPart = getLegPart(loggedLeg.flight, loggedLeg.split);
+  const hasFlownAgain = flight.events.length > loggedLeg.flight.events.length;
+  if (hasFlownAgain && (!storedFlight || hasEditedArrival(storedFlight, previousPart)))
+    return addFlight({ earlierFlight: loggedLeg.flight, blockOffMs: reopenedMs });
+  if (!storedFlight) return { ...loggedLeg, flight };
+
+  const mergedFlight = mergeDetection(storedFlight, previousPart, getLegPart(flight, loggedLeg.split));
+  return { ...loggedLeg, flight, entry: await storeFlight(context, mergedFlight, storedFlight) };
+}

@@ -1,0 +1,215 @@
+import type { Checklist } from '@chockmark/core/checklists/checklist';
+import { getLastObservationMs } from '@chockmark/core/detection/gaps';
+import type { ManualEventType } from '@chockmark/core/detection/manualEvents';
+import { InputError } from '@chockmark/core/errors';
+import type { GpsFix } from '@chockmark/core/geo/fix';
+import { moveToChecklist, toggleCheckmark } from '@chockmark/core/recording/checklistProgress';
+import { FutureFixFilter } from '@chockmark/core/recording/futureFixFilter';
+import {
+  endRecording,
+  hasUnflownLeg,
+  isRecordingExpired,
+  reduceRecording,
+  type RecordingContext,
+  type RecordingInput,
+} from '@chockmark/core/recording/recordingReducer';
+import { createRecordingState, type RecordingState } from '@chockmark/core/recording/recordingState';
+import { acknowledgeReminders, startTankTimer } from '@chockmark/core/timer/tankTimer';
+import { Mutex } from 'async-mutex';
+
+import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { selectAircraft } from '@/storage/aircraftRepository';
+import type { FlightReference } from '@/storage/flightRepository';
+import { logServiceFailure } from '@/utils/errors';
+import { memoizeSuccess } from '@/utils/memoizeSuccess';
+import { ChecklistReader } from './checklistReader';
+import { RecordingNotifier } from './recordingNotifier';
+import {
+  announceChecklist,
+  type Cleanup,
+  connectRecordingOutputs,
+  type OutputContext,
+} from './recordingOutputs';
+import { RecordingPersistence } from './recordingPersistence';
+import { loadRecordingContext } from './recordingSelectors';
+import { createRecordingStore, updateRecording } from './recordingStore';
+import { TrackRecorder } from './trackRecorder';
+
+/** Runs the flight. It needs no view, because a headless background start mounts none. */
+export class Recorder {
+  readonly store = createRecordingStore();
+  readonly reader: ChecklistReader;
+  /** Resolves once a stored recording is in `store`. It does not wait for the airfield table. */
+  readonly waitUntilRestored = memoizeSuccess(() => this.restoreRun());
+  private readonly track: TrackRecorder;
+  private readonly persistence: RecordingPersistence;
+  private readonly outputs: OutputContext;
+  /** Keeps starting, detector inputs and ending in order. */
+  private readonly mutex = new Mutex();
+  private readonly futureFixFilter = new FutureFixFilter();
+  private cleanups: Cleanup[] = [];
+
+  constructor(
+    private readonly runtime: BaseRuntime,
+    emergencyStore: OutputContext['emergencyStore'],
+  ) {
+    this.reader = new ChecklistReader(runtime.services.speech);
+    this.track = new TrackRecorder(runtime.services.fileStore);
+    this.persistence = new RecordingPersistence(runtime, this.store, this.track);
+    const notifier = new RecordingNotifier(runtime);
+    this.outputs = { ...runtime, store: this.store, emergencyStore, reader: this.reader, notifier };
+    runtime.location.setRecorderListener((fixes) => this.processFixes(fixes));
+  }
+
+  /** Does nothing while a flight is running. */
+  async startRecording(aircraftId: string): Promise<void> {
+    const { database, services, location } = this.runtime;
+    await this.waitUntilRestored();
+    await this.mutex.runExclusive(async () => {
+      if (this.store.getState().recording) return;
+      const aircraft = selectAircraft(database.store.getState(), aircraftId);
+      if (!aircraft) throw new InputError('This aircraft has been deleted.');
+      await this.persistence.insertRecording(
+        createRecordingState(services.createId(), aircraft, this.getNowMs()),
+      );
+      this.connectRecording();
+      announceChecklist(this.outputs);
+      await location.setRecording(true);
+    });
+  }
+
+  /** Returns whether the last leg has no take-off, so that `endRecording` needs the pilot's decision. */
+  async hasUnflownLeg(): Promise<boolean> {
+    return (
+      (await this.accessRecording(async (recording, context) =>
+        hasUnflownLeg(recording, this.getNowMs(), context),
+      )) ?? false
+    );
+  }
+
+  /** Returns the last entry of the flight, or null if it logged none. */
+  endRecording({ keepsUnflownLeg = false } = {}): Promise<FlightReference | null> {
+    return this.accessRecording((_run, context) => this.finishRecording(context, keepsUnflownLeg));
+  }
+
+  recordManualEvent(eventType: ManualEventType): Promise<void> {
+    return this.processInputs([{ type: 'manual-event', eventType, timeMs: this.getNowMs() }]);
+  }
+
+  selectChecklist({ id, phase }: Checklist): Promise<void> {
+    return this.applyPilotAction(({ progress }) => ({
+      progress: moveToChecklist(progress, { checklistId: id, phase }, true),
+    }));
+  }
+
+  toggleItem(checklistId: string, itemId: string): Promise<void> {
+    return this.applyPilotAction(({ progress }) => ({
+      progress: toggleCheckmark(progress, checklistId, itemId, this.getNowMs()),
+    }));
+  }
+
+  dismissPrompt(): Promise<void> {
+    return this.applyPilotAction(({ progress }) => ({ progress: { ...progress, prompt: null } }));
+  }
+
+  restartTankTimer(): Promise<void> {
+    return this.applyPilotAction(() => ({ tankTimer: startTankTimer(this.getNowMs()) }));
+  }
+
+  acknowledgeTankReminder(): Promise<void> {
+    return this.applyPilotAction(({ tankTimer }) => ({
+      tankTimer: tankTimer && acknowledgeReminders(tankTimer, this.getNowMs()),
+    }));
+  }
+
+  private getNowMs(): number {
+    return this.runtime.services.clock.getNowMs();
+  }
+
+  /** Updates `store` synchronously, so that a tap never waits for storage. */
+  private applyPilotAction(
+    getChanges: (recording: RecordingState) => Partial<RecordingState>,
+  ): Promise<void> {
+    updateRecording(this.store, (recording) => ({ ...recording, ...getChanges(recording) }));
+    return this.persistence.saveRecording();
+  }
+
+  private async restoreRun(): Promise<void> {
+    await this.persistence.loadRecording();
+    const { recording } = this.store.getState();
+    // Notifications and the location task outlive the process that started them.
+    // A restored recording keeps its notifications, because Android restarts a headless runtime every few seconds.
+    if (!recording) void this.outputs.notifier.cancelAllNotifications();
+    if (recording && (recording.stopReason || isRecordingExpired(recording, this.getNowMs())))
+      return this.processTick();
+    if (recording) this.connectRecording();
+    void this.runtime.location.setRecording(recording !== null);
+  }
+
+  private connectRecording(): void {
+    this.cleanups = [
+      ...connectRecordingOutputs(this.outputs),
+      this.runtime.services.clock.subscribeToTicks(() => {
+        if (!this.mutex.isLocked()) this.processTick();
+      }),
+    ];
+  }
+
+  /** Returns null without a recording. */
+  private accessRecording<Result>(
+    operation: (recording: RecordingState, context: RecordingContext) => Promise<Result>,
+  ): Promise<Result | null> {
+    return this.mutex.runExclusive(async () => {
+      const { recording } = this.store.getState();
+      return recording && operation(recording, await loadRecordingContext(this.runtime, recording));
+    });
+  }
+
+  private async processFixes(fixes: readonly GpsFix[]): Promise<void> {
+    await this.waitUntilRestored();
+    const { recording } = this.store.getState();
+    if (!recording) return;
+    const sortedFixes = fixes.slice().sort((first, second) => first.timestamp - second.timestamp);
+    const referenceMs = Math.max(this.getNowMs(), getLastObservationMs(recording.detector) ?? 0);
+    const acceptedFixes = this.futureFixFilter.filterFixes(sortedFixes, referenceMs);
+    this.track.addFixes(acceptedFixes);
+    await this.processInputs(acceptedFixes.map((fix) => ({ type: 'fix', fix })));
+  }
+
+  private processTick(): void {
+    this.processInputs([{ type: 'tick', timeMs: this.getNowMs() }]).catch((error: unknown) =>
+      logServiceFailure('Processing a clock tick', error),
+    );
+  }
+
+  private async processInputs(inputs: readonly RecordingInput[]): Promise<void> {
+    const isSaveDue = await this.accessRecording(async (previousRecording, context) => {
+      updateRecording(this.store, (recording) =>
+        inputs.reduce((next, input) => reduceRecording(next, input, context), recording),
+      );
+      const { recording } = this.store.getState();
+      if (!recording?.stopReason)
+        return recording !== null && this.persistence.isSaveDue(previousRecording, recording);
+      await this.finishRecording(context, false);
+      return false;
+    });
+    // Outside the mutex, so that a slow write does not delay the next checklist.
+    if (isSaveDue) await this.persistence.saveRecording();
+  }
+
+  private async finishRecording(
+    context: RecordingContext,
+    keepsUnflownLeg: boolean,
+  ): Promise<FlightReference | null> {
+    const entry = await this.persistence.removeRecording((recording) =>
+      endRecording(recording, this.getNowMs(), keepsUnflownLeg, context),
+    );
+    this.cleanups.splice(0).forEach((cleanup) => cleanup());
+    const { automaticStop } = this.store.getState();
+    await this.outputs.notifier.cancelAllNotifications();
+    if (automaticStop) await this.outputs.notifier.showAutomaticStop(automaticStop);
+    // Last, because the system may suspend a background app as soon as its location task stops.
+    await this.runtime.location.setRecording(false);
+    return entry;
+  }
+}

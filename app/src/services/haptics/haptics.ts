@@ -1,4 +1,0 @@
-export interface Haptics {
-  /** Plays one short warning vibration. */
-  playWarning(): void;
-}

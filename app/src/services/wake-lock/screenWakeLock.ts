@@ -1,4 +1,0 @@
-export interface ScreenWakeLock {
-  /** Keeps the screen on until the returned function is called. */
-  acquireLock(): () => void;
-}

@@ -1,8 +1,0 @@
-import { getErrorMessage, InputError } from '@chockmark/core/errors';
-
-/** Returns the text that the pilot reads for `error`. */
-export function describeError(error: unknown): string {
-  return error instanceof InputError
-    ? error.message
-    : `That did not work. Please try again. (${getErrorMessage(error)})`;
-}

@@ -1,0 +1,123 @@
+import { type Aircraft, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import {
+  type ClockTimeField,
+  getDisplayedDate,
+  getDisplayedTime,
+} from '@chockmark/core/logbook/displayedTimes';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { formatDate } from '@chockmark/core/time/calendarDate';
+import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
+
+import { getEventCounts, lacksFinalLanding } from './runwayEvents';
+import type { TimeZoneContext } from './typedTimes';
+
+export const DETAILS_FIELDS = [
+  'pilotFunction',
+  'picName',
+  'ifrMinutes',
+  'otherPilotLandingCount',
+  'manualTakeOffCount',
+  'manualFullStopCount',
+  'nightMinutes',
+  'nightTakeOffCount',
+  'nightLandingCount',
+  'nightFullStopCount',
+  'faaTakeOffCount',
+  'faaFullStopCount',
+  'hobbsStart',
+  'hobbsEnd',
+  'tachStart',
+  'tachEnd',
+] as const;
+export type DetailsField = (typeof DETAILS_FIELDS)[number];
+
+export type FlightFormField =
+  | 'date'
+  | 'tailNumber'
+  | 'aircraftType'
+  | 'aircraftClass'
+  | ClockTimeField
+  | 'manualBlockMinutes'
+  | 'manualFlightMinutes'
+  | 'landingCount'
+  | 'goAroundCount'
+  | 'remarks'
+  | DetailsField;
+
+/** The text of each field. An empty duration or count is calculated. */
+export type FlightForm = Record<FlightFormField, string>;
+export type FlightFormErrors = Partial<FlightForm>;
+
+export interface FlightFormContext extends TimeZoneContext {
+  durationFormat: DurationFormat;
+  aircraftList: readonly Aircraft[];
+}
+
+export function findAircraftByTailNumber(
+  aircraftList: readonly Aircraft[],
+  tailNumber: string,
+): Aircraft | undefined {
+  const key = normalizeTailNumber(tailNumber);
+  return aircraftList.find((aircraft) => normalizeTailNumber(aircraft.tailNumber) === key);
+}
+
+function formatNumber(value: number | null): string {
+  return value === null ? '' : String(value);
+}
+
+function formatMinutes(minutes: number | null, durationFormat: DurationFormat): string {
+  return minutes === null ? '' : formatDuration(minutes, durationFormat);
+}
+
+function createDetailsForm(
+  { details }: Flight,
+  durationFormat: DurationFormat,
+): Record<DetailsField, string> {
+  const { manualNight } = details;
+  return {
+    pilotFunction: details.pilotFunction ?? '',
+    picName: details.picName,
+    ifrMinutes: formatMinutes(details.ifrMinutes, durationFormat),
+    otherPilotLandingCount: formatNumber(details.otherPilotLandingCount || null),
+    manualTakeOffCount: formatNumber(details.manualTakeOffCount),
+    manualFullStopCount: formatNumber(details.manualFullStopCount),
+    nightMinutes: formatMinutes(manualNight.minutes, durationFormat),
+    nightTakeOffCount: formatNumber(manualNight.takeOffCount),
+    nightLandingCount: formatNumber(manualNight.landingCount),
+    nightFullStopCount: formatNumber(manualNight.fullStopCount),
+    faaTakeOffCount: formatNumber(manualNight.faaTakeOffCount),
+    faaFullStopCount: formatNumber(manualNight.faaFullStopCount),
+    hobbsStart: formatNumber(details.hobbsStart),
+    hobbsEnd: formatNumber(details.hobbsEnd),
+    tachStart: formatNumber(details.tachStart),
+    tachEnd: formatNumber(details.tachEnd),
+  };
+}
+
+/** Returns the texts for which `applyFlightForm` reproduces `flight`. */
+export function createFlightForm(flight: Flight, context: FlightFormContext): FlightForm {
+  const { timeReference, durationFormat, aircraftList } = context;
+  const formatTime = (field: ClockTimeField): string =>
+    getDisplayedTime(flight, field, timeReference)?.clockTime ?? '';
+  // The type and class of an own aircraft must not pass to another tail number that is typed over it.
+  const isOwnAircraft = findAircraftByTailNumber(aircraftList, flight.tailNumber) !== undefined;
+  // While empty, the count includes the final landing as soon as its time is typed.
+  const awaitsLanding =
+    lacksFinalLanding(flight) && flight.landingCount === getEventCounts(flight.events).landingCount;
+  return {
+    date: formatDate(getDisplayedDate(flight, timeReference)),
+    tailNumber: flight.tailNumber,
+    aircraftType: isOwnAircraft ? '' : flight.aircraftType,
+    aircraftClass: isOwnAircraft ? '' : (flight.aircraftClass ?? ''),
+    blockOff: formatTime('blockOff'),
+    takeOff: formatTime('takeOff'),
+    landing: formatTime('landing'),
+    blockOn: formatTime('blockOn'),
+    manualBlockMinutes: formatMinutes(flight.manualBlockMinutes, durationFormat),
+    manualFlightMinutes: formatMinutes(flight.manualFlightMinutes, durationFormat),
+    landingCount: awaitsLanding ? '' : String(flight.landingCount),
+    goAroundCount: String(flight.goAroundCount),
+    remarks: flight.remarks,
+    ...createDetailsForm(flight, durationFormat),
+  };
+}

@@ -1,0 +1,24 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
+import { createFlight, type Flight } from '@chockmark/core/logbook/flight';
+
+import { getNoonMs, type TimeZoneContext } from './typedTimes';
+
+interface NewFlightOptions extends Pick<TimeZoneContext, 'getUtcOffsetMinutes'> {
+  id: string;
+  date: string;
+  aircraft: Aircraft | undefined;
+}
+
+/** Returns the entry that the editor starts from: one landing, no times, and the device's time zone. */
+export function createNewFlight({ id, date, aircraft, getUtcOffsetMinutes }: NewFlightOptions): Flight {
+  return createFlight({
+    id,
+    date,
+    tailNumber: '',
+    ...(aircraft && createAircraftSnapshot(aircraft)),
+    utcOffsetMinutes: getUtcOffsetMinutes(getNoonMs(date)),
+    landingCount: 1,
+    editedByHand: true,
+  });
+}
