@@ -36,7 +36,7 @@ export interface ImportedItem extends ItemContent {
   lineNumber: number;
 }
 
-export interface ChecklistDraft {
+export interface ParsedChecklist {
   lineNumber: number;
   /** Empty if the file gives the checklist no title. */
   title: string;
@@ -47,8 +47,8 @@ export interface ChecklistDraft {
 }
 
 /** The output of a format's reader, before limits and phases are applied. */
-export interface ImportDraft {
-  checklists: ChecklistDraft[];
+export interface ParsedFile {
+  checklists: ParsedChecklist[];
   skippedLines: SkippedLine[];
 }
 
@@ -56,18 +56,18 @@ const { maxTitleLength, maxChallengeLength, maxResponseLength, maxItemCount, max
   CHECKLIST_LIMITS;
 
 /** Applies `CHECKLIST_LIMITS` to `draft` and proposes phases. Throws an InputError if no checklist remains. */
-export function completeImport(draft: ImportDraft, defaultTitle: string): ChecklistImport {
+export function completeImport(draft: ParsedFile, defaultTitle: string): ChecklistImport {
   const checklists: ImportedChecklist[] = [];
   const skippedLines = [...draft.skippedLines];
-  for (const checklistDraft of draft.checklists) {
-    const { lineNumber, groupTitle, phase } = checklistDraft;
-    const title = checklistDraft.title || defaultTitle;
-    const items = collectItems(checklistDraft, skippedLines);
+  for (const parsedChecklist of draft.checklists) {
+    const { lineNumber, groupTitle, phase } = parsedChecklist;
+    const title = parsedChecklist.title || defaultTitle;
+    const items = collectItems(parsedChecklist, skippedLines);
     if (items.length === 0 && phase === undefined) {
       skippedLines.push({ lineNumber, text: title, reason: 'A title without items of its own' });
       continue;
     }
-    assertChecklistLimits({ ...checklistDraft, title });
+    assertChecklistLimits({ ...parsedChecklist, title });
     const proposal = phase
       ? { phase, isPhaseRecognized: true }
       : proposePhase(title, groupTitle, checklists.at(-1)?.phase ?? null);
@@ -85,7 +85,7 @@ export function completeImport(draft: ImportDraft, defaultTitle: string): Checkl
 }
 
 /** Returns the items within the length limits, and appends the others to `skippedLines`. */
-function collectItems(draft: ChecklistDraft, skippedLines: SkippedLine[]): ItemContent[] {
+function collectItems(draft: ParsedChecklist, skippedLines: SkippedLine[]): ItemContent[] {
   const items: ItemContent[] = [];
   for (const { lineNumber, kind, challenge, response } of draft.items) {
     // An export, which states the phase, is read back as it was written.
@@ -111,7 +111,7 @@ function findLengthViolation(challenge: string, response: string): string | null
   return null;
 }
 
-function assertChecklistLimits({ lineNumber, title, items }: ChecklistDraft): void {
+function assertChecklistLimits({ lineNumber, title, items }: ParsedChecklist): void {
   if (title.length > maxTitleLength) {
     throw new InputError(
       `The title on line ${lineNumber} is too long. The limit is ${maxTitleLength} characters.`,

@@ -6,8 +6,8 @@ import {
   type ItemKind,
 } from '@chockmark/core/checklists/checklist';
 import type {
-  ChecklistDraft,
-  ImportDraft,
+  ParsedChecklist,
+  ParsedFile,
   ImportedItem,
   SkippedLine,
 } from '@chockmark/core/checklists/formats/checklistImport';
@@ -34,7 +34,7 @@ const KINDS_BY_NAME = new Map<string, ItemKind>([
 ]);
 
 /** Reads data rows whose columns are known. */
-export function readChecklistRows(rows: readonly CsvRow[], columns: ChecklistColumns): ImportDraft {
+export function readChecklistRows(rows: readonly CsvRow[], columns: ChecklistColumns): ParsedFile {
   const columnIndices = Object.values(columns);
   const skippedLines = rows
     .filter((row) => columnIndices.every((columnIndex) => getCell(row, columnIndex) === ''))
@@ -70,8 +70,8 @@ export function followsBlankRow(row: CsvRow, previous: CsvRow | undefined): bool
 }
 
 /** An empty group or checklist cell repeats the one above. Rows with equal values form one checklist. */
-function groupByChecklistColumn(rows: readonly CsvRow[], columns: ChecklistColumns): ChecklistDraft[] {
-  const checklistsByKey = new Map<string, ChecklistDraft>();
+function groupByChecklistColumn(rows: readonly CsvRow[], columns: ChecklistColumns): ParsedChecklist[] {
+  const checklistsByKey = new Map<string, ParsedChecklist>();
   let [checklistNumber, group, title, phaseText] = ['', '', '', ''];
   for (const row of rows) {
     const items = readItems(row, columns);

@@ -1,4 +1,4 @@
-import type { ImportDraft, SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
+import type { ParsedFile, SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
 import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
 import { normalizeColumnName } from '@chockmark/core/csv/csvColumns';
 import { type CsvRow, getCell } from '@chockmark/core/csv/csvRows';
@@ -9,7 +9,7 @@ import { type ChecklistColumns, FORMATTING_COLUMN_NAMES, resolveColumns } from '
 import { findTextColumns, getFilledCells, readChecklistRows, skipRow } from './readChecklistRows';
 
 /** Reads a table with a header: a pilot's own spreadsheet, Chockmark's export or the efis-editor layout. */
-export function readChecklistTable(table: CsvTable): ImportDraft {
+export function readChecklistTable(table: CsvTable): ParsedFile {
   const columns = selectColumns(table);
   // An export may consist of checklists without items.
   if (columns.checklistNumber === null && table.rows.every((row) => getCell(row, columns.challenge) === '')) {
@@ -36,7 +36,7 @@ export function readChecklistTable(table: CsvTable): ImportDraft {
         ),
       );
     } else {
-      rows.push(isBannerRow(row, columns) ? moveToTitleColumn(row, columns) : row);
+      rows.push(isMergedTitleRow(row, columns) ? moveToTitleColumn(row, columns) : row);
     }
   }
   const draft = readChecklistRows(rows, columns);
@@ -59,7 +59,7 @@ function isPhaseTitleRow(row: CsvRow): boolean {
 }
 
 /** A title in a cell that is merged across the row is saved in the first column, which may hold the numbers. */
-function isBannerRow(row: CsvRow, columns: ChecklistColumns): boolean {
+function isMergedTitleRow(row: CsvRow, columns: ChecklistColumns): boolean {
   return (
     !Object.values(columns).includes(0) && getFilledCells(row).length === 1 && findTextColumns([row])[0] === 0
   );

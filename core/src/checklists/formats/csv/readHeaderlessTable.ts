@@ -1,7 +1,7 @@
-import type { ImportDraft, SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
+import type { ParsedFile, SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
 import { isPhaseName } from '@chockmark/core/checklists/formats/proposePhase';
-import { readPlainText } from '@chockmark/core/checklists/formats/text/readPlainText';
 import { splitChallenge } from '@chockmark/core/checklists/formats/text/splitChallenge';
+import { readPlainText } from '@chockmark/core/checklists/formats/text/textFormat';
 import { indexColumns } from '@chockmark/core/csv/csvColumns';
 import { type CsvRow, getCell, readCsvRows } from '@chockmark/core/csv/csvRows';
 import { InputError } from '@chockmark/core/errors';
@@ -27,7 +27,7 @@ export function findHeaderlessDelimiter(lines: readonly string[], isCsvFile: boo
 }
 
 /** Reads cells without column names: challenge and response, optionally after a checklist column. */
-export function readHeaderlessTable(text: string, delimiter: string): ImportDraft {
+export function readHeaderlessTable(text: string, delimiter: string): ParsedFile {
   const rows = readCsvRows(text, delimiter);
   if (rows.some((row) => getFilledCells(row).length > MAX_FILLED_CELL_COUNT || isIncompleteHeader(row))) {
     throw new InputError(

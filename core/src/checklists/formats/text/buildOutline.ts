@@ -1,12 +1,12 @@
 import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
-import type { ChecklistDraft } from '@chockmark/core/checklists/formats/checklistImport';
+import type { ParsedChecklist } from '@chockmark/core/checklists/formats/checklistImport';
 import { isEmergencyCategory, recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
 
 import { markTitles } from './markTitles';
 import { getMarkerNumber, isNextNumber, type TextLine } from './parseLine';
 import { PAGE_HEADER_PATTERN } from './scanLines';
 
-interface Section extends ChecklistDraft {
+interface Section extends ParsedChecklist {
   titleLevel: number;
 }
 
@@ -23,7 +23,7 @@ const CIRCUMSTANCE_PATTERN = /^(?:during|on|in|beim?|im|am|au|en|durante)\b/i;
  * Divides `lines` into checklists at their titles. A title that is directly followed by another names a
  * group, and is returned as a checklist without items. Items above the first title get an empty title.
  */
-export function buildOutline(lines: readonly TextLine[]): ChecklistDraft[] {
+export function buildOutline(lines: readonly TextLine[]): ParsedChecklist[] {
   const sections: Section[] = [];
   let groups: Group[] = [];
   const indicesWithinNumbering = findLinesWithinNumbering(lines);
@@ -100,10 +100,10 @@ function updateGroups(
       ...groups.filter((group) => group.closingLevel < closingLevel),
     ];
   }
-  return groups.filter((group) => group.closingLevel < titleLevel && !isOtherPhase(group, title));
+  return groups.filter((group) => group.closingLevel < titleLevel && !hasDifferentPhase(group, title));
 }
 
-function isOtherPhase(group: Group, title: string): boolean {
+function hasDifferentPhase(group: Group, title: string): boolean {
   const groupPhase = recognizePhase(group.title);
   return (
     groupPhase !== null && groupPhase !== 'emergency' && (recognizePhase(title) ?? groupPhase) !== groupPhase

@@ -1,7 +1,7 @@
 import { isPhaseName, recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
 
 import { isNextNumber, isUpperCase, type TextLine } from './parseLine';
-import { isAwaitingResponse, MAX_LINE_LENGTH } from './scanLines';
+import { endsWithLeader, MAX_LINE_LENGTH } from './scanLines';
 import { collapseWhitespace, hasLongLeader, splitChallenge } from './splitChallenge';
 
 /** Omits "on" and "in", which end many responses. */
@@ -58,7 +58,7 @@ function extendCheck(check: TextLine, line: TextLine, isUnfinished: boolean): Te
       ? { ...check, response: appendText(check.response, text) }
       : null;
   }
-  if (isAwaitingResponse(check) || (isUnfinished && hasSeparator(check))) {
+  if (endsWithLeader(check) || (isUnfinished && hasSeparator(check))) {
     return hasSeparator(line) ? null : { ...check, response: text };
   }
   // In a list without responses, a lower-case line is more often a new item than a continuation.
@@ -84,7 +84,7 @@ function followsUnfinishedLine(lines: readonly TextLine[], line: TextLine, lineI
     Math.max(0, lineIndex - NEIGHBOR_LINE_COUNT),
     lineIndex + NEIGHBOR_LINE_COUNT,
   );
-  const mayBeWrapped = showsWrapping(neighbors) || isNextNumber(lines[lineIndex - 1], lines[lineIndex + 1]);
+  const mayBeWrapped = hasWrappedLine(neighbors) || isNextNumber(lines[lineIndex - 1], lines[lineIndex + 1]);
   // A dot leader fills every line, wrapped or not.
   if (!mayBeWrapped || hasLongLeader(previousText)) return false;
   if (!startsInLowerCase(line) && (hasSeparator(line) || recognizePhase(line.challenge) !== null))
@@ -94,7 +94,7 @@ function followsUnfinishedLine(lines: readonly TextLine[], line: TextLine, lineI
 }
 
 /** Typed text has no column edge, so line lengths count only near a lower-case remainder of a response. */
-function showsWrapping(lines: readonly TextLine[]): boolean {
+function hasWrappedLine(lines: readonly TextLine[]): boolean {
   return lines.some(
     (line, index) =>
       line.marker === '' && line.response === '' && startsInLowerCase(line) && lines[index - 1]?.response,

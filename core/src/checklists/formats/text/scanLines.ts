@@ -50,7 +50,7 @@ export function scanLines(sourceLines: readonly SourceLine[]): ScannedText {
     } else if (RULE_PATTERN.test(text)) {
       skipLine('A dividing line');
       followsBlankLine = true;
-    } else if (isPageNumber(text) && !(previous && isAwaitingResponse(previous))) {
+    } else if (isPageNumber(text) && !(previous && endsWithLeader(previous))) {
       skipLine('A page number');
       pageBreakIndices.add(lines.length);
     } else {
@@ -69,7 +69,7 @@ export function scanLines(sourceLines: readonly SourceLine[]): ScannedText {
 }
 
 /** Returns whether `line` ends in a dot leader, so that its response is on the next line. */
-export function isAwaitingResponse(line: TextLine): boolean {
+export function endsWithLeader(line: TextLine): boolean {
   // Underscores are a blank to fill in: `QNH ____`.
   return (
     line.kind === 'check' && line.response === '' && hasLongLeader(line.text) && !line.text.includes('_')

@@ -1,5 +1,9 @@
 import type { ItemContent, ItemKind } from '@chockmark/core/checklists/checklist';
-import type { ChecklistDraft, ImportDraft } from '@chockmark/core/checklists/formats/checklistImport';
+import {
+  type ChecklistFormat,
+  MAX_TEXT_FILE_BYTES,
+} from '@chockmark/core/checklists/formats/checklistFormat';
+import type { ParsedChecklist, ParsedFile } from '@chockmark/core/checklists/formats/checklistImport';
 import { InputError } from '@chockmark/core/errors';
 import { decodeLatin1 } from '@chockmark/core/text/decodeText';
 import CRC32 from 'crc-32';
@@ -21,15 +25,21 @@ const KINDS_BY_TYPE_CODE: Readonly<Record<string, ItemKind>> = {
   w: 'warning',
 };
 
-export function hasAceSignature(bytes: Uint8Array): boolean {
-  return SIGNATURE.every((byte, index) => bytes[index] === byte);
-}
+export const aceFormat: ChecklistFormat = {
+  label: 'Garmin .ace',
+  maxByteCount: MAX_TEXT_FILE_BYTES,
+  findReader({ bytes, fileName }) {
+    if (SIGNATURE.every((byte, index) => bytes[index] === byte)) return () => readAce(bytes);
+    if (!/\.ace$/i.test(fileName)) return null;
+    throw new InputError('This file does not start like a Garmin .ace checklist. Copy or export it again.');
+  },
+};
 
 /** Reads a Garmin checklist file. Each line is a type code, an indent code and the text. */
-export function readAce(bytes: Uint8Array): ImportDraft {
-  const draft: ImportDraft = { checklists: [], skippedLines: [] };
+function readAce(bytes: Uint8Array): ParsedFile {
+  const draft: ParsedFile = { checklists: [], skippedLines: [] };
   let groupTitle = '';
-  let checklist: ChecklistDraft | null = null;
+  let checklist: ParsedChecklist | null = null;
   for (const [lineIndex, line] of readVerifiedLines(bytes).entries()) {
     const lineNumber = lineIndex + 2;
     const typeCode = line.charAt(0);

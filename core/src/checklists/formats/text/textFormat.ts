@@ -1,0 +1,28 @@
+import {
+  type ChecklistFormat,
+  MAX_TEXT_FILE_BYTES,
+} from '@chockmark/core/checklists/formats/checklistFormat';
+import type { ParsedFile, SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
+
+import { buildOutline } from './buildOutline';
+import { joinWrappedLines } from './joinWrappedLines';
+import { scanLines } from './scanLines';
+
+export const textFormat: ChecklistFormat = {
+  label: 'text',
+  maxByteCount: MAX_TEXT_FILE_BYTES,
+  findReader:
+    ({ getText }) =>
+    () =>
+      readPlainText(
+        getText()
+          .split('\n')
+          .map((text, lineIndex) => ({ lineNumber: lineIndex + 1, text })),
+      ),
+};
+
+/** Reads checklists as pilots type them or copy them from a PDF. `sourceLines` includes the blank lines. */
+export function readPlainText(sourceLines: readonly SourceLine[]): ParsedFile {
+  const { lines, skippedLines } = scanLines(sourceLines);
+  return { checklists: buildOutline(joinWrappedLines(lines)), skippedLines };
+}
