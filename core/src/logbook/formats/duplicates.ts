@@ -87,7 +87,7 @@ function applyRule(
 }
 
 /**
- * Maps each of `importedFlights` that the log already has to its entry. Each existing flight matches at most one,
+ * Maps each of `importedFlights` that the log already has to the stored flight. Each existing flight matches at most one,
  * so two identical rows are two flights, and importing them again adds none.
  */
 export async function matchFlights(

@@ -1,14 +1,10 @@
-import { type Aircraft, type AircraftClass, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { type Aircraft, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
 import { findTemplate } from '@chockmark/core/checklists/templates';
-import type { Flight } from '@chockmark/core/logbook/flight';
+import type { AircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
 
-import { isMultiEngine } from './aircraftClasses';
+import { AIRCRAFT_CLASS_DEFINITIONS, type AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import type { StatedAircraft } from './readers/formatReader';
 
-type AircraftSnapshot = Pick<
-  Flight,
-  'aircraftId' | 'tailNumber' | 'aircraftType' | 'aircraftClass' | 'tailwheel'
->;
 
 export interface AircraftContext {
   existingAircraft: readonly Aircraft[];
@@ -24,9 +20,8 @@ export interface AircraftResolver {
 }
 
 function selectTemplateId({ aircraftClass, tailwheel, complex }: StatedAircraft): string {
-  if (isMultiEngine(aircraftClass)) return 'multi-engine';
-  if (aircraftClass === 'single-engine-turbine') return 'turboprop';
-  if (aircraftClass === 'microlight') return 'light-sport';
+  if (aircraftClass && aircraftClass !== 'unsupported' && aircraftClass !== 'single-engine-piston')
+    return AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].templateId;
   if (tailwheel) return 'tailwheel';
   return complex ? 'complex-single' : 'single-engine';
 }

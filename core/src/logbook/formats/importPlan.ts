@@ -30,7 +30,7 @@ function serializeEffectiveValues(flight: Flight): string {
   ].join();
 }
 
-/** Clears imported values that the entry yields by itself, so that they follow later edits of times and landings. */
+/** Clears imported values that the flight yields by itself, so that they follow later edits of times and landings. */
 function removeRedundantOverrides(flight: Flight): Flight {
   const expectedValues = serializeEffectiveValues(flight);
   return RESETS.reduce((current, reset) => {
@@ -45,7 +45,7 @@ export interface ImportContext extends AircraftContext {
 }
 
 export interface LogbookImportPlan extends Omit<LogbookFile, 'rows'> {
-  /** Complete entries, to be stored together with `newAircraft` in one transaction. */
+  /** Complete flights, to be stored together with `newAircraft` in one transaction. */
   newFlights: Flight[];
   newAircraft: Aircraft[];
   /** Rows that the log already has. */

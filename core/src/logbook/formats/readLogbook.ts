@@ -10,19 +10,14 @@ import { describeBinaryFile } from '@chockmark/core/text/fileType';
 import { countLineBreaks, normalizeLineEndings } from '@chockmark/core/text/lines';
 import type { DateOrder } from '@chockmark/core/time/parseDate';
 
-import type { LogbookFormat } from './logbookFormat';
-import { chockmarkReader } from './readers/chockmarkReader';
+import { LOGBOOK_FORMAT_DEFINITIONS, LOGBOOK_FORMATS, type LogbookFormat } from './logbookFormat';
 import { assertNoSerialDates, detectDateOrder, readDate } from './readers/dateCells';
-import { foreFlightReader } from './readers/foreFlightReader';
-import type { FormatReader, ParsedRow, StatedAircraft } from './readers/formatReader';
-import { myFlightbookReader } from './readers/myFlightbookReader';
+import type { ParsedRow, StatedAircraft } from './readers/formatReader';
 import { RowReader } from './readers/rowReader';
 
 export const MAX_LOGBOOK_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE;
 const MAX_LINE_COUNT = 200_000;
 
-/** MyFlightbook's export also has the `Aircraft ID` column that identifies ForeFlight's, so it comes first. */
-const READERS = [myFlightbookReader, chockmarkReader, foreFlightReader];
 
 export interface ImportedRow {
   lineNumber: number;
@@ -42,7 +37,11 @@ export interface LogbookFile {
   skippedRows: SkippedRow[];
 }
 
-function readFlightTable(bytes: Uint8Array): { table: CsvTable; reader: FormatReader } {
+function findFormat(columns: CsvTable['columns']): LogbookFormat | undefined {
+  return LOGBOOK_FORMATS.find((format) => LOGBOOK_FORMAT_DEFINITIONS[format].reader.isHeader(columns));
+}
+
+function readFlightTable(bytes: Uint8Array): { table: CsvTable; format: LogbookFormat } {
   assertFileSize(bytes.length, MAX_LOGBOOK_BYTE_COUNT);
   const binaryFileDescription = describeBinaryFile(bytes);
   if (binaryFileDescription) {
@@ -55,15 +54,18 @@ function readFlightTable(bytes: Uint8Array): { table: CsvTable; reader: FormatRe
     throw new InputError(`This file has too many lines. The limit is ${MAX_LINE_COUNT}.`);
   }
   if (text.trim() === '') throw new InputError('This file is empty.');
-  const table = readCsvTable(text, (columns) => READERS.some(({ isHeader }) => isHeader(columns)));
-  const reader = table && READERS.find(({ isHeader }) => isHeader(table.columns));
-  if (!reader) {
+  const table = readCsvTable(text, (columns) => findFormat(columns) !== undefined);
+  const format = table && findFormat(table.columns);
+  if (!format) {
+    const requirements = Object.values(LOGBOOK_FORMAT_DEFINITIONS).map(
+      ({ label, reader }) => `${reader.requiredColumnsText} (${label})`,
+    );
     throw new InputError(
-      'This file has no header row of a logbook CSV. It needs the columns Date, Tail number and Block time (Chockmark); Date, AircraftID and TotalTime (ForeFlight); or Date, Tail Number and Total Flight Time (MyFlightbook).',
+      `This file has no header row of a logbook CSV. It needs the columns ${requirements.join('; or ')}.`,
     );
   }
   assertNoSerialDates(table);
-  return { table, reader };
+  return { table, format };
 }
 
 /** Allows for a separator that ends every row except the header. */
@@ -116,20 +118,20 @@ function createImportedRow(
 
 /**
  * Reads a Chockmark, ForeFlight or MyFlightbook CSV. Each unreadable row is skipped with its reason.
- * The job throws an InputError for an unusable file, and an AmbiguousDateOrderError if it needs `dateOrder`.
+ * Throws an InputError for an unusable file, and an AmbiguousDateOrderError if it needs `dateOrder`.
  */
 export async function readLogbook(
   bytes: Uint8Array,
   dateOrder?: DateOrder,
   reportProgress?: ReportProgress,
 ): Promise<LogbookFile> {
-  const { table, reader } = readFlightTable(bytes);
+  const { table, format } = readFlightTable(bytes);
   const order = dateOrder ?? detectDateOrder(table);
-  const parseRow = reader.createRowParser(table);
+  const parseRow = LOGBOOK_FORMAT_DEFINITIONS[format].reader.createRowParser(table);
   const createRowReader = RowReader.createFactory(table);
   const maxCellCount = getMaxCellCount(table);
   const defaults = createFlight({ id: 'defaults', date: '2000-01-01', tailNumber: '' });
-  const file: LogbookFile = { format: reader.format, rows: [], skippedRows: [] };
+  const file: LogbookFile = { format, rows: [], skippedRows: [] };
   await forEachInBatches(table.rows, reportProgress, (csvRow) => {
     try {
       assertCellsAligned(csvRow, maxCellCount);

@@ -4,20 +4,9 @@ import { type ReportProgress, processBatches } from '@chockmark/core/progress';
 import { BYTE_ORDER_MARK } from '@chockmark/core/text/lines';
 import type { DurationFormat } from '@chockmark/core/time/duration';
 
-import type { LogbookFormat } from './logbookFormat';
+import { LOGBOOK_FORMAT_DEFINITIONS, type LogbookFormat } from './logbookFormat';
 import { sortOldestFirst } from './sortFlights';
-import { createChockmarkColumns } from './writers/chockmarkWriter';
-import { createRows, type FileLayout } from './writers/columns';
-import { createForeFlightLayout } from './writers/foreFlightWriter';
-import { MYFLIGHTBOOK_COLUMNS } from './writers/myFlightbookWriter';
-
-type CreateLayout = (flights: readonly Flight[], durationFormat: DurationFormat) => FileLayout;
-
-const LAYOUT_FACTORIES: Record<LogbookFormat, CreateLayout> = {
-  chockmark: (_, durationFormat) => ({ columns: createChockmarkColumns(durationFormat) }),
-  foreflight: createForeFlightLayout,
-  myflightbook: () => ({ columns: MYFLIGHTBOOK_COLUMNS }),
-};
+import { createRows } from './writers/columns';
 
 function writeChunk(rows: CsvValue[][]): string {
   return writeCsv(rows).slice(BYTE_ORDER_MARK.length);
@@ -35,7 +24,7 @@ export async function writeLogbook(
     preambleRows = [],
     columns,
     omitsByteOrderMark,
-  } = LAYOUT_FACTORIES[format](sortedFlights, durationFormat);
+  } = LOGBOOK_FORMAT_DEFINITIONS[format].createLayout(sortedFlights, durationFormat);
   const chunks = [writeChunk([...preambleRows, Object.keys(columns)])];
   await processBatches(sortedFlights, reportProgress, (batch) =>
     chunks.push(writeChunk(createRows(columns, batch))),

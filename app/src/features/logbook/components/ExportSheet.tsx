@@ -1,3 +1,4 @@
+import { LOGBOOK_FORMAT_DEFINITIONS, LOGBOOK_FORMATS } from '@chockmark/core/logbook/formats/logbookFormat';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { type ReactElement, useState } from 'react';
 
@@ -20,19 +21,11 @@ const FORMAT_CHOICES: Choice<ExportFormat>[] = [
     title: 'Printable logbook',
     description: 'PDF in EASA column order',
   },
-  { value: 'chockmark', icon: 'table', title: 'Spreadsheet', description: 'CSV with every field' },
-  {
-    value: 'foreflight',
-    icon: 'file-export-outline',
-    title: 'ForeFlight',
-    description: 'CSV for its logbook import',
-  },
-  {
-    value: 'myflightbook',
-    icon: 'file-export-outline',
-    title: 'MyFlightbook',
-    description: 'CSV for its logbook import',
-  },
+  ...LOGBOOK_FORMATS.map((format): Choice<ExportFormat> => ({
+    ...LOGBOOK_FORMAT_DEFINITIONS[format].exportChoice,
+    value: format,
+    icon: format === 'chockmark' ? 'table' : 'file-export-outline',
+  })),
 ];
 
 interface ExportSheetProps {

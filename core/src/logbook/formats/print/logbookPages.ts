@@ -9,7 +9,7 @@ import { type DurationFormat, formatDuration } from '@chockmark/core/time/durati
 
 import { fitText, type FittedText } from './cellText';
 import { DAY_LANDINGS_COLUMN, PRINT_COLUMNS, type PrintColumn, type TextColumn } from './printColumns';
-import { ENTRY_AREA_HEIGHT_MM, LINE_HEIGHT_MM, MIN_ROW_LINE_COUNT, ROW_INSET_MM } from './printStyles';
+import { ROW_AREA_HEIGHT_MM, LINE_HEIGHT_MM, MIN_ROW_LINE_COUNT, ROW_INSET_MM } from './printStyles';
 
 /** Longer text continues in a note after the last page. */
 const MAX_CELL_LINE_COUNT = 6;
@@ -20,7 +20,7 @@ const MAX_UNMEASURED_LENGTH = 8;
 export const UNKNOWN_TIME_OF_DAY_MARK = '*';
 
 export interface PrintOptions {
-  /** The whole log. Entries before the first printed one are brought forward. */
+  /** The whole log. Flights before the first printed one are brought forward. */
   allFlights: readonly Flight[];
   startingTotals: StartingTotals;
   durationFormat: DurationFormat;
@@ -46,7 +46,7 @@ export interface LogbookNote {
 export interface PrintedLogbook {
   pages: LogbookPage[];
   notes: LogbookNote[];
-  /** Entries between the first and the last printed one that were not selected, and are in no total. */
+  /** Flights between the first and the last printed one that were not selected, and are in no total. */
   omittedCount: number;
 }
 
@@ -110,7 +110,7 @@ function layOutRow(
 }
 
 /** Appends `flight` to `lastPage`, or to a new page if it does not fit, and returns that page. */
-function appendEntry(
+function appendFlight(
   logbook: PrintedLogbook,
   lastPage: LogbookPage,
   flight: Flight,
@@ -121,7 +121,7 @@ function appendEntry(
   const heightMm =
     Math.max(MIN_ROW_LINE_COUNT, ...cells.map((cell) => cell.lineCount)) * LINE_HEIGHT_MM + ROW_INSET_MM;
   const page =
-    lastPage.usedHeightMm + heightMm > ENTRY_AREA_HEIGHT_MM
+    lastPage.usedHeightMm + heightMm > ROW_AREA_HEIGHT_MM
       ? createPage(getCumulativeTotals(lastPage))
       : lastPage;
   if (page !== lastPage) logbook.pages.push(page);
@@ -132,7 +132,7 @@ function appendEntry(
   return page;
 }
 
-/** Distributes `flights`, which are entries of `options.allFlights`, over pages in chronological order. */
+/** Distributes `flights`, which are elements of `options.allFlights`, over pages in chronological order. */
 export async function paginateLogbook(
   flights: readonly Flight[],
   options: PrintOptions,
@@ -151,7 +151,7 @@ export async function paginateLogbook(
   const logbook: PrintedLogbook = { pages: [page], notes: [], omittedCount: 0 };
   await forEachInBatches(log, reportProgress, (flight) => {
     if (selectedIds.has(flight.id)) {
-      page = appendEntry(logbook, page, flight, options.durationFormat);
+      page = appendFlight(logbook, page, flight, options.durationFormat);
       remainingCount--;
     } else if (remainingCount === flights.length) {
       page.previousTotals = addColumnTotals(page.previousTotals, getColumnValues(flight));

@@ -1,6 +1,6 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
-import { isMultiEngine } from '@chockmark/core/logbook/formats/aircraftClasses';
+import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import {
   formatOptionalClockTime,
   getArrivalText,
@@ -62,7 +62,7 @@ type Operation = 'single-engine' | 'multi-engine' | 'multi-pilot';
 /** Co-pilot time exists only in multi-pilot operations. */
 function getOperation({ aircraftClass, details }: Flight): Operation | null {
   if (details.pilotFunction === 'co-pilot') return 'multi-pilot';
-  return aircraftClass && (isMultiEngine(aircraftClass) ? 'multi-engine' : 'single-engine');
+  return aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].printColumn;
 }
 
 function createOperationColumn(title: string, operation: Operation): SummedColumn {

@@ -8,8 +8,8 @@ export const CELL_INSET_MM = 1.1;
 /** Vertical padding and border of a row. */
 export const ROW_INSET_MM = 1.1;
 export const MIN_ROW_LINE_COUNT = 2;
-/** What remains for entries after the title, the table head, the totals and the footer. */
-export const ENTRY_AREA_HEIGHT_MM = 139;
+/** Height that remains for flight rows after the title, the table head, the totals and the footer. */
+export const ROW_AREA_HEIGHT_MM = 139;
 
 export const PRINT_STYLES = `
 @page { size: A4 landscape; margin: ${LOGBOOK_PAGE_SIZE.margin}pt; }

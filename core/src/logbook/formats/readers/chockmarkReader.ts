@@ -1,4 +1,4 @@
-import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraft';
+import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraftClasses';
 import { hasColumn, normalizeColumnName } from '@chockmark/core/csv/csvColumns';
 import type { LogColumn } from '@chockmark/core/logbook/formats/logColumns';
 import { PILOT_FUNCTIONS } from '@chockmark/core/logbook/logbookDetails';
@@ -103,10 +103,11 @@ function parseRow(row: RowReader<LogColumn>, date: string): ParsedRow {
 }
 
 export const chockmarkReader: FormatReader = {
-  format: 'chockmark',
+  requiredColumnsText: 'Date, Tail number and Block time',
   isHeader: (columns) =>
     hasColumn(columns, 'Date') &&
     hasColumn(columns, 'Tail number') &&
-    hasColumn(columns, 'Block time', 'Flight time', 'Off block', 'Take-off'),
+    hasColumn(columns, 'Block time', 'Flight time', 'Off block', 'Take-off') &&
+    !hasColumn(columns, 'Total Flight Time'),
   createRowParser: () => parseRow,
 };

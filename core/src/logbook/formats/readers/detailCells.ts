@@ -15,7 +15,7 @@ import type { RowReader } from './rowReader';
 const FUNCTIONS_BY_PRIORITY = ['instructor', 'dual', 'co-pilot', 'pic'] as const;
 
 /**
- * Takes the longest of `minutesByFunction` as the entry's function, unless `statedFunction` names it.
+ * Takes the longest of `minutesByFunction` as the flight's function, unless `statedFunction` names it.
  * Only durations that do not follow from that function and the block time are stored.
  */
 export function createFunctionDetails(

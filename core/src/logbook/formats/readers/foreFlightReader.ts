@@ -3,7 +3,7 @@ import { hasColumn } from '@chockmark/core/csv/csvColumns';
 import { type CsvTable, findCsvTable } from '@chockmark/core/csv/csvTable';
 import { InputError } from '@chockmark/core/errors';
 import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
-import { parseFaaClass } from '@chockmark/core/logbook/formats/aircraftClasses';
+import { parseFaaClass } from '@chockmark/core/aircraft/aircraftClasses';
 
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
 import { createFaaNight, createFunctionDetails, readMeters } from './detailCells';
@@ -133,10 +133,12 @@ function createRowParser(table: CsvTable): RowParser {
 }
 
 export const foreFlightReader: FormatReader = {
-  format: 'foreflight',
+  requiredColumnsText: 'Date, AircraftID and TotalTime',
   isHeader: (columns) =>
     hasColumn(columns, 'Date') &&
     hasColumn(columns, 'AircraftID') &&
-    hasColumn(columns, 'TotalTime', 'TimeOut'),
+    hasColumn(columns, 'TotalTime', 'TimeOut') &&
+    // MyFlightbook's export has an `Aircraft ID` column too.
+    !hasColumn(columns, 'Total Flight Time'),
   createRowParser,
 };

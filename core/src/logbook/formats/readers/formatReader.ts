@@ -1,7 +1,6 @@
 import type { CsvTable, HeaderPredicate } from '@chockmark/core/csv/csvTable';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import type { StatedAircraftClass } from '@chockmark/core/logbook/formats/aircraftClasses';
-import type { LogbookFormat } from '@chockmark/core/logbook/formats/logbookFormat';
+import type { StatedAircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import type { LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
 
 import type { RowReader } from './rowReader';
@@ -23,7 +22,8 @@ export interface ParsedRow {
 export type RowParser = (row: RowReader, date: string) => ParsedRow;
 
 export interface FormatReader {
-  format: LogbookFormat;
+  /** The columns that `isHeader` needs, as the error for an unknown file lists them. */
+  requiredColumnsText: string;
   isHeader: HeaderPredicate;
   createRowParser: (table: CsvTable) => RowParser;
 }

@@ -1,6 +1,6 @@
 import { hasColumn } from '@chockmark/core/csv/csvColumns';
 import { InputError } from '@chockmark/core/errors';
-import { parseFaaClass } from '@chockmark/core/logbook/formats/aircraftClasses';
+import { parseFaaClass } from '@chockmark/core/aircraft/aircraftClasses';
 
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
 import { createFaaNight, createFunctionDetails, readMeters } from './detailCells';
@@ -74,7 +74,7 @@ function parseRow(row: RowReader, date: string): ParsedRow {
 }
 
 export const myFlightbookReader: FormatReader = {
-  format: 'myflightbook',
+  requiredColumnsText: 'Date, Tail Number and Total Flight Time',
   isHeader: (columns) =>
     hasColumn(columns, 'Date') &&
     hasColumn(columns, 'Tail Number') &&

@@ -95,9 +95,9 @@ export class RowReader<Column extends string = string> {
     return this.getValue(column, parseDecimal, 'a number');
   }
 
-  rejectCell(column: Column, problem: string): never {
+  rejectCell(column: Column, errorDescription: string): never {
     const text = this.getText(column);
     const quotedText = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-    throw new InputError(`${column} “${quotedText}” ${problem}.`);
+    throw new InputError(`${column} “${quotedText}” ${errorDescription}.`);
   }
 }

@@ -1,7 +1,7 @@
 import type { CsvValue } from '@chockmark/core/csv/writeCsv';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
-import { isMultiEngine, isTurbine } from '@chockmark/core/logbook/formats/aircraftClasses';
+import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import {
   getFunctionMinutes,
   getPilotLandingCount,
@@ -26,6 +26,8 @@ const MARKER_ROW = [
   'This row is required for importing into ForeFlight. Do not delete or modify.',
 ];
 
+const ENGINE_TYPES = { piston: 'Piston', turbine: 'Turboprop' };
+
 const AIRCRAFT_COLUMNS: Columns = {
   AircraftID: (flight) => flight.tailNumber,
   TypeCode: (flight) => flight.aircraftType,
@@ -33,10 +35,10 @@ const AIRCRAFT_COLUMNS: Columns = {
   Make: () => null,
   Model: (flight) => flight.aircraftType,
   GearType: (flight) => (flight.tailwheel ? 'fixed_tailwheel' : null),
-  EngineType: ({ aircraftClass }) => aircraftClass && (isTurbine(aircraftClass) ? 'Turboprop' : 'Piston'),
+  EngineType: ({ aircraftClass }) => aircraftClass && ENGINE_TYPES[AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].engineKind],
   'equipType (FAA)': () => 'aircraft',
   'aircraftClass (FAA)': ({ aircraftClass }) =>
-    aircraftClass && `airplane_${isMultiEngine(aircraftClass) ? 'multi' : 'single'}_engine_land`,
+    aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].faaClass.foreFlightCode,
 };
 
 /** The counts use ForeFlight's older set of names, which its exports contain and other logbooks read too. */
