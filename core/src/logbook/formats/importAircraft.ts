@@ -1,10 +1,9 @@
 import { type Aircraft, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { AIRCRAFT_CLASS_DEFINITIONS, type AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import { findTemplate } from '@chockmark/core/checklists/templates';
 import type { AircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
 
-import { AIRCRAFT_CLASS_DEFINITIONS, type AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import type { StatedAircraft } from './readers/formatReader';
-
 
 export interface AircraftContext {
   existingAircraft: readonly Aircraft[];

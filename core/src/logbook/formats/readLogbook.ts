@@ -18,7 +18,6 @@ import { RowReader } from './readers/rowReader';
 export const MAX_LOGBOOK_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE;
 const MAX_LINE_COUNT = 200_000;
 
-
 export interface ImportedRow {
   lineNumber: number;
   /** Its `id` is provisional; `planLogbookImport` assigns the real one, the aircraft and the positions. */

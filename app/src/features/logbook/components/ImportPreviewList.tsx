@@ -1,7 +1,7 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst, getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
 import type { LogbookImportPlan } from '@chockmark/core/logbook/formats/importPlan';
-import { LOGBOOK_FORMAT_LABELS } from '@chockmark/core/logbook/formats/logbookFormat';
+import { LOGBOOK_FORMAT_DEFINITIONS } from '@chockmark/core/logbook/formats/logbookFormat';
 import type { SkippedRow } from '@chockmark/core/logbook/formats/readLogbook';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDate } from '@chockmark/core/time/calendarDate';
@@ -36,7 +36,10 @@ function ImportSummary({ plan }: { plan: LogbookImportPlan }): ReactElement {
         ]}
       />
       <RowGroup>
-        <ListRow icon="file-document-outline" title={`${LOGBOOK_FORMAT_LABELS[plan.format]} file`} />
+        <ListRow
+          icon="file-document-outline"
+          title={`${LOGBOOK_FORMAT_DEFINITIONS[plan.format].label} file`}
+        />
         {newAircraft.length > 0 && (
           <ListRow
             icon="airplane-plus"

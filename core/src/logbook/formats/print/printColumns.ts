@@ -1,6 +1,6 @@
+import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
-import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import {
   formatOptionalClockTime,
   getArrivalText,

@@ -1,9 +1,9 @@
 import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { parseFaaClass } from '@chockmark/core/aircraft/aircraftClasses';
 import { hasColumn } from '@chockmark/core/csv/csvColumns';
 import { type CsvTable, findCsvTable } from '@chockmark/core/csv/csvTable';
 import { InputError } from '@chockmark/core/errors';
 import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
-import { parseFaaClass } from '@chockmark/core/aircraft/aircraftClasses';
 
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
 import { createFaaNight, createFunctionDetails, readMeters } from './detailCells';

@@ -1,6 +1,6 @@
+import type { StatedAircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import type { CsvTable, HeaderPredicate } from '@chockmark/core/csv/csvTable';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import type { StatedAircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import type { LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
 
 import type { RowReader } from './rowReader';

@@ -1,6 +1,6 @@
+import { parseFaaClass } from '@chockmark/core/aircraft/aircraftClasses';
 import { hasColumn } from '@chockmark/core/csv/csvColumns';
 import { InputError } from '@chockmark/core/errors';
-import { parseFaaClass } from '@chockmark/core/aircraft/aircraftClasses';
 
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
 import { createFaaNight, createFunctionDetails, readMeters } from './detailCells';

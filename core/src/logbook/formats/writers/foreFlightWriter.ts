@@ -1,7 +1,7 @@
+import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import type { CsvValue } from '@chockmark/core/csv/writeCsv';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
-import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import {
   getFunctionMinutes,
   getPilotLandingCount,
@@ -35,7 +35,8 @@ const AIRCRAFT_COLUMNS: Columns = {
   Make: () => null,
   Model: (flight) => flight.aircraftType,
   GearType: (flight) => (flight.tailwheel ? 'fixed_tailwheel' : null),
-  EngineType: ({ aircraftClass }) => aircraftClass && ENGINE_TYPES[AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].engineKind],
+  EngineType: ({ aircraftClass }) =>
+    aircraftClass && ENGINE_TYPES[AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].engineKind],
   'equipType (FAA)': () => 'aircraft',
   'aircraftClass (FAA)': ({ aircraftClass }) =>
     aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].faaClass.foreFlightCode,

@@ -1,5 +1,5 @@
-import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
+import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import { getFunctionMinutes, getPilotLandingCount } from '@chockmark/core/logbook/logbookDetailsValues';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 import { formatClockTime } from '@chockmark/core/time/clockTime';
@@ -48,7 +48,9 @@ export const MYFLIGHTBOOK_COLUMNS: Columns = {
   'Tach Start': ({ details }) => details.tachStart,
   'Tach End': ({ details }) => details.tachEnd,
   'Name of PIC': ({ details }) => details.picName,
-  'Category/Class': ({ aircraftClass }) => aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].faaClass.abbreviation,
+  'Category/Class': ({ aircraftClass }) =>
+    aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].faaClass.abbreviation,
   Tailwheel: (flight) => (flight.tailwheel ? 'Yes' : null),
-  Turbine: ({ aircraftClass }) => (aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].engineKind === 'turbine' ? 'Turbine' : null),
+  Turbine: ({ aircraftClass }) =>
+    aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].engineKind === 'turbine' ? 'Turbine' : null,
 };
