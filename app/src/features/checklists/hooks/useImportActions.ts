@@ -1,3 +1,5 @@
+import { listChecklistFormats } from '@chockmark/core/checklists/formats/formatRegistry';
+
 import type { SheetAction } from '@/components/modals/ActionSheet';
 import { useAppNavigation } from '@/routes/routes';
 
@@ -8,7 +10,7 @@ export function useImportActions(aircraftId: string): SheetAction[] {
     {
       icon: 'file-document-outline',
       title: 'Import text or a file',
-      description: 'Pasted text, TXT, CSV or Garmin .ace',
+      description: listChecklistFormats(),
       onPress: () => navigation.navigate('ChecklistImport', { aircraftId, source: 'text' }),
     },
     {

@@ -1,5 +1,6 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { ChecklistImport } from '@chockmark/core/checklists/formats/checklistImport';
+import { listChecklistFormats } from '@chockmark/core/checklists/formats/formatRegistry';
 import {
   MAX_CHECKLIST_FILE_BYTES,
   readChecklistText,
@@ -56,7 +57,7 @@ export function TextSourceStep({ aircraft, text, onChangeText, onRead }: TextSou
         <ListRow
           icon="folder-open-outline"
           title="Choose a file"
-          description={`TXT, CSV or Garmin .ace, up to ${formatMegabytes(MAX_CHECKLIST_FILE_BYTES)}`}
+          description={`${listChecklistFormats()}, up to ${formatMegabytes(MAX_CHECKLIST_FILE_BYTES)}`}
           onPress={() => readAction.runAction('file')}
         />
       </RowGroup>
