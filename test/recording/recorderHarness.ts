@@ -35,16 +35,16 @@ export class RecorderHarness {
     return sequence.find((checklist) => checklist.title === title);
   }
 
-  /** Returns the log, oldest entry first. */
+  /** Returns the log, oldest flight first. */
   async readEntries(): Promise<Flight[]> {
     return (await readFlights(this.runtime.database)).reverse();
   }
 
-  /** Edits `entry` as the pilot would, or deletes it if `changes` is null. */
-  changeFlight(entry: Flight, changes: Partial<Flight> | null): Promise<void> {
-    const added = changes ? [{ ...entry, ...changes, editedByHand: true }] : [];
+  /** Edits `flight` as the pilot would, or deletes it if `changes` is null. */
+  changeFlight(flight: Flight, changes: Partial<Flight> | null): Promise<void> {
+    const added = changes ? [{ ...flight, ...changes, editedByHand: true }] : [];
     return this.runtime.database.runTransaction((transaction) =>
-      changeFlights(transaction, { removed: [entry], added }),
+      changeFlights(transaction, { removed: [flight], added }),
     );
   }
 
@@ -68,7 +68,7 @@ export class RecorderHarness {
   }
 }
 
-/** Starts a flight with the first aircraft of `seedData`, by default a low-wing D-ABCD. */
+/** Starts a recording with the first aircraft of `seedData`, by default a low-wing D-ABCD. */
 export async function startTestFlight(seedData: SeedData = {}): Promise<RecorderHarness> {
   const aircraft = seedData.aircraft?.[0] ?? createTestAircraft({ lowWing: true });
   const keyValueStore = await createSeededStore({ aircraft: [aircraft], ...seedData });

@@ -55,11 +55,11 @@ const MOTORWAY_SPEED_KT = 70;
 
 /** Appends a drive to the west at motorway speed, without a final stop. */
 export function driveOverHills(track: TrackBuilder, road: RoadOptions): TrackBuilder {
-  const valleyFt = track.current.altitudeFt;
+  const baseAltitudeFt = track.current.altitudeFt;
   const slopeLengthM = (road.hillHeightFt * METERS_PER_FOOT * 100) / road.gradientPercent;
   track.moveFor(20, { speedKt: MOTORWAY_SPEED_KT, courseDeg: 270 });
   for (let index = 0; index < road.slopeCount; index++) {
-    const altitudeFt = valleyFt + (index % 2 === 0 ? road.hillHeightFt : 0);
+    const altitudeFt = baseAltitudeFt + (index % 2 === 0 ? road.hillHeightFt : 0);
     track.moveFor(slopeLengthM / (MOTORWAY_SPEED_KT * MPS_PER_KT), { altitudeFt });
   }
   return track;

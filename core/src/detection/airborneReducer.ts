@@ -26,7 +26,7 @@ import { emitEvent, offerPhase, type Transition } from './transition';
 /** The wheels touch after the flare, and leave before the climb shows: this share of the level time at each end. */
 const AIRBORNE_LEVEL_RATIO = 0.2;
 /** From cruise, a descent, a touch-and-go and the climb back take longer than this. */
-const MAX_HARMLESS_GAP_MS = 2 * MS_PER_MINUTE;
+const MAX_IGNORED_GAP_MS = 2 * MS_PER_MINUTE;
 /** A later climb is unrelated to the low pass. */
 const GO_AROUND_CLIMB_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
@@ -68,14 +68,14 @@ function updateLowPass(
     : null;
   if (!pass) return null;
   const { timeMs, altitudeFt } = pass.lowest;
-  const surroundings = getAirfieldProximity(transition, pass.lowest);
-  if (airborne.evidence && surroundings.proximity !== 'runway') {
+  const airfieldProximity = getAirfieldProximity(transition, pass.lowest);
+  if (airborne.evidence && airfieldProximity.proximity !== 'runway') {
     airborne.evidence = addAltitudeMinimum(airborne.evidence, altitudeFt - (airborne.groundAltitudeFt ?? 0));
   }
-  const classification = classifyLowPass(pass, surroundings, transition.settings);
+  const classification = classifyLowPass(pass, airfieldProximity, transition.settings);
   if (!classification) return null;
   const { type, needsReview } = classification;
-  const { location } = surroundings;
+  const { location } = airfieldProximity;
   if (type === 'go-around') {
     airborne.pendingGoAround = { timeMs, altitudeFt, ident: location.ident, needsReview };
     return null;
@@ -149,7 +149,7 @@ function mayGapHideLanding(
   airborne: AirborneState,
 ): boolean {
   if (!lastGap || lastGap.startMs < airborne.climbStartMs) return false;
-  const isGapIgnored = phase === 'cruise' && lastGap.endMs - lastGap.startMs <= MAX_HARMLESS_GAP_MS;
+  const isGapIgnored = phase === 'cruise' && lastGap.endMs - lastGap.startMs <= MAX_IGNORED_GAP_MS;
   return !isGapIgnored && nowMs - lastGap.endMs <= MAX_CONTINUOUS_INTERVAL_MS;
 }
 

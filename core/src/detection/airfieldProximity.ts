@@ -36,7 +36,7 @@ const MAX_IDENT_DISTANCE_NM = 3;
 export const RUNWAY_HEIGHT_TOLERANCE_FT = 100;
 /** Slow flight and stalls are practised above this height. */
 export const MIN_AIR_WORK_HEIGHT_FT = 1000;
-const MAX_SITE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 5;
 
 export const UNOBSERVED_LOCATION: EventLocation = { ident: null, position: null };
 
@@ -54,7 +54,7 @@ function findCandidates({ state, findNearestAirfields }: Transition, sample: Sam
     const heightFt = groundFt === null || sample.altitudeFt === null ? null : sample.altitudeFt - groundFt;
     return { lat, lon, ident, radiusNm, heightFt, distanceNm: getDistanceNm(sample, { lat, lon }) };
   };
-  const listedCandidates = findNearestAirfields(sample, MAX_SITE_COUNT).map(({ airfield }) =>
+  const listedCandidates = findNearestAirfields(sample, MAX_CANDIDATE_COUNT).map(({ airfield }) =>
     createCandidate(airfield, airfield.ident, RADIUS_NM[airfield.size]),
   );
   const unlistedCandidates = runways

@@ -104,31 +104,31 @@ function isApproachTo(airfield: AirfieldCandidate, pass: LowPass, heightFt: numb
 /** Covers passes above the runway, and airfields that are unlisted or have a missing or wrong elevation. */
 function classifyAtOtherHeight(
   pass: LowPass,
-  surroundings: AirfieldProximity,
+  airfieldProximity: AirfieldProximity,
   settings: DetectionSettings,
 ): PassClassification | null {
   if (pass.sustainedDescentFt < MIN_FULL_DESCENT_FT) return null;
-  const heightFt = surroundings.heightFt ?? 0;
+  const heightFt = airfieldProximity.heightFt ?? 0;
   const isLow = Math.abs(heightFt) < settings.goAroundHeightFt;
   // A neighbour's elevation is a rough estimate, but it excludes air work.
-  const maxHeightFt = hasElevation(surroundings) ? settings.goAroundHeightFt : MIN_AIR_WORK_HEIGHT_FT;
-  const mayBeOnGround = surroundings.proximity === 'runway' ? heightFt < maxHeightFt : isLow;
+  const maxHeightFt = hasElevation(airfieldProximity) ? settings.goAroundHeightFt : MIN_AIR_WORK_HEIGHT_FT;
+  const mayBeOnGround = airfieldProximity.proximity === 'runway' ? heightFt < maxHeightFt : isLow;
   if (mayBeOnGround && hasGroundRoll(pass)) return { type: getLandingType(pass), needsReview: true };
 
-  const airfield = surroundings.candidates[0];
+  const airfield = airfieldProximity.candidates[0];
   if (!isLow || !airfield || !isApproachTo(airfield, pass, Math.abs(heightFt))) return null;
-  const isHeightReliable = hasElevation(surroundings) && pass.maxIntervalMs <= MAX_RELIABLE_INTERVAL_MS;
+  const isHeightReliable = hasElevation(airfieldProximity) && pass.maxIntervalMs <= MAX_RELIABLE_INTERVAL_MS;
   return { type: 'go-around', needsReview: !isHeightReliable || getTouchdownScore(pass, settings) >= 0 };
 }
 
 /** Returns what `pass` was, or null for a descent that is high above or away from every airfield. */
 export function classifyLowPass(
   pass: LowPass,
-  surroundings: AirfieldProximity,
+  airfieldProximity: AirfieldProximity,
   settings: DetectionSettings,
 ): PassClassification | null {
   if (pass.sustainedDescentFt < MIN_SUSTAINED_DESCENT_FT) return null;
-  return hasElevation(surroundings) && isOnAirfield(surroundings)
-    ? classifyAtRunwayHeight(pass, surroundings, settings)
-    : classifyAtOtherHeight(pass, surroundings, settings);
+  return hasElevation(airfieldProximity) && isOnAirfield(airfieldProximity)
+    ? classifyAtRunwayHeight(pass, airfieldProximity, settings)
+    : classifyAtOtherHeight(pass, airfieldProximity, settings);
 }

@@ -86,15 +86,15 @@ function detectClimbOut(transition: Transition, hasTakeOffSpeed: boolean): LiftO
   const startsDuringRoll = roll.length === history.length;
   if (!hasAccelerated && !startsDuringRoll) return null;
 
-  const surroundings = getAirfieldProximity(transition, start);
+  const airfieldProximity = getAirfieldProximity(transition, start);
   const hasTaxied = hasAccelerated && !state.isOnRoad && state.motion.movement?.isStartObserved === true;
-  const isNearAirfield = surroundings.location.ident !== null;
-  if (!isOnAirfield(surroundings) && !(hasTaxied && (isNearAirfield || isSteady))) return null;
+  const isNearAirfield = airfieldProximity.location.ident !== null;
+  if (!isOnAirfield(airfieldProximity) && !(hasTaxied && (isNearAirfield || isSteady))) return null;
   return {
     timeMs: start.timeMs,
-    location: surroundings.location,
+    location: airfieldProximity.location,
     groundAltitudeFt: start.altitudeFt,
-    origin: surroundings.proximity === 'runway' && !state.isOnRoad ? 'runway' : 'elsewhere',
+    origin: airfieldProximity.proximity === 'runway' && !state.isOnRoad ? 'runway' : 'elsewhere',
     needsReview: false,
   };
 }

@@ -37,10 +37,10 @@ export function locateManualLanding(transition: Transition, sample: Sample): voi
   const { flightState, leg, samples } = transition.state;
   const landing = leg.events.at(-1);
   if (flightState !== 'taxiIn' || leg.arrPosition || !landing || !isLookupDue(samples)) return;
-  const surroundings = getAirfieldProximity(transition, sample);
-  if (!isOnAirfield(surroundings)) return;
-  leg.arrPosition = surroundings.location.position;
-  leg.events = [...leg.events.slice(0, -1), { ...landing, ident: surroundings.location.ident }];
+  const airfieldProximity = getAirfieldProximity(transition, sample);
+  if (!isOnAirfield(airfieldProximity)) return;
+  leg.arrPosition = airfieldProximity.location.position;
+  leg.events = [...leg.events.slice(0, -1), { ...landing, ident: airfieldProximity.location.ident }];
 }
 
 function locateTap(transition: Transition): EventLocation {

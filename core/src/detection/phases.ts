@@ -37,10 +37,10 @@ const OFFER_TIMEOUT_MS = 7 * MS_PER_MINUTE;
 const MIN_APPROACH_DURATION_MS = 4 * MS_PER_MINUTE;
 
 function getApproachZone(transition: Transition, sample: AltitudeSample): ApproachZone {
-  const surroundings = getAirfieldProximity(transition, sample);
-  const candidates = surroundings.candidates.map((airfield) => ({
+  const airfieldProximity = getAirfieldProximity(transition, sample);
+  const candidates = airfieldProximity.candidates.map((airfield) => ({
     ...airfield,
-    heightFt: airfield.heightFt ?? surroundings.heightFt ?? 0,
+    heightFt: airfield.heightFt ?? airfieldProximity.heightFt ?? 0,
   }));
   const isWithin = (maxDistanceNm: number, maxHeightFt: number): boolean =>
     candidates.some(({ distanceNm, heightFt }) => distanceNm <= maxDistanceNm && heightFt <= maxHeightFt);

@@ -48,7 +48,7 @@ function leaveOrigin(transition: Transition): void {
   discardRoadMovement(transition);
 }
 
-/** A phone that reappears on another airfield is about to fly rather than on its way home. */
+/** A phone that reappears on another airfield precedes a flight, so the displacement is no road travel. */
 function relocateOrigin(transition: Transition, sample: Sample): void {
   const { state } = transition;
   if (!state.groundOrigin || getDistanceNm(state.groundOrigin, sample) <= MAX_AIRFIELD_EXTENT_NM) return;

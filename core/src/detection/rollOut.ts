@@ -98,7 +98,7 @@ function measureRollOut(transition: Transition, sample: Sample): RollOut {
   const entry = findLastSample(final, (candidate) => getHeightFt(candidate) >= PASS_HEIGHT_FT) ?? final[0];
   const { location, proximity, heightFt } = getAirfieldProximity(transition, ground);
   const groundStartMs = touchdownMs ?? getRecentSamples(samples, Infinity)[0]?.timeMs ?? sample.timeMs;
-  // After an unobserved landing, a phone away from every airfield may already be at the pilot's home.
+  // After an unobserved landing, a phone away from every airfield may have travelled by road since.
   const isLocated = touchdownMs !== null || proximity !== 'elsewhere' || location.ident !== null;
   return {
     detectedMs: sample.timeMs,

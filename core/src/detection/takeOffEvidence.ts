@@ -40,8 +40,8 @@ export function addHeightEvidence(
 }
 
 /** Adds a low point away from a runway. A road returns to its starting altitude between hills. */
-export function addAltitudeMinimum(evidence: TakeOffEvidence, valleyHeightFt: number): TakeOffEvidence {
-  return valleyHeightFt < MIN_FLIGHT_HEIGHT_FT ? { ...evidence, hasFollowedTerrain: true } : evidence;
+export function addAltitudeMinimum(evidence: TakeOffEvidence, minHeightFt: number): TakeOffEvidence {
+  return minHeightFt < MIN_FLIGHT_HEIGHT_FT ? { ...evidence, hasFollowedTerrain: true } : evidence;
 }
 
 function isTerrainFollowing({ hasFollowedTerrain, maxHeightFt }: TakeOffEvidence): boolean {

@@ -1,4 +1,4 @@
-/** Reconciles a leg that has closed again with its log entry, which the pilot may have edited since. */
+/** Reconciles a leg that has closed again with its stored flight, which the pilot may have edited since. */
 import {
   clearResolvedReasons,
   getPartReviewReasons,
@@ -16,31 +16,33 @@ import isDeepEqual from 'fast-deep-equal';
 
 import type { LoggedLeg } from './recordingState';
 
-/** Three-way merge: `entry` was written from `previous`, and keeps every field in which it differs from it. */
-export function mergeDetection(entry: Flight, previous: DetectedFlight, next: DetectedFlight): Flight {
+/** Three-way merge: `storedFlight` was written from `previous`, and keeps every field in which it differs from it. */
+export function mergeDetection(storedFlight: Flight, previous: DetectedFlight, next: DetectedFlight): Flight {
   const uneditedFields = detectedFlightSchema
     .keyof()
-    .options.filter((name) => isDeepEqual(entry[name], previous[name]))
+    .options.filter((name) => isDeepEqual(storedFlight[name], previous[name]))
     .map((name) => [name, next[name]]);
   const newReasons = next.reviewReasons.filter((reason) => !previous.reviewReasons.includes(reason));
-  const events = [...entry.events, ...next.events.slice(previous.events.length)];
+  const events = [...storedFlight.events, ...next.events.slice(previous.events.length)];
   return clearResolvedReasons({
-    ...entry,
-    viaIdents: events.length > entry.events.length ? getViaIdents(events) : entry.viaIdents,
-    distanceNm: Math.max(0, entry.distanceNm + next.distanceNm - previous.distanceNm),
-    landingCount: Math.max(0, entry.landingCount + next.landingCount - previous.landingCount),
-    goAroundCount: Math.max(0, entry.goAroundCount + next.goAroundCount - previous.goAroundCount),
+    ...storedFlight,
+    viaIdents: events.length > storedFlight.events.length ? getViaIdents(events) : storedFlight.viaIdents,
+    distanceNm: Math.max(0, storedFlight.distanceNm + next.distanceNm - previous.distanceNm),
+    landingCount: Math.max(0, storedFlight.landingCount + next.landingCount - previous.landingCount),
+    goAroundCount: Math.max(0, storedFlight.goAroundCount + next.goAroundCount - previous.goAroundCount),
     events,
-    reviewReasons: [...new Set([...entry.reviewReasons, ...newReasons])],
+    reviewReasons: [...new Set([...storedFlight.reviewReasons, ...newReasons])],
     ...(Object.fromEntries(uneditedFields) as Partial<DetectedFlight>),
   });
 }
 
 /** Returns whether the pilot has stated how the flight ended, which further flying would contradict. */
-export function hasEditedArrival(entry: Flight, previous: DetectedFlight): boolean {
+export function hasEditedArrival(storedFlight: Flight, previous: DetectedFlight): boolean {
   return (
-    (['landing', 'blockOn', 'arrIdent', 'date'] as const).some((name) => entry[name] !== previous[name]) ||
-    (entry.arrName ?? entry.manualBlockMinutes ?? entry.manualFlightMinutes) !== null
+    (['landing', 'blockOn', 'arrIdent', 'date'] as const).some(
+      (name) => storedFlight[name] !== previous[name],
+    ) ||
+    (storedFlight.arrName ?? storedFlight.manualBlockMinutes ?? storedFlight.manualFlightMinutes) !== null
   );
 }
 

@@ -23,54 +23,54 @@ async function logCircuit() {
     deliveredCount = fixes.length;
     return harness.readEntries();
   }
-  const [entry] = await continueFlight(taxiAgain);
-  return { harness, entry, continueFlight };
+  const [storedFlight] = await continueFlight(taxiAgain);
+  return { harness, storedFlight, continueFlight };
 }
 
 function addMinute(instant) {
   return new Date(Date.parse(instant) + 60_000).toISOString();
 }
 
-it('extends the entry of a reopened leg and replaces its track', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
-  const entries = await continueFlight(flyAgain);
-  expect(entries).toMatchObject([{ id: entry.id, takeOff: entry.takeOff, landingCount: 2 }]);
-  expect(entries[0].landing > entry.blockOn).toBe(true);
-  expect(await harness.services.fileStore.listFiles('tracks')).toEqual([entries[0].trackPath]);
+it('extends the flight of a reopened leg and replaces its track', async () => {
+  const { harness, storedFlight, continueFlight } = await logCircuit();
+  const flights = await continueFlight(flyAgain);
+  expect(flights).toMatchObject([{ id: storedFlight.id, takeOff: storedFlight.takeOff, landingCount: 2 }]);
+  expect(flights[0].landing > storedFlight.blockOn).toBe(true);
+  expect(await harness.services.fileStore.listFiles('tracks')).toEqual([flights[0].trackPath]);
 });
 
 it('keeps edited fields and adds further landings to an edited count', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
-  const changes = { remarks: 'Check ride', tailNumber: 'D-EFGH', blockOff: addMinute(entry.blockOff) };
-  await harness.changeFlight(entry, { ...changes, landingCount: 3 });
-  const entries = await continueFlight(flyAgain);
-  expect(entries).toMatchObject([{ ...changes, landingCount: 4, editedByHand: true }]);
-  expect(entries[0].events).toHaveLength(4);
+  const { harness, storedFlight, continueFlight } = await logCircuit();
+  const changes = { remarks: 'Check ride', tailNumber: 'D-EFGH', blockOff: addMinute(storedFlight.blockOff) };
+  await harness.changeFlight(storedFlight, { ...changes, landingCount: 3 });
+  const flights = await continueFlight(flyAgain);
+  expect(flights).toMatchObject([{ ...changes, landingCount: 4, editedByHand: true }]);
+  expect(flights[0].events).toHaveLength(4);
 });
 
 it('keeps an edited block-on and date when the aircraft only taxis again', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
-  const changes = { blockOn: addMinute(entry.blockOn), date: '2026-04-30' };
-  await harness.changeFlight(entry, changes);
+  const { harness, storedFlight, continueFlight } = await logCircuit();
+  const changes = { blockOn: addMinute(storedFlight.blockOn), date: '2026-04-30' };
+  await harness.changeFlight(storedFlight, changes);
   expect(await continueFlight(taxiAgain)).toMatchObject([changes]);
 });
 
 it('logs further flying separately after the pilot has edited the arrival', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
-  await harness.changeFlight(entry, { blockOn: addMinute(entry.blockOn) });
+  const { harness, storedFlight, continueFlight } = await logCircuit();
+  await harness.changeFlight(storedFlight, { blockOn: addMinute(storedFlight.blockOn) });
   const [editedFlight] = await harness.readEntries();
   await continueFlight(flyAgain);
-  const entries = await continueFlight(flyAgain);
-  expect(entries).toMatchObject([editedFlight, { depIdent: 'EDMA', arrIdent: 'EDMA', landingCount: 2 }]);
-  const { blockOff, takeOff, landing, blockOn } = entries[1];
+  const flights = await continueFlight(flyAgain);
+  expect(flights).toMatchObject([editedFlight, { depIdent: 'EDMA', arrIdent: 'EDMA', landingCount: 2 }]);
+  const { blockOff, takeOff, landing, blockOn } = flights[1];
   const times = [editedFlight.blockOn, blockOff, takeOff, landing, blockOn];
   expect(times).toEqual([...new Set(times)].sort());
 });
 
 it('keeps the stored track of a reopened leg if the recording file is lost', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
+  const { harness, storedFlight, continueFlight } = await logCircuit();
   const { services } = harness;
-  const earlierPoints = await readTrack(services, entry.trackPath);
+  const earlierPoints = await readTrack(services, storedFlight.trackPath);
   for (const path of await services.fileStore.listFiles('recordings'))
     await services.fileStore.removeFile(path);
   const [{ trackPath }] = await continueFlight(flyAgain);
@@ -79,56 +79,56 @@ it('keeps the stored track of a reopened leg if the recording file is lost', asy
   expect(points.length).toBeGreaterThan(earlierPoints.length);
 });
 
-it('does not restore a deleted entry, but logs further flying', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
-  await harness.changeFlight(entry, null);
+it('does not restore a deleted flight, but logs further flying', async () => {
+  const { harness, storedFlight, continueFlight } = await logCircuit();
+  await harness.changeFlight(storedFlight, null);
   expect(await continueFlight(taxiAgain)).toEqual([]);
   expect(await continueFlight(flyAgain)).toMatchObject([{ landingCount: 1 }]);
 });
 
 it('logs a new leg after a long stop, also if the aircraft has been deleted', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
+  const { harness, storedFlight, continueFlight } = await logCircuit();
   await harness.runtime.database.runTransaction((transaction) =>
     transaction.writeRecords(aircraftDocument, []),
   );
   expect(await continueFlight((flight) => flyAgain(flight.stopFor(900)))).toMatchObject([
-    entry,
+    storedFlight,
     { tailNumber: 'D-ABCD', landingCount: 1, reviewReasons: ['aircraft-unconfirmed'] },
   ]);
 });
 
-it('continues the second part of a split entry, with its own route, distance and track', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
+it('continues the second part of a split flight, with its own route, distance and track', async () => {
+  const { harness, storedFlight, continueFlight } = await logCircuit();
   await continueFlight(flyTo(EDMQ));
-  await splitStoredFlight(harness.runtime, entry, 1);
+  await splitStoredFlight(harness.runtime, storedFlight, 1);
   const [first, second] = await harness.readEntries();
   const earlierPoints = await readTrack(harness.services, second.trackPath);
 
-  const entries = await continueFlight(flyTo(EDMA));
-  expect(entries).toMatchObject([
+  const flights = await continueFlight(flyTo(EDMA));
+  expect(flights).toMatchObject([
     first,
     { blockOff: second.blockOff, viaIdents: ['EDMQ'], arrIdent: 'EDMA', landingCount: 2 },
   ]);
-  expect(entries[1].distanceNm).toBeGreaterThan(second.distanceNm + 15);
-  const points = await readTrack(harness.services, entries[1].trackPath);
+  expect(flights[1].distanceNm).toBeGreaterThan(second.distanceNm + 15);
+  const points = await readTrack(harness.services, flights[1].trackPath);
   expect(points.slice(0, earlierPoints.length)).toEqual(earlierPoints);
   expect(await harness.recorder.endRecording()).toMatchObject({ id: second.id });
 });
 
-it('ends the recording at the entry into which its last leg was merged', async () => {
-  const { harness, entry, continueFlight } = await logCircuit();
+it('ends the recording at the flight into which its last leg was merged', async () => {
+  const { harness, storedFlight, continueFlight } = await logCircuit();
   const legs = await continueFlight((flight) => flyAgain(flight.stopFor(900)));
   await mergeStoredFlights(harness.runtime, legs, { includesStop: true });
   expect(await continueFlight(flyAgain)).toMatchObject([
-    { id: entry.id, blockOff: entry.blockOff, landingCount: 3, reviewReasons: [] },
+    { id: storedFlight.id, blockOff: storedFlight.blockOff, landingCount: 3, reviewReasons: [] },
   ]);
-  expect(await harness.recorder.endRecording()).toMatchObject({ id: entry.id });
+  expect(await harness.recorder.endRecording()).toMatchObject({ id: storedFlight.id });
 });
 
 it('asks for the departure of further flying from an unlisted airfield that the pilot has named', async () => {
   const { harness, continueFlight } = await logCircuit();
-  const [entry] = await continueFlight(flyTo({ lat: 48.62, lon: 11.8, elevationFt: 1550 }));
-  await harness.changeFlight(entry, { arrName: 'South Farm', reviewReasons: [] });
+  const [storedFlight] = await continueFlight(flyTo({ lat: 48.62, lon: 11.8, elevationFt: 1550 }));
+  await harness.changeFlight(storedFlight, { arrName: 'South Farm', reviewReasons: [] });
   expect(await continueFlight(flyTo(EDMA))).toMatchObject([
     { arrName: 'South Farm', reviewReasons: [] },
     { depIdent: null, arrIdent: 'EDMA', reviewReasons: ['unlisted-airfield'] },

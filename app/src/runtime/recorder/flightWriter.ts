@@ -50,36 +50,36 @@ async function replaceTrackFile(
   }
 }
 
-/** An entry that the pilot merged with that of an earlier recording has points from before this recording. */
+/** A flight that the pilot merged with that of an earlier recording has points from before this recording. */
 async function collectTrack(
   { services, trackPoints }: FlightWriteContext,
-  entry: Flight,
+  flight: Flight,
 ): Promise<TrackPoint[]> {
-  const storedPoints = (await readTrack(services, entry.trackPath).catch(() => null)) ?? [];
+  const storedPoints = (await readTrack(services, flight.trackPath).catch(() => null)) ?? [];
   const recordingStartMs = trackPoints[0]?.timestamp ?? Infinity;
   return trimTrack(
     [...storedPoints.filter(({ timestamp }) => timestamp < recordingStartMs), ...trackPoints],
-    entry,
+    flight,
   );
 }
 
 async function storeFlight(
   context: FlightWriteContext,
-  entry: Flight,
+  flight: Flight,
   replacedFlight?: Flight,
 ): Promise<LoggedLeg['entry']> {
-  const points = await collectTrack(context, entry);
-  const trackPath = await replaceTrackFile(context, entry.trackPath, points);
+  const points = await collectTrack(context, flight);
+  const trackPath = await replaceTrackFile(context, flight.trackPath, points);
   await changeFlights(context.transaction, {
     removed: replacedFlight && [replacedFlight],
-    added: [applyNightCalculation({ ...entry, trackPath }, points)],
+    added: [applyNightCalculation({ ...flight, trackPath }, points)],
   });
-  return { id: entry.id, date: entry.date };
+  return { id: flight.id, date: flight.date };
 }
 
 /**
- * Writes `leg` to the log, updating its entry if `loggedLeg` is the same leg. If the aircraft flew
- * again after the pilot deleted that entry or edited its arrival, the further flying gets its own entry.
+ * Writes `leg` to the log, updating its flight if `loggedLeg` is the same leg. If the aircraft flew
+ * again after the pilot deleted that flight or edited its arrival, the further flying gets its own flight.
  */
 export async function writeLegFlight(
   context: FlightWriteContext,
@@ -87,8 +87,8 @@ export async function writeLegFlight(
   loggedLeg: LoggedLeg | null,
 ): Promise<LoggedLeg> {
   const addFlight = async (split: LoggedLeg['split']): Promise<LoggedLeg> => {
-    const entry = await storeFlight(context, await createLegFlight(context, getLegPart(flight, split)));
-    return { legNumber, flight, entry, split };
+    const reference = await storeFlight(context, await createLegFlight(context, getLegPart(flight, split)));
+    return { legNumber, flight, entry: reference, split };
   };
   if (loggedLeg?.legNumber !== legNumber) return addFlight(null);
 

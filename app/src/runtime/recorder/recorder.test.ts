@@ -27,7 +27,7 @@ function throwStorageError() {
 }
 
 async function readComparableFlights(harness) {
-  return (await harness.readEntries()).map(({ id, trackPath, ...entry }) => entry);
+  return (await harness.readEntries()).map(({ id, trackPath, ...storedFlight }) => storedFlight);
 }
 
 async function recordFixes(fixes, batchSize = 30) {
@@ -36,7 +36,7 @@ async function recordFixes(fixes, batchSize = 30) {
   return harness;
 }
 
-describe('log entry', () => {
+describe('logged flight', () => {
   it('holds the detected flight, the aircraft, carried details, night time and a trimmed track', async () => {
     const details = { pilotFunction: 'dual', picName: 'Instructor' };
     const flights = [
@@ -46,8 +46,8 @@ describe('log entry', () => {
     harness.services.clock.utcOffsetMinutes = 120;
     await harness.services.location.replayFixes(CROSS_COUNTRY.fixes, 5);
 
-    const [, entry] = await harness.readEntries();
-    expect(entry).toMatchObject({
+    const [, storedFlight] = await harness.readEntries();
+    expect(storedFlight).toMatchObject({
       depIdent: 'EDMA',
       arrIdent: 'EDMQ',
       landingCount: 1,
@@ -61,33 +61,35 @@ describe('log entry', () => {
       .map(({ timestamp }) => timestamp)
       .filter(
         (timeMs) =>
-          timeMs % 5000 === 0 && timeMs >= Date.parse(entry.blockOff) && timeMs <= Date.parse(entry.blockOn),
+          timeMs % 5000 === 0 &&
+          timeMs >= Date.parse(storedFlight.blockOff) &&
+          timeMs <= Date.parse(storedFlight.blockOn),
       );
-    const points = await readTrack(harness.services, entry.trackPath);
+    const points = await readTrack(harness.services, storedFlight.trackPath);
     expect(points.map(({ timestamp }) => timestamp)).toEqual(expectedTimesMs);
     expect(selectSettings(harness.runtime.database.store.getState()).lastUsedAircraftId).toBe(
-      entry.aircraftId,
+      storedFlight.aircraftId,
     );
 
-    expect(await harness.recorder.endRecording()).toEqual({ id: entry.id, date: entry.date });
-    expect([...harness.services.fileStore.files.keys()]).toEqual([entry.trackPath]);
+    expect(await harness.recorder.endRecording()).toEqual({ id: storedFlight.id, date: storedFlight.date });
+    expect([...harness.services.fileStore.files.keys()]).toEqual([storedFlight.trackPath]);
     expect(harness.services.location.getMode()).toBe('off');
     expect((await harness.relaunchApp()).getRecording()).toBeNull();
   });
 
   it('is identical for single fixes and for batches of 60', async () => {
-    const expectedEntries = await readComparableFlights(await recordFixes(CIRCUITS.fixes, 1));
-    expect(expectedEntries).toMatchObject([{ landingCount: 2 }]);
-    expect(await readComparableFlights(await recordFixes(CIRCUITS.fixes, 60))).toEqual(expectedEntries);
+    const expectedFlights = await readComparableFlights(await recordFixes(CIRCUITS.fixes, 1));
+    expect(expectedFlights).toMatchObject([{ landingCount: 2 }]);
+    expect(await readComparableFlights(await recordFixes(CIRCUITS.fixes, 60))).toEqual(expectedFlights);
   });
 
   it.each([MS_PER_HOUR, 365 * MS_PER_DAY])('is unaffected by a fix dated %d ms ahead', async (leadMs) => {
-    const expectedEntries = await readComparableFlights(await recordFixes(CIRCUITS.fixes));
+    const expectedFlights = await readComparableFlights(await recordFixes(CIRCUITS.fixes));
     const harness = await recordFixes(CIRCUITS.fixes.slice(0, 200));
     const futureFix = { ...CIRCUITS.fixes[200], timestamp: DEFAULT_START_TIME_MS + leadMs };
     await harness.services.location.deliverFixes([futureFix, futureFix]);
     await harness.services.location.replayFixes(CIRCUITS.fixes.slice(200), 30);
-    expect(await readComparableFlights(harness)).toEqual(expectedEntries);
+    expect(await readComparableFlights(harness)).toEqual(expectedFlights);
   });
 
   it.each([-MS_PER_HOUR, MS_PER_HOUR])(
@@ -100,9 +102,9 @@ describe('log entry', () => {
         await location.deliverFixes([fix]);
         await harness.advanceTime(500);
       }
-      const entries = await harness.readEntries();
-      expect(entries).toMatchObject([{ landingCount: 2, reviewReasons: [] }]);
-      expect(Math.abs(Date.parse(entries[0].blockOn) - CIRCUITS.blockOnMs)).toBeLessThan(5000);
+      const flights = await harness.readEntries();
+      expect(flights).toMatchObject([{ landingCount: 2, reviewReasons: [] }]);
+      expect(Math.abs(Date.parse(flights[0].blockOn) - CIRCUITS.blockOnMs)).toBeLessThan(5000);
     },
   );
 
@@ -176,19 +178,19 @@ describe('persistence', () => {
         harness = await harness.relaunchApp();
         startIndex = endIndex;
       }
-      const entries = await harness.readEntries();
-      expect(entries).toMatchObject([
+      const flights = await harness.readEntries();
+      expect(flights).toMatchObject([
         { depIdent: 'EDMA', arrIdent: 'EDMA', landingCount: 2, goAroundCount: 0 },
       ]);
       for (const name of ['blockOff', 'takeOff', 'landing', 'blockOn']) {
-        const errorMs = Math.abs(Date.parse(entries[0][name]) - Date.parse(expected[name]));
+        const errorMs = Math.abs(Date.parse(flights[0][name]) - Date.parse(expected[name]));
         expect(errorMs).toBeLessThanOrEqual(CHECKPOINT_INTERVAL_MS);
       }
     });
     await fc.assert(property, { numRuns: 15 });
   });
 
-  it('logs exactly one entry if the process dies at any write of the closing transaction', async () => {
+  it('logs exactly one flight if the process dies at any write of the closing transaction', async () => {
     const harness = await recordFixes(CIRCUITS.fixes.slice(0, -60));
     const relaunches = [];
     harness.services.keyValueStore.beforeWrite = () => void relaunches.push(harness.relaunchApp());

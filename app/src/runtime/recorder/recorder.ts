@@ -35,12 +35,12 @@ import { loadRecordingContext } from './recordingSelectors';
 import { createRecordingStore, updateRecording } from './recordingStore';
 import { TrackRecorder } from './trackRecorder';
 
-/** Runs the flight. It needs no view, because a headless background start mounts none. */
+/** Runs the recording. It needs no view, because a headless background start mounts none. */
 export class Recorder {
   readonly store = createRecordingStore();
   readonly reader: ChecklistReader;
   /** Resolves once a stored recording is in `store`. It does not wait for the airfield table. */
-  readonly waitUntilRestored = memoizeSuccess(() => this.restoreRun());
+  readonly waitUntilRestored = memoizeSuccess(() => this.restoreRecording());
   private readonly track: TrackRecorder;
   private readonly persistence: RecordingPersistence;
   private readonly outputs: OutputContext;
@@ -61,7 +61,7 @@ export class Recorder {
     runtime.location.setRecorderListener((fixes) => this.processFixes(fixes));
   }
 
-  /** Does nothing while a flight is running. */
+  /** Does nothing during a recording. */
   async startRecording(aircraftId: string): Promise<void> {
     const { database, services, location } = this.runtime;
     await this.waitUntilRestored();
@@ -87,9 +87,9 @@ export class Recorder {
     );
   }
 
-  /** Returns the last entry of the flight, or null if it logged none. */
+  /** Returns the last flight of the recording, or null if it logged none. */
   endRecording({ keepsUnflownLeg = false } = {}): Promise<FlightReference | null> {
-    return this.accessRecording((_run, context) => this.finishRecording(context, keepsUnflownLeg));
+    return this.accessRecording((_recording, context) => this.finishRecording(context, keepsUnflownLeg));
   }
 
   recordManualEvent(eventType: ManualEventType): Promise<void> {
@@ -134,7 +134,7 @@ export class Recorder {
     return this.persistence.saveRecording();
   }
 
-  private async restoreRun(): Promise<void> {
+  private async restoreRecording(): Promise<void> {
     await this.persistence.loadRecording();
     const { recording } = this.store.getState();
     // Notifications and the location task outlive the process that started them.
@@ -201,7 +201,7 @@ export class Recorder {
     context: RecordingContext,
     keepsUnflownLeg: boolean,
   ): Promise<FlightReference | null> {
-    const entry = await this.persistence.removeRecording((recording) =>
+    const flight = await this.persistence.removeRecording((recording) =>
       endRecording(recording, this.getNowMs(), keepsUnflownLeg, context),
     );
     this.cleanups.splice(0).forEach((cleanup) => cleanup());
@@ -210,6 +210,6 @@ export class Recorder {
     if (automaticStop) await this.outputs.notifier.showAutomaticStop(automaticStop);
     // Last, because the system may suspend a background app as soon as its location task stops.
     await this.runtime.location.setRecording(false);
-    return entry;
+    return flight;
   }
 }

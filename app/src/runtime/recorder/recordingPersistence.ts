@@ -18,13 +18,13 @@ import { selectRecordingAircraft } from './recordingSelectors';
 import { type RecordingStore, updateRecording } from './recordingStore';
 import type { TrackRecorder } from './trackRecorder';
 
-/** Returns `loggedLeg` with the entry that ends with its landing, which has another id after a merge or split. */
+/** Returns `loggedLeg` with the flight that ends with its landing, which has another id after a merge or split. */
 async function relocateLoggedLeg(reader: DatabaseReader, loggedLeg: LoggedLeg): Promise<LoggedLeg> {
   const { date, landing } = loggedLeg.flight;
   if (landing === null) return loggedLeg;
   const flights = await readFlights(reader, { firstDate: addDays(date, -1), lastDate: addDays(date, 1) });
-  const entry = flights.find((flight) => flight.landing === landing && flight.events.length > 0);
-  return entry ? { ...loggedLeg, entry: { id: entry.id, date: entry.date } } : loggedLeg;
+  const match = flights.find((flight) => flight.landing === landing && flight.events.length > 0);
+  return match ? { ...loggedLeg, entry: { id: match.id, date: match.date } } : loggedLeg;
 }
 
 /** A force-quit loses the fixes of at most this interval, a dropout that detection tolerates. */
@@ -81,15 +81,15 @@ export class RecordingPersistence {
     return Math.abs(this.runtime.services.clock.getNowMs() - this.lastSaveMs) >= CHECKPOINT_INTERVAL_MS;
   }
 
-  /** Stores the recording together with the entries of its closed legs. Never rejects. */
+  /** Stores the recording together with the flights of its closed legs. Never rejects. */
   async saveRecording(): Promise<void> {
     this.lastSaveMs = this.runtime.services.clock.getNowMs();
     try {
       await this.runTransaction((transaction, recording) =>
         this.writeRecordingAndFlights(transaction, recording),
       );
-    } catch (entryError) {
-      logServiceFailure('Writing the log entry', entryError);
+    } catch (flightError) {
+      logServiceFailure('Writing the flight', flightError);
       // The closed legs stay in the stored recording, and the next save logs them.
       await this.runTransaction((transaction, recording) =>
         transaction.writeRecords(recordingDocument, [recording]),
@@ -97,21 +97,21 @@ export class RecordingPersistence {
     }
   }
 
-  /** Logs the legs of `getEndedRecording`, removes the recording, and returns its last entry. A failure changes nothing. */
+  /** Logs the legs of `getEndedRecording`, removes the recording, and returns its last flight. A failure changes nothing. */
   removeRecording(
     getEndedRecording: (recording: RecordingState) => RecordingState,
   ): Promise<FlightReference | null> {
     return this.runTransaction(async (transaction, recording) => {
       const loggedLeg = await this.writeFlights(transaction, getEndedRecording(recording));
       const flight = loggedLeg && (await findFlight(transaction, loggedLeg.entry));
-      const entry = flight && { id: flight.id, date: flight.date };
+      const reference = flight && { id: flight.id, date: flight.date };
       await transaction.writeRecords(recordingDocument, []);
       transaction.addCleanup(() => this.track.removeRecordings(this.store.getState().recording?.id));
       this.store.setState({
         recording: null,
-        automaticStop: recording.stopReason && { reason: recording.stopReason, entry },
+        automaticStop: recording.stopReason && { reason: recording.stopReason, flight: reference },
       });
-      return entry;
+      return reference;
     });
   }
 

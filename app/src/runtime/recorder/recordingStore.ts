@@ -5,8 +5,8 @@ import type { FlightReference } from '@/storage/flightRepository';
 
 export interface AutomaticStop {
   reason: AutomaticStopReason;
-  /** The last entry of the recording, or null if it logged none. */
-  entry: FlightReference | null;
+  /** The last flight of the recording, or null if it logged none. */
+  flight: FlightReference | null;
 }
 
 export interface RecordingStoreState {

@@ -30,8 +30,8 @@ export function getPhaseLabel({ flightState, phase }: DetectorState): string {
   return flightState === 'airborne' ? AIRBORNE_LABELS[phase] : GROUND_LABELS[flightState];
 }
 
-export function describeAutomaticStop({ reason, entry }: AutomaticStop): string {
-  if (!entry) return `${STOP_CAUSES[reason]} No flight was logged.`;
+export function describeAutomaticStop({ reason, flight }: AutomaticStop): string {
+  if (!flight) return `${STOP_CAUSES[reason]} No flight was logged.`;
   const advice = reason === 'expired' ? ' Please check its times.' : '';
   return `${STOP_CAUSES[reason]} Your flight is in the log.${advice}`;
 }

@@ -5,7 +5,7 @@ import { decodeTrackPoints, encodeTrackPoints, type TrackPoint } from '@chockmar
 import type { FileStore } from '@/services/fileStore';
 import { logServiceFailure } from '@/utils/errors';
 
-/** Separate from the entries' tracks, because a recording is untrimmed and must not be backed up or exported. */
+/** Separate from the flights' tracks, because a recording is untrimmed and must not be backed up or exported. */
 const RECORDING_DIRECTORY = 'recordings';
 const POINT_INTERVAL_MS = 5000;
 /** Every third checkpoint appends, which keeps both kinds of write together below one per 10 s. */
@@ -28,7 +28,7 @@ function getRecordingPath(recordingId: string): string {
   return `${RECORDING_DIRECTORY}/${recordingId}.track`;
 }
 
-/** Thins the fixes of a recording and appends them to a file. No method rejects, because an entry needs no track. */
+/** Thins the fixes of a recording and appends them to a file. No method rejects, because a flight needs no track. */
 export class TrackRecorder {
   private unwrittenPoints: TrackPoint[] = [];
   private lastIntervalIndex = -Infinity;

@@ -24,10 +24,10 @@ export function StoppedRecording(): ReactElement {
         title={stop ? AUTOMATIC_STOP_TITLE : 'No flight in progress'}
         message={stop ? describeAutomaticStop(stop) : 'Start a flight to run checklists and record times.'}
       >
-        {stop?.entry && (
+        {stop?.flight && (
           <AppButton
             label="Show entry"
-            onPress={() => navigation.replace('FlightEditor', { flight: stop.entry })}
+            onPress={() => navigation.replace('FlightEditor', { flight: stop.flight })}
           />
         )}
         {aircraft && (

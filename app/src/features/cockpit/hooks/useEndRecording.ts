@@ -5,17 +5,17 @@ import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { useAsyncAction } from '@/utils/useAsyncAction';
 
 export interface EndRecordingFlow {
-  /** What the pilot must answer before the flight ends. */
+  /** What the pilot must answer before the recording ends. */
   question: 'airborne' | 'unflown' | null;
   isEnding: boolean;
   errorMessage: string | null;
-  /** Ends the flight, or sets `question`. */
+  /** Ends the recording, or sets `question`. */
   requestEnd: () => void;
   confirmEnd: (options?: { keepsUnflownLeg: boolean }) => void;
   cancelEnd: () => void;
 }
 
-/** After the flight has ended, its last entry replaces the flight view. */
+/** After the recording has ended, its last flight replaces the flight view. */
 export function useEndRecording(): EndRecordingFlow {
   const { recorder } = useRuntime();
   const navigation = useAppNavigation();

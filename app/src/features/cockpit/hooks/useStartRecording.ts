@@ -11,7 +11,7 @@ export function useOpenCockpit(): () => void {
   return useCallback(() => navigation.navigate('Flight', undefined, { pop: true }), [navigation]);
 }
 
-/** Returns a function that starts a flight, unless one is running, and opens the flight view. */
+/** Returns a function that starts a recording, unless one is running, and opens the flight view. */
 export function useStartRecording(): (aircraftId: string) => void {
   const { recorder } = useRuntime();
   const openCockpit = useOpenCockpit();

@@ -1,0 +1,54 @@
+import { EDMA } from '@chockmark/test/scenarios/scenarioAirfields';
+import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
+import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
+
+import { replayFixes } from './replayFixes';
+
+const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
+const context = createScenarioContext({ EDMA });
+
+/** Returns the runway event between the take-off and the full stop. */
+function detectMiddleEvent(fixes) {
+  const [{ events }] = replayFixes(fixes, context).flights;
+  expect(events).toHaveLength(3);
+  return events[1];
+}
+
+function flyLowPass({ heightFt, levelDurationS, speedLossPercent }) {
+  const flight = createDeparture({ startTimeMs }).flyCircuit();
+  const altitudeFt = EDMA.elevationFt + heightFt;
+  const speedKt = flight.current.speedKt * (1 - speedLossPercent / 100);
+  return flight
+    .moveFor((flight.current.altitudeFt - altitudeFt) / 9, { altitudeFt })
+    .moveFor(1, { speedKt })
+    .moveFor(levelDurationS - 1)
+    .climbTo(500)
+    .flyCircuit()
+    .flyFullStop()
+    .taxiToParking().fixes;
+}
+
+describe('a low pass over the runway', () => {
+  it.each([
+    { heightFt: 0, levelDurationS: 10, speedLossPercent: 11, type: 'go-around' },
+    { heightFt: 0, levelDurationS: 10, speedLossPercent: 18, type: 'touch-and-go' },
+    { heightFt: 0, levelDurationS: 20, speedLossPercent: 11, type: 'touch-and-go' },
+    { heightFt: 0, levelDurationS: 3, speedLossPercent: 17, type: 'go-around' },
+    { heightFt: 90, levelDurationS: 10, speedLossPercent: 18, type: 'go-around' },
+  ])(
+    'at $heightFt ft for $levelDurationS s with $speedLossPercent percent speed loss is a $type',
+    ({ type, ...pass }) => {
+      expect(detectMiddleEvent(flyLowPass(pass)).type).toBe(type);
+    },
+  );
+
+  it('whose speed minimum falls into a dropout is a touch-and-go for review', () => {
+    const { fixes, events } = createCircuitScenario({ startTimeMs, touchAndGoCount: 1 });
+    const touchdownMs = events[1].timeMs;
+    const remainingFixes = fixes.filter(
+      ({ timestamp }) => timestamp < touchdownMs - 5000 || timestamp > touchdownMs + 16_000,
+    );
+
+    expect(detectMiddleEvent(remainingFixes)).toMatchObject({ type: 'touch-and-go', needsReview: true });
+  });
+});

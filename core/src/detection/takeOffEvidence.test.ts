@@ -1,0 +1,66 @@
+import { getDestination } from '@chockmark/core/geo/position';
+import { getTimeErrorS } from '@chockmark/test/scenarios/detectionResults';
+import { FlightBuilder } from '@chockmark/test/scenarios/flightBuilder';
+import { EDMA } from '@chockmark/test/scenarios/scenarioAirfields';
+import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
+
+import { replayFixes } from './replayFixes';
+
+const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
+const context = createScenarioContext({ EDMA });
+
+const createParkedVehicle = () => new FlightBuilder({ startTimeMs, departure: EDMA }).stopFor(20);
+const getAltitudeFt = (heightFt) => EDMA.elevationFt + heightFt;
+
+describe('flight or road travel', () => {
+  it('logs nothing for a car that stops for 12 s on a mountain road beside the runway', () => {
+    const { fixes } = createParkedVehicle()
+      .moveFor(20, { speedKt: 50, courseDeg: 270 })
+      .moveFor(90, { altitudeFt: getAltitudeFt(380) })
+      .stopFor(12)
+      .moveFor(4, { speedKt: 50 })
+      .moveFor(200, { altitudeFt: getAltitudeFt(1200) })
+      .moveFor(200, { altitudeFt: getAltitudeFt(300) })
+      .moveFor(10, { speedKt: 0 })
+      .stopFor(200);
+
+    expect(replayFixes(fixes, context).flights).toEqual([]);
+  });
+
+  it('logs a flight to an unlisted strip that climbs briskly, but only to 400 ft', () => {
+    const { fixes } = createParkedVehicle()
+      .taxiToRunway()
+      .moveFor(18, { speedKt: 55, courseDeg: 70 })
+      .moveFor(40, { altitudeFt: getAltitudeFt(400), speedKt: 65 })
+      .moveFor(300)
+      .moveFor(28, { altitudeFt: getAltitudeFt(150) })
+      .flyFullStop()
+      .taxiToParking();
+
+    expect(replayFixes(fixes, context).flights).toMatchObject([
+      { depIdent: 'EDMA', arrIdent: null, landingCount: 1 },
+    ]);
+  });
+
+  it('keeps the departure of an aircraft that reappears at 25 kt and 1,500 ft after a gap', () => {
+    const flight = createParkedVehicle().taxiToRunway();
+    const gapStartMs = flight.current.timeMs;
+    flight.flyTakeOff().climbTo(1500).moveFor(20, { speedKt: 25 });
+    const gapEndMs = flight.current.timeMs;
+    const { fixes, blockOffMs } = flight
+      .moveFor(120)
+      .setMotion({ speedKt: 90 })
+      .moveTo(getDestination(EDMA, 250, 4))
+      .flyTo(EDMA, 1500)
+      .flyFullStop()
+      .taxiToParking()
+      .buildScenario();
+    const { flights } = replayFixes(
+      fixes.filter(({ timestamp }) => timestamp <= gapStartMs || timestamp >= gapEndMs),
+      context,
+    );
+
+    expect(flights).toMatchObject([{ depIdent: 'EDMA', takeOff: null, landingCount: 1 }]);
+    expect(getTimeErrorS(flights[0].blockOff, blockOffMs)).toBeLessThan(5);
+  });
+});
