@@ -10,7 +10,7 @@ export const AIRFIELD_POSITIONS = {
 
 export type TestFlightFields = Partial<Parameters<typeof createFlight>[0]>;
 
-/** Returns a single-engine entry with one landing and no times, overridden by `fields`. */
+/** Returns a single-engine flight with one landing and no times, overridden by `fields`. */
 export function createTestFlight(fields: TestFlightFields = {}): Flight {
   return createFlight({
     id: 'flight',

@@ -43,7 +43,7 @@ const aircraftArbitrary = fc
   })
   .map(createTestAircraft);
 
-// Few distinct flights, so that entries with equal times occur.
+// Few distinct flights, so that flights with equal times occur.
 const flightArbitrary = fc
   .tuple(
     fc.constantFrom(...createRecordedLog(200).filter((_, index) => index % 40 === 0)),

@@ -3,7 +3,7 @@ import { findTemplate } from '@chockmark/core/checklists/templates';
 
 import type { Flight } from './flight';
 
-/** The fields of an entry that describe its aircraft, also after that aircraft is deleted. */
+/** The fields of a flight that describe its aircraft, also after that aircraft is deleted. */
 export type AircraftSnapshot = Pick<
   Flight,
   'aircraftId' | 'tailNumber' | 'aircraftType' | 'aircraftClass' | 'tailwheel'

@@ -14,11 +14,11 @@ export type ClockTimeField = (typeof CLOCK_TIME_FIELDS)[number];
 export interface DisplayedTime {
   /** `13:42` */
   clockTime: string;
-  /** Days after the entry's displayed date: 1 after midnight. */
+  /** Days after the flight's displayed date: 1 after midnight. */
   dayOffset: number;
 }
 
-/** Local times use the entry's own offset, so they do not change with the device's time zone. */
+/** Local times use the flight's own offset, so they do not change with the device's time zone. */
 export function getDisplayOffsetMinutes(flight: Flight, timeReference: TimeReference): number {
   return timeReference === 'local' ? flight.utcOffsetMinutes : 0;
 }

@@ -1,7 +1,7 @@
 import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraft';
 import { z } from 'zod';
 
-import { logbookDetailsSchema } from './logbookDetails';
+import { logbookDetailsSchema } from './fields/fieldValues';
 
 /** Upper bound of a typed or imported count of landings, take-offs or go-arounds. */
 export const MAX_EVENT_COUNT = 999;
@@ -45,9 +45,9 @@ export const REVIEW_REASONS = [
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 
-/** The part of a log entry that detection derives from GPS fixes. */
+/** The part of a flight that detection derives from GPS fixes. */
 export const detectedFlightSchema = z.object({
-  /** UTC date on which the flight began, or the stated date of an entry without clock times. */
+  /** UTC date on which the flight began, or the stated date of a flight without clock times. */
   date: z.iso.date(),
   depIdent: optionalText,
   arrIdent: optionalText,
@@ -88,7 +88,7 @@ export const flightSchema = detectedFlightSchema.extend({
   remarks: z.string().default(''),
   /** Path of the recorded track, relative to the document directory. */
   trackPath: optionalText,
-  /** Ids of the entries that were merged into this one, so that a restore does not add them again. */
+  /** Ids of the flights that were merged into this one, so that a restore does not add them again. */
   mergedIds: z.array(z.string()).default([]),
   editedByHand: z.boolean().default(false),
   details: logbookDetailsSchema.prefault({}),

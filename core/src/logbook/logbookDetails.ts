@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { DirectFieldValues } from './fields/logbookFields';
+
 export const PILOT_FUNCTIONS = ['pic', 'dual', 'instructor', 'co-pilot'] as const;
 export type PilotFunction = (typeof PILOT_FUNCTIONS)[number];
 
@@ -11,7 +13,6 @@ export const PILOT_FUNCTION_LABELS: Record<PilotFunction, string> = {
 };
 
 const optionalInteger = z.int().nonnegative().nullable().default(null);
-const optionalMeterReading = z.number().nonnegative().nullable().default(null);
 const count = z.int().nonnegative().default(0);
 
 /**
@@ -44,38 +45,31 @@ export type NightValues = z.infer<typeof manualNightSchema>;
 
 export const NO_MANUAL_NIGHT: NightValues = manualNightSchema.parse({});
 
-/**
- * The fields that an official logbook needs in addition to the recorded ones. Each has a default.
- * A non-null `manual` field overrides a derived value; logbookDetailsValues.ts returns the effective ones.
- */
-export const logbookDetailsSchema = z.object({
-  pilotFunction: z.enum(PILOT_FUNCTIONS).nullable().default(null),
-  picName: z.string().default(''),
+export const nestedDetailsSchema = z.object({
   /** Imported function times that do not follow from `pilotFunction` and the block time. */
   manualFunctionMinutes: z
     .partialRecord(z.enum(PILOT_FUNCTIONS), z.int().nonnegative())
     .nullable()
     .default(null),
-  ifrMinutes: optionalInteger,
-  hobbsStart: optionalMeterReading,
-  hobbsEnd: optionalMeterReading,
-  tachStart: optionalMeterReading,
-  tachEnd: optionalMeterReading,
-  /** The part of the entry's `landingCount` that another pilot flew. */
-  otherPilotLandingCount: count,
-  manualTakeOffCount: optionalInteger,
-  manualFullStopCount: optionalInteger,
   computedNight: computedNightSchema.prefault({}),
   manualNight: manualNightSchema.prefault({}),
 });
-export type LogbookDetails = z.infer<typeof logbookDetailsSchema>;
 
-/** Returns the details of a new entry: the function and PIC name of the aircraft's last flight, and defaults. */
-export function carryOverDetails(lastFlightDetails: LogbookDetails | undefined): LogbookDetails {
-  return logbookDetailsSchema.parse({
-    pilotFunction: lastFlightDetails?.pilotFunction,
-    picName: lastFlightDetails?.picName,
-  });
+/**
+ * The stored values of `LOGBOOK_FIELDS`, which an official logbook needs in addition to the recorded ones.
+ * A non-null `manual` field overrides a derived value; logbookDetailsValues.ts returns the effective ones.
+ */
+export type LogbookDetails = DirectFieldValues & z.infer<typeof nestedDetailsSchema>;
+
+/** Overrides the time logged as `pilotFunction`. Null `minutes` removes the override. */
+export function setFunctionMinutes(
+  details: LogbookDetails,
+  pilotFunction: PilotFunction,
+  minutes: number | null,
+): LogbookDetails {
+  const { [pilotFunction]: _replaced, ...retained } = details.manualFunctionMinutes ?? {};
+  const overrides = minutes === null ? retained : { ...retained, [pilotFunction]: minutes };
+  return { ...details, manualFunctionMinutes: Object.keys(overrides).length > 0 ? overrides : null };
 }
 
 /** A changed function applies to the whole block time, so it discards imported function times. */

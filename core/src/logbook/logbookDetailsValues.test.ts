@@ -1,6 +1,7 @@
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
 
-import { carryOverDetails, logbookDetailsSchema, PILOT_FUNCTIONS, setPilotFunction } from './logbookDetails';
+import { carryOverDetails, logbookDetailsSchema } from './fields/fieldValues';
+import { PILOT_FUNCTIONS, setPilotFunction } from './logbookDetails';
 import {
   getDayValues,
   getFunctionMinutes,

@@ -58,13 +58,20 @@ function getPilotNightCount(
   const lowerBound = Math.max(0, ...subsetFields.map((subsetField) => manualNight[subsetField] ?? 0));
   if (manualNight.minutes === 0) return lowerBound;
   if (computedNight.minutes === null) return lowerBound > 0 ? lowerBound : null;
-  // The entry does not say which circuits the other pilot flew, so they may be the night ones.
+  // The flight does not say which circuits the other pilot flew, so they may be the night ones.
   return Math.max(lowerBound, computedNight[field] - otherPilotLandingCount);
+}
+
+export function getNightMinutes(flight: Flight): number | null {
+  const { computedNight, manualNight } = flight.details;
+  return (
+    manualNight.minutes ??
+    (computedNight.minutes && applyUpperBound(computedNight.minutes, getBlockMinutes(flight)))
+  );
 }
 
 /** Returns the pilot's night time and counts: manual, else computed, else null. No part exceeds its whole. */
 export function getNightValues(flight: Flight): NightValues {
-  const { computedNight, manualNight } = flight.details;
   const takeOffCount = applyUpperBound(
     getPilotNightCount(flight, 'takeOffCount', 'faaTakeOffCount'),
     getPilotTakeOffCount(flight),
@@ -78,7 +85,7 @@ export function getNightValues(flight: Flight): NightValues {
     landingCount,
   );
   return {
-    minutes: manualNight.minutes ?? applyUpperBound(computedNight.minutes, getBlockMinutes(flight)),
+    minutes: getNightMinutes(flight),
     takeOffCount,
     landingCount,
     fullStopCount,

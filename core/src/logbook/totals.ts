@@ -1,19 +1,18 @@
-import { z } from 'zod';
-
+import { getFieldValue, mapFields } from './fields/fieldValues';
+import { TOTAL_FIELD_NAMES, type TotalFieldName } from './fields/logbookFields';
 import type { Flight } from './flight';
 import { getBlockMinutes, getFlightMinutes } from './flightTimes';
 import { getPilotLandingCount } from './logbookDetailsValues';
 
-const totalsSchema = z.object({
-  entryCount: z.int(),
-  flightMinutes: z.int(),
-  blockMinutes: z.int(),
-  landingCount: z.int(),
-  /** Number of entries that contribute nothing to `flightMinutes`. */
-  missingFlightTimeCount: z.int(),
-  missingBlockTimeCount: z.int(),
-});
-export type Totals = z.infer<typeof totalsSchema>;
+export type Totals = Record<TotalFieldName, number> & {
+  entryCount: number;
+  flightMinutes: number;
+  blockMinutes: number;
+  landingCount: number;
+  /** Number of flights that contribute nothing to `flightMinutes`. */
+  missingFlightTimeCount: number;
+  missingBlockTimeCount: number;
+};
 
 const EMPTY_TOTALS: Totals = {
   entryCount: 0,
@@ -22,9 +21,10 @@ const EMPTY_TOTALS: Totals = {
   landingCount: 0,
   missingFlightTimeCount: 0,
   missingBlockTimeCount: 0,
+  ...mapFields(TOTAL_FIELD_NAMES, () => 0),
 };
 
-const TOTALS_FIELDS = totalsSchema.keyof().options;
+const TOTALS_FIELDS = Object.keys(EMPTY_TOTALS) as (keyof Totals)[];
 
 export function sumTotals(subtotals: Iterable<Totals>): Totals {
   const sum = { ...EMPTY_TOTALS };
@@ -44,10 +44,11 @@ export function getFlightTotals(flight: Flight): Totals {
     landingCount: getPilotLandingCount(flight),
     missingFlightTimeCount: Number(flightMinutes === null),
     missingBlockTimeCount: Number(blockMinutes === null),
+    ...mapFields(TOTAL_FIELD_NAMES, (name) => getFieldValue(flight, name) ?? 0),
   };
 }
 
-/** The pilot's totals from before the first entry. */
+/** The pilot's totals from before the first flight. */
 export interface StartingTotals {
   baseFlightMinutes: number;
   baseBlockMinutes: number;

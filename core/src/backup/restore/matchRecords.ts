@@ -12,7 +12,7 @@ export interface RecordMerge<Item> {
   counts: MergeCounts;
 }
 
-/** Returns the phone's record for each backup record that has one, trying each key in turn. A record matches once. */
+/** Returns the local record for each backup record that has one, trying each key in turn. A record matches once. */
 export function matchRecords<Item>(
   localRecords: readonly Item[],
   backupRecords: readonly Item[],
@@ -41,7 +41,7 @@ export function getId({ id }: { id: string }): string {
   return id;
 }
 
-/** Returns the phone's records, each match in its selected version, followed by those only in the backup. */
+/** Returns the local records, each match in its selected version, followed by those only in the backup. */
 export function mergeRecords<Item>(
   localRecords: readonly Item[],
   backupRecords: readonly Item[],

@@ -29,17 +29,17 @@ function getContainedIds({ id, mergedIds }: Flight): string[] {
   return [id, ...mergedIds];
 }
 
-/** Returns the `candidates` that share a merged entry with one of `others`, or use its aircraft at the same time. */
+/** Returns the `candidates` that share a merged flight with one of `existingFlights`, or use its aircraft at the same time. */
 export function findOverlappingFlights(
   candidates: readonly Flight[],
-  others: readonly Flight[],
+  existingFlights: readonly Flight[],
 ): Set<Flight> {
-  if (candidates.length === 0 || others.length === 0) return new Set();
-  const otherIds = new Set(others.flatMap(getContainedIds));
+  if (candidates.length === 0 || existingFlights.length === 0) return new Set();
+  const otherIds = new Set(existingFlights.flatMap(getContainedIds));
   const overlapping = new Set(
     candidates.filter((flight) => getContainedIds(flight).some((id) => otherIds.has(id))),
   );
-  const intervals = [...getIntervals(candidates, true), ...getIntervals(others, false)];
+  const intervals = [...getIntervals(candidates, true), ...getIntervals(existingFlights, false)];
   intervals.sort((first, second) => first.startMs - second.startMs);
   for (const group of groupItems(intervals, ({ flight }) =>
     normalizeTailNumber(flight.tailNumber),

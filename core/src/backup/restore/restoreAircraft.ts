@@ -20,7 +20,7 @@ const AIRCRAFT_LABELS: FieldLabels<Aircraft> = {
 
 const OPTIONAL_FIELDS = ['photoPath', 'notes', 'walkaroundEnabled', 'lowWing', 'tailwheel'] as const;
 
-/** Gives each aircraft that the pilot created again on the phone the phone's id, throughout `backup`. */
+/** Gives each aircraft that the pilot created again in the local data the local id, throughout `backup`. */
 export function alignAircraftIds(localAircraft: readonly Aircraft[], backup: BackupData): BackupData {
   const matches = matchRecords(localAircraft, backup.aircraft, getId, ({ tailNumber }) =>
     normalizeTailNumber(tailNumber),
@@ -45,7 +45,7 @@ export function alignAircraftIds(localAircraft: readonly Aircraft[], backup: Bac
   };
 }
 
-/** True if replacing `phone` with `backup` discards nothing that the pilot added to a new aircraft. */
+/** True if replacing `local` with `backup` discards nothing that the pilot added to a new aircraft. */
 function hasOnlyDefaults(local: Aircraft, backup: Aircraft): boolean {
   const defaults = { ...getAircraftFields(), photoPath: null };
   return OPTIONAL_FIELDS.every((field) => local[field] === backup[field] || local[field] === defaults[field]);

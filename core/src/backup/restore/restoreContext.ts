@@ -1,6 +1,6 @@
 export type DataSource = 'local' | 'backup';
 
-/** Something that the phone and the backup both have, in different versions. The pilot chooses one. */
+/** Something that the local data and the backup both have, in different versions. The pilot chooses one. */
 export interface Difference {
   key: string;
   title: string;

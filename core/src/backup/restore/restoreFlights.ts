@@ -37,7 +37,7 @@ export interface FlightMerge {
   removed: Flight[];
   /** The new flights, and a replacement with the same id for each of `removed`. */
   added: Flight[];
-  /** Flights of the backup that would count a second time beside an entry that stays on the phone. */
+  /** Flights of the backup that would count a second time beside a flight that stays in the local data. */
   skipped: Flight[];
   counts: MergeCounts;
 }
@@ -68,7 +68,7 @@ export async function compareFlights(
   };
 }
 
-/** Returns the entries that are one flight in the backup and several on the phone. */
+/** Returns the flights that are one flight in the backup and several in the local data. */
 function findSplitFlights({ differing, localOnly }: FlightComparison): Set<FlightVersions> {
   const overlapping = findOverlappingFlights(
     differing.flatMap(({ local, backup }) => [local, backup]),

@@ -14,14 +14,14 @@ import { restoreSettings } from './restoreSettings';
 /** The part of a restore plan that does not depend on the pilot's choices. */
 export interface BackupComparison {
   local: BackupData;
-  /** With the phone's ids for the aircraft that both have. */
+  /** With the local ids for the aircraft that both have. */
   backup: BackupData;
   hasCommonHistory: boolean;
   flights: FlightComparison;
 }
 
 export interface RestorePlan {
-  /** The phone's data after the restore. */
+  /** The local data after the restore. */
   result: BackupData;
   flightChanges: FlightMerge;
   counts: Record<'flights' | 'aircraft' | 'checklists' | 'userAirfields', MergeCounts>;

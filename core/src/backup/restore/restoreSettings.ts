@@ -47,7 +47,7 @@ function getFirstDate({ flights }: BackupData): string {
 }
 
 /**
- * Starting totals cover the time before a log's first entry, so those of the log that begins earlier apply.
+ * Starting totals cover the time before a log's first flight, so those of the log that begins earlier apply.
  * The others typically include that log's flights, as when they were copied from the old phone's grand totals.
  */
 function getDefaultTotalsSource(local: BackupData, backup: BackupData, context: RestoreContext): DataSource {
@@ -64,7 +64,7 @@ function mergeStartingTotals(local: BackupData, backup: BackupData, context: Res
   if (isEqual(totals.local, totals.backup) || (isLogEmpty && !context.hasCommonHistory)) return totals.backup;
   const { durationFormat } = local.settings;
   const details = [
-    `This local: ${describeStartingTotals(totals.local, durationFormat)}`,
+    `This phone: ${describeStartingTotals(totals.local, durationFormat)}`,
     `Backup: ${describeStartingTotals(totals.backup, durationFormat)}`,
     'Choose the totals from before your earliest entry, so that no flight counts twice.',
   ];

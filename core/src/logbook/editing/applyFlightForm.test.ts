@@ -29,8 +29,8 @@ describe('applyFlightForm', () => {
       manualBlockMinutes: fc.option(fc.nat(1440)),
     });
     fc.assert(
-      fc.property(recordedFlightArbitrary, fields, settings, (entry, storedFields, context) => {
-        const flight = { ...entry.flight, ...storedFields };
+      fc.property(recordedFlightArbitrary, fields, settings, (source, storedFields, context) => {
+        const flight = { ...source.flight, ...storedFields };
         expect(editFlight(flight, {}, context)).toEqual({ flight, errors: {}, timeShiftMs: 0 });
       }),
     );
@@ -49,8 +49,8 @@ describe('applyFlightForm', () => {
     );
     const text = fc.oneof(fc.string(), fc.stringMatching(/^\d{1,2}[:.,]?\d{0,2}$/));
     fc.assert(
-      fc.property(recordedFlightArbitrary, fc.dictionary(field, text, { maxKeys: 2 }), (entry, texts) => {
-        const { flight, errors } = editFlight(entry.flight, texts);
+      fc.property(recordedFlightArbitrary, fc.dictionary(field, text, { maxKeys: 2 }), (source, texts) => {
+        const { flight, errors } = editFlight(source.flight, texts);
         const isValid = flightSchema.safeParse(flight).success && findTimeOrderError(flight) === null;
         expect(isValid || Object.keys(errors).length > 0).toBe(true);
       }),

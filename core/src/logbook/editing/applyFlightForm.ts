@@ -30,11 +30,11 @@ export interface FlightFormResult {
   /** With errors, this is only a preview in which each unreadable field is empty. */
   flight: Flight;
   errors: FlightFormErrors;
-  /** How far a changed date moved the entry. */
+  /** How far a changed date moved the flight. */
   timeShiftMs: number;
 }
 
-/** An unchanged tail number keeps the entry's aircraft, even a deleted one. Any other may be typed in. */
+/** An unchanged tail number keeps the flight's aircraft, even a deleted one. Any other may be typed in. */
 function applyAircraft(reader: FormReader, flight: Flight, { aircraftList }: FlightFormContext): Flight {
   const tailNumber = reader.readText('tailNumber').toUpperCase();
   const ownAircraft = findAircraftByTailNumber(aircraftList, tailNumber);
@@ -77,7 +77,7 @@ function readTimes(reader: FormReader, flight: Flight, context: FlightFormContex
   return resolved;
 }
 
-function readEntry(flight: Flight, form: FlightForm, context: FlightFormContext): FlightFormResult {
+function readFlightForm(flight: Flight, form: FlightForm, context: FlightFormContext): FlightFormResult {
   const reader = new FormReader(form);
   const { times, timeShiftMs } = readTimes(reader, flight, context);
   const timedFlight = {
@@ -109,11 +109,11 @@ export function applyFlightForm(
   form: FlightForm,
   context: FlightFormContext,
 ): FlightFormResult {
-  const result = readEntry(flight, form, context);
+  const result = readFlightForm(flight, form, context);
   const errorEntries = Object.entries(result.errors) as [FlightFormField, string][];
   if (errorEntries.length === 0) return result;
   const storedForm = createFlightForm(flight, context);
-  const storedErrors = readEntry(flight, storedForm, context).errors;
+  const storedErrors = readFlightForm(flight, storedForm, context).errors;
   const newErrorEntries = errorEntries.filter(
     ([field, message]) => form[field] !== storedForm[field] || message !== storedErrors[field],
   );

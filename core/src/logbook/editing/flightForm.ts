@@ -4,32 +4,14 @@ import {
   getDisplayedDate,
   getDisplayedTime,
 } from '@chockmark/core/logbook/displayedTimes';
+import { DEFAULT_DETAILS, getStoredValue, mapFields } from '@chockmark/core/logbook/fields/fieldValues';
+import { FIELD_NAMES, type FieldName, getField } from '@chockmark/core/logbook/fields/logbookFields';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
 import { getEventCounts, lacksFinalLanding } from './runwayEvents';
 import type { TimeZoneContext } from './typedTimes';
-
-export const DETAILS_FIELDS = [
-  'pilotFunction',
-  'picName',
-  'ifrMinutes',
-  'otherPilotLandingCount',
-  'manualTakeOffCount',
-  'manualFullStopCount',
-  'nightMinutes',
-  'nightTakeOffCount',
-  'nightLandingCount',
-  'nightFullStopCount',
-  'faaTakeOffCount',
-  'faaFullStopCount',
-  'hobbsStart',
-  'hobbsEnd',
-  'tachStart',
-  'tachEnd',
-] as const;
-export type DetailsField = (typeof DETAILS_FIELDS)[number];
 
 export type FlightFormField =
   | 'date'
@@ -42,7 +24,7 @@ export type FlightFormField =
   | 'landingCount'
   | 'goAroundCount'
   | 'remarks'
-  | DetailsField;
+  | FieldName;
 
 /** The text of each field. An empty duration or count is calculated. */
 export type FlightForm = Record<FlightFormField, string>;
@@ -61,37 +43,14 @@ export function findAircraftByTailNumber(
   return aircraftList.find((aircraft) => normalizeTailNumber(aircraft.tailNumber) === key);
 }
 
-function formatNumber(value: number | null): string {
-  return value === null ? '' : String(value);
-}
-
 function formatMinutes(minutes: number | null, durationFormat: DurationFormat): string {
   return minutes === null ? '' : formatDuration(minutes, durationFormat);
 }
 
-function createDetailsForm(
-  { details }: Flight,
-  durationFormat: DurationFormat,
-): Record<DetailsField, string> {
-  const { manualNight } = details;
-  return {
-    pilotFunction: details.pilotFunction ?? '',
-    picName: details.picName,
-    ifrMinutes: formatMinutes(details.ifrMinutes, durationFormat),
-    otherPilotLandingCount: formatNumber(details.otherPilotLandingCount || null),
-    manualTakeOffCount: formatNumber(details.manualTakeOffCount),
-    manualFullStopCount: formatNumber(details.manualFullStopCount),
-    nightMinutes: formatMinutes(manualNight.minutes, durationFormat),
-    nightTakeOffCount: formatNumber(manualNight.takeOffCount),
-    nightLandingCount: formatNumber(manualNight.landingCount),
-    nightFullStopCount: formatNumber(manualNight.fullStopCount),
-    faaTakeOffCount: formatNumber(manualNight.faaTakeOffCount),
-    faaFullStopCount: formatNumber(manualNight.faaFullStopCount),
-    hobbsStart: formatNumber(details.hobbsStart),
-    hobbsEnd: formatNumber(details.hobbsEnd),
-    tachStart: formatNumber(details.tachStart),
-    tachEnd: formatNumber(details.tachEnd),
-  };
+function formatStoredValue({ details }: Flight, name: FieldName, durationFormat: DurationFormat): string {
+  const value = getStoredValue(details, name);
+  if (value === getStoredValue(DEFAULT_DETAILS, name)) return '';
+  return getField(name).kind === 'duration' ? formatDuration(Number(value), durationFormat) : String(value);
 }
 
 /** Returns the texts for which `applyFlightForm` reproduces `flight`. */
@@ -118,6 +77,6 @@ export function createFlightForm(flight: Flight, context: FlightFormContext): Fl
     landingCount: awaitsLanding ? '' : String(flight.landingCount),
     goAroundCount: String(flight.goAroundCount),
     remarks: flight.remarks,
-    ...createDetailsForm(flight, durationFormat),
+    ...mapFields(FIELD_NAMES, (name) => formatStoredValue(flight, name, durationFormat)),
   };
 }

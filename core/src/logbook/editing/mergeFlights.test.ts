@@ -77,7 +77,7 @@ describe('mergeFlights', () => {
             airfieldPosition: AIRFIELD_POSITIONS.EDMA,
           };
           expect(splitFlight({ flight, trackPoints }, options)).toEqual(
-            [first, second].map((entry) => ({ ...entry, flight: { ...entry.flight, editedByHand: true } })),
+            [first, second].map((source) => ({ ...source, flight: { ...source.flight, editedByHand: true } })),
           );
         },
       ),

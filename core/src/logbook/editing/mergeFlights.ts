@@ -1,5 +1,11 @@
 import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
 import { InputError } from '@chockmark/core/errors';
+import {
+  joinDistinctTexts,
+  mergeStatedDetails,
+  preserveSummedValues,
+  sumKnownValues,
+} from '@chockmark/core/logbook/fields/mergeDetails';
 import { type Flight, REVIEW_REASONS, type RunwayEvent } from '@chockmark/core/logbook/flight';
 import {
   compareFlightsNewestFirst,
@@ -14,17 +20,16 @@ import { getElapsedMinutes } from '@chockmark/core/time/duration';
 import { MINUTES_PER_DAY } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
-import { joinDistinctTexts, mergeStatedDetails, preserveSummedValues, sumKnownValues } from './mergeDetails';
 import { clearResolvedReasons, END_REASONS, START_REASONS } from './review';
 import { createOuterEvents } from './runwayEvents';
 import { findTimeOrderError } from './timeOrder';
 
 export interface MergeOptions {
-  /** Whether the time on the ground between the entries counts. Otherwise the durations are their sums. */
+  /** Whether the time on the ground between the flights counts. Otherwise the durations are their sums. */
   includesStop: boolean;
 }
 
-/** Returns the two entries chronologically. Without clock times, the route decides. */
+/** Returns the two flights chronologically. Without clock times, the route decides. */
 export function orderForMerge(firstFlight: Flight, secondFlight: Flight): [first: Flight, second: Flight] {
   const order =
     compareFlightsNewestFirst(firstFlight, secondFlight) ||
@@ -39,7 +44,7 @@ function findMergeError(first: Flight, second: Flight): string | null {
     return 'These entries are for different aircraft.';
   if (first.details.pilotFunction !== second.details.pilotFunction)
     return 'These entries have different pilot functions in their logbook details.';
-  // The duration of the complete entry would otherwise pass for that of both.
+  // The duration of the complete flight would otherwise pass for that of both.
   if (
     first.reviewReasons.some((reason) => START_REASONS.includes(reason)) ||
     second.reviewReasons.some((reason) => END_REASONS.includes(reason))
@@ -53,7 +58,7 @@ function findMergeError(first: Flight, second: Flight): string | null {
     : null;
 }
 
-/** A typed entry gets its take-off and landing as events, so that the stop between the two entries is not lost. */
+/** A typed flight gets its take-off and landing as events, so that the stop between the two flights is not lost. */
 function getMergedEvents(flight: Flight): RunwayEvent[] {
   const needsEvents = flight.events.length === 0 && flight.landingCount > 0 && getStartTime(flight) !== null;
   return needsEvents ? createOuterEvents(flight) : flight.events;
@@ -61,9 +66,9 @@ function getMergedEvents(flight: Flight): RunwayEvent[] {
 
 function concatenateFlights(first: Flight, second: Flight): Flight {
   const reasons = new Set([...first.reviewReasons, ...second.reviewReasons]);
-  // Merging states that the second entry has the aircraft of the first.
+  // Merging states that the second flight has the aircraft of the first.
   if (!first.reviewReasons.includes('aircraft-unconfirmed')) reasons.delete('aircraft-unconfirmed');
-  // An unobserved end of the first entry or start of the second now lies within the entry.
+  // An unobserved end of the first flight or start of the second now lies within the flight.
   if (
     first.reviewReasons.includes('landing-unobserved') ||
     second.reviewReasons.includes('take-off-unobserved')
@@ -71,7 +76,7 @@ function concatenateFlights(first: Flight, second: Flight): Flight {
     reasons.add('recording-gap');
   const idents = [first, second].flatMap((flight) => [flight.depIdent, ...flight.viaIdents, flight.arrIdent]);
   const stopRemark = first.arrIdent === null && first.arrName !== null ? `Via ${first.arrName}` : '';
-  // An entry without a take-off, such as taxiing to the hangar, contributes only block time.
+  // A flight without a take-off, such as taxiing to the hangar, contributes only block time.
   const departure = first.takeOff === null && first.landingCount === 0 ? second : first;
   const arrival = second.takeOff === null && second.landingCount === 0 ? first : second;
   return {
@@ -102,8 +107,8 @@ function concatenateFlights(first: Flight, second: Flight): Flight {
 }
 
 /**
- * Returns one entry, with the id and `trackPath` of `first`, for two chronological entries.
- * `trackPoints` are those of both. Throws an InputError if they cannot be one entry.
+ * Returns one flight, with the id and `trackPath` of `first`, for two chronological flights.
+ * `trackPoints` are those of both. Throws an InputError if they cannot be one flight.
  */
 export function mergeFlights(
   first: Flight,

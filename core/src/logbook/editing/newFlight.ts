@@ -10,7 +10,7 @@ interface NewFlightOptions extends Pick<TimeZoneContext, 'getUtcOffsetMinutes'> 
   aircraft: Aircraft | undefined;
 }
 
-/** Returns the entry that the editor starts from: one landing, no times, and the device's time zone. */
+/** Returns the flight that the editor starts from: one landing, no times, and the device's time zone. */
 export function createNewFlight({ id, date, aircraft, getUtcOffsetMinutes }: NewFlightOptions): Flight {
   return createFlight({
     id,

@@ -105,10 +105,10 @@ describe('setLowPassType', () => {
   it('keeps the counts equal to the events through any changes', () => {
     const changes = fc.array(fc.tuple(fc.nat(12), fc.constantFrom('touch-and-go', 'go-around')));
     fc.assert(
-      fc.property(recordedFlightArbitrary, changes, (entry, steps) => {
+      fc.property(recordedFlightArbitrary, changes, (source, steps) => {
         const flight = steps.reduce(
           (current, [index, type]) => setLowPassType(current, index, type),
-          entry.flight,
+          source.flight,
         );
         expect(flight).toMatchObject(getEventCounts(flight.events));
         expect([flight.events[0]?.type, flight.events.at(-1)?.type]).toEqual(['take-off', 'full-stop']);

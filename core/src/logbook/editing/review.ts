@@ -62,7 +62,7 @@ export function getPartReviewReasons(part: Flight, timeReasons: readonly ReviewR
   );
 }
 
-/** Removes `reasons` because the pilot accepts the entry as it is. */
+/** Removes `reasons` because the pilot accepts the flight as it is. */
 export function confirmReviewReasons(flight: Flight, reasons: readonly ReviewReason[]): Flight {
   return {
     ...flight,

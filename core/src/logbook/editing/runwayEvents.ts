@@ -46,7 +46,7 @@ export function lacksFinalLanding({ events }: Flight): boolean {
   return events.length > 0 && events.at(-1)?.type !== 'full-stop';
 }
 
-/** Returns the first take-off and the last landing as the entry's own fields state them. */
+/** Returns the first take-off and the last landing as the flight's own fields state them. */
 export function createOuterEvents(flight: Flight): [takeOff: RunwayEvent, landing: RunwayEvent] {
   return [
     { type: 'take-off', time: flight.takeOff, ident: flight.depIdent, needsReview: false },
@@ -54,7 +54,7 @@ export function createOuterEvents(flight: Flight): [takeOff: RunwayEvent, landin
   ];
 }
 
-/** Returns the events with the entry's take-off and landing times. A landing time adds a missing final landing. */
+/** Returns the events with the flight's take-off and landing times. A landing time adds a missing final landing. */
 export function synchronizeEvents(flight: Flight): RunwayEvent[] {
   const [, finalLanding] = createOuterEvents(flight);
   const events =

@@ -10,8 +10,8 @@ import fc from 'fast-check';
 import { getEventCounts } from './runwayEvents';
 import { canSplitAt, type FlightWithTrack, splitFlight } from './splitFlight';
 
-function splitAt(entry: FlightWithTrack, eventIndex: number) {
-  return splitFlight(entry, { eventIndex, secondId: 'second', airfieldPosition: null }).map(({ flight }) =>
+function splitAt(source: FlightWithTrack, eventIndex: number) {
+  return splitFlight(source, { eventIndex, secondId: 'second', airfieldPosition: null }).map(({ flight }) =>
     flightSchema.parse(flight),
   );
 }
@@ -23,12 +23,12 @@ describe('splitFlight', () => {
 
   it('preserves block time and landings at every full stop', () => {
     fc.assert(
-      fc.property(recordedFlightArbitrary, (entry) => {
-        const { blockMinutes, landingCount } = getFlightTotals(entry.flight);
-        for (const eventIndex of [...entry.flight.events.keys()].filter((index) =>
-          canSplitAt(entry.flight, index),
+      fc.property(recordedFlightArbitrary, (source) => {
+        const { blockMinutes, landingCount } = getFlightTotals(source.flight);
+        for (const eventIndex of [...source.flight.events.keys()].filter((index) =>
+          canSplitAt(source.flight, index),
         )) {
-          const parts = splitAt(entry, eventIndex);
+          const parts = splitAt(source, eventIndex);
           expect(sumTotals(parts.map(getFlightTotals))).toMatchObject({ blockMinutes, landingCount });
           for (const part of parts)
             expect(part).toMatchObject({ ...getEventCounts(part.events), reviewReasons: [] });

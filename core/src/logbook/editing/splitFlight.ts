@@ -1,14 +1,14 @@
 import { InputError } from '@chockmark/core/errors';
 import { getDistanceNm } from '@chockmark/core/geo/position';
 import { METERS_PER_FOOT } from '@chockmark/core/geo/units';
+import { splitDetails } from '@chockmark/core/logbook/fields/splitDetails';
 import {
   type Flight,
   type GroundPosition,
   type ReviewReason,
   type RunwayEvent,
 } from '@chockmark/core/logbook/flight';
-import { getBlockMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
-import { carryOverDetails, type LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
+import { getStartTime } from '@chockmark/core/logbook/flightTimes';
 import type { Interval } from '@chockmark/core/logbook/night/flightPath';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
@@ -50,14 +50,14 @@ export interface FlightWithTrack {
 }
 
 export interface SplitOptions {
-  /** Index of the full stop that ends the first entry. */
+  /** Index of the full stop that ends the first flight. */
   eventIndex: number;
   secondId: string;
   /** Position of the full stop's airfield, if it is listed. */
   airfieldPosition: GroundPosition | null;
 }
 
-/** The stay on the ground at which an entry is split. */
+/** The stay on the ground at which a flight is split. */
 interface Stop {
   fullStop: RunwayEvent;
   takeOff: RunwayEvent;
@@ -114,31 +114,7 @@ function getTrackLengthNm(points: readonly TrackPoint[]): number {
   return points.reduce((sumNm, point, index) => sumNm + getDistanceNm(points[index - 1] ?? point, point), 0);
 }
 
-/** Amounts that the entry does not locate in time fill `first`, and the rest goes to the second entry. */
-function splitDetails(details: LogbookDetails, first: Flight): [LogbookDetails, LogbookDetails] {
-  const { ifrMinutes, otherPilotLandingCount, hobbsStart, hobbsEnd, tachStart, tachEnd } = details;
-  const firstIfrMinutes = Math.min(ifrMinutes ?? 0, getBlockMinutes(first) ?? Infinity);
-  const firstOtherCount = Math.min(otherPilotLandingCount, first.landingCount);
-  const shared = carryOverDetails(details);
-  return [
-    {
-      ...shared,
-      hobbsStart,
-      tachStart,
-      ifrMinutes: ifrMinutes && firstIfrMinutes,
-      otherPilotLandingCount: firstOtherCount,
-    },
-    {
-      ...shared,
-      hobbsEnd,
-      tachEnd,
-      ifrMinutes: ifrMinutes && ifrMinutes - firstIfrMinutes,
-      otherPilotLandingCount: otherPilotLandingCount - firstOtherCount,
-    },
-  ];
-}
-
-/** The second entry gets the counts of its events, and the first the rest, so that the totals stay the same. */
+/** The second flight gets the counts of its events, and the first the rest, so that the totals stay the same. */
 function cutFlight(flight: Flight, stop: Stop, { eventIndex, secondId }: SplitOptions): [Flight, Flight] {
   const secondEvents = flight.events.slice(eventIndex + 1);
   const secondCounts = getEventCounts(secondEvents);
@@ -189,18 +165,18 @@ function completePart(
 }
 
 /**
- * Splits an entry at a full stop. Typed durations, night values and full-stop counts cannot be divided, so
+ * Splits a flight at a full stop. Typed durations, night values and full-stop counts cannot be divided, so
  * they are calculated again. Both results keep `trackPath`. Throws an InputError if there is no such stop.
  */
 export function splitFlight(
-  entry: FlightWithTrack,
+  source: FlightWithTrack,
   options: SplitOptions,
 ): [FlightWithTrack, FlightWithTrack] {
-  const { distanceNm, details } = entry.flight;
-  const [first, second] = cutFlight(entry.flight, findStop(entry, options), options);
-  const [firstPoints, secondPoints] = splitTrack(entry.trackPoints, first, second);
+  const { distanceNm, details } = source.flight;
+  const [first, second] = cutFlight(source.flight, findStop(source, options), options);
+  const [firstPoints, secondPoints] = splitTrack(source.trackPoints, first, second);
   const [firstDetails, secondDetails] = splitDetails(details, first);
-  const trackLengthNm = getTrackLengthNm(entry.trackPoints);
+  const trackLengthNm = getTrackLengthNm(source.trackPoints);
   const getDistanceShareNm = (points: readonly TrackPoint[]): number =>
     trackLengthNm === 0 ? 0 : (distanceNm * getTrackLengthNm(points)) / trackLengthNm;
   return [

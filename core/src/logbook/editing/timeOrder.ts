@@ -18,13 +18,13 @@ export interface TimeOrderError {
 
 /** Returns the first pair of times that is out of order or more than 24 hours apart, or null. */
 export function findTimeOrderError(times: Pick<Flight, ClockTimeField>): TimeOrderError | null {
-  const [first, ...others] = CLOCK_TIME_FIELDS.flatMap((field) => {
+  const [first, ...laterTimes] = CLOCK_TIME_FIELDS.flatMap((field) => {
     const instant = times[field];
     return instant === null ? [] : [{ field, timeMs: Date.parse(instant) }];
   });
   if (!first) return null;
   let previous = first;
-  for (const current of others) {
+  for (const current of laterTimes) {
     if (current.timeMs < previous.timeMs) {
       const message = `${CLOCK_TIME_LABELS[previous.field]} must be before ${CLOCK_TIME_LABELS[current.field].toLowerCase()}.`;
       return { earlierField: previous.field, laterField: current.field, message };

@@ -34,7 +34,7 @@ export interface TypedTimes {
 
 export interface ResolvedTimes {
   times: Pick<Flight, 'date' | 'utcOffsetMinutes' | ClockTimeField>;
-  /** How far a changed date moves the entry. Its events and track move with it. */
+  /** How far a changed date moves the flight. Its events and track move with it. */
   timeShiftMs: number;
 }
 
@@ -58,7 +58,7 @@ function getKeptTimesMs(flight: Flight, typed: TypedTimes, offsetMinutes: number
   });
 }
 
-/** Places a changed time on the day of the nearest kept one, or across midnight within the rollover limit. */
+/** Resolves a changed time to the day of the nearest kept one, or across midnight within the rollover limit. */
 function resolveChangedTime(
   minuteOfDay: number,
   index: number,
@@ -101,7 +101,7 @@ function resolveTimes(
   });
 }
 
-/** An entry from the device's time zone follows that zone's daylight saving time; any other keeps its offset. */
+/** A flight from the device's time zone follows that zone's daylight saving time; any other keeps its offset. */
 function getOffsetAtTypedTimes(flight: Flight, typed: TypedTimes, context: TimeZoneContext): number {
   const { timeReference, getUtcOffsetMinutes } = context;
   const startTime = getStartTime(flight);
@@ -115,7 +115,7 @@ function getOffsetAtTypedTimes(flight: Flight, typed: TypedTimes, context: TimeZ
 
 /**
  * Converts `typed` to instants. An unchanged time keeps its stored instant, seconds included, and a
- * changed date moves the whole entry so that it begins on that date. The order is not validated.
+ * changed date moves the whole flight so that it begins on that date. The order is not validated.
  */
 export function resolveFlightTimes(
   flight: Flight,
@@ -143,7 +143,7 @@ export function resolveFlightTimes(
     timeMs === null ? null : new Date(timeMs + timeShiftMs).toISOString(),
   );
   const utcDate = startMs === undefined ? typed.date : getDateAt(startMs + timeShiftMs);
-  // An imported entry may state its local date beside UTC times.
+  // An imported flight may state its local date beside UTC times.
   const keepsDate = isAnchored && utcDate === getDateAt(getStartTime(flight) ?? flight.date);
   const date = keepsDate ? flight.date : utcDate;
   return { times: { date, utcOffsetMinutes, blockOff, takeOff, landing, blockOn }, timeShiftMs };

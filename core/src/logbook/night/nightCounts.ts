@@ -21,7 +21,7 @@ export interface NightCountOptions {
   isNightAt: (timestamp: number) => boolean;
 }
 
-/** Omits the first take-off and the last landing, whose times the pilot may have corrected on the entry. */
+/** Omits the first take-off and the last landing, whose times the pilot may have corrected on the flight. */
 function getIntermediateEvents(events: readonly RunwayEvent[]): RunwayEvent[] {
   const lastEvent = events.at(-1);
   return events.slice(

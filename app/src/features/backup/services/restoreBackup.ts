@@ -30,11 +30,11 @@ type RestoreRuntime = Pick<BaseRuntime, 'database' | 'services'>;
 export interface OpenedBackup {
   backup: Backup;
   comparison: BackupComparison;
-  /** Files that the phone's records refer to and that only the backup still has. */
+  /** Files that the local records refer to and that only the backup still has. */
   recoverableFileCount: number;
 }
 
-/** Verifies all of `file` and compares it with the phone. Changes nothing. */
+/** Verifies all of `file` and compares it with the local data. Changes nothing. */
 export async function openBackup(
   { database, services }: RestoreRuntime,
   file: PickedFile,
@@ -52,7 +52,7 @@ export async function openBackup(
   };
 }
 
-/** A file's content never changes, so one that the phone already has is not written again. */
+/** A file's content never changes, so one that the local data already has is not written again. */
 async function listAbsentFiles(fileStore: FileStore, backup: Backup): Promise<string[]> {
   const storedPaths = new Set(await listStoredFiles(fileStore));
   return backup.filePaths.filter((path) => !storedPaths.has(path));

@@ -10,7 +10,7 @@ import {
   type FlightForm,
 } from '@chockmark/core/logbook/editing/flightForm';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { carryOverDetails } from '@chockmark/core/logbook/logbookDetails';
+import { carryOverDetails } from '@chockmark/core/logbook/fields/fieldValues';
 import { useState } from 'react';
 
 import { useAircraftList, useSetting } from '@/runtime/hooks/useDatabase';
@@ -33,7 +33,7 @@ export interface FlightDraft extends FlightFormResult {
 
 /**
  * Holds only what the pilot changed, and applies it to `original`. The recorder may update
- * an entry while its editor is open, and every other field then shows the new value.
+ * a flight while its editor is open, and every other field then shows the new value.
  */
 export function useFlightDraft(original: Flight, isNew: boolean): FlightDraft {
   const { clock } = useRuntime().services;
@@ -59,8 +59,8 @@ export function useFlightDraft(original: Flight, isNew: boolean): FlightDraft {
   const result = applyFlightForm(base, form, context);
 
   const setText = (field: FlightFormField, text: string): void =>
-    setTypedTexts(({ [field]: _replaced, ...others }) =>
-      text === baseForm[field] ? others : { ...others, [field]: text },
+    setTypedTexts(({ [field]: _replaced, ...retainedTexts }) =>
+      text === baseForm[field] ? retainedTexts : { ...retainedTexts, [field]: text },
     );
   return {
     ...result,

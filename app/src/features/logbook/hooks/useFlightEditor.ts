@@ -13,7 +13,7 @@ import { type FlightDraft, useFlightDraft } from './useFlightDraft';
 
 type Picker = RouteEnd | 'aircraft';
 
-/** The state that the sections of the entry editor share. */
+/** The state that the sections of the flight editor share. */
 export interface FlightEditor extends FlightDraft {
   original: Flight;
   isNew: boolean;

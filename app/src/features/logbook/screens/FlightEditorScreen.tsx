@@ -20,7 +20,7 @@ export function FlightEditorScreen({ route }: StackScreenProps<'FlightEditor'>):
 function NewFlightEditor(): ReactElement {
   const { database, services } = useRuntime();
   const today = useToday();
-  const [entry] = useState(() =>
+  const [flight] = useState(() =>
     createNewFlight({
       id: services.createId(),
       date: today,
@@ -28,14 +28,14 @@ function NewFlightEditor(): ReactElement {
       getUtcOffsetMinutes: (timeMs) => services.clock.getUtcOffsetMinutes(timeMs),
     }),
   );
-  return <FlightEditorForm isNew original={entry} />;
+  return <FlightEditorForm isNew original={flight} />;
 }
 
 function StoredFlightEditor({ id, date }: FlightReference): ReactElement {
   const result = useFlightQuery(['flight', id, date], async (reader) => ({
     flight: await findFlight(reader, { id, date }),
   }));
-  // The form outlives a deleted entry, so that it does not vanish while the screen closes.
+  // The form outlives a deleted flight, so that it does not vanish while the screen closes.
   const [flight, setFlight] = useState<Flight | null>(null);
   if (result?.flight && result.flight !== flight) setFlight(result.flight);
 

@@ -20,17 +20,17 @@ const FIRST = createRecordedFlight('2026-04-30T23:00:00Z', ['full-stop', 'take-o
 const SECOND = createRecordedFlight('2026-05-01T00:10:00Z');
 const THIRD = createRecordedFlight('2026-05-01T08:00:00Z');
 
-async function createRuntimeWith(...entries: FlightWithTrack[]) {
+async function createRuntimeWith(...flights: FlightWithTrack[]) {
   const runtime = createBaseRuntime(createFakeServices());
   await runtime.waitUntilDatabaseOpen();
-  for (const { flight, trackPoints } of entries) {
+  for (const { flight, trackPoints } of flights) {
     const trackPath = await createTrackFile(runtime.services, trackPoints);
     await saveFlight(runtime, { stored: null, flight: { ...flight, trackPath } });
   }
   return runtime;
 }
 
-async function readEntries({ database, services }: LogbookRuntime) {
+async function readFlightsWithTracks({ database, services }: LogbookRuntime) {
   const flights = await readFlights(database);
   return Promise.all(
     flights.map(async (flight) => ({ flight, trackPoints: await readTrack(services, flight.trackPath) })),
@@ -56,7 +56,7 @@ describe('saveFlight', () => {
     const runtime = await createRuntimeWith(THIRD);
     const [stored] = await readFlights(runtime.database);
     await saveFlight(runtime, { stored: stored!, ...editFlight(stored!, { date: '1 Mar 2026' }) });
-    const [moved, ...others] = await readEntries(runtime);
+    const [moved, ...others] = await readFlightsWithTracks(runtime);
     expect(others).toEqual([]);
     expect(moved?.flight.date).toBe('2026-03-01');
     expect(moved?.trackPoints?.[0]?.timestamp).toBe(Date.parse('2026-03-01T08:00:00Z'));
@@ -67,7 +67,7 @@ describe('mergeStoredFlights', () => {
   it('joins entries and tracks across a month end', async () => {
     const runtime = await createRuntimeWith(FIRST, SECOND);
     await mergeStoredFlights(runtime, [SECOND.flight, FIRST.flight]);
-    expect(await readEntries(runtime)).toMatchObject([
+    expect(await readFlightsWithTracks(runtime)).toMatchObject([
       {
         flight: { date: '2026-04-30', landingCount: 3 },
         trackPoints: [...FIRST.trackPoints, ...SECOND.trackPoints],
@@ -79,7 +79,7 @@ describe('mergeStoredFlights', () => {
     const runtime = await createRuntimeWith(FIRST, SECOND, THIRD);
     await expect(mergeStoredFlights(runtime, [FIRST.flight, THIRD.flight])).rejects.toThrow('lies between');
     await expect(mergeStoredFlights(runtime, [FIRST.flight])).rejects.toThrow('Select two');
-    expect(await readEntries(runtime)).toHaveLength(3);
+    expect(await readFlightsWithTracks(runtime)).toHaveLength(3);
   });
 });
 
@@ -108,10 +108,10 @@ describe('undoFlightChange', () => {
     ['split', 3, (runtime: LogbookRuntime) => splitStoredFlight(runtime, FIRST.flight, 1)],
   ])('restores the entries and tracks after a %s', async (_name, expectedCount, runOperation) => {
     const runtime = await createRuntimeWith(FIRST, SECOND);
-    const entriesBefore = await readEntries(runtime);
+    const flightsBefore = await readFlightsWithTracks(runtime);
     const change = await runOperation(runtime);
-    expect(await readEntries(runtime)).toHaveLength(expectedCount);
+    expect(await readFlightsWithTracks(runtime)).toHaveLength(expectedCount);
     await undoFlightChange(runtime, change);
-    expect(await readEntries(runtime)).toEqual(entriesBefore);
+    expect(await readFlightsWithTracks(runtime)).toEqual(flightsBefore);
   });
 });

@@ -1,6 +1,6 @@
 /**
  * Each operation is one transaction. None changes or removes a track file, so that undo needs only
- * the entries; files that no entry refers to are removed on a later launch.
+ * the flights; files that no flight refers to are removed on a later launch.
  */
 import { InputError } from '@chockmark/core/errors';
 import { mergeFlights, type MergeOptions, orderForMerge } from '@chockmark/core/logbook/editing/mergeFlights';
@@ -28,10 +28,10 @@ export interface FlightChange {
 }
 
 export interface EditedFlight {
-  /** The stored entry that was edited, or null for a new one. */
+  /** The stored flight that was edited, or null for a new one. */
   stored: FlightReference | Flight | null;
   flight: Flight;
-  /** How far a changed date moved the entry; its track is moved likewise. */
+  /** How far a changed date moved the flight; its track is moved likewise. */
   timeShiftMs?: number;
 }
 
@@ -80,7 +80,7 @@ export function deleteFlights(
   }));
 }
 
-/** Throws an InputError if an entry that `change` added has changed since, because reverting would lose that. */
+/** Throws an InputError if a flight that `change` added has changed since, because reverting would lose that. */
 export function undoFlightChange(runtime: LogbookRuntime, change: FlightChange): Promise<FlightChange> {
   return commitFlightChange(runtime, async (reader) => {
     const removed = await readReferencedFlights(reader, change.added);
@@ -90,13 +90,13 @@ export function undoFlightChange(runtime: LogbookRuntime, change: FlightChange):
   });
 }
 
-/** Returns the entries chronologically. Throws an InputError unless they are two, with none between them. */
+/** Returns the flights chronologically. Throws an InputError unless they are two, with none between them. */
 export async function readConsecutiveFlights(
   reader: DatabaseReader,
   references: readonly FlightReference[],
 ): Promise<[first: Flight, second: Flight]> {
-  const [newer, older, extraField] = await readReferencedFlights(reader, references);
-  if (!newer || !older || extraField) throw new InputError('Select two entries to merge.');
+  const [newer, older, extraFlight] = await readReferencedFlights(reader, references);
+  if (!newer || !older || extraFlight) throw new InputError('Select two entries to merge.');
   const nearbyFlights = await readFlights(reader, { firstDate: older.date, lastDate: newer.date });
   const isBetween = (flight: Flight): boolean =>
     compareFlightsNewestFirst(newer, flight) < 0 && compareFlightsNewestFirst(flight, older) < 0;
@@ -119,7 +119,7 @@ export function mergeStoredFlights(
   });
 }
 
-/** Splits the entry at the full stop that has `eventIndex` in its events. */
+/** Splits the flight at the full stop that has `eventIndex` in its events. */
 export async function splitStoredFlight(
   runtime: LogbookRuntime,
   reference: FlightReference,

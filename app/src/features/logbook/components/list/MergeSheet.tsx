@@ -31,16 +31,16 @@ interface MergeSheetProps {
   onClose: () => void;
 }
 
-/** Returns the merged entry with and without the stop, or the reason why there is none. */
+/** Returns the merged flight with and without the stop, or the reason why there is none. */
 async function previewMerge(
   reader: DatabaseReader,
   references: readonly FlightReference[],
 ): Promise<Record<'withStop' | 'withoutStop', Flight> | InputError> {
   try {
-    const entries = await readConsecutiveFlights(reader, references);
+    const flights = await readConsecutiveFlights(reader, references);
     return {
-      withStop: mergeFlights(...entries, [], { includesStop: true }),
-      withoutStop: mergeFlights(...entries, [], { includesStop: false }),
+      withStop: mergeFlights(...flights, [], { includesStop: true }),
+      withoutStop: mergeFlights(...flights, [], { includesStop: false }),
     };
   } catch (error) {
     if (error instanceof InputError) return error;
@@ -58,7 +58,7 @@ export function MergeSheet({ references, onMerged, onClose }: MergeSheetProps): 
     onMerged();
   });
 
-  // A running merge removes the second entry, which the preview would report as a refusal.
+  // A running merge removes the second flight, which the preview would report as a refusal.
   if (!preview || (preview instanceof InputError && mergeAction.isRunning)) return null;
   if (preview instanceof InputError) {
     return (

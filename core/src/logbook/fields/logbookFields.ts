@@ -1,0 +1,225 @@
+/** The table of logbook fields. Storage schema, form, editor rows, merge, split, totals and CSV follow from it. */
+import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import {
+  type NightValues,
+  PILOT_FUNCTION_LABELS,
+  PILOT_FUNCTIONS,
+  type PilotFunction,
+  setFunctionMinutes,
+} from '@chockmark/core/logbook/logbookDetails';
+import {
+  getFunctionMinutes,
+  getNightMinutes,
+  getNightValues,
+  getPilotFullStopCount,
+  getPilotLandingCount,
+  getPilotTakeOffCount,
+} from '@chockmark/core/logbook/logbookDetailsValues';
+import { z } from 'zod';
+
+import type { FieldDefinition, FieldLimit, LogbookField, NumberField } from './fieldDefinition';
+
+/** The fields that are stored as `details[name]`. */
+export interface DirectFieldValues {
+  pilotFunction: PilotFunction | null;
+  picName: string;
+  ifrMinutes: number | null;
+  /** The part of the flight's `landingCount` that another pilot flew. */
+  otherPilotLandingCount: number;
+  manualTakeOffCount: number | null;
+  manualFullStopCount: number | null;
+  hobbsStart: number | null;
+  hobbsEnd: number | null;
+  tachStart: number | null;
+  tachEnd: number | null;
+}
+
+type NestedFieldName =
+  | `${'pic' | 'dual' | 'instructor' | 'coPilot' | 'night'}Minutes`
+  | `night${'TakeOff' | 'Landing' | 'FullStop'}Count`
+  | `faa${'TakeOff' | 'FullStop'}Count`;
+
+export type FieldValues = DirectFieldValues & Record<NestedFieldName, number | null>;
+export type FieldName = keyof FieldValues;
+
+const optionalInteger = z.int().nonnegative().nullable().default(null);
+
+const BLOCK_TIME: FieldLimit = { getValue: getBlockMinutes, message: 'That is longer than the block time.' };
+const OWN_LANDINGS: FieldLimit = {
+  getValue: getPilotLandingCount,
+  message: 'That is more than your own landings.',
+};
+const OWN_TAKE_OFFS: FieldLimit = {
+  getValue: getPilotTakeOffCount,
+  message: 'That is more than your own take-offs.',
+};
+const METER_ORDER_MESSAGE = 'The end reading is below the start reading.';
+
+const PERSON_NAME = {
+  kind: 'text',
+  schema: z.string().default(''),
+  section: 'general',
+  merge: 'join',
+  split: 'copy',
+} as const;
+const PART_OF_BLOCK_TIME = {
+  kind: 'duration',
+  schema: optionalInteger,
+  section: 'general',
+  merge: 'sum',
+  split: 'fill',
+  hasTotal: true,
+  limit: BLOCK_TIME,
+} as const;
+const CALCULATED_COUNT = {
+  kind: 'count',
+  schema: optionalInteger,
+  section: 'general',
+  merge: 'override',
+  split: 'recalculate',
+  hasTotal: false,
+} as const;
+const METER = {
+  kind: 'meter',
+  schema: z.number().nonnegative().nullable().default(null),
+  section: 'meters',
+  hasTotal: false,
+} as const;
+const METER_START = { ...METER, merge: 'first', split: 'first' } as const;
+const METER_END = { ...METER, merge: 'last', split: 'last' } as const;
+
+function createLabels(label: string, column = label): Pick<LogbookField, 'label' | 'column'> {
+  return { label, column };
+}
+
+function createFunctionTime(pilotFunction: PilotFunction): NumberField & { hasTotal: true } {
+  return {
+    ...createLabels(`${PILOT_FUNCTION_LABELS[pilotFunction]} time`),
+    kind: 'duration',
+    schema: optionalInteger,
+    section: null,
+    merge: 'functionTime',
+    split: 'recalculate',
+    hasTotal: true,
+    getValue: (flight) => getFunctionMinutes(flight, pilotFunction),
+    storage: {
+      getValue: (details) => details.manualFunctionMinutes?.[pilotFunction] ?? null,
+      setValue: (details, minutes) => setFunctionMinutes(details, pilotFunction, minutes),
+    },
+  };
+}
+
+function createNightField(
+  key: keyof NightValues,
+  label: string,
+  limit: FieldLimit,
+): NumberField & { hasTotal: false } {
+  return {
+    ...CALCULATED_COUNT,
+    ...createLabels(label),
+    section: 'night',
+    limit,
+    getValue: (flight) => getNightValues(flight)[key],
+    storage: {
+      getValue: (details) => details.manualNight[key],
+      setValue: (details, value) => ({ ...details, manualNight: { ...details.manualNight, [key]: value } }),
+    },
+  };
+}
+
+/** In the order of the CSV columns, and of the rows within each section of the editor. */
+export const LOGBOOK_FIELDS = {
+  pilotFunction: {
+    ...createLabels('Function'),
+    kind: 'choice',
+    schema: z.enum(PILOT_FUNCTIONS).nullable().default(null),
+    choices: PILOT_FUNCTION_LABELS,
+    section: 'general',
+    merge: 'first',
+    split: 'copy',
+    isCarriedOver: true,
+  },
+  picName: { ...PERSON_NAME, ...createLabels('PIC name'), isCarriedOver: true },
+  picMinutes: createFunctionTime('pic'),
+  dualMinutes: createFunctionTime('dual'),
+  instructorMinutes: createFunctionTime('instructor'),
+  coPilotMinutes: createFunctionTime('co-pilot'),
+  ifrMinutes: { ...PART_OF_BLOCK_TIME, ...createLabels('IFR time') },
+  nightMinutes: {
+    ...createNightField('minutes', 'Night time', BLOCK_TIME),
+    kind: 'duration',
+    hasTotal: true,
+    getValue: getNightMinutes,
+  },
+  otherPilotLandingCount: {
+    ...createLabels('Landings by other pilot'),
+    kind: 'count',
+    schema: z.int().nonnegative().default(0),
+    section: 'general',
+    merge: 'sum',
+    split: 'fill',
+    hasTotal: false,
+    limit: {
+      getValue: (flight) => flight.landingCount,
+      message: 'That is more than the landings of this entry.',
+    },
+    getValue: (flight) => flight.landingCount - getPilotLandingCount(flight),
+  },
+  manualTakeOffCount: {
+    ...CALCULATED_COUNT,
+    ...createLabels('Your take-offs', 'Take-offs'),
+    getValue: getPilotTakeOffCount,
+  },
+  manualFullStopCount: {
+    ...CALCULATED_COUNT,
+    ...createLabels('Your full stops', 'Full stops'),
+    isFaaOnly: true,
+    limit: OWN_LANDINGS,
+    getValue: getPilotFullStopCount,
+  },
+  nightTakeOffCount: createNightField('takeOffCount', 'Night take-offs', OWN_TAKE_OFFS),
+  nightLandingCount: createNightField('landingCount', 'Night landings', OWN_LANDINGS),
+  nightFullStopCount: {
+    ...createNightField('fullStopCount', 'Night full stops', OWN_LANDINGS),
+    isFaaOnly: true,
+  },
+  faaTakeOffCount: {
+    ...createNightField('faaTakeOffCount', 'FAA night take-offs', OWN_TAKE_OFFS),
+    section: 'faaNight',
+    isFaaOnly: true,
+  },
+  faaFullStopCount: {
+    ...createNightField('faaFullStopCount', 'FAA night full stops', OWN_LANDINGS),
+    section: 'faaNight',
+    isFaaOnly: true,
+  },
+  hobbsStart: { ...METER_START, ...createLabels('Hobbs start') },
+  hobbsEnd: {
+    ...METER_END,
+    ...createLabels('Hobbs end'),
+    minimum: { getValue: ({ details }) => details.hobbsStart, message: METER_ORDER_MESSAGE },
+  },
+  tachStart: { ...METER_START, ...createLabels('Tach start') },
+  tachEnd: {
+    ...METER_END,
+    ...createLabels('Tach end'),
+    minimum: { getValue: ({ details }) => details.tachStart, message: METER_ORDER_MESSAGE },
+  },
+} satisfies { [Name in FieldName]: FieldDefinition<FieldValues[Name]> };
+
+export const FIELD_NAMES = Object.keys(LOGBOOK_FIELDS) as FieldName[];
+
+export function getField(name: FieldName): LogbookField {
+  return LOGBOOK_FIELDS[name];
+}
+
+export type TotalFieldName = {
+  [Name in FieldName]: (typeof LOGBOOK_FIELDS)[Name] extends { hasTotal: true } ? Name : never;
+}[FieldName];
+
+export const TOTAL_FIELD_NAMES = FIELD_NAMES.filter((name): name is TotalFieldName => {
+  const field = getField(name);
+  return 'hasTotal' in field && field.hasTotal;
+});
+
+export const EDITABLE_FIELD_NAMES = FIELD_NAMES.filter((name) => getField(name).section !== null);
