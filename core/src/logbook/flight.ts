@@ -1,4 +1,4 @@
-import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraft';
+import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraftClasses';
 import { z } from 'zod';
 
 import { logbookDetailsSchema } from './fields/fieldValues';

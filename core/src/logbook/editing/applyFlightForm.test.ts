@@ -1,3 +1,4 @@
+import { FIELD_NAMES } from '@chockmark/core/logbook/fields/logbookFields';
 import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
 import { flightSchema } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
@@ -11,7 +12,6 @@ import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import fc from 'fast-check';
 
-import { DETAILS_FIELDS } from './flightForm';
 import { findTimeOrderError } from './timeOrder';
 
 const { flight: RECORDED } = createRecordedFlight('2026-05-01T09:00:50Z', ['touch-and-go']);
@@ -45,7 +45,7 @@ describe('applyFlightForm', () => {
       'blockOn',
       'manualBlockMinutes',
       'landingCount',
-      ...DETAILS_FIELDS,
+      ...FIELD_NAMES,
     );
     const text = fc.oneof(fc.string(), fc.stringMatching(/^\d{1,2}[:.,]?\d{0,2}$/));
     fc.assert(

@@ -1,4 +1,5 @@
-import { AIRCRAFT_CLASSES, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraftClasses';
 import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
 import {
   CLOCK_TIME_FIELDS,

@@ -77,7 +77,10 @@ describe('mergeFlights', () => {
             airfieldPosition: AIRFIELD_POSITIONS.EDMA,
           };
           expect(splitFlight({ flight, trackPoints }, options)).toEqual(
-            [first, second].map((source) => ({ ...source, flight: { ...source.flight, editedByHand: true } })),
+            [first, second].map((source) => ({
+              ...source,
+              flight: { ...source.flight, editedByHand: true },
+            })),
           );
         },
       ),

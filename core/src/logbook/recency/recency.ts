@@ -1,4 +1,4 @@
-import type { AircraftClass } from '@chockmark/core/aircraft/aircraft';
+import type { AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import type { Settings } from '@chockmark/core/settings/settings';

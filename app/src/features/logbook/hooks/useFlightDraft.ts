@@ -9,8 +9,8 @@ import {
   type FlightFormField,
   type FlightForm,
 } from '@chockmark/core/logbook/editing/flightForm';
-import type { Flight } from '@chockmark/core/logbook/flight';
 import { carryOverDetails } from '@chockmark/core/logbook/fields/fieldValues';
+import type { Flight } from '@chockmark/core/logbook/flight';
 import { useState } from 'react';
 
 import { useAircraftList, useSetting } from '@/runtime/hooks/useDatabase';

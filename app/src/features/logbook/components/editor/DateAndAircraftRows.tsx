@@ -1,8 +1,7 @@
-import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraft';
+import { AIRCRAFT_CLASS_DEFINITIONS, AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraftClasses';
 import { findAircraftByTailNumber } from '@chockmark/core/logbook/editing/flightForm';
 import { confirmReviewReasons } from '@chockmark/core/logbook/editing/review';
 import { parseTypedDate } from '@chockmark/core/logbook/editing/typedDate';
-import { AIRCRAFT_CLASS_LABELS } from '@chockmark/core/logbook/recency/recencyText';
 import type { ReactElement } from 'react';
 
 import { AppIconButton } from '@/components/AppIconButton';
@@ -14,7 +13,10 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import type { FlightEditor } from '@/features/logbook/hooks/useFlightEditor';
 import { InputRow } from './InputRow';
 
-const CLASS_CHOICES = AIRCRAFT_CLASSES.map((value) => ({ value, title: AIRCRAFT_CLASS_LABELS[value] }));
+const CLASS_CHOICES = AIRCRAFT_CLASSES.map((value) => ({
+  value,
+  title: AIRCRAFT_CLASS_DEFINITIONS[value].label,
+}));
 
 /** A tail number that is not among the pilot's aircraft is logged as typed, with its own type and class. */
 export function DateAndAircraftRows({ editor }: { editor: FlightEditor }): ReactElement {
