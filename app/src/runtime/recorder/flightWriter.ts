@@ -1,8 +1,8 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
+import { carryOverDetails } from '@chockmark/core/logbook/fields/fieldValues';
 import { createFlight, type DetectedFlight, type Flight } from '@chockmark/core/logbook/flight';
 import { getStartTime } from '@chockmark/core/logbook/flightTimes';
-import { carryOverDetails } from '@chockmark/core/logbook/logbookDetails';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import { getLegPart, hasEditedArrival, mergeDetection } from '@chockmark/core/recording/legReconciliation';
 import type { ClosedLeg, LoggedLeg } from '@chockmark/core/recording/recordingState';
