@@ -13,7 +13,7 @@ export const REQUIRED_LOG_COLUMNS = [
   'Landings',
 ] as const;
 
-/** Every column of Chockmark's own CSV. The type keeps the reader and the writer consistent. */
+/** The columns of Chockmark's own CSV that LOGBOOK_FIELDS does not define. */
 export type LogColumn =
   | (typeof REQUIRED_LOG_COLUMNS)[number]
   | 'Time zone'
@@ -22,15 +22,6 @@ export type LogColumn =
   | 'Go-arounds'
   | 'Distance (nm)'
   | 'Remarks'
-  | 'Function'
-  | 'PIC name'
-  | `${'PIC' | 'Dual' | 'Instructor' | 'Co-pilot' | 'IFR' | 'Night'} time`
-  | 'Landings by other pilot'
-  | 'Take-offs'
-  | 'Full stops'
-  | `Night ${'take-offs' | 'landings' | 'full stops'}`
-  | `FAA night ${'take-offs' | 'full stops'}`
-  | `${'Hobbs' | 'Tach'} ${'start' | 'end'}`
   | 'From name'
   | 'To name'
   | 'Aircraft class'

@@ -1,11 +1,14 @@
 import { AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraftClasses';
 import { hasColumn, normalizeColumnName } from '@chockmark/core/csv/csvColumns';
+import type { FieldValue, LogbookField } from '@chockmark/core/logbook/fields/fieldDefinition';
+import { DEFAULT_DETAILS, mapFields, setFieldValues } from '@chockmark/core/logbook/fields/fieldValues';
+import { FIELD_NAMES, getField } from '@chockmark/core/logbook/fields/logbookFields';
 import type { LogColumn } from '@chockmark/core/logbook/formats/logColumns';
-import { PILOT_FUNCTIONS } from '@chockmark/core/logbook/logbookDetails';
+import type { LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
 import { parseCount } from '@chockmark/core/time/parseNumber';
 
 import { type FlightTimes, readFlightTimes } from './clockTimeCells';
-import { createFunctionDetails, readMeters } from './detailCells';
+import { createFunctionDetails } from './detailCells';
 import type { FormatReader, ParsedRow } from './formatReader';
 import { parseLocation, parseViaIdents } from './routeCells';
 import type { RowReader } from './rowReader';
@@ -20,7 +23,6 @@ function createOptionParser<Option extends string>(
   return (text) => optionsByKey.get(normalizeColumnName(text)) ?? null;
 }
 
-const parsePilotFunction = createOptionParser(PILOT_FUNCTIONS);
 const parseUtcName = createOptionParser(['UTC', 'GMT', 'Z']);
 const parseAircraftClass = createOptionParser(AIRCRAFT_CLASSES);
 
@@ -31,37 +33,38 @@ function parseOffsetMinutes(text: string): number | null {
   return /^[-−]/.test(text) ? -magnitude : magnitude;
 }
 
-function readDetails(
-  row: RowReader<LogColumn>,
-  times: FlightTimes,
-  landingCount: number,
-): ParsedRow['fields']['details'] {
-  const otherPilotLandingCount = row.getCount('Landings by other pilot') ?? 0;
-  if (otherPilotLandingCount > landingCount)
-    row.rejectCell('Landings by other pilot', 'is more than Landings');
-  const minutesByFunction = {
-    pic: row.getMinutes('PIC time'),
-    dual: row.getMinutes('Dual time'),
-    instructor: row.getMinutes('Instructor time'),
-    'co-pilot': row.getMinutes('Co-pilot time'),
-  };
-  const statedFunction = row.getValue('Function', parsePilotFunction, 'PIC, Dual, Instructor or Co-pilot');
+function createFieldReader(field: LogbookField): (row: RowReader) => FieldValue {
+  switch (field.kind) {
+    case 'duration':
+      return (row) => row.getMinutes(field.column);
+    case 'count':
+      return (row) => row.getCount(field.column);
+    case 'meter':
+      return (row) => row.getDecimal(field.column) || null;
+    case 'text':
+      return (row) => row.getText(field.column);
+    case 'choice': {
+      const parseChoice = createOptionParser(Object.keys(field.choices));
+      const expectation = Object.values(field.choices)
+        .join(', ')
+        .replace(/, ([^,]*)$/, ' or $1');
+      return (row) => row.getValue(field.column, parseChoice, expectation);
+    }
+  }
+}
+
+const FIELD_READERS = mapFields(FIELD_NAMES, (name) => createFieldReader(getField(name)));
+
+function readDetails(row: RowReader, times: FlightTimes, landingCount: number): LogbookDetails {
+  const details = setFieldValues(
+    DEFAULT_DETAILS,
+    mapFields(FIELD_NAMES, (name) => FIELD_READERS[name](row)),
+  );
+  if (details.otherPilotLandingCount > landingCount)
+    row.rejectCell(getField('otherPilotLandingCount').column, 'is more than Landings');
   return {
-    ...createFunctionDetails(minutesByFunction, times, statedFunction),
-    ...readMeters(row),
-    picName: row.getText('PIC name'),
-    ifrMinutes: row.getMinutes('IFR time'),
-    otherPilotLandingCount,
-    manualTakeOffCount: row.getCount('Take-offs'),
-    manualFullStopCount: row.getCount('Full stops'),
-    manualNight: {
-      minutes: row.getMinutes('Night time'),
-      takeOffCount: row.getCount('Night take-offs'),
-      landingCount: row.getCount('Night landings'),
-      fullStopCount: row.getCount('Night full stops'),
-      faaTakeOffCount: row.getCount('FAA night take-offs'),
-      faaFullStopCount: row.getCount('FAA night full stops'),
-    },
+    ...details,
+    ...createFunctionDetails(details.manualFunctionMinutes ?? {}, times, details.pilotFunction),
   };
 }
 

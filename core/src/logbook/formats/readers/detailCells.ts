@@ -19,7 +19,7 @@ const FUNCTIONS_BY_PRIORITY = ['instructor', 'dual', 'co-pilot', 'pic'] as const
  * Only durations that do not follow from that function and the block time are stored.
  */
 export function createFunctionDetails(
-  minutesByFunction: Record<PilotFunction, number | null>,
+  minutesByFunction: Partial<Record<PilotFunction, number | null>>,
   times: FlightTimes,
   statedFunction: PilotFunction | null = null,
 ): Pick<LogbookDetails, 'pilotFunction' | 'manualFunctionMinutes'> {

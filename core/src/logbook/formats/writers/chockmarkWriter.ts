@@ -1,13 +1,8 @@
+import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
+import { getFieldValue } from '@chockmark/core/logbook/fields/fieldValues';
+import { FIELD_NAMES, type FieldName, getField } from '@chockmark/core/logbook/fields/logbookFields';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import type { LogColumn } from '@chockmark/core/logbook/formats/logColumns';
-import { PILOT_FUNCTION_LABELS } from '@chockmark/core/logbook/logbookDetails';
-import {
-  getFunctionMinutes,
-  getPilotFullStopCount,
-  getPilotLandingCount,
-  getPilotTakeOffCount,
-} from '@chockmark/core/logbook/logbookDetailsValues';
-import { AIRCRAFT_CLASS_LABELS } from '@chockmark/core/logbook/recency/recencyText';
 import type { DurationFormat } from '@chockmark/core/time/duration';
 
 import {
@@ -18,6 +13,16 @@ import {
   getArrivalText,
   getDepartureText,
 } from './columns';
+
+function createFieldColumn(name: FieldName, format: DurationFormat): Columns[string] {
+  const field = getField(name);
+  return (flight) => {
+    const value = getFieldValue(flight, name);
+    if (value === null) return null;
+    if (field.kind === 'choice') return field.choices[value] ?? null;
+    return field.kind === 'duration' ? formatOptionalDuration(Number(value), format) : value;
+  };
+}
 
 export function createChockmarkColumns(format: DurationFormat): Record<LogColumn, Columns[string]> {
   return {
@@ -38,29 +43,12 @@ export function createChockmarkColumns(format: DurationFormat): Record<LogColumn
     'Go-arounds': (flight) => flight.goAroundCount,
     'Distance (nm)': formatDistanceNm,
     Remarks: (flight) => flight.remarks,
-    Function: ({ details }) => details.pilotFunction && PILOT_FUNCTION_LABELS[details.pilotFunction],
-    'PIC name': ({ details }) => details.picName,
-    'PIC time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'pic'), format),
-    'Dual time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'dual'), format),
-    'Instructor time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'instructor'), format),
-    'Co-pilot time': (flight) => formatOptionalDuration(getFunctionMinutes(flight, 'co-pilot'), format),
-    'IFR time': ({ details }) => formatOptionalDuration(details.ifrMinutes, format),
-    'Night time': (_, night) => formatOptionalDuration(night.minutes, format),
-    'Landings by other pilot': (flight) => flight.landingCount - getPilotLandingCount(flight),
-    'Take-offs': getPilotTakeOffCount,
-    'Full stops': getPilotFullStopCount,
-    'Night take-offs': (_, night) => night.takeOffCount,
-    'Night landings': (_, night) => night.landingCount,
-    'Night full stops': (_, night) => night.fullStopCount,
-    'FAA night take-offs': (_, night) => night.faaTakeOffCount,
-    'FAA night full stops': (_, night) => night.faaFullStopCount,
-    'Hobbs start': ({ details }) => details.hobbsStart,
-    'Hobbs end': ({ details }) => details.hobbsEnd,
-    'Tach start': ({ details }) => details.tachStart,
-    'Tach end': ({ details }) => details.tachEnd,
+    ...Object.fromEntries(
+      FIELD_NAMES.map((name) => [getField(name).column, createFieldColumn(name, format)]),
+    ),
     'From name': (flight) => flight.depName,
     'To name': (flight) => flight.arrName,
-    'Aircraft class': ({ aircraftClass }) => aircraftClass && AIRCRAFT_CLASS_LABELS[aircraftClass],
+    'Aircraft class': ({ aircraftClass }) => aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].label,
     Tailwheel: (flight) => (flight.tailwheel ? 'Yes' : 'No'),
     'Local offset (minutes)': (flight) => flight.utcOffsetMinutes,
   };
