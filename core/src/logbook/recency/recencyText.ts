@@ -1,19 +1,11 @@
-import type { AircraftClass } from '@chockmark/core/aircraft/aircraft';
+import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 
 import type { ClassRecency, RecencyStatus } from './recency';
 
-export const AIRCRAFT_CLASS_LABELS: Record<AircraftClass, string> = {
-  'single-engine-piston': 'Single-engine piston',
-  'multi-engine-piston': 'Multi-engine piston',
-  'single-engine-turbine': 'Single-engine turbine',
-  'multi-engine-turbine': 'Multi-engine turbine',
-  microlight: 'Microlight',
-};
-
 export function describeRecencyClass({ aircraftClass, tailwheel }: ClassRecency): string {
-  return AIRCRAFT_CLASS_LABELS[aircraftClass] + (tailwheel ? ', tailwheel' : '');
+  return AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].label + (tailwheel ? ', tailwheel' : '');
 }
 
 /** Returns `Current until 10 Apr 2026`, or what is missing: `Needs 1 take-off and 2 landings`. */
