@@ -36,7 +36,7 @@ export class RecorderHarness {
   }
 
   /** Returns the log, oldest flight first. */
-  async readEntries(): Promise<Flight[]> {
+  async readLoggedFlights(): Promise<Flight[]> {
     return (await readFlights(this.runtime.database)).reverse();
   }
 
@@ -69,7 +69,7 @@ export class RecorderHarness {
 }
 
 /** Starts a recording with the first aircraft of `seedData`, by default a low-wing D-ABCD. */
-export async function startTestFlight(seedData: SeedData = {}): Promise<RecorderHarness> {
+export async function startTestRecording(seedData: SeedData = {}): Promise<RecorderHarness> {
   const aircraft = seedData.aircraft?.[0] ?? createTestAircraft({ lowWing: true });
   const keyValueStore = await createSeededStore({ aircraft: [aircraft], ...seedData });
   const harness = new RecorderHarness(createFakeServices({ keyValueStore }));

@@ -1,15 +1,5 @@
 import { z } from 'zod';
 
-/** The classes that passenger recency is counted in. */
-export const AIRCRAFT_CLASSES = [
-  'single-engine-piston',
-  'multi-engine-piston',
-  'single-engine-turbine',
-  'multi-engine-turbine',
-  'microlight',
-] as const;
-export type AircraftClass = (typeof AIRCRAFT_CLASSES)[number];
-
 export const aircraftSchema = z.object({
   id: z.string().min(1),
   tailNumber: z.string().min(1),

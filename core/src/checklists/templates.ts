@@ -1,4 +1,4 @@
-import { AIRCRAFT_CLASSES, type AircraftClass } from '@chockmark/core/aircraft/aircraft';
+import { AIRCRAFT_CLASSES, type AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import { TEMPLATE_FILES } from '@chockmark/core/assets/templates/catalog';
 import { z } from 'zod';
 

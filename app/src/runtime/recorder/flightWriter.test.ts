@@ -1,5 +1,5 @@
 import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
-import { startTestFlight } from '@chockmark/test/recording/recorderHarness';
+import { startTestRecording } from '@chockmark/test/recording/recorderHarness';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createDeparture } from '@chockmark/test/scenarios/scenarios';
 
@@ -14,14 +14,14 @@ const flyTo = (airfield) => (flight) =>
 
 /** Logs one circuit, and returns a function that continues its track. */
 async function logCircuit() {
-  const harness = await startTestFlight();
+  const harness = await startTestRecording();
   const flight = createDeparture({ startTimeMs: DEFAULT_START_TIME_MS }).flyCircuit().flyFullStop();
   let deliveredCount = 0;
   async function continueFlight(extendTrack) {
     const { fixes } = extendTrack(flight).buildScenario();
     await harness.services.location.replayFixes(fixes.slice(deliveredCount), 30);
     deliveredCount = fixes.length;
-    return harness.readEntries();
+    return harness.readLoggedFlights();
   }
   const [storedFlight] = await continueFlight(taxiAgain);
   return { harness, storedFlight, continueFlight };
@@ -58,7 +58,7 @@ it('keeps an edited block-on and date when the aircraft only taxis again', async
 it('logs further flying separately after the pilot has edited the arrival', async () => {
   const { harness, storedFlight, continueFlight } = await logCircuit();
   await harness.changeFlight(storedFlight, { blockOn: addMinute(storedFlight.blockOn) });
-  const [editedFlight] = await harness.readEntries();
+  const [editedFlight] = await harness.readLoggedFlights();
   await continueFlight(flyAgain);
   const flights = await continueFlight(flyAgain);
   expect(flights).toMatchObject([editedFlight, { depIdent: 'EDMA', arrIdent: 'EDMA', landingCount: 2 }]);
@@ -101,7 +101,7 @@ it('continues the second part of a split flight, with its own route, distance an
   const { harness, storedFlight, continueFlight } = await logCircuit();
   await continueFlight(flyTo(EDMQ));
   await splitStoredFlight(harness.runtime, storedFlight, 1);
-  const [first, second] = await harness.readEntries();
+  const [first, second] = await harness.readLoggedFlights();
   const earlierPoints = await readTrack(harness.services, second.trackPath);
 
   const flights = await continueFlight(flyTo(EDMA));

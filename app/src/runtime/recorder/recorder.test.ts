@@ -2,7 +2,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/uni
 import { flushPromises } from '@chockmark/test/fakes/flushPromises';
 import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
-import { RecorderHarness, startTestFlight } from '@chockmark/test/recording/recorderHarness';
+import { RecorderHarness, startTestRecording } from '@chockmark/test/recording/recorderHarness';
 import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import {
   createCircuitScenario,
@@ -27,11 +27,11 @@ function throwStorageError() {
 }
 
 async function readComparableFlights(harness) {
-  return (await harness.readEntries()).map(({ id, trackPath, ...storedFlight }) => storedFlight);
+  return (await harness.readLoggedFlights()).map(({ id, trackPath, ...storedFlight }) => storedFlight);
 }
 
 async function recordFixes(fixes, batchSize = 30) {
-  const harness = await startTestFlight();
+  const harness = await startTestRecording();
   await harness.services.location.replayFixes(fixes, batchSize);
   return harness;
 }
@@ -42,11 +42,11 @@ describe('logged flight', () => {
     const flights = [
       createTestFlight({ date: '2026-03-01', aircraftId: 'aircraft-D-ABCD', tailNumber: 'D-ABCD', details }),
     ];
-    const harness = await startTestFlight({ flights });
+    const harness = await startTestRecording({ flights });
     harness.services.clock.utcOffsetMinutes = 120;
     await harness.services.location.replayFixes(CROSS_COUNTRY.fixes, 5);
 
-    const [, storedFlight] = await harness.readEntries();
+    const [, storedFlight] = await harness.readLoggedFlights();
     expect(storedFlight).toMatchObject({
       depIdent: 'EDMA',
       arrIdent: 'EDMQ',
@@ -95,35 +95,35 @@ describe('logged flight', () => {
   it.each([-MS_PER_HOUR, MS_PER_HOUR])(
     'has GPS times if the system clock is off by %d ms',
     async (offsetMs) => {
-      const harness = await startTestFlight();
+      const harness = await startTestRecording();
       const { clock, location } = harness.services;
       for (const fix of CIRCUITS.fixes) {
         clock.setNowMs(fix.timestamp + offsetMs);
         await location.deliverFixes([fix]);
         await harness.advanceTime(500);
       }
-      const flights = await harness.readEntries();
+      const flights = await harness.readLoggedFlights();
       expect(flights).toMatchObject([{ landingCount: 2, reviewReasons: [] }]);
       expect(Math.abs(Date.parse(flights[0].blockOn) - CIRCUITS.blockOnMs)).toBeLessThan(5000);
     },
   );
 
   it('is written although every file write fails', async () => {
-    const harness = await startTestFlight();
+    const harness = await startTestRecording();
     harness.services.fileStore.beforeWrite = throwStorageError;
     await harness.services.location.replayFixes(CIRCUITS.fixes, 30);
-    expect(await harness.readEntries()).toMatchObject([{ landingCount: 2, trackPath: null }]);
+    expect(await harness.readLoggedFlights()).toMatchObject([{ landingCount: 2, trackPath: null }]);
   });
 
   it('is written after a relaunch if its month could not be read', async () => {
-    const harness = await startTestFlight({ flights: [createTestFlight({ date: '2026-05-01' })] });
+    const harness = await startTestRecording({ flights: [createTestFlight({ date: '2026-05-01' })] });
     harness.services.keyValueStore.getItem = async () => throwStorageError();
     await harness.services.location.replayFixes(CIRCUITS.fixes, 30);
     await expect(harness.recorder.endRecording()).rejects.toThrow('Storage failure');
 
     const relaunched = await harness.relaunchApp();
     await relaunched.advanceTime(1000);
-    expect(await relaunched.readEntries()).toMatchObject([{ date: '2026-05-01' }, { landingCount: 2 }]);
+    expect(await relaunched.readLoggedFlights()).toMatchObject([{ date: '2026-05-01' }, { landingCount: 2 }]);
   });
 
   it.each([
@@ -133,7 +133,7 @@ describe('logged flight', () => {
     const harness = await recordFixes(CIRCUITS.fixes.slice(0, 60));
     expect(await harness.recorder.hasUnflownLeg()).toBe(true);
     await harness.recorder.endRecording({ keepsUnflownLeg });
-    expect(await harness.readEntries()).toHaveLength(expectedCount);
+    expect(await harness.readLoggedFlights()).toHaveLength(expectedCount);
   });
 
   it('flags the landing and block-on that happened while no fixes arrived', async () => {
@@ -144,7 +144,7 @@ describe('logged flight', () => {
     await harness.services.location.replayFixes(parkedFixes);
     await harness.recorder.endRecording();
     const reviewReasons = expect.arrayContaining(['landing-unobserved', 'block-on-unobserved']);
-    expect(await harness.readEntries()).toMatchObject([
+    expect(await harness.readLoggedFlights()).toMatchObject([
       { arrIdent: 'EDMQ', landing: null, landingCount: 1, reviewReasons },
     ]);
   });
@@ -168,17 +168,17 @@ describe('persistence', () => {
   });
 
   it('logs the same flight after relaunches at arbitrary fixes', async () => {
-    const [expected] = await (await recordFixes(CIRCUITS.fixes)).readEntries();
+    const [expected] = await (await recordFixes(CIRCUITS.fixes)).readLoggedFlights();
     const indexesArbitrary = fc.uniqueArray(fc.nat(CIRCUITS.fixes.length), { minLength: 1, maxLength: 3 });
     const property = fc.asyncProperty(fc.noBias(indexesArbitrary), async (indexes) => {
-      let harness = await startTestFlight();
+      let harness = await startTestRecording();
       let startIndex = 0;
       for (const endIndex of [...indexes.sort((first, second) => first - second), Infinity]) {
         await harness.services.location.replayFixes(CIRCUITS.fixes.slice(startIndex, endIndex), 3);
         harness = await harness.relaunchApp();
         startIndex = endIndex;
       }
-      const flights = await harness.readEntries();
+      const flights = await harness.readLoggedFlights();
       expect(flights).toMatchObject([
         { depIdent: 'EDMA', arrIdent: 'EDMA', landingCount: 2, goAroundCount: 0 },
       ]);
@@ -200,12 +200,12 @@ describe('persistence', () => {
     expect(relaunches.length).toBeGreaterThan(3);
     for (const relaunched of await Promise.all(relaunches)) {
       await relaunched.recorder.endRecording();
-      expect(await relaunched.readEntries()).toMatchObject([{ landingCount: 2 }]);
+      expect(await relaunched.readLoggedFlights()).toMatchObject([{ landingCount: 2 }]);
     }
   });
 
   it('keeps a displayed prompt when the runtime restarts during the recording', async () => {
-    const { services } = await startTestFlight();
+    const { services } = await startTestRecording();
     services.appVisibility.setVisible(false);
     await services.location.replayFixes(CROSS_COUNTRY.fixes.slice(0, CRUISE_FIX_INDEX), 30);
     await new RecorderHarness(services).recorder.waitUntilRestored();
@@ -229,7 +229,7 @@ describe('automatic stop', () => {
     const harness = await recordFixes(CROSS_COUNTRY.fixes.slice(0, CRUISE_FIX_INDEX));
     const relaunched = await harness.relaunchApp(3 * MS_PER_DAY);
     const reviewReasons = expect.arrayContaining(['landing-unobserved']);
-    expect(await relaunched.readEntries()).toMatchObject([
+    expect(await relaunched.readLoggedFlights()).toMatchObject([
       { depIdent: 'EDMA', landing: null, blockOn: null, reviewReasons },
     ]);
     expect(relaunched.recorder.store.getState()).toMatchObject({
@@ -245,7 +245,7 @@ describe('automatic stop', () => {
   ])('notifies the pilot: %s', async (expectedText, continueTrack) => {
     const flight = createDeparture(OPTIONS).flyCircuit().flyFullStop().taxiToParking();
     const [expected] = await readComparableFlights(await recordFixes(flight.buildScenario().fixes));
-    const harness = await startTestFlight();
+    const harness = await startTestRecording();
     harness.services.appVisibility.setVisible(false);
     await harness.services.location.replayFixes(continueTrack(flight).buildScenario().fixes, 60);
     await flushPromises();

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { flushPromises } from '@chockmark/test/fakes/flushPromises';
 import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
-import { startTestFlight } from '@chockmark/test/recording/recorderHarness';
+import { startTestRecording } from '@chockmark/test/recording/recorderHarness';
 import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
 
@@ -10,7 +10,7 @@ import { updateSettings } from '@/storage/settingsRepository';
 const UTTERANCE_MS = 2000;
 
 it('notifies of each checklist behind another app, silently by default, until the flight ends', async () => {
-  const { services, recorder } = await startTestFlight();
+  const { services, recorder } = await startTestRecording();
   expect(services.wakeLock.isHeld()).toBe(true);
   services.appVisibility.setVisible(false);
   const { fixes } = createCrossCountryScenario({ startTimeMs: DEFAULT_START_TIME_MS, arrival: EDMQ });
@@ -32,7 +32,7 @@ it('notifies of each checklist behind another app, silently by default, until th
 
 describe('tank reminder', () => {
   it('vibrates until acknowledged, also after a relaunch, but not during an emergency', async () => {
-    const firstLaunch = await startTestFlight();
+    const firstLaunch = await startTestRecording();
     await firstLaunch.recorder.restartTankTimer();
     await firstLaunch.advanceTime(30 * MS_PER_MINUTE - 1);
     expect(firstLaunch.services.haptics.vibrationCount).toBe(0);
@@ -50,7 +50,7 @@ describe('tank reminder', () => {
   });
 
   it('notifies once per interval without acknowledgement, until the timer is switched off', async () => {
-    const harness = await startTestFlight();
+    const harness = await startTestRecording();
     const { notifications, appVisibility } = harness.services;
     await harness.recorder.restartTankTimer();
     appVisibility.setVisible(false);
@@ -66,7 +66,7 @@ describe('tank reminder', () => {
 
 describe('read aloud', () => {
   async function startReading() {
-    const harness = await startTestFlight({ settings: { readAloudEnabled: true } });
+    const harness = await startTestRecording({ settings: { readAloudEnabled: true } });
     const { speech } = harness.services;
     await flushPromises();
     expect(speech.spokenTexts.splice(0)[0]).toBe('Walkaround checklist');
