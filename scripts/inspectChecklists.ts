@@ -1,11 +1,17 @@
-import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
+import {
+  formatLineLocation,
+  type ImportedChecklist,
+} from '@chockmark/core/checklists/formats/checklistImport';
 import { readChecklistFile } from '@chockmark/core/checklists/formats/readChecklists';
 
-/** Returns what the app's importer reads, and lists the lines that it skips on standard error. */
-export function inspectChecklists(bytes: Uint8Array, fileName: string): { checklists: ChecklistContent[] } {
-  const { checklists, skippedLines } = readChecklistFile(bytes, fileName);
-  for (const { lineNumber, reason, text } of skippedLines) {
-    console.error(`Line ${lineNumber} not imported. ${reason}: ${text}`);
+/** Returns what the app's importer proposes, and lists the lines that it skips on standard error. */
+export async function inspectChecklists(
+  bytes: Uint8Array,
+  fileName: string,
+): Promise<{ checklists: ImportedChecklist[] }> {
+  const { checklists, skippedLines } = await readChecklistFile(bytes, fileName);
+  for (const line of skippedLines) {
+    console.error(`${formatLineLocation(line)} not imported. ${line.reason}: ${line.text}`);
   }
-  return { checklists: checklists.map(({ title, phase, items }) => ({ title, phase, items })) };
+  return { checklists };
 }

@@ -1,3 +1,4 @@
+import type { ReportProgress } from '@chockmark/core/progress';
 import { BYTES_PER_MEGABYTE } from '@chockmark/core/text/fileSize';
 
 import type { ParsedFile } from './checklistImport';
@@ -12,7 +13,7 @@ export interface ChecklistSource {
   getText: () => string;
 }
 
-export type ChecklistReader = () => ParsedFile;
+export type ChecklistReader = (reportProgress?: ReportProgress) => ParsedFile | Promise<ParsedFile>;
 
 export interface ChecklistFormat {
   /** Displayed in the list of accepted formats. */

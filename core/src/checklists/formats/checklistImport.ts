@@ -8,11 +8,26 @@ import { InputError } from '@chockmark/core/errors';
 
 import { proposePhase } from './proposePhase';
 
+/** The question that the review asks about a line, in the pilot's words. */
+export const ITEM_DOUBTS = {
+  'possible-title': 'This line has no response. Is it a title?',
+  'possible-emergency-title': 'This line names an emergency. Does an emergency checklist start here?',
+  'unreadable-text': 'Some characters of this line could not be read. Compare it with the original.',
+} as const;
+export type ItemDoubt = keyof typeof ITEM_DOUBTS;
+
+export interface ImportedItem extends ItemContent {
+  doubt?: ItemDoubt;
+}
+
 export interface ImportedChecklist extends ChecklistContent {
+  items: ImportedItem[];
   /** Title of the group that holds the checklist in the file, or ''. */
   groupTitle: string;
   /** False if `phase` is only a guess, which the pilot should check. */
   isPhaseRecognized: boolean;
+  /** True if `phase` is a normal phase although the items or the neighbours suggest an emergency. */
+  mayBeEmergency: boolean;
 }
 
 export interface SourceLine {
@@ -22,6 +37,8 @@ export interface SourceLine {
 }
 
 export interface SkippedLine extends SourceLine {
+  /** One-based. Set only for a PDF. */
+  pageNumber?: number;
   /** Displayed as is. */
   reason: string;
 }
@@ -32,7 +49,7 @@ export interface ChecklistImport {
   skippedLines: SkippedLine[];
 }
 
-export interface ImportedItem extends ItemContent {
+export interface ParsedItem extends ImportedItem {
   lineNumber: number;
 }
 
@@ -43,7 +60,7 @@ export interface ParsedChecklist {
   groupTitle: string;
   /** Set only if the file states the phase. */
   phase?: ChecklistPhase;
-  items: ImportedItem[];
+  items: ParsedItem[];
 }
 
 /** The output of a format's reader, before limits and phases are applied. */
@@ -54,6 +71,11 @@ export interface ParsedFile {
 
 const { maxTitleLength, maxChallengeLength, maxResponseLength, maxItemCount, maxChecklistCount } =
   CHECKLIST_LIMITS;
+
+/** Returns `Page 2` for a line of a PDF, and otherwise `Line 14`. */
+export function formatLineLocation({ pageNumber, lineNumber }: SkippedLine): string {
+  return pageNumber === undefined ? `Line ${lineNumber}` : `Page ${pageNumber}`;
+}
 
 /** Applies `CHECKLIST_LIMITS` to `draft` and proposes phases. Throws an InputError if no checklist remains. */
 export function completeImport(draft: ParsedFile, defaultTitle: string): ChecklistImport {
@@ -71,7 +93,7 @@ export function completeImport(draft: ParsedFile, defaultTitle: string): Checkli
     const proposal = phase
       ? { phase, isPhaseRecognized: true }
       : proposePhase(title, groupTitle, checklists.at(-1)?.phase ?? null);
-    checklists.push({ title, groupTitle, ...proposal, items });
+    checklists.push({ title, groupTitle, ...proposal, mayBeEmergency: false, items });
     if (checklists.length > maxChecklistCount) {
       throw new InputError(`There are too many checklists to import. The limit is ${maxChecklistCount}.`);
     }

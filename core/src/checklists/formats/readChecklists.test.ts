@@ -25,21 +25,21 @@ describe('readChecklistFile', () => {
     ['checklists.txt', 'The limit is 200', '# Taxi\nFuel - ON\n'.repeat(201)],
     ['lines.txt', 'too many lines', '\n'.repeat(20_001)],
     ['title.txt', 'title on line 1 is too long', `# ${'a'.repeat(121)}\nFuel - ON`],
-  ])('rejects %s with %j', (fileName, expectedMessage, content) => {
-    const readFile = () => readChecklistFile(Buffer.from(content, 'latin1'), fileName);
-    expect(readFile).toThrow(InputError);
-    expect(readFile).toThrow(expectedMessage);
+  ])('rejects %s with %j', async (fileName, expectedMessage, content) => {
+    const result = readChecklistFile(Buffer.from(content, 'latin1'), fileName);
+    await expect(result).rejects.toThrow(InputError);
+    await expect(result).rejects.toThrow(expectedMessage);
   });
 });
 
 describe('readChecklistText', () => {
-  it('rejects text over the size limit', () => {
-    expect(() => readChecklistText(OVERSIZED_TEXT)).toThrow('The limit is 2 MB');
+  it('rejects text over the size limit', async () => {
+    await expect(readChecklistText(OVERSIZED_TEXT)).rejects.toThrow('The limit is 2 MB');
   });
 
-  it('reports overlong items and imports the others', () => {
+  it('reports overlong items and imports the others', async () => {
     const text = `Taxi\n${'A'.repeat(1001)} - ON\nFuel - ${'A'.repeat(501)}\nBrakes - TEST`;
-    expect(readChecklistText(text)).toMatchObject({
+    expect(await readChecklistText(text)).toMatchObject({
       checklists: [{ items: [{ challenge: 'Brakes' }] }],
       skippedLines: [
         { lineNumber: 2, reason: 'Longer than 1000 characters' },
@@ -48,7 +48,7 @@ describe('readChecklistText', () => {
     });
   });
 
-  it('imports or reports every word', () => {
+  it('imports or reports every word', async () => {
     const lineArbitrary = fc
       .tuple(
         fc.constantFrom('', '', '', '  ', '1. ', '2. ', '- ', '# ', 'NOTE: ', '.... ', '\f'),
@@ -72,13 +72,13 @@ describe('readChecklistText', () => {
         ),
       )
       .map((parts) => parts.join(''));
-    fc.assert(
-      fc.property(fc.array(lineArbitrary, { maxLength: 20 }), (lines) => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(lineArbitrary, { maxLength: 20 }), async (lines) => {
         let wordCount = 0;
         const text = [...lines, '', 'Cruise', '1. Trim .... SET']
           .join('\n')
           .replace(/@/g, () => `Q${wordCount++}Q`);
-        const output = JSON.stringify(readChecklistText(text));
+        const output = JSON.stringify(await readChecklistText(text));
         expect((text.match(/Q\d+Q/g) ?? []).filter((word) => !output.includes(word))).toEqual([]);
       }),
       { numRuns: 1000 },

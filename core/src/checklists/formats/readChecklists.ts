@@ -1,6 +1,7 @@
 import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
 import { InputError } from '@chockmark/core/errors';
-import { decodeText } from '@chockmark/core/text/decodeText';
+import type { ReportProgress } from '@chockmark/core/progress';
+import { decodeLatin1, decodeText } from '@chockmark/core/text/decodeText';
 import { assertFileSize, formatMegabytes } from '@chockmark/core/text/fileSize';
 import { type BinaryFileDescription, describeBinaryFile } from '@chockmark/core/text/fileType';
 import { countLineBreaks, normalizeLineEndings } from '@chockmark/core/text/lines';
@@ -12,6 +13,7 @@ import { CHECKLIST_FORMATS, listChecklistFormats } from './formatRegistry';
 /** Callers check a picked file's size against this before they load it. */
 export const MAX_CHECKLIST_FILE_BYTES = Math.max(...CHECKLIST_FORMATS.map((format) => format.maxByteCount));
 
+const SIGNATURE_BYTE_COUNT = 1024;
 const MAX_LINE_COUNT = 20_000;
 const DEFAULT_TITLE = 'Imported checklist';
 
@@ -29,7 +31,11 @@ const MARKUP_PATTERN = /^\s*(?:<[?!a-z]|\{\s*"|\[\s*\{)/i;
 const CODE_FENCE_PATTERN = /^```\w*$/gm;
 
 /** Reads a file in one of `CHECKLIST_FORMATS`. Throws an InputError that names the cause if it holds no checklist. */
-export function readChecklistFile(bytes: Uint8Array, fileName: string): ChecklistImport {
+export async function readChecklistFile(
+  bytes: Uint8Array,
+  fileName: string,
+  reportProgress?: ReportProgress,
+): Promise<ChecklistImport> {
   // The type comes first, because most photos also exceed the size limit.
   const fileType = describeBinaryFile(bytes);
   if (fileType) throw new InputError(`This file is ${fileType}. ${ADVICE_BY_FILE_TYPE[fileType]}`);
@@ -46,27 +52,37 @@ export function readChecklistFile(bytes: Uint8Array, fileName: string): Checklis
       .trim() || DEFAULT_TITLE;
   let text: string | undefined;
   const getText = (): string => (text ??= normalizeText(decodeText(bytes)));
-  return completeImport(readSource({ fileName, bytes, getText }), defaultTitle);
+  return completeImport(await readSource({ fileName, bytes, getText }, reportProgress), defaultTitle);
 }
 
 /** Reads pasted text or spreadsheet cells. Throws an InputError that names the cause if it holds no checklist. */
-export function readChecklistText(rawText: string): ChecklistImport {
+export async function readChecklistText(rawText: string): Promise<ChecklistImport> {
   if (rawText.length > MAX_TEXT_FILE_BYTES) {
     throw new InputError(`This text is too long. The limit is ${formatMegabytes(MAX_TEXT_FILE_BYTES)}.`);
   }
   const text = normalizeText(rawText);
   return completeImport(
-    readSource({ fileName: '', bytes: new Uint8Array(), getText: () => text }),
+    await readSource({ fileName: '', bytes: new Uint8Array(), getText: () => text }),
     DEFAULT_TITLE,
   );
 }
 
-function readSource(source: ChecklistSource): ParsedFile {
+/**
+ * Returns whether the leading bytes are those of a PDF, a Garmin file or text other than XML. Any plain text
+ * qualifies, so a caller that routes files tests for its other formats first.
+ */
+export function isChecklistFile(bytes: Uint8Array): boolean {
+  const prefix = decodeLatin1(bytes.subarray(0, SIGNATURE_BYTE_COUNT));
+  if (/^(?:%PDF-|\xF0{4})/.test(prefix)) return true;
+  return prefix !== '' && describeBinaryFile(bytes) === null && !/\0|<\?xml/.test(prefix);
+}
+
+async function readSource(source: ChecklistSource, reportProgress?: ReportProgress): Promise<ParsedFile> {
   for (const format of CHECKLIST_FORMATS) {
     const parseSource = format.findReader(source);
     if (!parseSource) continue;
     assertFileSize(source.bytes.length, format.maxByteCount);
-    return parseSource();
+    return parseSource(reportProgress);
   }
   throw createUnknownFormatError();
 }

@@ -29,8 +29,8 @@ const ACE_FILE = createAceFile([
 ]);
 
 describe('readAce', () => {
-  it('reads groups, Latin-1 text and every type of item, whatever the file name', () => {
-    const { checklists, skippedLines } = readChecklistFile(ACE_FILE, 'download');
+  it('reads groups, Latin-1 text and every type of item, whatever the file name', async () => {
+    const { checklists, skippedLines } = await readChecklistFile(ACE_FILE, 'download');
     expect(checklists).toMatchObject([{ title: 'Door', groupTitle: 'Emergencies', phase: 'emergency' }]);
     expect(checklists[0].items.map(Object.values)).toEqual([
       ['heading', 'In flight', ''],
@@ -48,15 +48,15 @@ describe('readAce', () => {
     ]);
   });
 
-  it('rejects a file that is truncated at any byte after the signature', () => {
+  it('rejects a file that is truncated at any byte after the signature', async () => {
     for (let byteCount = 4; byteCount < ACE_FILE.length; byteCount++) {
-      expect(() => readChecklistFile(ACE_FILE.subarray(0, byteCount), 'a.ace')).toThrow('incomplete');
+      await expect(readChecklistFile(ACE_FILE.subarray(0, byteCount), 'a.ace')).rejects.toThrow('incomplete');
     }
   });
 
-  it('rejects a file with an altered byte', () => {
+  it('rejects a file with an altered byte', async () => {
     const alteredFile = Buffer.from(ACE_FILE);
     alteredFile.write('4', alteredFile.indexOf('10'));
-    expect(() => readChecklistFile(alteredFile, 'a.ace')).toThrow('checksum does not match');
+    await expect(readChecklistFile(alteredFile, 'a.ace')).rejects.toThrow('checksum does not match');
   });
 });

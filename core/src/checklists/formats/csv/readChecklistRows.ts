@@ -8,7 +8,7 @@ import {
 import type {
   ParsedChecklist,
   ParsedFile,
-  ImportedItem,
+  ParsedItem,
   SkippedLine,
 } from '@chockmark/core/checklists/formats/checklistImport';
 import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
@@ -130,7 +130,7 @@ function convertToTextLines(rows: readonly CsvRow[], columns: ChecklistColumns):
 }
 
 /** Returns the row's item, followed by a note if the row has a remark. */
-function readItems(row: CsvRow, columns: ChecklistColumns): ImportedItem[] {
+function readItems(row: CsvRow, columns: ChecklistColumns): ParsedItem[] {
   const items: ItemContent[] = [
     readItem(row, columns),
     { kind: 'note', challenge: getCell(row, columns.note), response: '' },

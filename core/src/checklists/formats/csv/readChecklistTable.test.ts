@@ -37,22 +37,24 @@ describe.each([
 ])('a table with %s', (_, csv) => {
   it.each([',', ';', '\t', '|'])(
     'is read from a file and from pasted text with the delimiter %j',
-    (delimiter) => {
+    async (delimiter) => {
       const text = csv.replaceAll(',', delimiter);
-      expect(readCsv(text).checklists).toMatchObject(EXPECTED_CHECKLISTS);
-      expect(readChecklistText(text).checklists).toMatchObject(EXPECTED_CHECKLISTS);
+      expect((await readCsv(text)).checklists).toMatchObject(EXPECTED_CHECKLISTS);
+      expect((await readChecklistText(text)).checklists).toMatchObject(EXPECTED_CHECKLISTS);
     },
   );
 
-  it('is read with a title row, padding and CRLF', () => {
-    const { checklists, skippedLines } = readCsv(`Club Cessna\n\n${csv}\n\n`.replaceAll('\n', ',,\r\n'));
+  it('is read with a title row, padding and CRLF', async () => {
+    const { checklists, skippedLines } = await readCsv(
+      `Club Cessna\n\n${csv}\n\n`.replaceAll('\n', ',,\r\n'),
+    );
     expect(checklists).toMatchObject(EXPECTED_CHECKLISTS);
     expect(skippedLines[0]).toMatchObject({ lineNumber: 1, text: 'Club Cessna' });
   });
 });
 
 describe('readChecklistTable', () => {
-  it('reads the efis-editor layout', () => {
+  it('reads the efis-editor layout', async () => {
     const rows = [
       'Name:,Club Cessna',
       '',
@@ -63,7 +65,7 @@ describe('readChecklistTable', () => {
       ',Window,Information,Slow down,,,',
       ',Door,Challenge,Latch,CLOSE,,',
     ];
-    expect(readCsv(rows.join('\n'))).toMatchObject({
+    expect(await readCsv(rows.join('\n'))).toMatchObject({
       checklists: [
         {
           title: 'Door',
@@ -81,8 +83,10 @@ describe('readChecklistTable', () => {
     });
   });
 
-  it('names an untitled table after its file, and reads remarks and labelled rows', () => {
-    expect(readCsv('Item,Action,Remarks\nFuel,ON,Fuller tank\nWARNING,Hot,').checklists).toMatchObject([
+  it('names an untitled table after its file, and reads remarks and labelled rows', async () => {
+    expect(
+      (await readCsv('Item,Action,Remarks\nFuel,ON,Fuller tank\nWARNING,Hot,')).checklists,
+    ).toMatchObject([
       {
         title: 'Club Cessna',
         isPhaseRecognized: false,
@@ -95,8 +99,10 @@ describe('readChecklistTable', () => {
     ]);
   });
 
-  it('reports the columns and rows that it cannot assign', () => {
-    const { skippedLines } = readCsv('Item,Action,Crew\nFuel,ON,Pilot\nSeats, belts,SECURE,Pilot\n,OFF,');
+  it('reports the columns and rows that it cannot assign', async () => {
+    const { skippedLines } = await readCsv(
+      'Item,Action,Crew\nFuel,ON,Pilot\nSeats, belts,SECURE,Pilot\n,OFF,',
+    );
     expect(skippedLines).toMatchObject([
       { lineNumber: 1, text: 'Crew', reason: 'This column is not imported' },
       { lineNumber: 3, reason: expect.stringContaining('More cells than column names') },
@@ -104,14 +110,14 @@ describe('readChecklistTable', () => {
     ]);
   });
 
-  it('reads a table inside a Markdown code fence', () => {
-    const { checklists } = readChecklistText('```csv\nItem,Action\nFuel,ON\n```');
+  it('reads a table inside a Markdown code fence', async () => {
+    const { checklists } = await readChecklistText('```csv\nItem,Action\nFuel,ON\n```');
     expect(checklists[0].items).toEqual([createItem('Fuel', 'ON')]);
   });
 
-  it('does not give an emergency the phase in which it occurs', () => {
-    expect(readCsv('Phase,Checklist,Item,Action\nCruise,Engine fire,Fuel,OFF').checklists[0].phase).toBe(
-      'emergency',
-    );
+  it('does not give an emergency the phase in which it occurs', async () => {
+    expect(
+      (await readCsv('Phase,Checklist,Item,Action\nCruise,Engine fire,Fuel,OFF')).checklists[0].phase,
+    ).toBe('emergency');
   });
 });

@@ -20,9 +20,9 @@ const checklistArbitrary = fc.record({
   items: fc.array(itemArbitrary, { maxLength: 4 }),
 });
 
-function expectRoundTrip(checklists) {
+async function expectRoundTrip(checklists) {
   const bytes = Buffer.from(writeChecklistCsv(checklists));
-  expect(readChecklistFile(bytes, 'export.csv')).toMatchObject({ checklists, skippedLines: [] });
+  expect(await readChecklistFile(bytes, 'export.csv')).toMatchObject({ checklists, skippedLines: [] });
 }
 
 describe('writeChecklistCsv', () => {
@@ -33,11 +33,13 @@ describe('writeChecklistCsv', () => {
     );
   });
 
-  it('writes any checklists so that they import unchanged', () => {
-    fc.assert(fc.property(fc.array(checklistArbitrary, { minLength: 1 }), expectRoundTrip), { numRuns: 300 });
+  it('writes any checklists so that they import unchanged', async () => {
+    await fc.assert(fc.asyncProperty(fc.array(checklistArbitrary, { minLength: 1 }), expectRoundTrip), {
+      numRuns: 300,
+    });
   });
 
-  it('writes every template so that it imports unchanged', () => {
-    getTemplates().forEach(({ checklists }) => expectRoundTrip(checklists));
+  it('writes every template so that it imports unchanged', async () => {
+    for (const { checklists } of getTemplates()) await expectRoundTrip(checklists);
   });
 });

@@ -3,9 +3,9 @@ import { getTemplates } from '@chockmark/core/checklists/templates';
 
 const formatItem = ({ kind, challenge, response }) =>
   kind === 'check' ? `${challenge}=${response}` : `${kind}:${challenge}`;
-const readOutline = (text) =>
-  readChecklistText(text).checklists.map(({ title, items }) => [title, ...items.map(formatItem)]);
-const readPhases = (text) => readChecklistText(text).checklists.map(({ phase }) => phase);
+const readOutline = async (text) =>
+  (await readChecklistText(text)).checklists.map(({ title, items }) => [title, ...items.map(formatItem)]);
+const readPhases = async (text) => (await readChecklistText(text)).checklists.map(({ phase }) => phase);
 
 describe('items', () => {
   it.each([
@@ -35,8 +35,8 @@ describe('items', () => {
     ' -> ',
     ' | ',
     '\u00A0-\u00A0',
-  ])('splits at %j', (separator) => {
-    expect(readOutline(`Cruise\nFuel shut-off${separator}OPEN\nTrim${separator}SET`)).toEqual([
+  ])('splits at %j', async (separator) => {
+    expect(await readOutline(`Cruise\nFuel shut-off${separator}OPEN\nTrim${separator}SET`)).toEqual([
       ['Cruise', 'Fuel shut-off=OPEN', 'Trim=SET'],
     ]);
   });
@@ -60,9 +60,9 @@ describe('items', () => {
     '- [ ] ',
     '[x] ',
     '    ',
-  ])('removes the marker %j', (marker) => {
+  ])('removes the marker %j', async (marker) => {
     const text = `Cruise\n${marker.replace('N', '1')}Fuel - BOTH\n${marker.replace('N', '2')}Look out`;
-    expect(readOutline(text)).toEqual([['Cruise', 'Fuel=BOTH', 'Look out=']]);
+    expect(await readOutline(text)).toEqual([['Cruise', 'Fuel=BOTH', 'Look out=']]);
   });
 
   it.each([
@@ -94,16 +94,16 @@ describe('items', () => {
     ['Throttle .......\n800', 'Throttle=800'],
     ['Seats and belts\n....... SECURE', 'Seats and belts=SECURE'],
     ['Radios, lights and\nAutopilot .... OFF', 'Radios, lights and Autopilot=OFF'],
-  ])('reads %j as %j', (line, expectedItem) => {
-    expect(readOutline(`Cruise\nFuel - ON\n${line}\nTrim - SET`)).toEqual([
+  ])('reads %j as %j', async (line, expectedItem) => {
+    expect(await readOutline(`Cruise\nFuel - ON\n${line}\nTrim - SET`)).toEqual([
       ['Cruise', 'Fuel=ON', expectedItem, 'Trim=SET'],
     ]);
   });
 
-  it('rejoins lines that were wrapped at the edge of a narrow column', () => {
+  it('rejoins lines that were wrapped at the edge of a narrow column', async () => {
     const text =
       'Walkaround\nTyres and brakes : CHECK wear and\npressure\nFuel level in both tanks : CHECK\nVISUALLY\nBeacon, Strobes, Taxi and Landing\nlights : TEST';
-    expect(readOutline(text)).toEqual([
+    expect(await readOutline(text)).toEqual([
       [
         'Walkaround',
         'Tyres and brakes=CHECK wear and pressure',
@@ -127,9 +127,9 @@ describe('titles', () => {
     '\nT\n=====',
     '=====\nT\n=====',
     '\n1. T',
-  ])('recognises the style %j', (style) => {
+  ])('recognises the style %j', async (style) => {
     const text = `${style.replace('T', 'Hangar')}\nDoor - OPEN\nBar - OFF\n${style.replace('T', 'Refuelling')}\nCap - ON`;
-    expect(readOutline(text)).toEqual([
+    expect(await readOutline(text)).toEqual([
       ['Hangar', 'Door=OPEN', 'Bar=OFF'],
       ['Refuelling', 'Cap=ON'],
     ]);
@@ -203,15 +203,15 @@ describe('titles', () => {
       '# Taxi\n| Item | Action |\n|---|---|\n| Brakes | TEST |',
       [['Taxi', 'Brakes=TEST']],
     ],
-  ])('reads text with %s', (_, text, expectedOutline) => {
-    expect(readOutline(text)).toEqual(expectedOutline);
+  ])('reads text with %s', async (_, text, expectedOutline) => {
+    expect(await readOutline(text)).toEqual(expectedOutline);
   });
 
   it.each([
     '# Emergencies\n## Door\nSpeed - LOW\n## Bird\nLand - SOON\n# Taxi\nBrakes - TEST',
     'EMERGENCIES\n\nDOOR\nSpeed - LOW\n\nBIRD\nLand - SOON\n\nNORMAL PROCEDURES\n\nTAXI\nBrakes - TEST',
-  ])('applies a group title until the group ends in %j', (text) => {
-    expect(readPhases(text)).toEqual(['emergency', 'emergency', 'before-taxi']);
+  ])('applies a group title until the group ends in %j', async (text) => {
+    expect(await readPhases(text)).toEqual(['emergency', 'emergency', 'before-taxi']);
   });
 
   it.each([
@@ -219,10 +219,10 @@ describe('titles', () => {
     'D-EABC checklist\n',
     'Cessna 172 - D-EABC\n\n',
     'Club Cessna\nUpdated: 2026-05-01\n\n',
-  ])('reports the document title %j', (preamble) => {
+  ])('reports the document title %j', async (preamble) => {
     const text = `${preamble}Taxi\nBrakes - TEST\nGyros - CHECK`;
-    expect(readOutline(text)).toEqual([['Taxi', 'Brakes=TEST', 'Gyros=CHECK']]);
-    expect(readChecklistText(text).skippedLines.map((line) => line.text)).toEqual(
+    expect(await readOutline(text)).toEqual([['Taxi', 'Brakes=TEST', 'Gyros=CHECK']]);
+    expect((await readChecklistText(text)).skippedLines.map((line) => line.text)).toEqual(
       preamble.trim().split('\n'),
     );
   });
@@ -235,7 +235,7 @@ describe('titles', () => {
       (item, index) => `${index + 1}. ${item.challenge} . . . . ${item.response}`,
     ],
     ['tabs', (title) => `\n${title}\t`, (item) => `${item.challenge}\t${item.response}`],
-  ])('reads the checks of every template typed with %s', (_, formatTitle, formatCheck) => {
+  ])('reads the checks of every template typed with %s', async (_, formatTitle, formatCheck) => {
     for (const template of getTemplates()) {
       const checklists = template.checklists.map(({ title, items }) => ({
         title,
@@ -244,24 +244,24 @@ describe('titles', () => {
       const text = checklists
         .flatMap(({ title, items }) => [formatTitle(title), ...items.map(formatCheck)])
         .join('\n');
-      expect(readChecklistText(text)).toMatchObject({ checklists, skippedLines: [] });
+      expect(await readChecklistText(text)).toMatchObject({ checklists, skippedLines: [] });
     }
   });
 });
 
 describe('skipped lines', () => {
-  it('continues a checklist across a page break and reports the page layout', () => {
+  it('continues a checklist across a page break and reports the page layout', async () => {
     const text =
       'Flying Club Manual\nTAXI\n1. Brakes .... TEST\n(Continued on next page)\n4-11\n\fFlying Club Manual\nTAXI (Continued)\n2. Gyros .... CHECK\nPage 2 of 2';
-    expect(readOutline(text)).toEqual([['TAXI', 'Brakes=TEST', 'Gyros=CHECK']]);
-    expect(readChecklistText(text).skippedLines.map(({ lineNumber }) => lineNumber)).toEqual([
+    expect(await readOutline(text)).toEqual([['TAXI', 'Brakes=TEST', 'Gyros=CHECK']]);
+    expect((await readChecklistText(text)).skippedLines.map(({ lineNumber }) => lineNumber)).toEqual([
       1, 4, 5, 6, 7, 9,
     ]);
   });
 
-  it('reports a line that spans two printed columns', () => {
+  it('reports a line that spans two printed columns', async () => {
     const text = 'Fuel .... BOTH Flaps .... UP';
-    expect(readChecklistText(`Taxi\nBrakes .... TEST\n${text}`).skippedLines).toEqual([
+    expect((await readChecklistText(`Taxi\nBrakes .... TEST\n${text}`)).skippedLines).toEqual([
       { lineNumber: 3, text, reason: expect.stringContaining('side by side') },
     ]);
   });
