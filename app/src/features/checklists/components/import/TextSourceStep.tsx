@@ -34,7 +34,7 @@ interface TextSourceStepProps {
 export function TextSourceStep({ aircraft, text, onChangeText, onRead }: TextSourceStepProps): ReactElement {
   const { fileExchange } = useRuntime().services;
   const readAction = useAsyncAction(async (origin: 'text' | 'file') => {
-    if (origin === 'text') return onRead(readChecklistText(text));
+    if (origin === 'text') return onRead(await readChecklistText(text));
     const file = await fileExchange.pickFile();
     if (file) onRead(await readPickedChecklists(file));
   });
