@@ -26,6 +26,22 @@ export const settingsSchema = z.object({
   baseFlightMinutes: count,
   baseBlockMinutes: count,
   baseLandingCount: count,
+  basePicMinutes: count,
+  baseDualMinutes: count,
+  baseNightMinutes: count,
+  baseIfrMinutes: count,
+  daySheetView: z.enum(['pilot', 'journey']).default('pilot'),
+  /** The pilot's own dates, such as the medical. `name` is set for the kind `other` only. */
+  expiryDates: z
+    .array(
+      z.object({
+        id: z.string(),
+        kind: z.enum(['medical', 'sep-rating', 'flight-review', 'other']),
+        name: z.string(),
+        date: z.iso.date(),
+      }),
+    )
+    .default([]),
   timeReference: z.enum(['utc', 'local']).default('utc'),
   durationFormat: z.enum(DURATION_FORMATS).default('hoursMinutes'),
   recencyRules: z.enum(['easa', 'faa']).default('easa'),
