@@ -78,7 +78,7 @@ export const AIRCRAFT_CLASS_DEFINITIONS: Record<AircraftClass, AircraftClassDefi
     faaClass: SINGLE_ENGINE_LAND,
     engineKind: 'piston',
     printColumn: 'single-engine',
-    recencyClass: { easa: 'microlight', faa: 'microlight' },
+    recencyClass: { easa: 'microlight', faa: 'single-engine-piston' },
     templateId: 'light-sport',
   },
 };
