@@ -1,6 +1,8 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PickedFile } from '@/services/fileExchange';
+
 export type TabRoutes = {
   Aircraft: undefined;
   Nav: undefined;
@@ -20,7 +22,7 @@ export type StackRoutes = {
   FlightEditor: { flight: { id: string; date: string } | null };
   Flight: undefined;
   ImportByCode: { aircraftId?: string; code?: string };
-  LogbookImport: undefined;
+  LogbookImport: { file?: PickedFile } | undefined;
   MovingMapSettings: undefined;
   NavPanel: undefined;
   Outbox: undefined;

@@ -1,4 +1,5 @@
 import { DISTANCE_UNITS } from '@chockmark/core/geo/units';
+import { PILOT_FUNCTIONS } from '@chockmark/core/logbook/logbookDetails';
 import { DURATION_FORMATS } from '@chockmark/core/time/duration';
 import { z } from 'zod';
 
@@ -22,6 +23,9 @@ export const settingsSchema = z.object({
   /** Detection thresholds that the pilot changed, by threshold name. Empty means defaults. */
   detectionOverrides: z.record(z.string(), z.number()).default({}),
 
+  pilotName: z.string().default(''),
+  licenceNumber: z.string().default(''),
+  usualFunction: z.enum(PILOT_FUNCTIONS).nullable().default(null),
   homeEmail: z.string().default(''),
   baseFlightMinutes: count,
   baseBlockMinutes: count,

@@ -4,7 +4,10 @@ import type { z } from 'zod';
 import { TextField, type TextFieldProps } from '@/components/forms/TextField';
 import { ModalPanel } from './ModalPanel';
 
-interface TextPromptDialogProps extends Pick<TextFieldProps, 'label' | 'hint' | 'inputMode'> {
+interface TextPromptDialogProps extends Pick<
+  TextFieldProps,
+  'autoCapitalize' | 'label' | 'hint' | 'inputMode'
+> {
   title: string;
   initialValue: string;
   schema: z.ZodType<string, string>;
@@ -42,9 +45,9 @@ export function TextPromptDialog({
       ]}
     >
       <TextField
+        autoCapitalize="none"
         {...fieldProps}
         autoFocus
-        autoCapitalize="none"
         autoCorrect={false}
         value={text}
         onChangeText={setText}
