@@ -70,6 +70,12 @@ export const detectedFlightSchema = z.object({
 });
 export type DetectedFlight = z.infer<typeof detectedFlightSchema>;
 
+/** A value that has no field of its own, such as a cell of an imported logbook. */
+const extraFieldSchema = z.object({ name: z.string(), value: z.string() });
+export type ExtraField = z.infer<typeof extraFieldSchema>;
+
+const compactFlightSchema = z.record(z.string(), z.unknown());
+
 export const flightSchema = detectedFlightSchema.extend({
   id: z.string().min(1),
   /** May refer to a deleted aircraft; the next four fields are a snapshot that outlives it. */
@@ -80,6 +86,10 @@ export const flightSchema = detectedFlightSchema.extend({
   tailwheel: z.boolean().default(false),
   /** Local time minus UTC when the flight began. Local times use it, so they survive a time zone change. */
   utcOffsetMinutes: z.int().default(0),
+  /** The offset that applies from `time` on, if daylight saving time began or ended during the flight. */
+  clockChange: z.object({ time: z.iso.datetime(), utcOffsetMinutes: z.int() }).nullable().default(null),
+  /** Orders the flights of one date that have no clock times, ascending. */
+  sequenceNumber: z.int().default(0),
   /** Name of a departure or arrival location that has no ident. */
   depName: optionalText,
   arrName: optionalText,
@@ -90,6 +100,14 @@ export const flightSchema = detectedFlightSchema.extend({
   trackPath: optionalText,
   /** Ids of the flights that were merged into this one, so that a restore does not add them again. */
   mergedIds: z.array(z.string()).default([]),
+  /** The two flights of the last merge, as `compactFlight` returns them, so that a split can restore them. */
+  mergedFrom: z
+    .object({ parts: z.tuple([compactFlightSchema, compactFlightSchema]), includesStop: z.boolean() })
+    .nullable()
+    .default(null),
+  /** Fingerprints of the imported rows that the flight came from. They identify it after any edit. */
+  sourceKeys: z.array(z.string()).default([]),
+  extraFields: z.array(extraFieldSchema).default([]),
   editedByHand: z.boolean().default(false),
   details: logbookDetailsSchema.prefault({}),
 });

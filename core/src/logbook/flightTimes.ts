@@ -20,6 +20,18 @@ export function getFlightMinutes(
   return flight.manualFlightMinutes ?? getMinutesBetween(flight.takeOff, flight.landing);
 }
 
+/** Returns the time of which night, IFR and similar times are a part, or null if there is none. */
+export function getLoggedMinutes(flight: Flight): number | null {
+  return isSimulatorSession(flight)
+    ? flight.details.simulatorMinutes
+    : (getBlockMinutes(flight) ?? getFlightMinutes(flight));
+}
+
+/** A simulator session counts for no flight time, landing total or recency. */
+export function isSimulatorSession(flight: Flight): boolean {
+  return Boolean(flight.details.simulatorMinutes) && !getBlockMinutes(flight) && !getFlightMinutes(flight);
+}
+
 /** Returns the earliest known clock time of `flight`. */
 export function getStartTime(flight: DetectedFlight): string | null {
   return flight.blockOff ?? flight.takeOff ?? flight.landing ?? flight.blockOn;
@@ -30,9 +42,12 @@ export function getEndTime(flight: DetectedFlight): string | null {
   return flight.blockOn ?? flight.landing ?? flight.takeOff ?? flight.blockOff;
 }
 
-/** Comparator that orders flights by date, then start time, descending. */
-export function compareFlightsNewestFirst(first: DetectedFlight, second: DetectedFlight): number {
+type SortableFlight = DetectedFlight & Partial<Pick<Flight, 'sequenceNumber'>>;
+
+/** Comparator that orders flights by date, then start time, then `sequenceNumber`, descending. */
+export function compareFlightsNewestFirst(first: SortableFlight, second: SortableFlight): number {
   const firstKey = first.date + (getStartTime(first) ?? '');
   const secondKey = second.date + (getStartTime(second) ?? '');
-  return Number(firstKey < secondKey) - Number(firstKey > secondKey);
+  if (firstKey === secondKey) return (second.sequenceNumber ?? 0) - (first.sequenceNumber ?? 0);
+  return firstKey < secondKey ? 1 : -1;
 }

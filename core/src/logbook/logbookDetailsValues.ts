@@ -25,6 +25,16 @@ export function getPilotLandingCount(flight: Flight): number {
   return Math.max(0, flight.landingCount - flight.details.otherPilotLandingCount);
 }
 
+/** True if the pilot's function leaves open who flew the landings, and the pilot has not stated it. */
+export function hasUnconfirmedLandings({ details, landingCount }: Flight): boolean {
+  return (
+    (details.pilotFunction === 'instructor' || details.pilotFunction === 'co-pilot') &&
+    landingCount > 0 &&
+    details.otherPilotLandingCount === 0 &&
+    details.landingConfirmation === null
+  );
+}
+
 /** Unless stated, the pilot is credited with one take-off for each own landing. */
 export function getPilotTakeOffCount(flight: Flight): number {
   return flight.details.manualTakeOffCount ?? getPilotLandingCount(flight);

@@ -1,7 +1,7 @@
 import { getFieldValue, mapFields } from './fields/fieldValues';
 import { TOTAL_FIELD_NAMES, type TotalFieldName } from './fields/logbookFields';
 import type { Flight } from './flight';
-import { getBlockMinutes, getFlightMinutes } from './flightTimes';
+import { getBlockMinutes, getFlightMinutes, isSimulatorSession } from './flightTimes';
 import { getPilotLandingCount } from './logbookDetailsValues';
 
 export type Totals = Record<TotalFieldName, number> & {
@@ -35,6 +35,15 @@ export function sumTotals(subtotals: Iterable<Totals>): Totals {
 }
 
 export function getFlightTotals(flight: Flight): Totals {
+  if (isSimulatorSession(flight)) {
+    const { simulatorMinutes, approachCount } = flight.details;
+    return {
+      ...EMPTY_TOTALS,
+      entryCount: 1,
+      simulatorMinutes: simulatorMinutes ?? 0,
+      approachCount: approachCount ?? 0,
+    };
+  }
   const flightMinutes = getFlightMinutes(flight);
   const blockMinutes = getBlockMinutes(flight);
   return {

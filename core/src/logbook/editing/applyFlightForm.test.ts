@@ -1,5 +1,5 @@
-import { FIELD_NAMES } from '@chockmark/core/logbook/fields/logbookFields';
 import { createAircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
+import { FIELD_NAMES } from '@chockmark/core/logbook/fields/logbookFields';
 import { flightSchema } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import { getFunctionMinutes } from '@chockmark/core/logbook/logbookDetailsValues';
@@ -74,7 +74,7 @@ describe('applyFlightForm', () => {
     ['date', '30 Feb 2026', 'Enter a date like 3 Jan 2027.'],
     ['date', '3/1/2026', "Type the month's name: 3 Jan 2026 or 1 Mar 2026?"],
     ['tailNumber', ' ', 'Enter the tail number.'],
-    ['ifrMinutes', '0:25', 'That is longer than the block time.'],
+    ['ifrMinutes', '0:25', 'That is longer than the whole entry.'],
     ['otherPilotLandingCount', '3', 'That is more than the landings of this entry.'],
     ['nightLandingCount', '3', 'That is more than your own landings.'],
   ])('rejects %s = "%s" at that field', (field, text, expectedMessage) => {

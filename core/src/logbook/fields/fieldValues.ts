@@ -1,5 +1,9 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { type LogbookDetails, nestedDetailsSchema } from '@chockmark/core/logbook/logbookDetails';
+import {
+  type LogbookDetails,
+  nestedDetailsSchema,
+  type PilotFunction,
+} from '@chockmark/core/logbook/logbookDetails';
 import type { z } from 'zod';
 
 import type { FieldValue, NumberField } from './fieldDefinition';
@@ -77,11 +81,17 @@ export function setFieldValues(
   return { ...nestedDetails, ...directValues };
 }
 
-/** Returns the details of a new flight: defaults, and the carried-over fields of the aircraft's last flight. */
-export function carryOverDetails(lastFlightDetails: LogbookDetails = DEFAULT_DETAILS): LogbookDetails {
+/**
+ * Returns the details of a new flight: defaults, and the carried-over fields of the aircraft's last flight.
+ * `usualFunction` applies if that flight has no function.
+ */
+export function carryOverDetails(
+  lastFlightDetails: LogbookDetails = DEFAULT_DETAILS,
+  usualFunction: PilotFunction | null = null,
+): LogbookDetails {
   const carriedNames = FIELD_NAMES.filter((name) => getField(name).isCarriedOver);
-  return setFieldValues(
-    DEFAULT_DETAILS,
-    mapFields(carriedNames, (name) => getStoredValue(lastFlightDetails, name)),
-  );
+  return setFieldValues(DEFAULT_DETAILS, {
+    ...mapFields(carriedNames, (name) => getStoredValue(lastFlightDetails, name)),
+    pilotFunction: lastFlightDetails.pilotFunction ?? usualFunction,
+  });
 }

@@ -1,5 +1,5 @@
 /** The table of logbook fields. Storage schema, form, editor rows, merge, split, totals and CSV follow from it. */
-import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import { getLoggedMinutes } from '@chockmark/core/logbook/flightTimes';
 import {
   type NightValues,
   PILOT_FUNCTION_LABELS,
@@ -32,6 +32,17 @@ export interface DirectFieldValues {
   hobbsEnd: number | null;
   tachStart: number | null;
   tachEnd: number | null;
+  otherPersonName: string;
+  soloMinutes: number | null;
+  crossCountryMinutes: number | null;
+  actualInstrumentMinutes: number | null;
+  simulatedInstrumentMinutes: number | null;
+  multiPilotMinutes: number | null;
+  picusMinutes: number | null;
+  approachCount: number | null;
+  simulatorMinutes: number | null;
+  /** An instructor's or co-pilot's statement of having flown the landings. */
+  landingConfirmation: 'yes' | null;
 }
 
 type NestedFieldName =
@@ -44,7 +55,10 @@ export type FieldName = keyof FieldValues;
 
 const optionalInteger = z.int().nonnegative().nullable().default(null);
 
-const BLOCK_TIME: FieldLimit = { getValue: getBlockMinutes, message: 'That is longer than the block time.' };
+const LOGGED_TIME: FieldLimit = {
+  getValue: getLoggedMinutes,
+  message: 'That is longer than the whole entry.',
+};
 const OWN_LANDINGS: FieldLimit = {
   getValue: getPilotLandingCount,
   message: 'That is more than your own landings.',
@@ -62,14 +76,12 @@ const PERSON_NAME = {
   merge: 'join',
   split: 'copy',
 } as const;
-const PART_OF_BLOCK_TIME = {
+const STATED_AMOUNT = { schema: optionalInteger, section: 'general', merge: 'sum', hasTotal: true } as const;
+const PART_OF_LOGGED_TIME = {
+  ...STATED_AMOUNT,
   kind: 'duration',
-  schema: optionalInteger,
-  section: 'general',
-  merge: 'sum',
   split: 'fill',
-  hasTotal: true,
-  limit: BLOCK_TIME,
+  limit: LOGGED_TIME,
 } as const;
 const CALCULATED_COUNT = {
   kind: 'count',
@@ -144,9 +156,9 @@ export const LOGBOOK_FIELDS = {
   dualMinutes: createFunctionTime('dual'),
   instructorMinutes: createFunctionTime('instructor'),
   coPilotMinutes: createFunctionTime('co-pilot'),
-  ifrMinutes: { ...PART_OF_BLOCK_TIME, ...createLabels('IFR time') },
+  ifrMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('IFR time') },
   nightMinutes: {
-    ...createNightField('minutes', 'Night time', BLOCK_TIME),
+    ...createNightField('minutes', 'Night time', LOGGED_TIME),
     kind: 'duration',
     hasTotal: true,
     getValue: getNightMinutes,
@@ -204,6 +216,24 @@ export const LOGBOOK_FIELDS = {
     ...METER_END,
     ...createLabels('Tach end'),
     minimum: { getValue: ({ details }) => details.tachStart, message: METER_ORDER_MESSAGE },
+  },
+  otherPersonName: { ...PERSON_NAME, ...createLabels('Other person') },
+  soloMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('Solo time') },
+  crossCountryMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('Cross-country time') },
+  actualInstrumentMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('Actual instrument time') },
+  simulatedInstrumentMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('Simulated instrument time') },
+  multiPilotMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('Multi-pilot time') },
+  picusMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('PICUS time') },
+  approachCount: { ...STATED_AMOUNT, ...createLabels('Approaches'), kind: 'count', split: 'last' },
+  simulatorMinutes: { ...STATED_AMOUNT, ...createLabels('Simulator time'), kind: 'duration', split: 'first' },
+  landingConfirmation: {
+    ...createLabels('I flew every landing', 'Landings confirmed'),
+    kind: 'choice',
+    schema: z.literal('yes').nullable().default(null),
+    choices: { yes: 'Yes' },
+    section: null,
+    merge: 'first',
+    split: 'copy',
   },
 } satisfies { [Name in FieldName]: FieldDefinition<FieldValues[Name]> };
 

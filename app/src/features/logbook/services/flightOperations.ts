@@ -35,7 +35,7 @@ export interface EditedFlight {
   timeShiftMs?: number;
 }
 
-function commitFlightChange(
+export function commitFlightChange(
   { database }: LogbookRuntime,
   createChange: (reader: DatabaseReader) => Promise<FlightChange>,
 ): Promise<FlightChange> {
@@ -70,6 +70,18 @@ export async function saveFlight(
   return saved;
 }
 
+/** Applies the pilot's `edit`, which must not change clock times or events, to each referenced flight. */
+export function editFlights(
+  runtime: LogbookRuntime,
+  references: readonly FlightReference[],
+  edit: (flight: Flight) => Flight,
+): Promise<FlightChange> {
+  return commitFlightChange(runtime, async (reader) => {
+    const removed = await readReferencedFlights(reader, references);
+    return { removed, added: removed.map((flight) => ({ ...edit(flight), editedByHand: true })) };
+  });
+}
+
 export function deleteFlights(
   runtime: LogbookRuntime,
   references: readonly FlightReference[],
@@ -84,7 +96,8 @@ export function deleteFlights(
 export function undoFlightChange(runtime: LogbookRuntime, change: FlightChange): Promise<FlightChange> {
   return commitFlightChange(runtime, async (reader) => {
     const removed = await readReferencedFlights(reader, change.added);
-    if (!change.added.every((added) => removed.some((stored) => isDeepEqual(stored, added))))
+    const storedById = new Map(removed.map((flight) => [flight.id, flight]));
+    if (!change.added.every((added) => isDeepEqual(storedById.get(added.id), added)))
       throw new InputError('Not undone, because the entry has changed since.');
     return { removed, added: change.removed };
   });
