@@ -4,6 +4,7 @@ import { FAB } from 'react-native-paper';
 import { FAB_SIZE, SHADOWS } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { AppIcon } from './AppIcon';
+import { guardPress } from './TouchGuard';
 
 export interface AddButtonProps {
   accessibleName: string;
@@ -23,7 +24,7 @@ export function AddButton({ accessibleName, onPress }: AddButtonProps): ReactEle
       mode="flat"
       customSize={FAB_SIZE}
       accessibilityLabel={accessibleName}
-      onPress={() => onPress()}
+      onPress={guardPress(onPress)}
       style={styles.button}
     />
   );

@@ -9,7 +9,7 @@ import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import { useIsCompactWidth } from '@/theme/useWindowLayout';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface ButtonAppearance {
   background: ColorName;
@@ -28,7 +28,7 @@ const BUTTON_APPEARANCES = {
   emergency: { background: 'emergency', foreground: 'onPrimary', boxShadow: SHADOWS.emergency },
 } satisfies Record<string, ButtonAppearance>;
 
-export interface AppButtonProps {
+export interface AppButtonProps extends Pick<TouchableProps, 'repeatDelayMs'> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof BUTTON_APPEARANCES;
@@ -55,6 +55,7 @@ export function AppButton({
   isBusy = false,
   accessibleName,
   maxFontScale = MAX_TITLE_FONT_SCALE,
+  repeatDelayMs,
   style,
 }: AppButtonProps): ReactElement {
   const colors = useColors();
@@ -71,6 +72,7 @@ export function AppButton({
       aria-label={accessibleName ?? label}
       disabled={disabled || isBusy}
       onPress={onPress}
+      repeatDelayMs={repeatDelayMs}
       style={[styles.button, variantStyle, disabled && styles.disabled, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden size={20} color={colors[foreground]} />}

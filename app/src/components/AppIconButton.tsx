@@ -5,8 +5,10 @@ import type { ColorName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
+import type { TouchableProps } from './Touchable';
+import { guardPress } from './TouchGuard';
 
-interface AppIconButtonProps {
+interface AppIconButtonProps extends Pick<TouchableProps, 'repeatDelayMs'> {
   icon: IconName;
   accessibleName: string;
   onPress: () => void;
@@ -22,6 +24,7 @@ export function AppIconButton({
   isTinted = false,
   color = isTinted ? 'link' : 'text',
   disabled = false,
+  repeatDelayMs,
 }: AppIconButtonProps): ReactElement {
   const styles = useStyles();
   return (
@@ -30,7 +33,7 @@ export function AppIconButton({
       accessibilityLabel={accessibleName}
       disabled={disabled}
       hitSlop={0}
-      onPress={() => onPress()}
+      onPress={guardPress(onPress, repeatDelayMs)}
       style={[styles.button, isTinted && styles.tinted, disabled && styles.disabled]}
     />
   );

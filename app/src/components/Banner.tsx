@@ -10,6 +10,7 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppIconButton } from './AppIconButton';
 import { AppText } from './AppText';
 import { type Tone, TONE_COLORS } from './tone';
+import { TouchDelayView } from './TouchDelayView';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   info: 'information-outline',
@@ -45,7 +46,8 @@ export function Banner({
   const maxFontScale = isDense ? MAX_BAR_FONT_SCALE : undefined;
   const hasIcon = !useIsCompactWidth(maxFontScale);
   return (
-    <View
+    <TouchDelayView
+      resetKey={title}
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, hasIcon && styles.iconPadding, { backgroundColor }]}
@@ -67,7 +69,7 @@ export function Banner({
         {action && <AppButton variant="text" {...action} maxFontScale={maxFontScale} style={styles.action} />}
       </View>
       {onDismiss && <AppIconButton icon="close" accessibleName="Dismiss" onPress={onDismiss} />}
-    </View>
+    </TouchDelayView>
   );
 }
 

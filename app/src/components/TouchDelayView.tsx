@@ -1,20 +1,28 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-const TOUCH_DELAY_MS = 400;
+import { TOUCH_DELAY_MS } from './TouchGuard';
 
-/** Ignores touches just after mounting, because they were aimed at the previous content. */
-export function TouchDelayView({ children }: PropsWithChildren): ReactElement {
-  const [isBlocked, setIsBlocked] = useState(true);
+interface TouchDelayViewProps extends ViewProps {
+  /** A change of this value restarts the delay. */
+  resetKey?: string | number | null;
+}
+
+/**
+ * For controls that appear or move without a tap. It ignores touches just after mounting, because
+ * they were aimed at the previous content.
+ */
+export function TouchDelayView({ resetKey, children, ...viewProps }: TouchDelayViewProps): ReactElement {
+  const [delay, setDelay] = useState({ resetKey, isRunning: true });
+  if (delay.resetKey !== resetKey) setDelay({ resetKey, isRunning: true });
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsBlocked(false), TOUCH_DELAY_MS);
+    const timeoutId = setTimeout(() => setDelay({ resetKey, isRunning: false }), TOUCH_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, []);
+  }, [resetKey]);
   return (
-    <View collapsable={false} style={isBlocked && styles.blocked}>
+    <View {...viewProps}>
       {children}
+      {delay.isRunning && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ blocked: { pointerEvents: 'none' } });

@@ -10,6 +10,7 @@ import { IsOnSurfaceContext } from '@/components/Card';
 import { InertView } from '@/components/InertView';
 import { ContentColumn } from '@/components/screen/ContentColumn';
 import { ScreenSlotsContext } from '@/components/screen/screenSlots';
+import { guardPress } from '@/components/TouchGuard';
 import { CARD_GAP, GUTTER, HEADER_HEIGHT, RADII } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
@@ -68,7 +69,7 @@ export function ModalPanel({
             role="button"
             aria-label="Close"
             disabled={!onClose}
-            onPress={() => onClose?.()}
+            onPress={guardPress(() => onClose?.())}
             style={styles.backdrop}
           />
           <View

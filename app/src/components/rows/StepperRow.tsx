@@ -42,6 +42,7 @@ export function StepperRow({
         <AppIconButton
           isTinted
           icon="minus"
+          repeatDelayMs={0}
           accessibleName={`Decrease: ${title}`}
           disabled={value <= range.min}
           onPress={() => changeValue(-range.step)}
@@ -52,6 +53,7 @@ export function StepperRow({
         <AppIconButton
           isTinted
           icon="plus"
+          repeatDelayMs={0}
           accessibleName={`Increase: ${title}`}
           disabled={value >= range.max}
           onPress={() => changeValue(range.step)}

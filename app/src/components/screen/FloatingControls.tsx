@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { AddButton, type AddButtonProps } from '@/components/AddButton';
+import { TouchDelayView } from '@/components/TouchDelayView';
+import { guardPress } from '@/components/TouchGuard';
 import { CARD_GAP, COMPACT_TAB_BAR, FAB_SIZE, MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { ContentColumn } from './ContentColumn';
 import { dismissSnackbar, useSnackbarStore } from './snackbarStore';
@@ -11,17 +13,20 @@ function SnackbarHost(): ReactElement | null {
   const { sequenceNumber, text, action } = useSnackbarStore();
   if (text === null) return null;
   return (
-    <Snackbar
-      key={sequenceNumber}
-      visible
-      action={action && { ...action, contentStyle: styles.action }}
-      duration={Infinity}
-      onDismiss={dismissSnackbar}
-      wrapperStyle={styles.wrapper}
-      style={styles.snackbar}
-    >
-      {text}
-    </Snackbar>
+    <TouchDelayView key={sequenceNumber}>
+      <Snackbar
+        visible
+        action={
+          action && { label: action.label, onPress: guardPress(action.onPress), contentStyle: styles.action }
+        }
+        duration={Infinity}
+        onDismiss={dismissSnackbar}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+      >
+        {text}
+      </Snackbar>
+    </TouchDelayView>
   );
 }
 
