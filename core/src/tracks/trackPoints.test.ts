@@ -10,7 +10,11 @@ const trackArbitrary = fc
     fc.record({
       lat: createCoordinateArbitrary(90),
       lon: createCoordinateArbitrary(180),
-      altitudeM: fc.option(fc.integer({ min: -400, max: 15_000 })),
+      altitudeM: fc.option(fc.integer({ min: -4000, max: 150_000 }).map((tenths) => tenths / 10)),
+      speedMps: fc.option(
+        fc.nat(3000).map((tenths) => tenths / 10),
+        { nil: undefined },
+      ),
     }),
     { minLength: 1 },
   )

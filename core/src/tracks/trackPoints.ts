@@ -1,23 +1,31 @@
 import type { GpsFix } from '@chockmark/core/geo/fix';
 
 /** One sample of a stored track. */
-export type TrackPoint = Pick<GpsFix, 'timestamp' | 'lat' | 'lon' | 'altitudeM'>;
+export interface TrackPoint extends Pick<GpsFix, 'timestamp' | 'lat' | 'lon' | 'altitudeM'> {
+  /** The receiver's own measurement, which is more exact than a speed derived from positions. */
+  speedMps?: number | null;
+}
 
 /** Five decimal places resolve about 1 m. */
 const COORDINATE_DECIMALS = 5;
 
 /** The terminator exposes a line that an interrupted append cut short. */
-const LINE_PATTERN = /^(\d+),(-?\d+\.\d+),(-?\d+\.\d+),(-?\d+)?;$/;
+const LINE_PATTERN = /^(\d+),(-?\d+\.\d+),(-?\d+\.\d+),(-?[\d.]+)?(?:,([\d.]+))?;$/;
 
-/** Encodes `points` as lines of `timestamp,lat,lon,altitudeM;`. Results can be appended to one file. */
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+/** Encodes `points` as lines of `timestamp,lat,lon,altitudeM[,speedMps];`. Results can be appended to one file. */
 export function encodeTrackPoints(points: readonly TrackPoint[]): Uint8Array {
-  const lines = points.map(({ timestamp, lat, lon, altitudeM }) => {
+  const lines = points.map(({ timestamp, lat, lon, altitudeM, speedMps }) => {
     const cells = [
       Math.round(timestamp),
       lat.toFixed(COORDINATE_DECIMALS),
       lon.toFixed(COORDINATE_DECIMALS),
-      altitudeM === null ? '' : Math.round(altitudeM),
+      altitudeM === null ? '' : roundToTenth(altitudeM),
     ];
+    if (typeof speedMps === 'number' && speedMps >= 0) cells.push(roundToTenth(speedMps));
     return `\n${cells.join(',')};`;
   });
   return new TextEncoder().encode(lines.join(''));
@@ -27,13 +35,14 @@ export function encodeTrackPoints(points: readonly TrackPoint[]): Uint8Array {
 export function decodeTrackPoints(bytes: Uint8Array): TrackPoint[] {
   const points: TrackPoint[] = [];
   for (const line of new TextDecoder().decode(bytes).split('\n')) {
-    const [, timestamp, lat, lon, altitudeM] = LINE_PATTERN.exec(line) ?? [];
+    const [, timestamp, lat, lon, altitudeM, speedMps] = LINE_PATTERN.exec(line) ?? [];
     if (timestamp === undefined || Number(timestamp) <= (points.at(-1)?.timestamp ?? -1)) continue;
     points.push({
       timestamp: Number(timestamp),
       lat: Number(lat),
       lon: Number(lon),
       altitudeM: altitudeM === undefined ? null : Number(altitudeM),
+      ...(speedMps !== undefined && { speedMps: Number(speedMps) }),
     });
   }
   return points;

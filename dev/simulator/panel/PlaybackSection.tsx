@@ -1,5 +1,4 @@
-import { decodeText } from '@chockmark/core/text/decodeText';
-import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
+import { type AltitudeDatum, readTrackFile } from '@chockmark/core/tracks/files/readTrackFile';
 import { SCENARIOS } from '@chockmark/dev/simulator/scenarioCatalog';
 import type { PlaybackState, ScenarioName } from '@chockmark/dev/simulator/simulatorApi';
 import { MAX_SPEED_FACTOR } from '@chockmark/dev/simulator/trackPlayer';
@@ -29,9 +28,10 @@ export function PlaybackSection({ state: { playback }, runAction }: SectionProps
   async function loadTrackFile({ target }: ChangeEvent<HTMLInputElement>): Promise<void> {
     const file = target.files?.[0];
     if (!file) return;
-    await runAction(async (simulator) =>
-      simulator.loadTrackCsv(decodeText(new Uint8Array(await file.arrayBuffer())), altitudeDatum, file.name),
-    );
+    await runAction(async (simulator) => {
+      const { fixes } = await readTrackFile(new Uint8Array(await file.arrayBuffer()), { altitudeDatum });
+      await simulator.loadFixes(fixes, file.name);
+    });
     // Choosing the same file again must fire another change event.
     target.value = '';
   }
@@ -51,14 +51,14 @@ export function PlaybackSection({ state: { playback }, runAction }: SectionProps
         ))}
       </div>
       <SelectField
-        label="CSV altitudes refer to"
+        label="File altitudes refer to"
         options={DATUM_LABELS}
         value={altitudeDatum}
         onChange={setAltitudeDatum}
       />
       <label className="simulator-row">
-        Track CSV
-        <input type="file" accept=".csv,text/csv" onChange={loadTrackFile} />
+        Track file
+        <input type="file" accept=".csv,.gpx,.kml,.kmz" onChange={loadTrackFile} />
       </label>
       <label className="simulator-row">
         Speed {playback.speedFactor}×
