@@ -11,6 +11,8 @@ export interface TimerBounds {
   end: TimerBound;
 }
 
+export type GetTimerBounds = (detector: DetectorState) => TimerBounds;
+
 export function getEventTimeMs(event: RunwayEvent | undefined): number | null {
   return event?.time ? Date.parse(event.time) : null;
 }

@@ -1,4 +1,3 @@
-import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { LEG_TIMEOUT_MS, reduceClockTick, reduceFix } from '@chockmark/core/detection/detector';
 import type { DetectorState } from '@chockmark/core/detection/detectorState';
 import { endDetection } from '@chockmark/core/detection/endDetection';
@@ -6,15 +5,14 @@ import { getLastObservationMs } from '@chockmark/core/detection/gaps';
 import { applyManualEvent, type ManualEventType } from '@chockmark/core/detection/manualEvents';
 import type { DetectionContext, DetectorEvent, DetectorResult } from '@chockmark/core/detection/transition';
 import type { GpsFix } from '@chockmark/core/geo/fix';
-import { startTankTimer } from '@chockmark/core/timer/tankTimer';
 
-import { applyChecklistRules, type DetectorStep } from './checklistRules';
 import { getEventTimeMs } from './legTimers';
+import type { PromptEvent } from './promptEvents';
 import type { RecordingState } from './recordingState';
 
-export interface RecordingContext extends DetectionContext {
-  /** Called only when a detector event needs the checklists. */
-  getSequence: () => readonly Checklist[];
+export interface RecordingResult {
+  recording: RecordingState;
+  events: PromptEvent[];
 }
 
 export type RecordingInput =
@@ -22,67 +20,45 @@ export type RecordingInput =
   | { type: 'tick'; timeMs: number }
   | { type: 'manual-event'; eventType: ManualEventType; timeMs: number };
 
-function getFirstTakeOffMs({ leg }: DetectorState): number | null {
-  return getEventTimeMs(leg.events[0]);
-}
-
-function applyEvent(
-  recording: RecordingState,
-  event: DetectorEvent,
-  { previousState, state }: DetectorStep,
-): RecordingState {
+function convertEvent(event: DetectorEvent, { leg, airborne }: DetectorState): PromptEvent[] {
+  const { timeMs } = event;
   switch (event.type) {
+    case 'phase-offered':
+      return event.phase === 'ground' ? [] : [{ type: event.type, phase: event.phase, timeMs }];
     case 'lift-off':
-      return {
-        ...recording,
-        tankTimer: recording.tankTimer ?? startTankTimer(getFirstTakeOffMs(state) ?? event.timeMs),
-      };
-    case 'take-off-retracted': {
-      const hasStartedTimer =
-        !event.flight && recording.tankTimer?.startMs === getFirstTakeOffMs(previousState);
-      return hasStartedTimer ? { ...recording, tankTimer: null } : recording;
-    }
-    case 'leg-closed': {
-      const { legNumber, flight } = event;
-      return {
-        ...recording,
-        tankTimer: null,
-        suspendedTankTimer: recording.tankTimer ?? recording.suspendedTankTimer,
-        unloggedLegs: [...recording.unloggedLegs, { legNumber, flight, reopenedMs: recording.reopenedMs }],
-      };
-    }
+      return [{ ...event, firstTakeOffMs: getEventTimeMs(leg.events[0]) }];
+    case 'take-off-retracted':
+      return [{ type: event.type, isFirstTakeOff: !event.flight, timeMs }];
+    case 'full-stop':
+      return airborne ? [] : [event];
+    case 'leg-closed':
+      return [{ type: 'block-on', timeMs }];
     case 'leg-reopened':
-      return {
-        ...recording,
-        tankTimer: recording.tankTimer ?? recording.suspendedTankTimer,
-        reopenedMs: state.motion.movement?.startMs ?? event.timeMs,
-      };
+      return [{ type: 'block-on-retracted', timeMs }];
     case 'stop-requested':
-      return { ...recording, stopReason: event.reason };
+      return [];
     default:
-      return recording;
+      return [event];
   }
 }
 
 function applyDetectorResult(
   recording: RecordingState,
-  result: DetectorResult,
-  context: RecordingContext,
+  { state: detector, events }: DetectorResult,
 ): RecordingState {
-  const { state: detector, events } = result;
   if (detector === recording.detector) return recording;
-  if (events.length === 0 && detector.leg.number === recording.detector.leg.number)
-    return { ...recording, detector };
-  const step = { ...result, previousState: recording.detector };
-  const progress = applyChecklistRules(recording.progress, context.getSequence(), step);
-  return events.reduce((nextRecording, event) => applyEvent(nextRecording, event, step), {
-    ...recording,
-    detector,
-    progress,
-  });
+  const next = { ...recording, detector };
+  for (const event of events) {
+    if (event.type === 'leg-reopened') next.reopenedMs = detector.motion.movement?.startMs ?? event.timeMs;
+    if (event.type === 'stop-requested') next.stopReason = event.reason;
+    if (event.type !== 'leg-closed') continue;
+    const { legNumber, flight } = event;
+    next.unloggedLegs = [...next.unloggedLegs, { legNumber, flight, reopenedMs: next.reopenedMs }];
+  }
+  return next;
 }
 
-function runDetector(state: DetectorState, input: RecordingInput, context: RecordingContext): DetectorResult {
+function runDetector(state: DetectorState, input: RecordingInput, context: DetectionContext): DetectorResult {
   if (input.type === 'fix') return reduceFix(state, input.fix, context);
   if (input.type === 'tick') return reduceClockTick(state, input.timeMs, context);
   return applyManualEvent(state, input.eventType, input.timeMs, context);
@@ -96,16 +72,21 @@ export function isRecordingExpired({ startMs, detector }: RecordingState, nowMs:
 export function reduceRecording(
   recording: RecordingState,
   input: RecordingInput,
-  context: RecordingContext,
-): RecordingState {
-  if (recording.stopReason) return recording;
+  context: DetectionContext,
+): RecordingResult {
+  if (recording.stopReason) return { recording, events: [] };
   const timeMs = input.type === 'fix' ? input.fix.timestamp : input.timeMs;
-  if (isRecordingExpired(recording, timeMs)) return { ...recording, stopReason: 'expired' };
-  return applyDetectorResult(recording, runDetector(recording.detector, input, context), context);
+  if (isRecordingExpired(recording, timeMs))
+    return { recording: { ...recording, stopReason: 'expired' }, events: [] };
+  const result = runDetector(recording.detector, input, context);
+  const events = result.events.flatMap((event) => convertEvent(event, result.state));
+  if (result.state.leg.number !== recording.detector.leg.number)
+    events.unshift({ type: 'block-off', isFirstLeg: false, timeMs });
+  return { recording: applyDetectorResult(recording, result), events };
 }
 
 /** Returns whether ending `recording` leaves a leg without a take-off, which the pilot keeps or discards. */
-export function hasUnflownLeg(recording: RecordingState, nowMs: number, context: RecordingContext): boolean {
+export function hasUnflownLeg(recording: RecordingState, nowMs: number, context: DetectionContext): boolean {
   return endDetection(recording.detector, nowMs, context).unflownFlight !== null;
 }
 
@@ -114,10 +95,10 @@ export function endRecording(
   recording: RecordingState,
   nowMs: number,
   keepsUnflownLeg: boolean,
-  context: RecordingContext,
+  context: DetectionContext,
 ): RecordingState {
   const { unflownFlight, ...result } = endDetection(recording.detector, nowMs, context);
-  const endedRecording = applyDetectorResult(recording, result, context);
+  const endedRecording = applyDetectorResult(recording, result);
   if (!unflownFlight || !keepsUnflownLeg) return endedRecording;
   const unflownLeg = { legNumber: result.state.leg.number, flight: unflownFlight, reopenedMs: null };
   return { ...endedRecording, unloggedLegs: [...endedRecording.unloggedLegs, unflownLeg] };

@@ -1,30 +1,14 @@
 import { type Aircraft, aircraftSchema } from '@chockmark/core/aircraft/aircraft';
-import { CHECKLIST_PHASES } from '@chockmark/core/checklists/checklist';
-import { createDetectorState, detectorStateSchema } from '@chockmark/core/detection/detectorState';
+import { cockpitStateSchema, createCockpitState } from '@chockmark/core/cockpit/cockpitState';
+import {
+  createDetectorState,
+  detectorStateSchema,
+  type FlightState,
+} from '@chockmark/core/detection/detectorState';
 import { detectedFlightSchema } from '@chockmark/core/logbook/flight';
-import { tankTimerSchema } from '@chockmark/core/timer/tankTimer';
 import { z } from 'zod';
 
-/** A checklist that came up automatically. */
-const checklistPromptSchema = z.object({
-  title: z.string(),
-  timeMs: z.number(),
-  /** The checklist that it replaced, if that had unchecked items. */
-  unfinished: z.object({ title: z.string(), uncheckedCount: z.int() }).nullable(),
-});
-export type ChecklistPrompt = z.infer<typeof checklistPromptSchema>;
-
-const checklistProgressSchema = z.object({
-  position: z.object({ checklistId: z.string().nullable(), phase: z.enum(CHECKLIST_PHASES) }),
-  /** True if the pilot chose `position` during the current circuit. */
-  isSelectedByPilot: z.boolean(),
-  /** By checklist id. `sinceMs` is the time of the first checkmark. */
-  checkmarks: z.record(z.string(), z.object({ sinceMs: z.number(), itemIds: z.array(z.string()) })),
-  /** What the pilot had left unchecked in the current checklist when its checkmarks were cleared. */
-  uncheckedCountBeforeReset: z.int().nullable(),
-  prompt: checklistPromptSchema.nullable(),
-});
-export type ChecklistProgress = z.infer<typeof checklistProgressSchema>;
+export type { ChecklistProgress, ChecklistPrompt } from '@chockmark/core/cockpit/cockpitState';
 
 const closedLegSchema = z.object({
   legNumber: z.int(),
@@ -54,10 +38,7 @@ export const recordingStateSchema = z.object({
   /** Replaces the stored aircraft if that is deleted during the recording. */
   aircraft: aircraftSchema,
   detector: detectorStateSchema,
-  progress: checklistProgressSchema,
-  tankTimer: tankTimerSchema.nullable(),
-  /** The timer of the closed leg, which resumes if the leg reopens. */
-  suspendedTankTimer: tankTimerSchema.nullable(),
+  ...cockpitStateSchema.shape,
   reopenedMs: closedLegSchema.shape.reopenedMs,
   /** A leg stays here until the transaction that writes its entry. */
   unloggedLegs: z.array(closedLegSchema),
@@ -72,18 +53,14 @@ export function createRecordingState(id: string, aircraft: Aircraft, startMs: nu
     startMs,
     aircraft: { ...aircraft, notes: '' },
     detector: createDetectorState(),
-    progress: {
-      position: { checklistId: null, phase: 'preflight-walkaround' },
-      isSelectedByPilot: false,
-      checkmarks: {},
-      uncheckedCountBeforeReset: null,
-      prompt: null,
-    },
-    tankTimer: null,
-    suspendedTankTimer: null,
+    ...createCockpitState(),
     reopenedMs: null,
     unloggedLegs: [],
     loggedLeg: null,
     stopReason: null,
   };
+}
+
+export function getFlightState({ detector }: RecordingState): FlightState {
+  return detector.flightState;
 }

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { selectRecordingAircraft } from '@/runtime/recorder/recordingSelectors';
+import { getPhaseLabel } from '@/runtime/recorder/recordingText';
 import { useClockValue } from './useClockValue';
 import { useDatabaseState } from './useDatabase';
 import { useIsScreenVisible } from './useIsScreenVisible';
@@ -41,4 +42,8 @@ export function useDistanceFlownNm(isVisible: boolean): number | null {
   return useRecordingValue(({ detector: { leg } }) =>
     isVisible && leg.events.length > 0 ? leg.distanceNm : null,
   );
+}
+
+export function usePhaseLabel(): string | null {
+  return useRecordingValue(({ detector }) => getPhaseLabel(detector));
 }

@@ -5,6 +5,7 @@ import { createFlight, type DetectedFlight, type Flight } from '@chockmark/core/
 import { getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import { getLegPart, hasEditedArrival, mergeDetection } from '@chockmark/core/recording/legReconciliation';
+import { trimTrack } from '@chockmark/core/recording/recordedTrack';
 import type { ClosedLeg, LoggedLeg } from '@chockmark/core/recording/recordingState';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
@@ -13,7 +14,6 @@ import type { Transaction } from '@/storage/database';
 import { changeFlights, findFlight, findLastFlight } from '@/storage/flightRepository';
 import { createTrackFile, readTrack } from '@/storage/trackRepository';
 import { logServiceFailure } from '@/utils/errors';
-import { trimTrack } from './trackRecorder';
 
 export interface FlightWriteContext {
   services: AppServices;

@@ -1,16 +1,19 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
+import type { CockpitState } from '@chockmark/core/cockpit/cockpitState';
+import { applyPromptEvent } from '@chockmark/core/cockpit/promptRules';
 import { getLastObservationMs } from '@chockmark/core/detection/gaps';
 import type { ManualEventType } from '@chockmark/core/detection/manualEvents';
+import type { DetectionContext } from '@chockmark/core/detection/transition';
 import { InputError } from '@chockmark/core/errors';
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import { moveToChecklist, toggleCheckmark } from '@chockmark/core/recording/checklistProgress';
 import { FutureFixFilter } from '@chockmark/core/recording/futureFixFilter';
+import type { PromptEvent } from '@chockmark/core/recording/promptEvents';
 import {
   endRecording,
   hasUnflownLeg,
   isRecordingExpired,
   reduceRecording,
-  type RecordingContext,
   type RecordingInput,
 } from '@chockmark/core/recording/recordingReducer';
 import { createRecordingState, type RecordingState } from '@chockmark/core/recording/recordingState';
@@ -23,6 +26,7 @@ import type { FlightReference } from '@/storage/flightRepository';
 import { logServiceFailure } from '@/utils/errors';
 import { memoizeSuccess } from '@/utils/memoizeSuccess';
 import { ChecklistReader } from './checklistReader';
+import { loadDetectionContext } from './detectionContext';
 import { RecordingNotifier } from './recordingNotifier';
 import {
   announceChecklist,
@@ -31,9 +35,11 @@ import {
   type OutputContext,
 } from './recordingOutputs';
 import { RecordingPersistence } from './recordingPersistence';
-import { loadRecordingContext } from './recordingSelectors';
+import { selectSequence } from './recordingSelectors';
 import { createRecordingStore, updateRecording } from './recordingStore';
 import { TrackRecorder } from './trackRecorder';
+
+export type PromptReducer = (recording: RecordingState, event: PromptEvent) => Partial<CockpitState>;
 
 /** Runs the recording. It needs no view, because a headless background start mounts none. */
 export class Recorder {
@@ -48,6 +54,8 @@ export class Recorder {
   private readonly mutex = new Mutex();
   private readonly futureFixFilter = new FutureFixFilter();
   private cleanups: Cleanup[] = [];
+  private promptReducer: PromptReducer = (recording, event) =>
+    applyPromptEvent(recording, event, selectSequence(this.runtime.database.store.getState(), recording));
 
   constructor(
     private readonly runtime: BaseRuntime,
@@ -96,28 +104,42 @@ export class Recorder {
     return this.processInputs([{ type: 'manual-event', eventType, timeMs: this.getNowMs() }]);
   }
 
+  /** `promptReducer` runs for each prompt event, and its changes are stored together with that event's cause. */
+  setPromptReducer(promptReducer: PromptReducer): void {
+    this.promptReducer = promptReducer;
+  }
+
+  /** Makes the block-on final if the aircraft is at rest after a landing. Otherwise it does nothing. */
+  recordShutdown(): Promise<void> {
+    updateRecording(this.store, (recording) => ({
+      ...recording,
+      detector: { ...recording.detector, reopenDeadlineMs: null },
+    }));
+    return this.persistence.saveRecording();
+  }
+
   selectChecklist({ id, phase }: Checklist): Promise<void> {
-    return this.applyPilotAction(({ progress }) => ({
+    return this.updateCockpit(({ progress }) => ({
       progress: moveToChecklist(progress, { checklistId: id, phase }, true),
     }));
   }
 
   toggleItem(checklistId: string, itemId: string): Promise<void> {
-    return this.applyPilotAction(({ progress }) => ({
+    return this.updateCockpit(({ progress }) => ({
       progress: toggleCheckmark(progress, checklistId, itemId, this.getNowMs()),
     }));
   }
 
   dismissPrompt(): Promise<void> {
-    return this.applyPilotAction(({ progress }) => ({ progress: { ...progress, prompt: null } }));
+    return this.updateCockpit(({ progress }) => ({ progress: { ...progress, prompt: null } }));
   }
 
   restartTankTimer(): Promise<void> {
-    return this.applyPilotAction(() => ({ tankTimer: startTankTimer(this.getNowMs()) }));
+    return this.updateCockpit(() => ({ tankTimer: startTankTimer(this.getNowMs()) }));
   }
 
   acknowledgeTankReminder(): Promise<void> {
-    return this.applyPilotAction(({ tankTimer }) => ({
+    return this.updateCockpit(({ tankTimer }) => ({
       tankTimer: tankTimer && acknowledgeReminders(tankTimer, this.getNowMs()),
     }));
   }
@@ -127,9 +149,7 @@ export class Recorder {
   }
 
   /** Updates `store` synchronously, so that a tap never waits for storage. */
-  private applyPilotAction(
-    getChanges: (recording: RecordingState) => Partial<RecordingState>,
-  ): Promise<void> {
+  updateCockpit(getChanges: (recording: RecordingState) => Partial<CockpitState>): Promise<void> {
     updateRecording(this.store, (recording) => ({ ...recording, ...getChanges(recording) }));
     return this.persistence.saveRecording();
   }
@@ -157,11 +177,11 @@ export class Recorder {
 
   /** Returns null without a recording. */
   private accessRecording<Result>(
-    operation: (recording: RecordingState, context: RecordingContext) => Promise<Result>,
+    operation: (recording: RecordingState, context: DetectionContext) => Promise<Result>,
   ): Promise<Result | null> {
     return this.mutex.runExclusive(async () => {
       const { recording } = this.store.getState();
-      return recording && operation(recording, await loadRecordingContext(this.runtime, recording));
+      return recording && operation(recording, await loadDetectionContext(this.runtime));
     });
   }
 
@@ -185,7 +205,13 @@ export class Recorder {
   private async processInputs(inputs: readonly RecordingInput[]): Promise<void> {
     const isSaveDue = await this.accessRecording(async (previousRecording, context) => {
       updateRecording(this.store, (recording) =>
-        inputs.reduce((next, input) => reduceRecording(next, input, context), recording),
+        inputs.reduce((previous, input) => {
+          const result = reduceRecording(previous, input, context);
+          return result.events.reduce(
+            (next, event) => ({ ...next, ...this.promptReducer(next, event) }),
+            result.recording,
+          );
+        }, recording),
       );
       const { recording } = this.store.getState();
       if (!recording?.stopReason)
@@ -198,7 +224,7 @@ export class Recorder {
   }
 
   private async finishRecording(
-    context: RecordingContext,
+    context: DetectionContext,
     keepsUnflownLeg: boolean,
   ): Promise<FlightReference | null> {
     const flight = await this.persistence.removeRecording((recording) =>

@@ -1,5 +1,4 @@
 import { type GpsFix, isFixAccurate } from '@chockmark/core/geo/fix';
-import type { DetectedFlight } from '@chockmark/core/logbook/flight';
 import { decodeTrackPoints, encodeTrackPoints, type TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
 import type { FileStore } from '@/services/fileStore';
@@ -10,19 +9,6 @@ const RECORDING_DIRECTORY = 'recordings';
 const POINT_INTERVAL_MS = 5000;
 /** Every third checkpoint appends, which keeps both kinds of write together below one per 10 s. */
 const MIN_APPEND_POINT_COUNT = 8;
-
-/** Returns the `points` within the block times of `flight`, or else within its other known times. */
-export function trimTrack(points: readonly TrackPoint[], flight: DetectedFlight): TrackPoint[] {
-  const { blockOff, blockOn, events, unobservedInterval } = flight;
-  const timesMs = [
-    blockOff ?? unobservedInterval?.end,
-    blockOn ?? unobservedInterval?.start,
-    ...events.map(({ time }) => time),
-  ].flatMap((time) => (time ? [Date.parse(time)] : []));
-  const startMs = Math.min(...timesMs);
-  const endMs = Math.max(...timesMs);
-  return points.filter(({ timestamp }) => timestamp >= startMs && timestamp <= endMs);
-}
 
 function getRecordingPath(recordingId: string): string {
   return `${RECORDING_DIRECTORY}/${recordingId}.track`;
