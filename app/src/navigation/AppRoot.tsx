@@ -9,6 +9,7 @@ import { AppThemeProvider } from '@/components/AppThemeProvider';
 import { InertView } from '@/components/InertView';
 import { ErrorScreen } from '@/components/screen/ErrorScreen';
 import { type ScreenSlots, ScreenSlotsContext } from '@/components/screen/screenSlots';
+import { TouchGuard } from '@/components/TouchGuard';
 import { RecordingBar } from '@/features/cockpit/components/RecordingBar';
 import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
 import { EmergencyOverlay } from '@/features/emergency/components/EmergencyOverlay';
@@ -46,6 +47,7 @@ export function AppRoot(): ReactElement | null {
               )}
             </ScreenLayer>
             <EmergencyOverlay />
+            <TouchGuard />
           </AppThemeProvider>
         </ScreenSlotsContext>
       </SafeAreaProvider>

@@ -9,6 +9,9 @@ export const settingsSchema = z.object({
   units: z.enum(DISTANCE_UNITS).default('nm'),
   checkmarksEnabled: z.boolean().default(true),
   readAloudEnabled: z.boolean().default(false),
+  /** After an item, the voice waits for Check, or pauses for `speechPauseSeconds`. */
+  speechPacing: z.enum(['wait', 'pause']).default('pause'),
+  speechPauseSeconds: z.int().positive().default(3),
   appearance: z.enum(['automatic', 'day', 'night']).default('automatic'),
 
   timerMode: z.enum(['off', 'interval', 'alternating']).default('interval'),

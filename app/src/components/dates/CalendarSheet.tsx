@@ -77,11 +77,13 @@ export function CalendarSheet({ title, selectedDate, onSelect, onClose }: Calend
         <View style={styles.row}>
           <AppIconButton
             icon="chevron-double-left"
+            repeatDelayMs={0}
             accessibleName="Previous year"
             onPress={createStepHandler(-MONTHS_PER_YEAR)}
           />
           <AppIconButton
             icon="chevron-left"
+            repeatDelayMs={0}
             accessibleName="Previous month"
             onPress={createStepHandler(-1)}
           />
@@ -94,9 +96,15 @@ export function CalendarSheet({ title, selectedDate, onSelect, onClose }: Calend
           >
             {formatMonth(month)}
           </AppText>
-          <AppIconButton icon="chevron-right" accessibleName="Next month" onPress={createStepHandler(1)} />
+          <AppIconButton
+            icon="chevron-right"
+            repeatDelayMs={0}
+            accessibleName="Next month"
+            onPress={createStepHandler(1)}
+          />
           <AppIconButton
             icon="chevron-double-right"
+            repeatDelayMs={0}
             accessibleName="Next year"
             onPress={createStepHandler(MONTHS_PER_YEAR)}
           />

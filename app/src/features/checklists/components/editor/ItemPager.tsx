@@ -23,6 +23,7 @@ export function ItemPager({ draft }: { draft: ItemDraft }): ReactElement | null 
       <AppIconButton
         isTinted
         icon="chevron-left"
+        repeatDelayMs={0}
         accessibleName="Previous items"
         disabled={pageIndex === 0}
         onPress={() => changePage(-1)}
@@ -33,6 +34,7 @@ export function ItemPager({ draft }: { draft: ItemDraft }): ReactElement | null 
       <AppIconButton
         isTinted
         icon="chevron-right"
+        repeatDelayMs={0}
         accessibleName="Next items"
         disabled={lastItemNumber === itemCount}
         onPress={() => changePage(1)}
