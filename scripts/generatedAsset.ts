@@ -1,11 +1,13 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../core/assets/generated');
 
-export function writeGeneratedAsset(fileName: string, content: object): void {
+/** Writes a string `content` as it is, and an object as JSON. */
+export function writeGeneratedAsset(fileName: string, content: object | string): void {
   const outputPath = path.join(OUTPUT_DIRECTORY, fileName);
-  const json = `${JSON.stringify(content)}\n`;
-  writeFileSync(outputPath, json);
-  console.log(`Wrote ${path.relative(process.cwd(), outputPath)} (${Buffer.byteLength(json)} bytes)`);
+  const text = `${typeof content === 'string' ? content : JSON.stringify(content)}\n`;
+  mkdirSync(path.dirname(outputPath), { recursive: true });
+  writeFileSync(outputPath, text);
+  console.log(`Wrote ${path.relative(process.cwd(), outputPath)} (${Buffer.byteLength(text)} bytes)`);
 }

@@ -1,8 +1,16 @@
 import type { AirfieldData } from '@chockmark/core/airfields/airfieldData';
 import { type AirfieldIndex, createAirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
+import {
+  decodeAirfieldPart,
+  type DecodedAirfieldPart,
+  joinAirfieldParts,
+} from '@chockmark/core/airfields/airfieldParts';
+import { AIRFIELD_PART_LOADERS } from '@chockmark/core/assets/generated/airfields/partLoaders';
 
 import { selectUserAirfields } from '@/storage/airfieldRepository';
 import type { Database } from '@/storage/database';
+import { memoizeSuccess } from '@/utils/memoizeSuccess';
+import { createProgressReporter } from '@/utils/progressReporter';
 
 /** The bundled and the user's airfields. The bundled table is loaded on first use, never during launch. */
 export interface AirfieldCatalog {
@@ -11,8 +19,22 @@ export interface AirfieldCatalog {
   getIndex(): AirfieldIndex | null;
 }
 
+/** Half a frame. The load yields between two parts once it has run for this long. */
+const MAX_BLOCKING_MS = 8;
+
+async function loadBundledData(): Promise<AirfieldData> {
+  const reportProgress = createProgressReporter({ maxBlockingMs: MAX_BLOCKING_MS });
+  const parts: DecodedAirfieldPart[] = [];
+  for (const loadPart of AIRFIELD_PART_LOADERS) {
+    parts.push(decodeAirfieldPart((await loadPart()).default));
+    await reportProgress(parts.length / AIRFIELD_PART_LOADERS.length);
+  }
+  return joinAirfieldParts(parts);
+}
+
 export function createAirfieldCatalog(database: Database): AirfieldCatalog {
   const indexesByUserAirfields = new WeakMap<object, AirfieldIndex>();
+  const loadDataOnce = memoizeSuccess(loadBundledData);
   let bundledData: AirfieldData | null = null;
 
   function getCurrentIndex(data: AirfieldData): AirfieldIndex {
@@ -24,7 +46,7 @@ export function createAirfieldCatalog(database: Database): AirfieldCatalog {
 
   return {
     async loadIndex() {
-      bundledData ??= (await import('@chockmark/core/airfields/bundledAirfields')).BUNDLED_AIRFIELDS;
+      bundledData ??= await loadDataOnce();
       return getCurrentIndex(bundledData);
     },
     getIndex: () => bundledData && getCurrentIndex(bundledData),

@@ -15,7 +15,20 @@ export const airfieldSchema = z.object({
   size: z.enum(['small', 'medium', 'large']),
   userAdded: z.boolean(),
 });
-export type Airfield = z.infer<typeof airfieldSchema>;
+
+/** A value that the source does not state is null. */
+export interface Runway {
+  /** Both ends, as `07/25` or `N/S`. */
+  designator: string | null;
+  lengthFt: number | null;
+  /** A lower-case word such as `grass`. */
+  surface: string | null;
+}
+
+export interface Airfield extends z.infer<typeof airfieldSchema> {
+  /** The longest open runway. Only bundled airfields can have one. */
+  runway?: Runway;
+}
 
 export interface NearbyAirfield {
   airfield: Airfield;
@@ -37,4 +50,9 @@ export function normalizeIdent(ident: string): string {
 /** True for the flight plan codes that name no airfield: ZZZZ (no code assigned) and AFIL (filed in the air). */
 export function isPlaceholderIdent(ident: string): boolean {
   return ['ZZZZ', 'AFIL'].includes(normalizeIdent(ident));
+}
+
+/** True for an OurAirports key such as `DE-0235`, which is on no chart. No real code contains a hyphen. */
+export function isDatabaseKey(ident: string): boolean {
+  return /^[A-Z]{1,2}-/.test(ident);
 }

@@ -9,14 +9,6 @@ import { findRankedLines } from './searchText';
 /** The spatial index has single precision, so it may misorder airfields whose distances differ by less. */
 const INDEX_TOLERANCE_NM = 0.002;
 
-/** Without a JIT, the native `atob` and a copy take half the time of base64-js. */
-function decodeBuffer(base64: string): ArrayBuffer {
-  const binaryText = atob(base64);
-  const bytes = new Uint8Array(binaryText.length);
-  for (let index = 0; index < binaryText.length; index++) bytes[index] = binaryText.charCodeAt(index);
-  return bytes.buffer;
-}
-
 /** Binary search: returns the first index below `length` for which `isBefore` is false, else `length`. */
 function findLowerBound(length: number, isBefore: (index: number) => boolean): number {
   let low = 0;
@@ -29,11 +21,9 @@ function findLowerBound(length: number, isBefore: (index: number) => boolean): n
   return low;
 }
 
-/** Queries packed airfield data. Each index and each row is decoded on first use, and a row keeps its identity. */
+/** Queries packed airfield data. A row is decoded on first use, and keeps its identity. */
 export class AirfieldTable {
   private spatialIndex?: Flatbush;
-  private codeRowIndexes?: Uint16Array;
-  private searchLineOffsets?: Uint32Array;
   private readonly airfieldsByRowIndex = new Map<number, Airfield>();
 
   constructor(private readonly data: AirfieldData) {}
@@ -41,7 +31,7 @@ export class AirfieldTable {
   /** Returns a few airfields that include the `count` nearest ones. */
   findNearestCandidates(position: Position, count: number): Airfield[] {
     if (this.data.rows.length === 0 || count < 1) return [];
-    this.spatialIndex ??= Flatbush.from(decodeBuffer(this.data.spatialIndex));
+    this.spatialIndex ??= Flatbush.from(this.data.spatialIndex);
     for (let candidateCount = count + 1; ; candidateCount *= 2) {
       const rowIndexes = around(this.spatialIndex, position.lon, position.lat, candidateCount);
       const candidates = rowIndexes.map((rowIndex) => this.getAirfield(rowIndex));
@@ -55,17 +45,17 @@ export class AirfieldTable {
 
   /** Returns the airfields that have `code` as their ident or as an alias, the most probable first. */
   findByCode(code: string): Airfield[] {
-    this.codeRowIndexes ??= new Uint16Array(decodeBuffer(this.data.codeRowIndexes));
+    const { codeRowIndexes } = this.data;
     const paddedCode = code.padEnd(CODE_WIDTH);
-    const start = findLowerBound(this.codeRowIndexes.length, (index) => this.getCode(index) < paddedCode);
+    const start = findLowerBound(codeRowIndexes.length, (index) => this.getCode(index) < paddedCode);
     let end = start;
     while (this.getCode(end) === paddedCode) end++;
-    return Array.from(this.codeRowIndexes.subarray(start, end), (rowIndex) => this.getAirfield(rowIndex));
+    return Array.from(codeRowIndexes.subarray(start, end), (rowIndex) => this.getAirfield(rowIndex));
   }
 
   /** Returns, per rank, the first `maxCount` airfields whose search line contains all patterns of that rank. */
   findByPatterns(rankedPatterns: readonly string[][], maxCount: number): Airfield[][] {
-    const offsets = (this.searchLineOffsets ??= new Uint32Array(decodeBuffer(this.data.searchLineOffsets)));
+    const offsets = this.data.searchLineOffsets;
     const getAirfieldAt = (lineOffset: number): Airfield =>
       this.getAirfield(findLowerBound(offsets.length, (index) => (offsets[index] ?? 0) < lineOffset));
     return findRankedLines(this.data.searchText, rankedPatterns, maxCount).map((lineOffsets) =>

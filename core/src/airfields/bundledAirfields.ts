@@ -1,6 +1,7 @@
-import airfieldData from '@chockmark/core/assets/generated/airfields.json';
+import { AIRFIELD_PARTS } from '@chockmark/core/assets/generated/airfields/parts';
 
 import type { AirfieldData } from './airfieldData';
+import { decodeAirfieldPart, joinAirfieldParts } from './airfieldParts';
 
-/** Several megabytes: the app imports this module lazily, so that its launch never waits for it. */
-export const BUNDLED_AIRFIELDS: AirfieldData = airfieldData;
+/** The whole table, loaded in one blocking step, for scripts and tests. The app uses its `AirfieldCatalog`. */
+export const BUNDLED_AIRFIELDS: AirfieldData = joinAirfieldParts(AIRFIELD_PARTS.map(decodeAirfieldPart));

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { createAirfieldIndex } from './airfieldIndex';
-import { parseOurAirports } from './ourAirports';
+import { isModelAircraftField, parseOurAirports } from './ourAirports';
 import { packAirfields } from './packAirfields';
 
 const DEFAULT_ROW = {
@@ -22,7 +22,7 @@ const DEFAULT_ROW = {
 };
 
 function parseRows(rows) {
-  return parseOurAirports(Papa.unparse(rows.map((row) => ({ ...DEFAULT_ROW, ...row }))));
+  return parseOurAirports(Papa.unparse(rows.map((row) => ({ ...DEFAULT_ROW, ...row }))), new Map());
 }
 
 function createIndex(rows) {
@@ -53,6 +53,20 @@ describe('parseOurAirports', () => {
     expect(() => parseOurAirports('ident,type\nEDMA,small_airport')).toThrow('latitude_deg');
     expect(() => parseRows([{ longitude_deg: '' }])).toThrow('lon');
   });
+});
+
+it.each([
+  ['Gerolzhofen Model Airfield', true],
+  ['Kamloops Model Airplane Society Airstrip', true],
+  ['Ojima R/C Skyport', true],
+  ['Kelowna Ogopogo Radio Controllers', true],
+  ['Modellflugplatz Au', true],
+  ['Pista de Aeromodelismo', true],
+  ['Fazenda Modelo Airport', false],
+  ['New Model Farm Airstrip', false],
+  ['RC Ranch Airport', false],
+])('classifies "%s" as a model-aircraft field: %s', (name, expected) => {
+  expect(isModelAircraftField(parseRows([{ name }])[0])).toBe(expected);
 });
 
 describe('a packed source file', () => {

@@ -1,28 +1,26 @@
-import Papa from 'papaparse';
 import { z } from 'zod';
 
-import { type Airfield, airfieldSchema, isPlaceholderIdent, normalizeIdent } from './airfield';
+import { type Airfield, airfieldSchema, isPlaceholderIdent, normalizeIdent, type Runway } from './airfield';
 import { CODE_WIDTH } from './airfieldData';
 import { roundCoordinate } from './coordinate';
+import { csvText, parseCsvRecords } from './ourAirportsCsv';
 import type { SourceAirfield } from './packAirfields';
 
-const text = z.string().transform((value) => value.replace(/\s+/g, ' ').trim());
-
 const rowSchema = z.object({
-  ident: text,
-  type: text,
-  name: text,
-  latitude_deg: text,
-  longitude_deg: text,
-  elevation_ft: text,
-  iso_country: text,
-  municipality: text,
-  scheduled_service: text,
-  icao_code: text,
-  iata_code: text,
-  gps_code: text,
-  local_code: text,
-  keywords: text,
+  ident: csvText,
+  type: csvText,
+  name: csvText,
+  latitude_deg: csvText,
+  longitude_deg: csvText,
+  elevation_ft: csvText,
+  iso_country: csvText,
+  municipality: csvText,
+  scheduled_service: csvText,
+  icao_code: csvText,
+  iata_code: csvText,
+  gps_code: csvText,
+  local_code: csvText,
+  keywords: csvText,
 });
 type Row = z.infer<typeof rowSchema>;
 
@@ -36,6 +34,15 @@ const TYPES_LARGEST_FIRST = Object.keys(SIZES_BY_TYPE);
 /** Contributors flag a row for removal by tagging its name, as in `[Duplicate] Midland Airport`. */
 const REMOVAL_TAG = /[[(](?:duplicate|deleted?|spam|closed)[\])]/i;
 
+/** Requires a word after "model", which also occurs in the names of farms. */
+const MODEL_FIELD_NAME =
+  /\bmodel (?:air(?:field|park|plane|craft)|aero|fly|club)|\bR\/C\b|radio.control|modellflug|a[eé]romod[eé]l/i;
+
+/** True for a field for model aircraft, which the source lists as a small airport. */
+export function isModelAircraftField({ name }: Airfield): boolean {
+  return MODEL_FIELD_NAME.test(name);
+}
+
 function compareImportance(first: Row, second: Row): number {
   return (
     TYPES_LARGEST_FIRST.indexOf(first.type) - TYPES_LARGEST_FIRST.indexOf(second.type) ||
@@ -45,7 +52,7 @@ function compareImportance(first: Row, second: Row): number {
   );
 }
 
-function convertRow(row: Row): SourceAirfield {
+function convertRow(row: Row, runway: Runway | undefined): SourceAirfield {
   const codes = [row.icao_code, row.gps_code, row.local_code, row.ident, row.iata_code]
     .map(normalizeIdent)
     .filter((code) => code !== '' && code.length <= CODE_WIDTH && !isPlaceholderIdent(code));
@@ -63,17 +70,13 @@ function convertRow(row: Row): SourceAirfield {
     userAdded: false,
   });
   // Cities are listed under their English names; the keywords of their airports hold the local ones.
-  return { ...airfield, aliases, keywords: airfield.size === 'small' ? '' : row.keywords };
+  return { ...airfield, runway, aliases, keywords: airfield.size === 'small' ? '' : row.keywords };
 }
 
 /** Returns the small, medium and large airfields of OurAirports' `airports.csv`, most important first. */
-export function parseOurAirports(csv: string): SourceAirfield[] {
-  const { data, errors } = Papa.parse(csv, { header: true, skipEmptyLines: true });
-  const [error] = errors;
-  if (error) throw new SyntaxError(`csv is malformed in row ${error.row}: ${error.message}`);
-  return data
-    .map((row) => rowSchema.parse(row))
+export function parseOurAirports(csv: string, runwaysByKey: ReadonlyMap<string, Runway>): SourceAirfield[] {
+  return parseCsvRecords(csv, rowSchema)
     .filter((row) => TYPES_LARGEST_FIRST.includes(row.type) && !REMOVAL_TAG.test(row.name))
     .sort(compareImportance)
-    .map(convertRow);
+    .map((row) => convertRow(row, runwaysByKey.get(row.ident)));
 }

@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import Flatbush from 'flatbush';
 
 import type { Airfield } from './airfield';
@@ -17,18 +16,14 @@ const MAX_ROW_COUNT = 2 ** 16;
 /** A query evaluates every child of a node, so nodes smaller than flatbush's default of 16 are faster. */
 const SPATIAL_NODE_SIZE = 6;
 
-function encodeBuffer(buffer: ArrayBufferLike): string {
-  return fromByteArray(new Uint8Array(buffer));
-}
-
-function packSpatialIndex(airfields: readonly Airfield[]): string {
+function packSpatialIndex(airfields: readonly Airfield[]): ArrayBufferLike {
   // flatbush rejects an empty index.
-  if (airfields.length === 0) return '';
+  if (airfields.length === 0) return new ArrayBuffer(0);
   // Single precision halves the time to decode the index.
   const spatialIndex = new Flatbush(airfields.length, SPATIAL_NODE_SIZE, Float32Array);
   for (const { lat, lon } of airfields) spatialIndex.add(lon, lat);
   spatialIndex.finish();
-  return encodeBuffer(spatialIndex.data);
+  return spatialIndex.data;
 }
 
 function packCodes(airfields: readonly SourceAirfield[]): Pick<AirfieldData, 'codes' | 'codeRowIndexes'> {
@@ -49,7 +44,7 @@ function packCodes(airfields: readonly SourceAirfield[]): Pick<AirfieldData, 'co
   );
   return {
     codes: entries.map(({ code }) => code).join(''),
-    codeRowIndexes: encodeBuffer(Uint16Array.from(entries, ({ rowIndex }) => rowIndex).buffer),
+    codeRowIndexes: Uint16Array.from(entries, ({ rowIndex }) => rowIndex),
   };
 }
 
@@ -66,7 +61,7 @@ function packSearchText(
     // A single non-ASCII character would make the engine store the whole text with two bytes per character.
     searchText += createSearchLine(words.filter((word) => /^[a-z0-9]+$/.test(word)));
   });
-  return { searchText, searchLineOffsets: encodeBuffer(lineOffsets.buffer) };
+  return { searchText, searchLineOffsets: lineOffsets };
 }
 
 /** Packs `airfields` for `createAirfieldIndex`. Their order ranks equally good search results. */

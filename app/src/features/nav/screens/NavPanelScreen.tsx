@@ -15,29 +15,18 @@ import { Banner } from '@/components/Banner';
 import { ListRow } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Screen } from '@/components/screen/Screen';
-import { showSnackbar } from '@/components/screen/snackbarStore';
 import { Section } from '@/components/Section';
 import { StatCards } from '@/components/StatCards';
 import { BearingCard } from '@/features/nav/components/BearingCard';
 import { LocationAccessBanner } from '@/features/nav/components/LocationAccessBanner';
 import { useNavigationValues } from '@/features/nav/hooks/useNavigationValues';
-import { getSelectedMovingMap, openMovingMap } from '@/features/nav/services/movingMapApps';
-import { useAppNavigation } from '@/routes/routes';
-import { useSetting, useSettings } from '@/runtime/hooks/useDatabase';
+import { useOpenMovingMap } from '@/features/nav/hooks/useOpenMovingMap';
+import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useIsScreenVisible } from '@/runtime/hooks/useIsScreenVisible';
 import { useDistanceFlownNm } from '@/runtime/hooks/useRecording';
-import { useRuntime } from '@/runtime/hooks/useRuntime';
 
 function MovingMapButton(): ReactElement {
-  const navigation = useAppNavigation();
-  const { linkOpener } = useRuntime().services;
-  const app = getSelectedMovingMap(useSettings());
-  const chooseApp = (): void => navigation.navigate('MovingMapSettings');
-  const openApp = async (): Promise<void> => {
-    if (!app) chooseApp();
-    else if (!(await openMovingMap(linkOpener, app)))
-      showSnackbar(`${app.name} is not installed.`, { label: 'Choose app', onPress: chooseApp });
-  };
+  const openApp = useOpenMovingMap();
   return <AppButton variant="secondary" icon="map-outline" label="Open in moving map" onPress={openApp} />;
 }
 

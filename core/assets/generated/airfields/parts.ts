@@ -1,0 +1,26 @@
+import airfieldPart0 from './airfieldPart0.json';
+import airfieldPart1 from './airfieldPart1.json';
+import airfieldPart10 from './airfieldPart10.json';
+import airfieldPart11 from './airfieldPart11.json';
+import airfieldPart12 from './airfieldPart12.json';
+import airfieldPart13 from './airfieldPart13.json';
+import airfieldPart14 from './airfieldPart14.json';
+import airfieldPart15 from './airfieldPart15.json';
+import airfieldPart16 from './airfieldPart16.json';
+import airfieldPart17 from './airfieldPart17.json';
+import airfieldPart18 from './airfieldPart18.json';
+import airfieldPart19 from './airfieldPart19.json';
+import airfieldPart2 from './airfieldPart2.json';
+import airfieldPart20 from './airfieldPart20.json';
+import airfieldPart21 from './airfieldPart21.json';
+import airfieldPart22 from './airfieldPart22.json';
+import airfieldPart23 from './airfieldPart23.json';
+import airfieldPart3 from './airfieldPart3.json';
+import airfieldPart4 from './airfieldPart4.json';
+import airfieldPart5 from './airfieldPart5.json';
+import airfieldPart6 from './airfieldPart6.json';
+import airfieldPart7 from './airfieldPart7.json';
+import airfieldPart8 from './airfieldPart8.json';
+import airfieldPart9 from './airfieldPart9.json';
+
+export const AIRFIELD_PARTS = [airfieldPart0, airfieldPart1, airfieldPart2, airfieldPart3, airfieldPart4, airfieldPart5, airfieldPart6, airfieldPart7, airfieldPart8, airfieldPart9, airfieldPart10, airfieldPart11, airfieldPart12, airfieldPart13, airfieldPart14, airfieldPart15, airfieldPart16, airfieldPart17, airfieldPart18, airfieldPart19, airfieldPart20, airfieldPart21, airfieldPart22, airfieldPart23];
