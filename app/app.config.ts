@@ -31,8 +31,12 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     // Lets a tank reminder through a Focus such as Do Not Disturb.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    // AsyncStorage excludes itself from device backups by default, and it holds the flight log.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // AsyncStorage excludes itself from device backups by default, and it holds the flight log.
+      RCTAsyncStorageExcludeFromBackup: false,
+      // Checklists are spoken while the moving map is in front.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -58,6 +62,7 @@ const config: ExpoConfig = {
     './plugins/withMinimalCapabilities.ts',
     // A limit, not an allocation. It holds 20,000 flights twice, as a restore requires, many times over.
     ['./plugins/withAsyncStorageSize.ts', { maxSizeMb: 256 }],
+    './plugins/withKeyboardConfigChanges.ts',
     ['./plugins/withPackageQueries.ts', { packageNames: MOVING_MAP_PACKAGES }],
     [
       'expo-location',

@@ -27,8 +27,8 @@ describe('iOS', () => {
     });
   });
 
-  it('has only the location background mode, and no push entitlement', () => {
-    expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
+  it('has only the audio and location background modes, and no push entitlement', () => {
+    expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio', 'location']);
     expect(Object.keys(ios.entitlements)).toEqual(['com.apple.developer.usernotifications.time-sensitive']);
   });
 
@@ -68,6 +68,13 @@ describe('Android', () => {
       RECORD_AUDIO: 'remove',
       SYSTEM_ALERT_WINDOW: 'remove',
     });
+  });
+
+  it('keeps the activity when a keyboard connects', () => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
   });
 
   it('allows backups', () => {
