@@ -1,6 +1,7 @@
+import { SPEED_NAMES } from '@chockmark/core/aircraft/speeds';
 import { z } from 'zod';
 
-/** Normal phases in flight order, followed by `emergency`. */
+/** Normal phases in flight order, followed by `reference`, which belongs to no part of a flight, and `emergency`. */
 export const CHECKLIST_PHASES = [
   'preflight-walkaround',
   'before-start',
@@ -8,15 +9,25 @@ export const CHECKLIST_PHASES = [
   'before-take-off',
   'after-take-off',
   'cruise',
+  'descent',
   'before-landing',
+  'final',
+  'go-around',
   'after-landing',
   'shutdown',
+  'reference',
   'emergency',
 ] as const;
 export type ChecklistPhase = (typeof CHECKLIST_PHASES)[number];
 
-/** Only a `check` takes a checkmark. */
-export const ITEM_KINDS = ['check', 'heading', 'note', 'warning'] as const;
+/** The phases that a complete set of checklists can lack. */
+export const OPTIONAL_PHASES: readonly ChecklistPhase[] = ['descent', 'final', 'go-around', 'reference'];
+
+/**
+ * Only a `check` takes a checkmark. A `link` opens the checklist whose title is its response.
+ * It has no target id, so that it stays valid in a copy, a share and a file.
+ */
+export const ITEM_KINDS = ['check', 'heading', 'note', 'warning', 'link'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
 export const CHECKLIST_LIMITS = {
@@ -32,6 +43,10 @@ const checklistItemSchema = z.object({
   kind: z.enum(ITEM_KINDS),
   challenge: z.string(),
   response: z.string(),
+  /** A starred check must be checked on its own, and gets a last call on final. */
+  isStarred: z.boolean().optional(),
+  /** The aircraft's speed that is appended to the response. */
+  speedName: z.enum(SPEED_NAMES).optional(),
 });
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 
@@ -60,18 +75,24 @@ export function isEmergencyChecklist(checklist: Pick<Checklist, 'phase'>): boole
   return checklist.phase === 'emergency';
 }
 
+/** Returns the content fields of an item. Optional fields that are not set are absent. */
+export function copyItemContent({
+  kind,
+  challenge,
+  response,
+  isStarred,
+  speedName,
+}: ItemContent): ItemContent {
+  return { kind, challenge, response, ...(isStarred && { isStarred }), ...(speedName && { speedName }) };
+}
+
 /** Returns an independent copy of `content` with new ids. */
 export function createChecklist(content: ChecklistContent, createId: () => string, nowMs: number): Checklist {
   return {
     id: createId(),
     title: content.title,
     phase: content.phase,
-    items: content.items.map(({ kind, challenge, response }) => ({
-      id: createId(),
-      kind,
-      challenge,
-      response,
-    })),
+    items: content.items.map((item) => ({ id: createId(), ...copyItemContent(item) })),
     sharedCode: null,
     updatedAt: new Date(nowMs).toISOString(),
   };

@@ -7,8 +7,12 @@ export const PHASE_LABELS: Record<ChecklistPhase, string> = {
   'before-take-off': 'Before take-off',
   'after-take-off': 'After take-off',
   cruise: 'Cruise',
+  descent: 'Descent',
   'before-landing': 'Before landing',
+  final: 'Final',
+  'go-around': 'Go-around',
   'after-landing': 'After landing',
   shutdown: 'Shutdown',
+  reference: 'Reference',
   emergency: 'Emergency',
 };

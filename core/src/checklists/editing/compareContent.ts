@@ -3,7 +3,11 @@ import { getTemplates } from '@chockmark/core/checklists/templates';
 
 function isItemEqual(first: ItemContent, second: ItemContent | undefined): boolean {
   return (
-    first.kind === second?.kind && first.challenge === second.challenge && first.response === second.response
+    first.kind === second?.kind &&
+    first.challenge === second.challenge &&
+    first.response === second.response &&
+    Boolean(first.isStarred) === Boolean(second.isStarred) &&
+    first.speedName === second.speedName
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import { type Aircraft, AIRCRAFT_DEFAULTS } from '@chockmark/core/aircraft/aircraft';
 import type { AircraftFields } from '@chockmark/core/aircraft/aircraftForm';
 import { createChecklist } from '@chockmark/core/checklists/checklist';
 import { InputError } from '@chockmark/core/errors';
@@ -50,10 +50,9 @@ async function createAircraft(
   const checklists = contents.map((content) => createChecklist(content, createId, nowMs));
   await transaction.writeRecords(getChecklistsDocument(id), checklists);
   return {
+    ...AIRCRAFT_DEFAULTS,
     ...fields,
     id,
-    photoPath: null,
-    manualNoticeAcknowledged: false,
     createdAt: new Date(nowMs).toISOString(),
   };
 }

@@ -14,9 +14,13 @@ const PHASE_APPEARANCES: Record<ChecklistPhase, Omit<RowLabelProps, 'title'>> = 
   'before-take-off': { icon: 'airport' },
   'after-take-off': { icon: 'airplane-takeoff', description: AUTOMATIC_DESCRIPTION },
   cruise: { icon: 'airplane', description: AUTOMATIC_DESCRIPTION },
+  descent: { icon: 'trending-down', description: AUTOMATIC_DESCRIPTION },
   'before-landing': { icon: 'airplane-landing', description: AUTOMATIC_DESCRIPTION },
+  final: { icon: 'ray-end-arrow', description: AUTOMATIC_DESCRIPTION },
+  'go-around': { icon: 'arrow-u-up-left', description: 'Comes up by itself after a go-around' },
   'after-landing': { icon: 'flag-checkered' },
   shutdown: { icon: 'power' },
+  reference: { icon: 'book-open-variant', description: 'Speeds and tables. Never comes up by itself' },
   emergency: { icon: 'alert', description: 'Opens from the Emergency button' },
 };
 

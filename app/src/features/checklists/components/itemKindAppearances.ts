@@ -31,4 +31,11 @@ export const ITEM_KIND_APPEARANCES: Record<ItemKind, ItemKindAppearance> = {
     icon: 'alert-outline',
     menuIcon: 'alert-outline',
   },
+  link: {
+    label: 'Link',
+    variant: 'detail',
+    color: 'text',
+    icon: 'arrow-right-bottom',
+    menuIcon: 'arrow-right-bottom',
+  },
 };

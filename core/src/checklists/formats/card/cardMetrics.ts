@@ -55,6 +55,7 @@ export function estimateItemHeight({ kind, challenge, response }: ItemContent): 
   const challengeText = {
     check: challenge,
     note: challenge,
+    link: challenge,
     heading: challenge.toUpperCase(),
     warning: `WARNING ${challenge}`,
   }[kind];

@@ -114,6 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
   check: {},
   heading: { backgroundColor: colors.primaryContainer },
   note: {},
+  link: {},
   warning: { backgroundColor: colors.warningContainer },
   row: { flexDirection: 'row', alignItems: 'center' },
   icon: { marginRight: 8 },
