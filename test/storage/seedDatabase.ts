@@ -1,4 +1,4 @@
-import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
+import { type Aircraft, AIRCRAFT_DEFAULTS } from '@chockmark/core/aircraft/aircraft';
 import type { Airfield } from '@chockmark/core/airfields/airfield';
 import { type ChecklistContent, createChecklist } from '@chockmark/core/checklists/checklist';
 import { DEFAULT_TEMPLATE_ID, getTemplateOrDefault } from '@chockmark/core/checklists/templates';
@@ -32,11 +32,7 @@ export function createTestAircraft(fields: Partial<Aircraft> = {}): Aircraft {
     tailNumber,
     type: 'Piper PA-28',
     category: DEFAULT_TEMPLATE_ID,
-    photoPath: null,
-    notes: '',
-    walkaroundEnabled: true,
-    lowWing: false,
-    tailwheel: false,
+    ...AIRCRAFT_DEFAULTS,
     manualNoticeAcknowledged: true,
     createdAt: new Date(DEFAULT_START_TIME_MS).toISOString(),
     ...fields,

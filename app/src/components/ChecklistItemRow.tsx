@@ -15,6 +15,7 @@ const KIND_APPEARANCES: Record<
   { variant: TextVariant; color: ColorName; icon?: IconName }
 > = {
   check: { variant: 'cockpit', color: 'text' },
+  link: { variant: 'cockpit', color: 'text', icon: 'arrow-right-bottom' },
   heading: { variant: 'titleSmall', color: 'text' },
   note: { variant: 'cockpit', color: 'mutedText', icon: 'information-outline' },
   warning: { variant: 'cockpitStrong', color: 'warningText', icon: 'alert-outline' },

@@ -1,4 +1,4 @@
-import { type Aircraft, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
+import { type Aircraft, AIRCRAFT_DEFAULTS, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
 import { AIRCRAFT_CLASS_DEFINITIONS, type AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
 import { findTemplate } from '@chockmark/core/checklists/templates';
 import type { AircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
@@ -52,12 +52,8 @@ export function createAircraftResolver({
       tailNumber: stated.tailNumber.toUpperCase(),
       type: stated.type,
       category: selectTemplateId(stated),
-      photoPath: null,
-      notes: '',
-      walkaroundEnabled: true,
-      lowWing: false,
+      ...AIRCRAFT_DEFAULTS,
       tailwheel: stated.tailwheel,
-      manualNoticeAcknowledged: false,
       createdAt: now,
     };
     createdByKey.set(key, aircraft);
