@@ -1,3 +1,4 @@
+import type { SpeedName } from '@chockmark/core/aircraft/speeds';
 import type { ItemContent } from '@chockmark/core/checklists/checklist';
 
 /** A5 portrait in points. The card draws its own margin. */
@@ -17,6 +18,45 @@ export const CARD_METRICS = {
   fontSize: 8,
   lineHeight: 9.75,
 } as const;
+
+/**
+ * Each role has a colour of its own, from which the import reconstructs a card: fonts differ between
+ * phones, and iOS prints no metadata. `label` marks text that is not content.
+ */
+export const CARD_TEXT_COLORS = {
+  title: '#ffffff',
+  phase: '#e8e8e8',
+  challenge: '#000000',
+  response: '#101010',
+  heading: '#14284b',
+  note: '#202020',
+  warning: '#301800',
+  label: '#282838',
+  star: '#a04000',
+  link: '#102060',
+} as const;
+
+/** Replaces `CARD_TEXT_COLORS.challenge` in a check that shows a speed. */
+export const CARD_SPEED_COLORS: Record<SpeedName, string> = {
+  rotate: '#100000',
+  climb: '#001000',
+  approach: '#000010',
+  flapLimit: '#101000',
+  bestGlide: '#001010',
+};
+
+export const CARD_LABELS = {
+  warning: 'WARNING',
+  link: '»',
+  star: '★',
+  continuation: '(continued)',
+  continuationNote: 'Continues in the next column',
+} as const;
+
+export interface CardItem extends ItemContent {
+  /** The text that the aircraft's speed adds to the response, or ''. */
+  responseSuffix: string;
+}
 
 const {
   pageMargin,
@@ -43,22 +83,15 @@ const BOLD_FONT_SIZE_PT = fontSize * 1.06;
 
 /** Returns the height of a checklist's frame and title bar, including the gap above it. */
 export function estimateTitleHeight(title: string): number {
-  return (
-    blockGap +
-    2 * (blockBorder + titlePadding) +
-    countLines(title.toUpperCase(), BOLD_FONT_SIZE_PT) * lineHeight
-  );
+  return blockGap + 2 * (blockBorder + titlePadding) + countLines(title, BOLD_FONT_SIZE_PT) * lineHeight;
 }
 
-export function estimateItemHeight({ kind, challenge, response }: ItemContent): number {
-  const challengeFontSize = kind === 'check' || kind === 'note' ? fontSize : BOLD_FONT_SIZE_PT;
-  const challengeText = {
-    check: challenge,
-    note: challenge,
-    link: challenge,
-    heading: challenge.toUpperCase(),
-    warning: `WARNING ${challenge}`,
-  }[kind];
+export function estimateItemHeight(item: CardItem): number {
+  const { kind, challenge, isStarred } = item;
+  const response = item.response + item.responseSuffix;
+  const challengeFontSize = kind === 'heading' || kind === 'warning' ? BOLD_FONT_SIZE_PT : fontSize;
+  const prefix = kind === 'warning' || kind === 'link' ? `${CARD_LABELS[kind]} ` : '';
+  const challengeText = prefix + challenge + (isStarred ? ` ${CARD_LABELS.star}` : '');
   const width =
     estimateWidth(challengeText, challengeFontSize) +
     MIN_LEADER_WIDTH_PT +
@@ -90,7 +123,7 @@ function estimateWidth(text: string, fontSizePt: number): number {
   let widthEm = 0;
   for (const character of text) {
     if (/[ fijlrtI.,:;/()'!-]/.test(character)) widthEm += 0.28;
-    else if (/[mMW%@\u2E80-\uFFFF]/.test(character)) widthEm += 0.92;
+    else if (/[mMW%@★\u2E80-\uFFFF]/.test(character)) widthEm += 0.92;
     else widthEm += character === character.toLowerCase() ? 0.56 : 0.68;
   }
   return widthEm * fontSizePt;

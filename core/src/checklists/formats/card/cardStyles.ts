@@ -1,4 +1,9 @@
-import { CARD_METRICS as metrics, COLUMN_HEIGHT_PT, MIN_LEADER_WIDTH_PT } from './cardMetrics';
+import {
+  CARD_METRICS as metrics,
+  CARD_TEXT_COLORS as colors,
+  COLUMN_HEIGHT_PT,
+  MIN_LEADER_WIDTH_PT,
+} from './cardMetrics';
 
 /** Nothing has a fixed height or hides overflow, so an underestimated column grows and loses no item. */
 export const CARD_STYLES = `
@@ -6,7 +11,7 @@ export const CARD_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
   font: ${metrics.fontSize}pt/${metrics.lineHeight}pt Helvetica, Arial, Roboto, sans-serif;
-  color: #000; overflow-wrap: anywhere;
+  color: #444; overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none;
 }
 .page { --accent: #14284b; --tint: #dde4ef; padding: ${metrics.pageMargin}pt ${metrics.pageMargin}pt 0; }
@@ -21,27 +26,33 @@ header {
   background: repeating-linear-gradient(135deg, var(--accent) 0 6pt, #fff 6pt 12pt) bottom / 100% 5pt no-repeat;
 }
 h1 { font-size: 17pt; line-height: 20pt; }
-header span { flex: 1; font-size: 9pt; color: #000; }
+header span { flex: 1; font-size: 9pt; color: #444; }
 header strong { font-size: 11pt; letter-spacing: 0.6pt; text-transform: uppercase; white-space: nowrap; }
 .columns { display: flex; gap: ${metrics.columnGap}pt; min-height: ${COLUMN_HEIGHT_PT}pt; }
 .column { flex: 1; min-width: 0; }
 article { margin-top: ${metrics.blockGap}pt; border: ${metrics.blockBorder}pt solid var(--accent); }
 h2 {
   padding: ${metrics.titlePadding}pt ${metrics.horizontalPadding}pt;
-  font-size: inherit; text-transform: uppercase; color: #fff; background: var(--accent);
+  font-size: inherit; color: ${colors.title}; background: var(--accent);
 }
-li { display: flex; flex-wrap: wrap; padding: ${metrics.itemPadding}pt ${metrics.horizontalPadding}pt; }
+h2 .label { padding: 0 2pt; font-weight: normal; background: var(--tint); }
+.phase { font-weight: normal; font-style: italic; color: ${colors.phase}; }
+li { display: flex; flex-wrap: wrap; color: ${colors.challenge}; padding: ${metrics.itemPadding}pt ${metrics.horizontalPadding}pt; }
 .check:nth-child(even) { background: #f3f4f6; }
-.response { display: flex; flex: 1 1 auto; font-weight: bold; text-align: right; }
+.response { display: flex; flex: 1 1 auto; font-weight: bold; text-align: right; color: ${colors.response}; }
 .response::before {
   content: ''; flex: 1 0 ${MIN_LEADER_WIDTH_PT / 2}pt; height: ${metrics.fontSize}pt; margin: 0 ${MIN_LEADER_WIDTH_PT / 4}pt;
   border-bottom: 0.75pt dotted #555;
 }
-.heading { font-weight: bold; text-transform: uppercase; color: var(--accent); background: var(--tint); }
-.note { font-style: italic; }
-.warning { font-weight: bold; background: #ffeeb0; }
+.heading { font-weight: bold; color: ${colors.heading}; background: var(--tint); }
+.note { font-style: italic; color: ${colors.note}; }
+.warning { font-weight: bold; color: ${colors.warning}; background: #ffeeb0; }
+.warning .label { text-decoration: underline; }
+.link .response { color: ${colors.link}; }
+.label { color: ${colors.label}; }
+.star { line-height: 0; color: ${colors.star}; }
 footer {
   display: flex; justify-content: space-between; align-items: flex-end;
-  min-height: ${metrics.footerHeight}pt; font-size: 6.5pt; color: #444;
+  min-height: ${metrics.footerHeight}pt; font-size: 6.5pt;
 }
 `;

@@ -1,13 +1,14 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
-import type { ChecklistContent, ItemContent } from '@chockmark/core/checklists/checklist';
+import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
 import { InputError } from '@chockmark/core/errors';
 import escapeHtml from 'escape-html';
 
+import { CARD_LABELS, CARD_SPEED_COLORS, type CardItem } from './cardMetrics';
 import { CARD_STYLES } from './cardStyles';
 import { type CardBlock, type CardPage, paginateCard } from './paginateCard';
 
 export interface KneeboardCard {
-  aircraft: Pick<Aircraft, 'tailNumber' | 'type'>;
+  aircraft: Pick<Aircraft, 'tailNumber' | 'type' | 'speeds' | 'speedUnit'>;
   checklists: readonly ChecklistContent[];
   /** Printed on each page, so that an outdated card can be told from the current one. */
   printDate: string;
@@ -15,7 +16,7 @@ export interface KneeboardCard {
 
 /** Returns a self-contained HTML document of `CARD_PAGE_SIZE` pages. Throws an InputError if there is no item. */
 export function renderKneeboardCard(card: KneeboardCard): string {
-  const pages = paginateCard(card.checklists);
+  const pages = paginateCard(card.checklists, card.aircraft);
   if (pages.length === 0)
     throw new InputError('There is nothing to print yet. Add a checklist with items first.');
   return `<!DOCTYPE html>
@@ -52,13 +53,26 @@ ${columns.map((blocks) => `<div class="column">${blocks.map(renderBlock).join('\
 </section>`;
 }
 
-function renderBlock({ title, items }: CardBlock): string {
-  return `<article><h2>${escapeHtml(title)}</h2><ul>${items.map(renderItem).join('')}</ul></article>`;
+function renderSpan(className: string, text: string): string {
+  return text && `<span class="${className}">${escapeHtml(text)}</span>`;
 }
 
-function renderItem({ kind, challenge, response }: ItemContent): string {
-  // The label keeps a warning recognisable in a monochrome print.
-  const label = kind === 'warning' ? '<u>WARNING</u> ' : '';
-  const responseHtml = response === '' ? '' : `<span class="response">${escapeHtml(response)}</span>`;
-  return `<li class="${kind}"><span>${label}${escapeHtml(challenge)}</span>${responseHtml}</li>`;
+function renderBlock({ title, phaseLabel, items, hasPreviousPart, hasNextPart }: CardBlock): string {
+  const titleSuffix = hasPreviousPart
+    ? renderSpan('label', CARD_LABELS.continuation)
+    : renderSpan('phase', phaseLabel);
+  const note = hasNextPart
+    ? `<li class="heading">${renderSpan('label', CARD_LABELS.continuationNote)}</li>`
+    : '';
+  return `<article><h2>${escapeHtml(title)} ${titleSuffix}</h2><ul>${items.map(renderItem).join('')}${note}</ul></article>`;
+}
+
+function renderItem({ kind, challenge, response, responseSuffix, isStarred, speedName }: CardItem): string {
+  // The label keeps these kinds recognisable in a monochrome print.
+  const label = kind === 'warning' || kind === 'link' ? `${renderSpan('label', CARD_LABELS[kind])} ` : '';
+  const star = isStarred ? `&nbsp;${renderSpan('star', CARD_LABELS.star)}` : '';
+  const style = speedName && kind === 'check' ? ` style="color: ${CARD_SPEED_COLORS[speedName]}"` : '';
+  const responseText = escapeHtml(response) + renderSpan('label', responseSuffix);
+  const responseHtml = responseText && `<span class="response"><span>${responseText}</span></span>`;
+  return `<li class="${kind}"><span${style}>${label}${escapeHtml(challenge)}${star}</span>${responseHtml}</li>`;
 }
