@@ -20,6 +20,8 @@ export function createFakeFileExchange(): FakeFileExchange {
     sharedFiles: [],
     printedDocuments: [],
     pickFile: async () => exchange.pickedFile,
+    pickFiles: async () => (exchange.pickedFile ? [exchange.pickedFile] : []),
+    subscribeToIncomingFiles: () => () => {},
     async shareFile(file) {
       const bytes = await readOutgoingFile(file);
       exchange.sharedFiles.push({ name: file.name, mimeType: file.mimeType, bytes });

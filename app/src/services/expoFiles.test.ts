@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
 
 import { expoFileExchange } from './expoFileExchange';
 import { expoFileStore } from './fileStore';
@@ -9,7 +10,12 @@ import { expoFileStore } from './fileStore';
 // expo-file-system runs on its own in-memory mock of the native module.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: jest.fn(),
+  clearSharedPayloads: jest.fn(),
+}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 function createCacheFile(name, bytes) {
   const file = new File(Paths.cache, name);
@@ -96,7 +102,69 @@ describe('expoFileExchange', () => {
       width: 842,
       height: 595,
       margins: { top: 22, right: 22, bottom: 22, left: 22 },
+      textZoom: 100,
     });
     expect(readSharedFile()).toEqual({ name: 'Log.pdf', bytes: [7] });
+  });
+});
+
+describe('incoming files', () => {
+  function createSourceFile(uri, bytes) {
+    const file = new File(uri);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(Uint8Array.from(bytes));
+    return file;
+  }
+
+  /** Returns the name and bytes of the files in each call of the listener. */
+  async function receiveFiles({ launchUrl = null, eventUrl = null }) {
+    const remove = jest.fn();
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(launchUrl);
+    const addEventListener = jest.spyOn(Linking, 'addEventListener').mockReturnValue({ remove });
+    const deliveries = [];
+    const unsubscribe = expoFileExchange.subscribeToIncomingFiles((files) => deliveries.push(files));
+    if (eventUrl) addEventListener.mock.lastCall[1]({ url: eventUrl });
+    await Promise.resolve();
+    unsubscribe();
+    expect(remove).toHaveBeenCalled();
+    const describeFile = async (file) => [file.name, ...(await file.readBytes(0, file.sizeBytes))];
+    return Promise.all(deliveries.map(async (files) => Promise.all((await files).map(describeFile))));
+  }
+
+  it('iOS: delivers the file that launched the app, and deletes it from the inbox', async () => {
+    const source = createSourceFile(`${Paths.document.uri}Inbox/Club%20C172.pdf`, [1, 2]);
+    expect(await receiveFiles({ launchUrl: source.uri })).toEqual([[['Club C172.pdf', 1, 2]]]);
+    expect(source.exists).toBe(false);
+  });
+
+  it('deletes no file outside the inbox', async () => {
+    const source = createSourceFile(`${Paths.document.uri}photos/2.jpg`, [1]);
+    await receiveFiles({ eventUrl: source.uri });
+    expect(source.exists).toBe(true);
+  });
+
+  it.each([
+    ['content://documents/document/primary%3ADownload%2Flog.csv', 'log.csv'],
+    ['content://mail/attachments/0.1', 'Shared file'],
+  ])('Android: copies the viewed file %s', async (uri, expectedName) => {
+    createSourceFile(uri, [3]);
+    expect(await receiveFiles({ eventUrl: uri })).toEqual([[[expectedName, 3]]]);
+  });
+
+  it('Android: delivers the files of the share sheet together, without shared text or links', async () => {
+    const uris = [4, 5].map((byte) => createSourceFile(`content://map/tracks/${byte}.gpx`, [byte]).uri);
+    getSharedPayloads.mockReturnValue([...uris, 'https://example.com/a.gpx'].map((value) => ({ value })));
+    expect(await receiveFiles({ eventUrl: 'chockmark://expo-sharing' })).toEqual([
+      [
+        ['4.gpx', 4],
+        ['5.gpx', 5],
+      ],
+    ]);
+    expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a share code link, and rejects for a missing file', async () => {
+    expect(await receiveFiles({ launchUrl: 'chockmark://import/K7M2Q9XA' })).toEqual([]);
+    await expect(receiveFiles({ eventUrl: 'content://mail/expired' })).rejects.toThrow('does not exist');
   });
 });

@@ -5,6 +5,9 @@ export interface PickedFile {
   readBytes(offset: number, length: number): Promise<Uint8Array>;
 }
 
+/** `files` rejects if the files cannot be copied from the other app. */
+export type IncomingFilesListener = (files: Promise<PickedFile[]>) => void;
+
 export interface OutgoingFile {
   name: string;
   mimeType: string;
@@ -24,6 +27,13 @@ export interface PrintableDocument {
 export interface FileExchange {
   /** Returns null if the pilot cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Returns an empty array if the pilot cancels. */
+  pickFiles(): Promise<PickedFile[]>;
+  /**
+   * Calls `listener` whenever another app passes files to this one, also for those that launched it.
+   * Returns the function that unsubscribes.
+   */
+  subscribeToIncomingFiles(listener: IncomingFilesListener): () => void;
   shareFile(file: OutgoingFile): Promise<void>;
   /** Renders `document` as a PDF and opens the share sheet, which offers printing. */
   sharePdf(document: PrintableDocument): Promise<void>;
