@@ -37,7 +37,7 @@ function readState(device: SimulatedDevice, player: TrackPlayer): SimulatorState
     backendUrl: device.getBackendUrl(),
     locationMode: location.getMode(),
     isWakeLockHeld: wakeLock.isHeld(),
-    vibrationCount: haptics.vibrationCount,
+    vibrationCount: haptics.vibrations.length,
     spokenTexts: [...speech.spokenTexts],
     openedLinks: [...linkOpener.openedLinks],
     notifications: {
@@ -108,6 +108,7 @@ export function createSimulator(): { api: SimulatorApi; services: AppServices } 
     advanceToEnd: () => mutex.runExclusive(() => player.advanceToEnd()),
     skipTime: (simulatedMs) => mutex.runExclusive(() => player.skipTime(simulatedMs)),
     setSwitches: device.setSwitches,
+    pressNotificationAction: device.services.notifications.pressAction,
     setBackendUrl: (backendUrl) => store.setState({ backendUrl }),
     getState: () => readState(device, player),
     loadDemoData: () => mutex.runExclusive(() => restartWithDemoData(services)),

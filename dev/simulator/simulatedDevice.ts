@@ -29,6 +29,7 @@ function applySwitches(services: FakeServices, switches: SimulatorSwitches): voi
   services.location.hasBackgroundAccess = switches.hasBackgroundAccess;
   services.notifications.access = switches.notificationAccess;
   services.linkOpener.isTargetInstalled = switches.isMovingMapInstalled;
+  services.speech.isFailing = switches.isSpeechFailing;
   services.connectivity.setConnected(switches.isConnected);
   services.appVisibility.setVisible(switches.isAppVisible);
 }

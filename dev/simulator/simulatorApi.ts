@@ -5,7 +5,11 @@ import type { FailureMode, MailboxResponse } from '@chockmark/dev/backend/contro
 
 import type { PrintableDocument } from '@/services/fileExchange';
 import type { LocationAccess, LocationMode } from '@/services/locationSource';
-import type { LocalNotification, NotificationAccess } from '@/services/notificationScheduler';
+import type {
+  LocalNotification,
+  NotificationAccess,
+  NotificationAction,
+} from '@/services/notificationScheduler';
 
 /** All depart from EDMA. The cross-country lands at EDML; the circuits have two touch-and-goes and a full stop. */
 export type ScenarioName = 'cross-country' | 'circuits' | 'go-around';
@@ -23,6 +27,7 @@ export interface SimulatorSwitches {
   isMovingMapInstalled: boolean;
   isConnected: boolean;
   isStorageFailing: boolean;
+  isSpeechFailing: boolean;
 }
 
 /** The clock runs in real time while `standing`, at `speedFactor` while `playing`, and not at all while `paused`. */
@@ -77,6 +82,8 @@ export interface SimulatorApi {
 
   /** Changing an access also hides and shows a visible app, as a visit to the system settings does. */
   setSwitches(switches: Partial<SimulatorSwitches>): void;
+  /** Presses a button of the displayed notification `id`, and throws if there is none. */
+  pressNotificationAction(id: string, action: NotificationAction): void;
   /** Null selects the fake backend. */
   setBackendUrl(url: string | null): void;
   getState(): SimulatorState;

@@ -26,6 +26,7 @@ const DEFAULT_SWITCHES: SimulatorSwitches = {
   isMovingMapInstalled: true,
   isConnected: true,
   isStorageFailing: false,
+  isSpeechFailing: false,
 };
 
 /** With a `startTimeMs` the clock starts paused. State found in `storage` takes precedence. */

@@ -1,9 +1,12 @@
 import type { AppVisibility } from '@/services/appVisibility';
 import type { Clock } from '@/services/clock';
-import type {
-  LocalNotification,
-  NotificationAccess,
-  NotificationScheduler,
+import {
+  type LocalNotification,
+  NOTIFICATION_CATEGORIES,
+  type NotificationAccess,
+  type NotificationAction,
+  type NotificationActionEvent,
+  type NotificationScheduler,
 } from '@/services/notificationScheduler';
 
 export interface RecordingNotifications extends NotificationScheduler {
@@ -15,6 +18,8 @@ export interface RecordingNotifications extends NotificationScheduler {
   readonly displayed: Map<string, LocalNotification>;
   /** Every notification that was ever displayed, oldest first. */
   readonly delivered: LocalNotification[];
+  /** Throws unless the notification `id` is displayed with a button for `action`. */
+  pressAction(id: string, action: NotificationAction): void;
 }
 
 /** Like the system, it discards a notification that becomes due without access or while the app is visible. */
@@ -24,6 +29,7 @@ export function createRecordingNotifications(
 ): RecordingNotifications {
   const pending = new Map<string, LocalNotification>();
   const displayed = new Map<string, LocalNotification>();
+  const actionListeners = new Set<(event: NotificationActionEvent) => void>();
 
   function deliverDueNotifications(): void {
     for (const notification of pending.values()) {
@@ -56,6 +62,17 @@ export function createRecordingNotifications(
     async cancelAllNotifications() {
       pending.clear();
       displayed.clear();
+    },
+    subscribeToActions(listener) {
+      actionListeners.add(listener);
+      return () => void actionListeners.delete(listener);
+    },
+    pressAction(id, action) {
+      const { category, subjectId } = displayed.get(id) ?? {};
+      const actions: readonly NotificationAction[] = category ? NOTIFICATION_CATEGORIES[category] : [];
+      if (!actions.includes(action))
+        throw new Error(`No displayed notification has id ${id} and action ${action}`);
+      [...actionListeners].forEach((listener) => listener({ action, subjectId }));
     },
   };
   clock.subscribeToTicks(deliverDueNotifications);

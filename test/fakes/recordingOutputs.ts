@@ -1,5 +1,5 @@
 import type { Clipboard } from '@/services/clipboard';
-import type { Haptics } from '@/services/haptics';
+import type { Haptics, VibrationKind } from '@/services/haptics';
 import type { LinkOpener } from '@/services/linkOpener';
 import type { ScreenWakeLock } from '@/services/screenWakeLock';
 
@@ -18,17 +18,12 @@ export function createRecordingClipboard(): RecordingClipboard {
 }
 
 export interface RecordingHaptics extends Haptics {
-  vibrationCount: number;
+  readonly vibrations: VibrationKind[];
 }
 
 export function createRecordingHaptics(): RecordingHaptics {
-  const haptics: RecordingHaptics = {
-    vibrationCount: 0,
-    playWarning() {
-      haptics.vibrationCount += 1;
-    },
-  };
-  return haptics;
+  const vibrations: VibrationKind[] = [];
+  return { vibrations, playImpact: () => undefined, playVibration: (kind) => void vibrations.push(kind) };
 }
 
 export interface RecordingLinkOpener extends LinkOpener {

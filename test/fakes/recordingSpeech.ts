@@ -3,6 +3,10 @@ import type { SpeechOutcome, SpeechSynthesizer } from '@/services/speechSynthesi
 
 export interface RecordingSpeech extends SpeechSynthesizer {
   readonly spokenTexts: string[];
+  /** The language of the latest utterance. */
+  language: string | null;
+  /** Makes each new utterance fail. */
+  isFailing: boolean;
   /** Clock time that an utterance takes. With 0 it finishes without a tick. */
   utteranceDurationMs: number;
 }
@@ -20,9 +24,13 @@ export function createRecordingSpeech(clock: Clock): RecordingSpeech {
 
   const speech: RecordingSpeech = {
     spokenTexts: [],
+    language: null,
+    isFailing: false,
     utteranceDurationMs: 0,
-    speakText: (text) =>
+    speakUtterance: ({ text, language }) =>
       new Promise((resolve) => {
+        if (speech.isFailing) return resolve('failed');
+        speech.language = language;
         speech.spokenTexts.push(text);
         utterances.add({ endTimeMs: clock.getNowMs() + speech.utteranceDurationMs, resolve });
         endUtterances(clock.getNowMs(), 'finished');

@@ -13,6 +13,8 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
   scheduleNotificationAsync: async (request) =>
     (request.trigger.date ? mockAlarms : mockDisplayed).set(request.identifier, request),
   getAllScheduledNotificationsAsync: async () => [...mockAlarms.values()],
@@ -97,5 +99,77 @@ describe('scheduling', () => {
     clock.advanceTime(65_000);
     await scheduler.deliverOverdueNotifications();
     expect(getSystemState().displayed).toEqual([]);
+  });
+});
+
+describe.each(['ios', 'android'] as const)('actions on %s', (system) => {
+  const CHECKLIST = { id: 'checklist', title: 'Final', body: 'Gear: Down', timeMs: null };
+
+  beforeEach(() => {
+    jest.clearAllMocks();
+    jest.replaceProperty(Platform, 'OS', system);
+  });
+
+  it('registers buttons that leave the other app in front, and updates in place without sound', async () => {
+    const { scheduler } = createScheduler();
+    await scheduler.scheduleNotification({ ...CHECKLIST, category: 'checklist', subjectId: 'flaps' });
+    expect(mockDisplayed.get('checklist').content.sound).toBe(true);
+    await scheduler.scheduleNotification({
+      ...CHECKLIST,
+      category: 'checklist',
+      subjectId: 'gear',
+      isSilent: true,
+    });
+
+    const options = { opensAppToForeground: false };
+    expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('checklist', [
+      { identifier: 'check', buttonTitle: 'Check', options },
+      { identifier: 'all-done', buttonTitle: 'All done', options },
+    ]);
+    expect([...mockDisplayed.values()]).toEqual([
+      {
+        identifier: 'checklist',
+        content: {
+          title: 'Final',
+          body: 'Gear: Down',
+          sound: false,
+          interruptionLevel: 'timeSensitive',
+          categoryIdentifier: 'checklist',
+          data: { subjectId: 'gear' },
+        },
+        trigger: { channelId: 'flight-reminders' },
+      },
+    ]);
+  });
+
+  it('gives a tank reminder its button, and on Android a channel with a long vibration', async () => {
+    await createScheduler().scheduler.scheduleNotification({ ...REMINDER, category: 'tank' });
+    const { content, trigger } = mockAlarms.get('tank');
+    const categories = new Map(jest.mocked(Notifications.setNotificationCategoryAsync).mock.calls);
+    const channels = new Map(jest.mocked(Notifications.setNotificationChannelAsync).mock.calls);
+    expect(categories.get(content.categoryIdentifier)).toMatchObject([{ buttonTitle: 'Switched' }]);
+    expect(channels.get(trigger.channelId)?.vibrationPattern).toEqual(
+      system === 'android' ? [0, 700, 200, 700, 200, 700] : undefined,
+    );
+  });
+
+  it('reports a double tap once, and ignores a tap on the notification itself', () => {
+    const { scheduler, clock } = createScheduler();
+    const listener = jest.fn();
+    scheduler.subscribeToActions(listener);
+    const [emitResponse] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall!;
+    for (const [delayMs, actionIdentifier, data] of [
+      [0, 'check', { subjectId: 'flaps' }],
+      [250, 'check', { subjectId: 'gear' }],
+      [1000, 'expo.modules.notifications.actions.DEFAULT', { subjectId: 'gear' }],
+      [0, 'switch-tank', system === 'android' ? undefined : {}],
+    ]) {
+      clock.advanceTime(delayMs);
+      emitResponse({ actionIdentifier, notification: { request: { content: { data } } } });
+    }
+    expect(listener.mock.calls.flat()).toEqual([
+      { action: 'check', subjectId: 'flaps' },
+      { action: 'switch-tank' },
+    ]);
   });
 });

@@ -2,10 +2,24 @@ import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { memoizeSuccess } from '@/utils/memoizeSuccess';
 import type { Clock } from './clock';
-import type { LocalNotification, NotificationScheduler } from './notificationScheduler';
+import { ANDROID_VIBRATION_PATTERNS } from './haptics';
+import {
+  type LocalNotification,
+  NOTIFICATION_ACTION_LABELS,
+  NOTIFICATION_CATEGORIES,
+  type NotificationAction,
+  type NotificationScheduler,
+} from './notificationScheduler';
 
-const CHANNEL_ID = 'flight-reminders';
+/** Android never changes the vibration of an existing channel. */
+const ANDROID_CHANNELS = {
+  'flight-reminders': { name: 'Checklists and recording', vibrationPattern: [0, 400, 200, 400] },
+  'tank-reminders': { name: 'Tank reminders', vibrationPattern: ANDROID_VIBRATION_PATTERNS.alarm },
+};
+/** An update replaces the payload of the button under the finger, so a double tap would act on the next item. */
+const MIN_ACTION_INTERVAL_MS = 700;
 /** iOS truncates a trigger to the second, and rejects it unless it is still in the future. */
 const MIN_TRIGGER_DELAY_MS = 2000;
 /** An exact alarm has fired within this time after its trigger. */
@@ -20,33 +34,55 @@ export interface ExpoNotificationScheduler extends NotificationScheduler {
 }
 
 /** Idempotent. Android 13 and later show the permission prompt only once a channel exists. */
-async function createAndroidChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Checklists and tank reminders',
-    importance: Notifications.AndroidImportance.HIGH,
-    vibrationPattern: [0, 400, 200, 400],
-  });
+async function registerChannelsAndCategories(): Promise<void> {
+  for (const [channelId, channel] of Platform.OS === 'android' ? Object.entries(ANDROID_CHANNELS) : []) {
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(channelId, { ...channel, importance });
+  }
+  for (const [category, actions] of Object.entries(NOTIFICATION_CATEGORIES)) {
+    await Notifications.setNotificationCategoryAsync(
+      category,
+      actions.map((action) => ({
+        identifier: action,
+        buttonTitle: NOTIFICATION_ACTION_LABELS[action],
+        options: { opensAppToForeground: false },
+      })),
+    );
+  }
 }
 
-async function submitNotification({ id, title, body, timeMs }: LocalNotification): Promise<void> {
-  await createAndroidChannel();
+async function submitNotification(notification: LocalNotification): Promise<void> {
+  const { id, title, body, timeMs, category, subjectId, isSilent = false } = notification;
+  const channelId: keyof typeof ANDROID_CHANNELS =
+    category === 'tank' ? 'tank-reminders' : 'flight-reminders';
   // On Android an immediate notification leaves a pending alarm with the same id in place.
   await Notifications.cancelScheduledNotificationAsync(id);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
+    content: {
+      title,
+      body,
+      sound: !isSilent,
+      interruptionLevel: 'timeSensitive',
+      ...(category && { categoryIdentifier: category }),
+      ...(subjectId && { data: { subjectId } }),
+    },
     trigger:
       timeMs === null
-        ? { channelId: CHANNEL_ID }
-        : { channelId: CHANNEL_ID, type: Notifications.SchedulableTriggerInputTypes.DATE, date: timeMs },
+        ? { channelId }
+        : { channelId, type: Notifications.SchedulableTriggerInputTypes.DATE, date: timeMs },
   });
+}
+
+function isNotificationAction(identifier: string): identifier is NotificationAction {
+  return Object.hasOwn(NOTIFICATION_ACTION_LABELS, identifier);
 }
 
 /** No notification handler is set, so expo-notifications displays nothing while the app is visible. */
 export function createExpoNotificationScheduler(clock: Clock): ExpoNotificationScheduler {
   // Serialised, so that a cancellation cannot overtake the native calls of an earlier schedule.
   const mutex = new Mutex();
+  const registerOnce = memoizeSuccess(registerChannelsAndCategories);
   const futureNotifications = new Map<string, LocalNotification & { timeMs: number }>();
 
   return {
@@ -58,7 +94,7 @@ export function createExpoNotificationScheduler(clock: Clock): ExpoNotificationS
     },
 
     async requestAccess() {
-      await createAndroidChannel();
+      await registerOnce();
       const { status } = await Notifications.requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },
         android: {},
@@ -68,6 +104,7 @@ export function createExpoNotificationScheduler(clock: Clock): ExpoNotificationS
 
     scheduleNotification: (notification) =>
       mutex.runExclusive(async () => {
+        await registerOnce();
         const { id, timeMs } = notification;
         const isDue = timeMs === null || timeMs - clock.getNowMs() < MIN_TRIGGER_DELAY_MS;
         if (isDue) futureNotifications.delete(id);
@@ -88,6 +125,21 @@ export function createExpoNotificationScheduler(clock: Clock): ExpoNotificationS
         await Notifications.cancelAllScheduledNotificationsAsync();
         await Notifications.dismissAllNotificationsAsync();
       }),
+
+    subscribeToActions(listener) {
+      let lastActionMs = -Infinity;
+      const subscription = Notifications.addNotificationResponseReceivedListener(
+        ({ actionIdentifier: action, notification }) => {
+          const nowMs = clock.getNowMs();
+          if (!isNotificationAction(action) || Math.abs(nowMs - lastActionMs) < MIN_ACTION_INTERVAL_MS)
+            return;
+          lastActionMs = nowMs;
+          const subjectId = notification.request.content.data?.subjectId;
+          listener({ action, subjectId: typeof subjectId === 'string' ? subjectId : undefined });
+        },
+      );
+      return () => subscription.remove();
+    },
 
     deliverOverdueNotifications: () =>
       mutex.runExclusive(async () => {

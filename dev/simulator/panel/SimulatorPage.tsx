@@ -2,6 +2,7 @@ import { APP_FRAME_NAME } from '@chockmark/dev/simulator/pageLayout';
 import { type CSSProperties, type ReactElement, useState } from 'react';
 
 import { MailSection } from './MailSection';
+import { NotificationSection } from './NotificationSection';
 import { OutputSection } from './OutputSection';
 import { PlaybackSection } from './PlaybackSection';
 import { SelectField } from './SelectField';
@@ -12,6 +13,7 @@ const SCREEN_LABELS = {
   '390x844': 'Phone',
   '320x568': 'Small phone',
   '844x390': 'Phone, landscape',
+  '390x420': 'Split screen',
   '744x1133': 'Kneeboard tablet',
 };
 
@@ -38,6 +40,7 @@ export function SimulatorPage({ frameUrl }: { frameUrl: string | null }): ReactE
         {state && (
           <>
             <PlaybackSection state={state} runAction={runAction} />
+            <NotificationSection state={state} runAction={runAction} />
             <SwitchesSection state={state} runAction={runAction}>
               {frameUrl !== null && (
                 <SelectField

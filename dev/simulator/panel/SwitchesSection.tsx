@@ -20,6 +20,7 @@ const CHECKBOXES = [
   ['isMovingMapInstalled', 'Moving map installed'],
   ['isConnected', 'Online'],
   ['isStorageFailing', 'Storage writes fail'],
+  ['isSpeechFailing', 'Speech fails'],
 ] as const;
 
 export function SwitchesSection({

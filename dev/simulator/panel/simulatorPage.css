@@ -197,3 +197,14 @@ body.layout-framed #root {
     display: none;
   }
 }
+
+.simulator-notification {
+  padding: 10px 12px;
+  border: 1px solid #9ca3af;
+  border-radius: 12px;
+  white-space: pre-line;
+}
+
+.simulator-notification button {
+  margin: 8px 8px 0 0;
+}

@@ -57,7 +57,7 @@ export class ChecklistReader {
 
   private async speakRemainingTexts(generation: number): Promise<void> {
     for (const text of this.remainingTexts.slice()) {
-      const outcome = await this.speech.speakText(text);
+      const outcome = await this.speech.speakUtterance({ text, language: 'en' });
       if (generation !== this.generation) return;
       if (outcome !== 'finished') return this.store.setState({ status: 'paused' });
       this.remainingTexts.shift();

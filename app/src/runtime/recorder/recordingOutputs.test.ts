@@ -35,18 +35,18 @@ describe('tank reminder', () => {
     const firstLaunch = await startTestRecording();
     await firstLaunch.recorder.restartTankTimer();
     await firstLaunch.advanceTime(30 * MS_PER_MINUTE - 1);
-    expect(firstLaunch.services.haptics.vibrationCount).toBe(0);
+    expect(firstLaunch.services.haptics.vibrations.length).toBe(0);
 
     const harness = await firstLaunch.relaunchApp(1);
     await harness.advanceTime(3000);
-    expect(harness.services.haptics.vibrationCount).toBe(2);
+    expect(harness.services.haptics.vibrations.length).toBe(2);
     harness.emergencyStore.setState({ isOpen: true });
     await harness.advanceTime(3000);
     harness.emergencyStore.setState({ isOpen: false });
     await harness.advanceTime(3000);
     await harness.recorder.acknowledgeTankReminder();
     await harness.advanceTime(3000);
-    expect(harness.services.haptics.vibrationCount).toBe(3);
+    expect(harness.services.haptics.vibrations.length).toBe(3);
   });
 
   it('notifies once per interval without acknowledgement, until the timer is switched off', async () => {

@@ -19,7 +19,7 @@ function createReminderVibration({ clock, haptics }: Pick<AppServices, 'clock' |
   return () => {
     if (Math.abs(clock.getNowMs() - lastVibrationMs) < VIBRATION_INTERVAL_MS) return;
     lastVibrationMs = clock.getNowMs();
-    haptics.playWarning();
+    haptics.playVibration('alarm');
   };
 }
 
