@@ -1,5 +1,4 @@
 import type { GpsFix } from '@chockmark/core/geo/fix';
-import { parseTrackCsv } from '@chockmark/core/tracks/trackCsv';
 import { createBrowserServices } from '@chockmark/dev/browser/browserServices';
 import { writeDemoData } from '@chockmark/dev/demo/writeDemoData';
 import { Mutex } from 'async-mutex';
@@ -99,8 +98,6 @@ export function createSimulator(): { api: SimulatorApi; services: AppServices } 
   const api: SimulatorApi = {
     loadFixes,
     loadScenario: (name) => mutex.runExclusive(() => storeTrack(createScenarioTrack(name))),
-    loadTrackCsv: async (text, altitudeDatum, trackName) =>
-      loadFixes(parseTrackCsv(text, altitudeDatum), trackName),
     play: () => mutex.runExclusive(startPlayback),
     pause: () => mutex.runExclusive(() => player.pause()),
     setSpeedFactor: (speedFactor) => player.setSpeedFactor(speedFactor),

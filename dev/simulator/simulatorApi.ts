@@ -1,6 +1,5 @@
 // Playwright tests import this file, so it must import only types.
 import type { GpsFix } from '@chockmark/core/geo/fix';
-import type { AltitudeDatum } from '@chockmark/core/tracks/trackCsv';
 import type { FailureMode, MailboxResponse } from '@chockmark/dev/backend/controlApi';
 
 import type { PrintableDocument } from '@/services/fileExchange';
@@ -64,7 +63,6 @@ export interface SimulatorApi {
   /** Parks the aircraft at the start of the track, which begins with the next `play` or `advance`. */
   loadFixes(fixes: readonly GpsFix[], trackName?: string): Promise<void>;
   loadScenario(name: ScenarioName): Promise<void>;
-  loadTrackCsv(text: string, altitudeDatum: AltitudeDatum, trackName?: string): Promise<void>;
 
   /** Without a loaded track, plays the cross-country scenario. */
   play(): Promise<void>;

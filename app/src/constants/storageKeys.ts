@@ -9,6 +9,7 @@ export const DOCUMENT_NAMES = {
   userAirfields: 'airfields',
   recording: 'run',
   outbox: 'outbox',
+  backupHistory: 'history',
 } as const;
 
 /** Followed by an aircraft id. */

@@ -2,6 +2,7 @@ import { type NavigatorScreenParams, useNavigation } from '@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PickedFile } from '@/services/fileExchange';
+import type { DateRange } from '@/storage/flightRepository';
 
 export type TabRoutes = {
   Aircraft: undefined;
@@ -14,7 +15,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   About: undefined;
   AircraftEditor: { aircraftId: string | null };
-  Backup: undefined;
+  Backup: { file?: PickedFile } | undefined;
   ChecklistEditor: { aircraftId: string; checklistId: string | null };
   ChecklistImport: { aircraftId: string; source: 'text' | 'template' };
   ChecklistLibrary: { aircraftId: string };
@@ -27,7 +28,7 @@ export type StackRoutes = {
   NavPanel: undefined;
   Outbox: undefined;
   Recency: undefined;
-  SendLog: { flights: { id: string; date: string }[] | null };
+  SendLog: { flights: { id: string; date: string }[] | null; initialRange?: DateRange };
   StartingTotals: undefined;
   TimerSettings: undefined;
   UserAirfields: undefined;
