@@ -23,6 +23,8 @@ export interface Runway {
   lengthFt: number | null;
   /** A lower-case word such as `grass`. */
   surface: string | null;
+  /** The designators of the airfield's other open runways. */
+  otherDesignators: string[];
 }
 
 export interface Airfield extends z.infer<typeof airfieldSchema> {

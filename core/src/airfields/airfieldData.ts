@@ -33,7 +33,7 @@ export function encodeAirfieldRow(airfield: Airfield): string {
     lon,
     elevationFt,
     SIZES.indexOf(size),
-    ...(runway ? [runway.designator, runway.lengthFt, runway.surface] : []),
+    ...(runway ? [runway.designator, runway.lengthFt, runway.surface, ...runway.otherDesignators] : []),
   ]
     .map((field) => String(field ?? '').replaceAll(FIELD_SEPARATOR, '/'))
     .join(FIELD_SEPARATOR);
@@ -54,7 +54,7 @@ export function decodeAirfieldRow(row: string): Airfield {
   ] = row.split(FIELD_SEPARATOR);
   const size = SIZES[Number(sizeIndex)];
   if (size === undefined) throw new RangeError(`row must have a size index, got "${row}"`);
-  const [designator, lengthFt, surface] = runwayFields;
+  const [designator, lengthFt, surface, ...otherDesignators] = runwayFields;
   return {
     id: id || ident,
     ident,
@@ -68,7 +68,12 @@ export function decodeAirfieldRow(row: string): Airfield {
     userAdded: false,
     runway:
       runwayFields.length > 0
-        ? { designator: designator || null, lengthFt: Number(lengthFt) || null, surface: surface || null }
+        ? {
+            designator: designator || null,
+            lengthFt: Number(lengthFt) || null,
+            surface: surface || null,
+            otherDesignators,
+          }
         : undefined,
   };
 }

@@ -28,7 +28,10 @@ const USER_AIRFIELDS = [
 const bundledAirfields = BUNDLED_AIRFIELDS.rows.map(decodeAirfieldRow);
 const allAirfields = [...bundledAirfields, ...USER_AIRFIELDS];
 const airfieldArbitrary = fc.nat(allAirfields.length - 1).map((index) => allAirfields[index]);
-const { findNearest, findByIdent, search } = createAirfieldIndex(BUNDLED_AIRFIELDS, USER_AIRFIELDS);
+const { findNearest, findByIdent, search, getSearchLine } = createAirfieldIndex(
+  BUNDLED_AIRFIELDS,
+  USER_AIRFIELDS,
+);
 
 function searchIdents(query, maxCount = 20) {
   return search(query, maxCount).map(({ ident }) => ident);
@@ -49,6 +52,11 @@ describe('the bundled table', () => {
     expect(bundledAirfields).toHaveLength(metadata.airfieldCount);
     expect(new Set(bundledAirfields.map(({ id }) => id)).size).toBe(metadata.airfieldCount);
     expect(bundledAirfields.filter((airfield) => !airfieldSchema.safeParse(airfield).success)).toEqual([]);
+  });
+
+  it('gives the search line of a bundled and of a user airfield', () => {
+    expect(getSearchLine(findByIdent('EDDM')!)).toMatch(/^Eddm .*Munchen .*\n$/);
+    expect(getSearchLine(USER_AIRFIELDS[0])).toBe('Hof1 Mullers Wiese \n');
   });
 
   it('is shared between indexes, while user airfields are not', () => {

@@ -21,6 +21,8 @@ export interface AirfieldIndex {
    * name that starts with the query comes first, then user airfields, then larger airfields.
    */
   search: (query: string, maxCount: number) => Airfield[];
+  /** Returns the line that `search` matches for `airfield`, which includes its local names. */
+  getSearchLine: (airfield: Airfield) => string;
 }
 
 const tablesByData = new WeakMap<AirfieldData, AirfieldTable>();
@@ -45,12 +47,14 @@ function sortByPrefix(airfields: readonly Airfield[], prefix: string): Set<Airfi
   return new Set([...leadingAirfields, ...airfields]);
 }
 
+function createUserSearchLine({ ident, name, town }: Airfield): string {
+  return createSearchLine(getSearchWords(`${ident} ${name} ${town}`));
+}
+
 /** `data` is decoded once, so a further call with other `userAirfields` costs only their preparation. */
 export function createAirfieldIndex(data: AirfieldData, userAirfields: readonly Airfield[]): AirfieldIndex {
   const table = getTable(data);
-  const userSearchLines = userAirfields.map(({ ident, name, town }) =>
-    createSearchLine(getSearchWords(`${ident} ${name} ${town}`)),
-  );
+  const userSearchLines = userAirfields.map(createUserSearchLine);
 
   function findAllByIdent(ident: string): Airfield[] {
     const code = normalizeIdent(ident);
@@ -73,6 +77,8 @@ export function createAirfieldIndex(data: AirfieldData, userAirfields: readonly 
       const matches = findAllByIdent(ident);
       return (near && matches.length > 1 ? sortByDistance(matches, near)[0]?.airfield : matches[0]) ?? null;
     },
+
+    getSearchLine: (airfield) => table.findSearchLine(airfield) ?? createUserSearchLine(airfield),
 
     search(query, maxCount) {
       const results = new Set(findAllByIdent(query));

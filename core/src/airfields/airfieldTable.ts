@@ -45,12 +45,16 @@ export class AirfieldTable {
 
   /** Returns the airfields that have `code` as their ident or as an alias, the most probable first. */
   findByCode(code: string): Airfield[] {
-    const { codeRowIndexes } = this.data;
-    const paddedCode = code.padEnd(CODE_WIDTH);
-    const start = findLowerBound(codeRowIndexes.length, (index) => this.getCode(index) < paddedCode);
-    let end = start;
-    while (this.getCode(end) === paddedCode) end++;
-    return Array.from(codeRowIndexes.subarray(start, end), (rowIndex) => this.getAirfield(rowIndex));
+    return Array.from(this.findRowIndexes(code), (rowIndex) => this.getAirfield(rowIndex));
+  }
+
+  /** Returns the packed search line of `airfield`, or null if it is not in the table. */
+  findSearchLine({ id, ident }: Airfield): string | null {
+    const { searchText, searchLineOffsets } = this.data;
+    const rowIndex = this.findRowIndexes(ident).find((index) => this.getAirfield(index).id === id);
+    return rowIndex === undefined
+      ? null
+      : searchText.slice(searchLineOffsets[rowIndex], searchLineOffsets[rowIndex + 1]);
   }
 
   /** Returns, per rank, the first `maxCount` airfields whose search line contains all patterns of that rank. */
@@ -61,6 +65,15 @@ export class AirfieldTable {
     return findRankedLines(this.data.searchText, rankedPatterns, maxCount).map((lineOffsets) =>
       lineOffsets.map(getAirfieldAt),
     );
+  }
+
+  private findRowIndexes(code: string): Uint16Array {
+    const { codeRowIndexes } = this.data;
+    const paddedCode = code.padEnd(CODE_WIDTH);
+    const start = findLowerBound(codeRowIndexes.length, (index) => this.getCode(index) < paddedCode);
+    let end = start;
+    while (this.getCode(end) === paddedCode) end++;
+    return codeRowIndexes.subarray(start, end);
   }
 
   private getCode(index: number): string {

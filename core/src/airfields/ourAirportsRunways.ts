@@ -1,3 +1,4 @@
+import { groupItems } from '@chockmark/core/groupItems';
 import { z } from 'zod';
 
 import type { Runway } from './airfield';
@@ -49,7 +50,7 @@ function isUsableRunway({ closed, le_ident, length_ft, surface }: Row): boolean 
   return closed !== '1' && !isHelipad && !/^wat/i.test(surface);
 }
 
-function convertRow(row: Row): Runway {
+function convertRow(row: Row): Omit<Runway, 'otherDesignators'> {
   return {
     designator: [row.le_ident, row.he_ident].flatMap((end) => parseRunwayEnd(end) ?? []).join('/') || null,
     lengthFt: Number(row.length_ft) || null,
@@ -60,11 +61,14 @@ function convertRow(row: Row): Runway {
 /** Returns the longest open land runway of each airport in OurAirports' `runways.csv`, by the airport's key. */
 export function parseLongestRunways(csv: string): Map<string, Runway> {
   const runways = new Map<string, Runway>();
-  for (const row of parseCsvRecords(csv, rowSchema).filter(isUsableRunway)) {
-    const runway = convertRow(row);
-    const longestRunway = runways.get(row.airport_ident);
-    const isLongest = !longestRunway || (runway.lengthFt ?? 0) > (longestRunway.lengthFt ?? 0);
-    if (isLongest && Object.values(runway).some(Boolean)) runways.set(row.airport_ident, runway);
+  const usableRows = parseCsvRecords(csv, rowSchema).filter(isUsableRunway);
+  for (const [key, rows] of groupItems(usableRows, (row) => row.airport_ident)) {
+    const [longestRunway, ...otherRunways] = rows
+      .map(convertRow)
+      .filter((runway) => Object.values(runway).some(Boolean))
+      .sort((first, second) => (second.lengthFt ?? 0) - (first.lengthFt ?? 0));
+    const otherDesignators = otherRunways.flatMap(({ designator }) => designator ?? []);
+    if (longestRunway) runways.set(key, { ...longestRunway, otherDesignators });
   }
   return runways;
 }

@@ -26,13 +26,18 @@ describe('parseLongestRunways', () => {
   it('takes the longest runway that is open and on land', () => {
     expect(
       parseRunway(
-        { length_ft: '' },
+        { length_ft: '', le_ident: '16', he_ident: '34' },
         { length_ft: 9000, closed: 1 },
         { length_ft: 8000, surface: 'WATER' },
         { length_ft: 2500, surface: 'TURF-G', le_ident: '9L', he_ident: '27R' },
         {},
       ),
-    ).toEqual({ designator: '09L/27R', lengthFt: 2500, surface: 'grass' });
+    ).toEqual({
+      designator: '09L/27R',
+      lengthFt: 2500,
+      surface: 'grass',
+      otherDesignators: ['07/25', '16/34'],
+    });
   });
 
   it.each([
