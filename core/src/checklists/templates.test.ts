@@ -1,7 +1,9 @@
+import { SPEED_NAMES } from '@chockmark/core/aircraft/speeds';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { CHECKLIST_PHASES, isEmergencyChecklist } from './checklist';
+import { CHECKLIST_PHASES, isEmergencyChecklist, OPTIONAL_PHASES } from './checklist';
+import { findLinkTarget } from './links';
 import { DEFAULT_TEMPLATE_ID, findTemplate, getTemplateOrDefault, getTemplates } from './templates';
 
 function getTemplateText(id) {
@@ -59,7 +61,12 @@ describe.each(getTemplates().map((template) => [template.id, template.checklists
     it('has all nine normal phases in flight order, each opened by its standard title', () => {
       const phaseIndexes = checklists.map(({ phase }) => CHECKLIST_PHASES.indexOf(phase));
       expect(phaseIndexes).toEqual([...phaseIndexes].sort((first, second) => first - second));
-      expect(CHECKLIST_PHASES.slice(0, -1).map((_, index) => titles[phaseIndexes.indexOf(index)])).toEqual([
+      const requiredPhases = CHECKLIST_PHASES.slice(0, -1).filter(
+        (phase) => !OPTIONAL_PHASES.includes(phase),
+      );
+      expect(
+        requiredPhases.map((phase) => checklists.find((checklist) => checklist.phase === phase)?.title),
+      ).toEqual([
         'Walkaround',
         'Before start',
         'Before taxi',
@@ -88,6 +95,45 @@ describe.each(getTemplates().map((template) => [template.id, template.checklists
       expect(new Set(titles).size).toBe(titles.length);
       const referencedTitles = [...getTemplateText(id).matchAll(/"([^"]+)"/g)].map((match) => match[1]);
       expect(titles).toEqual(expect.arrayContaining(referencedTitles));
+    });
+
+    it('links only at the end of a checklist, and from an engine failure or fire to the landing', () => {
+      const earlyItems = checklists.flatMap(({ items }) => items.slice(0, -1));
+      expect(earlyItems.filter(({ kind }) => kind === 'link')).toEqual([]);
+      for (const title of ['Engine failure in flight', 'Engine fire']) {
+        const lastItem = checklists[titles.indexOf(title)].items.at(-1)!;
+        expect(findLinkTarget(checklists, lastItem)?.title).toMatch(/^(Forced|Single-engine) landing$/);
+      }
+    });
+
+    it('keeps the ground procedure out of "Engine fire"', () => {
+      const groundTitle = titles.find((title) => /^Engine fire (during start|on the ground)$/.test(title));
+      expect(getChallenges(id, groundTitle)).toContain('Aircraft');
+      expect(getChallenges(id, 'Engine fire').join()).not.toMatch(/Starter|Aircraft/);
+    });
+
+    it('has no section of an emergency checklist after the instruction to land', () => {
+      const outlines = checklists
+        .filter(isEmergencyChecklist)
+        .map(({ items }) => items.map(({ kind, challenge }) => (kind === 'check' ? challenge : kind)).join());
+      expect(outlines.filter((outline) => /,Land,.*heading/.test(outline))).toEqual([]);
+    });
+
+    it("shows each of the aircraft's speeds", () => {
+      const speedNames = checklists.flatMap(({ items }) => items.flatMap(({ speedName }) => speedName ?? []));
+      const expectedNames = SPEED_NAMES.filter((name) => id !== 'multi-engine' || name !== 'bestGlide');
+      expect(new Set(speedNames)).toEqual(new Set(expectedNames));
+    });
+
+    it('has a starred gear check, and descent, final and go-around checklists, if the gear retracts', () => {
+      const hasRetractableGear = /\bgear\b/i.test(getTemplateText(id));
+      const starredChecks = checklists.flatMap(({ title, items }) =>
+        items.filter(({ isStarred }) => isStarred).map(({ challenge }) => `${title}: ${challenge}`),
+      );
+      expect(starredChecks).toEqual(hasRetractableGear ? ['Before landing: Gear'] : []);
+      expect(checklists.map(({ phase }) => phase).filter((phase) => OPTIONAL_PHASES.includes(phase))).toEqual(
+        hasRetractableGear ? ['descent', 'final', 'go-around'] : [],
+      );
     });
 
     it('contains no number other than the emergency frequency and transponder codes', () => {
@@ -131,6 +177,7 @@ describe('category-specific content', () => {
       'Engine fire',
       'Cabin fire or smoke',
       'Forced landing',
+      'Engine fire during start',
       'Rough engine',
       'Electrical failure',
       'Radio failure',

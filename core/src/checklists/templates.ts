@@ -1,8 +1,10 @@
 import { AIRCRAFT_CLASSES, type AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
+import { SPEED_NAMES } from '@chockmark/core/aircraft/speeds';
 import { TEMPLATE_FILES } from '@chockmark/core/assets/templates/catalog';
 import { z } from 'zod';
 
 import { CHECKLIST_PHASES, type ChecklistContent, type ItemContent, type ItemKind } from './checklist';
+import { createLinkItem } from './links';
 
 export const DEFAULT_TEMPLATE_ID = 'single-engine';
 
@@ -17,16 +19,22 @@ export interface ChecklistTemplate {
   checklists: ChecklistContent[];
 }
 
-function createItem(kind: ItemKind, challenge: string, response = ''): ItemContent {
-  return { kind, challenge, response };
+function createItem(kind: ItemKind, challenge: string): ItemContent {
+  return { kind, challenge, response: '' };
 }
 
 const text = z.string().min(1);
 
 const itemSchema = z.union([
   z
-    .strictObject({ challenge: text, response: text })
-    .transform((item) => createItem('check', item.challenge, item.response)),
+    .strictObject({
+      challenge: text,
+      response: text,
+      isStarred: z.literal(true).optional(),
+      speedName: z.enum(SPEED_NAMES).optional(),
+    })
+    .transform((item): ItemContent => ({ kind: 'check', ...item })),
+  z.strictObject({ link: text }).transform(({ link }) => createLinkItem(link)),
   z.strictObject({ heading: text }).transform(({ heading }) => createItem('heading', heading)),
   z.strictObject({ note: text }).transform(({ note }) => createItem('note', note)),
   z.strictObject({ warning: text }).transform(({ warning }) => createItem('warning', warning)),
