@@ -1,5 +1,8 @@
 export const MANIFEST_KEY = 'chockmark:manifest';
 
+/** The open emergency. It is no document, so that it neither waits for a transaction nor enters a backup. */
+export const EMERGENCY_KEY = 'chockmark:emergency';
+
 /** A document's keys are `chockmark:document:<name>:<revision>:<chunk index>`. */
 export const DOCUMENT_KEY_PREFIX = 'chockmark:document:';
 

@@ -1,10 +1,11 @@
+import { correctTemplateChecklists } from './correctTemplateChecklists';
 import type { MigrationStep, StoredDocuments } from './migrationStep';
 
 /** The version of the stored records, in storage and in a backup. */
 export const FORMAT_VERSION = 2;
 
 /** In order of execution. A new field with a default needs no step. */
-const MIGRATION_STEPS: readonly MigrationStep[] = [];
+const MIGRATION_STEPS: readonly MigrationStep[] = [correctTemplateChecklists];
 
 function applyStep(documents: StoredDocuments, step: MigrationStep): StoredDocuments {
   const migratedDocuments = new Map(documents);

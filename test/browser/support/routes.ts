@@ -19,7 +19,7 @@ const ROUTE_PATHS: Record<RouteName, [tab: keyof TabRoutes, ...buttonNames: (str
   Nav: ['Nav'],
   Log: ['Log'],
   FlightEditor: ['Log', 'Add entry'],
-  Recency: ['Log', /by day$|^Passenger recency/],
+  Recency: ['Log', /[Pp]assenger/],
   SendLog: ['Log', 'Send, export or import', /^Send/],
   LogbookImport: ['Log', 'Send, export or import', /^Import/],
   Settings: ['Settings'],
