@@ -42,6 +42,7 @@ export const REVIEW_REASONS = [
   'unlisted-airfield',
   'aircraft-unconfirmed',
   'incomplete-import',
+  'clock-changed',
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 

@@ -1,5 +1,5 @@
 import type { Flight, RunwayEvent } from './flight';
-import { getBlockMinutes } from './flightTimes';
+import { getBlockMinutes, getLoggedMinutes } from './flightTimes';
 import type { NightValues, PilotFunction } from './logbookDetails';
 
 export function isLandingEvent(event: RunwayEvent): boolean {
@@ -40,12 +40,16 @@ export function getPilotTakeOffCount(flight: Flight): number {
   return flight.details.manualTakeOffCount ?? getPilotLandingCount(flight);
 }
 
-/** Returns the pilot's proven full stops. Without recorded events, only the last landing is certain to be one. */
+/** Returns the aircraft's proven full stops. Without recorded events, only the last landing is certain to be one. */
+function getProvenFullStopCount({ events }: Flight): number {
+  return Math.max(1, events.filter((event) => event.type === 'full-stop').length);
+}
+
+/** Returns the pilot's full stops: as stated, else those that are proven. */
 export function getPilotFullStopCount(flight: Flight): number {
   const { manualFullStopCount, manualNight, otherPilotLandingCount } = flight.details;
-  const recordedCount = flight.events.filter((event) => event.type === 'full-stop').length;
   const derivedCount = Math.max(
-    Math.max(1, recordedCount) - otherPilotLandingCount,
+    getProvenFullStopCount(flight) - otherPilotLandingCount,
     manualNight.fullStopCount ?? manualNight.faaFullStopCount ?? 0,
   );
   return Math.min(manualFullStopCount ?? derivedCount, getPilotLandingCount(flight));
@@ -57,26 +61,45 @@ function applyUpperBound(value: number | null, bound: number | null): number | n
 
 type NightCountField = Exclude<keyof NightValues, 'minutes'>;
 
+/**
+ * Returns the pilot's part of a computed night count. The flight does not state which of the aircraft's
+ * events are not the pilot's, so they may be the night ones.
+ */
+function getComputedNightCount(flight: Flight, field: NightCountField): number {
+  const { computedNight: night, otherPilotLandingCount } = flight.details;
+  if (field === 'landingCount') return night.landingCount - otherPilotLandingCount;
+  if (field === 'takeOffCount' || field === 'faaTakeOffCount')
+    return night[field] - Math.max(0, flight.landingCount - getPilotTakeOffCount(flight));
+  const fullStopCount = getPilotFullStopCount(flight);
+  const isEveryLandingInPeriod =
+    night.landingCount >= flight.landingCount &&
+    (field === 'fullStopCount' ||
+      (night.faaTakeOffCount >= flight.landingCount && night.faaFullStopCount === night.fullStopCount));
+  return isEveryLandingInPeriod
+    ? fullStopCount
+    : night[field] -
+        Math.max(0, Math.min(flight.landingCount, getProvenFullStopCount(flight)) - fullStopCount);
+}
+
 /** `subsetFields` count a part of `field`, so a manual value in one of them is a lower bound. */
 function getPilotNightCount(
   flight: Flight,
   field: NightCountField,
   ...subsetFields: NightCountField[]
 ): number | null {
-  const { computedNight, manualNight, otherPilotLandingCount } = flight.details;
+  const { computedNight, manualNight } = flight.details;
   if (manualNight[field] !== null) return manualNight[field];
   const lowerBound = Math.max(0, ...subsetFields.map((subsetField) => manualNight[subsetField] ?? 0));
   if (manualNight.minutes === 0) return lowerBound;
   if (computedNight.minutes === null) return lowerBound > 0 ? lowerBound : null;
-  // The flight does not say which circuits the other pilot flew, so they may be the night ones.
-  return Math.max(lowerBound, computedNight[field] - otherPilotLandingCount);
+  return Math.max(lowerBound, computedNight.minutes && getComputedNightCount(flight, field));
 }
 
 export function getNightMinutes(flight: Flight): number | null {
   const { computedNight, manualNight } = flight.details;
   return (
     manualNight.minutes ??
-    (computedNight.minutes && applyUpperBound(computedNight.minutes, getBlockMinutes(flight)))
+    (computedNight.minutes && applyUpperBound(computedNight.minutes, getLoggedMinutes(flight)))
   );
 }
 
@@ -92,7 +115,7 @@ export function getNightValues(flight: Flight): NightValues {
   );
   const fullStopCount = applyUpperBound(
     getPilotNightCount(flight, 'fullStopCount', 'faaFullStopCount'),
-    landingCount,
+    landingCount && Math.min(landingCount, getPilotFullStopCount(flight)),
   );
   return {
     minutes: getNightMinutes(flight),

@@ -57,18 +57,35 @@ export function getFlightTotals(flight: Flight): Totals {
   };
 }
 
+/** The total to which each starting total is added. */
+export const STARTING_TOTAL_TARGETS = {
+  baseFlightMinutes: 'flightMinutes',
+  baseBlockMinutes: 'blockMinutes',
+  baseLandingCount: 'landingCount',
+  basePicMinutes: 'picMinutes',
+  baseDualMinutes: 'dualMinutes',
+  baseNightMinutes: 'nightMinutes',
+  baseIfrMinutes: 'ifrMinutes',
+} as const satisfies Record<string, keyof Totals>;
+
 /** The pilot's totals from before the first flight. */
-export interface StartingTotals {
-  baseFlightMinutes: number;
-  baseBlockMinutes: number;
-  baseLandingCount: number;
-}
+export type StartingTotals = Record<keyof typeof STARTING_TOTAL_TARGETS, number>;
+
+export const STARTING_TOTAL_NAMES = Object.keys(STARTING_TOTAL_TARGETS) as (keyof StartingTotals)[];
 
 export function addStartingTotals(totals: Totals, starting: StartingTotals): Totals {
-  return {
-    ...totals,
-    flightMinutes: totals.flightMinutes + starting.baseFlightMinutes,
-    blockMinutes: totals.blockMinutes + starting.baseBlockMinutes,
-    landingCount: totals.landingCount + starting.baseLandingCount,
-  };
+  const sum = { ...totals };
+  for (const name of STARTING_TOTAL_NAMES) sum[STARTING_TOTAL_TARGETS[name]] += starting[name];
+  return sum;
+}
+
+export function hasStartingTotals(starting: StartingTotals): boolean {
+  return STARTING_TOTAL_NAMES.some((name) => starting[name] > 0);
+}
+
+/** Returns `starting` without the `imported` flights that it included, so that the grand totals do not change. */
+export function reduceStartingTotals(starting: StartingTotals, imported: Totals): StartingTotals {
+  return mapFields(STARTING_TOTAL_NAMES, (name) =>
+    Math.max(0, starting[name] - imported[STARTING_TOTAL_TARGETS[name]]),
+  );
 }

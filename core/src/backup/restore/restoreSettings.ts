@@ -1,6 +1,5 @@
 import type { BackupData } from '@chockmark/core/backup/backupData';
-import { hasStartingTotals } from '@chockmark/core/logbook/formats/importPlan';
-import type { StartingTotals } from '@chockmark/core/logbook/totals';
+import { hasStartingTotals, STARTING_TOTAL_NAMES, type StartingTotals } from '@chockmark/core/logbook/totals';
 import { DEFAULT_SETTINGS, type Settings } from '@chockmark/core/settings/settings';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
@@ -28,8 +27,7 @@ export function describeChangedSettings(first: Settings, second: Settings): stri
 }
 
 function getStartingTotals({ settings }: BackupData): StartingTotals {
-  const { baseFlightMinutes, baseBlockMinutes, baseLandingCount } = settings;
-  return { baseFlightMinutes, baseBlockMinutes, baseLandingCount };
+  return Object.fromEntries(STARTING_TOTAL_NAMES.map((name) => [name, settings[name]])) as StartingTotals;
 }
 
 function describeStartingTotals(totals: StartingTotals, format: DurationFormat): string {

@@ -1,3 +1,4 @@
+import { formatIdent } from '@chockmark/core/airfields/airfieldName';
 import { getDistanceNm } from '@chockmark/core/geo/position';
 import type { Flight, GroundPosition, RunwayEvent } from '@chockmark/core/logbook/flight';
 
@@ -20,10 +21,10 @@ export function getLocation(flight: Flight, end: RouteEnd): FlightLocation {
     : { ident: flight.arrIdent, name: flight.arrName, position: flight.arrPosition };
 }
 
-/** Returns the ident, else the name, else null. */
+/** Returns the airfield's code, else the name, else null. */
 export function getLocationText(flight: Flight, end: RouteEnd): string | null {
   const { ident, name } = getLocation(flight, end);
-  return ident ?? name;
+  return ident === null ? name : formatIdent(ident);
 }
 
 /** Renames the first of `events`, and the following ones while they are at `misidentifiedIdent`. */

@@ -43,6 +43,7 @@ const RESOLUTION_CHECKS: Record<ReviewReason, (flight: Flight) => boolean> = {
   'doubtful-event': (flight) => !flight.events.some((event) => event.needsReview),
   'incomplete-import': (flight) => listMissingValues(flight).length === 0,
   'recording-gap': () => false,
+  'clock-changed': () => false,
   'aircraft-unconfirmed': () => false,
 };
 

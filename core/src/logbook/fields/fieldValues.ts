@@ -27,7 +27,7 @@ function getStorage(name: FieldName): NumberField['storage'] {
 }
 
 /** Returns a record with the result of `getValue` for each of `names`. */
-export function mapFields<Name extends FieldName, Value>(
+export function mapFields<Name extends string, Value>(
   names: readonly Name[],
   getValue: (name: Name) => Value,
 ): Record<Name, Value> {

@@ -1,23 +1,36 @@
-import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 
-import type { ClassRecency, RecencyStatus } from './recency';
+import { type ClassRecency, findMostRestrictiveResult, type Recency, type RecencyStatus } from './recency';
 
-export function describeRecencyClass({ aircraftClass, tailwheel }: ClassRecency): string {
-  return AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].label + (tailwheel ? ', tailwheel' : '');
+export function describeRecencyClass({ title }: ClassRecency): string {
+  return title;
 }
 
-/** Returns `Current until 10 Apr 2026`, or what is missing: `Needs 1 take-off and 2 landings`. */
+/** Returns `until 10 Apr 2026`, or what is missing: `needs 1 take-off and 2 landings`. */
 export function describeRecencyStatus(status: RecencyStatus): string {
-  if (status.validUntil !== null) return `Current until ${formatDate(status.validUntil)}`;
-  const missingParts: string[] = [];
-  if (status.missingTakeOffCount > 0) missingParts.push(formatCount(status.missingTakeOffCount, 'take-off'));
-  if (status.missingLandingCount > 0) {
-    missingParts.push(
-      formatCount(status.missingLandingCount, status.requiresFullStop ? 'full-stop landing' : 'landing'),
-    );
-  }
-  if (missingParts.length === 0) return 'Needs day recency first';
-  return `Needs ${missingParts.join(' and ')}${status.requiresNight ? ' at night' : ''}`;
+  const { validUntil, missingTakeOffCount, missingLandingCount, requiresFullStop } = status;
+  if (validUntil !== null) return `until ${formatDate(validUntil)}`;
+  const missingTexts = [
+    missingTakeOffCount > 0 && formatCount(missingTakeOffCount, 'take-off'),
+    missingLandingCount > 0 && formatCount(missingLandingCount, requiresFullStop ? 'full stop' : 'landing'),
+  ];
+  return `needs ${missingTexts.filter(Boolean).join(' and ') || 'day recency first'}`;
+}
+
+export interface RecencySummaryText {
+  /** `Passengers by day until 31 Jul 2026` */
+  text: string;
+  /** The aircraft to which `text` applies. */
+  detail: string;
+  isMet: boolean;
+}
+
+/** Describes the most restrictive day result. */
+export function summarizeRecency(recency: Recency): RecencySummaryText {
+  const result = findMostRestrictiveResult(recency);
+  if (!result) return { text: 'No passenger recency', detail: 'No landing in this log counts', isMet: false };
+  const isMet = result.day.validUntil !== null;
+  const text = `${isMet ? 'Passengers by day' : 'No passengers:'} ${describeRecencyStatus(result.day)}`;
+  return { text, detail: result.title, isMet };
 }

@@ -1,34 +1,34 @@
-import type { Recency } from '@chockmark/core/logbook/recency/recency';
-import { describeRecencyClass, describeRecencyStatus } from '@chockmark/core/logbook/recency/recencyText';
+import { SUMMARY_HISTORY_DAYS } from '@chockmark/core/logbook/recency/recency';
+import { summarizeRecency } from '@chockmark/core/logbook/recency/recencyText';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { useRecency } from '@/features/logbook/hooks/useRecency';
 import { useAppNavigation } from '@/routes/routes';
-import type { ColorName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-function summarizeRecency(recency: Recency | null): { text: string; color: ColorName } {
-  const latestClass = recency?.classes[0];
-  if (!latestClass) return { text: 'Passenger recency', color: 'link' };
-  return {
-    text: `${describeRecencyStatus(latestClass.day)}\n${describeRecencyClass(latestClass)}, by day`,
-    color: latestClass.day.validUntil === null ? 'warningText' : 'success',
-  };
-}
-
-/** The day recency of the class flown last. It opens the full result. */
+/** The most restrictive passenger recency by day. It opens the full result. */
 export function RecencySummary(): ReactElement {
   const navigation = useAppNavigation();
-  const { text, color } = summarizeRecency(useRecency());
+  const recency = useRecency(SUMMARY_HISTORY_DAYS);
+  const summary = recency && summarizeRecency(recency);
+  const resultColor = summary?.isMet ? 'success' : 'warningText';
+  const color = summary ? resultColor : 'link';
   return (
     <Touchable onPress={() => navigation.navigate('Recency')} style={styles.row}>
-      <AppText variant="captionStrong" color={color} style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="captionStrong" color={color}>
+          {summary?.text ?? 'Passenger recency'}
+        </AppText>
+        {summary && (
+          <AppText variant="caption" color="mutedText">
+            {summary.detail}
+          </AppText>
+        )}
+      </View>
       <AppIcon name="chevron-right" size={18} color={color} />
     </Touchable>
   );

@@ -1,7 +1,6 @@
-import { type ClockTimeField, getDisplayOffsetMinutes } from '@chockmark/core/logbook/displayedTimes';
+import { type ClockTimeField, formatFlightTime } from '@chockmark/core/logbook/displayedTimes';
 import { confirmReviewReasons, findUnnamedEnd } from '@chockmark/core/logbook/editing/review';
 import type { ReviewReason } from '@chockmark/core/logbook/flight';
-import { formatClockTime } from '@chockmark/core/time/clockTime';
 import type { ReactElement } from 'react';
 
 import { AppButton } from '@/components/AppButton';
@@ -22,8 +21,7 @@ interface ReviewStep {
 function describeGap({ original, context }: FlightEditor): string {
   const interval = original.unobservedInterval;
   if (!interval) return 'It was not recorded.';
-  const formatTime = (instant: string): string =>
-    formatClockTime(instant, getDisplayOffsetMinutes(original, context.timeReference));
+  const formatTime = (instant: string): string => formatFlightTime(original, instant, context.timeReference);
   return interval.end
     ? `No GPS between ${formatTime(interval.start)} and ${formatTime(interval.end)}.`
     : `The recording ends at ${formatTime(interval.start)}.`;
@@ -54,7 +52,10 @@ function getReviewStep(editor: FlightEditor, reason: ReviewReason): ReviewStep {
     'unlisted-airfield': addAirfield('It is not in the database. Its position is filled in.', true),
     'recording-gap': confirmFlight('A landing during the gap is not counted.'),
     'doubtful-event': confirmFlight('See the events marked “Unsure” below.'),
-    'incomplete-import': confirmFlight('The imported file did not state everything.'),
+    'incomplete-import': confirmFlight('The imported row has missing or doubtful values.'),
+    'clock-changed': confirmFlight(
+      'The phone’s clock changed during this flight. The durations are right, but the times follow the earlier clock.',
+    ),
     'aircraft-unconfirmed': {
       description: `This leg began by itself, as ${editor.original.tailNumber}.`,
       actionLabel: 'Choose',
