@@ -23,6 +23,7 @@ const REVIEW_LABELS: Record<Exclude<ReviewReason, 'incomplete-import'>, string> 
   'doubtful-event': 'Check landings',
   'unlisted-airfield': 'Name the airfield',
   'aircraft-unconfirmed': 'Confirm aircraft',
+  'clock-changed': 'Check the times',
 };
 
 /** Returns what the pilot must do to resolve `reason`. */

@@ -1,5 +1,6 @@
 import {
   createStartingTotalsForm,
+  PARTIAL_STARTING_TOTALS,
   startingTotalsFormSchema,
 } from '@chockmark/core/settings/startingTotalsForm';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -12,6 +13,7 @@ import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
 import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/Section';
 import type { StackScreenProps } from '@/routes/routes';
 import { useSettings, useUpdateSettings } from '@/runtime/hooks/useDatabase';
 
@@ -40,18 +42,25 @@ export function StartingTotalsScreen({ navigation }: StackScreenProps<'StartingT
       <Card>
         <FormTextField
           {...fieldProps}
-          name="baseFlightMinutes"
-          label="Flight time"
-          hint="Take-off to landing, like 280:30 or 280.5"
+          name="baseBlockMinutes"
+          label="Block time"
+          hint="The total in your logbook, like 280:30 or 280.5"
         />
         <FormTextField
           {...fieldProps}
-          name="baseBlockMinutes"
-          label="Block time"
-          hint="The total time in an official logbook"
+          name="baseFlightMinutes"
+          label="Flight time"
+          hint="Take-off to landing"
         />
         <FormTextField {...fieldProps} name="baseLandingCount" label="Landings" keyboardType="number-pad" />
       </Card>
+      <Section title="Of which">
+        <Card>
+          {PARTIAL_STARTING_TOTALS.map((field) => (
+            <FormTextField key={field.name} {...fieldProps} {...field} />
+          ))}
+        </Card>
+      </Section>
       {discardDialog}
     </Screen>
   );
