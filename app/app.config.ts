@@ -15,6 +15,33 @@ const MOVING_MAP_PACKAGES = [
   'de.akaflieg_freiburg.enroute',
 ];
 
+/** Mail apps and messengers disagree on MIME types, so the importer is chosen by content. */
+const INCOMING_MIME_TYPES = [
+  'application/pdf',
+  'text/csv',
+  'text/comma-separated-values',
+  'application/csv',
+  'application/vnd.ms-excel',
+  'text/tab-separated-values',
+  'text/markdown',
+  'application/json',
+  'application/zip',
+  'application/gpx+xml',
+  'application/gpx',
+  'application/vnd.google-earth.kml+xml',
+  'application/xml',
+  'text/xml',
+  'application/octet-stream',
+];
+
+/** File types that iOS does not declare itself. */
+const IMPORTED_TYPES = [
+  { identifier: 'com.topografix.gpx', extension: 'gpx', parent: 'public.xml' },
+  { identifier: 'com.google.earth.kml', extension: 'kml', parent: 'public.xml' },
+  { identifier: 'net.daringfireball.markdown', extension: 'md', parent: 'public.plain-text' },
+  { identifier: 'com.garmin.ace', extension: 'ace', parent: 'public.data' },
+];
+
 const config: ExpoConfig = {
   name: 'Chockmark',
   slug: 'chockmark',
@@ -36,11 +63,37 @@ const config: ExpoConfig = {
       RCTAsyncStorageExcludeFromBackup: false,
       // Checklists are spoken while the moving map is in front.
       UIBackgroundModes: ['audio'],
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Checklists, logbooks, tracks and backups',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: [
+            'com.adobe.pdf',
+            'public.text',
+            'public.zip-archive',
+            ...IMPORTED_TYPES.map(({ identifier }) => identifier),
+          ],
+        },
+      ],
+      UTImportedTypeDeclarations: IMPORTED_TYPES.map(({ identifier, extension, parent }) => ({
+        UTTypeIdentifier: identifier,
+        UTTypeConformsTo: [parent],
+        UTTypeTagSpecification: { 'public.filename-extension': [extension] },
+      })),
     },
   },
   android: {
     package: APPLICATION_ID,
     allowBackup: true,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: [...INCOMING_MIME_TYPES, 'text/plain'].map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -89,6 +142,17 @@ const config: ExpoConfig = {
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    // Without text/plain, because expo-sharing drops the file of such a share.
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: INCOMING_MIME_TYPES,
+          multipleShareMimeTypes: INCOMING_MIME_TYPES,
+        },
+      },
     ],
     ['expo-notifications', { icon: NOTIFICATION_ICON, color: BRAND_COLOR }],
     [

@@ -32,6 +32,17 @@ describe('iOS', () => {
     expect(Object.keys(ios.entitlements)).toEqual(['com.apple.developer.usernotifications.time-sensitive']);
   });
 
+  it('receives a copy of a PDF, table or track from another app', () => {
+    expect(ios.infoPlist).toMatchObject({
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          LSItemContentTypes: expect.arrayContaining(['com.adobe.pdf', 'public.text', 'com.topografix.gpx']),
+        },
+      ],
+    });
+  });
+
   it('includes the log in device backups', () => {
     expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
@@ -75,6 +86,14 @@ describe('Android', () => {
     expect(activity.$['android:configChanges'].split('|')).toEqual(
       expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
     );
+  });
+
+  it.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('receives a PDF through the %s intent', (actionName) => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+    const mimeTypes = activity['intent-filter']
+      .filter(({ action }) => action[0].$['android:name'] === `android.intent.action.${actionName}`)
+      .flatMap(({ data }) => data.map(({ $ }) => $['android:mimeType']));
+    expect(mimeTypes).toContain('application/pdf');
   });
 
   it('allows backups', () => {

@@ -14,7 +14,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   About: undefined;
-  AircraftEditor: { aircraftId: string | null };
+  AircraftEditor: { aircraftId: string | null; hasPendingImport?: boolean };
   Backup: { file?: PickedFile } | undefined;
   ChecklistEditor: { aircraftId: string; checklistId: string | null };
   ChecklistImport: { aircraftId: string; source: 'text' | 'template' };
