@@ -8,7 +8,7 @@ const ENGINE_FAILURE =
 const ELECTRICAL = /electr|elektr|elettr|alternat(?:or|eur)|alternador|generator|lichtmaschine/;
 const ON_GROUND =
   /ground|start(?!\w*lauf)|anlass|boden|\bsol\b|demarrage|mise en route|tierra|arranque|avviamento/;
-const TAKE_OFF = /take.?off|\bstart|abheben|decollage|despegue|decollo/;
+const TAKE_OFF = /take.?off|(?:dem|beim|nach|im) start|abheben|decollage|despegue|decollo/;
 
 /**
  * A title has the first kind of which all patterns match, in English, German, French, Spanish or Italian.
