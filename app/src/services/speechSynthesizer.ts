@@ -1,3 +1,4 @@
+import type { Utterance } from '@chockmark/core/checklists/runnerSpeech';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
@@ -6,12 +7,6 @@ import { logServiceFailure } from '@/utils/errors';
 
 /** `failed` includes an engine that does not answer. */
 export type SpeechOutcome = 'finished' | 'stopped' | 'failed';
-
-export interface Utterance {
-  text: string;
-  /** An ISO 639-1 code. Android accepts no region. */
-  language: string;
-}
 
 export interface SpeechSynthesizer {
   /** Resolves when the utterance ends. */

@@ -7,6 +7,8 @@ export const DAY_COLORS = {
   outline: '#E5E7EB',
   /** Borders of inputs and tracks of switches, which need 3:1 against the surface. */
   controlOutline: '#8A919E',
+  /** The dots that lead from a challenge to its response. */
+  leader: '#D1D5DB',
   primary: '#0077CC',
   onPrimary: '#FFFFFF',
   /** For icons and charts; too light for text. */
@@ -15,6 +17,7 @@ export const DAY_COLORS = {
   /** Links, and text on `primaryContainer`. */
   link: '#1E40AF',
   reminder: '#FF7A00',
+  star: '#EA580C',
   onReminder: '#111827',
   warningContainer: '#FFF4E5',
   warningText: '#9A3412',
@@ -22,6 +25,8 @@ export const DAY_COLORS = {
   successContainer: '#F0FDF4',
   emergency: '#DC2626',
   emergencyDark: '#B91C1C',
+  emergencyHeader: '#DC2626',
+  onEmergencyHeader: '#FFFFFF',
   errorContainer: '#FEF2F2',
   errorText: '#D11A2A',
   inverseSurface: '#1F1F1F',
@@ -51,6 +56,7 @@ export const NIGHT_COLORS: Colors = {
   mutedText: '#9CA3AF',
   outline: '#333333',
   controlOutline: '#6B7280',
+  leader: '#4B5563',
   primary: '#1E40AF',
   accent: '#60A5FA',
   primaryContainer: '#172554',
@@ -59,6 +65,8 @@ export const NIGHT_COLORS: Colors = {
   warningText: '#FDBA74',
   success: '#34D399',
   successContainer: '#0B2E22',
+  emergencyHeader: '#7F1D1D',
+  onEmergencyHeader: '#E5E7EB',
   errorContainer: '#3B1515',
   errorText: '#F87171',
   inverseSurface: '#333333',

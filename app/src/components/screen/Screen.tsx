@@ -44,7 +44,7 @@ export interface ContentInsets {
 
 interface ScreenProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Stays visible under the content and above the keyboard. */
   footer?: ReactNode;
   addButton?: AddButtonProps;

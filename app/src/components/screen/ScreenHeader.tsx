@@ -1,4 +1,4 @@
-import { type ReactElement, use } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppIconButton } from '@/components/AppIconButton';
@@ -14,7 +14,7 @@ const MAX_FONT_SCALE = 1.2;
 
 interface ScreenHeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   onBack?: () => void;
 }
 

@@ -1,0 +1,32 @@
+import { type KeyEvent, useKeyEventListener } from 'expo-key-event';
+import { Platform } from 'react-native';
+
+import type { SessionProps } from './useChecklistSession';
+
+/** The two buttons of a page turner send one of these pairs. */
+const FORWARD_KEYS = ['PageDown', 'ArrowDown', 'ArrowRight', 'Space'];
+const BACKWARD_KEYS = ['PageUp', 'ArrowUp', 'ArrowLeft'];
+
+/**
+ * Lets a clicker or keyboard drive `session`. Mount it only while no text field can have the focus,
+ * and only one at a time, because the native module has a single listener view.
+ */
+export function ChecklistKeys({ session }: SessionProps): null {
+  const { startListening, stopListening } = useKeyEventListener(handleKey, {
+    captureModifiers: true,
+    preventReload: true,
+  });
+
+  function handleKey({ key, repeat, ctrlKey, altKey, metaKey }: KeyEvent): void {
+    // Keys are not consumed, so on Android an arrow also moves the focus off the listener view.
+    if (Platform.OS === 'android' && key.startsWith('Arrow')) {
+      stopListening();
+      startListening();
+    }
+    if (repeat || ctrlKey || altKey || metaKey) return;
+    if (FORWARD_KEYS.includes(key)) session.stepForward();
+    else if (BACKWARD_KEYS.includes(key)) session.stepBack();
+  }
+
+  return null;
+}
