@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 import { type BaseRuntime, createBaseRuntime } from './baseRuntime';
+import { Voice } from './cockpit/voice';
 import { useEmergencyStore } from './emergencyStore';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { Recorder } from './recorder/recorder';
@@ -8,6 +9,7 @@ import { Recorder } from './recorder/recorder';
 export interface AppRuntime extends BaseRuntime {
   recorder: Recorder;
   outbox: Outbox;
+  voice: Voice;
   /** Resolves once the first screen can be rendered. After a failure, the next call tries again. */
   waitUntilReady: () => Promise<void>;
 }
@@ -15,5 +17,11 @@ export interface AppRuntime extends BaseRuntime {
 export function createRuntime(services: AppServices): AppRuntime {
   const base = createBaseRuntime(services);
   const recorder = new Recorder(base, useEmergencyStore);
-  return { ...base, recorder, outbox: createOutbox(base), waitUntilReady: recorder.waitUntilRestored };
+  return {
+    ...base,
+    recorder,
+    outbox: createOutbox(base),
+    voice: new Voice(base),
+    waitUntilReady: recorder.waitUntilRestored,
+  };
 }
