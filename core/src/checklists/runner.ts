@@ -46,7 +46,10 @@ function addUndoStep(state: RunnerState, step: UndoStep): RunnerState {
 
 function continueWithChecklist(state: RunnerState, view: RunnerView, target: Checklist | null): RunnerState {
   if (!target) return state;
-  return moveToChecklist(addUndoStep(state, { checklistId: view.checklist.id, mark: 'read', itemIds: [] }), target);
+  return moveToChecklist(
+    addUndoStep(state, { checklistId: view.checklist.id, mark: 'read', itemIds: [] }),
+    target,
+  );
 }
 
 /** If the marks finish the open checklist, the next unfinished one of its phase opens. */
@@ -60,8 +63,10 @@ function addMarks(state: RunnerState, context: RunnerContext, step: UndoStep): R
   };
   const { checklists } = context;
   const checklist = findChecklistAt(checklists, state);
-  const isUnfinished = (candidate: Checklist): boolean => !isChecklistFinished(markedState, context, candidate);
-  if (checklist?.id !== checklistId || !isFlightPhase(checklist.phase) || isUnfinished(checklist)) return markedState;
+  const isUnfinished = (candidate: Checklist): boolean =>
+    !isChecklistFinished(markedState, context, candidate);
+  if (checklist?.id !== checklistId || !isFlightPhase(checklist.phase) || isUnfinished(checklist))
+    return markedState;
   const successor = checklists
     .slice(checklists.indexOf(checklist) + 1)
     .find((candidate) => candidate.phase === checklist.phase && isUnfinished(candidate));
@@ -120,8 +125,13 @@ export function reduceRunner(state: RunnerState, action: RunnerAction, context: 
       return target ? { ...openChecklist(state, target), recalledItems: [] } : state;
     }
     case 'advance':
-      if (currentItem?.kind === 'check') return markItems(view.hasCheckmarks ? 'checked' : 'read', [currentItem]);
-      return reduceRunner(state, currentItem ? { type: 'follow-link', itemId: currentItem.id } : { type: 'next' }, context);
+      if (currentItem?.kind === 'check')
+        return markItems(view.hasCheckmarks ? 'checked' : 'read', [currentItem]);
+      return reduceRunner(
+        state,
+        currentItem ? { type: 'follow-link', itemId: currentItem.id } : { type: 'next' },
+        context,
+      );
     case 'follow-link': {
       const link = view.steps.find(({ id }) => id === action.itemId);
       return link ? continueWithChecklist(state, view, findLinkTarget(context.checklists, link)) : state;
@@ -131,11 +141,18 @@ export function reduceRunner(state: RunnerState, action: RunnerAction, context: 
     case 'toggle':
       return getMarks(state, action.checklistId).checked.includes(action.itemId)
         ? resetItem(state, action)
-        : addMarks(state, context, { checklistId: action.checklistId, mark: 'checked', itemIds: [action.itemId] });
+        : addMarks(state, context, {
+            checklistId: action.checklistId,
+            mark: 'checked',
+            itemIds: [action.itemId],
+          });
     case 'all-done':
       return markItems('checked', listAllDoneItems(view));
     case 'read':
-      return markItems('read', view.steps.filter(({ id }) => action.itemIds.includes(id)));
+      return markItems(
+        'read',
+        view.steps.filter(({ id }) => action.itemIds.includes(id)),
+      );
     case 'repeat':
       return openChecklist(setMarks(state, checklist.id, { read: [] }), checklist);
     case 'undo':

@@ -12,8 +12,20 @@ const APP_LANGUAGE = 'en';
 
 /** Speech engines spell out "kt". */
 const KNOT_WORDS: Record<string, string> = {
-  cs: 'uzlů', da: 'knob', de: 'Knoten', en: 'knots', es: 'nudos', fi: 'solmua', fr: 'nœuds',
-  hu: 'csomó', it: 'nodi', nb: 'knop', nl: 'knopen', pl: 'węzłów', pt: 'nós', sv: 'knop',
+  cs: 'uzlů',
+  da: 'knob',
+  de: 'Knoten',
+  en: 'knots',
+  es: 'nudos',
+  fi: 'solmua',
+  fr: 'nœuds',
+  hu: 'csomó',
+  it: 'nodi',
+  nb: 'knop',
+  nl: 'knopen',
+  pl: 'węzłów',
+  pt: 'nós',
+  sv: 'knop',
 };
 
 export function createAppUtterance(text: string): Utterance {
@@ -44,13 +56,20 @@ export function getSpokenItem(view: RunnerView): ChecklistItem | null {
   return view.isRecalled || view.pendingSteps.length > 0 ? view.currentItem : null;
 }
 
-export function listTitleUtterances({ checklist: { title } }: ChecklistStatus, language: string): Utterance[] {
+export function listTitleUtterances(
+  { checklist: { title } }: ChecklistStatus,
+  language: string,
+): Utterance[] {
   const isSuffixed = language === APP_LANGUAGE && !/check(list|s)?$/i.test(title);
   return createPhrase(title, language, { suffix: isSuffixed ? 'checklist' : '' });
 }
 
 /** Returns `step`, preceded by the headings and warnings above it. */
-export function listStepUtterances(status: ChecklistStatus, step: ChecklistItem, language: string): Utterance[] {
+export function listStepUtterances(
+  status: ChecklistStatus,
+  step: ChecklistItem,
+  language: string,
+): Utterance[] {
   const { items } = status.checklist;
   return items
     .slice(findLeadInIndex(status, step), items.indexOf(step) + 1)
@@ -67,7 +86,11 @@ export function listEndUtterances(status: ChecklistStatus, language: string): Ut
   ];
 }
 
-export function listLastCallUtterances(item: ItemContent, hasCheckmarks: boolean, language: string): Utterance[] {
+export function listLastCallUtterances(
+  item: ItemContent,
+  hasCheckmarks: boolean,
+  language: string,
+): Utterance[] {
   return hasCheckmarks
     ? createPhrase(item.challenge, language, { suffix: 'is not checked' })
     : createPhrase(formatItem(item), language, { prefix: 'Last call.' });

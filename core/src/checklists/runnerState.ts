@@ -54,5 +54,8 @@ export function getMarks({ marks }: RunnerState, checklistId: string): Marks {
 }
 
 export function setMarks(state: RunnerState, checklistId: string, changes: Partial<Marks>): RunnerState {
-  return { ...state, marks: { ...state.marks, [checklistId]: { ...getMarks(state, checklistId), ...changes } } };
+  return {
+    ...state,
+    marks: { ...state.marks, [checklistId]: { ...getMarks(state, checklistId), ...changes } },
+  };
 }

@@ -48,12 +48,18 @@ export function getChecklistStatus(
     checkedIds,
     readIds,
     steps,
-    pendingSteps: steps.filter(({ kind }, index) => (kind === 'link' ? index > lastMarkedIndex : !markedFlags[index])),
+    pendingSteps: steps.filter(({ kind }, index) =>
+      kind === 'link' ? index > lastMarkedIndex : !markedFlags[index],
+    ),
     uncheckedItems: steps.filter(({ id, kind }) => kind === 'check' && !checkedIds.has(id)),
   };
 }
 
-export function isChecklistFinished(state: RunnerState, context: RunnerContext, checklist: Checklist): boolean {
+export function isChecklistFinished(
+  state: RunnerState,
+  context: RunnerContext,
+  checklist: Checklist,
+): boolean {
   return getChecklistStatus(state, context, checklist).pendingSteps.length === 0;
 }
 
@@ -93,7 +99,12 @@ export function getRunnerView(state: RunnerState, context: RunnerContext): Runne
 }
 
 /** Returns `2 of 9`, `2 of 9 · 3 read`, `5 of 9 read` or `Done`, and null if there is nothing to count. */
-export function formatProgress({ steps, uncheckedItems, readIds, hasCheckmarks }: ChecklistStatus): string | null {
+export function formatProgress({
+  steps,
+  uncheckedItems,
+  readIds,
+  hasCheckmarks,
+}: ChecklistStatus): string | null {
   const totalCount = steps.filter(({ kind }) => kind === 'check').length;
   const checkedCount = totalCount - uncheckedItems.length;
   const readCount = uncheckedItems.filter(({ id }) => readIds.has(id)).length;

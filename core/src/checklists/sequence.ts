@@ -5,7 +5,11 @@ export function comparePhases(first: ChecklistPhase, second: ChecklistPhase): nu
   return CHECKLIST_PHASES.indexOf(first) - CHECKLIST_PHASES.indexOf(second);
 }
 
-export function isPhaseBetween(phase: ChecklistPhase, firstPhase: ChecklistPhase, lastPhase: ChecklistPhase): boolean {
+export function isPhaseBetween(
+  phase: ChecklistPhase,
+  firstPhase: ChecklistPhase,
+  lastPhase: ChecklistPhase,
+): boolean {
   return comparePhases(phase, firstPhase) >= 0 && comparePhases(phase, lastPhase) <= 0;
 }
 
@@ -69,7 +73,10 @@ export function getAdjacentChecklists(
  * Returns the checklist that Check opens at the end of `current`. One press too many on final must
  * not call for full power, so it never leads into a go-around. A go-around leads to the climb.
  */
-export function findFollowingChecklist(checklists: readonly Checklist[], current: Checklist): Checklist | null {
+export function findFollowingChecklist(
+  checklists: readonly Checklist[],
+  current: Checklist,
+): Checklist | null {
   if (!isFlightPhase(current.phase)) return null;
   const routine = checklists.filter(isRoutineChecklist);
   return current.phase === 'go-around'

@@ -26,12 +26,20 @@ function getButtonContent(state: SessionState): ButtonContent {
   const item = isPaging(state) ? null : view?.currentItem;
   if (isPaging(state) && countHiddenItems(state) > 0) return { label: 'More', icon: 'chevron-double-down' };
   if (item?.kind === 'check')
-    return view?.hasCheckmarks ? { label: 'Check', icon: 'check-bold' } : { label: 'Next item', icon: 'chevron-down' };
+    return view?.hasCheckmarks
+      ? { label: 'Check', icon: 'check-bold' }
+      : { label: 'Next item', icon: 'chevron-down' };
   const targetTitle = item ? item.response : view?.nextChecklist?.title;
-  return targetTitle ? { label: 'Next', icon: 'arrow-right', targetTitle } : { label: 'Done', icon: 'check-all' };
+  return targetTitle
+    ? { label: 'Next', icon: 'arrow-right', targetTitle }
+    : { label: 'Done', icon: 'check-all' };
 }
 
-const TEXT_PROPS = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE } as const;
+const TEXT_PROPS = {
+  align: 'center',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+} as const;
 
 interface CheckButtonProps extends SessionProps {
   /** Hardware keys act like the button unless this is false. */
@@ -57,12 +65,22 @@ export function CheckButton({ session, hasKeys = true }: CheckButtonProps): Reac
     >
       <View style={styles.labelRow}>
         <AppIcon name={icon} size={28 * scale} color={color} />
-        <AppText variant="bodyStrong" color={color} {...TEXT_PROPS} style={[styles.label, getTextSize(isShort ? 22 : 26, scale)]}>
+        <AppText
+          variant="bodyStrong"
+          color={color}
+          {...TEXT_PROPS}
+          style={[styles.label, getTextSize(isShort ? 22 : 26, scale)]}
+        >
           {label}
         </AppText>
       </View>
       {targetTitle && (
-        <AppText variant="detailStrong" color={color} {...TEXT_PROPS} style={[styles.target, getTextSize(14, scale)]}>
+        <AppText
+          variant="detailStrong"
+          color={color}
+          {...TEXT_PROPS}
+          style={[styles.target, getTextSize(14, scale)]}
+        >
           {targetTitle}
         </AppText>
       )}

@@ -41,7 +41,10 @@ const MeasuredRow = memo(function MeasuredRow({
 }: MeasuredRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View onLayout={({ nativeEvent }) => scroller.setRowHeight(index, nativeEvent.layout.height)} style={styles.row}>
+    <View
+      onLayout={({ nativeEvent }) => scroller.setRowHeight(index, nativeEvent.layout.height)}
+      style={styles.row}
+    >
       <ItemRow {...rowProps} />
       {renderAfterItem?.(rowProps.item, rowProps.isCurrent)}
     </View>
@@ -73,7 +76,11 @@ function getRowStatus(view: RunnerView, item: ChecklistItem): RowStatus {
   return view.hasCheckmarks ? 'unchecked' : 'plain';
 }
 
-function OpenChecklist({ session, renderAfterItem, view }: ChecklistItemListProps & { view: RunnerView }): ReactElement {
+function OpenChecklist({
+  session,
+  renderAfterItem,
+  view,
+}: ChecklistItemListProps & { view: RunnerView }): ReactElement {
   const [scroller] = useState(() => new ListScroller(session));
   const { id: checklistId, items } = view.checklist;
   const currentItem = useStore(session.store, isPaging) ? null : view.currentItem;
@@ -88,7 +95,9 @@ function OpenChecklist({ session, renderAfterItem, view }: ChecklistItemListProp
   const handlePress = useCallback(
     ({ id: itemId, kind }: ChecklistItem) => {
       scroller.noteRowTap();
-      session.dispatchAction(kind === 'link' ? { type: 'follow-link', itemId } : { type: 'toggle', checklistId, itemId });
+      session.dispatchAction(
+        kind === 'link' ? { type: 'follow-link', itemId } : { type: 'toggle', checklistId, itemId },
+      );
     },
     [session, scroller, checklistId],
   );
@@ -118,7 +127,17 @@ function OpenChecklist({ session, renderAfterItem, view }: ChecklistItemListProp
 /** The items of the open checklist. It fills its parent, and scrolls to follow the current item. */
 export function ChecklistItemList(props: ChecklistItemListProps): ReactElement | null {
   const view = useStore(props.session.store, (state) => state.view);
-  return view && <OpenChecklist key={`${view.checklist.id} ${view.checklist.updatedAt} ${view.openCount}`} {...props} view={view} />;
+  return (
+    view && (
+      <OpenChecklist
+        key={`${view.checklist.id} ${view.checklist.updatedAt} ${view.openCount}`}
+        {...props}
+        view={view}
+      />
+    )
+  );
 }
 
-const useStyles = createThemedStyles((colors) => ({ row: { borderBottomWidth: 1, borderColor: colors.outline } }));
+const useStyles = createThemedStyles((colors) => ({
+  row: { borderBottomWidth: 1, borderColor: colors.outline },
+}));

@@ -29,8 +29,20 @@ interface RowAppearance {
 
 const ROW_APPEARANCES = {
   plain: { variant: 'cockpit', color: 'text', responseColor: 'link' },
-  unchecked: { variant: 'cockpit', color: 'text', responseColor: 'link', icon: 'circle-outline', iconColor: 'mutedText' },
-  read: { variant: 'cockpit', color: 'text', responseColor: 'link', icon: 'ear-hearing', iconColor: 'mutedText' },
+  unchecked: {
+    variant: 'cockpit',
+    color: 'text',
+    responseColor: 'link',
+    icon: 'circle-outline',
+    iconColor: 'mutedText',
+  },
+  read: {
+    variant: 'cockpit',
+    color: 'text',
+    responseColor: 'link',
+    icon: 'ear-hearing',
+    iconColor: 'mutedText',
+  },
   checked: { variant: 'cockpit', color: 'mutedText', icon: 'check-circle', iconColor: 'success' },
   link: { variant: 'cockpitStrong', color: 'link', icon: 'arrow-right-circle' },
   heading: { variant: 'titleSmall', color: 'text' },

@@ -17,7 +17,12 @@ interface SideButtonProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 
 }
 
 /** A neighbour of the Check button. Unlike `AppButton`, its size does not depend on its label. */
-export function SideButton({ icon, label, accessibleName, ...touchableProps }: SideButtonProps): ReactElement {
+export function SideButton({
+  icon,
+  label,
+  accessibleName,
+  ...touchableProps
+}: SideButtonProps): ReactElement {
   const styles = useStyles();
   const { scale, isShort, checkButtonHeight } = useCockpitMetrics();
   const size = { width: (isShort ? WIDTH - 8 : WIDTH) * scale, height: checkButtonHeight };

@@ -14,5 +14,12 @@ const BUTTONS = {
 /** Tinted, unless it is given the `color` for a filled header. */
 export function SpeechButton({ session, color }: SessionProps & { color?: ColorName }): ReactElement {
   const status = useStore(session.store, (state) => state.readingStatus);
-  return <AppIconButton {...BUTTONS[status]} isTinted={!color} color={color} onPress={() => session.toggleReading()} />;
+  return (
+    <AppIconButton
+      {...BUTTONS[status]}
+      isTinted={!color}
+      color={color}
+      onPress={() => session.toggleReading()}
+    />
+  );
 }

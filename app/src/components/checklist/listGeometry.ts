@@ -46,7 +46,9 @@ export class ListGeometry {
       if (!(offset - height >= minOffset)) break;
       offset -= height;
     }
-    return this.clampOffset(Math.min(this.getRowTop(itemIndex), Math.max(offset, bottom - this.viewportHeight)));
+    return this.clampOffset(
+      Math.min(this.getRowTop(itemIndex), Math.max(offset, bottom - this.viewportHeight)),
+    );
   }
 
   /** Returns null if there is no further page in `direction`. A page down starts with the first hidden row. */

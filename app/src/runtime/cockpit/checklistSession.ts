@@ -52,7 +52,11 @@ function getSpeechKey(view: RunnerView): string {
 
 /** Connects a runner state, wherever it is stored, to the views, the keys and the voice. */
 export class ChecklistSession {
-  readonly store = createStore<SessionState>(() => ({ view: null, readingStatus: 'idle', firstHiddenIndex: null }));
+  readonly store = createStore<SessionState>(() => ({
+    view: null,
+    readingStatus: 'idle',
+    firstHiddenIndex: null,
+  }));
   private input: SessionInput | null = null;
   /** The latest view that the voice has reacted to. */
   private followedView: RunnerView | null = null;
@@ -105,7 +109,11 @@ export class ChecklistSession {
     if (isPaging(state)) {
       if (!this.scrollPage?.('down')) this.dispatchAction({ type: 'next' });
     } else if (lastReadItem && state.view?.hasCheckmarks && delayMs > 0 && delayMs < LATE_CHECK_TIMEOUT_MS) {
-      this.dispatchAction({ type: 'toggle', checklistId: lastReadItem.checklistId, itemId: lastReadItem.itemId });
+      this.dispatchAction({
+        type: 'toggle',
+        checklistId: lastReadItem.checklistId,
+        itemId: lastReadItem.itemId,
+      });
     } else this.dispatchAction({ type: 'advance' });
   }
 
@@ -138,24 +146,32 @@ export class ChecklistSession {
   private followView(view: RunnerView, input: SessionInput): void {
     const previousView = this.followedView;
     this.followedView = view;
-    const isOpened = view.openCount !== previousView?.openCount || view.checklist.id !== previousView.checklist.id;
+    const isOpened =
+      view.openCount !== previousView?.openCount || view.checklist.id !== previousView.checklist.id;
     if (!isOpened && getSpeechKey(view) === getSpeechKey(previousView)) return;
 
     const { readingStatus } = this.store.getState();
     if (readingStatus === 'paused' && !isOpened) return;
     const isContinued = readingStatus === 'reading' && view.checklist.phase === previousView?.checklist.phase;
     // A launch repeats nothing that is finished, and nothing at all if it is one of Android's frequent headless ones.
-    const isNews = previousView !== null || (getSpokenItem(view) && this.runtime.services.appVisibility.isVisible());
+    const isNews =
+      previousView !== null || (getSpokenItem(view) && this.runtime.services.appVisibility.isVisible());
     const isAutomatic = this.getSettings().readAloudEnabled && view.checklist.phase !== 'reference' && isNews;
     if (!isContinued && !isAutomatic) return this.stopReading('idle');
-    this.readView(view, input, isOpened && !view.isRecalled ? listOpeningUtterances(previousView, view, input) : []);
+    this.readView(
+      view,
+      input,
+      isOpened && !view.isRecalled ? listOpeningUtterances(previousView, view, input) : [],
+    );
   }
 
   private readView(view: RunnerView, { voiceLanguage }: SessionInput, opening: readonly Utterance[]): void {
     const { speechPacing, speechPauseSeconds } = this.getSettings();
     const item = getSpokenItem(view);
     const isPaced = item !== null && speechPacing === 'pause';
-    const body = item ? listStepUtterances(view, item, voiceLanguage) : listEndUtterances(view, voiceLanguage);
+    const body = item
+      ? listStepUtterances(view, item, voiceLanguage)
+      : listEndUtterances(view, voiceLanguage);
     this.store.setState({ readingStatus: 'reading' });
     this.cancelReading = this.voice.startReading({
       utterances: [...opening, ...body],
@@ -165,7 +181,8 @@ export class ChecklistSession {
         if (!isPaced) return;
         this.dispatchAction({ type: 'read', itemIds: [item.id] });
         const timeMs = this.runtime.services.clock.getNowMs();
-        if (item.kind === 'check') this.lastReadItem = { checklistId: view.checklist.id, itemId: item.id, timeMs };
+        if (item.kind === 'check')
+          this.lastReadItem = { checklistId: view.checklist.id, itemId: item.id, timeMs };
       },
     });
   }

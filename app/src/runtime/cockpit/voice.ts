@@ -68,10 +68,14 @@ export class Voice {
     const checkDeadline = (): void => {
       // The absolute value ends the pause if the system clock is set back.
       const elapsedMs = Math.abs(services.clock.getNowMs() - startMs);
-      if (this.reading === reading && elapsedMs >= reading.pauseMs - PAUSE_TOLERANCE_MS) this.endReading('finished');
+      if (this.reading === reading && elapsedMs >= reading.pauseMs - PAUSE_TOLERANCE_MS)
+        this.endReading('finished');
     };
     // Behind another app, Android stops the ticks but still delivers fixes.
-    reading.unsubscribers = [services.clock.subscribeToTicks(checkDeadline), location.store.subscribe(checkDeadline)];
+    reading.unsubscribers = [
+      services.clock.subscribeToTicks(checkDeadline),
+      location.store.subscribe(checkDeadline),
+    ];
     checkDeadline();
   }
 
