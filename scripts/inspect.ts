@@ -4,15 +4,19 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { inspectChecklists } from './inspectChecklists';
-import { DATE_ORDER_USAGE, inspectLogbook } from './inspectLogbook';
+import { LOGBOOK_OPTIONS_USAGE, inspectLogbook } from './inspectLogbook';
 
 const USAGE = `Usage: npm run inspect -- checklists FILE
-       npm run inspect -- logbook FILE [${DATE_ORDER_USAGE}]`;
+       npm run inspect -- logbook FILE ${LOGBOOK_OPTIONS_USAGE}`;
 
 async function inspectFile(): Promise<object> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { 'date-order': { type: 'string' } },
+    options: {
+      'date-order': { type: 'string' },
+      'duration-unit': { type: 'string' },
+      times: { type: 'string' },
+    },
   });
   const [subject, filePath = ''] = positionals;
   if (positionals.length !== 2 || (subject !== 'checklists' && subject !== 'logbook')) throw new Error(USAGE);
@@ -20,7 +24,7 @@ async function inspectFile(): Promise<object> {
   const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '', filePath));
   return subject === 'checklists'
     ? inspectChecklists(bytes, path.basename(filePath))
-    : inspectLogbook(bytes, values['date-order']);
+    : inspectLogbook(bytes, values);
 }
 
 inspectFile().then(

@@ -30,6 +30,10 @@ const MULTI_ENGINE_LAND: FaaClass = {
 
 interface AircraftClassDefinition {
   label: string;
+  /** Matches its label and its European abbreviations. */
+  namePattern: RegExp;
+  /** Matches common types that have this class in every country. */
+  typePattern: RegExp | null;
   faaClass: FaaClass;
   engineKind: 'piston' | 'turbine';
   /** The single-pilot time column of the printed logbook. */
@@ -43,6 +47,9 @@ interface AircraftClassDefinition {
 export const AIRCRAFT_CLASS_DEFINITIONS: Record<AircraftClass, AircraftClassDefinition> = {
   'single-engine-piston': {
     label: 'Single-engine piston',
+    namePattern: /^(?:single.?engine.?piston|sep(?: ?\(?l(?:and)?\)?)?)$/i,
+    typePattern:
+      /^(?:(?:c|cessna)[ -]*1(?:5[02]|7[027]|82)|(?:piper )?pa[ -]?(?:18|24|28|32|38)|p28[abrt]|(?:robin )?dr[ -]?40|d[av][ -]?[24]0|(?:cirrus )?sr[ -]?2[02]|m20)/i,
     faaClass: SINGLE_ENGINE_LAND,
     engineKind: 'piston',
     printColumn: 'single-engine',
@@ -51,6 +58,8 @@ export const AIRCRAFT_CLASS_DEFINITIONS: Record<AircraftClass, AircraftClassDefi
   },
   'multi-engine-piston': {
     label: 'Multi-engine piston',
+    namePattern: /^(?:multi.?engine.?piston|mep(?: ?\(?l(?:and)?\)?)?)$/i,
+    typePattern: /^(?:(?:piper )?pa[ -]?(?:23|30|34|44)|da[ -]?[46]2|be[ -]?(?:5[58]|76))/i,
     faaClass: MULTI_ENGINE_LAND,
     engineKind: 'piston',
     printColumn: 'multi-engine',
@@ -59,6 +68,8 @@ export const AIRCRAFT_CLASS_DEFINITIONS: Record<AircraftClass, AircraftClassDefi
   },
   'single-engine-turbine': {
     label: 'Single-engine turbine',
+    namePattern: /^(?:single.?engine.?turbine|set)$/i,
+    typePattern: /^(?:pc[ -]?12|tbm|c[ -]?208)/i,
     faaClass: SINGLE_ENGINE_LAND,
     engineKind: 'turbine',
     printColumn: 'single-engine',
@@ -67,6 +78,8 @@ export const AIRCRAFT_CLASS_DEFINITIONS: Record<AircraftClass, AircraftClassDefi
   },
   'multi-engine-turbine': {
     label: 'Multi-engine turbine',
+    namePattern: /^(?:multi.?engine.?turbine|met)$/i,
+    typePattern: /^(?:a3[0-8]\d|b7[0-8]\d|crj|erj|atr|dh8)/i,
     faaClass: MULTI_ENGINE_LAND,
     engineKind: 'turbine',
     printColumn: 'multi-engine',
@@ -75,6 +88,8 @@ export const AIRCRAFT_CLASS_DEFINITIONS: Record<AircraftClass, AircraftClassDefi
   },
   microlight: {
     label: 'Microlight',
+    namePattern: /^(?:microlight|ultralight|ulm?)$/i,
+    typePattern: null,
     faaClass: SINGLE_ENGINE_LAND,
     engineKind: 'piston',
     printColumn: 'single-engine',
@@ -86,13 +101,20 @@ export const AIRCRAFT_CLASS_DEFINITIONS: Record<AircraftClass, AircraftClassDefi
 /** `unsupported` is a class that the app does not model, such as a glider or seaplane. Null is not stated. */
 export type StatedAircraftClass = AircraftClass | 'unsupported' | null;
 
-/** Returns the first class with the FAA class in `classText` and the engine kind in `engineText`. */
-export function parseFaaClass(classText: string, engineText: string): StatedAircraftClass {
+/** Returns the class that `classText` names, or the first one with its FAA class and the engine kind in `engineText`. */
+export function parseAircraftClass(classText: string, engineText: string): StatedAircraftClass {
   if (classText === '') return null;
   const statedEngineKind = /turb|jet/i.test(engineText) ? 'turbine' : 'piston';
   const matchingClass = AIRCRAFT_CLASSES.find((aircraftClass) => {
-    const { faaClass, engineKind } = AIRCRAFT_CLASS_DEFINITIONS[aircraftClass];
-    return engineKind === statedEngineKind && faaClass.pattern.test(classText);
+    const { namePattern, faaClass, engineKind } = AIRCRAFT_CLASS_DEFINITIONS[aircraftClass];
+    return (
+      namePattern.test(classText) || (engineKind === statedEngineKind && faaClass.pattern.test(classText))
+    );
   });
   return matchingClass ?? 'unsupported';
+}
+
+/** Returns the class of a common aircraft `type` such as `C172`, or null. */
+export function findClassOfType(type: string): AircraftClass | null {
+  return AIRCRAFT_CLASSES.find((name) => AIRCRAFT_CLASS_DEFINITIONS[name].typePattern?.test(type)) ?? null;
 }

@@ -13,7 +13,7 @@ export interface CsvTable {
   rows: CsvRow[];
 }
 
-export type HeaderPredicate = (columns: CsvColumns) => boolean;
+export type HeaderPredicate = (columns: CsvColumns, cells: readonly string[]) => boolean;
 
 export const CSV_DELIMITERS = [',', ';', '\t', '|'] as const;
 
@@ -43,14 +43,15 @@ export function readCsvTable(
 export function findCsvTable(rows: readonly CsvRow[], isHeader: HeaderPredicate): CsvTable | null {
   for (const [rowIndex, header] of rows.entries()) {
     const columns = indexColumns(header.cells);
-    if (isHeader(columns)) {
+    if (isHeader(columns, header.cells)) {
       return { preambleRows: rows.slice(0, rowIndex), header, columns, rows: rows.slice(rowIndex + 1) };
     }
   }
   return null;
 }
 
-function detectDelimiter(source: string, isHeader: HeaderPredicate): string | null {
+/** Returns the delimiter with which a row of `source`, whose lines end in LF, satisfies `isHeader`, or null. */
+export function detectDelimiter(source: string, isHeader: HeaderPredicate): string | null {
   let bestDelimiter: string | null = null;
   let maxCellCount = 0;
   let maxRowCount = MAX_PREAMBLE_ROW_COUNT;
@@ -63,7 +64,7 @@ function detectDelimiter(source: string, isHeader: HeaderPredicate): string | nu
       // Fast mode splits the whole input before it reports the first row.
       fastMode: false,
       step: ({ data: cells }, parser) => {
-        const isMatch = isHeader(indexColumns(cells));
+        const isMatch = isHeader(indexColumns(cells), cells);
         if (isMatch && cells.length > maxCellCount) {
           bestDelimiter = delimiter;
           maxCellCount = cells.length;

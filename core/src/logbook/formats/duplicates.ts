@@ -1,14 +1,17 @@
 import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
 import { groupItems } from '@chockmark/core/groupItems';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { getBlockMinutes, getFlightMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { getEndTime, getLoggedMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { getPilotLandingCount } from '@chockmark/core/logbook/logbookDetailsValues';
 import type { ReportProgress } from '@chockmark/core/progress';
+import { addDays } from '@chockmark/core/time/calendarDate';
 import { formatClockTime } from '@chockmark/core/time/clockTime';
 
 import { getArrivalText, getDepartureText } from './writers/columns';
 
 const MINUTES_PER_TENTH_OF_HOUR = 6;
+/** Two records of one flight differ by at most this much, for example by its taxi time. */
+const MAX_DURATION_DIFFERENCE_MINUTES = 20;
 
 /** Returns null for a flight to which the rule does not apply. */
 type GetKey = (flight: Flight) => string | null;
@@ -29,7 +32,7 @@ function createClockTimeRule(field: 'blockOff' | 'takeOff' | 'landing' | 'blockO
 }
 
 function getSummaryKey(flight: Flight, resolutionMinutes = 1): string {
-  const minutes = getBlockMinutes(flight) ?? getFlightMinutes(flight);
+  const minutes = getLoggedMinutes(flight);
   return [
     flight.date,
     normalizeTailNumber(flight.tailNumber),
@@ -40,6 +43,11 @@ function getSummaryKey(flight: Flight, resolutionMinutes = 1): string {
   ]
     .join('|')
     .toUpperCase();
+}
+
+/** Identifies the row that `flight` was read from, also in a later export with other columns or remarks. */
+export function getSourceKey(flight: Flight): string {
+  return `${getSummaryKey(flight)}|${getStartTime(flight)?.slice(11, 16) ?? ''}`;
 }
 
 /** A row with bare clock times cannot say that they belong to the UTC day after its local date. */
@@ -54,6 +62,10 @@ const getRoundedTimedKey: GetKey = (flight) =>
 
 /** Strongest evidence first. Two flights that both have clock times match only by those. */
 const MATCH_RULES: readonly MatchRule[] = [
+  {
+    getExistingKey: (flight) => flight.sourceKeys[0] ?? null,
+    getImportedKey: (flight) => flight.sourceKeys[0] ?? getSourceKey(flight),
+  },
   createClockTimeRule('blockOff'),
   createClockTimeRule('takeOff'),
   createClockTimeRule('landing'),
@@ -120,4 +132,69 @@ export function createLaterLegPredicate(existingFlights: readonly Flight[]): (fl
   return (flight) =>
     takeOffKeys.has(getMinuteKey(flight, flight.takeOff)) ||
     blockOnKeys.has(getMinuteKey(flight, flight.blockOn));
+}
+
+/** Maps each of `importedFlights` to the stored flight that came from the same row. A merged flight has several rows. */
+export function matchSourceRows(
+  importedFlights: readonly Flight[],
+  existingFlights: readonly Flight[],
+): Map<Flight, Flight> {
+  const sources = existingFlights.flatMap((flight) => flight.sourceKeys.map((key) => ({ key, flight })));
+  const sourcesByKey = groupItems(sources, ({ key }) => key);
+  const matches = new Map<Flight, Flight>();
+  for (const flight of importedFlights) {
+    const source = sourcesByKey.get(flight.sourceKeys[0] ?? '')?.pop();
+    if (source) matches.set(flight, source.flight);
+  }
+  return matches;
+}
+
+function isOverlapping(first: Flight, second: Flight): boolean {
+  const [firstStart, firstEnd] = [getStartTime(first), getEndTime(first)];
+  const [secondStart, secondEnd] = [getStartTime(second), getEndTime(second)];
+  return Boolean(
+    firstStart && firstEnd && secondStart && secondEnd && firstStart < secondEnd && secondStart < firstEnd,
+  );
+}
+
+function isSimilar(first: Flight, second: Flight): boolean {
+  const isCompatible = (getText: (flight: Flight) => string): boolean =>
+    !getText(first) || !getText(second) || getText(first) === getText(second);
+  const [firstStart, secondStart] = [getStartTime(first), getStartTime(second)];
+  const [firstMinutes, secondMinutes] = [getLoggedMinutes(first), getLoggedMinutes(second)];
+  const differenceMinutes = firstMinutes && secondMinutes ? Math.abs(firstMinutes - secondMinutes) : 0;
+  // Start times that differ by whole hours may be one time in two zones.
+  const hasSimilarTimes =
+    firstStart && secondStart
+      ? differenceMinutes === 0 && firstStart.slice(14, 16) === secondStart.slice(14, 16)
+      : differenceMinutes <= MAX_DURATION_DIFFERENCE_MINUTES;
+  return (
+    first.date === second.date &&
+    hasSimilarTimes &&
+    [({ tailNumber }: Flight) => normalizeTailNumber(tailNumber), getDepartureText, getArrivalText].every(
+      isCompatible,
+    )
+  );
+}
+
+/** Bounds the comparisons per row in a log with an unrealistic number of flights on one date. */
+const MAX_CANDIDATE_COUNT = 100;
+
+/** Returns a function that finds the one of `existingFlights` that a flight probably duplicates. */
+export function createLikelyDuplicateFinder(
+  existingFlights: readonly Flight[],
+): (flight: Flight) => Flight | undefined {
+  const flightsByDate = groupItems(existingFlights, ({ date }) => date);
+  const claimedFlights = new Set<Flight>();
+  return (flight) => {
+    if (existingFlights.length === 0) return undefined;
+    const candidates = [0, -1, 1].flatMap(
+      (dayCount) => flightsByDate.get(addDays(flight.date, dayCount))?.slice(0, MAX_CANDIDATE_COUNT) ?? [],
+    );
+    const match =
+      candidates.find((candidate) => isOverlapping(flight, candidate)) ??
+      candidates.find((candidate) => !claimedFlights.has(candidate) && isSimilar(flight, candidate));
+    if (match) claimedFlights.add(match);
+    return match;
+  };
 }

@@ -1,21 +1,29 @@
 import { type Aircraft, AIRCRAFT_DEFAULTS, normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
-import { AIRCRAFT_CLASS_DEFINITIONS, type AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
+import {
+  AIRCRAFT_CLASS_DEFINITIONS,
+  type AircraftClass,
+  findClassOfType,
+} from '@chockmark/core/aircraft/aircraftClasses';
 import { findTemplate } from '@chockmark/core/checklists/templates';
 import type { AircraftSnapshot } from '@chockmark/core/logbook/aircraftSnapshot';
 
-import type { StatedAircraft } from './readers/formatReader';
+import type { StatedAircraft } from './import/readAircraft';
 
 export interface AircraftContext {
   existingAircraft: readonly Aircraft[];
   createId: () => string;
   /** ISO instant, stored as `createdAt` of new aircraft. */
   now: string;
+  /** The pilot's choices for `unclassifiedTypes`. */
+  classesByType?: ReadonlyMap<string, AircraftClass>;
 }
 
 export interface AircraftResolver {
   /** Returns the fields that link a flight to its aircraft, which is created if necessary. */
   resolveAircraft: (stated: StatedAircraft) => Partial<AircraftSnapshot>;
   newAircraft: Aircraft[];
+  /** Types, or tail numbers where there is none, of the new aircraft whose class is unknown. */
+  unclassifiedTypes: Set<string>;
 }
 
 function selectTemplateId({ aircraftClass, tailwheel, complex }: StatedAircraft): string {
@@ -39,12 +47,22 @@ export function createAircraftResolver({
   existingAircraft,
   createId,
   now,
+  classesByType,
 }: AircraftContext): AircraftResolver {
   const existingByKey = new Map(
     existingAircraft.map((aircraft) => [normalizeTailNumber(aircraft.tailNumber), aircraft]),
   );
   const createdByKey = new Map<string, Aircraft>();
   const newAircraft: Aircraft[] = [];
+  const unclassifiedTypes = new Set<string>();
+
+  function inferClass(type: string, tailNumber: string): AircraftClass | null {
+    const aircraftClass = findClassOfType(type);
+    if (aircraftClass !== null) return aircraftClass;
+    const typeKey = type || tailNumber.toUpperCase();
+    unclassifiedTypes.add(typeKey);
+    return classesByType?.get(typeKey) ?? null;
+  }
 
   function createAircraft(key: string, stated: StatedAircraft): Aircraft {
     const aircraft: Aircraft = {
@@ -54,6 +72,7 @@ export function createAircraftResolver({
       category: selectTemplateId(stated),
       ...AIRCRAFT_DEFAULTS,
       tailwheel: stated.tailwheel,
+      notes: stated.notes,
       createdAt: now,
     };
     createdByKey.set(key, aircraft);
@@ -66,15 +85,20 @@ export function createAircraftResolver({
     // Every category is a powered landplane, so a glider would get wrong checklists and count for wrong recency.
     if (key === '' || stated.aircraftClass === 'unsupported') return {};
     const existing = existingByKey.get(key);
-    const aircraft = existing ?? createdByKey.get(key) ?? createAircraft(key, stated);
+    const linked = existing ?? createdByKey.get(key);
+    const aircraftType = stated.type || (linked?.type ?? '');
+    const aircraftClass =
+      selectAircraftClass(stated.aircraftClass, existing) ??
+      inferClass(aircraftType, (linked ?? stated).tailNumber);
+    const aircraft = linked ?? createAircraft(key, { ...stated, aircraftClass });
     return {
       aircraftId: aircraft.id,
       tailNumber: aircraft.tailNumber,
-      aircraftType: stated.type || aircraft.type,
-      aircraftClass: selectAircraftClass(stated.aircraftClass, existing),
+      aircraftType,
+      aircraftClass,
       tailwheel: stated.tailwheel || aircraft.tailwheel,
     };
   }
 
-  return { resolveAircraft, newAircraft };
+  return { resolveAircraft, newAircraft, unclassifiedTypes };
 }

@@ -1,7 +1,10 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Airfield } from '@chockmark/core/airfields/airfield';
 import type { AirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
+import { getFieldValue, mapFields, setFieldValues } from '@chockmark/core/logbook/fields/fieldValues';
+import { FIELD_NAMES, getField } from '@chockmark/core/logbook/fields/logbookFields';
 import type { Flight, GroundPosition } from '@chockmark/core/logbook/flight';
+import { isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
 import { type LogbookDetails, NO_MANUAL_NIGHT } from '@chockmark/core/logbook/logbookDetails';
 import {
   getNightValues,
@@ -9,12 +12,16 @@ import {
   getPilotTakeOffCount,
 } from '@chockmark/core/logbook/logbookDetailsValues';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
-import { getFlightTotals, type StartingTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
 import { type ReportProgress, forEachInBatches } from '@chockmark/core/progress';
 
-import { createLaterLegPredicate, matchFlights } from './duplicates';
+import {
+  createLaterLegPredicate,
+  createLikelyDuplicateFinder,
+  matchFlights,
+  matchSourceRows,
+} from './duplicates';
+import type { LogbookFile, SkippedRow } from './import/readLogbook';
 import { type AircraftContext, createAircraftResolver } from './importAircraft';
-import type { LogbookFile } from './readLogbook';
 
 const RESETS: readonly Partial<LogbookDetails>[] = [
   { manualNight: NO_MANUAL_NIGHT },
@@ -44,14 +51,52 @@ export interface ImportContext extends AircraftContext {
   findByIdent: AirfieldIndex['findByIdent'];
 }
 
-export interface LogbookImportPlan extends Omit<LogbookFile, 'rows'> {
-  /** Complete flights, to be stored together with `newAircraft` in one transaction. */
-  newFlights: Flight[];
-  newAircraft: Aircraft[];
+export interface PlannedRow {
+  lineNumber: number;
+  /** Complete, and linked to an existing aircraft or one of `newAircraft`. */
+  flight: Flight;
+  warnings: string[];
+  /** The stored flight that the row probably duplicates. Such a row is added only on request. */
+  similarFlight: Flight | null;
+}
+
+export interface LogbookImportPlan {
+  rows: PlannedRow[];
+  skippedRows: SkippedRow[];
   /** Rows that the log already has. */
   duplicateLineNumbers: number[];
-  /** Totals of `newFlights`. */
-  totals: Totals;
+  /** Of those, the ones with values that their stored flight lacks; see `supplementFlight`. */
+  supplements: { storedFlight: Flight; importedFlight: Flight }[];
+  newAircraft: Aircraft[];
+  unclassifiedTypes: string[];
+}
+
+/** Returns `stored` with those values of `imported` that it lacks, or `stored` itself if there are none. */
+export function supplementFlight(stored: Flight, imported: Flight): Flight {
+  const missingNames = FIELD_NAMES.filter(
+    (name) =>
+      !('getValue' in getField(name)) &&
+      (getFieldValue(stored, name) ?? '') === '' &&
+      getFieldValue(imported, name),
+  );
+  // A function comes with the times that differ from it.
+  const functionDetails = missingNames.includes('pilotFunction') ? imported.details : stored.details;
+  const extraFields = imported.extraFields.filter(
+    ({ name }) => !stored.extraFields.some((field) => name.endsWith(field.name)),
+  );
+  const remarks = stored.remarks || imported.remarks;
+  if (missingNames.length + extraFields.length === 0 && remarks === stored.remarks) return stored;
+  return {
+    ...stored,
+    remarks,
+    details: setFieldValues(
+      { ...stored.details, manualFunctionMinutes: functionDetails.manualFunctionMinutes },
+      mapFields(missingNames, (name) => getFieldValue(imported, name)),
+    ),
+    extraFields: [...stored.extraFields, ...extraFields],
+    sourceKeys: [...stored.sourceKeys, ...imported.sourceKeys],
+    editedByHand: true,
+  };
 }
 
 function getGroundPosition(airfield: Airfield | null): GroundPosition | null {
@@ -72,53 +117,71 @@ function locateAirfields(
   };
 }
 
+function excludeFlights(flights: readonly Flight[], excludedFlights: Iterable<Flight>): Flight[] {
+  const excludedSet = new Set(excludedFlights);
+  return flights.filter((flight) => !excludedSet.has(flight));
+}
+
 /** Determines what importing `file` would add. It changes nothing, so the plan is also the preview. */
 export async function planLogbookImport(
-  { format, rows, skippedRows }: LogbookFile,
+  file: LogbookFile,
   context: ImportContext,
   reportProgress?: ReportProgress,
 ): Promise<LogbookImportPlan> {
-  const duplicates = await matchFlights(
-    rows.map((row) => row.flight),
-    context.existingFlights,
+  const { existingFlights } = context;
+  const importedFlights = file.rows.map((row) => row.flight);
+  const sourceMatches = matchSourceRows(importedFlights, existingFlights);
+  const otherMatches = await matchFlights(
+    excludeFlights(importedFlights, sourceMatches.keys()),
+    excludeFlights(existingFlights, sourceMatches.values()),
     reportProgress,
   );
-  const isLaterLeg = createLaterLegPredicate(context.existingFlights);
-  const { resolveAircraft, newAircraft } = createAircraftResolver(context);
+  const isLaterLeg = createLaterLegPredicate(existingFlights);
+  const findSimilarFlight = createLikelyDuplicateFinder(
+    excludeFlights(existingFlights, [...sourceMatches.values(), ...otherMatches.values()]),
+  );
+  const { resolveAircraft, newAircraft, unclassifiedTypes } = createAircraftResolver(context);
   const positionsByRoute = new Map<string, ReturnType<typeof locateAirfields>>();
-  const newFlights: Flight[] = [];
+  const rows: PlannedRow[] = [];
   const duplicateLineNumbers: number[] = [];
-  await forEachInBatches(rows, reportProgress, ({ lineNumber, flight, aircraft }) => {
-    if (duplicates.has(flight) || isLaterLeg(flight)) {
+  const supplements: LogbookImportPlan['supplements'] = [];
+  await forEachInBatches(file.rows, reportProgress, ({ lineNumber, flight, aircraft, warnings }) => {
+    const storedFlight = otherMatches.get(flight);
+    if (storedFlight && supplementFlight(storedFlight, flight) !== storedFlight) {
+      supplements.push({ storedFlight, importedFlight: flight });
+    }
+    if (storedFlight || sourceMatches.has(flight) || isLaterLeg(flight)) {
       duplicateLineNumbers.push(lineNumber);
       return;
     }
     const routeKey = `${flight.depIdent} ${flight.arrIdent}`;
     const positions = positionsByRoute.get(routeKey) ?? locateAirfields(flight, context.findByIdent);
     positionsByRoute.set(routeKey, positions);
-    const linkedFlight = { ...flight, id: context.createId(), ...resolveAircraft(aircraft), ...positions };
-    newFlights.push(removeRedundantOverrides(applyNightCalculation(linkedFlight, null)));
+    const snapshot = aircraft.isSimulator || isSimulatorSession(flight) ? null : resolveAircraft(aircraft);
+    const linkedFlight = { ...flight, id: context.createId(), ...snapshot, ...positions };
+    rows.push({
+      lineNumber,
+      flight: removeRedundantOverrides(applyNightCalculation(linkedFlight, null)),
+      warnings,
+      similarFlight: findSimilarFlight(flight) ?? null,
+    });
   });
   return {
-    format,
-    skippedRows,
-    newFlights,
-    newAircraft,
+    rows,
+    skippedRows: file.skippedRows,
     duplicateLineNumbers,
-    totals: sumTotals(newFlights.map(getFlightTotals)),
+    supplements,
+    newAircraft,
+    unclassifiedTypes: [...unclassifiedTypes],
   };
 }
 
-/** If true, the pilot is asked whether the starting totals already include the imported flights. */
-export function hasStartingTotals(starting: StartingTotals): boolean {
-  return starting.baseFlightMinutes + starting.baseBlockMinutes + starting.baseLandingCount > 0;
-}
-
-/** Returns `starting` without the `imported` flights that it included, so that the grand totals do not change. */
-export function reduceStartingTotals(starting: StartingTotals, imported: Totals): StartingTotals {
-  return {
-    baseFlightMinutes: Math.max(0, starting.baseFlightMinutes - imported.flightMinutes),
-    baseBlockMinutes: Math.max(0, starting.baseBlockMinutes - imported.blockMinutes),
-    baseLandingCount: Math.max(0, starting.baseLandingCount - imported.landingCount),
-  };
+/** Returns the flights to add: every new one, and the likely duplicates on `acceptedLineNumbers`. */
+export function selectNewFlights(
+  { rows }: LogbookImportPlan,
+  acceptedLineNumbers?: ReadonlySet<number>,
+): Flight[] {
+  return rows
+    .filter(({ similarFlight, lineNumber }) => !similarFlight || acceptedLineNumbers?.has(lineNumber))
+    .map(({ flight }) => flight);
 }

@@ -24,6 +24,10 @@ export type LogColumn =
   | 'Remarks'
   | 'From name'
   | 'To name'
+  | 'Airfield keys'
   | 'Aircraft class'
   | 'Tailwheel'
   | 'Local offset (minutes)';
+
+/** Precedes the name of an extra field, which may equal that of another column. */
+export const EXTRA_COLUMN_PREFIX = 'Extra: ';

@@ -1,23 +1,18 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
 import type { DurationFormat } from '@chockmark/core/time/duration';
 
-import { chockmarkReader } from './readers/chockmarkReader';
-import { foreFlightReader } from './readers/foreFlightReader';
-import type { FormatReader } from './readers/formatReader';
-import { myFlightbookReader } from './readers/myFlightbookReader';
-import { createChockmarkColumns } from './writers/chockmarkWriter';
+import { createChockmarkLayout } from './writers/chockmarkWriter';
 import type { FileLayout } from './writers/columns';
 import { createForeFlightLayout } from './writers/foreFlightWriter';
-import { MYFLIGHTBOOK_COLUMNS } from './writers/myFlightbookWriter';
+import { createMyFlightbookLayout } from './writers/myFlightbookWriter';
 
-/** In the order of the export menu. */
+/** The exported formats, in the order of the menu. import/presets.ts describes the imported ones. */
 export const LOGBOOK_FORMATS = ['chockmark', 'foreflight', 'myflightbook'] as const;
 export type LogbookFormat = (typeof LOGBOOK_FORMATS)[number];
 
 interface LogbookFormatDefinition {
   label: string;
   exportChoice: { title: string; description: string };
-  reader: FormatReader;
   createLayout: (flights: readonly Flight[], durationFormat: DurationFormat) => FileLayout;
 }
 
@@ -25,19 +20,16 @@ export const LOGBOOK_FORMAT_DEFINITIONS: Record<LogbookFormat, LogbookFormatDefi
   chockmark: {
     label: 'Chockmark',
     exportChoice: { title: 'Spreadsheet', description: 'CSV with every field' },
-    reader: chockmarkReader,
-    createLayout: (_, durationFormat) => ({ columns: createChockmarkColumns(durationFormat) }),
+    createLayout: createChockmarkLayout,
   },
   foreflight: {
     label: 'ForeFlight',
     exportChoice: { title: 'ForeFlight', description: 'CSV for its logbook import' },
-    reader: foreFlightReader,
     createLayout: createForeFlightLayout,
   },
   myflightbook: {
     label: 'MyFlightbook',
     exportChoice: { title: 'MyFlightbook', description: 'CSV for its logbook import' },
-    reader: myFlightbookReader,
-    createLayout: () => ({ columns: MYFLIGHTBOOK_COLUMNS }),
+    createLayout: createMyFlightbookLayout,
   },
 };

@@ -1,4 +1,4 @@
-import { mailRequestSchema } from '@chockmark/core/api/mail';
+import { mailRequestSchema, summarySchema } from '@chockmark/core/api/mail';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import { DURATION_FORMATS } from '@chockmark/core/time/duration';
 import { exportCsv } from '@chockmark/test/logbook/exportCsv';
@@ -33,7 +33,7 @@ describe('writeLogbook', () => {
   it.each([
     ['chockmark', { 'Off block': '10:00', 'On block': '10:45', 'Block time': '0:45', 'PIC time': '0:45' }],
     ['foreflight', { TimeOut: '10:00', TimeIn: '10:45', TotalTime: '0.75', PIC: '0.75' }],
-    ['myflightbook', { 'Block Out Time': '2026-10-17 10:00:00Z', 'Total Flight Time': '0.75', PIC: '0.75' }],
+    ['myflightbook', { 'Block Out Time': '2026-10-17 10:00:00Z', 'Total Flight Time': '0:45', PIC: '0:45' }],
   ])('writes a block time that agrees with the truncated clock times as %s', async (format, expected) => {
     const flight = createTestFlight({
       blockOff: '2026-10-17T10:00:50Z',
@@ -55,16 +55,39 @@ describe('writeLogbook', () => {
   it.each([
     [
       'foreflight',
-      { AllLandings: '3', DayLandingsFullStop: '2', NightLandingsFullStop: '1', NightTakeoffs: '0' },
+      {
+        Night: '0.80',
+        AllLandings: '3',
+        DayLandingsFullStop: '2',
+        NightLandingsFullStop: '1',
+        NightTakeoffs: '0',
+      },
     ],
     [
       'myflightbook',
-      { Landings: '3', 'FS Day Landings': '2', 'FS Night Landings': '1', 'Takeoffs - Night': '0' },
+      {
+        Night: '0:48',
+        Landings: '3',
+        'FS Day Landings': '2',
+        'FS Night Landings': '1',
+        'Takeoffs - Night': '0',
+      },
     ],
   ])('creates no false FAA night recency in %s', async (format, expected) => {
     expect(await writeCells(applyNightCalculation(createDuskCircuits(), null), format)).toMatchObject({
-      Night: '0.80',
       ...expected,
+    });
+  });
+
+  it('writes no decimal separator for MyFlightbook, and its names for the tach columns', async () => {
+    const flight = createTestFlight({
+      manualBlockMinutes: 90,
+      details: { tachStart: 812.4, tachEnd: 813.33 },
+    });
+    expect(await writeCells(flight, 'myflightbook')).toMatchObject({
+      'Total Flight Time': '1:30',
+      'Tachometer Start': '812:24',
+      'Tachometer End': '81333E-2',
     });
   });
 
@@ -88,6 +111,14 @@ describe('writeMailSummary', () => {
     expect(writeMailSummary(flights)).toContain(
       'Flight log 3 Sep 2026 to 17 Oct 2026\n\nFlights: 2\nBlock time: 1:40 (missing for 1 flight)\nFlight time: 1:20 (missing for 1 flight)\nLandings: 4\n',
     );
+  });
+
+  it.each([
+    ['A.Pilot', 'Pilot: A. Pilot\nFlights'],
+    ['pilot@example.com', '2026\n\nFlights'],
+  ])('includes the name %j as far as the server accepts it', (pilotName, expectedText) => {
+    const summary = writeMailSummary(flights, 'decimal', pilotName);
+    expect(summarySchema.parse(summary)).toContain(expectedText);
   });
 
   it.each(DURATION_FORMATS)(

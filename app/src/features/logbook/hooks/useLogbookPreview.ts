@@ -1,38 +1,48 @@
-import { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/ambiguousDateOrderError';
-import type { LogbookImportPlan } from '@chockmark/core/logbook/formats/importPlan';
-import type { DateOrder } from '@chockmark/core/time/parseDate';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { previewLogbookImport } from '@/features/logbook/services/importLogbook';
+import {
+  type ImportChoices,
+  type LogbookPreview,
+  openLogbookFile,
+  previewLogbookImport,
+} from '@/features/logbook/services/importLogbook';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import type { PickedFile } from '@/services/fileExchange';
 import { type ProgressAction, useProgressAction } from '@/utils/useProgressAction';
 
 interface PreviewState {
-  file?: PickedFile;
-  plan?: LogbookImportPlan;
-  /** Set while the pilot has to state the order of day and month. */
-  dateQuestion?: AmbiguousDateOrderError;
+  fileName?: string;
+  preview?: LogbookPreview;
 }
 
-interface LogbookPreview extends PreviewState {
-  /** Picks and reads a file. With a date order, it reads the same file again. */
-  readAction: ProgressAction<[dateOrder?: DateOrder]>;
+interface PreviewActions {
+  /** Reads the given file, or lets the pilot pick one. */
+  openAction: ProgressAction<[file?: PickedFile]>;
+  /** Reads the open file again with changed choices. */
+  changeAction: ProgressAction<[changedChoices: ImportChoices]>;
 }
 
-export function useLogbookPreview(): LogbookPreview {
+export function useLogbookPreview(initialFile: PickedFile | undefined): PreviewState & PreviewActions {
   const runtime = useRuntime();
   const [state, setState] = useState<PreviewState>({});
-  const readAction = useProgressAction(async (reportProgress, dateOrder?: DateOrder) => {
-    const file = dateOrder ? state.file : await runtime.services.fileExchange.pickFile();
+  const openAction = useProgressAction(async (reportProgress, givenFile?: PickedFile) => {
+    const file = givenFile ?? (await runtime.services.fileExchange.pickFile());
     if (!file) return;
-    setState({ file });
-    try {
-      setState({ file, plan: await previewLogbookImport(runtime, file, dateOrder, reportProgress) });
-    } catch (error) {
-      if (!(error instanceof AmbiguousDateOrderError)) throw error;
-      setState({ file, dateQuestion: error });
-    }
+    setState({ fileName: file.name });
+    const preview = await previewLogbookImport(runtime, await openLogbookFile(file), {}, reportProgress);
+    setState({ fileName: file.name, preview });
   });
-  return { ...state, readAction };
+  const changeAction = useProgressAction(async (reportProgress, changedChoices: ImportChoices) => {
+    if (!state.preview) return;
+    const choices = { ...state.preview.choices, ...changedChoices };
+    setState({
+      ...state,
+      preview: await previewLogbookImport(runtime, state.preview.table, choices, reportProgress),
+    });
+  });
+  const openFile = useEffectEvent(openAction.runAction);
+  useEffect(() => {
+    if (initialFile) openFile(initialFile);
+  }, [initialFile]);
+  return { ...state, openAction, changeAction };
 }

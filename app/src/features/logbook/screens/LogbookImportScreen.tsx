@@ -1,9 +1,7 @@
-import type { AmbiguousDateOrderError } from '@chockmark/core/logbook/formats/ambiguousDateOrderError';
-import { hasStartingTotals } from '@chockmark/core/logbook/formats/importPlan';
+import { selectNewFlights } from '@chockmark/core/logbook/formats/importPlan';
+import { getFlightTotals, hasStartingTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { formatCount } from '@chockmark/core/text/formatValues';
-import { formatDate } from '@chockmark/core/time/calendarDate';
-import { DATE_ORDERS, type DateOrder } from '@chockmark/core/time/parseDate';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { AppButton } from '@/components/AppButton';
 import { Banner } from '@/components/Banner';
@@ -11,109 +9,168 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ActionSheet } from '@/components/modals/ActionSheet';
 import { ProgressDialog } from '@/components/modals/ProgressDialog';
+import type { Choice } from '@/components/rows/RadioGroup';
 import { Screen } from '@/components/screen/Screen';
-import { showSnackbar } from '@/components/screen/snackbarStore';
-import { ImportPreviewList } from '@/features/logbook/components/ImportPreviewList';
+import { offerUndo } from '@/components/screen/snackbarStore';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { ImportColumns } from '@/features/logbook/components/import/ImportColumns';
+import { groupPlannedRows, ImportPreviewList } from '@/features/logbook/components/import/ImportPreviewList';
+import { ImportQuestions } from '@/features/logbook/components/import/ImportQuestions';
+import { ImportSummary, ImportTotals } from '@/features/logbook/components/import/ImportSummary';
 import { useLogbookPreview } from '@/features/logbook/hooks/useLogbookPreview';
-import { applyLogbookImport } from '@/features/logbook/services/importLogbook';
-import type { StackScreenProps } from '@/routes/routes';
+import { formatFlightCount } from '@/features/logbook/services/flightText';
+import {
+  applyLogbookImport,
+  type ImportChoices,
+  type LogbookPreview,
+} from '@/features/logbook/services/importLogbook';
+import { type StackScreenProps, useAppNavigation } from '@/routes/routes';
 import { useSettings } from '@/runtime/hooks/useDatabase';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
-import { useProgressAction } from '@/utils/useProgressAction';
+import { type ProgressAction, useProgressAction } from '@/utils/useProgressAction';
 
-interface DateOrderQuestionProps {
-  question: AmbiguousDateOrderError;
-  onAnswer: (dateOrder: DateOrder) => void;
+const TITLE = 'Import log';
+
+type Tab = 'columns' | 'flights';
+const TAB_CHOICES: Choice<Tab>[] = [
+  { value: 'columns', title: 'Columns' },
+  { value: 'flights', title: 'Flights' },
+];
+
+interface StartingTotalsQuestionProps {
+  onAnswer: (isInStartingTotals: boolean) => void;
+  onClose: () => void;
 }
 
-function DateOrderQuestion({ question, onAnswer }: DateOrderQuestionProps): ReactElement {
+function StartingTotalsQuestion({ onAnswer, onClose }: StartingTotalsQuestionProps): ReactElement {
   return (
-    <EmptyState
-      icon="calendar-question"
-      title={`Which date is ${question.dateText}?`}
-      message="The file does not show whether the day or the month comes first."
-    >
-      {DATE_ORDERS.map((order) => (
-        <AppButton
-          key={order}
-          label={formatDate(question.datesByOrder[order])}
-          onPress={() => onAnswer(order)}
-        />
-      ))}
-    </EmptyState>
+    <ActionSheet
+      title="Do your starting totals include these flights?"
+      actions={[
+        {
+          icon: 'equal',
+          title: 'Yes, they are included',
+          description: 'They are taken off the starting totals, so nothing counts twice.',
+          onPress: () => onAnswer(true),
+        },
+        {
+          icon: 'plus',
+          title: 'No, add them',
+          description: 'Your totals rise by these flights.',
+          onPress: () => onAnswer(false),
+        },
+      ]}
+      onClose={onClose}
+    />
   );
 }
 
-export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImport'>): ReactElement {
+interface ImportReviewProps {
+  fileName: string | undefined;
+  preview: LogbookPreview;
+  changeAction: ProgressAction<[changedChoices: ImportChoices]>;
+  onChooseFile: () => void;
+}
+
+function ImportReview({ fileName, preview, changeAction, onChooseFile }: ImportReviewProps): ReactElement {
   const { database } = useRuntime();
+  const navigation = useAppNavigation();
   const settings = useSettings();
-  const { file, plan, dateQuestion, readAction } = useLogbookPreview();
+  const { table, matching, plan } = preview;
+  const [tab, setTab] = useState<Tab>(table.preset ? 'flights' : 'columns');
+  const [acceptedLineNumbers, setAcceptedLineNumbers] = useState<ReadonlySet<number>>(new Set());
+  const [addsSupplements, setAddsSupplements] = useState(true);
   const [isAskingAboutTotals, setIsAskingAboutTotals] = useState(false);
-  const flightCount = plan?.newFlights.length ?? 0;
+  const newFlights = useMemo(() => selectNewFlights(plan, acceptedLineNumbers), [plan, acceptedLineNumbers]);
+  const totals = useMemo(() => sumTotals(newFlights.map(getFlightTotals)), [newFlights]);
+  const groups = useMemo(() => groupPlannedRows(plan), [plan]);
+  const supplements = addsSupplements ? plan.supplements : [];
+  const noticeTexts = groups.slice(0, -1).flatMap(([heading, rows]) => (rows.length > 0 ? heading : []));
+
   const importAction = useProgressAction(async (reportProgress, isInStartingTotals: boolean) => {
-    if (!plan) return;
-    await applyLogbookImport(database, plan, { isInStartingTotals }, reportProgress);
-    showSnackbar(`${formatCount(flightCount, 'flight')} imported`);
+    const logbookImport = { newFlights, newAircraft: plan.newAircraft, supplements, isInStartingTotals };
+    const undoImport = await applyLogbookImport(database, logbookImport, reportProgress);
+    offerUndo(
+      newFlights.length > 0
+        ? `${formatCount(newFlights.length, 'flight')} imported`
+        : `${formatFlightCount(supplements.length)} filled in`,
+      undoImport,
+    );
     if (navigation.isFocused()) navigation.goBack();
   });
   const startImport = (): void =>
-    hasStartingTotals(settings) ? setIsAskingAboutTotals(true) : importAction.runAction(false);
+    hasStartingTotals(settings) && newFlights.length > 0
+      ? setIsAskingAboutTotals(true)
+      : importAction.runAction(false);
+  const toggleLine = (lineNumber: number): void => {
+    const lineNumbers = new Set(acceptedLineNumbers);
+    if (!lineNumbers.delete(lineNumber)) lineNumbers.add(lineNumber);
+    setAcceptedLineNumbers(lineNumbers);
+  };
 
-  const errorMessage = readAction.errorMessage ?? importAction.errorMessage;
+  const errorMessage = changeAction.errorMessage ?? importAction.errorMessage;
+  const hasChanges = newFlights.length + supplements.length > 0;
   const footer = (
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <ButtonRow>
         <AppButton
-          variant={flightCount > 0 || dateQuestion ? 'secondary' : 'primary'}
+          variant={hasChanges ? 'secondary' : 'primary'}
           label="Choose file"
-          onPress={readAction.runAction}
+          onPress={onChooseFile}
         />
-        {flightCount > 0 && (
-          <AppButton label="Import" isBusy={importAction.isRunning} onPress={startImport} />
+        {hasChanges && (
+          <AppButton
+            label="Import"
+            isBusy={importAction.isRunning || changeAction.isRunning}
+            onPress={startImport}
+          />
         )}
       </ButtonRow>
     </>
   );
-  const prompt = dateQuestion ? (
-    <DateOrderQuestion question={dateQuestion} onAnswer={readAction.runAction} />
-  ) : (
-    <EmptyState
-      icon="file-import-outline"
-      title="Bring your logbook"
-      message="Choose a CSV file from Chockmark, ForeFlight or MyFlightbook. You see a preview before anything is added."
-    />
-  );
   return (
     <>
-      <Screen title="Import log" subtitle={file?.name} footer={footer}>
-        {plan ? (contentInsets) => <ImportPreviewList plan={plan} contentInsets={contentInsets} /> : prompt}
+      <Screen title={TITLE} subtitle={fileName} footer={footer}>
+        {(contentInsets) => (
+          <ImportPreviewList
+            groups={tab === 'flights' ? groups : []}
+            contentInsets={contentInsets}
+            acceptedLineNumbers={acceptedLineNumbers}
+            onToggleLine={toggleLine}
+          >
+            <ImportTotals totals={totals} />
+            {noticeTexts.length > 0 && (
+              <Banner
+                tone="warning"
+                message={noticeTexts.join(' · ')}
+                action={tab === 'columns' ? { label: 'Show', onPress: () => setTab('flights') } : undefined}
+              />
+            )}
+            <ImportQuestions matching={matching} showsAmbiguous onChange={changeAction.runAction} />
+            <SegmentedControl
+              accessibleName="View"
+              choices={TAB_CHOICES}
+              selectedValue={tab}
+              onSelect={setTab}
+            />
+            {tab === 'columns' ? (
+              <ImportColumns preview={preview} onChange={changeAction.runAction} />
+            ) : (
+              <ImportSummary
+                preview={preview}
+                addsSupplements={addsSupplements}
+                onSupplementsChange={setAddsSupplements}
+                onChange={changeAction.runAction}
+              />
+            )}
+          </ImportPreviewList>
+        )}
       </Screen>
       {isAskingAboutTotals && (
-        <ActionSheet
-          title="Do your starting totals include these flights?"
-          actions={[
-            {
-              icon: 'equal',
-              title: 'Yes, they are included',
-              description: 'They are taken off the starting totals, so nothing counts twice.',
-              onPress: () => importAction.runAction(true),
-            },
-            {
-              icon: 'plus',
-              title: 'No, add them',
-              description: 'Your totals rise by these flights.',
-              onPress: () => importAction.runAction(false),
-            },
-          ]}
+        <StartingTotalsQuestion
+          onAnswer={importAction.runAction}
           onClose={() => setIsAskingAboutTotals(false)}
-        />
-      )}
-      {readAction.fraction !== null && (
-        <ProgressDialog
-          title="Reading the file"
-          fraction={readAction.fraction}
-          onCancel={readAction.cancelAction}
         />
       )}
       {importAction.fraction !== null && (
@@ -122,6 +179,44 @@ export function LogbookImportScreen({ navigation }: StackScreenProps<'LogbookImp
           fraction={importAction.fraction}
           onCancel={importAction.cancelAction}
         />
+      )}
+    </>
+  );
+}
+
+export function LogbookImportScreen({ route }: StackScreenProps<'LogbookImport'>): ReactElement {
+  const { fileName, preview, openAction, changeAction } = useLogbookPreview(route.params?.file);
+  const chooseFile = (): void => {
+    changeAction.clearError();
+    openAction.runAction();
+  };
+  const { fraction, cancelAction } = preview ? changeAction : openAction;
+  const footer = (
+    <>
+      {openAction.errorMessage && <Banner tone="error" message={openAction.errorMessage} />}
+      <AppButton label="Choose file" onPress={chooseFile} />
+    </>
+  );
+  return (
+    <>
+      {preview ? (
+        <ImportReview
+          fileName={fileName}
+          preview={preview}
+          changeAction={changeAction}
+          onChooseFile={chooseFile}
+        />
+      ) : (
+        <Screen title={TITLE} subtitle={fileName} footer={footer}>
+          <EmptyState
+            icon="file-import-outline"
+            title="Bring your logbook"
+            message="Choose a CSV file from ForeFlight, MyFlightbook, Garmin Pilot, LogTen, SkyDemon, another logbook or your own spreadsheet. You check it before anything is added."
+          />
+        </Screen>
+      )}
+      {fraction !== null && (
+        <ProgressDialog title="Reading the file" fraction={fraction} onCancel={cancelAction} />
       )}
     </>
   );

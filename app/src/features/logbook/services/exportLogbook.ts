@@ -21,7 +21,7 @@ export async function exportLogbook(
   reportProgress?: ReportProgress,
 ): Promise<void> {
   const settings = selectSettings(database.store.getState());
-  const { timeReference, durationFormat } = settings;
+  const { timeReference, durationFormat, pilotName, licenceNumber } = settings;
   const flights = await readSelectedFlights(
     database,
     selection,
@@ -37,7 +37,7 @@ export async function exportLogbook(
     const allFlights = await readFlights(database, ALL_DATES, scaleProgress(reportProgress, 0.3, 0.5));
     const html = await renderLogbookHtml(
       flights,
-      { allFlights, startingTotals: settings, durationFormat },
+      { allFlights, startingTotals: settings, durationFormat, pilotName, licenceNumber },
       reportWriteProgress,
     );
     await services.fileExchange.sharePdf({

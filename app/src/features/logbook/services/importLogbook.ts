@@ -1,61 +1,122 @@
+import type { AircraftClass } from '@chockmark/core/aircraft/aircraftClasses';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import {
+  type ColumnMatching,
+  matchColumns,
+  type MatchingChoices,
+} from '@chockmark/core/logbook/formats/import/columnMatching';
+import {
+  type LogbookTable,
+  MAX_LOGBOOK_BYTE_COUNT,
+  readLogbookTable,
+} from '@chockmark/core/logbook/formats/import/logbookTable';
+import { readLogbook } from '@chockmark/core/logbook/formats/import/readLogbook';
 import {
   type LogbookImportPlan,
   planLogbookImport,
-  reduceStartingTotals,
+  supplementFlight,
 } from '@chockmark/core/logbook/formats/importPlan';
-import { MAX_LOGBOOK_BYTE_COUNT, readLogbook } from '@chockmark/core/logbook/formats/readLogbook';
+import { getFlightTotals, reduceStartingTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { type ReportProgress, scaleProgress } from '@chockmark/core/progress';
 import { assertFileSize } from '@chockmark/core/text/fileSize';
-import type { DateOrder } from '@chockmark/core/time/parseDate';
+import { getDateAt } from '@chockmark/core/time/calendarDate';
 
 import type { BaseRuntime } from '@/runtime/baseRuntime';
 import type { PickedFile } from '@/services/fileExchange';
 import { aircraftDocument } from '@/storage/aircraftRepository';
 import type { Database } from '@/storage/database';
 import { ALL_DATES, changeFlights, readFlights } from '@/storage/flightRepository';
+import { readReferencedFlights } from '@/storage/flightSelection';
 import { updateRecords } from '@/storage/records';
 import { selectSettings, updateSettings } from '@/storage/settingsRepository';
 
-/** Returns what importing `file` would add, and changes nothing. */
-export async function previewLogbookImport(
-  { airfields, database, services }: BaseRuntime,
-  file: PickedFile,
-  dateOrder?: DateOrder,
-  reportProgress?: ReportProgress,
-): Promise<LogbookImportPlan> {
-  assertFileSize(file.sizeBytes, MAX_LOGBOOK_BYTE_COUNT);
-  const bytes = await file.readBytes(0, file.sizeBytes);
-  const logbookFile = await readLogbook(bytes, dateOrder, scaleProgress(reportProgress, 0, 0.4));
-  const context = {
-    existingFlights: await readFlights(database, ALL_DATES, scaleProgress(reportProgress, 0.4, 0.5)),
-    existingAircraft: await database.readRecords(aircraftDocument),
-    findByIdent: (await airfields.loadIndex()).findByIdent,
-    createId: services.createId,
-    now: new Date(services.clock.getNowMs()).toISOString(),
-  };
-  return planLogbookImport(logbookFile, context, scaleProgress(reportProgress, 0.5, 1));
+export interface ImportChoices extends MatchingChoices {
+  classesByType?: ReadonlyMap<string, AircraftClass>;
 }
 
-/** Stores all of `plan` or nothing. With `isInStartingTotals`, its flights are deducted from the starting totals. */
+export interface LogbookPreview {
+  table: LogbookTable;
+  choices: ImportChoices;
+  matching: ColumnMatching;
+  plan: LogbookImportPlan;
+}
+
+export async function openLogbookFile(file: PickedFile): Promise<LogbookTable> {
+  assertFileSize(file.sizeBytes, MAX_LOGBOOK_BYTE_COUNT);
+  return readLogbookTable(await file.readBytes(0, file.sizeBytes));
+}
+
+/** Returns what importing `table` would add, and changes nothing. */
+export async function previewLogbookImport(
+  { airfields, database, services: { clock, createId } }: BaseRuntime,
+  table: LogbookTable,
+  choices: ImportChoices,
+  reportProgress?: ReportProgress,
+): Promise<LogbookPreview> {
+  const matching = matchColumns(table, choices);
+  const nowMs = clock.getNowMs();
+  const { getUtcOffsetMinutes } = clock;
+  const readContext = { today: getDateAt(nowMs, getUtcOffsetMinutes(nowMs)), getUtcOffsetMinutes };
+  const file = await readLogbook(table, matching, readContext, scaleProgress(reportProgress, 0, 0.5));
+  const context = {
+    existingFlights: await readFlights(database, ALL_DATES, scaleProgress(reportProgress, 0.5, 0.6)),
+    existingAircraft: await database.readRecords(aircraftDocument),
+    findByIdent: (await airfields.loadIndex()).findByIdent,
+    createId,
+    now: new Date(nowMs).toISOString(),
+    classesByType: choices.classesByType,
+  };
+  return {
+    table,
+    choices,
+    matching,
+    plan: await planLogbookImport(file, context, scaleProgress(reportProgress, 0.6, 1)),
+  };
+}
+
+export interface LogbookImport extends Pick<LogbookImportPlan, 'newAircraft' | 'supplements'> {
+  newFlights: readonly Flight[];
+  /** Deducts `newFlights` from the starting totals. */
+  isInStartingTotals: boolean;
+}
+
+/** Stores everything or nothing, and of `newAircraft` only those that are flown. Returns a function that reverts it. */
 export function applyLogbookImport(
   database: Database,
-  plan: LogbookImportPlan,
-  { isInStartingTotals }: { isInStartingTotals: boolean },
+  { newFlights, newAircraft, supplements, isInStartingTotals }: LogbookImport,
   reportProgress?: ReportProgress,
-): Promise<void> {
+): Promise<() => Promise<void>> {
+  const flownAircraftIds = new Set(newFlights.map(({ aircraftId }) => aircraftId));
+  const addedAircraft = newAircraft.filter(({ id }) => flownAircraftIds.has(id));
+  const addedAircraftIds = new Set(addedAircraft.map(({ id }) => id));
+  const importedById = new Map(
+    supplements.map(({ storedFlight, importedFlight }) => [storedFlight.id, importedFlight]),
+  );
+  const settings = selectSettings(database.store.getState());
+  const deductedTotals = sumTotals(isInStartingTotals ? newFlights.map(getFlightTotals) : []);
   return database.runTransaction(
     async (transaction) => {
+      const storedFlights = await readReferencedFlights(
+        transaction,
+        supplements.map(({ storedFlight }) => storedFlight),
+      );
+      const supplemented = storedFlights.map((flight) =>
+        supplementFlight(flight, importedById.get(flight.id) ?? flight),
+      );
       await updateRecords(transaction, aircraftDocument, (aircraftList) => [
         ...aircraftList,
-        ...plan.newAircraft,
+        ...addedAircraft,
       ]);
-      await changeFlights(transaction, { added: plan.newFlights }, reportProgress);
-      if (isInStartingTotals) {
-        await updateSettings(
-          transaction,
-          reduceStartingTotals(selectSettings(database.store.getState()), plan.totals),
-        );
-      }
+      await changeFlights(transaction, { added: [...newFlights, ...supplemented] }, reportProgress);
+      await updateSettings(transaction, reduceStartingTotals(settings, deductedTotals));
+      return () =>
+        database.runTransaction(async (undoTransaction) => {
+          await changeFlights(undoTransaction, { removed: newFlights, added: storedFlights });
+          await updateRecords(undoTransaction, aircraftDocument, (aircraftList) =>
+            aircraftList.filter(({ id }) => !addedAircraftIds.has(id)),
+          );
+          await updateSettings(undoTransaction, reduceStartingTotals(settings, sumTotals([])));
+        });
     },
     { onWriteFailure: 'reject' },
   );

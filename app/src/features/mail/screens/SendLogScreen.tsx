@@ -1,4 +1,4 @@
-import { getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import type { Totals } from '@chockmark/core/logbook/totals';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
@@ -22,31 +22,11 @@ import {
 import { createCsvFile, createMailDraft } from '@/features/mail/services/mailDraft';
 import type { StackScreenProps } from '@/routes/routes';
 import { useSetting, useUpdateSettings } from '@/runtime/hooks/useDatabase';
-import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
+import { useSelectionTotals } from '@/runtime/hooks/useSelectionTotals';
 import type { MailDraft } from '@/runtime/outbox/outboxRepository';
-import type { Database } from '@/storage/database';
-import { ALL_DATES, selectMonthlyTotals } from '@/storage/flightRepository';
-import { type FlightSelection, readSelectedFlights } from '@/storage/flightSelection';
-import { selectSettings } from '@/storage/settingsRepository';
-import { createProgressReporter } from '@/utils/progressReporter';
+import { ALL_DATES } from '@/storage/flightRepository';
 import { useProgressAction } from '@/utils/useProgressAction';
-
-/** Excludes the starting totals. An unbounded range needs no flights to be read. */
-async function readSelectionTotals(database: Database, selection: FlightSelection): Promise<Totals> {
-  const state = database.store.getState();
-  if ('firstDate' in selection && selection.firstDate === null && selection.lastDate === null) {
-    return sumTotals(Object.values(selectMonthlyTotals(state)));
-  }
-  const yieldToEventLoop = createProgressReporter();
-  const flights = await readSelectedFlights(
-    database,
-    selection,
-    selectSettings(state).timeReference,
-    yieldToEventLoop,
-  );
-  return sumTotals(flights.map(getFlightTotals));
-}
 
 interface SelectionSummaryProps {
   /** Null while the flights are read. */
@@ -67,12 +47,10 @@ export function SendLogScreen({ navigation, route }: StackScreenProps<'SendLog'>
   const { database, outbox, services } = useRuntime();
   const homeEmail = useSetting('homeEmail');
   const updateSettings = useUpdateSettings();
-  const [range, setRange] = useState(ALL_DATES);
+  const [range, setRange] = useState(route.params.initialRange ?? ALL_DATES);
   const { flights: references } = route.params;
   const selection = references ?? range;
-  const totals = useFlightQuery(['selectionTotals', selection], () =>
-    readSelectionTotals(database, selection),
-  );
+  const totals = useSelectionTotals(selection);
   const flightCount = totals?.entryCount ?? 0;
   const { control, handleSubmit } = useForm({
     defaultValues: { to: homeEmail, savesHomeEmail: false },

@@ -17,7 +17,7 @@ export async function createMailDraft(
   selection: FlightSelection,
   reportProgress?: ReportProgress,
 ): Promise<MailDraft> {
-  const { timeReference, durationFormat } = selectSettings(database.store.getState());
+  const { timeReference, durationFormat, pilotName } = selectSettings(database.store.getState());
   const flights = await readSelectedFlights(
     database,
     selection,
@@ -36,7 +36,7 @@ export async function createMailDraft(
     flightCount: flights.length,
     firstDate: oldestFlight.date,
     lastDate: newestFlight.date,
-    content: { csv, summary: writeMailSummary(flights, durationFormat) },
+    content: { csv, summary: writeMailSummary(flights, durationFormat, pilotName) },
   };
 }
 

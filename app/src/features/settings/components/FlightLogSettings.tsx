@@ -10,6 +10,8 @@ import { ListRow } from '@/components/rows/ListRow';
 import type { Choice } from '@/components/rows/RadioGroup';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Section } from '@/components/Section';
+import { HolderRow } from '@/features/logbook/components/HolderRow';
+import { PILOT_FUNCTION_CHOICES } from '@/features/logbook/components/SetFunctionSheet';
 import { RECENCY_CHOICES } from '@/features/logbook/services/recencyChoices';
 import { useAppNavigation } from '@/routes/routes';
 import { useSettings, useUpdateSettings } from '@/runtime/hooks/useDatabase';
@@ -34,6 +36,15 @@ export function FlightLogSettings(): ReactElement {
   return (
     <Section title="Flight log">
       <RowGroup>
+        <HolderRow name="pilotName" />
+        <HolderRow name="licenceNumber" />
+        <ChoiceRow
+          icon="account-tie-hat-outline"
+          title="Usual function"
+          choices={[...PILOT_FUNCTION_CHOICES, { value: 'none', title: 'Not set' }]}
+          selectedValue={settings.usualFunction ?? 'none'}
+          onSelect={(value) => updateSettings({ usualFunction: value === 'none' ? null : value })}
+        />
         <ListRow
           icon="email-outline"
           title="Home e-mail"

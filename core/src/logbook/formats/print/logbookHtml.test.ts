@@ -1,5 +1,6 @@
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import { addStartingTotals, getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { DEFAULT_SETTINGS } from '@chockmark/core/settings/settings';
 import { formatDuration } from '@chockmark/core/time/duration';
 import { parseDuration } from '@chockmark/core/time/parseDuration';
 import { createSampleLog } from '@chockmark/test/logbook/sampleLog';
@@ -7,10 +8,15 @@ import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/te
 
 import { renderLogbookHtml } from './logbookHtml';
 
-const startingTotals = { baseBlockMinutes: 78_765, baseFlightMinutes: 70_000, baseLandingCount: 2100 };
+const startingTotals = {
+  ...DEFAULT_SETTINGS,
+  baseBlockMinutes: 78_765,
+  baseFlightMinutes: 70_000,
+  baseLandingCount: 2100,
+};
 
-function renderHtml(flights, allFlights = flights) {
-  return renderLogbookHtml(flights, { allFlights, startingTotals, durationFormat: 'hoursMinutes' });
+function renderHtml(flights, allFlights = flights, options = {}) {
+  return renderLogbookHtml(flights, { ...DEFAULT_SETTINGS, allFlights, startingTotals, ...options });
 }
 
 function findElements(html, tagName) {
@@ -26,7 +32,7 @@ function getCellTexts(html, tagName) {
   );
 }
 
-function getPrintedTotals([, , , totalTime, , dayLandings, nightLandings]) {
+function getPrintedTotals([, , , , totalTime, , dayLandings, nightLandings]) {
   return [totalTime, Number(dayLandings) + Number(nightLandings)];
 }
 
@@ -41,9 +47,12 @@ describe('renderLogbookHtml', () => {
       createDuskCircuits({ viaIdents: ['EDMA'], details: { pilotFunction: 'pic', ifrMinutes: 20 } }),
       null,
     );
-    expect(getCellTexts(await renderHtml([flight]), 'tbody')[0][0].join('|')).toBe(
-      '17/10/26|EDDM|16:00|EDDM|17:40|C172|D-EABC|1:40|||1:40|SELF|1|2|0:48|0:20|1:40|||||||Via EDMA.',
-    );
+    expect(
+      getCellTexts(
+        await renderHtml([flight], [flight], { startingTotals: DEFAULT_SETTINGS }),
+        'tbody',
+      )[0][0].join('|'),
+    ).toBe('17/10/26|EDDM|16:00|EDDM|17:40|C172|D-EABC|1:40|||1:40|SELF|1|2|0:48|0:20|1:40|||||||Via EDMA.');
   });
 
   it("brings totals forward over every page and ends on the app's totals", async () => {
@@ -61,6 +70,27 @@ describe('renderLogbookHtml', () => {
     }
   });
 
+  it('names the holder and the licence on every page', async () => {
+    const html = await renderHtml(createSampleLog(30), [], {
+      pilotName: 'A <Pilot>',
+      licenceNumber: 'DE.FCL.1',
+    });
+    expect(findElements(html, 'header')).toEqual(
+      Array(2).fill(expect.stringMatching(/A &lt;Pilot&gt;.*DE\.FCL\.1/)),
+    );
+  });
+
+  it('adds up down and across in decimal hours, with other classes and simulator sessions', async () => {
+    const flights = [{}, {}, { aircraftClass: null }, { details: { multiPilotMinutes: 20 } }].map(
+      (fields, index) => createTestFlight({ id: `flight-${index}`, manualBlockMinutes: 20, ...fields }),
+    );
+    flights.push(createTestFlight({ details: { simulatorMinutes: 90, ifrMinutes: 90 } }));
+    const html = await renderHtml(flights, flights, { durationFormat: 'decimal' });
+    const [[pageTotals, , cumulativeTotals]] = getCellTexts(html, 'tfoot');
+    expect(pageTotals.join('|')).toBe('0.66|0.00|0.33|0.33|1.32||4|0|0.00|0.00|0.00|0.00|0.00|0.00|||1.50|');
+    expect(cumulativeTotals.slice(0, 5)).toEqual(['0.66', '0.00', '1313.08', '0.33', '1314.07']);
+  });
+
   it('puts fewer entries on a page when remarks are long', async () => {
     const getFirstPageRowCount = async (remarks) =>
       getCellTexts(
@@ -74,11 +104,11 @@ describe('renderLogbookHtml', () => {
 
   it('continues very long remarks in a note, and escapes them', async () => {
     const html = await renderHtml([
-      createTestFlight({ tailNumber: '<b>', remarks: `<b> ${'stalls '.repeat(200)}<b>end` }),
+      createTestFlight({ tailNumber: '<i>', remarks: `<i> ${'stalls '.repeat(200)}<i>end` }),
     ]);
     expect(html).toContain('(see note 1)');
-    expect(html).toContain('&lt;b&gt;end');
-    expect(html).not.toContain('<b>');
+    expect(html).toContain('&lt;i&gt;end');
+    expect(html).not.toContain('<i>');
   });
 
   it('states what the totals lack', async () => {
@@ -86,6 +116,7 @@ describe('renderLogbookHtml', () => {
     const html = await renderHtml([log[0], log[2]], log);
     expect(html).toContain('leave out 1 flight of the same period');
     expect(html).toContain('Block time is missing for 1 flight');
+    expect(html).toContain('The pilot function is missing for 1 flight');
     expect(html).toContain('<td>1*</td>');
   });
 });

@@ -12,36 +12,31 @@ import {
   type LogbookPage,
   paginateLogbook,
   type PrintOptions,
-  UNKNOWN_TIME_OF_DAY_MARK,
+  type PrintedLogbook,
 } from './logbookPages';
-import { COLUMN_GROUPS, DAY_LANDINGS_COLUMN, PRINT_COLUMNS, REMARKS_COLUMN } from './printColumns';
-import { PRINT_STYLES } from './printStyles';
+import { describeMissingValues, type PrintLayout, UNKNOWN_TIME_OF_DAY_MARK } from './printColumns';
+import { PRINT_STYLES, TABLE_WIDTH_MM } from './printStyles';
 
-function renderTableHead(): string {
-  const totalWidthMm = PRINT_COLUMNS.reduce((sum, column) => sum + column.widthMm, 0);
-  const widths = PRINT_COLUMNS.map(
-    ({ widthMm }) => `<col style="width:${((100 * widthMm) / totalWidthMm).toFixed(2)}%">`,
+function renderTableHead(layout: PrintLayout): string {
+  const widths = layout.columns.map(
+    ({ widthMm }) => `<col style="width:${((100 * widthMm) / TABLE_WIDTH_MM).toFixed(2)}%">`,
   );
-  const groupCells = COLUMN_GROUPS.map(
+  const groupCells = layout.groups.map(
     ({ title, columns }) =>
       `<th colspan="${columns.length}" rowspan="${columns[0]?.title ? 1 : 2}">${title}</th>`,
   );
-  const columnCells = PRINT_COLUMNS.filter(({ title }) => title).map(({ title }) => `<th>${title}</th>`);
+  const columnCells = layout.columns.filter(({ title }) => title).map(({ title }) => `<th>${title}</th>`);
   return `<colgroup>${widths.join('')}</colgroup><thead><tr>${groupCells.join('')}</tr><tr>${columnCells.join('')}</tr></thead>`;
 }
 
 function renderFlightRow(cellTexts: readonly string[]): string {
-  const cells = cellTexts.map(
-    (text, index) =>
-      `<td${PRINT_COLUMNS[index] === REMARKS_COLUMN ? ' class="remarks"' : ''}>${escapeHtml(text)}</td>`,
-  );
-  return `<tr>${cells.join('')}</tr>`;
+  return `<tr>${cellTexts.map((text) => `<td>${escapeHtml(text)}</td>`).join('')}</tr>`;
 }
 
-function renderTotals(page: LogbookPage, { durationFormat }: PrintOptions): string {
-  const labelColumnCount = PRINT_COLUMNS.findIndex((column) => column.kind !== 'text');
+function renderTotals(page: LogbookPage, layout: PrintLayout, { durationFormat }: PrintOptions): string {
+  const labelColumnCount = layout.columns.findIndex((column) => column.kind !== 'text');
   const renderRow = (label: string, totals: readonly number[]): string => {
-    const cells = PRINT_COLUMNS.map(
+    const cells = layout.columns.map(
       (column, index) => `<td>${formatColumnValue(column, totals[index] ?? 0, durationFormat)}</td>`,
     );
     return `<tr><th colspan="${labelColumnCount}">${label}</th>${cells.slice(labelColumnCount).join('')}</tr>`;
@@ -53,29 +48,23 @@ function renderTotals(page: LogbookPage, { durationFormat }: PrintOptions): stri
   );
 }
 
-function getFootnotes(page: LogbookPage, omittedCount: number, options: PrintOptions): string[] {
-  const { baseBlockMinutes, baseLandingCount } = options.startingTotals;
-  const dayLandingsIndex = PRINT_COLUMNS.indexOf(DAY_LANDINGS_COLUMN);
-  const footnotes: string[] = [];
-  if (baseBlockMinutes > 0 || baseLandingCount > 0) {
-    footnotes.push(
-      `Starting totals of ${formatDuration(baseBlockMinutes, options.durationFormat)} and ${formatCount(baseLandingCount, 'landing')} are brought forward under total time and day landings only.`,
-    );
-  }
-  if (page.rows.some((row) => row[dayLandingsIndex]?.endsWith(UNKNOWN_TIME_OF_DAY_MARK))) {
-    footnotes.push(`${UNKNOWN_TIME_OF_DAY_MARK} The entry does not show whether it was day or night.`);
-  }
-  if (page.missingBlockTimeCount > 0) {
-    footnotes.push(
-      `Block time is missing for ${formatCount(page.missingBlockTimeCount, 'flight')} on this page.`,
-    );
-  }
-  if (omittedCount > 0) {
-    footnotes.push(
+function getFootnotes(
+  page: LogbookPage,
+  { columns, hasOtherTime, omittedCount }: PrintedLogbook,
+  { startingTotals: { baseBlockMinutes, baseLandingCount }, durationFormat }: PrintOptions,
+): string[] {
+  const markedIndex = columns.findIndex((column) => 'getMark' in column);
+  return [
+    baseBlockMinutes + baseLandingCount > 0 &&
+      `Starting totals of ${formatDuration(baseBlockMinutes, durationFormat)} and ${formatCount(baseLandingCount, 'landing')} are brought forward, the landings under day.`,
+    hasOtherTime && 'Other is time in another or an unrecorded class.',
+    durationFormat === 'decimal' && 'Totals are sums of the rounded hours.',
+    page.rows.some((row) => row[markedIndex]?.endsWith(UNKNOWN_TIME_OF_DAY_MARK)) &&
+      `${UNKNOWN_TIME_OF_DAY_MARK} The entry does not show whether it was day or night.`,
+    ...describeMissingValues(page.flights),
+    omittedCount > 0 &&
       `This extract and its totals leave out ${formatCount(omittedCount, 'flight')} of the same period.`,
-    );
-  }
-  return footnotes;
+  ].filter((footnote) => footnote !== false);
 }
 
 function renderNotes(notes: readonly LogbookNote[]): string {
@@ -91,15 +80,17 @@ export async function renderLogbookHtml(
   options: PrintOptions,
   reportProgress?: ReportProgress,
 ): Promise<string> {
-  const { pages, notes, omittedCount } = await paginateLogbook(flights, options, reportProgress);
+  const logbook = await paginateLogbook(flights, options, reportProgress);
+  const { pages, notes } = logbook;
+  const holder = `Holder: <b>${escapeHtml(options.pilotName)}</b>Licence number: <b>${escapeHtml(options.licenceNumber)}</b>`;
   const dateRange = formatDateRange(flights.map((flight) => flight.date));
-  const tableHead = renderTableHead();
+  const tableHead = renderTableHead(logbook);
   const sections = pages.map((page, pageIndex) => {
-    const footnotes = getFootnotes(page, omittedCount, options).map((footnote) => `<p>${footnote}</p>`);
+    const footnotes = getFootnotes(page, logbook, options);
     return `<section>
-<header><div><h1>Pilot logbook</h1>${dateRange}</div><div>Chockmark · Page ${pageIndex + 1} of ${pages.length}</div></header>
-<table>${tableHead}<tbody>${page.rows.map(renderFlightRow).join('')}</tbody><tfoot>${renderTotals(page, options)}</tfoot></table>
-<footer><div>${footnotes.join('')}</div><p class="signature">I certify that the entries in this log are true. Pilot’s signature:</p></footer>
+<header><div><h1>Pilot logbook</h1>${dateRange}</div><div class="holder">${holder}</div><div>Chockmark · Page ${pageIndex + 1} of ${pages.length}</div></header>
+<table>${tableHead}<tbody>${page.rows.map(renderFlightRow).join('')}</tbody><tfoot>${renderTotals(page, logbook, options)}</tfoot></table>
+<footer><p>${footnotes.join(' ')}</p><p class="signature">I certify that the entries in this log are true. Pilot’s signature:</p></footer>
 </section>`;
   });
   return `<!doctype html>

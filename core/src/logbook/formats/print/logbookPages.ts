@@ -1,14 +1,14 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import { isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
 import { sortOldestFirst } from '@chockmark/core/logbook/formats/sortFlights';
-import { getNightValues } from '@chockmark/core/logbook/logbookDetailsValues';
 import type { StartingTotals } from '@chockmark/core/logbook/totals';
 import { type ReportProgress, forEachInBatches } from '@chockmark/core/progress';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
+import { MINUTES_PER_HOUR } from '@chockmark/core/time/units';
 
 import { fitText, type FittedText } from './cellText';
-import { DAY_LANDINGS_COLUMN, PRINT_COLUMNS, type PrintColumn, type TextColumn } from './printColumns';
+import { createPrintLayout, type PrintColumn, type PrintLayout, type TextColumn } from './printColumns';
 import { ROW_AREA_HEIGHT_MM, LINE_HEIGHT_MM, MIN_ROW_LINE_COUNT, ROW_INSET_MM } from './printStyles';
 
 /** Longer text continues in a note after the last page. */
@@ -16,26 +16,28 @@ const MAX_CELL_LINE_COUNT = 6;
 /** Dates, times and codes of this length fit the minimum row height. */
 const MAX_UNMEASURED_LENGTH = 8;
 
-/** Marks a day landing count whose time of day is unknown. */
-export const UNKNOWN_TIME_OF_DAY_MARK = '*';
-
 export interface PrintOptions {
   /** The whole log. Flights before the first printed one are brought forward. */
   allFlights: readonly Flight[];
   startingTotals: StartingTotals;
   durationFormat: DurationFormat;
+  pilotName: string;
+  licenceNumber: string;
 }
 
-/** One number per column of PRINT_COLUMNS; 0 for a text column. */
+/**
+ * One number per column; 0 for a text column. Decimal hours are counted in hundredths, rounded per
+ * flight, so that each total is the sum of the printed values.
+ */
 type ColumnTotals = readonly number[];
 
 export interface LogbookPage {
-  /** Cell texts, in the order of PRINT_COLUMNS. */
+  flights: Flight[];
+  /** Cell texts by flight and column. */
   rows: string[][];
   pageTotals: ColumnTotals;
   previousTotals: ColumnTotals;
   usedHeightMm: number;
-  missingBlockTimeCount: number;
 }
 
 export interface LogbookNote {
@@ -43,7 +45,7 @@ export interface LogbookNote {
   text: string;
 }
 
-export interface PrintedLogbook {
+export interface PrintedLogbook extends PrintLayout {
   pages: LogbookPage[];
   notes: LogbookNote[];
   /** Flights between the first and the last printed one that were not selected, and are in no total. */
@@ -56,11 +58,30 @@ export function formatColumnValue(
   durationFormat: DurationFormat,
 ): string {
   if (column.kind === 'text') return '';
-  return column.kind === 'count' ? String(value) : formatDuration(value, durationFormat);
+  if (column.kind === 'count') return String(value);
+  return durationFormat === 'decimal' ? (value / 100).toFixed(2) : formatDuration(value);
 }
 
-function getColumnValues(flight: Flight): ColumnTotals {
-  return PRINT_COLUMNS.map((column) => (column.kind === 'text' ? 0 : (column.getValue(flight) ?? 0)));
+function toPrintedUnit(column: PrintColumn, value: number, durationFormat: DurationFormat): number {
+  return column.kind === 'duration' && durationFormat === 'decimal'
+    ? Math.round((value * 100) / MINUTES_PER_HOUR)
+    : value;
+}
+
+function isFilledFor(flight: Flight, column: PrintColumn): boolean {
+  return column.appliesToSessions ?? !isSimulatorSession(flight);
+}
+
+function getColumnValues(
+  flight: Flight,
+  columns: readonly PrintColumn[],
+  durationFormat: DurationFormat,
+): ColumnTotals {
+  return columns.map((column) =>
+    column.kind !== 'text' && isFilledFor(flight, column)
+      ? toPrintedUnit(column, column.getValue(flight) ?? 0, durationFormat)
+      : 0,
+  );
 }
 
 function addColumnTotals(totals: ColumnTotals, values: ColumnTotals): ColumnTotals {
@@ -72,13 +93,13 @@ export function getCumulativeTotals(page: LogbookPage): ColumnTotals {
 }
 
 function createPage(previousTotals: ColumnTotals): LogbookPage {
-  const pageTotals = PRINT_COLUMNS.map(() => 0);
-  return { rows: [], pageTotals, previousTotals, usedHeightMm: 0, missingBlockTimeCount: 0 };
+  const pageTotals = previousTotals.map(() => 0);
+  return { flights: [], rows: [], pageTotals, previousTotals, usedHeightMm: 0 };
 }
 
 /** Appends the full text to `notes` if it does not fit. */
 function layOutTextCell(flight: Flight, column: TextColumn, notes: LogbookNote[]): FittedText {
-  const fullText = column.getText(flight);
+  const fullText = isFilledFor(flight, column) ? column.getText(flight) : '';
   if (fullText.length <= MAX_UNMEASURED_LENGTH) return { text: fullText, lineCount: MIN_ROW_LINE_COUNT };
   const singleLineText = fullText.replace(/\s+/g, ' ');
   const fitted = fitText(singleLineText, column.widthMm, MAX_CELL_LINE_COUNT);
@@ -96,14 +117,13 @@ function layOutRow(
   flight: Flight,
   values: ColumnTotals,
   durationFormat: DurationFormat,
-  notes: LogbookNote[],
+  { columns, notes }: PrintedLogbook,
 ): FittedText[] {
-  return PRINT_COLUMNS.map((column, index) => {
+  return columns.map((column, index) => {
     if (column.kind === 'text') return layOutTextCell(flight, column, notes);
     const value = values[index];
-    const isMarked = column === DAY_LANDINGS_COLUMN && getNightValues(flight).landingCount === null;
     const text = value
-      ? formatColumnValue(column, value, durationFormat) + (isMarked ? UNKNOWN_TIME_OF_DAY_MARK : '')
+      ? formatColumnValue(column, value, durationFormat) + (column.getMark?.(flight) ?? '')
       : '';
     return { text, lineCount: 1 };
   });
@@ -116,8 +136,8 @@ function appendFlight(
   flight: Flight,
   durationFormat: DurationFormat,
 ): LogbookPage {
-  const values = getColumnValues(flight);
-  const cells = layOutRow(flight, values, durationFormat, logbook.notes);
+  const values = getColumnValues(flight, logbook.columns, durationFormat);
+  const cells = layOutRow(flight, values, durationFormat, logbook);
   const heightMm =
     Math.max(MIN_ROW_LINE_COUNT, ...cells.map((cell) => cell.lineCount)) * LINE_HEIGHT_MM + ROW_INSET_MM;
   const page =
@@ -128,7 +148,7 @@ function appendFlight(
   page.usedHeightMm += heightMm;
   page.rows.push(cells.map((cell) => cell.text));
   page.pageTotals = addColumnTotals(page.pageTotals, values);
-  page.missingBlockTimeCount += Number(getBlockMinutes(flight) === null);
+  page.flights.push(flight);
   return page;
 }
 
@@ -143,18 +163,25 @@ export async function paginateLogbook(
     ...options.allFlights.filter((flight) => !selectedIds.has(flight.id)),
     ...flights,
   ]);
-  const startingValues = PRINT_COLUMNS.map((column) =>
-    column.kind !== 'text' && column.startingField ? options.startingTotals[column.startingField] : 0,
+  const { durationFormat, startingTotals } = options;
+  const layout = createPrintLayout(log, startingTotals);
+  const startingValues = layout.columns.map((column) =>
+    column.kind !== 'text' && column.startingField
+      ? toPrintedUnit(column, startingTotals[column.startingField], durationFormat)
+      : 0,
   );
   let page = createPage(startingValues);
   let remainingCount = flights.length;
-  const logbook: PrintedLogbook = { pages: [page], notes: [], omittedCount: 0 };
+  const logbook: PrintedLogbook = { ...layout, pages: [page], notes: [], omittedCount: 0 };
   await forEachInBatches(log, reportProgress, (flight) => {
     if (selectedIds.has(flight.id)) {
-      page = appendFlight(logbook, page, flight, options.durationFormat);
+      page = appendFlight(logbook, page, flight, durationFormat);
       remainingCount--;
     } else if (remainingCount === flights.length) {
-      page.previousTotals = addColumnTotals(page.previousTotals, getColumnValues(flight));
+      page.previousTotals = addColumnTotals(
+        page.previousTotals,
+        getColumnValues(flight, logbook.columns, durationFormat),
+      );
     } else if (remainingCount > 0) {
       logbook.omittedCount++;
     }

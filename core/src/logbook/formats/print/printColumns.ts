@@ -1,12 +1,14 @@
 import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
+import { formatIdent } from '@chockmark/core/airfields/airfieldName';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import { getBlockMinutes, isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
 import {
   formatOptionalClockTime,
   getArrivalText,
   getDepartureText,
+  getUtcDate,
 } from '@chockmark/core/logbook/formats/writers/columns';
-import type { PilotFunction } from '@chockmark/core/logbook/logbookDetails';
+import { PILOT_FUNCTION_LABELS, type PilotFunction } from '@chockmark/core/logbook/logbookDetails';
 import {
   getFunctionMinutes,
   getNightValues,
@@ -14,11 +16,16 @@ import {
   isLoggedAs,
 } from '@chockmark/core/logbook/logbookDetailsValues';
 import type { StartingTotals } from '@chockmark/core/logbook/totals';
+import { formatCount } from '@chockmark/core/text/formatValues';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
+
+import { TABLE_WIDTH_MM } from './printStyles';
 
 interface ColumnLayout {
   title: string;
   widthMm: number;
+  /** The other columns stay empty in the row of a simulator session. */
+  appliesToSessions?: boolean;
 }
 
 export interface TextColumn extends ColumnLayout {
@@ -30,6 +37,8 @@ export interface SummedColumn extends ColumnLayout {
   kind: 'duration' | 'count';
   getValue: (flight: Flight) => number | null;
   startingField?: keyof StartingTotals;
+  /** Appended to a value that a footnote qualifies. */
+  getMark?: (flight: Flight) => string;
 }
 
 export type PrintColumn = TextColumn | SummedColumn;
@@ -41,38 +50,44 @@ export interface ColumnGroup {
 
 const DURATION_WIDTH_MM = 11;
 
-function createTextColumn(
-  title: string,
-  widthMm: number,
-  getText: TextColumn['getText'] = () => '',
-): TextColumn {
+function createTextColumn(title: string, widthMm: number, getText: TextColumn['getText']): TextColumn {
   return { kind: 'text', title, widthMm, getText };
 }
 
-function createDurationColumn(title: string, getValue: SummedColumn['getValue']): SummedColumn {
-  return { kind: 'duration', title, widthMm: DURATION_WIDTH_MM, getValue };
+function createDurationColumn(
+  title: string,
+  getValue: SummedColumn['getValue'],
+  startingField?: keyof StartingTotals,
+): SummedColumn {
+  return { kind: 'duration', title, widthMm: DURATION_WIDTH_MM, getValue, startingField };
 }
 
-function createFunctionColumn(title: string, pilotFunction: PilotFunction): SummedColumn {
-  return createDurationColumn(title, (flight) => getFunctionMinutes(flight, pilotFunction));
+function createFunctionColumn(
+  pilotFunction: PilotFunction,
+  startingField?: keyof StartingTotals,
+): SummedColumn {
+  const getMinutes = (flight: Flight): number | null => getFunctionMinutes(flight, pilotFunction);
+  return createDurationColumn(PILOT_FUNCTION_LABELS[pilotFunction], getMinutes, startingField);
 }
-
-type Operation = 'single-engine' | 'multi-engine' | 'multi-pilot';
 
 /** Co-pilot time exists only in multi-pilot operations. */
-function getOperation({ aircraftClass, details }: Flight): Operation | null {
-  if (details.pilotFunction === 'co-pilot') return 'multi-pilot';
-  return aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].printColumn;
+function getMultiPilotMinutes(flight: Flight): number {
+  const blockMinutes = getBlockMinutes(flight) ?? 0;
+  const { multiPilotMinutes, pilotFunction } = flight.details;
+  return Math.min(blockMinutes, multiPilotMinutes ?? (pilotFunction === 'co-pilot' ? blockMinutes : 0));
 }
 
-function createOperationColumn(title: string, operation: Operation): SummedColumn {
-  return createDurationColumn(title, (flight) =>
-    getOperation(flight) === operation ? getBlockMinutes(flight) : null,
-  );
+type SinglePilotColumn = 'single-engine' | 'multi-engine' | 'other';
+
+function getSinglePilotMinutes(flight: Flight, column: SinglePilotColumn): number {
+  const flightColumn = flight.aircraftClass
+    ? AIRCRAFT_CLASS_DEFINITIONS[flight.aircraftClass].printColumn
+    : 'other';
+  return flightColumn === column ? (getBlockMinutes(flight) ?? 0) - getMultiPilotMinutes(flight) : 0;
 }
 
-function formatLogbookDate({ date }: Flight): string {
-  return date.slice(2).split('-').reverse().join('/');
+function formatLogbookDate(flight: Flight): string {
+  return getUtcDate(flight).slice(2).split('-').reverse().join('/');
 }
 
 function formatArrivalTime({ blockOff, blockOn }: Flight): string {
@@ -85,85 +100,166 @@ function getPicName({ details }: Flight): string {
 }
 
 function formatRemarks({ viaIdents, remarks }: Flight): string {
-  return viaIdents.length > 0 ? `Via ${viaIdents.join(', ')}. ${remarks}`.trim() : remarks;
+  return viaIdents.length > 0 ? `Via ${viaIdents.map(formatIdent).join(', ')}. ${remarks}`.trim() : remarks;
 }
 
+/** Values that an official logbook needs, with the test for a flight that lacks them. */
+const REQUIRED_VALUES = {
+  blockTime: { label: 'Block time', isMissing: (flight) => getBlockMinutes(flight) === null },
+  aircraftType: { label: 'The aircraft type', isMissing: (flight) => flight.aircraftType === '' },
+  pilotFunction: {
+    label: 'The pilot function',
+    isMissing: (flight) => flight.details.pilotFunction === null,
+  },
+  picName: {
+    label: 'The PIC’s name',
+    isMissing: (flight) => flight.details.pilotFunction !== null && getPicName(flight) === '',
+  },
+} satisfies Record<string, { label: string; isMissing: (flight: Flight) => boolean }>;
+
+export function selectFlightsLacking(
+  flights: readonly Flight[],
+  name: keyof typeof REQUIRED_VALUES,
+): Flight[] {
+  return flights.filter((flight) => REQUIRED_VALUES[name].isMissing(flight) && !isSimulatorSession(flight));
+}
+
+/** Returns one sentence for each required value that some of `flights` lack. */
+export function describeMissingValues(flights: readonly Flight[]): string[] {
+  return (Object.keys(REQUIRED_VALUES) as (keyof typeof REQUIRED_VALUES)[]).flatMap((name) => {
+    const flightCount = selectFlightsLacking(flights, name).length;
+    return flightCount > 0
+      ? `${REQUIRED_VALUES[name].label} is missing for ${formatCount(flightCount, 'flight')}.`
+      : [];
+  });
+}
+
+/** Marks a day landing count whose time of day is unknown. */
+export const UNKNOWN_TIME_OF_DAY_MARK = '*';
+
 /** Includes landings whose time of day is unknown, so that day and night add up to all landings. */
-export const DAY_LANDINGS_COLUMN: SummedColumn = {
+const DAY_LANDINGS_COLUMN: SummedColumn = {
   kind: 'count',
   title: 'Day',
   widthMm: 8.5,
   getValue: (flight) => getPilotLandingCount(flight) - (getNightValues(flight).landingCount ?? 0),
+  getMark: (flight) => (getNightValues(flight).landingCount === null ? UNKNOWN_TIME_OF_DAY_MARK : ''),
   startingField: 'baseLandingCount',
 };
 
-export const REMARKS_COLUMN = createTextColumn('', 36, formatRemarks);
+/** Not part of the form. It makes single-pilot and multi-pilot time add up to the total time. */
+const OTHER_CLASS_COLUMN = createDurationColumn(
+  'Other',
+  (flight) => getSinglePilotMinutes(flight, 'other'),
+  'baseBlockMinutes',
+);
 
-/** The columns of AMC1 FCL.050. Their widths add up to the printable width of A4 landscape. */
-export const COLUMN_GROUPS: readonly ColumnGroup[] = [
-  { title: 'Date', columns: [createTextColumn('dd/mm/yy', 12, formatLogbookDate)] },
-  {
-    title: 'Departure',
-    columns: [
-      createTextColumn('Place', 13, getDepartureText),
-      createTextColumn('Time UTC', 8, (flight) => formatOptionalClockTime(flight.blockOff)),
-    ],
-  },
-  {
-    title: 'Arrival',
-    columns: [
-      createTextColumn('Place', 13, getArrivalText),
-      createTextColumn('Time UTC', 8, formatArrivalTime),
-    ],
-  },
-  {
-    title: 'Aircraft',
-    columns: [
-      createTextColumn('Make, model, variant', 15, (flight) => flight.aircraftType),
-      createTextColumn('Registration', 13.5, (flight) => flight.tailNumber),
-    ],
-  },
-  {
-    title: 'Single-pilot time',
-    columns: [createOperationColumn('SE', 'single-engine'), createOperationColumn('ME', 'multi-engine')],
-  },
-  { title: 'Multi-pilot time', columns: [createOperationColumn('', 'multi-pilot')] },
-  {
-    title: 'Total time of flight',
-    columns: [{ ...createDurationColumn('', getBlockMinutes), startingField: 'baseBlockMinutes' }],
-  },
-  { title: 'Name(s) PIC', columns: [createTextColumn('', 16, getPicName)] },
-  {
-    title: 'Landings',
-    columns: [
-      DAY_LANDINGS_COLUMN,
-      {
-        kind: 'count',
-        title: 'Night',
-        widthMm: 7.5,
-        getValue: (flight) => getNightValues(flight).landingCount,
-      },
-    ],
-  },
-  {
-    title: 'Operational condition time',
-    columns: [
-      createDurationColumn('Night', (flight) => getNightValues(flight).minutes),
-      createDurationColumn('IFR', (flight) => flight.details.ifrMinutes),
-    ],
-  },
-  {
-    title: 'Pilot function time',
-    columns: [
-      createFunctionColumn('PIC', 'pic'),
-      createFunctionColumn('Co-pilot', 'co-pilot'),
-      createFunctionColumn('Dual', 'dual'),
-      createFunctionColumn('Instructor', 'instructor'),
-    ],
-  },
-  // The app logs no simulator sessions; the empty columns complete the form.
-  { title: 'FSTD session', columns: ['Date', 'Type', 'Time'].map((title) => createTextColumn(title, 6.5)) },
-  { title: 'Remarks and endorsements', columns: [REMARKS_COLUMN] },
-];
+const SESSION_COLUMNS = [
+  createTextColumn('Date', 12, (flight) =>
+    flight.details.simulatorMinutes ? formatLogbookDate(flight) : '',
+  ),
+  createTextColumn('Type', 13, (flight) =>
+    isSimulatorSession(flight) ? flight.aircraftType || flight.tailNumber : '',
+  ),
+  createDurationColumn('Time', (flight) => flight.details.simulatorMinutes),
+].map((column) => ({ ...column, appliesToSessions: true }));
 
-export const PRINT_COLUMNS = COLUMN_GROUPS.flatMap((group) => group.columns);
+const UNUSED_SESSION_COLUMNS = SESSION_COLUMNS.map(({ title }) => createTextColumn(title, 6.5, () => ''));
+
+/** The columns of AMC1 FCL.050. */
+function listColumnGroups(hasOtherTime: boolean, hasSessions: boolean): ColumnGroup[] {
+  return [
+    { title: 'Date', columns: [createTextColumn('dd/mm/yy', 12.5, formatLogbookDate)] },
+    {
+      title: 'Departure',
+      columns: [
+        createTextColumn('Place', 13, getDepartureText),
+        createTextColumn('Time UTC', 8, (flight) => formatOptionalClockTime(flight.blockOff)),
+      ],
+    },
+    {
+      title: 'Arrival',
+      columns: [
+        createTextColumn('Place', 13, getArrivalText),
+        createTextColumn('Time UTC', 8, formatArrivalTime),
+      ],
+    },
+    {
+      title: 'Aircraft',
+      columns: [
+        createTextColumn('Make, model, variant', 15, (flight) => flight.aircraftType),
+        createTextColumn('Registration', 14.5, (flight) => flight.tailNumber),
+      ],
+    },
+    {
+      title: 'Single-pilot time',
+      columns: [
+        createDurationColumn('SE', (flight) => getSinglePilotMinutes(flight, 'single-engine')),
+        createDurationColumn('ME', (flight) => getSinglePilotMinutes(flight, 'multi-engine')),
+        ...(hasOtherTime ? [OTHER_CLASS_COLUMN] : []),
+      ],
+    },
+    { title: 'Multi-pilot time', columns: [createDurationColumn('', getMultiPilotMinutes)] },
+    {
+      title: 'Total time of flight',
+      columns: [createDurationColumn('', getBlockMinutes, 'baseBlockMinutes')],
+    },
+    { title: 'Name(s) PIC', columns: [createTextColumn('', 16, getPicName)] },
+    {
+      title: 'Landings',
+      columns: [
+        DAY_LANDINGS_COLUMN,
+        {
+          kind: 'count',
+          title: 'Night',
+          widthMm: 7.5,
+          getValue: (flight) => getNightValues(flight).landingCount,
+        },
+      ],
+    },
+    {
+      title: 'Operational condition time',
+      columns: [
+        createDurationColumn('Night', (flight) => getNightValues(flight).minutes, 'baseNightMinutes'),
+        createDurationColumn('IFR', (flight) => flight.details.ifrMinutes, 'baseIfrMinutes'),
+      ],
+    },
+    {
+      title: 'Pilot function time',
+      columns: [
+        createFunctionColumn('pic', 'basePicMinutes'),
+        createFunctionColumn('co-pilot'),
+        createFunctionColumn('dual', 'baseDualMinutes'),
+        createFunctionColumn('instructor'),
+      ],
+    },
+    { title: 'FSTD session', columns: hasSessions ? SESSION_COLUMNS : UNUSED_SESSION_COLUMNS },
+    {
+      title: 'Remarks and endorsements',
+      columns: [{ ...createTextColumn('', 34.5, formatRemarks), appliesToSessions: true }],
+    },
+  ];
+}
+
+export interface PrintLayout {
+  groups: ColumnGroup[];
+  columns: PrintColumn[];
+  hasOtherTime: boolean;
+}
+
+/** Returns the columns that `flights` and `startingTotals` need, scaled to the table's width. */
+export function createPrintLayout(flights: readonly Flight[], startingTotals: StartingTotals): PrintLayout {
+  const hasOtherTime = startingTotals.baseBlockMinutes > 0 || flights.some(OTHER_CLASS_COLUMN.getValue);
+  const unscaledGroups = listColumnGroups(
+    hasOtherTime,
+    flights.some(({ details }) => details.simulatorMinutes),
+  );
+  const scale =
+    TABLE_WIDTH_MM /
+    unscaledGroups.flatMap(({ columns }) => columns).reduce((sum, { widthMm }) => sum + widthMm, 0);
+  const groups = unscaledGroups.map(({ title, columns }) => ({
+    title,
+    columns: columns.map((column) => ({ ...column, widthMm: column.widthMm * scale })),
+  }));
+  return { groups, columns: groups.flatMap(({ columns }) => columns), hasOtherTime };
+}

@@ -1,6 +1,7 @@
 /** A4 landscape in points. */
 export const LOGBOOK_PAGE_SIZE = { width: 842, height: 595, margin: 22 } as const;
 
+export const TABLE_WIDTH_MM = 280;
 export const FONT_SIZE_MM = 2.4;
 export const LINE_HEIGHT_MM = 2.9;
 /** Horizontal padding and border of a cell. */
@@ -18,6 +19,10 @@ body { margin: 0 0.5mm; color: #000; font: ${FONT_SIZE_MM}mm/${LINE_HEIGHT_MM}mm
 section + section { page-break-before: always; }
 header, footer { display: flex; justify-content: space-between; gap: 10mm; }
 header { align-items: baseline; height: 7mm; font-size: 2.8mm; line-height: 5mm; }
+header div { white-space: nowrap; }
+.holder { overflow: hidden; text-overflow: ellipsis; }
+.holder b { display: inline-block; min-width: 30mm; margin-right: 4mm; }
+.holder b:empty { width: 45mm; border-bottom: 0.2mm solid #000; }
 h1 { display: inline; margin: 0 3mm 0 0; font-size: 4.2mm; }
 h2 { margin: 3mm 0 0; font-size: inherit; page-break-after: avoid; }
 p { margin: 0; }
@@ -27,7 +32,7 @@ th, td { padding: 0.35mm 0.4mm; border: 0.15mm solid #777; text-align: center; o
 thead th { height: 6.6mm; background: #e9ecef; font-size: 2.2mm; overflow-wrap: normal; }
 thead tr + tr th { font-weight: normal; }
 tbody td { height: ${MIN_ROW_LINE_COUNT * LINE_HEIGHT_MM + ROW_INSET_MM}mm; }
-.remarks { text-align: left; }
+tbody td:last-child { text-align: left; }
 tfoot { border-top: 0.5mm solid #000; }
 tfoot th { padding-right: 2mm; text-align: right; font-weight: inherit; }
 tfoot td { height: 5mm; padding: 0; white-space: nowrap; }

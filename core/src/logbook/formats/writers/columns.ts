@@ -1,5 +1,9 @@
+import { formatIdent } from '@chockmark/core/airfields/airfieldName';
 import type { CsvValue } from '@chockmark/core/csv/writeCsv';
+import { groupItems } from '@chockmark/core/groupItems';
 import type { Flight } from '@chockmark/core/logbook/flight';
+import { getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { EXTRA_COLUMN_PREFIX } from '@chockmark/core/logbook/formats/logColumns';
 import type { NightValues } from '@chockmark/core/logbook/logbookDetails';
 import { getNightValues, getPilotFullStopCount } from '@chockmark/core/logbook/logbookDetailsValues';
 import { formatClockTime } from '@chockmark/core/time/clockTime';
@@ -23,12 +27,30 @@ export function createRows(columns: Columns, flights: readonly Flight[]): CsvVal
   });
 }
 
-export function formatOptionalDuration(minutes: number | null, format: DurationFormat): string {
-  return minutes === null ? '' : formatDuration(minutes, format);
+/** Returns one column for each extra field that occurs in `flights`. */
+export function createExtraColumns(
+  flights: readonly Flight[],
+  getColumnName = (fieldName: string): string => EXTRA_COLUMN_PREFIX + fieldName,
+): Columns {
+  const fieldNames = new Set(flights.flatMap(({ extraFields }) => extraFields.map(({ name }) => name)));
+  const columns: Columns = {};
+  for (const [columnName, names] of groupItems(fieldNames, getColumnName)) {
+    columns[columnName] = ({ extraFields }) =>
+      extraFields
+        .filter(({ name }) => names.includes(name))
+        .map(({ value }) => value)
+        .join('\n');
+  }
+  return columns;
 }
 
-export function formatDecimalHours(minutes: number | null): string {
-  return formatOptionalDuration(minutes, 'decimal');
+/** The date that belongs beside bare UTC clock times. An imported flight's own date may be the local one. */
+export function getUtcDate(flight: Flight): string {
+  return getStartTime(flight)?.slice(0, 10) ?? flight.date;
+}
+
+export function formatOptionalDuration(minutes: number | null, format: DurationFormat): string {
+  return minutes === null ? '' : formatDuration(minutes, format);
 }
 
 export function formatOptionalClockTime(instant: string | null): string {
@@ -36,16 +58,16 @@ export function formatOptionalClockTime(instant: string | null): string {
 }
 
 export function getDepartureText(flight: Flight): string {
-  return flight.depIdent ?? flight.depName ?? '';
+  return flight.depIdent === null ? (flight.depName ?? '') : formatIdent(flight.depIdent);
 }
 
 export function getArrivalText(flight: Flight): string {
-  return flight.arrIdent ?? flight.arrName ?? '';
+  return flight.arrIdent === null ? (flight.arrName ?? '') : formatIdent(flight.arrIdent);
 }
 
 /** Lists every airfield. ZZZZ, the flight plan code for an unnamed airfield, keeps the positions unambiguous. */
 export function formatRoute(flight: Flight): string {
-  const airfields = [getDepartureText(flight), ...flight.viaIdents, getArrivalText(flight)];
+  const airfields = [getDepartureText(flight), ...flight.viaIdents.map(formatIdent), getArrivalText(flight)];
   return airfields.some(Boolean) ? airfields.map((text) => text || 'ZZZZ').join(' ') : '';
 }
 

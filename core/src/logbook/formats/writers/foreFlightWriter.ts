@@ -1,7 +1,7 @@
 import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
 import type { CsvValue } from '@chockmark/core/csv/writeCsv';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { getBlockMinutes } from '@chockmark/core/logbook/flightTimes';
+import { getBlockMinutes, isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
 import {
   getFunctionMinutes,
   getPilotLandingCount,
@@ -12,7 +12,9 @@ import {
   type Columns,
   createRows,
   type FileLayout,
-  formatDecimalHours,
+  createExtraColumns,
+  formatOptionalDuration,
+  getUtcDate,
   formatDistanceNm,
   formatOptionalClockTime,
   formatRoute,
@@ -28,6 +30,18 @@ const MARKER_ROW = [
 
 const ENGINE_TYPES = { piston: 'Piston', turbine: 'Turboprop' };
 
+/** Extra fields that return to their own column. The others become user-defined text columns. */
+const NATIVE_COLUMN_PATTERN =
+  /^(?:\[\w+\].*|InstructorComments|O(?:n|ff)Duty|Holds|Examiner|GroundTraining(?:Given)?|.* \(FAA\))$/;
+
+function formatDecimalHours(minutes: number | null): string {
+  return formatOptionalDuration(minutes, 'decimal');
+}
+
+function formatPerson(name: string, role: string): string {
+  return name && `${name.replace(/;/g, ',')};${role};;`;
+}
+
 const AIRCRAFT_COLUMNS: Columns = {
   AircraftID: (flight) => flight.tailNumber,
   TypeCode: (flight) => flight.aircraftType,
@@ -37,14 +51,14 @@ const AIRCRAFT_COLUMNS: Columns = {
   GearType: (flight) => (flight.tailwheel ? 'fixed_tailwheel' : null),
   EngineType: ({ aircraftClass }) =>
     aircraftClass && ENGINE_TYPES[AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].engineKind],
-  'equipType (FAA)': () => 'aircraft',
+  'equipType (FAA)': (flight) => (isSimulatorSession(flight) ? null : 'aircraft'),
   'aircraftClass (FAA)': ({ aircraftClass }) =>
     aircraftClass && AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].faaClass.foreFlightCode,
 };
 
 /** The counts use ForeFlight's older set of names, which its exports contain and other logbooks read too. */
 const FLIGHT_COLUMNS: Columns = {
-  Date: (flight) => flight.date,
+  Date: getUtcDate,
   AircraftID: (flight) => flight.tailNumber,
   From: getDepartureText,
   To: getArrivalText,
@@ -58,6 +72,14 @@ const FLIGHT_COLUMNS: Columns = {
   SIC: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'co-pilot')),
   Night: (_, night) => formatDecimalHours(night.minutes),
   IFR: ({ details }) => formatDecimalHours(details.ifrMinutes),
+  Solo: ({ details }) => formatDecimalHours(details.soloMinutes),
+  CrossCountry: ({ details }) => formatDecimalHours(details.crossCountryMinutes),
+  PICUS: ({ details }) => formatDecimalHours(details.picusMinutes),
+  MultiPilot: ({ details }) => formatDecimalHours(details.multiPilotMinutes),
+  ActualInstrument: ({ details }) => formatDecimalHours(details.actualInstrumentMinutes),
+  SimulatedInstrument: ({ details }) => formatDecimalHours(details.simulatedInstrumentMinutes),
+  SimulatedFlight: ({ details }) => formatDecimalHours(details.simulatorMinutes),
+  Approach1: ({ details }) => (details.approachCount ? `${details.approachCount};;;;` : null),
   Distance: formatDistanceNm,
   HobbsStart: ({ details }) => details.hobbsStart,
   HobbsEnd: ({ details }) => details.hobbsEnd,
@@ -65,7 +87,8 @@ const FLIGHT_COLUMNS: Columns = {
   TachEnd: ({ details }) => details.tachEnd,
   DualGiven: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'instructor')),
   DualReceived: (flight) => formatDecimalHours(getFunctionMinutes(flight, 'dual')),
-  Person1: ({ details }) => details.picName && `${details.picName.replace(/;/g, ',')};PIC;;`,
+  Person1: ({ details }) => formatPerson(details.picName, 'PIC'),
+  Person2: ({ details }) => formatPerson(details.otherPersonName, ''),
   // Readers remove one pair of enclosing quotation marks, which ForeFlight's export adds.
   PilotComments: ({ remarks }) =>
     remarks.startsWith('"') && remarks.endsWith('"') ? `"${remarks}"` : remarks,
@@ -85,7 +108,11 @@ export function createForeFlightLayout(flights: readonly Flight[]): FileLayout {
   const lastFlightsByTailNumber = new Map(flights.map((flight) => [flight.tailNumber, flight]));
   lastFlightsByTailNumber.delete('');
   const hasManualFlightTime = flights.some((flight) => flight.manualFlightMinutes !== null);
-  const columns = hasManualFlightTime ? { ...FLIGHT_COLUMNS, ...MANUAL_FLIGHT_TIME_COLUMN } : FLIGHT_COLUMNS;
+  const columns = {
+    ...FLIGHT_COLUMNS,
+    ...(hasManualFlightTime && MANUAL_FLIGHT_TIME_COLUMN),
+    ...createExtraColumns(flights, (name) => (NATIVE_COLUMN_PATTERN.test(name) ? name : `[Text]${name}`)),
+  };
   const padRow = (row: CsvValue[]): CsvValue[] => Object.keys(columns).map((_, index) => row[index] ?? null);
   const preambleRows = [
     MARKER_ROW,

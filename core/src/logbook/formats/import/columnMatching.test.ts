@@ -1,0 +1,177 @@
+import { getFlightTotals } from '@chockmark/core/logbook/totals';
+import { readLogbookText } from '@chockmark/test/logbook/importCsv';
+
+const EXPECTED_FLIGHT = { date: '2026-05-17', tailNumber: 'D-EABC', depIdent: 'EDMA', arrIdent: 'EDML' };
+const EXPECTED_TOTALS = { blockMinutes: 54, landingCount: 3 };
+
+async function readFirstRow(lines, choices) {
+  const { rows, ...file } = await readLogbookText(lines.join('\n'), choices);
+  return { ...file, ...rows[0], totals: getFlightTotals(rows[0].flight) };
+}
+
+describe('presets', () => {
+  it.each([
+    [
+      'Garmin Pilot',
+      'Date,Aircraft ID,Time Out,Total Duration,PIC Duration,Multi-Pilot,Departure,Destination,Day Landings,Night Landings,Approaches',
+      "5/17/2026,D-EABC,,0.89999998,0.9,true,EDMA,EDML,2,1,'EDML' 'RNAV' '25' (2)",
+      { picMinutes: 54, multiPilotMinutes: 54, approachCount: 2 },
+    ],
+    [
+      'LogTen',
+      'Date\tAircraft ID\tFrom\tTo\tOut\tIn\tTotal Time\tDual Rcvd\tInstructor\tDay T/O\tDay Ldg\tNight Ldg\t',
+      '2026-05-17\tD-EABC\tEDMA\tEDML\t0910\t1004\t0:54\t0:54\tChief\t3\t3\t\t',
+      { dualMinutes: 54, instructorMinutes: 0 },
+    ],
+    [
+      'LogTen',
+      'flight_flightDate\taircraft_aircraftID\tflight_from\tflight_to\tflight_totalTime\tflight_p1us\tflight_dayLandings',
+      '2026-05-17\tD-EABC\tEDMA\tEDML\t0.9\t0.9\t3',
+      { picusMinutes: 54 },
+    ],
+    [
+      'SkyDemon',
+      'Departure Time,Departure Place,Arrival Time,Arrival Place,Aircraft Reg,PIC Time,Dual Time,Night Time,Instructor Time,,,Day Landings,Night Landings,Comments',
+      '2026-05-17 19:10,EDMA Augsburg,2026-05-17 20:04,EDML Landshut,D-EABC,54,0,2,0,0,0,2,1,',
+      { picMinutes: 54, nightMinutes: 2 },
+    ],
+    [
+      'Vereinsflieger',
+      'Datum;Lfz.;Start;Landung;Flugzeit;Startort;Landeort;Landungen;Blockzeit in Minuten',
+      '17.05.2026;D-EABC;;;8;Augsburg EDMA;Landshut EDML;3;54',
+      { flightMinutes: 8 },
+    ],
+    [
+      'capzlog',
+      'Departure,Arrival,Off Block,On Block,Block,Airborne,Aircraft,Pilot Function,Copi,Landings,Day Landings',
+      'EDMA,EDML,5/17/2026 09:10,5/17/2026 10:04,0:54,0:40,D-EABC,Copi,0:54,3,3',
+      { flightMinutes: 40, coPilotMinutes: 54 },
+    ],
+    [
+      'FLYLOG',
+      'DATE,DEPARTURE_AIRPORT,ARRIVAL_AIRPORT,AIRCRAFT_REGISTRATION,DURATION_BLOCK,LDGS_DAY,DURATION_XC,DURATION_IFR_ACTUAL',
+      '2026-05-17,EDMA,EDML,D-EABC,0:54,3,0:54,0:10',
+      { crossCountryMinutes: 54, actualInstrumentMinutes: 10 },
+    ],
+    [
+      'web-logbook',
+      'Date,Departure Place,Departure Time,Arrival Place,Arrival Time,Aircraft Reg,Time MCC,Time Total,Landings Day,Time IFR',
+      '17/05/2026,EDMA,0910,EDML,1004,D-EABC,0:54,0:54,3,0:20',
+      { multiPilotMinutes: 54, ifrMinutes: 20 },
+    ],
+  ])('reads a %s export', async (presetLabel, header, row, totals) => {
+    expect(await readFirstRow([header, row])).toMatchObject({
+      presetLabel,
+      warnings: [],
+      flight: EXPECTED_FLIGHT,
+      totals: { ...EXPECTED_TOTALS, ...totals },
+    });
+  });
+});
+
+describe('tables without a preset', () => {
+  it.each([
+    [
+      'names shared with ForeFlight',
+      'Date,Aircraft ID,From,To,Total Time,# Ldgs',
+      '2026-05-17,D-EABC,EDMA,EDML,0.9,3',
+    ],
+    [
+      'flight time as its only total',
+      'Date,A/C Reg,Route,Flight time,No. of landings',
+      '2026-05-17,D-EABC,EDMA-EDML,0:54,3',
+    ],
+    [
+      'German names',
+      'Datum;Kennzeichen;Von;Nach;Blockzeit (Min.);Landungen Tag;Landungen Nacht',
+      '17.05.26;D-EABC;EDMA;EDML;54;2;1',
+    ],
+    [
+      'French names',
+      "Date;Immat.;Lieu de départ;Lieu d'arrivée;Durée;Nb d'atterrissages",
+      '17/05/2026;D-EABC;EDMA;EDML;0h54;3',
+    ],
+    [
+      'names that only their values explain',
+      'Date,Aircraft,From,To,Departure,Arrival,Landing',
+      '2026-05-17,D-EABC,EDMA,EDML,0910,1004,3',
+    ],
+    [
+      'function times only',
+      'Date,Reg,From,To,Day P1,Night P1,Day dual,Ldg',
+      '2026-05-17,D-EABC,EDMA,EDML,0:30,0:24,,3',
+    ],
+    ['a date in three columns', 'Year,Month,Day,Reg,From,To,Total,Ldg', '2026,May,17,D-EABC,EDMA,EDML,0.9,3'],
+    [
+      'two header rows',
+      'Date,Departure,,Arrival,,Aircraft,,Total time,Landings,\n,Place,Time,Place,Time,Type,Registration,,Day,Night',
+      '17/05/26,EDMA,09:10,EDML,10:04,C172,D-EABC,0:54,2,1',
+    ],
+    [
+      'group names above the header',
+      ',,Route of flight,,,Landings,\nDate,Reg,From,To,Total,Day,Night',
+      '17/05/26,D-EABC,EDMA,EDML,0:54,2,1',
+    ],
+    [
+      'names in another language',
+      'Fecha,Matrícula,Origen,Destino,Duración,Tomas',
+      '17/05/2026,D-EABC,EDMA,EDML,0:54,3',
+    ],
+    ['no header', '', '17/05/2026,DR400,D-EABC,EDMA,EDML,3,09:10,10:04'],
+  ])('reads one with %s', async (_description, header, row) => {
+    expect(await readFirstRow([header, row])).toMatchObject({
+      presetLabel: null,
+      warnings: [],
+      flight: EXPECTED_FLIGHT,
+      totals: EXPECTED_TOTALS,
+    });
+  });
+
+  it('repeats an omitted date with a warning, and skips a row of totals', async () => {
+    const { rows, skippedRows } = await readLogbookText(
+      'Date,Reg,From,Total\n2026-05-17,D-EABC,EDMA,1:00\n,D-EABC,EDML,1:00\n,,Sum,2:00',
+    );
+    expect(rows[1]).toMatchObject({
+      flight: { date: '2026-05-17' },
+      warnings: ['The date is taken from the row above.'],
+    });
+    expect(skippedRows).toEqual([{ lineNumber: 4, reason: 'The date is missing.' }]);
+  });
+
+  it("follows the pilot's targets", async () => {
+    const targets = ['date', 'blockMinutes', 'blockMinutes', 'omitted', 'extra'];
+    expect(
+      await readFirstRow(['Date,Total,Evening,Cost,Remarks', '2026-05-17,0:30,0:24,120,Calm'], { targets }),
+    ).toMatchObject({
+      totals: { blockMinutes: 54 },
+      flight: {
+        remarks: '',
+        extraFields: [{ name: 'Total' }, { name: 'Evening' }, { name: 'Remarks', value: 'Calm' }],
+      },
+    });
+  });
+});
+
+describe('duration unit', () => {
+  it.each([
+    ['1.5,,', 90, false],
+    ['1.75,,', 105, false],
+    ['1.30,,', 78, true],
+    ['2,,', 120, true],
+    ['45,,', 45, true],
+    ['1.30,10:00,11:30', 90, false],
+    ['8,10:00,10:08', 8, false],
+  ])('reads the total and clock times %s as %i minutes', async (cells, blockMinutes, isAmbiguous) => {
+    expect(await readFirstRow(['Date,Total,Out,In', `2026-05-17,${cells}`])).toMatchObject({
+      totals: { blockMinutes },
+      matching: { durationUnit: { isAmbiguous } },
+    });
+  });
+
+  it("follows the pilot's answer", async () => {
+    const { totals } = await readFirstRow(['Date,Total', '2026-05-17,1.30'], {
+      durationUnit: 'hoursDotMinutes',
+    });
+    expect(totals.blockMinutes).toBe(90);
+  });
+});
