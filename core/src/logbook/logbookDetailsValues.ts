@@ -25,10 +25,15 @@ export function getPilotLandingCount(flight: Flight): number {
   return Math.max(0, flight.landingCount - flight.details.otherPilotLandingCount);
 }
 
+/** True if a pilot in `pilotFunction` often monitors while the other pilot flies. */
+export function isMonitoringFunction(pilotFunction: PilotFunction | null): boolean {
+  return pilotFunction === 'instructor' || pilotFunction === 'co-pilot';
+}
+
 /** True if the pilot's function leaves open who flew the landings, and the pilot has not stated it. */
 export function hasUnconfirmedLandings({ details, landingCount }: Flight): boolean {
   return (
-    (details.pilotFunction === 'instructor' || details.pilotFunction === 'co-pilot') &&
+    isMonitoringFunction(details.pilotFunction) &&
     landingCount > 0 &&
     details.otherPilotLandingCount === 0 &&
     details.landingConfirmation === null

@@ -3,6 +3,7 @@ import { FIELD_NAMES } from '@chockmark/core/logbook/fields/logbookFields';
 import { flightSchema } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import { getFunctionMinutes } from '@chockmark/core/logbook/logbookDetailsValues';
+import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import {
   createRecordedFlight,
   editFlight,
@@ -94,6 +95,31 @@ describe('applyFlightForm', () => {
     });
     expect(editFlight(imported, { remarks: 'ILS' }).errors).toEqual({});
     expect(editFlight(imported, { ifrMinutes: '1:19' }).errors).toHaveProperty('ifrMinutes');
+  });
+
+  it.each(['ifrMinutes', 'nightMinutes', 'soloMinutes'])(
+    'rejects %s above a flight time without block time',
+    (field) => {
+      expect(
+        editFlight(createTestFlight({ manualFlightMinutes: 50 }), { [field]: '5:00' }).errors,
+      ).toHaveProperty(field);
+    },
+  );
+
+  it('rejects a shorter block time that makes an imported inconsistency worse', () => {
+    const imported = createTestFlight({ manualBlockMinutes: 76, details: { ifrMinutes: 78 } });
+    expect(editFlight(imported, { manualBlockMinutes: '0:30' }).errors).toHaveProperty('ifrMinutes');
+  });
+
+  it('makes a simulator session that counts as no flight time', () => {
+    const flight = createTestFlight({
+      manualBlockMinutes: 60,
+      details: { pilotFunction: 'dual', ifrMinutes: 60 },
+    });
+    expect(editFlight(flight, { kind: 'simulator' }).errors).toHaveProperty('simulatorMinutes');
+    const result = editFlight(flight, { kind: 'simulator', simulatorMinutes: '1:30', tailNumber: '' });
+    expect(result.errors).toEqual({});
+    expect(getFlightTotals(result.flight)).toEqual({ ...sumTotals([]), entryCount: 1, simulatorMinutes: 90 });
   });
 
   it('discards imported function times when the function changes', () => {

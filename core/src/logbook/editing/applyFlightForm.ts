@@ -7,7 +7,9 @@ import {
   getDisplayedTime,
   getDisplayOffsetMinutes,
 } from '@chockmark/core/logbook/displayedTimes';
+import { mapFields } from '@chockmark/core/logbook/fields/fieldValues';
 import type { Flight } from '@chockmark/core/logbook/flight';
+import { getLoggedMinutes } from '@chockmark/core/logbook/flightTimes';
 
 import {
   createFlightForm,
@@ -16,6 +18,7 @@ import {
   type FlightFormField,
   type FlightForm,
   findAircraftByTailNumber,
+  isSimulatorForm,
 } from './flightForm';
 import { FormReader } from './formReader';
 import { readDetails, validateDetails } from './readDetails';
@@ -23,9 +26,10 @@ import { clearResolvedReasons, confirmReviewReasons } from './review';
 import { getEventCounts, synchronizeEvents } from './runwayEvents';
 import { findTimeOrderError } from './timeOrder';
 import { parseTypedDate } from './typedDate';
-import { type ResolvedTimes, resolveFlightTimes, shiftRecordedTimes } from './typedTimes';
+import { type ResolvedTimes, resolveFlightTimes, shiftFlightTimes } from './typedTimes';
 
 const MISSING_TAIL_NUMBER_MESSAGE = 'Enter the tail number.';
+const TIME_FIELDS = [...CLOCK_TIME_FIELDS, 'manualBlockMinutes', 'manualFlightMinutes'] as const;
 
 export interface FlightFormResult {
   /** With errors, this is only a preview in which each unreadable field is empty. */
@@ -48,7 +52,8 @@ function applyAircraft(reader: FormReader, flight: Flight, { aircraftList }: Fli
       ? { ...flight, aircraftClass: flight.aircraftClass ?? typedDescription.aircraftClass }
       : { ...flight, ...typedDescription };
   }
-  if (tailNumber === '') reader.rejectField('tailNumber', MISSING_TAIL_NUMBER_MESSAGE);
+  if (tailNumber === '' && !isSimulatorForm(reader.form))
+    reader.rejectField('tailNumber', MISSING_TAIL_NUMBER_MESSAGE);
   const snapshot = ownAircraft
     ? createAircraftSnapshot(ownAircraft)
     : { ...typedDescription, aircraftId: null, tailNumber, tailwheel: false };
@@ -60,10 +65,11 @@ function readTimes(reader: FormReader, flight: Flight, context: FlightFormContex
   const typedDate = parseTypedDate(reader.readText('date'));
   if (typedDate.date === null) reader.rejectField('date', typedDate.errorMessage);
   const date = typedDate.date ?? getDisplayedDate(flight, timeReference);
+  const utcFlags = CLOCK_TIME_FIELDS.map((field) => reader.isUtcTime(field));
   const resolveAt = (utcOffsetMinutes: number): ResolvedTimes => {
-    const offsetMinutes = getDisplayOffsetMinutes({ ...flight, utcOffsetMinutes }, timeReference);
+    const offsetMinutes = getDisplayOffsetMinutes({ utcOffsetMinutes, clockChange: null }, timeReference);
     const minutesOfDay = CLOCK_TIME_FIELDS.map((field) => reader.readClockTime(field, offsetMinutes));
-    return resolveFlightTimes(flight, { date, minutesOfDay }, context);
+    return resolveFlightTimes(flight, { date, minutesOfDay, utcFlags }, context);
   };
   // A time typed in UTC needs the offset on the typed date, which the first pass determines.
   const resolved = resolveAt(resolveAt(flight.utcOffsetMinutes).times.utcOffsetMinutes);
@@ -79,10 +85,12 @@ function readTimes(reader: FormReader, flight: Flight, context: FlightFormContex
 }
 
 function readFlightForm(flight: Flight, form: FlightForm, context: FlightFormContext): FlightFormResult {
-  const reader = new FormReader(form);
+  const reader = new FormReader(
+    isSimulatorForm(form) ? { ...form, ...mapFields(TIME_FIELDS, () => '') } : form,
+  );
   const { times, timeShiftMs } = readTimes(reader, flight, context);
   const timedFlight = {
-    ...shiftRecordedTimes(applyAircraft(reader, flight, context), timeShiftMs),
+    ...shiftFlightTimes(applyAircraft(reader, flight, context), timeShiftMs),
     ...times,
   };
   const events = synchronizeEvents(timedFlight);
@@ -97,13 +105,16 @@ function readFlightForm(flight: Flight, form: FlightForm, context: FlightFormCon
     remarks: reader.readText('remarks'),
     details: readDetails(reader, flight.details),
   });
+  if (isSimulatorForm(form) && !editedFlight.details.simulatorMinutes)
+    reader.rejectField('simulatorMinutes', 'Enter the duration of the session.');
   validateDetails(reader, editedFlight);
   return { flight: editedFlight, errors: reader.errors, timeShiftMs };
 }
 
 /**
  * Returns `flight` with the values of `form`. An inconsistency that `flight` already has, such as an
- * imported IFR time that rounding made longer than the block time, does not block other corrections.
+ * imported IFR time that rounding made longer than the block time, does not block corrections that
+ * leave it no worse.
  */
 export function applyFlightForm(
   flight: Flight,
@@ -112,7 +123,10 @@ export function applyFlightForm(
 ): FlightFormResult {
   const result = readFlightForm(flight, form, context);
   const errorEntries = Object.entries(result.errors) as [FlightFormField, string][];
-  if (errorEntries.length === 0) return result;
+  const hasLowerLimits =
+    (getLoggedMinutes(result.flight) ?? 0) < (getLoggedMinutes(flight) ?? 0) ||
+    result.flight.landingCount < flight.landingCount;
+  if (errorEntries.length === 0 || hasLowerLimits) return result;
   const storedForm = createFlightForm(flight, context);
   const storedErrors = readFlightForm(flight, storedForm, context).errors;
   const newErrorEntries = errorEntries.filter(
@@ -124,9 +138,9 @@ export function applyFlightForm(
 /** Returns an error for each value without which `form` cannot be added to the log. */
 export function validateNewFlight(form: FlightForm): FlightFormErrors {
   const reader = new FormReader(form);
-  const timeFields = [...CLOCK_TIME_FIELDS, 'manualBlockMinutes', 'manualFlightMinutes'] as const;
+  if (isSimulatorForm(form)) return {};
   if (reader.readText('tailNumber') === '') reader.rejectField('tailNumber', MISSING_TAIL_NUMBER_MESSAGE);
-  if (timeFields.every((field) => reader.readText(field) === ''))
+  if (TIME_FIELDS.every((field) => reader.readText(field) === ''))
     reader.rejectField('blockOff', 'Enter the times, or a block or flight time below.');
   return reader.errors;
 }

@@ -7,13 +7,17 @@ import {
 import { DEFAULT_DETAILS, getStoredValue, mapFields } from '@chockmark/core/logbook/fields/fieldValues';
 import { FIELD_NAMES, type FieldName, getField } from '@chockmark/core/logbook/fields/logbookFields';
 import type { Flight } from '@chockmark/core/logbook/flight';
+import { isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
 import { getEventCounts, lacksFinalLanding } from './runwayEvents';
 import type { TimeZoneContext } from './typedTimes';
 
+export type FlightKind = 'flight' | 'simulator';
+
 export type FlightFormField =
+  | 'kind'
   | 'date'
   | 'tailNumber'
   | 'aircraftType'
@@ -64,6 +68,7 @@ export function createFlightForm(flight: Flight, context: FlightFormContext): Fl
   const awaitsLanding =
     lacksFinalLanding(flight) && flight.landingCount === getEventCounts(flight.events).landingCount;
   return {
+    kind: (isSimulatorSession(flight) ? 'simulator' : 'flight') satisfies FlightKind,
     date: formatDate(getDisplayedDate(flight, timeReference)),
     tailNumber: flight.tailNumber,
     aircraftType: isOwnAircraft ? '' : flight.aircraftType,
@@ -79,4 +84,8 @@ export function createFlightForm(flight: Flight, context: FlightFormContext): Fl
     remarks: flight.remarks,
     ...mapFields(FIELD_NAMES, (name) => formatStoredValue(flight, name, durationFormat)),
   };
+}
+
+export function isSimulatorForm(form: FlightForm): boolean {
+  return form.kind === ('simulator' satisfies FlightKind);
 }

@@ -13,7 +13,7 @@ const NEGATIVE_PATTERN = /^[-−–]/;
 export class FormReader {
   readonly errors: FlightFormErrors = {};
 
-  constructor(private readonly form: FlightForm) {}
+  constructor(readonly form: FlightForm) {}
 
   rejectField(field: FlightFormField, message: string): void {
     this.errors[field] ??= message;
@@ -27,10 +27,14 @@ export class FormReader {
     return choices.find((choice) => choice === this.form[field]) ?? null;
   }
 
+  isUtcTime(field: FlightFormField): boolean {
+    return UTC_SUFFIX_PATTERN.test(this.readText(field));
+  }
+
   /** Returns the minutes since midnight at `utcOffsetMinutes`. A time that ends in Z is converted from UTC. */
   readClockTime(field: FlightFormField, utcOffsetMinutes: number): number | null {
     const minuteOfDay = this.readNumber(field, parseClockTime, 'Enter a time like 1342 or 13:42.');
-    if (minuteOfDay === null || !UTC_SUFFIX_PATTERN.test(this.readText(field))) return minuteOfDay;
+    if (minuteOfDay === null || !this.isUtcTime(field)) return minuteOfDay;
     return (minuteOfDay + utcOffsetMinutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   }
 

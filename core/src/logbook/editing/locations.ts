@@ -71,3 +71,16 @@ export function setLocation(flight: Flight, end: RouteEnd, location: FlightLocat
   const ends: readonly RouteEnd[] = isLocalFlightAtUnlistedAirfield(flight) ? ROUTE_ENDS : [end];
   return ends.reduce((current, changedEnd) => replaceLocation(current, changedEnd, location), flight);
 }
+
+/** Replaces, appends or, with a null `ident`, removes the intermediate airfield at `viaIndex`. */
+export function setViaIdent(flight: Flight, viaIndex: number, ident: string | null): Flight {
+  const viaIdents = [...flight.viaIdents];
+  const [previousIdent] = viaIdents.splice(viaIndex, 1, ...(ident === null ? [] : [ident]));
+  // The events follow a corrected airfield unless the route still names it.
+  const isCorrected =
+    previousIdent && ident && ![flight.depIdent, flight.arrIdent, ...viaIdents].includes(previousIdent);
+  const events = flight.events.map((event) =>
+    isCorrected && event.ident === previousIdent ? { ...event, ident } : event,
+  );
+  return { ...flight, viaIdents, events };
+}

@@ -12,11 +12,10 @@ import {
   intermediateTypesArbitrary,
   recordedFlightArbitrary,
 } from '@chockmark/test/logbook/editedFlights';
-import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
+import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
 import { mergeFlights, orderForMerge } from './mergeFlights';
-import { splitFlight } from './splitFlight';
 
 const SUMMED = { includesStop: false };
 
@@ -64,29 +63,6 @@ describe('mergeFlights', () => {
     );
   });
 
-  it('is reverted by a split at the stop', () => {
-    fc.assert(
-      fc.property(
-        consecutiveFlightsArbitrary,
-        fc.boolean(),
-        ({ first, second, trackPoints }, includesStop) => {
-          const flight = mergeFlights(first.flight, second.flight, trackPoints, { includesStop });
-          const options = {
-            eventIndex: first.flight.events.length - 1,
-            secondId: second.flight.id,
-            airfieldPosition: AIRFIELD_POSITIONS.EDMA,
-          };
-          expect(splitFlight({ flight, trackPoints }, options)).toEqual(
-            [first, second].map((source) => ({
-              ...source,
-              flight: { ...source.flight, editedByHand: true },
-            })),
-          );
-        },
-      ),
-    );
-  });
-
   it('spans the stop on request, and keeps its airfield and both remarks', () => {
     const merged = mergeFlights(morning, noon, [], { includesStop: true });
     expect([getBlockMinutes(merged), getFlightMinutes(merged)]).toEqual([78, 66]);
@@ -123,6 +99,27 @@ describe('mergeFlights', () => {
       });
       expect([getFunctionMinutes(merged, 'pic'), getPilotFullStopCount(merged)]).toEqual([70, 2]);
     }
+  });
+
+  it('keeps the approaches, source rows and extra fields of both', () => {
+    const addValues = (flight, sourceKey) =>
+      createTestFlight({
+        ...flight,
+        sourceKeys: [sourceKey],
+        extraFields: [
+          { name: 'Holds', value: '1' },
+          { name: 'Club', value: 'LSV' },
+        ],
+        details: { approachCount: 3 },
+      });
+    expect(mergeFlights(addValues(morning, 'a'), addValues(noon, 'b'), [], SUMMED)).toMatchObject({
+      sourceKeys: ['a', 'b'],
+      extraFields: [
+        { name: 'Holds', value: '1; 1' },
+        { name: 'Club', value: 'LSV' },
+      ],
+      details: { approachCount: 6 },
+    });
   });
 
   it.each([

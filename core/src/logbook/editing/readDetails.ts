@@ -1,6 +1,6 @@
 import type { FieldValue } from '@chockmark/core/logbook/fields/fieldDefinition';
 import { getStoredValue, mapFields, setFieldValues } from '@chockmark/core/logbook/fields/fieldValues';
-import { EDITABLE_FIELD_NAMES, type FieldName, getField } from '@chockmark/core/logbook/fields/logbookFields';
+import { FIELD_NAMES, type FieldName, getField } from '@chockmark/core/logbook/fields/logbookFields';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import {
   type LogbookDetails,
@@ -26,16 +26,19 @@ function readField(reader: FormReader, name: FieldName): FieldValue {
   }
 }
 
+/** Applies only the changed fields, so that a changed function discards the other function times. */
 export function readDetails(reader: FormReader, storedDetails: LogbookDetails): LogbookDetails {
+  const values = mapFields(FIELD_NAMES, (name) => readField(reader, name));
+  const changedNames = FIELD_NAMES.filter((name) => values[name] !== getStoredValue(storedDetails, name));
   return setFieldValues(
     setPilotFunction(storedDetails, reader.readChoice('pilotFunction', PILOT_FUNCTIONS)),
-    mapFields(EDITABLE_FIELD_NAMES, (name) => readField(reader, name)),
+    mapFields(changedNames, (name) => values[name]),
   );
 }
 
 /** Rejects each field of `flight` whose stored value is outside its bounds. */
 export function validateDetails(reader: FormReader, flight: Flight): void {
-  for (const name of EDITABLE_FIELD_NAMES) {
+  for (const name of FIELD_NAMES) {
     const field = getField(name);
     const value = getStoredValue(flight.details, name);
     if (field.kind === 'text' || field.kind === 'choice' || typeof value !== 'number') continue;

@@ -6,9 +6,9 @@ import {
 import { AIRFIELD_POSITIONS, createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
-import { setLocation } from './locations';
+import { setLocation, setViaIdent } from './locations';
 import { clearResolvedReasons, confirmReviewReasons } from './review';
-import { getEventCounts, setLowPassType } from './runwayEvents';
+import { getEventCounts, setApproachOutcome } from './runwayEvents';
 
 const MUNICH = { ident: 'EDDM', name: null, position: AIRFIELD_POSITIONS.EDDM };
 const { flight: CIRCUITS } = createRecordedFlight('2026-05-01T09:00:00Z', ['touch-and-go']);
@@ -92,7 +92,7 @@ describe('setLocation', () => {
   });
 });
 
-describe('setLowPassType', () => {
+describe('setApproachOutcome', () => {
   const doubtful = createTestFlight({
     ...CIRCUITS,
     events: CIRCUITS.events.map((event, index) =>
@@ -103,11 +103,11 @@ describe('setLowPassType', () => {
   });
 
   it('keeps the counts equal to the events through any changes', () => {
-    const changes = fc.array(fc.tuple(fc.nat(12), fc.constantFrom('touch-and-go', 'go-around')));
+    const changes = fc.array(fc.tuple(fc.nat(12), fc.constantFrom('touch-and-go', 'go-around', 'full-stop')));
     fc.assert(
       fc.property(recordedFlightArbitrary, changes, (source, steps) => {
         const flight = steps.reduce(
-          (current, [index, type]) => setLowPassType(current, index, type),
+          (current, [index, type]) => setApproachOutcome(current, index, type),
           source.flight,
         );
         expect(flight).toMatchObject(getEventCounts(flight.events));
@@ -116,8 +116,31 @@ describe('setLowPassType', () => {
     );
   });
 
+  it('does not subtract a landing that the pilot has already subtracted', () => {
+    const { flight } = editFlight(CIRCUITS, { landingCount: '1', goAroundCount: '1' });
+    expect(setApproachOutcome(flight, 1, 'go-around')).toMatchObject({ landingCount: 1, goAroundCount: 1 });
+  });
+
+  it('keeps a landing that the pilot added to the recorded ones', () => {
+    expect(setApproachOutcome({ ...CIRCUITS, landingCount: 5 }, 1, 'go-around').landingCount).toBe(4);
+  });
+
+  it('turns a touch-and-go into a full stop with its take-off, and back', () => {
+    const flight = setApproachOutcome(CIRCUITS, 1, 'full-stop');
+    expect(flight.events.map(({ type }) => type)).toEqual(['take-off', 'full-stop', 'take-off', 'full-stop']);
+    expect(setApproachOutcome(flight, 1, 'touch-and-go')).toEqual(CIRCUITS);
+  });
+
+  it('keeps corrected intermediate airfields', () => {
+    const renamed = setViaIdent(doubtful, 0, 'EDMQ');
+    expect(renamed.events.map(({ ident }) => ident)).toEqual(['EDMA', 'EDMQ', 'EDMA']);
+    const extended = setApproachOutcome(setViaIdent(renamed, 1, 'EDNY'), 1, 'full-stop');
+    expect(extended.viaIdents).toEqual(['EDMQ', 'EDNY']);
+    expect(setViaIdent(extended, 0, null).viaIdents).toEqual(['EDNY']);
+  });
+
   it('settles the doubt, and drops the airfield of a go-around from the route', () => {
-    expect(clearResolvedReasons(setLowPassType(doubtful, 1, 'go-around'))).toMatchObject({
+    expect(clearResolvedReasons(setApproachOutcome(doubtful, 1, 'go-around'))).toMatchObject({
       landingCount: 1,
       goAroundCount: 1,
       viaIdents: [],

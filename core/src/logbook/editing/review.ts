@@ -1,5 +1,5 @@
 import { type Flight, REVIEW_REASONS, type ReviewReason } from '@chockmark/core/logbook/flight';
-import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import { getBlockMinutes, getFlightMinutes, isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
 
 import { getLocation, getLocationText, ROUTE_ENDS, type RouteEnd } from './locations';
 import { getEventCounts, lacksFinalLanding } from './runwayEvents';
@@ -17,6 +17,7 @@ export function findUnnamedEnd(flight: Flight, hasPosition: boolean): RouteEnd |
 
 /** Returns the essential values that `flight` lacks, in the pilot's words. */
 export function listMissingValues(flight: Flight): string[] {
+  if (isSimulatorSession(flight)) return [];
   const values = {
     aircraft: flight.tailNumber,
     departure: getLocationText(flight, 'departure'),

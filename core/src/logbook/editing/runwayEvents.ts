@@ -1,12 +1,10 @@
 import type { Flight, RunwayEvent, RunwayEventType } from '@chockmark/core/logbook/flight';
 import { isLandingEvent } from '@chockmark/core/logbook/logbookDetailsValues';
 import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
+import isEqual from 'fast-deep-equal';
 
-export type LowPassType = Extract<RunwayEventType, 'touch-and-go' | 'go-around'>;
-
-export function isLowPassType(type: RunwayEventType): type is LowPassType {
-  return type === 'touch-and-go' || type === 'go-around';
-}
+export const APPROACH_OUTCOMES = ['touch-and-go', 'full-stop', 'go-around'] as const;
+export type ApproachOutcome = (typeof APPROACH_OUTCOMES)[number];
 
 export function countEvents(events: readonly RunwayEvent[], type: RunwayEventType): number {
   return events.filter((event) => event.type === type).length;
@@ -21,23 +19,41 @@ export function getEventCounts(
   };
 }
 
+/** True for a landing or go-around other than the final landing, which the flight's own fields describe. */
+export function isIntermediateApproach({ events }: Flight, eventIndex: number): boolean {
+  const type = events[eventIndex]?.type ?? 'take-off';
+  return type !== 'take-off' && (type !== 'full-stop' || eventIndex < events.length - 1);
+}
+
+/** Applies the change of the recorded count to `count`, unless the pilot has already corrected it that way. */
+function adjustCount(count: number, recordedCount: number, newRecordedCount: number): number {
+  const change = newRecordedCount - recordedCount;
+  return Math.sign(count - recordedCount) === change ? count : Math.max(0, count + change);
+}
+
 /**
- * Classifies the low pass at `eventIndex` as `type`; any other event is left as it is.
- * The counts change by one, so that landings which the pilot added to the recorded ones remain.
+ * Classifies the intermediate approach at `eventIndex` as `type`; any other event is left as it is.
+ * A full stop gains or loses the take-off that follows it.
  */
-export function setLowPassType(flight: Flight, eventIndex: number, type: LowPassType): Flight {
-  const currentType = flight.events[eventIndex]?.type;
-  if (!currentType || !isLowPassType(currentType) || currentType === type) return flight;
-  const landingChange = type === 'touch-and-go' ? 1 : -1;
-  const events = flight.events.map((event, index) =>
-    index === eventIndex ? { ...event, type, needsReview: false } : event,
-  );
+export function setApproachOutcome(flight: Flight, eventIndex: number, type: ApproachOutcome): Flight {
+  const [event, nextEvent] = flight.events.slice(eventIndex);
+  if (!event || !isIntermediateApproach(flight, eventIndex)) return flight;
+  const hasTakeOff = event.type === 'full-stop' && nextEvent?.type === 'take-off';
+  const takeOff = { ...(hasTakeOff ? nextEvent : event), type: 'take-off', needsReview: false } as const;
+  const events = [
+    ...flight.events.slice(0, eventIndex),
+    { ...event, type, needsReview: false },
+    ...(type === 'full-stop' ? [takeOff] : []),
+    ...flight.events.slice(eventIndex + (hasTakeOff ? 2 : 1)),
+  ];
+  const [counts, newCounts] = [getEventCounts(flight.events), getEventCounts(events)];
+  const hasRecordedRoute = isEqual(flight.viaIdents, getViaIdents(flight.events));
   return {
     ...flight,
     events,
-    viaIdents: getViaIdents(events),
-    landingCount: Math.max(0, flight.landingCount + landingChange),
-    goAroundCount: Math.max(0, flight.goAroundCount - landingChange),
+    viaIdents: hasRecordedRoute ? getViaIdents(events) : flight.viaIdents,
+    landingCount: adjustCount(flight.landingCount, counts.landingCount, newCounts.landingCount),
+    goAroundCount: adjustCount(flight.goAroundCount, counts.goAroundCount, newCounts.goAroundCount),
   };
 }
 

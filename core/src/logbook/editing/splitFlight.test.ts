@@ -1,4 +1,5 @@
 import { flightSchema } from '@chockmark/core/logbook/flight';
+import { getPilotFullStopCount } from '@chockmark/core/logbook/logbookDetailsValues';
 import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import {
   createRecordedFlight,
@@ -48,6 +49,25 @@ describe('splitFlight', () => {
         details: { ifrMinutes: 5, otherPilotLandingCount: 1, hobbsStart: null, hobbsEnd: 10.6 },
       },
     ]);
+  });
+
+  it('divides typed durations and overrides, so that no total changes and no full stop is added', () => {
+    const { flight } = editFlight(taxiBack.flight, {
+      manualBlockMinutes: '0:42',
+      pilotFunction: 'dual',
+      picMinutes: '0:25',
+      nightMinutes: '0:10',
+      otherPilotLandingCount: '',
+      manualFullStopCount: '1',
+      approachCount: '2',
+    });
+    const parts = splitAt({ ...taxiBack, flight }, 1);
+    expect(sumTotals(parts.map(getFlightTotals))).toEqual({
+      ...getFlightTotals(flight),
+      entryCount: 2,
+      flightMinutes: 18,
+    });
+    expect(parts.map(getPilotFullStopCount)).toEqual([1, 0]);
   });
 
   it('asks for the block times at the stop if no track shows them', () => {

@@ -1,70 +1,35 @@
+/**
+ * A split starts from a partition: the two flights of a merge, or else what the recording shows on each side
+ * of a full stop. Every value in which the flight differs from that partition is then assigned to the parts.
+ */
 import { InputError } from '@chockmark/core/errors';
 import { getDistanceNm } from '@chockmark/core/geo/position';
-import { METERS_PER_FOOT } from '@chockmark/core/geo/units';
-import { splitDetails } from '@chockmark/core/logbook/fields/splitDetails';
-import {
-  type Flight,
-  type GroundPosition,
-  type ReviewReason,
-  type RunwayEvent,
-} from '@chockmark/core/logbook/flight';
-import { getStartTime } from '@chockmark/core/logbook/flightTimes';
-import type { Interval } from '@chockmark/core/logbook/night/flightPath';
+import { getStoredValue } from '@chockmark/core/logbook/fields/fieldValues';
+import { FIELD_NAMES } from '@chockmark/core/logbook/fields/logbookFields';
+import { splitField } from '@chockmark/core/logbook/fields/splitDetails';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getEndTime, getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
-import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
-import { getDateAt } from '@chockmark/core/time/calendarDate';
-import { MS_PER_HOUR } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
+import isEqual from 'fast-deep-equal';
 
-import { END_REASONS, getPartReviewReasons, START_REASONS } from './review';
-import { getEventCounts } from './runwayEvents';
+import { cutFlight, type CutOptions, type Partition } from './cutFlight';
+import { distributeChanges } from './distributeChanges';
+import { type FlightPair, getMergedParts } from './mergedParts';
+import { getMergedEvents, joinFlights } from './mergeFlights';
+import { clearResolvedReasons } from './review';
 import { findTimeOrderError } from './timeOrder';
-
-/** Above the apparent speed that position noise gives a parked aircraft, and below taxi speed. */
-const MAX_PARKED_SPEED_KT = 3;
-
-/**
- * Returns the longest standstill in the chronological `groundPoints`. If the aircraft kept
- * moving, it is the instant halfway through them. Returns null if there are no points.
- */
-function findParkedInterval(groundPoints: readonly TrackPoint[]): Interval | null {
-  const middlePoint = groundPoints[Math.floor(groundPoints.length / 2)];
-  if (!middlePoint) return null;
-  let longest = { startMs: middlePoint.timestamp, endMs: middlePoint.timestamp };
-  let startMs = 0;
-  for (const [index, point] of groundPoints.entries()) {
-    const previous = groundPoints[index - 1];
-    const endMs = point.timestamp;
-    const hasMoved =
-      !previous ||
-      getDistanceNm(previous, point) > (MAX_PARKED_SPEED_KT * (endMs - previous.timestamp)) / MS_PER_HOUR;
-    if (hasMoved) startMs = endMs;
-    else if (endMs - startMs > longest.endMs - longest.startMs) longest = { startMs, endMs };
-  }
-  return longest;
-}
 
 export interface FlightWithTrack {
   flight: Flight;
   trackPoints: readonly TrackPoint[];
 }
 
-export interface SplitOptions {
-  /** Index of the full stop that ends the first flight. */
-  eventIndex: number;
-  secondId: string;
-  /** Position of the full stop's airfield, if it is listed. */
-  airfieldPosition: GroundPosition | null;
-}
-
-/** The stay on the ground at which a flight is split. */
-interface Stop {
-  fullStop: RunwayEvent;
-  takeOff: RunwayEvent;
-  position: GroundPosition | null;
-  /** Null unless the track covers the stop. */
-  blockOn: string | null;
-  blockOff: string | null;
+export interface SplitOptions extends Omit<CutOptions, 'eventIndex'> {
+  /** Index of the full stop that ends the first part. Null splits a merged flight where it was merged. */
+  eventIndex: number | null;
+  /** The pilot's choice of how many of the landings the first part gets. */
+  firstLandingCount?: number;
 }
 
 /** True if the event at `eventIndex` is a full stop that a take-off follows. */
@@ -72,41 +37,67 @@ export function canSplitAt({ events }: Flight, eventIndex: number): boolean {
   return events[eventIndex]?.type === 'full-stop' && events[eventIndex + 1]?.type === 'take-off';
 }
 
-function getGroundPosition({ lat, lon, altitudeM }: TrackPoint): GroundPosition {
-  return { lat, lon, elevationFt: altitudeM === null ? null : Math.round(altitudeM / METERS_PER_FOOT) };
+/** Returns how many events of the merged `flight` belong to `first`. Edits since may have changed their number. */
+function countFirstEvents({ events }: Flight, [first, second]: FlightPair): number {
+  const [secondTakeOff] = getMergedEvents(second);
+  const index = events.findIndex(
+    ({ type, time }) => type === 'take-off' && time && time === secondTakeOff?.time,
+  );
+  if (index >= 0) return index;
+  return secondTakeOff ? getMergedEvents(first).length : events.length;
 }
 
-function findStop(
-  { flight, trackPoints }: FlightWithTrack,
-  { eventIndex, airfieldPosition }: SplitOptions,
-): Stop {
-  const [fullStop, takeOff] = flight.events.slice(eventIndex);
-  if (!fullStop || !takeOff || !canSplitAt(flight, eventIndex))
+function findPartition(flight: Flight, trackPoints: readonly TrackPoint[], options: SplitOptions): Partition {
+  const { eventIndex } = options;
+  const parts = getMergedParts(flight);
+  if (eventIndex === null ? !parts : !canSplitAt(flight, eventIndex))
     throw new InputError('An entry can be split only at a full stop before another take-off.');
-  // An unobserved event has no time, and NaN then selects no point.
-  const [startMs, endMs] = [Date.parse(fullStop.time ?? ''), Date.parse(takeOff.time ?? '')];
-  const groundPoints = trackPoints.filter(({ timestamp }) => timestamp >= startMs && timestamp <= endMs);
-  const parked = findParkedInterval(groundPoints);
+  const cutAtEvent = (): Partition =>
+    cutFlight(flight, trackPoints, { ...options, eventIndex: eventIndex ?? 0 });
+  if (!parts) return cutAtEvent();
+
+  const joinPair = (pair: FlightPair): Flight =>
+    joinFlights(pair, trackPoints, { includesStop: flight.mergedFrom?.includesStop ?? false });
+  const whole = joinPair(parts);
+  const firstEventCount = countFirstEvents(flight, parts);
+  if (eventIndex === null || eventIndex + 1 === firstEventCount) return { parts, whole };
+
+  // The full stop lies within one of the merged flights: split that, and merge the adjacent half again.
+  const isInFirst = eventIndex < firstEventCount;
+  const [first, second] = parts;
+  const part = isInFirst ? first : second;
+  const stopEvents = flight.events.slice(eventIndex, eventIndex + 2);
+  const partIndexes = [isInFirst ? eventIndex : eventIndex - firstEventCount, ...part.events.keys()];
+  const partIndex = partIndexes.find((index) => isEqual(part.events.slice(index, index + 2), stopEvents));
+  if (partIndex === undefined) return cutAtEvent();
+  const partPoints = divideTrack({ flight, trackPoints }, parts)[isInFirst ? 0 : 1];
+  const [earlier, later] = splitFlight(
+    { flight: part, trackPoints: partPoints },
+    { ...options, eventIndex: partIndex, firstLandingCount: undefined },
+  );
   return {
-    fullStop,
-    takeOff,
-    position: airfieldPosition ?? (groundPoints[0] ? getGroundPosition(groundPoints[0]) : null),
-    blockOn: parked && new Date(parked.startMs).toISOString(),
-    blockOff: parked && new Date(parked.endMs).toISOString(),
+    parts: isInFirst
+      ? [earlier.flight, joinPair([later.flight, second])]
+      : [joinPair([first, earlier.flight]), later.flight],
+    whole,
   };
 }
 
-function splitTrack(
-  trackPoints: readonly TrackPoint[],
-  first: Flight,
-  second: Flight,
+/**
+ * Drops the points of the standstill between the parts. A merged flight has none there, except for those
+ * that lay outside the corrected times of a part, so it is divided halfway.
+ */
+function divideTrack(
+  { flight, trackPoints }: FlightWithTrack,
+  [first, second]: FlightPair,
 ): [TrackPoint[], TrackPoint[]] {
   const secondStart = getStartTime(second);
-  const secondStartMs = secondStart === null ? Infinity : Date.parse(secondStart);
-  const firstEndMs = first.blockOn === null ? secondStartMs : Date.parse(first.blockOn);
+  if (secondStart === null) return [[...trackPoints], []];
+  const [firstEndMs, secondStartMs] = [Date.parse(getEndTime(first) ?? secondStart), Date.parse(secondStart)];
+  const marginMs = flight.mergedFrom ? (secondStartMs - firstEndMs) / 2 : 0;
   return [
-    trackPoints.filter(({ timestamp }) => timestamp <= firstEndMs),
-    trackPoints.filter(({ timestamp }) => timestamp >= secondStartMs),
+    trackPoints.filter(({ timestamp }) => timestamp <= firstEndMs + marginMs),
+    trackPoints.filter(({ timestamp }) => timestamp >= secondStartMs - marginMs),
   ];
 }
 
@@ -114,81 +105,43 @@ function getTrackLengthNm(points: readonly TrackPoint[]): number {
   return points.reduce((sumNm, point, index) => sumNm + getDistanceNm(points[index - 1] ?? point, point), 0);
 }
 
-/** The second flight gets the counts of its events, and the first the rest, so that the totals stay the same. */
-function cutFlight(flight: Flight, stop: Stop, { eventIndex, secondId }: SplitOptions): [Flight, Flight] {
-  const secondEvents = flight.events.slice(eventIndex + 1);
-  const secondCounts = getEventCounts(secondEvents);
-  const landingCount = Math.min(flight.landingCount, secondCounts.landingCount);
-  const goAroundCount = Math.min(flight.goAroundCount, secondCounts.goAroundCount);
-  const shared = {
-    ...flight,
-    manualBlockMinutes: null,
-    manualFlightMinutes: null,
-    mergedIds: [],
-    editedByHand: true,
-  };
-  const first = {
-    ...shared,
-    arrIdent: stop.fullStop.ident,
-    arrName: null,
-    arrPosition: stop.position,
-    landing: stop.fullStop.time,
-    blockOn: stop.blockOn,
-    events: flight.events.slice(0, eventIndex + 1),
-    landingCount: flight.landingCount - landingCount,
-    goAroundCount: flight.goAroundCount - goAroundCount,
-  };
-  const second = {
-    ...shared,
-    id: secondId,
-    depIdent: stop.takeOff.ident ?? stop.fullStop.ident,
-    depName: null,
-    depPosition: stop.position,
-    blockOff: stop.blockOff,
-    takeOff: stop.takeOff.time,
-    events: secondEvents,
-    landingCount,
-    goAroundCount,
-  };
-  return [first, { ...second, date: getDateAt(getStartTime(second) ?? flight.date) }];
-}
-
-function completePart(
-  flight: Flight,
-  trackPoints: readonly TrackPoint[],
-  timeReasons: readonly ReviewReason[],
-): FlightWithTrack {
-  if (findTimeOrderError(flight)) throw new InputError('This full stop lies outside the times of the entry.');
-  const reviewReasons = getPartReviewReasons(flight, timeReasons);
-  const reviewed = { ...flight, reviewReasons, viaIdents: getViaIdents(flight.events) };
-  return { flight: applyNightCalculation(reviewed, trackPoints), trackPoints };
-}
-
 /**
- * Splits a flight at a full stop. Typed durations, night values and full-stop counts cannot be divided, so
- * they are calculated again. Both results keep `trackPath`. Throws an InputError if there is no such stop.
+ * Splits a flight in two. A merged flight that is split where it was merged gives the two flights back, with
+ * the edits made since. The caller replaces each `trackPath`. Throws an InputError if it cannot be split there.
  */
 export function splitFlight(
-  source: FlightWithTrack,
+  { flight, trackPoints }: FlightWithTrack,
   options: SplitOptions,
 ): [FlightWithTrack, FlightWithTrack] {
-  const { distanceNm, details } = source.flight;
-  const [first, second] = cutFlight(source.flight, findStop(source, options), options);
-  const [firstPoints, secondPoints] = splitTrack(source.trackPoints, first, second);
-  const [firstDetails, secondDetails] = splitDetails(details, first);
-  const trackLengthNm = getTrackLengthNm(source.trackPoints);
-  const getDistanceShareNm = (points: readonly TrackPoint[]): number =>
-    trackLengthNm === 0 ? 0 : (distanceNm * getTrackLengthNm(points)) / trackLengthNm;
-  return [
-    completePart(
-      { ...first, details: firstDetails, distanceNm: getDistanceShareNm(firstPoints) },
-      firstPoints,
-      END_REASONS,
-    ),
-    completePart(
-      { ...second, details: secondDetails, distanceNm: getDistanceShareNm(secondPoints) },
-      secondPoints,
-      START_REASONS,
-    ),
+  const { eventIndex, firstLandingCount } = options;
+  const partition = findPartition(flight, trackPoints, options);
+  const tracks = divideTrack({ flight, trackPoints }, partition.parts);
+  const [firstLengthNm, secondLengthNm] = [getTrackLengthNm(tracks[0]), getTrackLengthNm(tracks[1])];
+  const [first, second] = distributeChanges(partition, {
+    flight,
+    firstEventCount: eventIndex === null ? countFirstEvents(flight, partition.parts) : eventIndex + 1,
+    firstTrackFraction:
+      firstLengthNm === secondLengthNm ? 0.5 : firstLengthNm / (firstLengthNm + secondLengthNm),
+  });
+  if (findTimeOrderError(first) || findTimeOrderError(second))
+    throw new InputError('This stop lies outside the times of the entry.');
+
+  const landingCount = Math.min(firstLandingCount ?? first.landingCount, flight.landingCount);
+  let parts: FlightPair = [
+    applyNightCalculation({ ...first, landingCount }, tracks[0]),
+    applyNightCalculation({ ...second, landingCount: flight.landingCount - landingCount }, tracks[1]),
   ];
+  for (const name of FIELD_NAMES) {
+    const value = getStoredValue(flight.details, name);
+    if (value !== getStoredValue(partition.whole.details, name)) parts = splitField(parts, name, value);
+  }
+  const completePart = (index: 0 | 1): FlightWithTrack => {
+    const part = parts[index];
+    const isChanged = !isEqual(part, partition.parts[index]);
+    return {
+      flight: isChanged ? clearResolvedReasons({ ...part, editedByHand: true }) : part,
+      trackPoints: tracks[index],
+    };
+  };
+  return [completePart(0), completePart(1)];
 }

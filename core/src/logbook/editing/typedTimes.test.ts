@@ -13,8 +13,9 @@ import fc from 'fast-check';
 
 import { createNewFlight } from './newFlight';
 
-/** Central European time in the first half of 2026. */
-const getBerlinOffsetMinutes = (timeMs: number) => (timeMs < Date.parse('2026-03-29T01:00Z') ? 60 : 120);
+/** Central European time in 2026. */
+const getBerlinOffsetMinutes = (timeMs: number) =>
+  timeMs < Date.parse('2026-03-29T01:00Z') || timeMs >= Date.parse('2026-10-25T01:00Z') ? 60 : 120;
 
 function createBlankFlight(getUtcOffsetMinutes: (timeMs: number) => number = () => 0) {
   return createNewFlight({ id: 'new', date: '2026-05-02', aircraft: undefined, getUtcOffsetMinutes });
@@ -123,6 +124,45 @@ describe('local times', () => {
       blockOff: '2026-01-10T09:00:00.000Z',
       blockOn: '2026-01-10T10:00:00.000Z',
     });
+  });
+
+  it.each([
+    ['29 Mar 2026', '01:30', '03:30', 60],
+    ['28 Mar 2026', '23:30', '03:30', 180],
+    ['29 Mar 2026', '03:10', '04:10', 60],
+    ['25 Oct 2026', '01:30', '03:30', 180],
+    ['25 Oct 2026', '01:30', '02:30', 60],
+    ['25 Oct 2026', '02:40', '02:10', 30],
+    ['25 Oct 2026', '03:10', '04:10', 60],
+  ])(
+    'reads %s from %s to %s, around a clock change, as %i minutes',
+    (date, blockOff, blockOn, expectedMinutes) => {
+      const typed = editFlight(
+        createBlankFlight(getBerlinOffsetMinutes),
+        { date, blockOff, blockOn },
+        inBerlin,
+      );
+      expect(typed.errors).toEqual({});
+      expect(getBlockMinutes(typed.flight)).toBe(expectedMinutes);
+      expect(getDisplayedTime(typed.flight, 'blockOff', 'local').clockTime).toBe(blockOff);
+      expect(getDisplayedTime(typed.flight, 'blockOn', 'local').clockTime).toBe(blockOn);
+      expect(editFlight(typed.flight, {}, inBerlin).flight).toEqual(typed.flight);
+    },
+  );
+
+  it('corrects a time after the clock change, also on a device in another zone', () => {
+    const texts = { date: '29 Mar 2026', blockOff: '0130', blockOn: '0330' };
+    const { flight } = editFlight(createBlankFlight(getBerlinOffsetMinutes), texts, inBerlin);
+    for (const context of [inBerlin, { ...inBerlin, getUtcOffsetMinutes: () => 60 }]) {
+      for (const blockOn of ['0340', '0140Z'])
+        expect(getBlockMinutes(editFlight(flight, { blockOn }, context).flight)).toBe(70);
+    }
+    expect(editFlight(flight, { blockOff: '0305' }, inBerlin).flight).toMatchObject({
+      blockOff: '2026-03-29T01:05:00.000Z',
+      utcOffsetMinutes: 120,
+      clockChange: null,
+    });
+    expect(getBlockMinutes(editFlight(flight, { date: '20 Mar 2026' }, inBerlin).flight)).toBe(120);
   });
 
   it('keeps the offset of an entry from another time zone', () => {

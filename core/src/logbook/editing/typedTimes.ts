@@ -3,8 +3,11 @@ import {
   type ClockTimeField,
   getDisplayedDate,
   getDisplayOffsetMinutes,
+  getTimeZoneFields,
+  type TimeZoneFields,
   type TimeReference,
 } from '@chockmark/core/logbook/displayedTimes';
+import { mapFields } from '@chockmark/core/logbook/fields/fieldValues';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { getDateAt, getDaysBetween } from '@chockmark/core/time/calendarDate';
@@ -15,9 +18,13 @@ import {
 } from '@chockmark/core/time/clockTime';
 import { getElapsedMinutes } from '@chockmark/core/time/duration';
 import { parseClockTime } from '@chockmark/core/time/parseClockTime';
-import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
+import { changeWithMergedParts } from './mergedParts';
+
+/** Longer than any daylight saving shift. */
+const CLOCK_CHANGE_MARGIN_MS = 3 * MS_PER_HOUR;
 const NOON_MINUTE = MINUTES_PER_DAY / 2;
 
 export interface TimeZoneContext {
@@ -30,10 +37,12 @@ export interface TimeZoneContext {
 export interface TypedTimes {
   date: string;
   minutesOfDay: readonly (number | null)[];
+  /** True for each time that was typed in UTC. It is stated at the offset of the flight's start. */
+  utcFlags: readonly boolean[];
 }
 
 export interface ResolvedTimes {
-  times: Pick<Flight, 'date' | 'utcOffsetMinutes' | ClockTimeField>;
+  times: TimeZoneFields & Pick<Flight, 'date' | ClockTimeField>;
   /** How far a changed date moves the flight. Its events and track move with it. */
   timeShiftMs: number;
 }
@@ -48,13 +57,22 @@ export function getNoonMs(date: string): number {
   return Date.parse(date) + NOON_MINUTE * MS_PER_MINUTE;
 }
 
+function getMinuteOfDay(timeMs: number, offsetMinutes: number): number | null {
+  return parseClockTime(formatClockTime(timeMs, offsetMinutes));
+}
+
 /** Returns the stored instant of each time whose displayed minute is unchanged. */
-function getKeptTimesMs(flight: Flight, typed: TypedTimes, offsetMinutes: number): OptionalTimesMs {
+function getKeptTimesMs(flight: Flight, typed: TypedTimes, timeReference: TimeReference): OptionalTimesMs {
   return CLOCK_TIME_FIELDS.map((field, index) => {
     const instant = flight[field];
-    const isKept =
-      instant && parseClockTime(formatClockTime(instant, offsetMinutes)) === typed.minutesOfDay[index];
-    return isKept ? Date.parse(instant) : null;
+    if (instant === null) return null;
+    const timeMs = Date.parse(instant);
+    const offsetMinutes = getDisplayOffsetMinutes(
+      flight,
+      timeReference,
+      typed.utcFlags[index] ? undefined : timeMs,
+    );
+    return getMinuteOfDay(timeMs, offsetMinutes) === typed.minutesOfDay[index] ? timeMs : null;
   });
 }
 
@@ -101,16 +119,49 @@ function resolveTimes(
   });
 }
 
-/** A flight from the device's time zone follows that zone's daylight saving time; any other keeps its offset. */
-function getOffsetAtTypedTimes(flight: Flight, typed: TypedTimes, context: TimeZoneContext): number {
-  const { timeReference, getUtcOffsetMinutes } = context;
+type TimeZone = TimeZoneContext['getUtcOffsetMinutes'];
+
+/** A flight from the device's time zone follows that zone's daylight saving time; any other keeps its offsets. */
+function getFlightTimeZone(flight: Flight, { getUtcOffsetMinutes }: TimeZoneContext): TimeZone {
   const startTime = getStartTime(flight);
   const storedStartMs = startTime === null ? getNoonMs(flight.date) : Date.parse(startTime);
-  if (getUtcOffsetMinutes(storedStartMs) !== flight.utcOffsetMinutes) return flight.utcOffsetMinutes;
+  const isFromDeviceZone =
+    getUtcOffsetMinutes(storedStartMs) === flight.utcOffsetMinutes &&
+    (!flight.clockChange ||
+      getUtcOffsetMinutes(Date.parse(flight.clockChange.time)) === flight.clockChange.utcOffsetMinutes);
+  return isFromDeviceZone
+    ? getUtcOffsetMinutes
+    : (timeMs) => getDisplayOffsetMinutes(flight, 'local', timeMs);
+}
+
+/**
+ * Corrects `timesMs`, which assume one offset, so that `timeZone` displays each non-null `minutesOfDay`.
+ * A time in the hour that occurs twice is the first occurrence that keeps the times in order.
+ */
+function correctForClockChange(
+  timesMs: OptionalTimesMs,
+  minutesOfDay: TypedTimes['minutesOfDay'],
+  timeZone: TimeZone,
+): OptionalTimesMs {
+  let previousMs = -Infinity;
+  return timesMs.map((timeMs, index) => {
+    if (timeMs === null) return null;
+    const changeMinutes = timeZone(timeMs + CLOCK_CHANGE_MARGIN_MS) - timeZone(timeMs - MS_PER_DAY);
+    const changeMs = Math.abs(changeMinutes) * MS_PER_MINUTE;
+    const candidatesMs = [timeMs - changeMs, timeMs, timeMs + changeMs].filter(
+      (candidateMs) => getMinuteOfDay(candidateMs, timeZone(candidateMs)) === minutesOfDay[index],
+    );
+    const orderedMs = candidatesMs.filter((candidateMs) => candidateMs >= previousMs);
+    previousMs = orderedMs.includes(timeMs) ? timeMs : (orderedMs[0] ?? candidatesMs[0] ?? timeMs);
+    return previousMs;
+  });
+}
+
+function getOffsetAtTypedStart(typed: TypedTimes, timeReference: TimeReference, timeZone: TimeZone): number {
   const typedStartMs =
     Date.parse(typed.date) + (omitMissing(typed.minutesOfDay)[0] ?? NOON_MINUTE) * MS_PER_MINUTE;
-  const approximateOffsetMinutes = timeReference === 'local' ? getUtcOffsetMinutes(typedStartMs) : 0;
-  return getUtcOffsetMinutes(typedStartMs - approximateOffsetMinutes * MS_PER_MINUTE);
+  if (timeReference === 'utc') return timeZone(typedStartMs);
+  return timeZone(typedStartMs - timeZone(typedStartMs - MS_PER_DAY) * MS_PER_MINUTE);
 }
 
 /**
@@ -125,43 +176,57 @@ export function resolveFlightTimes(
   const { timeReference } = context;
   const displayOffsetMinutes = getDisplayOffsetMinutes(flight, timeReference);
   const displayedDate = getDisplayedDate(flight, timeReference);
-  const keptTimesMs = getKeptTimesMs(flight, typed, displayOffsetMinutes);
+  const keptTimesMs = getKeptTimesMs(flight, typed, timeReference);
   const timesMs = resolveTimes(flight, typed, keptTimesMs, timeReference);
   const [startMs] = omitMissing(timesMs);
 
+  const timeZone = getFlightTimeZone(flight, context);
   const isAnchored = typed.date === displayedDate && omitMissing(keptTimesMs).length > 0;
   const utcOffsetMinutes = isAnchored
     ? flight.utcOffsetMinutes
-    : getOffsetAtTypedTimes(flight, typed, context);
+    : getOffsetAtTypedStart(typed, timeReference, timeZone);
   const startDate = startMs === undefined ? displayedDate : getDateAt(startMs, displayOffsetMinutes);
   const offsetChangeMinutes = timeReference === 'local' ? utcOffsetMinutes - displayOffsetMinutes : 0;
   const timeShiftMs = isAnchored
     ? 0
     : getDaysBetween(startDate, typed.date) * MS_PER_DAY - offsetChangeMinutes * MS_PER_MINUTE;
 
-  const [blockOff = null, takeOff = null, landing = null, blockOn = null] = timesMs.map((timeMs) =>
-    timeMs === null ? null : new Date(timeMs + timeShiftMs).toISOString(),
+  // A recording moves as a whole, whereas a typed flight keeps its local times on any date.
+  const keepsInstants = timeShiftMs === 0 || flight.events.length > 0;
+  const localMinutesOfDay = typed.minutesOfDay.map((minuteOfDay, index) =>
+    timeReference === 'utc' || typed.utcFlags[index] || (keepsInstants && keptTimesMs[index] !== null)
+      ? null
+      : minuteOfDay,
   );
-  const utcDate = startMs === undefined ? typed.date : getDateAt(startMs + timeShiftMs);
+  const [blockOff = null, takeOff = null, landing = null, blockOn = null] = correctForClockChange(
+    timesMs.map((timeMs) => (timeMs === null ? null : timeMs + timeShiftMs)),
+    localMinutesOfDay,
+    timeZone,
+  ).map((timeMs) => (timeMs === null ? null : new Date(timeMs).toISOString()));
+  const clockTimes = { blockOff, takeOff, landing, blockOn };
+  const startTime = getStartTime({ ...flight, ...clockTimes });
+  const timeZoneFields =
+    startTime === null
+      ? { utcOffsetMinutes, clockChange: null }
+      : getTimeZoneFields({ ...flight, ...clockTimes }, timeZone);
+  const utcDate = getDateAt(startTime ?? typed.date);
   // An imported flight may state its local date beside UTC times.
   const keepsDate = isAnchored && utcDate === getDateAt(getStartTime(flight) ?? flight.date);
   const date = keepsDate ? flight.date : utcDate;
-  return { times: { date, utcOffsetMinutes, blockOff, takeOff, landing, blockOn }, timeShiftMs };
+  return { times: { date, ...timeZoneFields, ...clockTimes }, timeShiftMs };
 }
 
-/** Returns `flight` with its recorded events and gap moved by `timeShiftMs`. */
-export function shiftRecordedTimes(flight: Flight, timeShiftMs: number): Flight {
+/** Returns `flight` with its times, events and gap moved by `timeShiftMs`, and likewise its merged parts. */
+export function shiftFlightTimes(flight: Flight, timeShiftMs: number): Flight {
   if (timeShiftMs === 0) return flight;
   const shiftInstant = (instant: string): string => new Date(Date.parse(instant) + timeShiftMs).toISOString();
-  const interval = flight.unobservedInterval;
-  return {
-    ...flight,
-    events: flight.events.map((event) => ({ ...event, time: event.time && shiftInstant(event.time) })),
-    unobservedInterval: interval && {
-      start: shiftInstant(interval.start),
-      end: interval.end && shiftInstant(interval.end),
-    },
-  };
+  const shiftOptional = (instant: string | null): string | null => instant && shiftInstant(instant);
+  return changeWithMergedParts(flight, ({ unobservedInterval: interval, ...part }) => ({
+    ...part,
+    ...mapFields(CLOCK_TIME_FIELDS, (field) => shiftOptional(part[field])),
+    events: part.events.map((event) => ({ ...event, time: shiftOptional(event.time) })),
+    unobservedInterval: interval && { start: shiftInstant(interval.start), end: shiftOptional(interval.end) },
+  }));
 }
 
 export function shiftTrackPoints(points: readonly TrackPoint[], timeShiftMs: number): readonly TrackPoint[] {

@@ -1,10 +1,11 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
 import type { LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
+import type { RecencyRules } from '@chockmark/core/logbook/recency/recency';
 import type { z } from 'zod';
 
 export type FieldValue = number | string | null;
 
-export type FieldSection = 'general' | 'night' | 'faaNight' | 'meters';
+export type FieldSection = 'general' | 'landings' | 'night' | 'faaNight' | 'meters';
 
 /** The largest valid value of a field. */
 export interface FieldLimit {
@@ -19,10 +20,9 @@ interface BaseField<Value> {
   label: string;
   /** Header in Chockmark's own CSV. */
   column: string;
-  /** Null if the editor does not show the field. */
-  section: FieldSection | null;
-  /** True if only FAA recency depends on the value. */
-  isFaaOnly?: boolean;
+  section: FieldSection;
+  /** Returns true if the editor shows the field even while it is empty. */
+  isRelevant?: (flight: Flight, rules: RecencyRules) => boolean;
   /** True if a new flight takes the value of the aircraft's last flight. */
   isCarriedOver?: boolean;
 }
@@ -34,8 +34,8 @@ export interface NumberField<Value = number | null> extends BaseField<Value> {
    * value differs from it, and `functionTime` only if either flight overrides a function time.
    */
   merge: 'sum' | 'first' | 'last' | 'override' | 'functionTime';
-  /** `fill` gives the first part as much as `limit` allows, and the second the remainder. */
-  split: 'fill' | 'first' | 'last' | 'recalculate';
+  /** `divide` keeps the sum; `first` and `last` give the value to one part. */
+  split: 'divide' | 'first' | 'last';
   /** True if `Totals` has the sum of the field. */
   hasTotal: boolean;
   limit?: FieldLimit;

@@ -4,6 +4,7 @@ import {
   nestedDetailsSchema,
   type PilotFunction,
 } from '@chockmark/core/logbook/logbookDetails';
+import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 import type { z } from 'zod';
 
 import type { FieldValue, NumberField } from './fieldDefinition';
@@ -79,6 +80,28 @@ export function setFieldValues(
     else directValues[name] = value;
   }
   return { ...nestedDetails, ...directValues };
+}
+
+/** Returns `value` as the pilot reads it, or '' for null. */
+export function formatFieldValue(name: FieldName, value: FieldValue, durationFormat: DurationFormat): string {
+  const field = getField(name);
+  if (value === null) return '';
+  if (field.kind === 'choice') return field.choices[value] ?? '';
+  return field.kind === 'duration' ? formatDuration(Number(value), durationFormat) : String(value);
+}
+
+function storeValue(flight: Flight, name: FieldName, value: FieldValue): Flight {
+  return { ...flight, details: setFieldValues(flight.details, { [name]: value }) };
+}
+
+/** Returns the value that applies while the field is empty. */
+export function getCalculatedValue(flight: Flight, name: FieldName): FieldValue {
+  return getFieldValue(storeValue(flight, name, null), name);
+}
+
+/** Gives the field the effective `value`, and stores it only if the calculated value differs. */
+export function setEffectiveValue(flight: Flight, name: FieldName, value: FieldValue): Flight {
+  return storeValue(flight, name, getCalculatedValue(flight, name) === value ? null : value);
 }
 
 /**

@@ -1,4 +1,5 @@
 /** The table of logbook fields. Storage schema, form, editor rows, merge, split, totals and CSV follow from it. */
+import type { Flight } from '@chockmark/core/logbook/flight';
 import { getLoggedMinutes } from '@chockmark/core/logbook/flightTimes';
 import {
   type NightValues,
@@ -14,7 +15,9 @@ import {
   getPilotFullStopCount,
   getPilotLandingCount,
   getPilotTakeOffCount,
+  isMonitoringFunction,
 } from '@chockmark/core/logbook/logbookDetailsValues';
+import type { RecencyRules } from '@chockmark/core/logbook/recency/recency';
 import { z } from 'zod';
 
 import type { FieldDefinition, FieldLimit, LogbookField, NumberField } from './fieldDefinition';
@@ -76,19 +79,20 @@ const PERSON_NAME = {
   merge: 'join',
   split: 'copy',
 } as const;
-const STATED_AMOUNT = { schema: optionalInteger, section: 'general', merge: 'sum', hasTotal: true } as const;
-const PART_OF_LOGGED_TIME = {
-  ...STATED_AMOUNT,
-  kind: 'duration',
-  split: 'fill',
-  limit: LOGGED_TIME,
+const STATED_AMOUNT = {
+  schema: optionalInteger,
+  section: 'general',
+  merge: 'sum',
+  split: 'divide',
+  hasTotal: true,
 } as const;
+const PART_OF_LOGGED_TIME = { ...STATED_AMOUNT, kind: 'duration', limit: LOGGED_TIME } as const;
 const CALCULATED_COUNT = {
   kind: 'count',
   schema: optionalInteger,
-  section: 'general',
+  section: 'landings',
   merge: 'override',
-  split: 'recalculate',
+  split: 'divide',
   hasTotal: false,
 } as const;
 const METER = {
@@ -100,6 +104,14 @@ const METER = {
 const METER_START = { ...METER, merge: 'first', split: 'first' } as const;
 const METER_END = { ...METER, merge: 'last', split: 'last' } as const;
 
+function hasNight(flight: Flight): boolean {
+  return Object.values(getNightValues(flight)).some(Boolean);
+}
+
+function hasFaaNight(flight: Flight, rules: RecencyRules): boolean {
+  return rules === 'faa' && hasNight(flight);
+}
+
 function createLabels(label: string, column = label): Pick<LogbookField, 'label' | 'column'> {
   return { label, column };
 }
@@ -107,12 +119,8 @@ function createLabels(label: string, column = label): Pick<LogbookField, 'label'
 function createFunctionTime(pilotFunction: PilotFunction): NumberField & { hasTotal: true } {
   return {
     ...createLabels(`${PILOT_FUNCTION_LABELS[pilotFunction]} time`),
-    kind: 'duration',
-    schema: optionalInteger,
-    section: null,
+    ...PART_OF_LOGGED_TIME,
     merge: 'functionTime',
-    split: 'recalculate',
-    hasTotal: true,
     getValue: (flight) => getFunctionMinutes(flight, pilotFunction),
     storage: {
       getValue: (details) => details.manualFunctionMinutes?.[pilotFunction] ?? null,
@@ -130,6 +138,7 @@ function createNightField(
     ...CALCULATED_COUNT,
     ...createLabels(label),
     section: 'night',
+    isRelevant: hasNight,
     limit,
     getValue: (flight) => getNightValues(flight)[key],
     storage: {
@@ -150,8 +159,9 @@ export const LOGBOOK_FIELDS = {
     merge: 'first',
     split: 'copy',
     isCarriedOver: true,
+    isRelevant: () => true,
   },
-  picName: { ...PERSON_NAME, ...createLabels('PIC name'), isCarriedOver: true },
+  picName: { ...PERSON_NAME, ...createLabels('PIC name'), isCarriedOver: true, isRelevant: () => true },
   picMinutes: createFunctionTime('pic'),
   dualMinutes: createFunctionTime('dual'),
   instructorMinutes: createFunctionTime('instructor'),
@@ -167,9 +177,11 @@ export const LOGBOOK_FIELDS = {
     ...createLabels('Landings by other pilot'),
     kind: 'count',
     schema: z.int().nonnegative().default(0),
-    section: 'general',
+    section: 'landings',
+    isRelevant: ({ details }) =>
+      details.pilotFunction === 'dual' || isMonitoringFunction(details.pilotFunction),
     merge: 'sum',
-    split: 'fill',
+    split: 'divide',
     hasTotal: false,
     limit: {
       getValue: (flight) => flight.landingCount,
@@ -185,7 +197,8 @@ export const LOGBOOK_FIELDS = {
   manualFullStopCount: {
     ...CALCULATED_COUNT,
     ...createLabels('Your full stops', 'Full stops'),
-    isFaaOnly: true,
+    isRelevant: (flight, rules) =>
+      rules === 'faa' && flight.landingCount > 1 && (flight.tailwheel || hasNight(flight)),
     limit: OWN_LANDINGS,
     getValue: getPilotFullStopCount,
   },
@@ -193,17 +206,17 @@ export const LOGBOOK_FIELDS = {
   nightLandingCount: createNightField('landingCount', 'Night landings', OWN_LANDINGS),
   nightFullStopCount: {
     ...createNightField('fullStopCount', 'Night full stops', OWN_LANDINGS),
-    isFaaOnly: true,
+    isRelevant: hasFaaNight,
   },
   faaTakeOffCount: {
     ...createNightField('faaTakeOffCount', 'FAA night take-offs', OWN_TAKE_OFFS),
     section: 'faaNight',
-    isFaaOnly: true,
+    isRelevant: hasFaaNight,
   },
   faaFullStopCount: {
     ...createNightField('faaFullStopCount', 'FAA night full stops', OWN_LANDINGS),
     section: 'faaNight',
-    isFaaOnly: true,
+    isRelevant: hasFaaNight,
   },
   hobbsStart: { ...METER_START, ...createLabels('Hobbs start') },
   hobbsEnd: {
@@ -224,14 +237,14 @@ export const LOGBOOK_FIELDS = {
   simulatedInstrumentMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('Simulated instrument time') },
   multiPilotMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('Multi-pilot time') },
   picusMinutes: { ...PART_OF_LOGGED_TIME, ...createLabels('PICUS time') },
-  approachCount: { ...STATED_AMOUNT, ...createLabels('Approaches'), kind: 'count', split: 'last' },
-  simulatorMinutes: { ...STATED_AMOUNT, ...createLabels('Simulator time'), kind: 'duration', split: 'first' },
+  approachCount: { ...STATED_AMOUNT, ...createLabels('Approaches'), kind: 'count' },
+  simulatorMinutes: { ...STATED_AMOUNT, ...createLabels('Simulator time'), kind: 'duration' },
   landingConfirmation: {
-    ...createLabels('I flew every landing', 'Landings confirmed'),
+    ...createLabels('Own landings confirmed', 'Landings confirmed'),
     kind: 'choice',
     schema: z.literal('yes').nullable().default(null),
     choices: { yes: 'Yes' },
-    section: null,
+    section: 'landings',
     merge: 'first',
     split: 'copy',
   },
@@ -251,5 +264,3 @@ export const TOTAL_FIELD_NAMES = FIELD_NAMES.filter((name): name is TotalFieldNa
   const field = getField(name);
   return 'hasTotal' in field && field.hasTotal;
 });
-
-export const EDITABLE_FIELD_NAMES = FIELD_NAMES.filter((name) => getField(name).section !== null);

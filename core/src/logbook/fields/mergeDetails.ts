@@ -2,7 +2,7 @@ import type { Flight } from '@chockmark/core/logbook/flight';
 import type { LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
 
 import type { FieldValue } from './fieldDefinition';
-import { DEFAULT_DETAILS, getFieldValue, mapFields, setFieldValues } from './fieldValues';
+import { DEFAULT_DETAILS, getFieldValue, mapFields, setEffectiveValue, setFieldValues } from './fieldValues';
 import { FIELD_NAMES, type FieldName, getField } from './logbookFields';
 
 /** Returns the sum of the known values, or null if neither is known. */
@@ -51,10 +51,8 @@ export function mergeStatedDetails(first: Flight, second: Flight): LogbookDetail
 
 /** Overrides each calculated value of `merged` that differs from the sum of its parts, so that merging changes no total. */
 export function preserveSummedValues(merged: Flight, first: Flight, second: Flight): Flight {
-  const calculatedNames = FIELD_NAMES.filter((name) => getField(name).merge === 'override');
-  const overrides = mapFields(calculatedNames, (name) => {
-    const sum = sumField(name, first, second);
-    return sum === getFieldValue(merged, name) ? null : sum;
-  });
-  return { ...merged, details: setFieldValues(merged.details, overrides) };
+  return FIELD_NAMES.filter((name) => getField(name).merge === 'override').reduce(
+    (flight, name) => setEffectiveValue(flight, name, sumField(name, first, second)),
+    merged,
+  );
 }

@@ -1,35 +1,40 @@
+import type { FlightPair } from '@chockmark/core/logbook/editing/mergedParts';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import type { LogbookDetails } from '@chockmark/core/logbook/logbookDetails';
 
-import type { FieldValue } from './fieldDefinition';
-import { DEFAULT_DETAILS, getStoredValue, mapFields, setFieldValues } from './fieldValues';
-import { FIELD_NAMES, type FieldName, getField } from './logbookFields';
+import type { FieldLimit, FieldValue } from './fieldDefinition';
+import { getFieldValue, setEffectiveValue } from './fieldValues';
+import { type FieldName, getField } from './logbookFields';
 
-function splitField(name: FieldName, value: FieldValue, firstPart: Flight): [FieldValue, FieldValue] {
-  const field = getField(name);
-  switch (field.split) {
-    case 'copy':
-      return [value, value];
-    case 'first':
-      return [value, null];
-    case 'last':
-      return [null, value];
-    case 'recalculate':
-      return [null, null];
-    case 'fill': {
-      if (typeof value !== 'number') return [null, null];
-      const firstValue = Math.min(value, field.limit?.getValue(firstPart) ?? Infinity);
-      return [firstValue, value - firstValue];
-    }
-  }
+/** The first part keeps its amount as far as `limit` allows. If neither part has one, the first is filled first. */
+function getFirstShare(
+  [first, second]: FlightPair,
+  name: FieldName,
+  total: number,
+  limit?: FieldLimit,
+): number {
+  const getLimit = (part: Flight): number => limit?.getValue(part) ?? Infinity;
+  const preferredShare = Number(getFieldValue(first, name)) || (getFieldValue(second, name) ? 0 : total);
+  return Math.min(total, getLimit(first), Math.max(preferredShare, total - getLimit(second)));
 }
 
-/** Divides `details` between `firstPart` of a flight and the remainder. */
-export function splitDetails(details: LogbookDetails, firstPart: Flight): [LogbookDetails, LogbookDetails] {
-  const getPartDetails = (partIndex: 0 | 1): LogbookDetails =>
-    setFieldValues(
-      DEFAULT_DETAILS,
-      mapFields(FIELD_NAMES, (name) => splitField(name, getStoredValue(details, name), firstPart)[partIndex]),
-    );
-  return [getPartDetails(0), getPartDetails(1)];
+/** Assigns `value`, which the whole flight stores in the field `name`, to its `parts`. */
+export function splitField(parts: FlightPair, name: FieldName, value: FieldValue): FlightPair {
+  const [first, second] = parts;
+  const field = getField(name);
+  const setValue = (part: Flight, partValue = value): Flight => setEffectiveValue(part, name, partValue);
+  switch (field.split) {
+    case 'copy':
+      return [setValue(first), setValue(second)];
+    case 'first':
+      return [setValue(first), second];
+    case 'last':
+      return [first, setValue(second)];
+    case 'divide': {
+      if (typeof value !== 'number' || value === 0) return [setValue(first), setValue(second)];
+      const firstShare = getFirstShare(parts, name, value, field.limit);
+      const setShare = (part: Flight, share: number): Flight =>
+        share === 0 && getFieldValue(part, name) === null ? part : setValue(part, share);
+      return [setShare(first, firstShare), setShare(second, value - firstShare)];
+    }
+  }
 }

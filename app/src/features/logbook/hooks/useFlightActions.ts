@@ -29,9 +29,9 @@ function createGpxFile(flight: Flight, displayedDate: string, points: readonly T
 
 export interface FlightActions {
   saveAndClose: () => void;
-  /** Sending and splitting save the draft first. */
+  /** Saves the draft first. */
   sendFlight: () => void;
-  splitAtEvent: (eventIndex: number) => void;
+  splitDraft: (eventIndex: number | null, firstLandingCount?: number) => void;
   deleteFlight: () => void;
   exportTrack: () => void;
   isRunning: boolean;
@@ -48,22 +48,23 @@ export function useFlightActions(editor: FlightEditor): FlightActions {
     operation(),
   );
 
+  const draft = { flight: { ...flight, editedByHand: flight.editedByHand || isDirty }, timeShiftMs };
   const closeEditor = (): void => {
     disableGuard();
     navigation.goBack();
   };
   const runAfterSave = (operation: (saved: Flight) => Promise<void> | void): void => {
     if (!editor.validateDraft()) return;
-    const edited = { ...flight, editedByHand: flight.editedByHand || isDirty };
     runAction(async () =>
-      operation(await saveFlight(runtime, { stored: isNew ? null : original, flight: edited, timeShiftMs })),
+      operation(await saveFlight(runtime, { stored: isNew ? null : original, ...draft })),
     );
   };
 
   return {
     saveAndClose: () =>
       runAfterSave(() => {
-        showSnackbar('Entry saved');
+        // After a failed write, the storage banner reports the change until a retry stores it.
+        if (!runtime.database.store.getState().hasUnsavedChanges) showSnackbar('Entry saved');
         closeEditor();
       }),
     sendFlight() {
@@ -74,9 +75,10 @@ export function useFlightActions(editor: FlightEditor): FlightActions {
         navigation.replace('SendLog', { flights: [{ id, date }] });
       });
     },
-    splitAtEvent: (eventIndex) =>
-      runAfterSave(async (saved) => {
-        const change = await splitStoredFlight(runtime, saved, eventIndex);
+    splitDraft: (eventIndex, firstLandingCount) =>
+      runAction(async () => {
+        const options = { draft: isDirty ? draft : undefined, firstLandingCount };
+        const change = await splitStoredFlight(runtime, original, eventIndex, options);
         offerUndo('Entry split in two', () => undoFlightChange(runtime, change));
         closeEditor();
       }),

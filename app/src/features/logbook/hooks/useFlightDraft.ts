@@ -10,7 +10,7 @@ import {
   type FlightForm,
 } from '@chockmark/core/logbook/editing/flightForm';
 import { carryOverDetails } from '@chockmark/core/logbook/fields/fieldValues';
-import type { Flight } from '@chockmark/core/logbook/flight';
+import type { ExtraField, Flight } from '@chockmark/core/logbook/flight';
 import { useState } from 'react';
 
 import { useAircraftList, useSetting } from '@/runtime/hooks/useDatabase';
@@ -29,6 +29,11 @@ export interface FlightDraft extends FlightFormResult {
   normalizeText: (field: FlightFormField) => void;
   /** Adds a change that is not typed, such as an airfield. */
   addEdit: (edit: FlightEdit) => void;
+  /** The extra fields as typed. `flight` has those that are not empty. */
+  extraFields: readonly ExtraField[];
+  setExtraFields: (extraFields: readonly ExtraField[]) => void;
+  /** The latest flight of the same aircraft. */
+  lastFlight: Flight | null;
 }
 
 /**
@@ -45,18 +50,21 @@ export function useFlightDraft(original: Flight, isNew: boolean): FlightDraft {
   };
   const [typedTexts, setTypedTexts] = useState<Partial<FlightForm>>({});
   const [edits, setEdits] = useState<readonly FlightEdit[]>([]);
+  const [typedExtraFields, setExtraFields] = useState<readonly ExtraField[] | null>(null);
+  const usualFunction = useSetting('usualFunction');
 
-  const tailNumber = isNew ? (typedTexts.tailNumber ?? original.tailNumber) : '';
+  const tailNumber = typedTexts.tailNumber ?? original.tailNumber;
   const lastFlight = useFlightQuery(['lastFlight', tailNumber], async (reader) =>
     tailNumber ? findLastFlight(reader, tailNumber) : undefined,
   );
   const base = edits.reduce(
     (flight, edit) => edit(flight),
-    isNew ? { ...original, details: carryOverDetails(lastFlight?.details) } : original,
+    isNew ? { ...original, details: carryOverDetails(lastFlight?.details, usualFunction) } : original,
   );
   const baseForm = createFlightForm(base, context);
   const form = { ...baseForm, ...typedTexts };
   const result = applyFlightForm(base, form, context);
+  const extraFields = typedExtraFields ?? original.extraFields;
 
   const setText = (field: FlightFormField, text: string): void =>
     setTypedTexts(({ [field]: _replaced, ...retainedTexts }) =>
@@ -64,10 +72,14 @@ export function useFlightDraft(original: Flight, isNew: boolean): FlightDraft {
     );
   return {
     ...result,
+    flight: { ...result.flight, extraFields: extraFields.filter(({ value }) => value.trim() !== '') },
+    extraFields,
+    setExtraFields,
+    lastFlight,
     errors: isNew ? { ...validateNewFlight(form), ...result.errors } : result.errors,
     form,
     context,
-    isDirty: edits.length > 0 || Object.keys(typedTexts).length > 0,
+    isDirty: edits.length > 0 || typedExtraFields !== null || Object.keys(typedTexts).length > 0,
     setText,
     normalizeText: (field) => {
       const text = createFlightForm(result.flight, context)[field];

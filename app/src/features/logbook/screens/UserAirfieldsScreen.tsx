@@ -8,8 +8,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Screen } from '@/components/screen/Screen';
-import { offerUndo } from '@/components/screen/snackbarStore';
+import { offerUndo, showFailure } from '@/components/screen/snackbarStore';
 import { UserAirfieldSheet } from '@/features/logbook/components/airfields/UserAirfieldSheet';
+import { useFlightUpdateOffer } from '@/features/logbook/hooks/useFlightUpdateOffer';
 import { useDatabaseState } from '@/runtime/hooks/useDatabase';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { deleteUserAirfield, saveUserAirfield, selectUserAirfields } from '@/storage/airfieldRepository';
@@ -23,6 +24,13 @@ export function UserAirfieldsScreen(): ReactElement {
   const airfields = useDatabaseState(selectUserAirfields);
   const [editedAirfield, setEditedAirfield] = useState<Partial<Airfield> | null>(null);
   const closeSheet = (): void => setEditedAirfield(null);
+  const { offerIdentUpdate, updateDialog } = useFlightUpdateOffer();
+
+  const handleSaved = ({ ident }: Airfield): void => {
+    const previousIdent = editedAirfield?.ident ?? ident;
+    closeSheet();
+    if (previousIdent !== ident) offerIdentUpdate(previousIdent, ident).catch(showFailure);
+  };
 
   const deleteAirfield = async (airfield: Airfield): Promise<void> => {
     await deleteUserAirfield(database, airfield.id);
@@ -66,8 +74,9 @@ export function UserAirfieldsScreen(): ReactElement {
         </RowGroup>
       )}
       {editedAirfield && (
-        <UserAirfieldSheet airfield={editedAirfield} onSaved={closeSheet} onClose={closeSheet} />
+        <UserAirfieldSheet airfield={editedAirfield} onSaved={handleSaved} onClose={closeSheet} />
       )}
+      {updateDialog}
     </Screen>
   );
 }

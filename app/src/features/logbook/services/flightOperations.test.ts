@@ -83,6 +83,30 @@ describe('mergeStoredFlights', () => {
   });
 });
 
+describe('splitStoredFlight', () => {
+  async function splitDraft(texts) {
+    const runtime = await createRuntimeWith(FIRST);
+    const [stored] = await readFlights(runtime.database);
+    const outcome = await splitStoredFlight(runtime, stored, 1, { draft: editFlight(stored, texts) }).catch(
+      (error) => error,
+    );
+    return { stored, outcome, flights: await readFlights(runtime.database) };
+  }
+
+  it('stores the draft with the split', async () => {
+    expect((await splitDraft({ remarks: 'Gusty' })).flights).toMatchObject([
+      { remarks: 'Gusty' },
+      { remarks: 'Gusty' },
+    ]);
+  });
+
+  it('stores nothing of the draft if the split is refused', async () => {
+    const { stored, outcome, flights } = await splitDraft({ takeOff: '2315' });
+    expect(outcome.message).toContain('outside the times');
+    expect(flights).toEqual([stored]);
+  });
+});
+
 describe('undoFlightChange', () => {
   it('keeps a merged entry that has changed since', async () => {
     const runtime = await createRuntimeWith(FIRST, SECOND);

@@ -3,12 +3,14 @@
  * the flights; files that no flight refers to are removed on a later launch.
  */
 import { InputError } from '@chockmark/core/errors';
+import type { FlightCorrection } from '@chockmark/core/logbook/editing/corrections';
 import { mergeFlights, type MergeOptions, orderForMerge } from '@chockmark/core/logbook/editing/mergeFlights';
-import { splitFlight } from '@chockmark/core/logbook/editing/splitFlight';
+import { splitFlight, type SplitOptions } from '@chockmark/core/logbook/editing/splitFlight';
 import { shiftTrackPoints } from '@chockmark/core/logbook/editing/typedTimes';
 import { type Flight, groundPositionSchema } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 import isDeepEqual from 'fast-deep-equal';
 
 import type { BaseRuntime } from '@/runtime/baseRuntime';
@@ -16,8 +18,6 @@ import type { DatabaseReader } from '@/storage/database';
 import { changeFlights, findFlight, type FlightReference, readFlights } from '@/storage/flightRepository';
 import { readReferencedFlights } from '@/storage/flightSelection';
 import { createTrackFile, readTrack } from '@/storage/trackRepository';
-
-const MISSING_FLIGHT_MESSAGE = 'This entry is no longer in the log.';
 
 export type LogbookRuntime = Pick<BaseRuntime, 'database' | 'services' | 'airfields'>;
 
@@ -27,12 +27,15 @@ export interface FlightChange {
   added: readonly Flight[];
 }
 
-export interface EditedFlight {
-  /** The stored flight that was edited, or null for a new one. */
-  stored: FlightReference | Flight | null;
+interface UnsavedFlight {
   flight: Flight;
   /** How far a changed date moved the flight; its track is moved likewise. */
   timeShiftMs?: number;
+}
+
+export interface EditedFlight extends UnsavedFlight {
+  /** The stored flight that was edited, or null for a new one. */
+  stored: FlightReference | Flight | null;
 }
 
 export function commitFlightChange(
@@ -46,27 +49,36 @@ export function commitFlightChange(
   });
 }
 
+/** Returns the stored version of the flight that an editor shows as `stored`. */
+async function readEditedFlight(reader: DatabaseReader, stored: FlightReference | Flight): Promise<Flight> {
+  const current = await findFlight(reader, stored);
+  if (!current) throw new InputError('This entry is no longer in the log.');
+  // The editor follows the recorder's updates, but one may commit between its last render and this transaction.
+  if (
+    'blockOn' in stored &&
+    (current.blockOn !== stored.blockOn || current.events.length !== stored.events.length)
+  )
+    throw new InputError('The recording has just added to this entry. Check it and save again.');
+  return current;
+}
+
+async function readShiftedTrack(
+  { services }: LogbookRuntime,
+  { flight, timeShiftMs = 0 }: UnsavedFlight,
+): Promise<readonly TrackPoint[]> {
+  return shiftTrackPoints((await readTrack(services, flight.trackPath)) ?? [], timeShiftMs);
+}
+
 /** Stores `flight` with recalculated night values, and returns it as stored. */
-export async function saveFlight(
-  runtime: LogbookRuntime,
-  { stored, flight, timeShiftMs = 0 }: EditedFlight,
-): Promise<Flight> {
-  const { services } = runtime;
-  const points = shiftTrackPoints((await readTrack(services, flight.trackPath)) ?? [], timeShiftMs);
-  const trackPath = timeShiftMs === 0 ? flight.trackPath : await createTrackFile(services, points);
+export async function saveFlight(runtime: LogbookRuntime, edited: EditedFlight): Promise<Flight> {
+  const { stored, flight, timeShiftMs } = edited;
+  const points = await readShiftedTrack(runtime, edited);
+  const trackPath = timeShiftMs ? await createTrackFile(runtime.services, points) : flight.trackPath;
   const saved = applyNightCalculation({ ...flight, trackPath }, points);
-  await commitFlightChange(runtime, async (reader) => {
-    const current = stored && (await findFlight(reader, stored));
-    if (stored && !current) throw new InputError(MISSING_FLIGHT_MESSAGE);
-    // The editor follows the recorder's updates, but one may commit between its last render and this transaction.
-    if (
-      current &&
-      'blockOn' in stored &&
-      (current.blockOn !== stored.blockOn || current.events.length !== stored.events.length)
-    )
-      throw new InputError('The recording has just added to this entry. Check it and save again.');
-    return { removed: current ? [current] : [], added: [saved] };
-  });
+  await commitFlightChange(runtime, async (reader) => ({
+    removed: stored ? [await readEditedFlight(reader, stored)] : [],
+    added: [saved],
+  }));
   return saved;
 }
 
@@ -80,6 +92,26 @@ export function editFlights(
     const removed = await readReferencedFlights(reader, references);
     return { removed, added: removed.map((flight) => ({ ...edit(flight), editedByHand: true })) };
   });
+}
+
+/** Returns what `correction` would do to the whole log. */
+export async function planCorrection(
+  reader: DatabaseReader,
+  correction: FlightCorrection,
+): Promise<FlightChange> {
+  const removed: Flight[] = [];
+  const added: Flight[] = [];
+  for (const flight of await readFlights(reader)) {
+    const corrected = correction(flight);
+    if (!corrected) continue;
+    removed.push(flight);
+    added.push({ ...corrected, editedByHand: true });
+  }
+  return { removed, added };
+}
+
+export function correctFlights(runtime: LogbookRuntime, correction: FlightCorrection): Promise<FlightChange> {
+  return commitFlightChange(runtime, (reader) => planCorrection(reader, correction));
 }
 
 export function deleteFlights(
@@ -132,23 +164,31 @@ export function mergeStoredFlights(
   });
 }
 
-/** Splits the flight at the full stop that has `eventIndex` in its events. */
+interface StoredSplitOptions extends Pick<SplitOptions, 'firstLandingCount'> {
+  /** Unsaved edits of the flight. They are stored with the split, or not at all. */
+  draft?: UnsavedFlight;
+}
+
+/** Splits the flight at the full stop with `eventIndex`, or with null where it was merged. */
 export async function splitStoredFlight(
   runtime: LogbookRuntime,
-  reference: FlightReference,
-  eventIndex: number,
+  stored: FlightReference | Flight,
+  eventIndex: number | null,
+  { draft, firstLandingCount }: StoredSplitOptions = {},
 ): Promise<FlightChange> {
   const { airfields, services } = runtime;
   const { findByIdent } = await airfields.loadIndex();
   return commitFlightChange(runtime, async (reader) => {
-    const flight = await findFlight(reader, reference);
-    if (!flight) throw new InputError(MISSING_FLIGHT_MESSAGE);
-    const ident = flight.events[eventIndex]?.ident;
+    const current = await readEditedFlight(reader, draft ? stored : { id: stored.id, date: stored.date });
+    const source = draft ?? { flight: current };
+    const { flight } = source;
+    const ident = eventIndex === null ? null : flight.events[eventIndex]?.ident;
     const airfield = ident ? findByIdent(ident, flight.depPosition ?? undefined) : null;
     const parts = splitFlight(
-      { flight, trackPoints: (await readTrack(services, flight.trackPath)) ?? [] },
+      { flight, trackPoints: await readShiftedTrack(runtime, source) },
       {
         eventIndex,
+        firstLandingCount,
         secondId: services.createId(),
         airfieldPosition: airfield && groundPositionSchema.parse(airfield),
       },
@@ -156,6 +196,6 @@ export async function splitStoredFlight(
     const added: Flight[] = [];
     for (const part of parts)
       added.push({ ...part.flight, trackPath: await createTrackFile(services, part.trackPoints) });
-    return { removed: [flight], added };
+    return { removed: [current], added };
   });
 }

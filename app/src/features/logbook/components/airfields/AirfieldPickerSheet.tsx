@@ -1,6 +1,7 @@
 import type { Airfield } from '@chockmark/core/airfields/airfield';
 import { getAirfieldLabel } from '@chockmark/core/airfields/airfieldName';
 import { MAX_AIRFIELD_NAME_LENGTH } from '@chockmark/core/airfields/userAirfield';
+import type { FlightLocation } from '@chockmark/core/logbook/editing/locations';
 import type { GroundPosition } from '@chockmark/core/logbook/flight';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, startTransition, useMemo, useState } from 'react';
@@ -16,18 +17,15 @@ import { UserAirfieldSheet } from './UserAirfieldSheet';
 const MAX_RESULT_COUNT = 20;
 const NEARBY_COUNT = 3;
 
-/** An airfield has an `ident` and a `position`; a location without a code has only a `name`. */
-export interface PickedLocation {
-  ident: string | null;
-  name: string | null;
-  position: GroundPosition | null;
-}
-
 interface AirfieldPickerSheetProps {
   title: string;
   /** A known position. Nearby airfields are offered before a search, and a new airfield starts from it. */
   position: GroundPosition | null;
-  onPick: (location: PickedLocation) => void;
+  /** Offers no location that has only a name. */
+  requiresCode?: boolean;
+  /** Adds a row that removes the current airfield. */
+  removal?: { title: string; onPress: () => void };
+  onPick: (location: FlightLocation) => void;
   /** Called on dismissal, and before `onPick`. */
   onClose: () => void;
 }
@@ -39,6 +37,8 @@ function describeAirfield({ userAdded, town, country }: Airfield): string {
 export function AirfieldPickerSheet({
   title,
   position,
+  requiresCode = false,
+  removal,
   onPick,
   onClose,
 }: AirfieldPickerSheetProps): ReactElement {
@@ -50,7 +50,7 @@ export function AirfieldPickerSheet({
     return position && index?.findNearest(position, NEARBY_COUNT).map(({ airfield }) => airfield);
   }, [index, query, position]);
 
-  const pickLocation = (location: PickedLocation): void => {
+  const pickLocation = (location: FlightLocation): void => {
     onClose();
     onPick(location);
   };
@@ -78,7 +78,7 @@ export function AirfieldPickerSheet({
             )}
             ListFooterComponent={
               <>
-                {query !== '' && (
+                {query !== '' && !requiresCode && (
                   <ListRow
                     icon="form-textbox"
                     title={`Use “${query}” without a code`}
@@ -91,6 +91,18 @@ export function AirfieldPickerSheet({
                   title="Add unknown airfield"
                   onPress={() => setIsAddingAirfield(true)}
                 />
+                {removal && (
+                  <ListRow
+                    icon="map-marker-remove-outline"
+                    tone="error"
+                    title={removal.title}
+                    trailing={null}
+                    onPress={() => {
+                      onClose();
+                      removal.onPress();
+                    }}
+                  />
+                )}
               </>
             }
           />

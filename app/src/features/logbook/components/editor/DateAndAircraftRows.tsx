@@ -1,5 +1,5 @@
 import { AIRCRAFT_CLASS_DEFINITIONS, AIRCRAFT_CLASSES } from '@chockmark/core/aircraft/aircraftClasses';
-import { findAircraftByTailNumber } from '@chockmark/core/logbook/editing/flightForm';
+import { findAircraftByTailNumber, isSimulatorForm } from '@chockmark/core/logbook/editing/flightForm';
 import { confirmReviewReasons } from '@chockmark/core/logbook/editing/review';
 import { parseTypedDate } from '@chockmark/core/logbook/editing/typedDate';
 import type { ReactElement } from 'react';
@@ -24,6 +24,7 @@ export function DateAndAircraftRows({ editor }: { editor: FlightEditor }): React
   const { aircraftList } = editor.context;
   const today = useToday();
   const ownAircraft = findAircraftByTailNumber(aircraftList, form.tailNumber);
+  const isSession = isSimulatorForm(form);
   const needsClass = !ownAircraft || flight.aircraftClass === null || form.aircraftClass !== '';
   const selectAircraft = (tailNumber: string): void => {
     setText('tailNumber', tailNumber);
@@ -50,11 +51,12 @@ export function DateAndAircraftRows({ editor }: { editor: FlightEditor }): React
           editor={editor}
           field="tailNumber"
           kind="text"
-          label="Aircraft"
-          icon="airplane"
-          placeholder="Tail number"
+          label={isSession ? 'Device' : 'Aircraft'}
+          icon={isSession ? 'monitor' : 'airplane'}
+          placeholder={isSession ? 'Optional' : 'Tail number'}
           autoCapitalize="characters"
           trailing={
+            !isSession &&
             aircraftList.length > 0 && (
               <AppIconButton
                 color="link"
@@ -75,7 +77,16 @@ export function DateAndAircraftRows({ editor }: { editor: FlightEditor }): React
             placeholder="Optional"
           />
         )}
-        {needsClass && (
+        {isSession && (
+          <InputRow
+            editor={editor}
+            field="simulatorMinutes"
+            kind="duration"
+            label="Simulator time"
+            icon="timer-outline"
+          />
+        )}
+        {!isSession && needsClass && (
           <ChoiceRow<string>
             icon="shape-outline"
             title="Class"

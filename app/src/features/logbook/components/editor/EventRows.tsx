@@ -1,15 +1,19 @@
-import { getDisplayOffsetMinutes } from '@chockmark/core/logbook/displayedTimes';
-import { isLowPassType, setLowPassType } from '@chockmark/core/logbook/editing/runwayEvents';
+import { formatIdent } from '@chockmark/core/airfields/airfieldName';
+import { formatFlightTime } from '@chockmark/core/logbook/displayedTimes';
+import {
+  APPROACH_OUTCOMES,
+  isIntermediateApproach,
+  setApproachOutcome,
+} from '@chockmark/core/logbook/editing/runwayEvents';
 import { canSplitAt } from '@chockmark/core/logbook/editing/splitFlight';
 import type { RunwayEvent } from '@chockmark/core/logbook/flight';
-import { formatClockTime } from '@chockmark/core/time/clockTime';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton, type AppButtonProps } from '@/components/AppButton';
+import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
+import { ChoiceSheet } from '@/components/modals/ChoiceSheet';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { EventSymbol } from '@/features/logbook/components/track/EventMarker';
 import type { FlightEditor } from '@/features/logbook/hooks/useFlightEditor';
@@ -22,63 +26,68 @@ interface EventRowsProps {
 }
 
 /** Lists the runway events with their chart markers, so it also serves as the charts' legend. */
-export function EventRows({ editor, onSplit }: EventRowsProps): ReactElement {
-  const { flight } = editor;
-  const [splitIndex, setSplitIndex] = useState<number | null>(null);
-  const offsetMinutes = getDisplayOffsetMinutes(flight, editor.context.timeReference);
-  const formatEventTime = ({ time }: RunwayEvent): string =>
-    time ? formatClockTime(time, offsetMinutes) : 'unknown time';
-
-  const getAction = (event: RunwayEvent, eventIndex: number): AppButtonProps | null => {
-    const eventName = `${EVENT_LABELS[event.type].toLowerCase()} at ${formatEventTime(event)}`;
-    if (canSplitAt(flight, eventIndex)) {
-      return {
-        label: 'Split',
-        icon: 'call-split',
-        accessibleName: `Split at the ${eventName}`,
-        onPress: () => setSplitIndex(eventIndex),
-      };
-    }
-    if (!isLowPassType(event.type)) return null;
-    const otherType = event.type === 'go-around' ? 'touch-and-go' : 'go-around';
-    return {
-      label: 'Change',
-      icon: 'swap-horizontal',
-      accessibleName: `Change the ${eventName} to a ${otherType}`,
-      onPress: () => editor.addEdit((current) => setLowPassType(current, eventIndex, otherType)),
-    };
-  };
-
+export function EventRows(props: EventRowsProps): ReactElement {
   return (
-    <>
-      <RowGroup>
-        {flight.events.map((event, eventIndex) => {
-          const action = getAction(event, eventIndex);
-          return (
-            <View key={eventIndex} style={styles.row}>
-              <EventSymbol type={event.type} />
-              <View style={styles.texts}>
-                <AppText>{EVENT_LABELS[event.type]}</AppText>
-                <AppText variant="caption" color="mutedText">
-                  {[event.ident, formatEventTime(event)].filter(Boolean).join(' · ')}
-                </AppText>
-                {event.needsReview && <Badge tone="warning" label="Unsure" />}
-              </View>
-              {action && <AppButton variant="text" {...action} style={styles.action} />}
-            </View>
-          );
-        })}
-      </RowGroup>
-      {splitIndex !== null && (
-        <ConfirmDialog
-          title="Split into two entries?"
-          message="The first ends after this full stop, and the second begins with the next take-off. Durations and night values are calculated again for each."
-          confirmLabel="Split"
-          onConfirm={() => onSplit(splitIndex)}
-          onClose={() => setSplitIndex(null)}
+    <RowGroup>
+      {props.editor.flight.events.map((event, eventIndex) => (
+        <EventRow key={eventIndex} {...props} event={event} eventIndex={eventIndex} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function EventRow({
+  editor,
+  onSplit,
+  event,
+  eventIndex,
+}: EventRowsProps & { event: RunwayEvent; eventIndex: number }): ReactElement {
+  const { flight } = editor;
+  const [isChanging, setIsChanging] = useState(false);
+  const timeText = event.time
+    ? formatFlightTime(flight, event.time, editor.context.timeReference)
+    : 'unknown time';
+  const eventName = `${EVENT_LABELS[event.type].toLowerCase()} at ${timeText}`;
+  return (
+    <View style={styles.row}>
+      <EventSymbol type={event.type} />
+      <View style={styles.texts}>
+        <AppText>{EVENT_LABELS[event.type]}</AppText>
+        <AppText variant="caption" color="mutedText">
+          {event.ident ? `${formatIdent(event.ident)} · ${timeText}` : timeText}
+        </AppText>
+        {event.needsReview && <Badge tone="warning" label="Unsure" />}
+      </View>
+      <View style={styles.actions}>
+        {canSplitAt(flight, eventIndex) && (
+          <AppButton
+            variant="text"
+            label="Split"
+            accessibleName={`Split at the ${eventName}`}
+            onPress={() => onSplit(eventIndex)}
+            style={styles.action}
+          />
+        )}
+        {isIntermediateApproach(flight, eventIndex) && (
+          <AppButton
+            variant="text"
+            label="Change"
+            accessibleName={`Change the ${eventName}`}
+            onPress={() => setIsChanging(true)}
+            style={styles.action}
+          />
+        )}
+      </View>
+      {isChanging && (
+        <ChoiceSheet
+          title={`What happened at ${timeText}?`}
+          choices={APPROACH_OUTCOMES.map((value) => ({ value, title: EVENT_LABELS[value] }))}
+          selectedValue={APPROACH_OUTCOMES.find((type) => type === event.type) ?? null}
+          onSelect={(type) => editor.addEdit((current) => setApproachOutcome(current, eventIndex, type))}
+          onClose={() => setIsChanging(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -93,5 +102,6 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
   },
   texts: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start', paddingVertical: 4 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: 'auto' },
   action: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10 },
 });

@@ -1,7 +1,8 @@
 import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
+import { isSimulatorForm } from '@chockmark/core/logbook/editing/flightForm';
 import { type Flight, needsReview } from '@chockmark/core/logbook/flight';
 import { formatDate } from '@chockmark/core/time/calendarDate';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
@@ -14,15 +15,18 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { FlightStats } from '@/features/logbook/components/FlightStats';
+import { Footnote } from '@/features/logbook/components/Footnote';
 import { AltitudeCard, GroundTrackCard } from '@/features/logbook/components/track/TrackCards';
 import { useFlightActions } from '@/features/logbook/hooks/useFlightActions';
 import { useFlightEditor } from '@/features/logbook/hooks/useFlightEditor';
 import { formatRouteEnds } from '@/features/logbook/services/flightText';
 import { DateAndAircraftRows } from './DateAndAircraftRows';
 import { EventRows } from './EventRows';
+import { KindControl } from './KindControl';
 import { LogbookDetailsSection } from './LogbookDetailsSection';
 import { ReviewSection } from './ReviewSection';
 import { RouteRows } from './RouteRows';
+import { SplitSheet } from './SplitSheet';
 import { TimesSection } from './TimesSection';
 import { TotalsSection } from './TotalsSection';
 
@@ -34,10 +38,15 @@ export function FlightEditorForm({ original, isNew }: { original: Flight; isNew:
   const editor = useFlightEditor(original, isNew);
   const actions = useFlightActions(editor);
   const { flight, trackPoints } = editor;
+  const [splitPoint, setSplitPoint] = useState<{ eventIndex: number | null } | null>(null);
+  const previewSplit = (eventIndex: number | null): void => {
+    if (editor.validateDraft()) setSplitPoint({ eventIndex });
+  };
+  const isSession = isSimulatorForm(editor.form);
   const hasTrack = trackPoints.length > 1;
   // No-break spaces make a narrow header wrap between the tail number and the date.
   const dateText = formatDate(getDisplayedDate(flight, editor.context.timeReference)).replace(/ /g, '\u00a0');
-  const routeText = formatRouteEnds(flight);
+  const routeText = isSession ? 'Simulator' : formatRouteEnds(flight);
   const title = routeText.length > MAX_TITLE_LENGTH ? 'Entry' : routeText;
   const [firstErrorMessage] = Object.values(editor.visibleErrors);
 
@@ -63,14 +72,25 @@ export function FlightEditorForm({ original, isNew }: { original: Flight; isNew:
       subtitle={[flight.tailNumber, dateText].filter(Boolean).join(' · ')}
       footer={footer}
     >
-      <FlightStats flight={flight} />
+      {isNew && <KindControl editor={editor} />}
+      {!isSession && <FlightStats flight={flight} />}
       {needsReview(original) && <ReviewSection editor={editor} />}
-      {hasTrack && <AltitudeCard flight={flight} trackPoints={trackPoints} />}
-      {isNew && <DateAndAircraftRows editor={editor} />}
-      <TimesSection editor={editor} />
-      <RouteRows editor={editor} />
-      {!isNew && <DateAndAircraftRows editor={editor} />}
-      <TotalsSection editor={editor} />
+      {isSession ? (
+        <>
+          <DateAndAircraftRows editor={editor} />
+          <Footnote text="A simulator session counts for no flight time, landings or recency." />
+          {(original.depIdent ?? original.arrIdent) !== null && <RouteRows editor={editor} />}
+        </>
+      ) : (
+        <>
+          {hasTrack && <AltitudeCard flight={flight} trackPoints={trackPoints} />}
+          {isNew && <DateAndAircraftRows editor={editor} />}
+          <TimesSection editor={editor} />
+          <RouteRows editor={editor} />
+          {!isNew && <DateAndAircraftRows editor={editor} />}
+          <TotalsSection editor={editor} />
+        </>
+      )}
       <Card>
         <TextField
           label="Remarks"
@@ -85,11 +105,24 @@ export function FlightEditorForm({ original, isNew }: { original: Flight; isNew:
       {(hasTrack || flight.events.length > 0) && (
         <Section title="Take-offs and landings">
           {hasTrack && <GroundTrackCard flight={flight} trackPoints={trackPoints} />}
-          {flight.events.length > 0 && <EventRows editor={editor} onSplit={actions.splitAtEvent} />}
+          {flight.events.length > 0 && <EventRows editor={editor} onSplit={previewSplit} />}
+        </Section>
+      )}
+      {!isNew && original.events.length === 0 && (
+        <Section title="Kind of entry">
+          <KindControl editor={editor} />
         </Section>
       )}
       {!isNew && (
         <RowGroup>
+          {original.mergedFrom && (
+            <ListRow
+              icon="call-split"
+              title="Split the merged entries"
+              trailing={null}
+              onPress={() => previewSplit(null)}
+            />
+          )}
           {hasTrack && (
             <ListRow
               icon="export-variant"
@@ -106,6 +139,9 @@ export function FlightEditorForm({ original, isNew }: { original: Flight; isNew:
             onPress={actions.deleteFlight}
           />
         </RowGroup>
+      )}
+      {splitPoint && (
+        <SplitSheet editor={editor} actions={actions} {...splitPoint} onClose={() => setSplitPoint(null)} />
       )}
       {actions.discardDialog}
     </Screen>

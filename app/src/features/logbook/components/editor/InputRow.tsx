@@ -26,7 +26,7 @@ const INPUT_KINDS = {
 
 const CHARACTER_WIDTH = 10;
 
-export interface InputRowProps extends Pick<TextInputProps, 'placeholder' | 'autoCapitalize'> {
+export interface InputRowProps extends Pick<TextInputProps, 'placeholder' | 'autoCapitalize' | 'autoFocus'> {
   editor: FlightEditor;
   field: FlightFormField;
   kind: keyof typeof INPUT_KINDS;
@@ -51,6 +51,7 @@ export function InputRow({
   trailing,
   placeholder = MISSING_VALUE,
   autoCapitalize,
+  autoFocus,
 }: InputRowProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
@@ -83,6 +84,7 @@ export function InputRow({
               aria-label={label}
               aria-invalid={errorMessage !== undefined}
               autoCapitalize={autoCapitalize}
+              autoFocus={autoFocus}
               autoCorrect={false}
               // On Android, a right-aligned single-line input captures drags, which blocks scrolling.
               multiline={Platform.OS === 'android'}

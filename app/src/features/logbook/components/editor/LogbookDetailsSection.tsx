@@ -1,28 +1,33 @@
+import { findAircraftByTailNumber, isSimulatorForm } from '@chockmark/core/logbook/editing/flightForm';
 import type { FieldSection } from '@chockmark/core/logbook/fields/fieldDefinition';
-import { getFieldValue } from '@chockmark/core/logbook/fields/fieldValues';
-import { FIELD_NAMES, type FieldName, getField } from '@chockmark/core/logbook/fields/logbookFields';
-import type { Flight } from '@chockmark/core/logbook/flight';
-import { PILOT_FUNCTION_LABELS } from '@chockmark/core/logbook/logbookDetails';
+import { formatFieldValue, getFieldValue } from '@chockmark/core/logbook/fields/fieldValues';
 import {
-  getDayValues,
-  getFunctionMinutes,
-  getNightValues,
-} from '@chockmark/core/logbook/logbookDetailsValues';
+  FIELD_NAMES,
+  type FieldName,
+  getField,
+  TOTAL_FIELD_NAMES,
+} from '@chockmark/core/logbook/fields/logbookFields';
+import { listUsedFields } from '@chockmark/core/logbook/fields/usedFields';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getDayValues } from '@chockmark/core/logbook/logbookDetailsValues';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
 import { formatCount } from '@chockmark/core/text/formatValues';
-import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
+import type { DurationFormat } from '@chockmark/core/time/duration';
 import { type ReactElement, useState } from 'react';
 
 import { AppIcon } from '@/components/AppIcon';
-import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/forms/TextField';
 import { ListRow } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Section } from '@/components/Section';
 import { Footnote } from '@/features/logbook/components/Footnote';
 import type { FlightEditor } from '@/features/logbook/hooks/useFlightEditor';
-import { formatKnownDuration } from '@/features/logbook/services/flightText';
 import { useSetting } from '@/runtime/hooks/useDatabase';
-import { InputRow } from './InputRow';
+import { AddFieldRow } from './AddFieldRow';
+import { FieldRow } from './FieldRow';
+
+const MAX_SINGLE_LINE_LENGTH = 30;
 
 function describeNight(flight: Flight): string {
   const { takeOffCount, landingCount } = getDayValues(flight);
@@ -31,69 +36,85 @@ function describeNight(flight: Flight): string {
   return `By day: ${formatCount(takeOffCount, 'take-off')}, ${formatCount(landingCount, 'landing')}. Grey values are calculated; type over one to change it.`;
 }
 
-/** Returns `PIC 1:10 · night 0:48`, or what the section holds if it has no such times. */
-function describeDetails(flight: Flight, durationFormat: DurationFormat): string {
-  const { pilotFunction, ifrMinutes } = flight.details;
-  const nightMinutes = getNightValues(flight).minutes;
-  const texts = [
-    pilotFunction &&
-      `${PILOT_FUNCTION_LABELS[pilotFunction]} ${formatKnownDuration(getFunctionMinutes(flight, pilotFunction), durationFormat)}`,
-    nightMinutes && `night ${formatKnownDuration(nightMinutes, durationFormat)}`,
-    ifrMinutes && `IFR ${formatDuration(ifrMinutes, durationFormat)}`,
-  ];
-  return texts.filter(Boolean).join(' · ') || 'Function, night, IFR, Hobbs and tach';
+const TITLED_SECTIONS: Record<
+  Exclude<FieldSection, 'general'>,
+  { title: string; getFootnote?: (flight: Flight) => string }
+> = {
+  landings: { title: 'Your take-offs and landings' },
+  night: { title: 'Night', getFootnote: describeNight },
+  faaNight: {
+    title: 'FAA night recency',
+    getFootnote: () => 'From one hour after sunset to one hour before sunrise.',
+  },
+  meters: { title: 'Meters' },
+};
+
+/** Returns `PIC 1:10 · Night 0:48` for the totalled fields that are not zero. */
+export function describeDetails(flight: Flight, durationFormat: DurationFormat): string {
+  return TOTAL_FIELD_NAMES.flatMap((name) => {
+    const value = getFieldValue(flight, name);
+    const label = getField(name).label.replace(/ time$/, '');
+    return value ? `${label} ${formatFieldValue(name, value, durationFormat)}` : [];
+  }).join(' · ');
 }
 
-interface FieldRowProps {
-  editor: FlightEditor;
-  /** The draft with its night values calculated. */
-  flight: Flight;
-  name: FieldName;
-}
-
-/** The placeholder of a number is the value that applies while the field is empty. */
-function FieldRow({ editor, flight, name }: FieldRowProps): ReactElement {
-  const field = getField(name);
-  if (field.kind === 'choice') {
-    const choices = Object.entries({ ...field.choices, '': 'Not set' });
-    return (
-      <ChoiceRow
-        title={field.label}
-        choices={choices.map(([value, title]) => ({ value, title }))}
-        selectedValue={editor.form[name]}
-        onSelect={(value) => editor.setText(name, value)}
-      />
-    );
-  }
-  const value = getFieldValue(flight, name);
-  const formatNumber = (amount: number): string =>
-    field.kind === 'duration' ? formatKnownDuration(amount, editor.context.durationFormat) : String(amount);
+function ExtraFieldsSection({ editor }: { editor: FlightEditor }): ReactElement {
+  const { extraFields, setExtraFields } = editor;
+  const setValue = (changedIndex: number, value: string): void =>
+    setExtraFields(extraFields.map((field, index) => (index === changedIndex ? { ...field, value } : field)));
   return (
-    <InputRow
-      editor={editor}
-      field={name}
-      kind={field.kind}
-      label={field.label}
-      placeholder={typeof value === 'number' ? formatNumber(value) : undefined}
-      autoCapitalize={field.kind === 'text' ? 'words' : undefined}
-    />
+    <Section title="Extra fields">
+      <Card>
+        {extraFields.map(({ name, value }, index) => (
+          <TextField
+            key={index}
+            label={name}
+            multiline={
+              (editor.original.extraFields[index]?.value.length ?? 0) > MAX_SINGLE_LINE_LENGTH ||
+              value.includes('\n')
+            }
+            scrollEnabled={false}
+            autoFocus={value === ''}
+            value={value}
+            onChangeText={(text) => setValue(index, text)}
+          />
+        ))}
+      </Card>
+      <Footnote text="Clear a field to remove it." />
+    </Section>
   );
 }
 
 export function LogbookDetailsSection({ editor }: { editor: FlightEditor }): ReactElement {
-  const { form, visibleErrors } = editor;
-  const usesFaaRules = useSetting('recencyRules') === 'faa';
+  const { form, visibleErrors, lastFlight, context } = editor;
+  const rules = useSetting('recencyRules');
   const [isExpanded, setIsExpanded] = useState(false);
-  // An imported value stays editable under either rules, also while its text is being replaced.
-  const [statedNames] = useState(() => FIELD_NAMES.filter((name) => form[name] !== ''));
-  if (!isExpanded && FIELD_NAMES.some((name) => visibleErrors[name])) setIsExpanded(true);
+  const [visibleNames, setVisibleNames] = useState<readonly FieldName[]>([]);
+  const [addedName, setAddedName] = useState<FieldName | null>(null);
 
   const flight = applyNightCalculation(editor.flight, editor.trackPoints);
-  const renderRows = (section: FieldSection): ReactElement[] =>
-    FIELD_NAMES.filter((name) => getField(name).section === section)
-      .filter((name) => !getField(name).isFaaOnly || usesFaaRules || statedNames.includes(name))
-      .map((name) => <FieldRow key={name} editor={editor} flight={flight} name={name} />);
-  const faaNightRows = renderRows('faaNight');
+  const meter = findAircraftByTailNumber(context.aircraftList, form.tailNumber)?.meter;
+  // These two have their rows in other sections of the editor.
+  const names = FIELD_NAMES.filter(
+    (name) => name !== 'landingConfirmation' && !(name === 'simulatorMinutes' && isSimulatorForm(form)),
+  );
+  // A row stays once it is visible, so that it does not vanish while its text is being replaced.
+  const newNames = listUsedFields(flight, { rules, meter, lastFlight }).filter(
+    (name) => !visibleNames.includes(name),
+  );
+  if (isExpanded && newNames.length > 0) setVisibleNames([...visibleNames, ...newNames]);
+  if (!isExpanded && names.some((name) => visibleErrors[name])) setIsExpanded(true);
+
+  const renderRows = (section: string): ReactElement[] =>
+    names
+      .filter((name) => getField(name).section === section && visibleNames.includes(name))
+      .map((name) => (
+        <FieldRow key={name} editor={editor} flight={flight} name={name} autoFocus={name === addedName} />
+      ));
+  const summaryTexts = [
+    describeDetails(flight, context.durationFormat),
+    flight.extraFields.length > 0 && formatCount(flight.extraFields.length, 'extra field'),
+  ];
 
   return (
     <>
@@ -101,28 +122,38 @@ export function LogbookDetailsSection({ editor }: { editor: FlightEditor }): Rea
         <ListRow
           icon="book-edit-outline"
           title="Logbook details"
-          description={describeDetails(flight, editor.context.durationFormat)}
+          description={summaryTexts.filter(Boolean).join(' · ') || 'Function, night, IFR, meters and more'}
           aria-expanded={isExpanded}
           trailing={<AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => {
+            setIsExpanded(!isExpanded);
+            setAddedName(null);
+          }}
         />
         {isExpanded && renderRows('general')}
       </RowGroup>
       {isExpanded && (
         <>
-          <Section title="Night">
-            <RowGroup>{renderRows('night')}</RowGroup>
-            <Footnote text={describeNight(flight)} />
-          </Section>
-          {faaNightRows.length > 0 && (
-            <Section title="FAA night recency">
-              <RowGroup>{faaNightRows}</RowGroup>
-              <Footnote text="From one hour after sunset to one hour before sunrise." />
-            </Section>
-          )}
-          <Section title="Meters">
-            <RowGroup>{renderRows('meters')}</RowGroup>
-          </Section>
+          {Object.entries(TITLED_SECTIONS).map(([section, { title, getFootnote }]) => {
+            const rows = renderRows(section);
+            return (
+              rows.length > 0 && (
+                <Section key={section} title={title}>
+                  <RowGroup>{rows}</RowGroup>
+                  {getFootnote && <Footnote text={getFootnote(flight)} />}
+                </Section>
+              )
+            );
+          })}
+          {editor.extraFields.length > 0 && <ExtraFieldsSection editor={editor} />}
+          <AddFieldRow
+            editor={editor}
+            hiddenNames={names.filter((name) => !visibleNames.includes(name))}
+            onAdd={(name) => {
+              setVisibleNames([...visibleNames, name]);
+              setAddedName(name);
+            }}
+          />
         </>
       )}
     </>

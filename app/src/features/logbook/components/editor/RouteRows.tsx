@@ -1,6 +1,12 @@
-import { getAirfieldLabel } from '@chockmark/core/airfields/airfieldName';
-import { getLocation, type RouteEnd, setLocation } from '@chockmark/core/logbook/editing/locations';
-import { type ReactElement, useMemo } from 'react';
+import { formatIdent, getAirfieldLabel } from '@chockmark/core/airfields/airfieldName';
+import {
+  getLocation,
+  type RouteEnd,
+  setLocation,
+  setViaIdent,
+} from '@chockmark/core/logbook/editing/locations';
+import type { GroundPosition } from '@chockmark/core/logbook/flight';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import type { IconName } from '@/components/AppIcon';
 import { ListRow } from '@/components/rows/ListRow';
@@ -19,19 +25,62 @@ export function RouteRows({ editor }: { editor: FlightEditor }): ReactElement {
   return (
     <RowGroup>
       <LocationRow editor={editor} end="departure" />
-      {viaIdents.length > 0 && <ListRow icon="map-marker-path" title="Via" value={viaIdents.join(', ')} />}
+      {[...viaIdents, null].map((ident, viaIndex) => (
+        <ViaRow key={viaIndex} editor={editor} ident={ident} viaIndex={viaIndex} />
+      ))}
       <LocationRow editor={editor} end="arrival" />
     </RowGroup>
   );
 }
 
-function LocationRow({ editor, end }: { editor: FlightEditor; end: RouteEnd }): ReactElement {
+function useAirfieldLabel(ident: string | null, position: GroundPosition | null): string | null {
   const index = useAirfieldIndex();
+  return useMemo(() => {
+    if (ident === null) return null;
+    const airfield = index?.findByIdent(ident, position ?? undefined);
+    return airfield ? getAirfieldLabel({ ...airfield, ident }) : formatIdent(ident);
+  }, [index, ident, position]);
+}
+
+interface ViaRowProps {
+  editor: FlightEditor;
+  /** Null in the row that appends an airfield. */
+  ident: string | null;
+  viaIndex: number;
+}
+
+function ViaRow({ editor, ident, viaIndex }: ViaRowProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const label = useAirfieldLabel(ident, editor.flight.depPosition);
+  const setIdent = (newIdent: string | null): void =>
+    editor.addEdit((flight) => setViaIdent(flight, viaIndex, newIdent));
+  return (
+    <>
+      <ListRow
+        icon={ident ? 'map-marker-path' : 'map-marker-plus-outline'}
+        title="Via"
+        value={label ?? 'Add airfield'}
+        isValueStrong={label !== null}
+        trailing={null}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <AirfieldPickerSheet
+          title="Via"
+          position={null}
+          requiresCode
+          onPick={(location) => setIdent(location.ident)}
+          removal={label ? { title: `Remove ${label}`, onPress: () => setIdent(null) } : undefined}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function LocationRow({ editor, end }: { editor: FlightEditor; end: RouteEnd }): ReactElement {
   const { ident, name, position } = getLocation(editor.flight, end);
-  const locationText = useMemo(() => {
-    const airfield = ident && index?.findByIdent(ident, position ?? undefined);
-    return airfield ? getAirfieldLabel({ ...airfield, ident }) : (ident ?? name);
-  }, [index, ident, name, position]);
+  const locationText = useAirfieldLabel(ident, position) ?? name;
   return (
     <>
       <ListRow

@@ -26,12 +26,16 @@ const TIME_ICONS: Record<ClockTimeField, IconName> = {
 
 export function TimesSection({ editor }: { editor: FlightEditor }): ReactElement {
   const { flight, form, context } = editor;
-  const offsetMinutes = getDisplayOffsetMinutes(flight, context.timeReference);
-  const zoneName = context.timeReference === 'local' ? `local, ${formatUtcOffset(offsetMinutes)}` : 'UTC';
+  const offsetTexts = [flight, flight.clockChange].flatMap((zone) =>
+    zone ? formatUtcOffset(zone.utcOffsetMinutes) : [],
+  );
+  const zoneName = context.timeReference === 'local' ? `local, ${offsetTexts.join(', then ')}` : 'UTC';
   const { date } = parseTypedDate(form.date);
 
   const renderDayOffset = (instant: string | null): ReactElement | null => {
-    const dayOffset = date && instant ? getDaysBetween(date, getDateAt(instant, offsetMinutes)) : 0;
+    if (!date || !instant) return null;
+    const offsetMinutes = getDisplayOffsetMinutes(flight, context.timeReference, instant);
+    const dayOffset = getDaysBetween(date, getDateAt(instant, offsetMinutes));
     if (dayOffset === 0) return null;
     return (
       <View style={styles.dayOffset}>

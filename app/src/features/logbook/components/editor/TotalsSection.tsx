@@ -1,9 +1,16 @@
 import { getEventCounts } from '@chockmark/core/logbook/editing/runwayEvents';
+import { MAX_EVENT_COUNT } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import {
+  getPilotLandingCount,
+  hasUnconfirmedLandings,
+  isMonitoringFunction,
+} from '@chockmark/core/logbook/logbookDetailsValues';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import type { ReactElement } from 'react';
 
 import { AppIconButton } from '@/components/AppIconButton';
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Section } from '@/components/Section';
 import type { FlightEditor } from '@/features/logbook/hooks/useFlightEditor';
@@ -35,6 +42,9 @@ export function TotalsSection({ editor }: { editor: FlightEditor }): ReactElemen
           warning={exceedsBlockTime ? 'This is longer than the block time.' : undefined}
         />
         <CountRow editor={editor} field="landingCount" label="Landings" icon="counter" noun="landing" />
+        {isMonitoringFunction(flight.details.pilotFunction) && flight.landingCount > 0 && (
+          <OwnLandingsRow editor={editor} />
+        )}
         <CountRow
           editor={editor}
           field="goAroundCount"
@@ -44,6 +54,34 @@ export function TotalsSection({ editor }: { editor: FlightEditor }): ReactElemen
         />
       </RowGroup>
     </Section>
+  );
+}
+
+/** Asks an instructor or co-pilot how many of the landings were their own. */
+function OwnLandingsRow({ editor }: { editor: FlightEditor }): ReactElement {
+  const { flight } = editor;
+  const landingCount = Math.min(flight.landingCount, MAX_EVENT_COUNT);
+  const isUnconfirmed = hasUnconfirmedLandings(flight);
+  const choices = Array.from({ length: landingCount + 1 }, (_, ownCount) => ({
+    value: String(ownCount),
+    title: ownCount === 0 ? 'None' : `${ownCount} of ${landingCount}`,
+  }));
+  const selectOwnCount = (value: string): void => {
+    const otherCount = landingCount - Number(value);
+    editor.setText('otherPilotLandingCount', otherCount === 0 ? '' : String(otherCount));
+    editor.setText('landingConfirmation', 'yes');
+  };
+  return (
+    <ChoiceRow
+      icon="account-check-outline"
+      tone={isUnconfirmed ? 'warning' : undefined}
+      title="Flown by you"
+      description={isUnconfirmed ? 'Needed for recency' : undefined}
+      placeholder="Confirm"
+      choices={choices}
+      selectedValue={isUnconfirmed ? null : String(getPilotLandingCount(flight))}
+      onSelect={selectOwnCount}
+    />
   );
 }
 
