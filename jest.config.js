@@ -6,7 +6,7 @@ const [babelTransformer, babelOptions] = expoPreset.transform[scriptPattern];
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/app/src/$1' };
 
-const esmPackages = ['flatbush', 'flatqueue', 'geoflatbush'];
+const esmPackages = ['entities', 'unpdf', 'flatbush', 'flatqueue', 'geoflatbush'];
 const reactNativePackages = [
   'react-native',
   '@react-native',
@@ -29,7 +29,7 @@ module.exports = {
       testEnvironment: 'node',
       moduleNameMapper,
       testMatch: ['<rootDir>/{core,server,dev,test,scripts,bench}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')}))`],
       setupFiles: ['<rootDir>/test/setup/propertyTests.ts'],
     },

@@ -2,11 +2,13 @@ import {
   CHECKLIST_LIMITS,
   type ChecklistContent,
   type ChecklistPhase,
+  copyItemContent,
   type ItemContent,
 } from '@chockmark/core/checklists/checklist';
 import { InputError } from '@chockmark/core/errors';
 
-import { proposePhase } from './proposePhase';
+import { assignPhases, type UnassignedChecklist } from './assignPhases';
+import { reviewItems } from './reviewItems';
 
 /** The question that the review asks about a line, in the pilot's words. */
 export const ITEM_DOUBTS = {
@@ -47,9 +49,11 @@ export interface ChecklistImport {
   checklists: ImportedChecklist[];
   /** Every line whose text is in no checklist, in source order. */
   skippedLines: SkippedLine[];
+  /** True for Chockmark's own CSV and card, whose order is the pilot's. */
+  hasStatedPhases: boolean;
 }
 
-export interface ParsedItem extends ImportedItem {
+export interface ParsedItem extends ItemContent {
   lineNumber: number;
 }
 
@@ -61,12 +65,16 @@ export interface ParsedChecklist {
   /** Set only if the file states the phase. */
   phase?: ChecklistPhase;
   items: ParsedItem[];
+  /** The items are the text of a cover or an introduction. */
+  isFrontMatter?: boolean;
 }
 
 /** The output of a format's reader, before limits and phases are applied. */
 export interface ParsedFile {
   checklists: ParsedChecklist[];
   skippedLines: SkippedLine[];
+  /** For a PDF, the page of each line, starting with line 1. */
+  pageNumbers?: number[];
 }
 
 const { maxTitleLength, maxChallengeLength, maxResponseLength, maxItemCount, maxChecklistCount } =
@@ -77,11 +85,11 @@ export function formatLineLocation({ pageNumber, lineNumber }: SkippedLine): str
   return pageNumber === undefined ? `Line ${lineNumber}` : `Page ${pageNumber}`;
 }
 
-/** Applies `CHECKLIST_LIMITS` to `draft` and proposes phases. Throws an InputError if no checklist remains. */
-export function completeImport(draft: ParsedFile, defaultTitle: string): ChecklistImport {
-  const checklists: ImportedChecklist[] = [];
-  const skippedLines = [...draft.skippedLines];
-  for (const parsedChecklist of draft.checklists) {
+/** Applies `CHECKLIST_LIMITS` to `checklist` and proposes phases. Throws an InputError if no checklist remains. */
+export function completeImport(file: ParsedFile, defaultTitle: string): ChecklistImport {
+  const checklists: UnassignedChecklist[] = [];
+  const skippedLines = [...file.skippedLines];
+  for (const parsedChecklist of file.checklists) {
     const { lineNumber, groupTitle, phase } = parsedChecklist;
     const title = parsedChecklist.title || defaultTitle;
     const items = collectItems(parsedChecklist, skippedLines);
@@ -90,10 +98,7 @@ export function completeImport(draft: ParsedFile, defaultTitle: string): Checkli
       continue;
     }
     assertChecklistLimits({ ...parsedChecklist, title });
-    const proposal = phase
-      ? { phase, isPhaseRecognized: true }
-      : proposePhase(title, groupTitle, checklists.at(-1)?.phase ?? null);
-    checklists.push({ title, groupTitle, ...proposal, mayBeEmergency: false, items });
+    checklists.push({ title, groupTitle, phase, items });
     if (checklists.length > maxChecklistCount) {
       throw new InputError(`There are too many checklists to import. The limit is ${maxChecklistCount}.`);
     }
@@ -103,19 +108,40 @@ export function completeImport(draft: ParsedFile, defaultTitle: string): Checkli
       'No checklist was found. Write a title, then one item per line, such as “Fuel selector - BOTH”.',
     );
   }
-  return { checklists, skippedLines: skippedLines.sort((a, b) => a.lineNumber - b.lineNumber) };
+  const hasStatedPhases = checklists.every(({ phase }) => phase !== undefined);
+  const assignedChecklists = assignPhases(checklists);
+  return {
+    checklists: hasStatedPhases ? assignedChecklists : reviewItems(assignedChecklists),
+    skippedLines: sortSkippedLines(skippedLines, file.pageNumbers),
+    hasStatedPhases,
+  };
+}
+
+function sortSkippedLines(
+  lines: readonly SkippedLine[],
+  pageNumbers: readonly number[] | undefined,
+): SkippedLine[] {
+  return lines
+    .map((line) => (pageNumbers ? { pageNumber: pageNumbers[line.lineNumber - 1], ...line } : line))
+    .sort(
+      (first, second) =>
+        (first.pageNumber ?? 0) - (second.pageNumber ?? 0) || first.lineNumber - second.lineNumber,
+    );
 }
 
 /** Returns the items within the length limits, and appends the others to `skippedLines`. */
-function collectItems(draft: ParsedChecklist, skippedLines: SkippedLine[]): ItemContent[] {
+function collectItems(checklist: ParsedChecklist, skippedLines: SkippedLine[]): ItemContent[] {
   const items: ItemContent[] = [];
-  for (const { lineNumber, kind, challenge, response } of draft.items) {
+  for (const item of checklist.items) {
+    const { lineNumber, kind, challenge, response } = item;
     // An export, which states the phase, is read back as it was written.
-    const isIncomplete = challenge === '' && draft.phase === undefined;
-    const reason = isIncomplete
-      ? 'The challenge or text is missing'
-      : findLengthViolation(challenge, response);
-    if (reason === null) items.push({ kind, challenge, response });
+    const isIncomplete = challenge === '' && checklist.phase === undefined;
+    const reason = checklist.isFrontMatter
+      ? 'Outside any checklist'
+      : isIncomplete
+        ? 'The challenge or text is missing'
+        : findLengthViolation(challenge, response);
+    if (reason === null) items.push(copyItemContent(item));
     else
       skippedLines.push({
         lineNumber,

@@ -1,122 +1,169 @@
 import type { ChecklistPhase } from '@chockmark/core/checklists/checklist';
 
 /*
- * Each list holds regular expression alternatives in English, German, French and Spanish. They match
- * whole words of a title in lower case, without accents and with single spaces for punctuation.
+ * Each list holds regular expression alternatives in English, German, French and Spanish, followed by
+ * Italian, Portuguese, Dutch, the Scandinavian languages, Polish and Czech. They match whole words of a
+ * title in lower case, without accents and with single spaces for punctuation.
  */
 
 /** Words for the emergency category as a whole. */
 export const EMERGENCY_CATEGORY_KEYWORDS = [
-  'emergenc(y|ies)|emer|abnormals?|non normal|memory items',
-  'notverfahren|notfall(verfahren|checklisten?|e)?',
+  'emergenc(y|ies)|emerg?|abnormals?|non normal|memory items',
+  'notverfahren|notfall(verfahren|checklisten?|e)?|abnormalen?',
   'urgences?|secours|anormale?s?',
   'emergencias?',
+  'emergenz[ae]|noodprocedures|nod(checklista|sjekkliste|prosedyrer|procedurer|atgarder)|awaryjn\\w+|nouzov\\w+',
 ];
+
+export const NORMAL_CATEGORY_KEYWORDS = ['normal(e|es|i|ne|verfahren|betrieb)?|standard'];
 
 /** Contain an emergency keyword, but belong to normal operation. */
 export const NON_EMERGENCY_KEYWORDS = [
-  '(emergency|failure) (equipment|brief(ing)?|locator)|fire (extinguisher|(warning |detector )?test)|(overspeed|feather) (governor )?(test|check)',
-  'normal (and |abnormal )*emergency|emergency (and )?normal',
-  'normal (und )?notverfahren',
+  '(emergency|failure|notfall) ?(equipment|brief(ing)?|locator|review)|briefing (d |de )?(urgence|emergencias?|pannes?)',
+  'fire (extinguisher|(warning |detector )?test)|(overspeed|feather) (governor )?(test|check)|(anti|de) (ice|icing)',
+  'normal\\w* (and |und |et |y |d |de |abnormal )*(emergenc\\w+|notverfahren|urgences?|secours)|emergency (and )?normal',
+];
+
+/** The stations of a walkaround. They name its phase only if the title has no other word. */
+export const AIRCRAFT_PART_KEYWORDS = [
+  'cabin|cockpit|interior|internal|nose|cowling|fuselage|empennage|tail|fin|stabil\\w+|wings?|(leading|trailing) edge',
+  'kabine|innen(check|kontrolle)?|rumpf|leitwerk|(trag)?flachen?|flugel',
+  'cabine|ailes?|cabina|nariz|fuselaje|empenaje|cola|alas?',
 ];
 
 /** The first matching entry applies, so "after landing" precedes "landing". */
 export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string[]])[] = [
   [
+    'reference',
+    [
+      '(air|v ?)?speeds|limitations|limits|frequencies|(stall|exceed|glide|maneuvering) speed$|(light|gun) signals|power settings|weight (and )?balance|(aircraft|performance) data|specifications',
+      '\\w*geschwindigkeiten|betriebsgrenzen|frequenzen|technische daten',
+      'vitesses|frequences|performances|caracteristiques',
+      'velocidades|limitaciones|frecuencias|snelheden|hastigheter|predkosci',
+    ],
+  ],
+  [
     'emergency',
     [
       ...EMERGENCY_CATEGORY_KEYWORDS,
-      'fires?|smoke|fumes|fail(ures?|s|ed)?|malfunctions?|faults?|inoperative|loss|lost|runaway|overspeed|overheat|blocked|blockage',
-      'forced|precautionary|ditching|(gear up|wheels up|power off) landing|flat( \\w+)? t[iy]re|without( \\w+)? (power|control)',
-      'engine out|efato|oei|single engine (approach|landing|go around)|feather(ing)?|rough(ness)?|glide$',
-      'restart|(air|hung) ?start|(start|shut ?down) in flight|in ?flight (engine )?(start|shut ?down)',
-      'inadvertent|icing|spins?|spiral|upset|evacuation|monoxide|mayday|parachute|door open|open door',
-      '(low|high) (oil|fuel|volts|voltage|vacuum)|over ?voltage|discharge|excessive',
-      'not(land|wasser|abstieg|sink|ausf)\\w*|\\w*(brand|ausfall|storung(en)?|verlust)|feuer|rauch|trudeln|\\w*vereisung|sicherheitslandung|wiederanlassen',
-      'pannes?|feu|incendie|fumee|amerrissage|atterrissage force|givrage|vrille|redemarrage',
-      'fall[ao]s?|fuego|incendio|humo|amerizaje|forzoso|engelamiento|barrena|perdida|parada de motor en vuelo',
-      '(rejected|aborted) take ?off|startabbruch',
+      'fires?|smoke|fumes|fail(ures?|s|ed)?|malfunctions?|faults?|inop(erative)?|loss|lost|runaway|over(speed|heat(ing)?|load)|blocked|blockage',
+      'jam(med)?|stuck|unsafe|unreliable|erroneous|leak(age)?|strike|vibrations?|(will|does|did|can) ?not|(won|doesn) t|not (extend|retract|lock|charg|down)\\w*',
+      'forced|precautionary|ditching|(gear up|wheels up|belly|power off|no power|dead ?stick|off (field|airport)|water) landing|flat( \\w+)? t[iy]re|(without|w o)( \\w+)? (power|control|engine)',
+      'engine out|efato|oei|single engine (approach|landing|go around)|feather(ing)?|rough(ness)?|glide$|flame ?out|partial power|(manual|alternate)( landing)? gear',
+      'restart(ing)?|relight|(air|hung) ?start|(start|shut ?down) in flight|in ?flight (engine )?(start|shut ?down)',
+      'inadvertent|unintentional|icing|carb(urett?or)? ice|spins?|spiral|upset|(stall|attitude) recovery|evacuation|monoxide|mayday|parachute|caps deploy\\w*|brs|bail ?out|de(compression|pressuri[sz]ation)',
+      '(door|canopy) (open(ing)?|unl\\w+)|(open|unlatched)( cabin)? (door|canopy)|(cable|rope) break',
+      '(low|high) (oil|fuel|volts?|voltage|vacuum|cht|egt|cylinder|coolant)|(pressure|temp(erature)?|volts|voltage) (low|high)|(over|under) ?voltage|discharge|excessive|illuminate[sd]|annunciators?$',
+      '(reject(ed)?|abort(ed)?)( during| on)? take ?off|take ?off abort|rto|(start|roll)abbruch',
+      'not(land|wasser|abstieg|sink|aus|abwurf)\\w*|\\w*(brand|brande|ausfall|storung(en)?|verlust|versagen|defekt|abfall|vereisung|trudeln)|feuer|rauch\\w*|(sicherheits|wasser|aussen|bauch)\\w*landung|wieder(anlassen|start)',
+      'rettungs(system|gerat)\\w*|klemmt|blockiert|rauh?er|seilriss|anlassen im fluge?|zu (hoch|niedrig)',
+      'pannes?|feux?$|feu|incendie|fumees?|amerrissage|atterrissage (force|en campagne|de precaution|sans moteur)|givrage|vrilles?|redemarrage|defauts?|defaillance|anomalie|perte|baisse|surchauffe|interruption|acceleration arret|decollage interrompu',
+      'fall[ao]s?|fuego|incendio|humo|amerizaje|amaraje|forz[ao][sdt]o|engelamiento|hielo|barrena|perdida|(parada del? motor|arranque) en vuelo|reencendido|sin (motor|potencia)|despegue abortado',
+      'avaria|piantata|fuoco|fumo|ammaraggio|falha|fogo|fumaca|pane|\\w*storing|noodlanding|nodland\\w+|\\w*(bortfall|svikt)|motor(stopp|storning|fel)|\\w*brann|awari[ae]|pozar|korkociag\\w*|porucha|vysazeni',
+    ],
+  ],
+  [
+    'go-around',
+    [
+      'go ?around|(bau?lked|aborted|rejected) landing|missed approach|overshoot',
+      'durchstart\\w*|remise des? gaz|motor y al aire|frustrad[ao]|riattaccata|arremetida|doorstart',
     ],
   ],
   [
     'after-landing',
     [
-      '(after|post) ?landing|runway vacated|clear of (the )?runway|taxi (in|to parking)',
+      '(after|post) ?landing|runway vacated|clear( of)?( the)? runway|taxi (in|to parking)',
       'nach (der )?landung',
       'apres (l )?atterrissage|piste degagee',
       '(despues del?|tras( el)?) aterriza(je|r)|pista libre',
+      'dopo (l )?atterraggio|apos (o )?pouso|na (de )?landing|e[ft]ter land(n?ing)|po (ladowaniu|pristani)',
     ],
   ],
   [
     'shutdown',
     [
-      'shut(ting)? ?down|securing|secure|parking|(post|after) ?flight|engine stop|stopping|tie ?down',
+      'shut(ting)? ?down|securing|secure|parking|(post|after) ?flight|engine (stop|off)|stopping|tie ?down|mooring|leaving',
       'abstellen|parken|nach (dem )?flug',
       'arret|stationnement|apres (le )?vol',
       'parada|apagado|estacionamiento|post ?vuelo',
+      'spegnimento|arresto|parcheggio|corte|afzetten|parkering|avstangning|kupering|wylaczenie|vypnuti',
     ],
   ],
   [
     'after-take-off',
     [
-      '(after|post) ?(take ?off|t o|departure)|climb(out)?',
+      '(after|post) ?(take ?off|t o|departure)|climb(out|ing)?',
       'nach (dem )?(start|abheben|abflug)|steigflug',
       'apres (le )?decollage|montee',
       '(despues del?|tras( el)?) despeg(ue|ar)|ascenso',
+      'dopo (il )?decollo|salita|apos (a )?decolagem|subida|klim|stigning|po (starcie|vzletu)|wznoszenie',
     ],
   ],
+  ['final', ['(short |on )?finals?$|final approach|endanflug|endteil|finale']],
   [
     'before-landing',
     [
-      '(pre)?landings?|ldg|descent|approach|arrival|downwind|finals?$|re ?join|go around|bumf\\w+|gumps?',
-      'landung|landen|\\w*anflug|sinkflug',
-      'atterrissage|approche|descente|vent arriere|finale',
-      'aterriza(je|r)|aproximacion|descenso|viento en cola',
+      '(pre)?landings?|ldg|approach|arrival|downwind|re ?join|bumf\\w+|c?gumps?',
+      'landung|landen|landecheck|\\w*anflug',
+      'atterrissage|approche|arrivee|vent arriere',
+      'aterriza(je|r)|aproximacion|viento en cola',
+      'atterraggio|avvicinamento|sottovento|pouso|aterragem|aproximacao|nadering|landning|inn?flyg?ning|ladowanie?m?|podejscie|pristanim?',
     ],
   ],
+  ['descent', ['descent|let ?down|sinkflug|descente|descenso|discesa|descida|daling|znizanie|klesani']],
   [
     'before-take-off',
     [
-      '(pre)?take ?offs?|t o|run ?up|line ?up|power checks?|ground check|vital actions|holding point|departure',
-      'vor (dem )?start|abflug|startcheck|rollhalt|standlauf|abbremsen',
-      'decollage|essais? moteur|point (fixe|d attente)|alignement',
+      '(pre)?take ?offs?|t o|run ?up|lin(e|ing) ?up|(power|ground|engine|magneto) (checks?|test)|vital actions|hold(ing)? (point|short)|departure|runway entry',
+      'vor (dem )?start|abflug|startcheck|rollhalt|standlauf|abbremsen|(motor|triebwerks?|magnet)(test|check|probe\\w*)|probelauf',
+      'decollage|depart|essais? moteur|point (fixe|d attente)|alignement',
       'despeg(ue|ar)|prueba del? motor|punto de espera',
+      'decollo|prova motore|decolagem|descolagem|voor de start|\\w*uppkorning|motorprove|for avgang|fore start|przed startem|proba silnika|vzlet(em)?',
     ],
   ],
   [
     'before-taxi',
     [
       '(after|post) ?(engine )?start(ing| ?up)?|taxi(ing)?|taxying|warm ?up',
-      'nach (dem )?(anlassen|motorstart|triebwerkstart)|rollen|warmlaufen',
+      'nach (dem )?(anlassen|motorstart|triebwerkstart)|rollen|warmlauf(en)?',
       'apres (la |le )?(mise en (route|marche)|demarrage)|roulage',
       '(despues del?|tras)( la| el)? (arranque|arrancar|puesta en marcha)|rodaje',
+      'dopo (l |la )?(avviamento|messa in moto)|rullaggio|apos (a )?partida|na (het )?starten|taxien|e[ft]ter (motor|opp)start|ta(x|ks)n?ing|kolowanie?m?|pojizdeni',
     ],
   ],
   [
     'before-start',
     [
-      '(pre)?start(ing| ?up)?|cockpit preparation|(passenger|pax) brief(ing)?',
+      '(pre)?start(ing| ?up)?|cockpit preparation|power up|(passenger|pax) brief(ing)?',
       'anlassen|motorstart|triebwerkstart',
       'mise en (route|marche)|demarrage',
       'arranque|arrancar|puesta en marcha|encendido',
+      'avviamento|messa in moto|partida|acionamento|starten|oppstart|uruch[ao]mi[ae]nie?m?|rozruch|spusteni',
     ],
   ],
-  ['cruise', ['cruis(e|ing)|en ?route|level off|freda|hasell', 'reiseflug', 'croisiere', 'crucero']],
+  [
+    'cruise',
+    [
+      'cruis(e|ing)|en ?route|level off|freda|hasell',
+      'reiseflug|croisiere|crucero|crociera|cruzeiro|kruisvlucht|planflykt|przelot',
+    ],
+  ],
   [
     'preflight-walkaround',
     [
-      'pre ?flight|before flight|walk ?a?round|exterior|external|outside|daily inspection',
-      'vorflug\\w*|aussen(check|kontrolle)|rundgang|vor (dem )?flug',
-      'pre ?vol|exterieure?',
+      'pre ?flight|before flight|walk ?a?round|exterior|external|outside|daily (inspection|check)',
+      'vorflug\\w*|aussen(check|kontrolle)|rundgang|vor (dem )?flug|tagliche (kontrolle|\\w*prufung)',
+      'pre ?vol|exterieure?|visite journaliere',
       'pre ?vuelo',
+      'pre ?vol?o|esterni|daglig (tillsyn|inspeksjon|ettersyn)|przeglad|predletova',
     ],
   ],
 ];
 
 /** Words that accompany a keyword in a title and say nothing else. */
 export const FILLER_KEYWORDS = [
-  'check ?lists?|checks?|procedures?|inspection|normal|before|pre|during|in|on|after|and|the|engines?|flight|(short|soft) field|airplane|aircraft|section|\\d+',
-  'checklisten?|verfahren|vor|dem|der|des|im|und|flug|motors?',
-  'avant|visite|moteur|le|la|l|d|du|en|vol',
-  'antes|del?|el|lista|procedimientos|inspeccion|vuelo',
+  'check ?lists?|checks?|procedures?|operations?|operating|inspection|normal|before|pre|during|in|on|after|and|the|engines?|flight|(short|soft) field|airplane|aircraft|section|poh|left|right|port|starboard|rear|side|area|\\d+[a-z]?',
+  'checklisten?|verfahren|vor|dem|der|des|im|und|flug|motors?|(link|recht)e[rs]?',
+  'avant|visite|moteur|le|la|l|d|du|en|et|vol|gauche|droite?',
+  'antes|del?|el|y|lista|procedimientos|inspeccion|vuelo|izquierda|derecha',
 ];

@@ -4,6 +4,8 @@ import { foldText } from '@chockmark/core/text/foldText';
 import {
   EMERGENCY_CATEGORY_KEYWORDS,
   FILLER_KEYWORDS,
+  AIRCRAFT_PART_KEYWORDS,
+  NORMAL_CATEGORY_KEYWORDS,
   NON_EMERGENCY_KEYWORDS,
   PHASE_KEYWORDS,
 } from './phaseKeywords';
@@ -27,12 +29,12 @@ export function proposePhase(
   const titlePhase = recognizePhase(title);
   const groupPhase = recognizePhase(groupTitle);
   // "Landing" in an emergency group must never come up by itself on a normal approach.
-  if (groupPhase === 'emergency') {
+  if (groupPhase === 'emergency' && titlePhase !== 'reference') {
     return { phase: groupPhase, isPhaseRecognized: titlePhase === 'emergency' || !isPhaseName(title) };
   }
   // "Start" is the engine start in English, and the take-off in German.
   if (
-    normalizeTitle(title) === 'start' &&
+    normalizeWords(title) === 'start' &&
     (previousPhase === 'before-taxi' || previousPhase === 'before-take-off')
   ) {
     return { phase: 'before-take-off', isPhaseRecognized: false };
@@ -43,8 +45,9 @@ export function proposePhase(
 
 /** Returns the phase of the first keyword list that matches `title`, or null. */
 export function recognizePhase(title: string): ChecklistPhase | null {
-  const words = removeKeywords(normalizeTitle(title), NON_EMERGENCY_KEYWORDS);
-  return PHASE_KEYWORDS.find(([, keywords]) => words.search(getPattern(keywords)) !== -1)?.[0] ?? null;
+  const words = removeKeywords(normalizeWords(title), NON_EMERGENCY_KEYWORDS);
+  const phase = PHASE_KEYWORDS.find(([, keywords]) => words.search(getPattern(keywords)) !== -1)?.[0];
+  return phase ?? (isAircraftPart(title) ? 'preflight-walkaround' : null);
 }
 
 /** Returns whether `text` names a phase and nothing else: "Before landing" does, "Landing light" does not. */
@@ -55,20 +58,37 @@ export function isPhaseName(text: string): boolean {
   );
 }
 
-/** Returns whether `title` names emergencies in general, like "Emergency procedures". */
-export function isEmergencyCategory(title: string): boolean {
-  return consistsOfKeywords(title, [EMERGENCY_CATEGORY_KEYWORDS]);
+/** Returns whether `title` names a station of the walkaround, like "Left wing". */
+export function isAircraftPart(title: string): boolean {
+  return consistsOfKeywords(title, [AIRCRAFT_PART_KEYWORDS]);
+}
+
+/** Returns the category if `title` names one and nothing else, like "Emergency procedures". */
+export function recognizeCategory(title: string): 'normal' | 'emergency' | null {
+  if (consistsOfKeywords(title, [EMERGENCY_CATEGORY_KEYWORDS])) return 'emergency';
+  // "Normal" alone is also a kind of take-off or landing.
+  return /[a-z]{7}|check/i.test(title) && consistsOfKeywords(title, [NORMAL_CATEGORY_KEYWORDS])
+    ? 'normal'
+    : null;
+}
+
+/** Returns whether a text such as a running header contains a word for emergencies in general. */
+export function mentionsEmergencies(text: string): boolean {
+  const words = removeKeywords(normalizeWords(text), NON_EMERGENCY_KEYWORDS);
+  return words.search(getPattern(EMERGENCY_CATEGORY_KEYWORDS)) !== -1;
 }
 
 function consistsOfKeywords(text: string, keywordLists: readonly (readonly string[])[]): boolean {
-  const words = normalizeTitle(text);
+  const words = normalizeWords(text);
   const remainder = keywordLists.reduce(removeKeywords, words);
   return remainder !== words && removeKeywords(remainder, FILLER_KEYWORDS).trim() === '';
 }
 
-function normalizeTitle(title: string): string {
+function normalizeWords(title: string): string {
   return (
     foldText(title)
+      .replace(/ø/g, 'o')
+      .replace(/ł/g, 'l')
       .replace(/[^a-z0-9]+/g, ' ')
       // The older French term for the holding point contains "arrêt", the keyword for shutdown.
       .replace('point d arret', 'point d attente')

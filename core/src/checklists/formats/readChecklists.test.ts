@@ -1,15 +1,16 @@
 import { InputError } from '@chockmark/core/errors';
 import fc from 'fast-check';
 
-import { MAX_CHECKLIST_FILE_BYTES, readChecklistFile, readChecklistText } from './readChecklists';
+import { MAX_TEXT_FILE_BYTES } from './checklistFormat';
+import { readChecklistFile, readChecklistText } from './readChecklists';
 
-const OVERSIZED_TEXT = 'a'.repeat(MAX_CHECKLIST_FILE_BYTES + 1);
+const OVERSIZED_TEXT = 'a'.repeat(MAX_TEXT_FILE_BYTES + 1);
 
 describe('readChecklistFile', () => {
   it.each([
     ['large.txt', 'The limit is 2 MB', OVERSIZED_TEXT],
     ['photo.jpg', 'This file is a photo', `\xFF\xD8\xFF${OVERSIZED_TEXT}`],
-    ['manual.pdf', 'This file is a PDF', '%PDF-1.4'],
+    ['cut.json', 'efis-editor file is damaged', '{"groups": ['],
     ['lists.xlsx', 'spreadsheet workbook', 'PK\x03\x04xl/workbook.xml'],
     ['lists.fmd', 'encrypt', '\x93\x01'],
     ['renamed.ace', 'does not start like a Garmin', 'Fuel - ON'],
@@ -22,7 +23,7 @@ describe('readChecklistFile', () => {
     ['track.gpx', 'data of another program', '<?xml version="1.0"?>\n<gpx/>'],
     ['quote.csv', 'Line 2 has a cell', 'Item,Action\n"Fuel,ON\n'],
     ['items.txt', 'has 501 items. The limit is 500', 'Fuel - ON\n'.repeat(501)],
-    ['checklists.txt', 'The limit is 200', '# Taxi\nFuel - ON\n'.repeat(201)],
+    ['checklists.txt', 'The limit is 200', '# Taxi\nFuel - ON\n# Climb\nFuel - ON\n'.repeat(101)],
     ['lines.txt', 'too many lines', '\n'.repeat(20_001)],
     ['title.txt', 'title on line 1 is too long', `# ${'a'.repeat(121)}\nFuel - ON`],
   ])('rejects %s with %j', async (fileName, expectedMessage, content) => {

@@ -1,7 +1,7 @@
 import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
 import { InputError } from '@chockmark/core/errors';
 import type { ReportProgress } from '@chockmark/core/progress';
-import { decodeLatin1, decodeText } from '@chockmark/core/text/decodeText';
+import { decodeText } from '@chockmark/core/text/decodeText';
 import { assertFileSize, formatMegabytes } from '@chockmark/core/text/fileSize';
 import { type BinaryFileDescription, describeBinaryFile } from '@chockmark/core/text/fileType';
 import { countLineBreaks, normalizeLineEndings } from '@chockmark/core/text/lines';
@@ -13,21 +13,18 @@ import { CHECKLIST_FORMATS, listChecklistFormats } from './formatRegistry';
 /** Callers check a picked file's size against this before they load it. */
 export const MAX_CHECKLIST_FILE_BYTES = Math.max(...CHECKLIST_FORMATS.map((format) => format.maxByteCount));
 
-const SIGNATURE_BYTE_COUNT = 1024;
 const MAX_LINE_COUNT = 20_000;
 const DEFAULT_TITLE = 'Imported checklist';
 
-const FORMAT_ADVICE = `Choose a ${listChecklistFormats()} file.`;
-const ADVICE_BY_FILE_TYPE: Record<BinaryFileDescription, string> = {
+const FORMAT_ADVICE = `Chockmark reads ${listChecklistFormats()} files.`;
+const ADVICE_BY_FILE_TYPE: Record<Exclude<BinaryFileDescription, 'a PDF'>, string> = {
   'a photo': FORMAT_ADVICE,
-  'a PDF': 'Open it, copy the text of the checklists and paste it here.',
   'a spreadsheet workbook': 'Save it as “CSV UTF-8”, or copy its cells and paste them here.',
   'a word processor document': 'Copy its text and paste it here.',
   'an office document': 'Copy its text or cells and paste them here.',
   'a compressed archive': FORMAT_ADVICE,
 };
 
-const MARKUP_PATTERN = /^\s*(?:<[?!a-z]|\{\s*"|\[\s*\{)/i;
 const CODE_FENCE_PATTERN = /^```\w*$/gm;
 
 /** Reads a file in one of `CHECKLIST_FORMATS`. Throws an InputError that names the cause if it holds no checklist. */
@@ -38,7 +35,8 @@ export async function readChecklistFile(
 ): Promise<ChecklistImport> {
   // The type comes first, because most photos also exceed the size limit.
   const fileType = describeBinaryFile(bytes);
-  if (fileType) throw new InputError(`This file is ${fileType}. ${ADVICE_BY_FILE_TYPE[fileType]}`);
+  if (fileType && fileType !== 'a PDF')
+    throw new InputError(`This file is ${fileType}. ${ADVICE_BY_FILE_TYPE[fileType]}`);
   assertFileSize(bytes.length, MAX_CHECKLIST_FILE_BYTES);
   if (bytes.length === 0) throw new InputError('This file is empty.');
   if (/\.(?:fmd|gplts)$/i.test(fileName)) {
@@ -51,7 +49,10 @@ export async function readChecklistFile(
       .slice(0, CHECKLIST_LIMITS.maxTitleLength)
       .trim() || DEFAULT_TITLE;
   let text: string | undefined;
-  const getText = (): string => (text ??= normalizeText(decodeText(bytes)));
+  const getText = (): string => {
+    assertFileSize(bytes.length, MAX_TEXT_FILE_BYTES);
+    return (text ??= normalizeText(decodeText(bytes)));
+  };
   return completeImport(await readSource({ fileName, bytes, getText }, reportProgress), defaultTitle);
 }
 
@@ -67,16 +68,6 @@ export async function readChecklistText(rawText: string): Promise<ChecklistImpor
   );
 }
 
-/**
- * Returns whether the leading bytes are those of a PDF, a Garmin file or text other than XML. Any plain text
- * qualifies, so a caller that routes files tests for its other formats first.
- */
-export function isChecklistFile(bytes: Uint8Array): boolean {
-  const prefix = decodeLatin1(bytes.subarray(0, SIGNATURE_BYTE_COUNT));
-  if (/^(?:%PDF-|\xF0{4})/.test(prefix)) return true;
-  return prefix !== '' && describeBinaryFile(bytes) === null && !/\0|<\?xml/.test(prefix);
-}
-
 async function readSource(source: ChecklistSource, reportProgress?: ReportProgress): Promise<ParsedFile> {
   for (const format of CHECKLIST_FORMATS) {
     const parseSource = format.findReader(source);
@@ -89,7 +80,7 @@ async function readSource(source: ChecklistSource, reportProgress?: ReportProgre
 
 function normalizeText(rawText: string): string {
   const text = normalizeLineEndings(rawText).replace(CODE_FENCE_PATTERN, '');
-  if (text.includes('\0') || MARKUP_PATTERN.test(text)) throw createUnknownFormatError();
+  if (text.includes('\0')) throw createUnknownFormatError();
   if (countLineBreaks(text, 0, text.length) >= MAX_LINE_COUNT) {
     throw new InputError(`There are too many lines to import. The limit is ${MAX_LINE_COUNT}.`);
   }

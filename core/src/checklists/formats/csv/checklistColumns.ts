@@ -73,6 +73,8 @@ const COLUMN_NAMES = {
   group: ['group', 'category', 'gruppe', 'groupe', 'grupo'],
   phase: ['phase', 'flightphase', 'phaseofflight', 'fase'],
   kind: ['kind', 'type', 'itemtype', 'typ', 'tipo'],
+  star: ['starred', 'star'],
+  speed: ['aircraftspeed'],
   note: [
     'note',
     'notes',

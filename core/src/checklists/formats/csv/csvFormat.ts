@@ -9,7 +9,6 @@ import { readChecklistTable } from './readChecklistTable';
 import { findHeaderlessDelimiter, readHeaderlessTable } from './readHeaderlessTable';
 
 const HEADER_SEARCH_LENGTH = 20_000;
-const MARKDOWN_TABLE_PATTERN = /\| ?:?-{3}/;
 
 /** A CSV file, or cells that were copied from a spreadsheet. */
 export const csvFormat: ChecklistFormat = {
@@ -18,7 +17,6 @@ export const csvFormat: ChecklistFormat = {
   findReader({ fileName, getText }) {
     const text = getText();
     const isCsvFile = /\.csv$/i.test(fileName);
-    if (!isCsvFile && MARKDOWN_TABLE_PATTERN.test(text)) return null;
     const table = readCsvTable(text, isChecklistHeader, HEADER_SEARCH_LENGTH);
     if (table) return () => readChecklistTable(table);
     const delimiter = findHeaderlessDelimiter(text.split('\n'), isCsvFile);

@@ -1,3 +1,4 @@
+import { SPEED_NAMES } from '@chockmark/core/aircraft/speeds';
 import {
   CHECKLIST_LIMITS,
   CHECKLIST_PHASES,
@@ -13,6 +14,7 @@ import type {
 } from '@chockmark/core/checklists/formats/checklistImport';
 import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
 import { buildOutline } from '@chockmark/core/checklists/formats/text/buildOutline';
+import { markTitles } from '@chockmark/core/checklists/formats/text/markTitles';
 import { parseCheck, parseNotice, type TextLine } from '@chockmark/core/checklists/formats/text/parseLine';
 import { normalizeColumnName } from '@chockmark/core/csv/csvColumns';
 import { type CsvRow, getCell } from '@chockmark/core/csv/csvRows';
@@ -31,6 +33,7 @@ const KINDS_BY_NAME = new Map<string, ItemKind>([
   ['space', 'note'],
   ['warning', 'warning'],
   ['caution', 'warning'],
+  ['link', 'link'],
 ]);
 
 /** Reads data rows whose columns are known. */
@@ -41,7 +44,7 @@ export function readChecklistRows(rows: readonly CsvRow[], columns: ChecklistCol
     .map((row) => skipRow(row, 'Nothing in the challenge column'));
   const checklists =
     columns.checklist === null
-      ? buildOutline(convertToTextLines(rows, columns))
+      ? buildOutline(markTitles(convertToTextLines(rows, columns)))
       : groupByChecklistColumn(rows, columns);
   return { checklists, skippedLines };
 }
@@ -54,12 +57,17 @@ export function skipRow(row: CsvRow, reason: string): SkippedLine {
   return { lineNumber: row.lineNumber, text: getFilledCells(row).join(', '), reason };
 }
 
-/** Returns the ascending indices of the columns that hold more than item numbers, bullets and checkboxes. */
+/** Returns whether `cell` holds more than an item number, a bullet or a checkbox. */
+export function isTextCell(cell: string): boolean {
+  return !/^(?:[\d.)]*|[^A-Za-z]|\[[ x]?\])$/.test(cell.trim());
+}
+
+/** Returns the ascending indices of the columns that have a text cell. */
 export function findTextColumns(rows: readonly CsvRow[]): number[] {
   const columnIndices = new Set<number>();
   for (const { cells } of rows) {
     cells.forEach((cell, columnIndex) => {
-      if (!/^(?:[\d.)]*|[^A-Za-z])$/.test(cell.trim())) columnIndices.add(columnIndex);
+      if (isTextCell(cell)) columnIndices.add(columnIndex);
     });
   }
   return [...columnIndices].sort((a, b) => a - b);
@@ -72,18 +80,26 @@ export function followsBlankRow(row: CsvRow, previous: CsvRow | undefined): bool
 /** An empty group or checklist cell repeats the one above. Rows with equal values form one checklist. */
 function groupByChecklistColumn(rows: readonly CsvRow[], columns: ChecklistColumns): ParsedChecklist[] {
   const checklistsByKey = new Map<string, ParsedChecklist>();
+  const numberedRows = new Map(
+    rows
+      .filter((row) => getCell(row, columns.checklistNumber) !== '')
+      .map((row) => [getLabel(row, columns.checklist), row]),
+  );
   let [checklistNumber, group, title, phaseText] = ['', '', '', ''];
   for (const row of rows) {
     const items = readItems(row, columns);
     const titleCell = getLabel(row, columns.checklist);
-    if (titleCell !== '' && titleCell !== title) phaseText = '';
-    checklistNumber = getLabel(row, columns.checklistNumber) || checklistNumber;
+    const isInserted = columns.checklistNumber !== null && getCell(row, columns.checklistNumber) === '';
+    // A row that was added to an export belongs to the numbered checklist of its title, wherever it stands.
+    const labelRow = (isInserted && titleCell !== title && numberedRows.get(titleCell)) || row;
+    if (titleCell !== '' && titleCell !== title) [checklistNumber, phaseText] = ['', ''];
+    checklistNumber = getLabel(labelRow, columns.checklistNumber) || checklistNumber;
     group = getLabel(row, columns.group) || group;
-    phaseText = getLabel(row, columns.phase) || readCategory(row, columns) || phaseText;
+    phaseText = getLabel(labelRow, columns.phase) || readCategory(row, columns) || phaseText;
     title = titleCell || title;
     if (titleCell === '' && items.length === 0) continue;
 
-    const key = JSON.stringify([checklistNumber, group, title, phaseText]);
+    const key = JSON.stringify([checklistNumber, group, title, normalizeColumnName(phaseText)]);
     let checklist = checklistsByKey.get(key);
     if (!checklist) {
       // In other tables, "Cruise" beside "Engine fire" says when the emergency occurs.
@@ -131,8 +147,13 @@ function convertToTextLines(rows: readonly CsvRow[], columns: ChecklistColumns):
 
 /** Returns the row's item, followed by a note if the row has a remark. */
 function readItems(row: CsvRow, columns: ChecklistColumns): ParsedItem[] {
+  const speedText = normalizeColumnName(getCell(row, columns.speed));
   const items: ItemContent[] = [
-    readItem(row, columns),
+    {
+      ...readItem(row, columns),
+      isStarred: !/^(?:|no|false|0)$/i.test(getCell(row, columns.star)),
+      speedName: SPEED_NAMES.find((name) => name.toLowerCase() === speedText),
+    },
     { kind: 'note', challenge: getCell(row, columns.note), response: '' },
   ];
   return items

@@ -26,7 +26,7 @@ export function findHeaderlessDelimiter(lines: readonly string[], isCsvFile: boo
   return [';', '|', ','].find((delimiter) => isCommon((line) => line.includes(delimiter))) ?? null;
 }
 
-/** Reads cells without column names: challenge and response, optionally after a checklist column. */
+/** Reads cells without column names: challenge and response, optionally after group and checklist columns. */
 export function readHeaderlessTable(text: string, delimiter: string): ParsedFile {
   const rows = readCsvRows(text, delimiter);
   if (rows.some((row) => getFilledCells(row).length > MAX_FILLED_CELL_COUNT || isIncompleteHeader(row))) {
@@ -46,9 +46,18 @@ function isIncompleteHeader(row: CsvRow): boolean {
 /** Returns the columns if the first of at least three holds checklist titles, and otherwise null. */
 function inferColumns(rows: readonly CsvRow[]): ChecklistColumns | null {
   const textIndices = findTextColumns(rows);
-  if (textIndices.length < 3 || textIndices.length > COLUMN_ORDER.length) return null;
+  // Challenges hardly ever repeat in consecutive rows, so a second column that does holds the titles.
+  const repeatsTitle = (row: CsvRow, rowIndex: number): boolean => {
+    const cell = getCell(row, textIndices[1] ?? null);
+    return (
+      cell === '' || cell === getCell(rows[rowIndex - 1] ?? { ...row, cells: [] }, textIndices[1] ?? null)
+    );
+  };
+  const hasGroups = textIndices.length > 3 && rows.filter(repeatsTitle).length >= rows.length / 3;
+  const columnNames = hasGroups ? ['group', ...COLUMN_ORDER] : COLUMN_ORDER;
+  if (textIndices.length < 3 || textIndices.length > columnNames.length) return null;
   const columns = resolveColumns(
-    new Map(textIndices.map((columnIndex, index) => [COLUMN_ORDER[index] ?? '', columnIndex])),
+    new Map(textIndices.map((columnIndex, index) => [columnNames[index] ?? '', columnIndex])),
   );
   const itemRows = rows.filter((row) => getCell(row, columns.challenge) !== '');
   const titles = [...new Set(itemRows.map((row) => getCell(row, columns.checklist)))].filter(Boolean);

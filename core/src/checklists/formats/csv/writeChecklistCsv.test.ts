@@ -1,3 +1,4 @@
+import { SPEED_NAMES } from '@chockmark/core/aircraft/speeds';
 import { CHECKLIST_PHASES, ITEM_KINDS } from '@chockmark/core/checklists/checklist';
 import { readChecklistFile } from '@chockmark/core/checklists/formats/readChecklists';
 import { getTemplates } from '@chockmark/core/checklists/templates';
@@ -12,7 +13,16 @@ const textArbitrary = fc
   )
   .map((parts) => parts.join('').trim());
 const itemArbitrary = fc
-  .record({ kind: fc.constantFrom(...ITEM_KINDS), challenge: textArbitrary, response: textArbitrary })
+  .record(
+    {
+      kind: fc.constantFrom(...ITEM_KINDS),
+      challenge: textArbitrary,
+      response: textArbitrary,
+      isStarred: fc.constant(true),
+      speedName: fc.constantFrom(...SPEED_NAMES),
+    },
+    { requiredKeys: ['kind', 'challenge', 'response'] },
+  )
   .filter(({ challenge, response }) => challenge + response !== '');
 const checklistArbitrary = fc.record({
   title: fc.oneof(fc.constant('Taxi'), textArbitrary.filter(Boolean)),
@@ -29,7 +39,7 @@ describe('writeChecklistCsv', () => {
   it('writes one row per item, without formulas', () => {
     const items = [{ kind: 'check', challenge: 'Flaps', response: '-6°' }];
     expect(writeChecklistCsv([{ title: 'Cruise', phase: 'cruise', items }])).toBe(
-      '\uFEFFChecklist number,Checklist,Phase,Kind,Challenge,Response\r\n1,Cruise,cruise,check,Flaps,"\'-6°"\r\n',
+      '\uFEFFChecklist number,Checklist,Phase,Kind,Challenge,Response,Starred,Aircraft speed\r\n1,Cruise,cruise,check,Flaps,"\'-6°",,\r\n',
     );
   });
 

@@ -1,115 +1,210 @@
-import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
+import { CHECKLIST_LIMITS, type ChecklistPhase } from '@chockmark/core/checklists/checklist';
 import type { ParsedChecklist } from '@chockmark/core/checklists/formats/checklistImport';
-import { isEmergencyCategory, recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
+import {
+  isAircraftPart,
+  recognizeCategory,
+  recognizePhase,
+} from '@chockmark/core/checklists/formats/proposePhase';
+import { findMode } from '@chockmark/core/checklists/formats/statistics';
+import { normalizeTitle } from '@chockmark/core/checklists/links';
 
-import { markTitles } from './markTitles';
 import { getMarkerNumber, isNextNumber, type TextLine } from './parseLine';
-import { PAGE_HEADER_PATTERN } from './scanLines';
+import { isBriefing, isCircumstance, isCondition, removeContinuationLabel } from './wording';
 
-interface Section extends ParsedChecklist {
-  titleLevel: number;
-}
-
-interface Group {
+/** A title and the items up to the next title of any level. */
+interface Section {
+  lineNumber: number;
   title: string;
-  /** A title of this level or a more prominent one ends the group. */
-  closingLevel: number;
+  level: number;
+  phase: ChecklistPhase | null;
+  isCategory: boolean;
+  /** The title interrupts a numbered list. */
+  isWithinNumbering: boolean;
+  hasTitleStyle: boolean;
+  isHeading?: boolean;
+  items: TextLine[];
+  parent?: Section;
+  children: Section[];
 }
-
-const CONDITION_PATTERN = /^(?:if|when|once|otherwise|wenn|falls|si)\b/i;
-const CIRCUMSTANCE_PATTERN = /^(?:during|on|in|beim?|im|am|au|en|durante)\b/i;
 
 /**
- * Divides `lines` into checklists at their titles. A title that is directly followed by another names a
- * group, and is returned as a checklist without items. Items above the first title get an empty title.
+ * Divides `lines` into checklists at their titles. A title is returned as a checklist without items if it
+ * only groups others, and as a heading if it subdivides one. Items above the first title get an empty title.
  */
 export function buildOutline(lines: readonly TextLine[]): ParsedChecklist[] {
-  const sections: Section[] = [];
-  let groups: Group[] = [];
-  const indicesWithinNumbering = findLinesWithinNumbering(lines);
-  markTitles(lines).forEach(({ lineNumber, kind, challenge, response, titleLevel }, lineIndex) => {
-    const section = sections.at(-1);
-    const item = { lineNumber, kind, challenge, response };
-    if (titleLevel === null) {
-      if (section) section.items.push(item);
-      else sections.push({ lineNumber, title: '', groupTitle: '', titleLevel: Infinity, items: [item] });
-    } else if (section && isHeading(challenge, titleLevel, section, indicesWithinNumbering.has(lineIndex))) {
-      section.items.push({ ...item, kind: 'heading' });
+  const sections = splitSections(lines);
+  nestSections(sections);
+  const namedSections = sections.filter(
+    ({ phase, parent, items, isCategory }) =>
+      phase !== null && !isCategory && items.length > 0 && (phase === 'emergency' || phase !== parent?.phase),
+  );
+  const mainLevel = findMode(namedSections, ({ level }) => level)?.level;
+  const checklists: ParsedChecklist[] = [];
+  const checklistsByTitle = new Map<string, ParsedChecklist>();
+  let checklist: ParsedChecklist | undefined;
+  for (const section of sections) {
+    const { lineNumber, title, items } = section;
+    const baseTitle = removeContinuationLabel(title);
+    const continuedChecklist =
+      baseTitle === title && title !== checklist?.title
+        ? undefined
+        : findContinuedChecklist(baseTitle, checklist, checklistsByTitle);
+    if (continuedChecklist) {
+      checklist = continuedChecklist;
+    } else if (checklist && isHeading(section, mainLevel)) {
+      section.isHeading = true;
+      // An emphasised line that has nothing below it is a step.
+      const kind = items.length + section.children.length > 0 ? 'heading' : 'check';
+      checklist.items.push({ lineNumber, kind, challenge: title, response: '' });
     } else {
-      groups = updateGroups(groups, section, challenge, titleLevel);
-      const groupTitle = selectGroupTitle(groups);
-      sections.push({
+      const groupTitle = findGroup(section)?.title ?? '';
+      checklist = {
         lineNumber,
-        title: qualifyTitle(challenge, groupTitle),
+        title: qualifyTitle(section),
         groupTitle,
-        titleLevel,
         items: [],
-      });
+        isFrontMatter: isFrontMatter(section, namedSections[0], mainLevel),
+      };
+      checklists.push(checklist);
+      checklistsByTitle.set(normalizeTitle(title), checklist);
     }
-  });
+    for (const item of items) checklist.items.push(item);
+  }
+  return checklists;
+}
+
+function findContinuedChecklist(
+  baseTitle: string,
+  current: ParsedChecklist | undefined,
+  checklistsByTitle: ReadonlyMap<string, ParsedChecklist>,
+): ParsedChecklist | undefined {
+  const titleKey = normalizeTitle(baseTitle);
+  return current && normalizeTitle(current.title).includes(titleKey)
+    ? current
+    : checklistsByTitle.get(titleKey);
+}
+
+function splitSections(lines: readonly TextLine[]): Section[] {
+  const sections: Section[] = [];
+  let numberedLine: TextLine | undefined;
+  let unnumberedSections: Section[] = [];
+  for (const line of lines) {
+    const { lineNumber, challenge, titleLevel } = line;
+    if (getMarkerNumber(line.marker) !== null) {
+      if (titleLevel === null && isNextNumber(numberedLine, line))
+        unnumberedSections.forEach((section) => (section.isWithinNumbering = true));
+      [numberedLine, unnumberedSections] = [titleLevel === null ? line : undefined, []];
+    }
+    if (titleLevel !== null || sections.length === 0) {
+      const title = titleLevel === null ? '' : challenge;
+      const section = {
+        lineNumber,
+        title,
+        level: titleLevel ?? Infinity,
+        phase: recognizePhase(title),
+        isCategory: recognizeCategory(title) !== null,
+        isWithinNumbering: false,
+        hasTitleStyle: line.hasTitleStyle ?? false,
+        items: [],
+        children: [],
+      };
+      sections.push(section);
+      unnumberedSections.push(section);
+    }
+    if (titleLevel === null) sections.at(-1)?.items.push(line);
+  }
   return sections;
 }
 
-/** Returns whether `title` subdivides `section` instead of starting a checklist. */
-function isHeading(title: string, titleLevel: number, section: Section, isWithinNumbering: boolean): boolean {
-  if (CONDITION_PATTERN.test(title)) return true;
-  // Some documents number all checklists in one sequence, so a phase name still starts a checklist.
-  if (isWithinNumbering && (recognizePhase(title) === null || PAGE_HEADER_PATTERN.test(title))) return true;
-  if (titleLevel <= section.titleLevel || isEmergencyCategory(section.title)) return false;
-  const sectionPhase = recognizePhase(section.title);
-  if (sectionPhase === 'emergency' && CIRCUMSTANCE_PATTERN.test(title)) return true;
-  return recognizePhase(title) === null && (sectionPhase !== null || section.items.length > 0);
-}
-
-/** Returns the indices of the unnumbered lines between two consecutively numbered items. */
-function findLinesWithinNumbering(lines: readonly TextLine[]): Set<number> {
-  const lineIndices = new Set<number>();
-  let numberedIndex = -1;
-  lines.forEach((line, lineIndex) => {
-    if (getMarkerNumber(line.marker) === null) return;
-    if (isNextNumber(lines[numberedIndex], line)) {
-      for (let index = numberedIndex + 1; index < lineIndex; index++) lineIndices.add(index);
-    }
-    numberedIndex = lineIndex;
+/** Sets `parent` and `children`. */
+function nestSections(sections: readonly Section[]): void {
+  sections.forEach((section, index) => {
+    let parent = sections[index - 1];
+    while (parent && !canContain(parent, section)) parent = parent.parent;
+    section.parent = parent;
+    parent?.children.push(section);
   });
-  return lineIndices;
 }
 
-/** "During start" in the group "Fires" would mean nothing in a list of emergencies. */
-function qualifyTitle(title: string, groupTitle: string): string {
-  const qualifiedTitle = `${groupTitle}: ${title}`;
-  const needsGroup =
-    CIRCUMSTANCE_PATTERN.test(title) &&
-    recognizePhase(groupTitle) === 'emergency' &&
-    recognizePhase(title) !== 'emergency';
-  return needsGroup && qualifiedTitle.length <= CHECKLIST_LIMITS.maxTitleLength ? qualifiedTitle : title;
+function canContain(parent: Section, section: Section): boolean {
+  if (section.isCategory) return !parent.isCategory && parent.phase === null && parent.level < section.level;
+  if (parent.level !== section.level) return parent.level < section.level;
+  // A group may be styled like its checklists.
+  if ((parent.children[0] ?? section).level !== parent.level) return false;
+  if (parent.isCategory) return true;
+  const isRelated =
+    (section.phase ?? parent.phase) === parent.phase ||
+    (parent.phase === 'emergency' && isCircumstance(section.title));
+  return isRelated && parent.phase !== null && parent.items.length === 0 && section.items.length > 0;
 }
 
-/** Returns the groups that enclose `title`, innermost first. */
-function updateGroups(
-  groups: readonly Group[],
-  previous: Section | undefined,
-  title: string,
-  titleLevel: number,
-): Group[] {
-  if (previous?.items.length === 0) {
-    // A group that is styled like its checklists cannot be ended by their level, only by the next group.
-    const closingLevel = Math.min(previous.titleLevel, titleLevel - 1);
-    return [
-      { title: previous.title, closingLevel },
-      ...groups.filter((group) => group.closingLevel < closingLevel),
-    ];
+/** Returns whether `section` subdivides the checklist above it instead of starting one. */
+function isHeading(section: Section, mainLevel: number | undefined): boolean {
+  const { title, phase, parent, level, items, children } = section;
+  const isMain = level === mainLevel || section.hasTitleStyle;
+  if (isCondition(title)) return true;
+  // Some documents number all checklists in one sequence.
+  if (section.isWithinNumbering && !(isMain && phase !== null && !section.isCategory)) return true;
+  if (!parent || parent.isCategory || section.isCategory) return false;
+  const isInChecklist =
+    Boolean(parent.isHeading ?? parent.children[0]?.isHeading) ||
+    parent.items.some(({ kind, response }) => kind === 'check' && (response !== '' || parent.phase !== null));
+  if (isInChecklist && !isMain && items.length + children.length === 0) return true;
+  if (isBriefing(parent.title) && level > parent.level && (!isMain || parent.items.length === 0)) return true;
+  if (parent.phase === 'emergency') {
+    if (isMain && phase === 'emergency') return false;
+    const groupsEmergencies = parent.children.some((child) => child.phase === 'emergency');
+    if (!isInChecklist) return !groupsEmergencies && !isCircumstance(title);
+    return (
+      phase !== null || isCircumstance(title) || !(section.hasTitleStyle || (isMain && groupsEmergencies))
+    );
   }
-  return groups.filter((group) => group.closingLevel < titleLevel && !hasDifferentPhase(group, title));
+  if (phase === 'emergency' || (phase === 'reference' && parent.phase !== phase)) return false;
+  if (parent.phase === null)
+    return phase === null && !isMain && (isInChecklist || parent.level === mainLevel);
+  if (parent.phase === 'reference' && !isMain) return true;
+  if (level === mainLevel) return false;
+  // The parts of a walkaround follow each other, whereas the variants of a take-off are alternatives.
+  if (parent.phase === 'preflight-walkaround')
+    return isAircraftPart(title) || !isMain || (phase === null && parent.items.length === 0);
+  if (phase !== null && phase !== parent.phase) return false;
+  if (isInChecklist) return !isMain;
+  return parent.children.length === 1 || parent.children.every((child) => child.phase === null);
 }
 
-function hasDifferentPhase(group: Group, title: string): boolean {
-  const groupPhase = recognizePhase(group.title);
-  return (
-    groupPhase !== null && groupPhase !== 'emergency' && (recognizePhase(title) ?? groupPhase) !== groupPhase
-  );
+/** "During start" below "Fires", or "Normal" below "Take-off", would mean nothing in a list of checklists. */
+function qualifyTitle({ title, phase, parent }: Section): string {
+  if (!parent?.phase || parent.isCategory || parent.isHeading || phase === 'emergency') return title;
+  const isGroup = parent.items.every(({ response }) => response === '');
+  const needsParent =
+    parent.phase === 'emergency' ? isCircumstance(title) : phase === null || isAircraftPart(title);
+  const qualifiedTitle = `${parent.title}: ${title}`;
+  return isGroup && needsParent && qualifiedTitle.length <= CHECKLIST_LIMITS.maxTitleLength
+    ? qualifiedTitle
+    : title;
 }
 
-function selectGroupTitle(groups: readonly Group[]): string {
-  return (groups.find((group) => recognizePhase(group.title) === 'emergency') ?? groups[0])?.title ?? '';
+/** Recognises the text of a cover, or the introduction below a title such as "Emergency procedures". */
+function isFrontMatter(
+  section: Section,
+  firstNamedSection: Section | undefined,
+  mainLevel: number | undefined,
+): boolean {
+  const { items, children, level, lineNumber, isCategory, parent } = section;
+  const isIntroduction = isCategory
+    ? children.length > 0
+    : lineNumber < (firstNamedSection?.lineNumber ?? 0) &&
+      level !== mainLevel &&
+      !parent?.isCategory &&
+      !parent?.phase;
+  const hasHeadings = children[0] !== undefined && isHeading(children[0], mainLevel);
+  const checkCount = items.filter(({ response, marker }) => response !== '' || marker !== '').length;
+  return isIntroduction && !hasHeadings && checkCount < Math.max(2, items.length / 2);
+}
+
+/** Returns the enclosing emergency section if there is one, and otherwise the parent. */
+function findGroup({ parent }: Section): Section | undefined {
+  let ancestor = parent;
+  while (ancestor && ancestor.phase !== 'emergency') ancestor = ancestor.parent;
+  return ancestor ?? parent;
 }

@@ -1,8 +1,21 @@
 import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
-import { isPhaseName, recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
+import {
+  isPhaseName,
+  recognizeCategory,
+  recognizePhase,
+} from '@chockmark/core/checklists/formats/proposePhase';
+import { getFraction } from '@chockmark/core/checklists/formats/statistics';
 
-import { getMarkerNumber, isNextNumber, isUpperCase, type TextLine, TITLE_LEVELS } from './parseLine';
+import {
+  getMarkerNumber,
+  isNextNumber,
+  isUpperCase,
+  removeParentheses,
+  type TextLine,
+  TITLE_LEVELS,
+} from './parseLine';
 import { collapseWhitespace, hasLongLeader } from './splitChallenge';
+import { isInstruction } from './wording';
 
 interface LineContext {
   previous: TextLine | undefined;
@@ -12,10 +25,11 @@ interface LineContext {
   /** The line is first, or follows a blank line in a text whose items are not all spaced apart. */
   startsParagraph: boolean;
   endsParagraph: boolean;
+  /** The line is written like the known titles of a text that has neither markup nor blank lines. */
+  hasTitleForm: boolean;
 }
 
 const LEAD_IN_PATTERN = /(?:\S:|--)$/;
-const NORMAL_CATEGORY_PATTERN = /^normal ?(?:procedures|operations?|checklists?|verfahren)$/i;
 /** The response of an item that refers to another checklist: `Preflight inspection - COMPLETE`. */
 const COMPLETION_PATTERN = /^(?:check(?:ed)?|completed?|done|perform(?:ed)?|execute)\b/i;
 /** An item that only mentions a phase: `SET TAKEOFF TRIM`, `Landing Light`. */
@@ -28,6 +42,7 @@ const MAX_ABBREVIATION_LENGTH = 4;
 export function markTitles(lines: readonly TextLine[]): TextLine[] {
   const hasParagraphs = !isDoubleSpaced(lines);
   const nextItems = findNextItems(lines);
+  const hasTitleForm = learnTitleForm(lines, hasParagraphs);
   const markedLines: TextLine[] = [];
   lines.forEach((line, lineIndex) => {
     const next = lines[lineIndex + 1];
@@ -37,14 +52,47 @@ export function markTitles(lines: readonly TextLine[]): TextLine[] {
       nextItem: nextItems[lineIndex],
       startsParagraph: lineIndex === 0 || (hasParagraphs && line.followsBlankLine),
       endsParagraph: hasParagraphs && next.followsBlankLine,
+      hasTitleForm: hasTitleForm(line, next),
     };
     markedLines.push(context && isTitle(line, context) ? convertToTitle(line, context) : line);
   });
   return markedLines;
 }
 
+/** Returns a test for lines that differ from the next item as the titles with known words do. */
+function learnTitleForm(
+  lines: readonly TextLine[],
+  hasParagraphs: boolean,
+): (line: TextLine, next: TextLine) => boolean {
+  const knownTitles = lines.filter(
+    (line) => line.titleLevel !== null || (!isItem(line) && canBeTitle(line) && isPhaseName(line.challenge)),
+  );
+  const laterTitles = knownTitles.slice(1);
+  const isMarkedOtherwise =
+    laterTitles.length === 0 ||
+    getFraction(
+      laterTitles,
+      (line) => line.titleLevel !== null || (hasParagraphs && line.followsBlankLine),
+    ) >= 0.5;
+  const hasUpperCaseTitles = getFraction(knownTitles, ({ challenge }) => isUpperCase(challenge)) > 0.5;
+  return (line, next) => {
+    const text = collapseWhitespace(line.text);
+    if (line.marker !== '' || isInstruction(text) || ACTION_PATTERN.test(text) || /^[a-z(]|[.!]$/.test(text))
+      return false;
+    const hasContrast =
+      isUpperCase(removeParentheses(text)) === hasUpperCaseTitles &&
+      (hasLongLeader(next.text) || (line.response === '' && hasUpperCaseContrast(text, next)));
+    if (line.response !== '')
+      return (
+        hasContrast && !COMPLETION_PATTERN.test(line.response) && recognizePhase(line.challenge) !== null
+      );
+    return hasContrast && !isMarkedOtherwise && text.length > MAX_ABBREVIATION_LENGTH;
+  };
+}
+
 function isTitle(line: TextLine, context: LineContext): boolean {
   if (!canBeTitle(line)) return false;
+  if (context.hasTitleForm) return true;
   if (line.response !== '') return isCompoundTitle(line, context);
   return line.marker === '' ? isPlainTitle(line, context) : isNumberedTitle(line, context);
 }
@@ -79,8 +127,9 @@ function isPlainTitle(line: TextLine, context: LineContext): boolean {
 
 /** Tells `2. Before taxi` from a numbered item that has no response. */
 function isNumberedTitle(line: TextLine, context: LineContext): boolean {
-  const { next, startsParagraph, endsParagraph } = context;
+  const { previous, next, startsParagraph, endsParagraph } = context;
   if (isNextNumber(line, next) && next.indent <= line.indent) return false;
+  if (previous?.titleLevel === null && isNextNumber(previous, line) && !startsList(line, next)) return false;
   if (startsParagraph) return isItem(next) || !endsParagraph;
   return (
     isItem(next) && (startsList(line, next) || next.marker === '') && isProminent(line.challenge, context)
@@ -114,15 +163,19 @@ function isProminent(text: string, { next, nextItem }: LineContext): boolean {
 }
 
 function isSectionName(text: string): boolean {
-  return NORMAL_CATEGORY_PATTERN.test(text) || isPhaseName(text);
+  return recognizeCategory(text) !== null || isPhaseName(text);
 }
 
-function convertToTitle(line: TextLine, { next, startsParagraph }: LineContext): TextLine {
+function convertToTitle(line: TextLine, { next, startsParagraph, hasTitleForm }: LineContext): TextLine {
   const text = collapseWhitespace(line.text);
   const title = line.response === '' ? line.challenge : text;
   // Capitals alone, as in `LAND AS SOON AS POSSIBLE`, must not divide a checklist in two.
   const isEmphasis =
-    !startsParagraph && !startsList(line, next) && !isSectionName(title) && recognizePhase(title) === null;
+    !hasTitleForm &&
+    !startsParagraph &&
+    !startsList(line, next) &&
+    !isSectionName(title) &&
+    recognizePhase(title) === null;
   const caseLevel = isUpperCase(removeParentheses(title)) ? TITLE_LEVELS.upperCase : TITLE_LEVELS.plain;
   const titleLevel = isEmphasis || LEAD_IN_PATTERN.test(text) ? TITLE_LEVELS.leadIn : caseLevel;
   return { ...line, challenge: title, response: '', titleLevel };
@@ -163,8 +216,4 @@ function hasUpperCaseContrast(title: string, item: TextLine): boolean {
 
 function isTitleCase(text: string): boolean {
   return !isUpperCase(text) && !/(?:^| )[a-z]{5}|^[a-z]| [a-z]+$/.test(removeParentheses(text));
-}
-
-function removeParentheses(text: string): string {
-  return text.replace(/\([^()]*\)/g, '').trim();
 }

@@ -1,5 +1,6 @@
 import type { ItemContent } from '@chockmark/core/checklists/checklist';
 import type { SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
+import { getFraction } from '@chockmark/core/checklists/formats/statistics';
 
 import { collapseWhitespace, splitChallenge } from './splitChallenge';
 
@@ -11,6 +12,8 @@ export interface TextLine extends SourceLine, ItemContent {
   followsBlankLine: boolean;
   /** Rank of a title's style, where 1 is the most prominent. Null for an item. */
   titleLevel: number | null;
+  /** The title is set in a type that the document keeps for the titles of checklists. */
+  hasTitleStyle?: boolean;
 }
 
 /** Markdown headings take the levels 1 to 6. */
@@ -28,21 +31,26 @@ const MARKER_PATTERNS = [
   // The private use range holds the Wingdings and Symbol bullets of text copied from Word or a PDF.
   /[•◦‣⁃■-◿☐-☒✓✔✅❏-❒➢➤\uF000-\uF0FF]\uFE0F?(?!•)/,
   /(?:--|[-–—*+·>o])(?=\s)|[-*](?=[A-Za-z])/,
-  /\(?\d{1,3}(?:\.\d{1,2})*(?:\.?\)|\.(?![\d.]))/,
+  /\(?\d{1,3}(?:\.\d{1,2})*(?:[. ]?\)|\.(?![\d.]))/,
   /^\d{1,2}(?:\.\d{1,2})*(?:(?=\t| {2})| ?[-–:](?= \D))/,
   /\(?[a-zA-Z]\)|[a-z]\.(?=\s)/,
 ];
 const MARKER_PATTERN = new RegExp(`^(?:(?:${MARKER_PATTERNS.map(({ source }) => source).join('|')})\\s*)+`);
 /** A number or capital letter that may equally belong to the challenge: `2 Magnetos`, `L. Tank`. */
-const AMBIGUOUS_MARKER_PATTERN = /^(?:\d{1,3}(?:\.\d{1,2})*|[A-H]\.) (?=\D)/;
+const BARE_MARKER_PATTERN = /^(?:\d{1,3}(?:\.\d{1,2})*|[A-H]\.) (?=\D)/;
+/** The characters that Office exports for the ligatures of Calibri. */
+const OFFICE_LIGATURES: Readonly<Record<string, string>> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', Ō: 'ft' };
+const LETTER_SPACED_PATTERN = /^ *(?:[A-ZÀ-Þ/&-] {1,3}){3,}[A-ZÀ-Þ]:? *$/;
+const CAPITALS_RESPONSE_PATTERN = /^(.*?[a-zß-ÿ]\)?) ((?:[A-ZÀ-Þ]{2}|\d+ ?[A-Z°%]).*)$/;
 const NOTICE_PATTERN =
   /^(?:(notes?|nb|n\.b\.|hinweis|anmerkung|remarque|nota)|warning|caution|danger|warnung|achtung|vorsicht|attention|avertissement|advertencia|precauci[oó]n|atenci[oó]n)(\s*[:!—\t]|\s*[-–]+(?=\s|$)|\s*$|\s+)/i;
 
-export function parseLine(source: SourceLine, followsBlankLine: boolean, previousMarker = ''): TextLine {
+/** `hasBareMarker` states that a leading number without punctuation counts the item. */
+export function parseLine(source: SourceLine, followsBlankLine: boolean, hasBareMarker = false): TextLine {
   const text = normalizeCharacters(source.text);
   const layout = { ...source, indent: text.search(/\S/), followsBlankLine };
   const { content, titleLevel } = parseTitleMarkup(text.trim());
-  const marker = findMarker(content, previousMarker);
+  const marker = findListMarker(content) || (hasBareMarker ? findBareMarker(content) : '');
   const itemText = content.slice(marker.length);
   const notice = parseNotice(itemText);
   if (titleLevel !== null && notice === null) {
@@ -65,6 +73,18 @@ export function parseCheck(text: string): ItemContent {
   };
 }
 
+/** Splits `Fuel valve OFF` at its capitals, in a document that mostly marks its responses in this way. */
+export function splitAtCapitals(lines: TextLine[]): TextLine[] {
+  const matches = lines.map(({ kind, challenge, response }) =>
+    kind === 'check' && response === '' ? CAPITALS_RESPONSE_PATTERN.exec(challenge) : null,
+  );
+  if (getFraction(matches, Boolean) < 0.4) return lines;
+  return lines.map((line, lineIndex) => {
+    const [, challenge = line.challenge, response = line.response] = matches[lineIndex] ?? [];
+    return { ...line, challenge, response };
+  });
+}
+
 /** Reads `NOTE: text`, `CAUTION - text` and the like. The challenge is empty if the label stands alone. */
 export function parseNotice(text: string): ItemContent | null {
   const match = NOTICE_PATTERN.exec(text);
@@ -83,6 +103,10 @@ export function isUpperCase(text: string): boolean {
   return text === text.toUpperCase() && text !== text.toLowerCase();
 }
 
+export function removeParentheses(text: string): string {
+  return text.replace(/\([^()]*\)/g, '').trim();
+}
+
 /** Returns the last number in a list marker, or null. */
 export function getMarkerNumber(marker: string): number | null {
   const digits = marker.match(/\d+/g)?.at(-1);
@@ -94,20 +118,23 @@ export function isNextNumber(line: TextLine | undefined, next: TextLine | undefi
   return number !== null && getMarkerNumber(next?.marker ?? '') === number + 1;
 }
 
-function findMarker(content: string, previousMarker: string): string {
-  const marker = MARKER_PATTERN.exec(content)?.[0];
-  if (marker !== undefined) return marker;
-  const candidate = AMBIGUOUS_MARKER_PATTERN.exec(content)?.[0] ?? '';
-  const number = getMarkerNumber(candidate) ?? 1;
-  return number === 1 || number - 1 === getMarkerNumber(previousMarker) ? candidate : '';
+/** Returns the leading numbers, bullets and checkboxes of `text` with the space after them, or ''. */
+export function findListMarker(text: string): string {
+  return MARKER_PATTERN.exec(text)?.[0] ?? '';
 }
 
-/** Replaces typographic spaces and ligatures, and removes zero-width characters and soft hyphens. */
-function normalizeCharacters(text: string): string {
+export function findBareMarker(text: string): string {
+  return BARE_MARKER_PATTERN.exec(text)?.[0] ?? '';
+}
+
+/** Replaces typographic spaces and ligatures, and removes letter spacing and invisible characters. */
+export function normalizeCharacters(text: string): string {
   return text
     .replace(/[\f\u00AD\u200B\uFEFF]/g, '')
     .replace(/[^\S\t]/g, ' ')
-    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
+    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'))
+    .replace(/[ƟƩƫ]|(?<=[a-z])Ō/g, (ligature) => OFFICE_LIGATURES[ligature] ?? ligature)
+    .replace(LETTER_SPACED_PATTERN, (letters) => letters.replace(/(\S) /g, '$1'));
 }
 
 function parseTitleMarkup(text: string): { content: string; titleLevel: number | null } {

@@ -3,9 +3,9 @@ export interface ChallengeAndResponse {
   response: string;
 }
 
-/** Full stop, middle dots, bullet, leader characters, ellipses and underscore. */
-const DOT = '[.·∙•․‥…⋯_]';
-const LONG_LEADER = `(?:${DOT} ?){4,}|(?:[…⋯‥] ?){2,}${DOT}*|(?:[-–—] ?){3,}(?!\\d)`;
+/** Full stop, middle dots, bullet, leader characters, ellipses and underscore, but not the decimal point of ` .25`. */
+const DOT = '(?:[·∙•․‥…⋯_]|(?<!\\.\\. |[^.] )\\.|\\.(?!\\d))';
+export const LONG_LEADER = `(?:${DOT} ?){4,}|(?:[…⋯‥] ?){2,}${DOT}*|(?:[-–—] ?){3,}(?!\\d)`;
 
 /**
  * Separators in order of precedence. Within one pattern the leftmost match applies, because a response
@@ -15,9 +15,9 @@ const SEPARATOR_PATTERNS = [
   new RegExp(`\\t|${LONG_LEADER}`),
   /-{2,}>?| {3,}| : /,
   new RegExp(
-    `(?:${DOT} ?){2,}|[…⋯‥]${DOT}*|—|→|[-=]>| [=|·] |:(?!\\d\\d)|(?<!\\d):|(?<!\\d) [-–−] | [-–−] (?!\\d)`,
+    `(?:${DOT} ?){2,}|[…⋯‥]${DOT}*|—|→|[-=]>| [=|] |:(?!\\d)|(?<!\\d):|(?<!\\d) [-–−] | [-–−] (?!\\d)`,
   ),
-  / [-–−>] | {2}| [-–](?=[A-Za-z])|[-–] (?=[A-Z\d])|(?<=[a-z]{3})[-–](?=[A-Z]{2}[^a-z]*$)/,
+  / [-–−>·] | {2}| [-–](?=[A-Za-z])|[-–] (?=[A-Z\d])|(?<=[a-z]{3})[-–](?=[A-Z]{2}[^a-z]*$)/,
 ];
 
 /** What remains of a combined separator, as in `Fuel: .... BOTH` and `Fuel    - BOTH`. A minus sign stays. */

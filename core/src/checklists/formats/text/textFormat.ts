@@ -6,23 +6,25 @@ import type { ParsedFile, SourceLine } from '@chockmark/core/checklists/formats/
 
 import { buildOutline } from './buildOutline';
 import { joinWrappedLines } from './joinWrappedLines';
+import { markTitles } from './markTitles';
+import { splitAtCapitals } from './parseLine';
 import { scanLines } from './scanLines';
+
+/** XML, HTML or JSON. */
+const DATA_PATTERN = /^\s*(?:<[?!a-z]|\{\s*"|\[\s*\{)/i;
 
 export const textFormat: ChecklistFormat = {
   label: 'text',
   maxByteCount: MAX_TEXT_FILE_BYTES,
-  findReader:
-    ({ getText }) =>
-    () =>
-      readPlainText(
-        getText()
-          .split('\n')
-          .map((text, lineIndex) => ({ lineNumber: lineIndex + 1, text })),
-      ),
+  findReader({ getText }) {
+    if (DATA_PATTERN.test(getText())) return null;
+    const lines = getText().split('\n');
+    return () => readPlainText(lines.map((text, lineIndex) => ({ lineNumber: lineIndex + 1, text })));
+  },
 };
 
 /** Reads checklists as pilots type them or copy them from a PDF. `sourceLines` includes the blank lines. */
 export function readPlainText(sourceLines: readonly SourceLine[]): ParsedFile {
   const { lines, skippedLines } = scanLines(sourceLines);
-  return { checklists: buildOutline(joinWrappedLines(lines)), skippedLines };
+  return { checklists: buildOutline(markTitles(splitAtCapitals(joinWrappedLines(lines)))), skippedLines };
 }

@@ -1,0 +1,152 @@
+import type { SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
+import { isChecklistHeader } from '@chockmark/core/checklists/formats/csv/checklistColumns';
+import { isTextCell } from '@chockmark/core/checklists/formats/csv/readChecklistRows';
+import { findListMarker, parseCheck, parseNotice } from '@chockmark/core/checklists/formats/text/parseLine';
+import { hasLongLeader } from '@chockmark/core/checklists/formats/text/splitChallenge';
+import { isCondition, isInstruction } from '@chockmark/core/checklists/formats/text/wording';
+import { indexColumns } from '@chockmark/core/csv/csvColumns';
+import MarkdownIt, { type Token } from 'markdown-it';
+
+interface Block {
+  token: Token;
+  lineNumber: number;
+  children: Block[];
+}
+
+const FRONT_MATTER_PATTERN = /^---\n(?:[a-z_-]+:.*\n(?:[ -] .*\n)*)+---$/m;
+const MIN_SENTENCE_WORD_COUNT = 6;
+
+/** Returns the content of a Markdown document as the lines of a plain text checklist. */
+export function convertMarkdown(markdown: string): SourceLine[] {
+  const content = markdown.replace(FRONT_MATTER_PATTERN, (match, index) =>
+    index === 0 ? match.replace(/./g, '') : match,
+  );
+  return nestTokens(new MarkdownIt({ html: true }).parse(content, {})).flatMap((block) => [
+    { lineNumber: block.lineNumber, text: '' },
+    ...convertBlock(block),
+  ]);
+}
+
+function nestTokens(tokens: readonly Token[]): Block[] {
+  const blocks: Block[] = [];
+  const openBlocks: Block[] = [];
+  for (const token of tokens) {
+    const parent = openBlocks.at(-1);
+    const block = {
+      token,
+      lineNumber: token.map ? token.map[0] + 1 : (parent?.lineNumber ?? 1),
+      children: [],
+    };
+    if (token.nesting === -1) openBlocks.pop();
+    else (parent?.children ?? blocks).push(block);
+    if (token.nesting === 1) openBlocks.push(block);
+  }
+  return blocks;
+}
+
+function convertBlock(block: Block): SourceLine[] {
+  const { token, lineNumber, children } = block;
+  switch (token.type) {
+    case 'heading_open': {
+      const text = getText(block);
+      // A dividing line directly below items reads as their underline.
+      const isTitle = token.markup.startsWith('#') || !text.includes('\n');
+      return splitLines(block, isTitle ? `${'#'.repeat(Number(token.tag.slice(1)))} ${text}` : text);
+    }
+    case 'list_item_open':
+      return convertListItem(block);
+    case 'blockquote_open':
+      return children.flatMap((child) =>
+        child.token.type === 'paragraph_open' ? convertToNote(child) : convertBlock(child),
+      );
+    case 'tr_open':
+      return convertTableRow(
+        lineNumber,
+        children.map((cell) => joinLines(getText(cell))),
+      );
+    case 'paragraph_open':
+      return isProse(getText(block)) ? convertToNote(block) : splitLines(block, getText(block));
+    default:
+      return children.length > 0 ? children.flatMap(convertBlock) : splitLines(block, getText(block));
+  }
+}
+
+function convertListItem({ token, lineNumber, children: [first, ...others] }: Block): SourceLine[] {
+  if (!first) return [];
+  if (first.token.type !== 'paragraph_open') return [first, ...others].flatMap(convertBlock);
+  const marker = token.info ? `${token.info}.` : '-';
+  const text = getText(first);
+  const lines = others.flatMap((block) =>
+    block.token.type === 'paragraph_open' ? convertToNote(block) : convertBlock(block),
+  );
+  const { challenge, response } = parseCheck(joinLines(text));
+  const nestedText =
+    lines.length === 1 && others[0]?.token.type === 'bullet_list_open' ? joinLines(getText(others[0])) : '';
+  const isResponseNested =
+    nestedText !== '' &&
+    response === '' &&
+    !isCondition(challenge) &&
+    !parseNotice(nestedText) &&
+    parseCheck(nestedText).response === '';
+  if (isResponseNested)
+    return [
+      { lineNumber, text: `${marker} ${challenge}\t${nestedText.slice(findListMarker(nestedText).length)}` },
+    ];
+  return [...splitLines(first, `${marker} ${text}`), ...lines];
+}
+
+/** Cells after the challenge and the response are remarks. */
+function convertTableRow(lineNumber: number, cells: string[]): SourceLine[] {
+  if (isChecklistHeader(indexColumns(cells))) return [];
+  const [challenge = '', response = '', ...remarks] = cells.slice(Math.max(0, cells.findIndex(isTextCell)));
+  return [
+    `${challenge}\t${response}`,
+    ...remarks.filter((remark) => /\w\w/.test(remark)).map((remark) => `NOTE: ${remark}`),
+  ].map((text) => ({ lineNumber, text }));
+}
+
+function convertToNote(block: Block): SourceLine[] {
+  const text = joinLines(getText(block)).replace(/^\[!(\w+)\]/, (_, label: string) =>
+    /^(?:warning|caution)$/i.test(label) ? 'WARNING:' : 'NOTE:',
+  );
+  return [{ lineNumber: block.lineNumber, text: parseNotice(text) ? text : `NOTE: ${text}` }];
+}
+
+function isProse(text: string): boolean {
+  const lines = text.split('\n').map(joinLines);
+  const hasItems =
+    hasLongLeader(text) ||
+    lines.filter((line) => parseCheck(line).response !== '' || findListMarker(line) !== '').length >
+      lines.length / 2;
+  return (
+    !hasItems &&
+    /[.!]\**$/.test(text) &&
+    text.split(' ').length >= MIN_SENTENCE_WORD_COUNT * lines.length &&
+    !isInstruction(text)
+  );
+}
+
+function getText({ token, children }: Block): string {
+  if (token.children) return token.children.map(getInlineText).join('');
+  if (token.type === 'html_block')
+    return token.content.replace(/<!--[^]*?(?:-->|$)|<(style|script)[^]*|<[^<>]*>/g, '');
+  return token.content + children.map(getText).join('\n');
+}
+
+function getInlineText({ type, content }: Token): string {
+  if (type === 'softbreak' || type === 'hardbreak') return '\n';
+  // A bold line is a title.
+  if (type === 'strong_open' || type === 'strong_close') return '**';
+  if (type === 'html_inline') return /^<br/i.test(content) ? ' ' : '';
+  return type === 'image' ? '' : content;
+}
+
+function joinLines(text: string): string {
+  return text.replaceAll('**', '').replaceAll('\n', ' ').trim();
+}
+
+function splitLines({ lineNumber }: Block, text: string): SourceLine[] {
+  return text
+    .split('\n')
+    .map((lineText, lineOffset) => ({ lineNumber: lineNumber + lineOffset, text: lineText }));
+}

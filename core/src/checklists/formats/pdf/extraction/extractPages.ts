@@ -1,0 +1,60 @@
+import './hermesPolyfills';
+
+import type { PdfPage } from '@chockmark/core/checklists/formats/pdf/pdfPage';
+import { InputError } from '@chockmark/core/errors';
+import type { ReportProgress } from '@chockmark/core/progress';
+import { getDocument, type PDFDocumentLoadingTask, VerbosityLevel } from 'unpdf/pdfjs';
+
+import { interpretPage } from './interpretPage';
+import { assertInflatedSize, createComplexityError, EXCERPT_ADVICE, PDF_LIMITS } from './pdfLimits';
+
+/** Opens `bytes` for text extraction: no image is decoded, and no font is installed or fetched. */
+export function openPdf(bytes: Uint8Array): PDFDocumentLoadingTask {
+  return getDocument({
+    // PDF.js detaches the buffer that it is given.
+    data: new Uint8Array(bytes),
+    disableFontFace: true,
+    fontExtraProperties: true,
+    maxImageSize: 0,
+    useSystemFonts: false,
+    useWasm: false,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+}
+
+/** Returns the text and shapes of all pages. Throws an InputError if the file is locked, corrupt or over a limit. */
+export async function extractPages(bytes: Uint8Array, reportProgress?: ReportProgress): Promise<PdfPage[]> {
+  assertInflatedSize(bytes);
+  const loadingTask = openPdf(bytes);
+  try {
+    const pdf = await loadingTask.promise.catch(throwInputError);
+    if (pdf.numPages > PDF_LIMITS.maxPageCount) {
+      throw new InputError(
+        `This PDF has ${pdf.numPages} pages. The limit is ${PDF_LIMITS.maxPageCount}. ${EXCERPT_ADVICE}`,
+      );
+    }
+    const pages: PdfPage[] = [];
+    let operatorCount = 0;
+    for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+      const page = await pdf.getPage(pageNumber).catch(throwInputError);
+      const operators = await page.getOperatorList().catch(throwInputError);
+      operatorCount += operators.fnArray.length;
+      if (operatorCount > PDF_LIMITS.maxOperatorCount) throw createComplexityError();
+      pages.push(...(await interpretPage(page, operators)));
+      page.cleanup();
+      await reportProgress?.(pageNumber / pdf.numPages);
+    }
+    return pages;
+  } finally {
+    await loadingTask.destroy();
+  }
+}
+
+function throwInputError(cause: { name?: string }): never {
+  throw new InputError(
+    cause.name === 'PasswordException'
+      ? 'This PDF is locked with a password. Open it, save or print a copy without the password, and choose that.'
+      : 'This PDF is damaged or incomplete. Download or export it again.',
+    { cause },
+  );
+}

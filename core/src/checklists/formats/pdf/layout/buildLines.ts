@@ -1,0 +1,144 @@
+import {
+  type Extent,
+  getOverlap,
+  type Phrase,
+  type Shape,
+  type TextRun,
+  type TextStyle,
+} from '@chockmark/core/checklists/formats/pdf/pdfPage';
+import { findMode } from '@chockmark/core/checklists/formats/statistics';
+import { findListMarker } from '@chockmark/core/checklists/formats/text/parseLine';
+import { groupItems } from '@chockmark/core/groupItems';
+
+import { type Cell, groupRows, isMarkerCell, type Row, splitCells } from './rows';
+
+/** A row within one column. Its extent excludes a marker that has a cell of its own. */
+export interface PdfLine extends Extent, Decoration {
+  cells: [Cell, ...Cell[]];
+  /** Item number, bullet or checkbox, or ''. */
+  marker: string;
+  markerLeft: number;
+  hasLeader: boolean;
+  baseline: number;
+  /** The style of most of the first cell. */
+  style: TextStyle;
+}
+
+interface Decoration {
+  backgroundColor: string | null;
+  isUnderlined: boolean;
+  hasDrawnMarker: boolean;
+  /** A rule or the edge of a background lies between this line and the one above. */
+  followsBorder: boolean;
+}
+
+const MIN_TAB_STOP_USE_COUNT = 3;
+const MAX_RULE_HEIGHT_PT = 2.5;
+
+/** Returns the lines of one column from top to bottom. Rows without a letter or digit are omitted. */
+export function buildLines(phrases: readonly Phrase[], pageShapes: readonly Shape[]): PdfLine[] {
+  const rows = groupRows(phrases);
+  const tabStops = findTabStops(rows);
+  const lines: PdfLine[] = [];
+  for (const { phrases: rowPhrases, baseline } of rows) {
+    const { marker, markerLeft, textPhrases } = splitMarker(rowPhrases);
+    const [firstCell, ...otherCells] = splitCells(textPhrases, tabStops).filter(({ text }) =>
+      /[\dA-Za-zÀ-῿぀-퟿\uFFFD]/.test(text),
+    );
+    if (!firstCell) continue;
+    const style = getMainStyle(firstCell.runs);
+    const previousBaseline = lines.at(-1)?.baseline ?? baseline - 2 * style.size;
+    const decoration = findDecoration(pageShapes, firstCell, baseline, previousBaseline, style.size);
+    const inlineMarker = findListMarker(firstCell.text);
+    if (inlineMarker !== firstCell.text) firstCell.text = firstCell.text.slice(inlineMarker.length);
+    lines.push({
+      ...decoration,
+      left: firstCell.left,
+      right: (otherCells.at(-1) ?? firstCell).right,
+      cells: [firstCell, ...otherCells],
+      marker: `${marker} ${inlineMarker}`.trim() || (decoration.hasDrawnMarker ? '•' : ''),
+      markerLeft,
+      hasLeader: rowPhrases.some(({ isLeader }) => isLeader),
+      baseline,
+      style,
+    });
+  }
+  return lines;
+}
+
+export function getMainStyle(runs: readonly TextRun[]): TextStyle {
+  const mainRun =
+    runs.length === 1
+      ? runs[0]
+      : findMode(
+          runs,
+          ({ style }) => style.font.name + style.color,
+          ({ text }) => text.length,
+        );
+  if (!mainRun) throw new RangeError('runs must not be empty');
+  return mainRun.style;
+}
+
+function splitMarker(phrases: readonly Phrase[]): {
+  marker: string;
+  markerLeft: number;
+  textPhrases: readonly Phrase[];
+} {
+  const [first, second] = phrases;
+  const isMarker =
+    first &&
+    second &&
+    !first.isLeader &&
+    isMarkerCell(first) &&
+    /[A-Za-z]/.test(second.text) &&
+    second.left - first.right < 4 * first.style.size;
+  return {
+    marker: isMarker ? first.text : '',
+    markerLeft: first?.left ?? 0,
+    textPhrases: isMarker ? phrases.slice(1) : phrases,
+  };
+}
+
+/** Returns the rounded positions at which left-aligned responses start. */
+function findTabStops(rows: readonly Row[]): Set<number> {
+  const laterCells = rows.flatMap(({ phrases }) => splitCells(splitMarker(phrases).textPhrases).slice(1));
+  const cellsByLeft = groupItems(laterCells, ({ left }) => Math.round(left));
+  return new Set(
+    [...cellsByLeft].flatMap(([left, cells]) => (cells.length >= MIN_TAB_STOP_USE_COUNT ? left : [])),
+  );
+}
+
+function findDecoration(
+  shapes: readonly Shape[],
+  cell: Extent,
+  baseline: number,
+  previousBaseline: number,
+  size: number,
+): Decoration {
+  const decoration: Decoration = {
+    backgroundColor: null,
+    isUnderlined: false,
+    hasDrawnMarker: false,
+    followsBorder: false,
+  };
+  const cellWidth = cell.right - cell.left;
+  const middle = baseline - 0.35 * size;
+  const isBetweenLines = (y: number): boolean => y > previousBaseline && y < baseline - 0.6 * size;
+  for (const shape of shapes) {
+    const { left, right, top, bottom, fillColor } = shape;
+    if (bottom < Math.min(previousBaseline, middle) || top > baseline + 0.3 * size) continue;
+    const isBeside = top < middle && middle < bottom;
+    if (getOverlap(shape, cell) < cellWidth / 2) {
+      const isSquare = right - left < 1.3 * size && Math.abs(right - left - (bottom - top)) < 0.2 * size;
+      decoration.hasDrawnMarker ||=
+        isBeside && isSquare && right <= cell.left && cell.left - right < 2 * size;
+    } else if (bottom - top < MAX_RULE_HEIGHT_PT && top > middle) {
+      decoration.isUnderlined ||= right - left < cellWidth + size;
+    } else {
+      if (isBeside && fillColor !== null)
+        decoration.backgroundColor = fillColor === '#ffffff' ? null : fillColor;
+      if (fillColor !== '#ffffff') decoration.followsBorder ||= isBetweenLines(top) || isBetweenLines(bottom);
+    }
+  }
+  return decoration;
+}

@@ -1,0 +1,216 @@
+import {
+  type Extent,
+  getExtent,
+  getOverlap,
+  type TextStyle,
+} from '@chockmark/core/checklists/formats/pdf/pdfPage';
+import { getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
+import {
+  appendText,
+  hasOpenEnding,
+  startsInLowerCase,
+} from '@chockmark/core/checklists/formats/text/joinWrappedLines';
+import { normalizeCharacters, parseNotice } from '@chockmark/core/checklists/formats/text/parseLine';
+import {
+  type ChallengeAndResponse,
+  collapseWhitespace,
+  splitChallenge,
+} from '@chockmark/core/checklists/formats/text/splitChallenge';
+
+import { getMainStyle, type PdfLine } from './buildLines';
+import type { Cell } from './rows';
+
+/** The lines of one item, title or note. */
+export interface Paragraph extends ChallengeAndResponse {
+  lines: [PdfLine, ...PdfLine[]];
+  /** All text without marker and leader. */
+  text: string;
+  /** A leader or a gap separates the response, not punctuation. */
+  isTabular: boolean;
+}
+
+export interface ColumnMetrics extends Extent {
+  /** The usual distance between the baselines of two items. */
+  itemPitch: number;
+  /** Borders separate the items, so lines without one between them share a table cell. */
+  isRuled: boolean;
+}
+
+const ALIGNMENT_TOLERANCE_EM = 0.4;
+const MAX_PARAGRAPH_LINE_COUNT = 10;
+
+export function measureColumn(lines: readonly PdfLine[]): ColumnMetrics {
+  const laterLines = lines
+    .slice(1)
+    .map((line, index) => ({ line, pitch: line.baseline - (lines[index]?.baseline ?? 0) }));
+  const items = laterLines.filter(({ line }) => line.marker !== '' || line.cells.length > 1);
+  return {
+    ...getExtent(lines.map(({ markerLeft, right }) => ({ left: markerLeft, right }))),
+    itemPitch: getQuantile(
+      (items.length > 2 ? items : laterLines).map(({ pitch }) => pitch),
+      0.4,
+    ),
+    isRuled: getFraction(items, ({ line }) => line.followsBorder) > 0.75,
+  };
+}
+
+/** Joins the lines of a column that belong to one wrapped item. */
+export function buildParagraphs(lines: readonly PdfLine[], column: ColumnMetrics): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  lines.forEach((line, lineIndex) => {
+    const paragraph = paragraphs.at(-1);
+    if (paragraph && isContinuation(paragraph, line, lines[lineIndex + 1], column)) {
+      paragraphs[paragraphs.length - 1] = createParagraph([...paragraph.lines, line]);
+    } else {
+      paragraphs.push(createParagraph([line]));
+    }
+  });
+  return paragraphs;
+}
+
+export function createParagraph(lines: Paragraph['lines']): Paragraph {
+  const responseCells = findResponseCells(lines);
+  const joinCells = (cells: readonly Cell[]): string =>
+    cells.map(({ text }) => collapseWhitespace(normalizeCharacters(text))).reduce(appendText, '');
+  const challenge = joinCells(
+    lines.flatMap(({ cells }) => cells).filter((cell) => !responseCells.includes(cell)),
+  );
+  if (responseCells.length === 0) {
+    const split = splitChallenge(challenge);
+    return {
+      lines,
+      text: challenge,
+      isTabular: false,
+      ...(split?.challenge ? split : { challenge, response: '' }),
+    };
+  }
+  const response = joinCells(responseCells);
+  const split = splitChallenge(`${challenge}\t${response}`);
+  return { lines, text: `${challenge} ${response}`, isTabular: true, challenge, response, ...split };
+}
+
+/** Returns the cells that follow a leader or lie to the right of the challenge. */
+function findResponseCells(lines: Paragraph['lines']): Cell[] {
+  const [
+    {
+      cells: [challengeCell],
+      style,
+    },
+  ] = [...lines].sort((first, second) => first.left - second.left) as Paragraph['lines'];
+  const hasCells = lines.some(({ cells }) => cells.length > 1);
+  const responseLeft = Math.min(
+    challengeCell.right,
+    hasCells ? challengeCell.left + 4 * style.size : Infinity,
+  );
+  let followsLeader = false;
+  return lines.flatMap(({ cells, left, hasLeader }, lineIndex) => {
+    const isResponse =
+      followsLeader ||
+      (lineIndex > 0 && lines[0].hasLeader && (hasLeader || left > challengeCell.left + 2 * style.size)) ||
+      left > responseLeft;
+    followsLeader ||= hasLeader && cells.length > 1;
+    return isResponse ? cells : cells.slice(1);
+  });
+}
+
+function isContinuation(
+  paragraph: Paragraph,
+  line: PdfLine,
+  next: PdfLine | undefined,
+  column: ColumnMetrics,
+): boolean {
+  const [first] = paragraph.lines;
+  const last = paragraph.lines.at(-1) ?? first;
+  const { size } = line.style;
+  const pitch = line.baseline - last.baseline;
+  if (paragraph.lines.length >= MAX_PARAGRAPH_LINE_COUNT) return false;
+  // A cell of one line is centred vertically beside a cell of two.
+  if (isInterleaved(last, line)) return true;
+  if (next && isInterleaved(line, next)) return false;
+  if (pitch > Math.max(1.5 * size, 1.1 * column.itemPitch) || parseNotice(line.cells[0].text)) return false;
+  if ((line.followsBorder && !last.isUnderlined) || line.backgroundColor !== last.backgroundColor)
+    return false;
+  const isTight = column.isRuled || pitch < 0.88 * column.itemPitch;
+  const isResponseOnly = !paragraph.isTabular && first.left > line.cells[0].right;
+  if (isResponseOnly) return isTight && line.cells.length > 1 && hasSameType(first.style, getEndStyle(line));
+  if (line.marker !== '') return false;
+
+  const [{ text }] = line.cells;
+  const startsMidSentence = startsInLowerCase(text) && !startsInLowerCase(paragraph.text);
+  const isHanging = first.marker !== '' && line.left > first.markerLeft + ALIGNMENT_TOLERANCE_EM * size;
+  if (paragraph.isTabular) {
+    if (line.cells.length > 1)
+      return (
+        !line.hasLeader &&
+        (startsMidSentence || column.isRuled) &&
+        hasSameType(line.style, first.style) &&
+        isFull(last, line, column)
+      );
+    if (line.hasLeader) return line.markerLeft < line.left;
+    if (isBelowResponse(paragraph, line)) return hasSameType(line.style, getEndStyle(last));
+    const hasCue =
+      startsMidSentence ||
+      isTight ||
+      isHanging ||
+      hasOpenEnding(last.hasLeader ? paragraph.text : paragraph.challenge);
+    return (
+      hasCue &&
+      hasSameType(line.style, last.hasLeader ? getEndStyle(last) : first.style) &&
+      (column.isRuled || isFull(last, line, column))
+    );
+  }
+  if (last.hasLeader)
+    return (
+      line.cells.length === 1 &&
+      (line.left > first.left + 2 * size ||
+        line.markerLeft < line.left ||
+        (startsMidSentence && !line.hasLeader))
+    );
+  if (line.hasLeader && line.cells.length === 1 && line.markerLeft < line.left) return true;
+  if (!hasSameType(line.style, getEndStyle(last)) && !/[-–—:]$/.test(paragraph.text)) return false;
+  const isOpen = hasOpenEnding(paragraph.text);
+  const hasOwnResponse = line.cells.length > 1 || Boolean(splitChallenge(text)?.response);
+  if (paragraph.response !== '' && hasOwnResponse && !startsMidSentence && !isOpen) return false;
+  if (startsMidSentence && (isOpen || isTight || isHanging || hasOwnResponse)) return true;
+  return (
+    (startsMidSentence || isOpen || isTight || isHanging || text.startsWith('(')) &&
+    isFull(last, line, column)
+  );
+}
+
+function isInterleaved(upper: PdfLine, lower: PdfLine): boolean {
+  return (
+    lower.baseline - upper.baseline < 0.85 * Math.min(upper.style.size, lower.style.size) &&
+    getOverlap(upper, lower) < 0
+  );
+}
+
+function isBelowResponse({ lines }: Paragraph, line: PdfLine): boolean {
+  const response = getExtent(findResponseCells(lines));
+  const { size } = line.style;
+  const isRightAligned =
+    Math.abs(line.right - response.right) < size && line.left > lines[0].left + 1.5 * size;
+  return isRightAligned || line.left > response.left - ALIGNMENT_TOLERANCE_EM * size;
+}
+
+/** Returns whether the first word of `line` would not have fitted at the end of the text above it. */
+function isFull(previous: PdfLine, line: PdfLine, column: Extent): boolean {
+  const [{ text, left, right }, nextCell] = line.cells;
+  const wordWidth = ((right - left) * (text.split(' ', 1)[0]?.length ?? 0)) / text.length;
+  const freeWidth = previous.hasLeader
+    ? column.right - previous.right
+    : (previous.cells[1]?.left ?? nextCell?.left ?? column.right) - previous.cells[0].right;
+  return wordWidth + 1.5 * line.style.size > freeWidth;
+}
+
+function getEndStyle({ cells }: PdfLine): TextStyle {
+  return getMainStyle((cells.at(-1) ?? cells[0]).runs.slice(-1));
+}
+
+export function hasSameType(first: TextStyle, second: TextStyle): boolean {
+  return (
+    first.font.isBold === second.font.isBold &&
+    first.font.isItalic === second.font.isItalic &&
+    Math.abs(first.size - second.size) < 0.12 * first.size
+  );
+}

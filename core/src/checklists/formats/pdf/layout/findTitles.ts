@@ -1,0 +1,159 @@
+import { CHECKLIST_LIMITS } from '@chockmark/core/checklists/checklist';
+import {
+  isAircraftPart,
+  isPhaseName,
+  recognizeCategory,
+  recognizePhase,
+} from '@chockmark/core/checklists/formats/proposePhase';
+import { findMode, getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
+import {
+  getMarkerNumber,
+  parseNotice,
+  removeParentheses,
+  type TextLine,
+} from '@chockmark/core/checklists/formats/text/parseLine';
+import { isCondition, isInstruction } from '@chockmark/core/checklists/formats/text/wording';
+import { groupItems } from '@chockmark/core/groupItems';
+
+import type { StyledParagraph } from './describeStyles';
+
+export type TitleRank = Pick<TextLine, 'titleLevel' | 'hasTitleStyle'>;
+
+interface StyleUsage {
+  prominence: number;
+  /** The paragraphs of the style that could be titles. */
+  candidates: StyledParagraph[];
+  /** How many of them name a phase or an emergency. */
+  namedCount: number;
+  /** The style is used for titles and little else. */
+  isDedicated: boolean;
+}
+
+/** The level of the style that most checklist titles have. More prominent titles get a lower one. */
+const MAIN_TITLE_LEVEL = 100;
+const MAX_TITLE_WORD_COUNT = 11;
+const MIN_PROMINENCE = 0.45;
+/** Documents that are formatted by hand vary this much between titles of one rank. */
+const PROMINENCE_TOLERANCE = 0.55;
+
+/**
+ * Returns the rank of each paragraph that is a title. A document shows its title style through the
+ * titles with known words, and every other paragraph of that style is a title too, in any language.
+ */
+export function findTitles(paragraphs: readonly StyledParagraph[]): Map<StyledParagraph, TitleRank> {
+  const nextParagraphs = new Map(paragraphs.map((paragraph, index) => [paragraph, paragraphs[index + 1]]));
+  const usages = [...groupItems(paragraphs, ({ styleKey }) => styleKey).values()].flatMap(
+    (group) => measureUsage(group, nextParagraphs) ?? [],
+  );
+  const mainUsage = findMode(
+    usages,
+    (usage) => usage,
+    ({ namedCount, candidates }) => namedCount + candidates.length / 10,
+  );
+  const titles = new Map<StyledParagraph, TitleRank>();
+  for (const usage of usages) {
+    const { isDedicated, namedCount, prominence } = usage;
+    const excess = prominence - (mainUsage?.prominence ?? 0);
+    const hasTitleStyle =
+      usage === mainUsage || (isDedicated && (namedCount > 1 || excess > -PROMINENCE_TOLERANCE));
+    const levelOffset =
+      Math.abs(excess) < PROMINENCE_TOLERANCE ? Number(!hasTitleStyle) : -Math.round(2 * excess);
+    for (const candidate of usage.candidates) {
+      if (isDedicated || hasTitlePosition(candidate, nextParagraphs.get(candidate), usage === mainUsage)) {
+        titles.set(candidate, { titleLevel: MAIN_TITLE_LEVEL + levelOffset, hasTitleStyle });
+      }
+    }
+  }
+  return titles;
+}
+
+function measureUsage(
+  paragraphs: readonly StyledParagraph[],
+  nextParagraphs: ReadonlyMap<StyledParagraph, StyledParagraph | undefined>,
+): StyleUsage | null {
+  const prominence = getQuantile(
+    paragraphs.map((paragraph) => paragraph.prominence),
+    0.5,
+  );
+  if (prominence < MIN_PROMINENCE) return null;
+  // A title bar may also hold a count or a remark, but a table of such rows is no series of titles.
+  const possibleTitles = paragraphs.filter(
+    (paragraph) =>
+      canBeTitle(paragraph) &&
+      !(paragraph.isTabular && nextParagraphs.get(paragraph)?.styleKey === paragraph.styleKey),
+  );
+  const plainTitles = possibleTitles.filter(({ isTabular }) => !isTabular);
+  const namedTitles = new Set(possibleTitles.filter((paragraph) => isKnownTitle(getTitleText(paragraph))));
+  const stepFraction = getFraction(
+    paragraphs,
+    (paragraph) => paragraph.isStep && !namedTitles.has(paragraph),
+  );
+  const isDedicated =
+    stepFraction < 0.25 &&
+    (namedTitles.size >= 0.3 * paragraphs.length ||
+      (prominence >= 2 && plainTitles.length >= 0.7 * paragraphs.length));
+  const candidates = isDedicated && namedTitles.size >= 3 ? possibleTitles : plainTitles;
+  if (candidates.length === 0) return null;
+  return {
+    prominence,
+    candidates,
+    namedCount: candidates.filter((candidate) => namedTitles.has(candidate)).length,
+    isDedicated,
+  };
+}
+
+function isKnownTitle(text: string): boolean {
+  return (
+    (recognizePhase(text) ?? recognizeCategory(text)) !== null && !isCondition(text) && !isAircraftPart(text)
+  );
+}
+
+export function getTitleText({ isTabular, challenge, text }: StyledParagraph): string {
+  return isTabular ? challenge : text.replace(/ ?(?::|--)$/, '');
+}
+
+function canBeTitle(paragraph: StyledParagraph): boolean {
+  const text = getTitleText(paragraph);
+  const [{ hasLeader, marker }] = paragraph.lines;
+  if (marker !== '' && paragraph.response !== '' && paragraph.prominence < 1.5) return false;
+  const isSentence =
+    /^[a-zà-ÿ(]|[a-z]{3}[.,]$/.test(text) ||
+    removeParentheses(text).split(' ').length > MAX_TITLE_WORD_COUNT ||
+    isInstruction(text);
+  return (
+    !isSentence &&
+    text.length <= CHECKLIST_LIMITS.maxTitleLength &&
+    /[^\d\s.,]{2}/.test(text) &&
+    !(hasLeader && paragraph.isTabular) &&
+    parseNotice(text) === null
+  );
+}
+
+/** Tells a title from a step or a warning in a style that is used for both. */
+function hasTitlePosition(
+  paragraph: StyledParagraph,
+  next: StyledParagraph | undefined,
+  hasMainStyle: boolean,
+): boolean {
+  const {
+    text,
+    response,
+    followsGap,
+    lines: [{ marker }],
+  } = paragraph;
+  if (!next || /[.!]$/.test(text)) return false;
+  const nextNumber = getMarkerNumber(next.lines[0].marker);
+  const number = getMarkerNumber(marker);
+  if (marker !== '' && (number === null || nextNumber === number + 1)) return false;
+  if (recognizeCategory(text) !== null) return true;
+  const precedesItem =
+    next.response !== '' ||
+    next.lines[0].marker !== '' ||
+    (!next.followsGap && next.styleKey !== paragraph.styleKey);
+  const startsBlock = followsGap || nextNumber === 1;
+  if (response !== '') return precedesItem && startsBlock && marker === '' && recognizePhase(text) !== null;
+  return (
+    (precedesItem && (startsBlock || hasMainStyle || marker !== '')) ||
+    (isPhaseName(text) && (precedesItem || followsGap))
+  );
+}

@@ -1,0 +1,182 @@
+import { CHECKLIST_LIMITS, type ItemContent } from '@chockmark/core/checklists/checklist';
+import type { ParsedFile, SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
+import type { PdfPage } from '@chockmark/core/checklists/formats/pdf/pdfPage';
+import { mentionsEmergencies, recognizeCategory } from '@chockmark/core/checklists/formats/proposePhase';
+import { buildOutline } from '@chockmark/core/checklists/formats/text/buildOutline';
+import { appendText, startsInLowerCase } from '@chockmark/core/checklists/formats/text/joinWrappedLines';
+import { markTitles } from '@chockmark/core/checklists/formats/text/markTitles';
+import {
+  parseNotice,
+  splitAtCapitals,
+  type TextLine,
+} from '@chockmark/core/checklists/formats/text/parseLine';
+import { findSkipReason, SKIP_REASONS } from '@chockmark/core/checklists/formats/text/scanLines';
+import { isCondition } from '@chockmark/core/checklists/formats/text/wording';
+import { normalizeTitle } from '@chockmark/core/checklists/links';
+import { groupItems } from '@chockmark/core/groupItems';
+
+import { buildLines } from './buildLines';
+import { buildParagraphs, hasSameType, measureColumn } from './buildParagraphs';
+import { describeStyles, type PlacedParagraph, type StyledParagraph } from './describeStyles';
+import { findColumns } from './findColumns';
+import { findTitles, getTitleText, type TitleRank } from './findTitles';
+import { type PageBody, removeMargins } from './removeMargins';
+import { joinTexts } from './rows';
+
+const MIN_CONTENTS_ENTRY_COUNT = 3;
+
+/** Reads checklists from the position and type of the text on `pages`. */
+export function readLayout(pages: readonly PdfPage[]): ParsedFile {
+  const skippedLines: SkippedLine[] = [];
+  const skipText = (pageNumber: number, text: string, reason: string): void =>
+    void skippedLines.push({ lineNumber: 0, pageNumber, text, reason });
+  for (const { pageNumber, phrases, isDecoration } of pages) {
+    if (isDecoration) skipText(pageNumber, joinTexts(phrases), 'Printed sideways');
+  }
+  const bodies = removeMargins(pages.filter(({ isDecoration }) => !isDecoration));
+  for (const { pageNumber, headerTexts, footerTexts } of bodies) {
+    for (const text of [...headerTexts, ...footerTexts]) skipText(pageNumber, text, SKIP_REASONS.margin);
+  }
+  const allParagraphs = bodies.flatMap(readParagraphs);
+  const contentsEntries = findContentsEntries(allParagraphs);
+  const paragraphs = describeStyles(
+    allParagraphs.filter((paragraph) => {
+      const reason = contentsEntries.has(paragraph) ? 'A table of contents' : findSkipReason(paragraph);
+      if (reason !== null) skipText(paragraph.pageNumber, paragraph.text, reason);
+      return reason === null;
+    }),
+  );
+
+  const titles = findTitles(paragraphs);
+  const lines = splitAtCapitals(convertToTextLines(paragraphs, titles, skippedLines));
+  // A document in a single type has to be read like plain text.
+  const checklists = buildOutline(titles.size > 1 ? lines : markTitles(lines));
+  const pageNumbers = paragraphs.map(({ pageNumber }) => pageNumber);
+  const emergencyHeaders = new Map(
+    bodies.map(({ pageNumber, headerTexts }) => [pageNumber, headerTexts.find(mentionsEmergencies)]),
+  );
+  for (const checklist of checklists) {
+    checklist.groupTitle =
+      emergencyHeaders.get(pageNumbers[checklist.lineNumber - 1] ?? 0) ?? checklist.groupTitle;
+  }
+  return { checklists, skippedLines, pageNumbers };
+}
+
+function readParagraphs({ phrases, shapes, pageNumber }: PageBody): PlacedParagraph[] {
+  return findColumns(phrases).flatMap((columnPhrases) => {
+    const lines = buildLines(columnPhrases, shapes);
+    const column = measureColumn(lines);
+    return buildParagraphs(lines, column).map((paragraph) => ({ ...paragraph, pageNumber, column }));
+  });
+}
+
+/** A table of contents pairs page numbers with text that recurs as a title, which tells it from a speed table. */
+function findContentsEntries(paragraphs: readonly PlacedParagraph[]): Set<PlacedParagraph> {
+  const entries = paragraphs.filter(
+    ({ isTabular, response }) =>
+      isTabular && /^(?:p(?:age|\.)? ?)?(?:[A-Z\d]{1,2}[-.])?\d{1,2}$/i.test(response),
+  );
+  if (entries.length < MIN_CONTENTS_ENTRY_COUNT) return new Set();
+  const getKey = (text: string): string => normalizeTitle(text).replace(/\d/g, '');
+  const titleKeys = new Set(paragraphs.filter(({ isTabular }) => !isTabular).map(({ text }) => getKey(text)));
+  return new Set(
+    [...groupItems(entries, ({ pageNumber }) => pageNumber).values()].flatMap((pageEntries) => {
+      const matchCount = pageEntries.filter(
+        ({ challenge }) => getKey(challenge).length > 3 && titleKeys.has(getKey(challenge)),
+      ).length;
+      return matchCount >= Math.max(MIN_CONTENTS_ENTRY_COUNT, pageEntries.length / 3) ? pageEntries : [];
+    }),
+  );
+}
+
+function convertToTextLines(
+  paragraphs: readonly StyledParagraph[],
+  titles: ReadonlyMap<StyledParagraph, TitleRank>,
+  skippedLines: SkippedLine[],
+): TextLine[] {
+  const lines: TextLine[] = [];
+  paragraphs.forEach((paragraph, index) => {
+    const {
+      text,
+      response,
+      followsGap,
+      isTabular,
+      lines: [{ marker }],
+    } = paragraph;
+    const layout = {
+      lineNumber: index + 1,
+      text,
+      indent: 0,
+      marker,
+      followsBlankLine: followsGap,
+      titleLevel: null,
+    };
+    const rank = titles.get(paragraph);
+    const previous = lines.at(-1);
+    const startsColumn = paragraphs[index - 1]?.column !== paragraph.column;
+    if (
+      previous?.titleLevel &&
+      !startsColumn &&
+      (rank ?? /^[a-zà-ÿ(]/.test(text)) &&
+      continuesTitle(previous.challenge, paragraphs[index - 1], paragraph)
+    ) {
+      previous.challenge = appendText(previous.challenge, getTitleText(paragraph));
+    } else if (rank) {
+      lines.push({ ...layout, ...rank, kind: 'heading', challenge: getTitleText(paragraph), response: '' });
+      if (!isTabular) return;
+      if (/^\d+$/.test(response))
+        skippedLines.push({ lineNumber: index + 1, text: response, reason: 'A number beside a title' });
+      else lines.push({ ...layout, marker: '', kind: 'note', challenge: response, response: '' });
+    } else if (
+      previous?.titleLevel === null &&
+      !isTabular &&
+      (previous.challenge === '' || (startsColumn && marker + response === '' && startsInLowerCase(text)))
+    ) {
+      // The text below a label such as NOTE, or the rest of an item from the previous column.
+      const field = previous.response === '' ? 'challenge' : 'response';
+      previous[field] = appendText(previous[field], text);
+    } else {
+      lines.push({ ...layout, ...classifyItem(paragraph) });
+    }
+  });
+  return lines;
+}
+
+function continuesTitle(
+  title: string,
+  previous: StyledParagraph | undefined,
+  { lines: [line], text, isTabular }: StyledParagraph,
+): boolean {
+  const upperLine = previous?.lines.at(-1);
+  if (!upperLine || isTabular || line.marker !== '' || !hasSameType(upperLine.style, line.style))
+    return false;
+  const isAdjacent =
+    line.baseline - upperLine.baseline < 1.6 * line.style.size &&
+    line.style.color === upperLine.style.color &&
+    line.backgroundColor === upperLine.backgroundColor;
+  return (
+    isAdjacent &&
+    recognizeCategory(title) === null &&
+    !isCondition(text) &&
+    title.length + text.length < CHECKLIST_LIMITS.maxTitleLength
+  );
+}
+
+function classifyItem({
+  text,
+  challenge,
+  response,
+  isTabular,
+  isSubdued,
+  lines: [{ marker, hasLeader }],
+}: StyledParagraph): ItemContent {
+  const notice = parseNotice(isTabular ? `${challenge}\t${response}` : text);
+  if (notice) return notice;
+  if (!isTabular && !hasLeader && marker === '') {
+    if (response === '' && (/(?::|--)$/.test(text) || (isCondition(text) && !/[,.]/.test(text))))
+      return { kind: 'heading', challenge, response };
+    if ((isSubdued && response === '') || /^\(.*\)$/.test(text))
+      return { kind: 'note', challenge: text, response: '' };
+  }
+  return { kind: 'check', challenge, response };
+}

@@ -1,0 +1,86 @@
+import { MIN_CELL_GAP_EM } from '@chockmark/core/checklists/formats/pdf/extraction/buildPhrases';
+import {
+  type Extent,
+  getOverlap,
+  type Phrase,
+  type TextRun,
+} from '@chockmark/core/checklists/formats/pdf/pdfPage';
+
+/** Phrases on one baseline, from left to right. */
+export interface Row {
+  baseline: number;
+  size: number;
+  phrases: Phrase[];
+}
+
+/** Text between two leaders or wide gaps. */
+export interface Cell extends Extent {
+  text: string;
+  runs: TextRun[];
+}
+
+/** An item number, a bullet or a checkbox. */
+const MARKER_CELL_PATTERN =
+  /^(?:\(?\d{1,3}(?:\.\d{1,2})*[a-z]?[.)]?|\(?[A-Za-z][.)]|[a-z]|[^A-Za-z\d]{1,3})$/;
+const BASELINE_TOLERANCE_EM = 0.33;
+
+export function groupRows(phrases: readonly Phrase[]): Row[] {
+  const rows: Row[] = [];
+  for (const phrase of [...phrases].sort((first, second) => first.baseline - second.baseline)) {
+    const { baseline, style } = phrase;
+    const row = rows.at(-1);
+    if (!row || baseline - row.baseline > BASELINE_TOLERANCE_EM * Math.min(row.size, style.size)) {
+      rows.push({ baseline, size: style.size, phrases: [phrase] });
+    } else if (!row.phrases.some((other) => isOverprint(phrase, other))) {
+      row.phrases.push(phrase);
+      row.size = Math.max(row.size, style.size);
+    }
+  }
+  for (const row of rows) row.phrases.sort((first, second) => first.left - second.left);
+  return rows;
+}
+
+/** Shadows and imitated bold type draw the same text twice. */
+function isOverprint(first: Phrase, second: Phrase): boolean {
+  return first.text === second.text && Math.abs(first.left - second.left) < first.style.size / 5;
+}
+
+/** Joins `phrases` of one row to cells. A phrase at one of the rounded `tabStops` needs no wide gap. */
+export function splitCells(phrases: readonly Phrase[], tabStops?: ReadonlySet<number>): Cell[] {
+  const cells: Cell[] = [];
+  let followsLeader = false;
+  for (const phrase of phrases) {
+    const { text, runs, left, right, style } = phrase;
+    const cell = cells.at(-1);
+    if (phrase.isLeader) {
+      // A leader may also run beneath the whole row.
+      followsLeader = cell !== undefined;
+      continue;
+    }
+    const gapEm = cell ? -getOverlap(cell, phrase) / style.size : Infinity;
+    if (
+      !cell ||
+      followsLeader ||
+      gapEm >= MIN_CELL_GAP_EM ||
+      gapEm < -0.5 ||
+      tabStops?.has(Math.round(left))
+    ) {
+      cells.push({ text, runs, left, right });
+    } else {
+      const space = gapEm > 0.1 ? ' ' : '';
+      cell.text += space + text;
+      cell.runs = [...cell.runs, { text: space, style }, ...runs];
+      cell.right = Math.max(cell.right, right);
+    }
+    followsLeader = false;
+  }
+  return cells;
+}
+
+export function isMarkerCell({ text }: Pick<Cell, 'text'>): boolean {
+  return MARKER_CELL_PATTERN.test(text);
+}
+
+export function joinTexts(parts: readonly { text: string }[]): string {
+  return parts.map(({ text }) => text).join(' ');
+}

@@ -1,0 +1,69 @@
+import { createLinkItem, normalizeTitle } from '@chockmark/core/checklists/links';
+
+import type { ImportedChecklist, ImportedItem, ItemDoubt } from './checklistImport';
+import { isPhaseName, recognizePhase } from './proposePhase';
+import { getFraction } from './statistics';
+import { removeParentheses } from './text/parseLine';
+import { isCondition, isInstruction } from './text/wording';
+
+const REFERENCE_PATTERN =
+  /^(.*\b(?:(?:continue|proceed|go) (?:with|to)|refer to|see|weiter mit|siehe|voir|passer à|continuer avec|continuar con))(?: the)?:? (.+)$/i;
+/** A glyph without a character, or a ligature that a corrupt character map turned into another character. */
+const UNREADABLE_PATTERN =
+  /[\0-\b\x0E-\x1F\uFFFD]|[a-zé][\d!#$%*;<>?@^][a-zé]{2}|\b[A-Z]?[a-z]{1,2}[A-Z][a-z]{4}/;
+
+/** Turns references to other checklists into links, and marks the items that the pilot has to look at. */
+export function reviewItems(checklists: readonly ImportedChecklist[]): ImportedChecklist[] {
+  const checklistsByKey = new Map(
+    checklists.map((checklist) => [getReferenceKey(checklist.title), checklist]),
+  );
+  return checklists.map((checklist) => {
+    const hasResponses = getFraction(checklist.items, ({ response }) => response !== '') >= 0.5;
+    const items = checklist.items.map((item, itemIndex) => {
+      const [, leadIn, reference] = REFERENCE_PATTERN.exec(`${item.challenge} ${item.response}`) ?? [];
+      const target =
+        item.kind !== 'warning' && reference?.trim() && checklistsByKey.get(getReferenceKey(reference));
+      if (target && target !== checklist) return createLinkItem(target.title, leadIn);
+      const doubt = findDoubt(
+        item,
+        checklist.items[itemIndex + 1],
+        checklist.phase === 'emergency',
+        hasResponses,
+      );
+      return doubt ? { ...item, doubt } : item;
+    });
+    return { ...checklist, items };
+  });
+}
+
+/** `3.3d POWER OFF LANDING (3.13)` and `“power off landing” procedure` have the same key. */
+function getReferenceKey(text: string): string {
+  return (
+    normalizeTitle(removeParentheses(text).replace(/^\d[\d.]*[a-z]? |procedures?|["“”„«»!]/gi, '')) || text
+  );
+}
+
+function findDoubt(
+  { kind, challenge, response }: ImportedItem,
+  next: ImportedItem | undefined,
+  isEmergency: boolean,
+  hasResponses: boolean,
+): ItemDoubt | null {
+  if (UNREADABLE_PATTERN.test(`${challenge} ${response}`)) return 'unreadable-text';
+  if (response !== '' || next?.kind !== 'check' || (kind !== 'check' && kind !== 'heading')) return null;
+  if (
+    challenge.split(' ').length > 7 ||
+    /^[a-z(]|[.!]$/.test(challenge) ||
+    isInstruction(challenge) ||
+    isCondition(challenge)
+  )
+    return null;
+  const namesEmergency = recognizePhase(challenge) === 'emergency';
+  if (namesEmergency && !isEmergency) return 'possible-emergency-title';
+  return kind === 'check' &&
+    hasResponses &&
+    next.response !== '' &&
+    (namesEmergency || isPhaseName(challenge))
+    ? 'possible-title'
+    : null;
+}

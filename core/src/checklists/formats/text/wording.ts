@@ -1,0 +1,35 @@
+/* Openings that show a line's role, in English, German, French, Spanish and Italian. */
+
+const CONDITION_PATTERN =
+  /^\W*(?:if|when|once|otherwise|unless|wenn|falls|sobald|si|s['’]il|lorsque|d[eè]s (?:que|l['’]\w+)|cuando|una vez|une fois|en cas d\w?|se(?! p[or]))\b/i;
+const CIRCUMSTANCE_PATTERN =
+  /^(?:during|on|in|after|immediately|beim?|im|am|nach|w[aä]hrend|au|en|apr[eè]s|durante|despu[eé]s)\b/i;
+const INSTRUCTION_PATTERN =
+  /^(?:land|do not|don['’]t|never|avoid|prepare|continue|proceed|refer|see|go to|expect|maintain|perform|execute|sofort|nicht|siehe|weiter|atterrir|ne pas|(?:se )?pr[eé]parer|appliquez|voir|aterrice)\b|\b(?:as soon as|asap|nearest|d[eè]s que possible|plus proche|so bald wie|lo antes posible)\b/i;
+const CONTINUATION_PATTERN =
+  /\s*(?:\((?:continued|cont['’]?d?\.?|fortsetzung|forts\.|suite|continuaci[oó]n|segue)\)|[-–,]? (?:continued|cont['’]?d\.?|cont\.|fortsetzung|suite))$/i;
+
+/** `If the fire continues` */
+export function isCondition(text: string): boolean {
+  return CONDITION_PATTERN.test(text);
+}
+
+/** `During start`, which means nothing without the title above it. */
+export function isCircumstance(text: string): boolean {
+  return CIRCUMSTANCE_PATTERN.test(text);
+}
+
+/** `LAND AS SOON AS POSSIBLE`, which is emphasised like a title. */
+export function isInstruction(text: string): boolean {
+  return INSTRUCTION_PATTERN.test(text);
+}
+
+/** A briefing rehearses emergencies without being one. */
+export function isBriefing(title: string): boolean {
+  return /brief|einweisung/i.test(title);
+}
+
+/** Returns `Taxi` for `Taxi (continued)`. */
+export function removeContinuationLabel(title: string): string {
+  return title.replace(CONTINUATION_PATTERN, '');
+}
