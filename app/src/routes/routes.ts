@@ -17,7 +17,7 @@ export type StackRoutes = {
   AircraftEditor: { aircraftId: string | null; hasPendingImport?: boolean };
   Backup: { file?: PickedFile } | undefined;
   ChecklistEditor: { aircraftId: string; checklistId: string | null };
-  ChecklistImport: { aircraftId: string; source: 'text' | 'template' };
+  ChecklistImport: { aircraftId?: string; source: 'text' | 'template'; file?: PickedFile };
   ChecklistLibrary: { aircraftId: string };
   DetectionSettings: undefined;
   FlightEditor: { flight: { id: string; date: string } | null };
