@@ -122,3 +122,26 @@ test('keeps a new item in view, across the pages of a checklist at the item limi
   await pressButton(page, 'Save');
   await expect(getGroup(page, 'Annual')).toContainText('500 items');
 });
+
+test('stores a star, a speed and a link, which follows a rename', async ({ page }) => {
+  await launchLibrary(page, [
+    createContent('Fire', 'emergency', ['Airspeed']),
+    createContent('Glide', 'emergency'),
+  ]);
+  await pressButton(page, /^Fire/);
+  await selectOption(page, 'item 1', /^Add star/);
+  await selectOption(page, 'item 1', 'Show a speed');
+  await page.getByRole('radio', { name: /^Best glide/ }).click();
+  await pressButton(page, 'Add item');
+  await selectOption(page, 'item 2', 'Link to a checklist');
+  await page.getByRole('radio', { name: 'Glide' }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Glide/);
+  await getField(page, 'Title').fill('Forced landing');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, /^Fire/);
+  await expect(getGroup(page, 'Item 1')).toContainText(/Starred.*Best glide: not set/);
+  await expect(getField(page, 'Link 2')).toHaveValue('Continue with');
+  await expect(getButton(page, 'Target 2: Forced landing')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { foldText } from '@chockmark/core/text/foldText';
 
-import type { ChecklistContent, ItemContent } from './checklist';
+import { type ChecklistContent, isEmergencyChecklist, type ItemContent } from './checklist';
 
 export const DEFAULT_LINK_TEXT = 'Continue with';
 
@@ -25,4 +25,32 @@ export function findLinkTarget<Content extends Pick<ChecklistContent, 'title'>>(
     checklists.find(({ title }) => normalizeTitle(title) === titleKey) ??
     null
   );
+}
+
+/** Returns the checklists that a link in `source` can open: those of its group, normal or emergency. */
+export function listLinkTargets<Content extends Pick<ChecklistContent, 'phase'>>(
+  checklists: readonly Content[],
+  source: Pick<ChecklistContent, 'phase'>,
+): Content[] {
+  return checklists.filter((checklist) => isEmergencyChecklist(checklist) === isEmergencyChecklist(source));
+}
+
+/** Gives every link to `target`, an element of `checklists`, the response `title`. Other checklists keep their identity. */
+export function renameLinks<Content extends ChecklistContent>(
+  checklists: readonly Content[],
+  target: Content,
+  title: string,
+): Content[] {
+  const titleKey = normalizeTitle(target.title);
+  return checklists.map((source) => {
+    const isAffected = (item: ItemContent): boolean =>
+      item.kind === 'link' &&
+      normalizeTitle(item.response) === titleKey &&
+      findLinkTarget(listLinkTargets(checklists, source), item) === target;
+    if (title === target.title || !source.items.some(isAffected)) return source;
+    return {
+      ...source,
+      items: source.items.map((item) => (isAffected(item) ? { ...item, response: title } : item)),
+    };
+  });
 }

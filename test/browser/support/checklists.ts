@@ -20,7 +20,7 @@ export async function launchLibrary(page: Page, checklists?: ChecklistContent[])
   await pressButton(page, 'Checklists');
 }
 
-export async function selectOption(page: Page, rowName: string, actionName: string) {
+export async function selectOption(page: Page, rowName: string, actionName: string | RegExp) {
   await pressButton(page, `Options for ${rowName}`);
   await pressButton(page.getByRole('dialog'), actionName);
 }

@@ -7,6 +7,8 @@ const ORIGINAL = { id: 'list', title: 'Cruise', phase: 'cruise', items: [ITEM], 
 it.each([
   { title: 'En route' },
   { phase: 'shutdown' },
+  { items: [{ ...ITEM, isStarred: true }] },
+  { items: [{ ...ITEM, speedName: 'climb' }] },
   { items: [{ ...ITEM, kind: 'note' }] },
   { items: [{ ...ITEM, response: '65 %' }] },
 ])('resets the shared code after the edit %j', (changes) => {

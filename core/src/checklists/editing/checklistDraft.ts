@@ -1,4 +1,9 @@
-import { type Checklist, CHECKLIST_LIMITS, type ChecklistItem } from '@chockmark/core/checklists/checklist';
+import {
+  type Checklist,
+  CHECKLIST_LIMITS,
+  type ChecklistItem,
+  type ItemContent,
+} from '@chockmark/core/checklists/checklist';
 import { InputError } from '@chockmark/core/errors';
 import { z } from 'zod';
 
@@ -14,15 +19,22 @@ export const checklistFormSchema = z.object({
     .max(maxTitleLength, `Use at most ${maxTitleLength} characters.`),
 });
 
-/** Trims the texts, and omits the items that have none. */
+/** Trims the texts. Only a check keeps its star and speed. */
+export function cleanItem<Item extends ItemContent>(item: Item): Item {
+  const cleaned = { ...item, challenge: item.challenge.trim(), response: item.response.trim() };
+  if (item.kind !== 'check' || !item.isStarred) delete cleaned.isStarred;
+  if (item.kind !== 'check' || !item.speedName) delete cleaned.speedName;
+  return cleaned;
+}
+
+/** Cleans the items, and omits those without text. */
 export function cleanItems(items: readonly ChecklistItem[]): ChecklistItem[] {
-  return items
-    .map((item) => ({ ...item, challenge: item.challenge.trim(), response: item.response.trim() }))
-    .filter(({ challenge, response }) => challenge !== '' || response !== '');
+  return items.map(cleanItem).filter(({ challenge, response }) => challenge !== '' || response !== '');
 }
 
 /** Returns why a cleaned item cannot be saved, in the pilot's words, or null if it can. */
-export function findItemError({ challenge, response }: ChecklistItem): string | null {
+export function findItemError({ kind, challenge, response }: ItemContent): string | null {
+  if (challenge === '' && kind === 'link') return 'Enter the text of this link, such as “Continue with”.';
   if (challenge === '') return 'Enter the challenge that this response answers.';
   if (challenge.length > maxChallengeLength) return `Use at most ${maxChallengeLength} characters.`;
   if (response.length > maxResponseLength)

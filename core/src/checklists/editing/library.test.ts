@@ -1,16 +1,17 @@
 import { CHECKLIST_LIMITS, CHECKLIST_PHASES, createChecklist } from '@chockmark/core/checklists/checklist';
+import { createLinkItem } from '@chockmark/core/checklists/links';
 import fc from 'fast-check';
 
-import { duplicateChecklist, moveChecklist, putChecklist, revertChange } from './library';
+import { duplicateChecklist, moveChecklist, putChecklist, putEditedChecklist, revertChange } from './library';
 
-function createEntry(id, phase = 'cruise') {
+function createEmptyChecklist(id, phase = 'cruise') {
   return { id, title: id, phase, items: [] };
 }
 
 const getIds = (library) => library.map(({ id }) => id).join('');
 const libraries = fc
   .array(fc.constantFrom(...CHECKLIST_PHASES), { minLength: 1, maxLength: 20 })
-  .map((phases) => phases.map((phase, index) => createEntry(String(index), phase)));
+  .map((phases) => phases.map((phase, index) => createEmptyChecklist(String(index), phase)));
 
 it('sorts added checklists by phase, then by the order of adding', () => {
   fc.assert(
@@ -25,14 +26,14 @@ it('sorts added checklists by phase, then by the order of adding', () => {
 
 it('keeps a custom order, and moves an edited checklist only if its phase changed', () => {
   const library = [
-    createEntry('a'),
-    createEntry('b'),
-    createEntry('c', 'shutdown'),
-    createEntry('d', 'before-start'),
+    createEmptyChecklist('a'),
+    createEmptyChecklist('b'),
+    createEmptyChecklist('c', 'shutdown'),
+    createEmptyChecklist('d', 'before-start'),
   ];
-  expect(getIds(putChecklist(library, createEntry('x', 'before-landing')))).toBe('abxcd');
-  expect(getIds(putChecklist(library, createEntry('a')))).toBe('abcd');
-  expect(getIds(putChecklist(library, createEntry('a', 'shutdown')))).toBe('bcad');
+  expect(getIds(putChecklist(library, createEmptyChecklist('x', 'before-landing')))).toBe('abxcd');
+  expect(getIds(putChecklist(library, createEmptyChecklist('a')))).toBe('abcd');
+  expect(getIds(putChecklist(library, createEmptyChecklist('a', 'shutdown')))).toBe('bcad');
 });
 
 it('moves a checklist within its group, and keeps the order of all others', () => {
@@ -71,9 +72,26 @@ it('gives a duplicate new ids, no shared code and a title within the limit', () 
 
 it('reverts a change once, and keeps later additions', () => {
   const [before, after, current] = ['abcd', 'axc', 'axcy'].map((ids) =>
-    [...ids].map((id) => createEntry(id)),
+    [...ids].map((id) => createEmptyChecklist(id)),
   );
   const reverted = revertChange(current, { before, after });
   expect(getIds(reverted)).toBe('abcdy');
   expect(revertChange(reverted, { before, after })).toEqual(reverted);
+});
+
+it('renames the links to a renamed checklist, but not those to its namesake in the other group', () => {
+  const link = createLinkItem('LANDING');
+  const library = [
+    { id: 'a', title: 'Descent', phase: 'descent', items: [link], sharedCode: 'K7M2Q9XA' },
+    { id: 'b', title: 'Landing', phase: 'final', items: [] },
+    { id: 'c', title: 'Fire', phase: 'emergency', items: [link], sharedCode: 'K7M2Q9XB' },
+    { id: 'd', title: 'Landing', phase: 'emergency', items: [] },
+  ];
+  const renamed = { ...library[3], title: 'Field landing' };
+  expect(putEditedChecklist(library, renamed)).toEqual([
+    library[0],
+    library[1],
+    { ...library[2], items: [createLinkItem('Field landing')], sharedCode: null },
+    renamed,
+  ]);
 });

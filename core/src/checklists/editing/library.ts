@@ -6,6 +6,7 @@ import {
   createChecklist,
   isEmergencyChecklist,
 } from '@chockmark/core/checklists/checklist';
+import { renameLinks } from '@chockmark/core/checklists/links';
 
 import { insertElement, moveElement } from './listOperations';
 
@@ -34,6 +35,15 @@ export function putChecklist(library: Library, checklist: Checklist): Library {
   const others = library.filter(({ id }) => id !== checklist.id);
   const index = storedIndex >= 0 ? storedIndex : findInsertionIndex(others, checklist.phase);
   return insertElement(others, index, checklist);
+}
+
+/** Like `putChecklist`, and the links in other checklists follow a changed title. */
+export function putEditedChecklist(library: Library, checklist: Checklist): Library {
+  const stored = library.find(({ id }) => id === checklist.id);
+  const relinked = (stored ? renameLinks(library, stored, checklist.title) : library).map((other, index) =>
+    other === library[index] ? other : { ...other, sharedCode: null, updatedAt: checklist.updatedAt },
+  );
+  return putChecklist(relinked, checklist);
 }
 
 /** Moves a checklist by `offset` positions within its group, normal or emergency. */

@@ -5,7 +5,7 @@ import {
   cleanItems,
 } from '@chockmark/core/checklists/editing/checklistDraft';
 import { areItemsEqual } from '@chockmark/core/checklists/editing/compareContent';
-import { putChecklist } from '@chockmark/core/checklists/editing/library';
+import { putEditedChecklist } from '@chockmark/core/checklists/editing/library';
 import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
@@ -48,7 +48,7 @@ export function useChecklistForm(aircraftId: string, original: Checklist): Check
         { title, phase, items: draft.getItems() },
         services.clock.getNowMs(),
       );
-      await updateChecklists(database, aircraftId, (library) => putChecklist(library, checklist));
+      await updateChecklists(database, aircraftId, (library) => putEditedChecklist(library, checklist));
       onSaved();
     })(),
   );

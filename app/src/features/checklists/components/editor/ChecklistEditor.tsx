@@ -1,6 +1,7 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Checklist } from '@chockmark/core/checklists/checklist';
-import type { ReactElement } from 'react';
+import { listLinkTargets } from '@chockmark/core/checklists/links';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
@@ -13,6 +14,7 @@ import { PhaseRow } from '@/features/checklists/components/PhaseRow';
 import { SortableScrollView } from '@/features/checklists/components/SortableScrollView';
 import { useChecklistForm } from '@/features/checklists/hooks/useChecklistForm';
 import { useAppNavigation } from '@/routes/routes';
+import { useChecklists } from '@/runtime/hooks/useDatabase';
 import { GUTTER } from '@/theme/layout';
 import { ItemList } from './ItemList';
 
@@ -26,6 +28,11 @@ export function ChecklistEditor({ aircraft, original }: ChecklistEditorProps): R
   const navigation = useAppNavigation();
   const { control, draft, phase, isDirty, selectPhase, saveAction } = useChecklistForm(aircraft.id, original);
   const { discardDialog, disableGuard } = useUnsavedChangesGuard(isDirty);
+  const library = useChecklists(aircraft.id);
+  const linkTargets = useMemo(
+    () => listLinkTargets(library ?? [], { phase }).filter(({ id }) => id !== original.id),
+    [library, phase, original.id],
+  );
   const closeEditor = (): void => {
     disableGuard();
     navigation.goBack();
@@ -62,7 +69,7 @@ export function ChecklistEditor({ aircraft, original }: ChecklistEditorProps): R
             />
             <PhaseRow phase={phase} onSelect={selectPhase} />
           </RowGroup>
-          <ItemList draft={draft} />
+          <ItemList draft={draft} aircraft={aircraft} linkTargets={linkTargets} />
           {discardDialog}
         </SortableScrollView>
       )}

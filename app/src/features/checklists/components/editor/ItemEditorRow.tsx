@@ -7,6 +7,7 @@ import { AppIcon } from '@/components/AppIcon';
 import { AppIconButton } from '@/components/AppIconButton';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Touchable } from '@/components/Touchable';
 import { ITEM_KIND_APPEARANCES } from '@/features/checklists/components/itemKindAppearances';
 import { DragHandle } from '@/features/checklists/components/SortableList';
 import type { ItemDraft } from '@/features/checklists/store/itemDraft';
@@ -14,20 +15,23 @@ import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { FocusRequest } from './FocusRequest';
 import { ItemInput } from './ItemInput';
+import type { ItemMenuRequest, ItemReferences } from './ItemMenu';
+import { ItemTags } from './ItemTags';
 
 /** At font scale 1. In a narrower window, the response goes under the challenge. */
 const MIN_SIDE_BY_SIDE_WINDOW_WIDTH = 360;
 
-interface ItemEditorRowProps {
+interface ItemEditorRowProps extends ItemReferences {
   draft: ItemDraft;
   itemId: string;
-  onOpenMenu: (itemId: string) => void;
+  onOpenMenu: (request: ItemMenuRequest) => void;
 }
 
 export const ItemEditorRow = memo(function ItemEditorRow({
   draft,
   itemId,
   onOpenMenu,
+  ...references
 }: ItemEditorRowProps): ReactElement | null {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
@@ -50,7 +54,7 @@ export const ItemEditorRow = memo(function ItemEditorRow({
   const { label, variant, color, icon } = ITEM_KIND_APPEARANCES[item.kind];
   const challengeLabel = item.kind === 'check' ? 'Challenge' : label;
   // A response stays visible after a change of kind, so that no text is hidden or lost.
-  const hasResponse = item.kind === 'check' || item.response !== '';
+  const hasResponse = item.kind === 'check' || (item.kind !== 'link' && item.response !== '');
   const isSideBySide = width >= MIN_SIDE_BY_SIDE_WINDOW_WIDTH * fontScale;
   return (
     <Card isFlush role="group" aria-label={`Item ${itemNumber}`} style={[styles.card, styles[item.kind]]}>
@@ -86,14 +90,26 @@ export const ItemEditorRow = memo(function ItemEditorRow({
               style={isSideBySide ? styles.sideResponse : styles.stackedResponse}
             />
           )}
+          {item.kind === 'link' && (
+            <Touchable
+              aria-label={`Target ${itemNumber}: ${item.response}`}
+              onPress={() => onOpenMenu({ itemId, sheet: 'link' })}
+              style={[styles.linkTarget, isSideBySide && styles.fill]}
+            >
+              <AppText variant="detailStrong" color="link" align={isSideBySide ? 'right' : undefined}>
+                {item.response}
+              </AppText>
+            </Touchable>
+          )}
         </View>
         <AppIconButton
           icon="dots-vertical"
           color="mutedText"
           accessibleName={`Options for item ${itemNumber}`}
-          onPress={() => onOpenMenu(itemId)}
+          onPress={() => onOpenMenu({ itemId, sheet: 'actions' })}
         />
       </View>
+      <ItemTags item={item} {...references} />
       {errorMessage !== null && (
         <AppText role="alert" variant="caption" color="errorText" style={styles.error}>
           {errorMessage}
@@ -122,5 +138,6 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   sideResponse: { flex: 1, textAlign: 'right' },
   stackedResponse: { marginTop: -12 },
+  linkTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 6, borderRadius: 8 },
   error: { marginHorizontal: MIN_TOUCH_SIZE, marginVertical: 4 },
 }));

@@ -10,14 +10,18 @@ import { SortableList } from '@/features/checklists/components/SortableList';
 import { useItemDeletion } from '@/features/checklists/hooks/useItemDeletion';
 import { type ItemDraft, ITEMS_PER_PAGE } from '@/features/checklists/store/itemDraft';
 import { ItemEditorRow } from './ItemEditorRow';
-import { ItemMenu } from './ItemMenu';
+import { ItemMenu, type ItemMenuRequest, type ItemReferences } from './ItemMenu';
 import { ItemPager } from './ItemPager';
 
 const { maxItemCount } = CHECKLIST_LIMITS;
 
-export const ItemList = memo(function ItemList({ draft }: { draft: ItemDraft }): ReactElement {
+export const ItemList = memo(function ItemList({
+  draft,
+  aircraft,
+  linkTargets,
+}: ItemReferences & { draft: ItemDraft }): ReactElement {
   const deleteItem = useItemDeletion(draft);
-  const [menuItemId, setMenuItemId] = useState<string | null>(null);
+  const [menuRequest, setMenuRequest] = useState<ItemMenuRequest | null>(null);
   const isFull = useStore(draft.store, ({ items }) => items.length >= maxItemCount);
   const itemIds = useStore(
     draft.store,
@@ -26,8 +30,16 @@ export const ItemList = memo(function ItemList({ draft }: { draft: ItemDraft }):
     ),
   );
   const renderRow = useCallback(
-    (itemId: string) => <ItemEditorRow draft={draft} itemId={itemId} onOpenMenu={setMenuItemId} />,
-    [draft],
+    (itemId: string) => (
+      <ItemEditorRow
+        draft={draft}
+        itemId={itemId}
+        aircraft={aircraft}
+        linkTargets={linkTargets}
+        onOpenMenu={setMenuRequest}
+      />
+    ),
+    [draft, aircraft, linkTargets],
   );
   return (
     <Section title="Items">
@@ -43,12 +55,14 @@ export const ItemList = memo(function ItemList({ draft }: { draft: ItemDraft }):
       ) : (
         <AppButton variant="secondary" icon="plus" label="Add item" onPress={() => draft.addItem()} />
       )}
-      {menuItemId !== null && (
+      {menuRequest && (
         <ItemMenu
+          {...menuRequest}
           draft={draft}
-          itemId={menuItemId}
+          aircraft={aircraft}
+          linkTargets={linkTargets}
           onDelete={deleteItem}
-          onClose={() => setMenuItemId(null)}
+          onChange={setMenuRequest}
         />
       )}
     </Section>
