@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, getField, getGroup, getHeading, pressButton, test } from './support/app';
+import { expect, getButton, getField, getHeading, pressButton, test } from './support/app';
 import { createContent, expectTitles, launchLibrary } from './support/checklists';
 import { chooseFile, receiveSharedFile } from './support/files';
 import { callSimulator } from './support/simulator';
@@ -33,41 +33,66 @@ async function exportCsv(page: Page) {
   return (await receiveSharedFile(getButton(page, /^Export as CSV/))).content;
 }
 
-test('previews pasted text, and replaces template checklists only on confirmation', async ({ page }) => {
+test('repairs pasted text in the review, and adds it only on confirmation', async ({ page }) => {
   await launchLibrary(page);
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await openImport(page);
   await getField(page, 'Checklist text').fill(PASTED_TEXT);
   await pressButton(page, 'Preview');
-  await pressButton(page, 'Cancel');
+  await expect(getHeading(page, '1 to look at')).toBeVisible();
+  await pressButton(page, 'Back');
   await expect(getField(page, 'Checklist text')).toHaveValue(PASTED_TEXT);
   await pressButton(page, 'Preview');
 
-  await pressButton(page, 'Show');
-  await expect(page.getByRole('dialog', { name: '1 line will not be imported' })).toContainText(
-    'Page 1 of 2',
-  );
+  await pressButton(page, '1 line left out');
+  await expect(page.getByRole('dialog')).toContainText('Page 1 of 2');
   await pressButton(page, 'Done');
-  await expect(page.getByRole('switch', { name: /^Replace “Before start”/ })).toBeChecked();
-  await pressButton(getGroup(page, 'CLUB RULES'), /^Phase.*A guess/);
+  await expect(page.getByRole('radio', { name: /^Add to the existing ones.*3 unedited/ })).toBeChecked();
+  await pressButton(page, /^Phase of CLUB RULES/);
   await page.getByRole('radio', { name: /^Cruise/ }).click();
+  await pressButton(page, /^CLUB RULES/);
+  await pressButton(page, 'Position REPORT');
+  await pressButton(page, 'Join to the previous line');
+  await expect(getButton(page, 'Squawk 7000 Position REPORT')).toBeVisible();
+  await pressButton(page, 'Undo the last change');
+  await pressButton(page, 'Position REPORT');
+  await pressButton(page, 'Start a checklist above this line');
+  await getField(page, 'Title').fill('Club parking');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Squawk 7000');
+  await pressButton(page, 'Correct the text');
+  await getField(page, 'Response').fill('VFR code');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^4 normal/);
   await page.getByRole('checkbox', { name: 'CRUISE' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
   expect(await readStorage()).not.toContain('CLUB RULES');
 
   await callSimulator(page, 'setSwitches', { isStorageFailing: true });
-  await pressButton(page, 'Import 3 checklists');
+  await pressButton(page, 'Import 4 checklists');
   await expect(page.getByRole('alert')).toContainText('nothing was changed');
   await callSimulator(page, 'setSwitches', { isStorageFailing: false });
-  await pressButton(page, 'Import 3 checklists');
+  await pressButton(page, 'Import 4 checklists');
 
-  const rows = page.getByRole('region').getByRole('group', { name: /before start|club|cruise|engine fire/i });
-  await expect(rows).toHaveText([/BEFORE START/, /CLUB RULES/, /Cruise/, /ENGINE FIRE/]);
-  expect(await readStorage()).toContain('CLUB RULES');
+  const rows = page
+    .getByRole('region')
+    .getByRole('group', { name: /before start|club|cruise|engine fire$/i });
+  await expect(rows).toHaveText([
+    /BEFORE START/,
+    /CLUB RULES/,
+    /Cruise/,
+    /Club parkingShutdown/,
+    /ENGINE FIRE/,
+  ]);
+  expect(await readStorage()).toContain('VFR code');
   await pressButton(page, 'Undo');
   await expect(rows).toHaveText([/Before start/, /Cruise/, /Engine fire/]);
 });
 
-test('fills an empty library from a template, and imports its CSV export unchanged', async ({ page }) => {
+test('fills an empty library from a template, and starts an aircraft from its CSV export', async ({
+  page,
+}) => {
   await launchLibrary(page, []);
   await expect(getHeading(page, 'No checklists yet')).toBeVisible();
   await pressButton(page, /^Copy a template/);
@@ -78,18 +103,15 @@ test('fills an empty library from a template, and imports its CSV export unchang
   await pressButton(page, 'Back');
   await pressButton(page, 'Add aircraft');
   await getField(page, 'Tail number').fill('D-GXYZ');
-  await page.getByRole('radio', { name: /^No template/ }).click();
+  await page.getByRole('radio', { name: /^From a file/ }).click();
   await pressButton(page, 'Save');
-  await pressButton(page, /^D-GXYZ/);
-  await pressButton(page, 'Checklists');
-  await pressButton(page, /^Import text or a file/);
   await chooseFile(getButton(page, /^Choose a file/), 'export.csv', exportedCsv);
   await pressButton(page, /^Import \d+ checklists$/);
   expect(String(await exportCsv(page))).toBe(String(exportedCsv));
   expect(String(exportedCsv)).toContain('Engine fire');
 });
 
-test('names the cause for a rejected file, and keeps the pilot’s own checklist by default', async ({
+test('names the cause for a rejected file, and asks before it replaces the pilot’s own checklist', async ({
   page,
 }) => {
   await launchLibrary(page, [createContent('Cruise', 'cruise')]);
@@ -109,7 +131,8 @@ test('names the cause for a rejected file, and keeps the pilot’s own checklist
   }
 
   await chooseFile(getButton(page, /^Choose a file/), 'club.txt', 'CRUISE\nPower - SET\nMixture - LEAN');
-  await expect(page.getByRole('switch', { name: /^Replace “Cruise” Your own/ })).not.toBeChecked();
-  await getButton(page, 'Import 1 checklist').click();
-  await expectTitles(page, 'Normal', ['Cruise', 'CRUISE']);
+  await getButton(page, 'Import 1 checklist').dblclick();
+  await expect(page.getByRole('dialog')).toContainText('D-ABCD loses your “Cruise”');
+  await pressButton(page, 'Replace');
+  await expectTitles(page, 'Normal', ['CRUISE']);
 });

@@ -97,10 +97,9 @@ test('a link to all checklists keeps its code while a new pilot adds an aircraft
   const recipientPage = await browser.newPage();
   await launchAppWithBackend(recipientPage, backend);
   await recipientPage.goto(`/import/${code}?simulator=hidden&aircraftId=unknown`);
-  await expect(getHeading(recipientPage, '2 checklists found')).toBeVisible();
+  await expect(recipientPage.getByText(`Code ${code} · 2 checklists`)).toBeVisible();
   await pressButton(recipientPage, 'Add aircraft');
   await getField(recipientPage, 'Tail number').fill('N123AB');
-  await recipientPage.getByRole('radio', { name: 'No template' }).click();
   await pressButton(recipientPage, 'Save');
   await pressButton(recipientPage, 'Import 2 checklists');
   await expect(recipientPage.getByRole('region', { name: 'Normal checklists' })).toContainText('Downwind');

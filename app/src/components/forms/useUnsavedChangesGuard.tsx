@@ -10,8 +10,16 @@ interface UnsavedChangesGuard {
   disableGuard: () => void;
 }
 
-/** Asks before the screen is left by a button, gesture or hardware back press while `hasUnsavedChanges`. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/**
+ * Asks before the screen is left by a button, gesture or hardware back press while `hasUnsavedChanges`.
+ * With `openPreviousStep`, going back calls it instead of leaving the screen.
+ */
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  openPreviousStep?: () => void,
+): UnsavedChangesGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isDisabledRef = useRef(false);
@@ -19,9 +27,14 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
     isDisabledRef.current = true;
   }, []);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+  const performAction = (action: NavigationAction): void => {
+    if (openPreviousStep && BACK_ACTION_TYPES.includes(action.type)) openPreviousStep();
+    else navigation.dispatch(action);
+  };
+  usePreventRemove(hasUnsavedChanges || openPreviousStep !== undefined, ({ data }) => {
     if (isDisabledRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    else if (hasUnsavedChanges) setBlockedAction(data.action);
+    else performAction(data.action);
   });
 
   const discardDialog = blockedAction && (
@@ -31,7 +44,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => performAction(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

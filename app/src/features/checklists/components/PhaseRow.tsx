@@ -11,26 +11,20 @@ const PHASE_APPEARANCES: Record<ChecklistPhase, Omit<RowLabelProps, 'title'>> = 
   'preflight-walkaround': { icon: 'walk' },
   'before-start': { icon: 'key-variant' },
   'before-taxi': { icon: 'road-variant' },
-  'before-take-off': { icon: 'airport' },
+  'before-take-off': { icon: 'airport', description: 'Comes up by itself on a taxi-back' },
   'after-take-off': { icon: 'airplane-takeoff', description: AUTOMATIC_DESCRIPTION },
   cruise: { icon: 'airplane', description: AUTOMATIC_DESCRIPTION },
   descent: { icon: 'trending-down', description: AUTOMATIC_DESCRIPTION },
   'before-landing': { icon: 'airplane-landing', description: AUTOMATIC_DESCRIPTION },
   final: { icon: 'ray-end-arrow', description: AUTOMATIC_DESCRIPTION },
   'go-around': { icon: 'arrow-u-up-left', description: 'Comes up by itself after a go-around' },
-  'after-landing': { icon: 'flag-checkered' },
-  shutdown: { icon: 'power' },
+  'after-landing': { icon: 'flag-checkered', description: 'Comes up by itself after a landing' },
+  shutdown: { icon: 'power', description: 'Comes up by itself on block' },
   reference: { icon: 'book-open-variant', description: 'Speeds and tables. Never comes up by itself' },
   emergency: { icon: 'alert', description: 'Opens from the Emergency button' },
 };
 
-const GUESS_APPEARANCE: Omit<RowLabelProps, 'title'> = {
-  icon: 'help',
-  tone: 'warning',
-  description: 'A guess: please check',
-};
-
-const PHASE_CHOICES = CHECKLIST_PHASES.map((value) => ({
+export const PHASE_CHOICES = CHECKLIST_PHASES.map((value) => ({
   value,
   title: PHASE_LABELS[value],
   ...PHASE_APPEARANCES[value],
@@ -38,14 +32,13 @@ const PHASE_CHOICES = CHECKLIST_PHASES.map((value) => ({
 
 interface PhaseRowProps {
   phase: ChecklistPhase;
-  isGuess?: boolean;
   onSelect: (phase: ChecklistPhase) => void;
 }
 
-export function PhaseRow({ phase, isGuess = false, onSelect }: PhaseRowProps): ReactElement {
+export function PhaseRow({ phase, onSelect }: PhaseRowProps): ReactElement {
   return (
     <ChoiceRow
-      {...(isGuess ? GUESS_APPEARANCE : PHASE_APPEARANCES[phase])}
+      {...PHASE_APPEARANCES[phase]}
       title="Phase"
       choices={PHASE_CHOICES}
       selectedValue={phase}

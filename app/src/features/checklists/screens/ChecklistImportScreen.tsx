@@ -1,51 +1,34 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
-import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
-import { ChecklistImportPreview } from '@/features/checklists/components/import/ChecklistImportPreview';
 import { TemplateSourceStep } from '@/features/checklists/components/import/TemplateSourceStep';
 import { TextSourceStep } from '@/features/checklists/components/import/TextSourceStep';
-import { MissingAircraftScreen } from '@/features/checklists/components/MissingAircraftScreen';
+import { type PendingImport, ReviewStep } from '@/features/checklists/components/review/ReviewStep';
+import { readChecklistInput } from '@/features/checklists/services/checklistFiles';
 import type { StackScreenProps } from '@/routes/routes';
 import { useAircraft } from '@/runtime/hooks/useDatabase';
+import type { PickedFile } from '@/services/fileExchange';
+import { useProgressAction } from '@/utils/useProgressAction';
 
-type PreviewContent = Pick<ComponentProps<typeof ChecklistImportPreview>, 'checklists' | 'skippedLines'>;
-
-export function ChecklistImportScreen({
-  navigation,
-  route,
-}: StackScreenProps<'ChecklistImport'>): ReactElement {
-  const { aircraftId, source } = route.params;
+export function ChecklistImportScreen({ route }: StackScreenProps<'ChecklistImport'>): ReactElement {
+  const { aircraftId = null, source, file: incomingFile } = route.params;
   const aircraft = useAircraft(aircraftId);
   const [text, setText] = useState('');
-  const [preview, setPreview] = useState<PreviewContent | null>(null);
-  const { discardDialog, disableGuard } = useUnsavedChangesGuard(
-    aircraft !== undefined && (text.trim() !== '' || preview !== null),
+  const [pendingImport, setPendingImport] = useState<PendingImport | null>(null);
+  const readAction = useProgressAction(
+    async (reportProgress, getInput: () => Promise<PickedFile | string | null>) => {
+      const input = await getInput();
+      if (input !== null) setPendingImport(await readChecklistInput(input, reportProgress));
+    },
   );
-  if (!aircraft) return <MissingAircraftScreen title="Import" />;
+  const readFile = useEffectEvent((file: PickedFile) => readAction.runAction(async () => file));
+  useEffect(() => {
+    if (incomingFile) readFile(incomingFile);
+  }, [incomingFile]);
 
-  const closeScreen = (): void => {
-    disableGuard();
-    navigation.goBack();
-  };
-  const sourceStep =
-    source === 'template' ? (
-      <TemplateSourceStep aircraft={aircraft} onRead={setPreview} />
-    ) : (
-      <TextSourceStep aircraft={aircraft} text={text} onChangeText={setText} onRead={setPreview} />
+  if (pendingImport)
+    return (
+      <ReviewStep {...pendingImport} initialAircraftId={aircraftId} onBack={() => setPendingImport(null)} />
     );
-  return (
-    <>
-      {preview ? (
-        <ChecklistImportPreview
-          {...preview}
-          aircraftId={aircraftId}
-          onImported={closeScreen}
-          onCancel={() => setPreview(null)}
-        />
-      ) : (
-        sourceStep
-      )}
-      {discardDialog}
-    </>
-  );
+  if (source === 'template') return <TemplateSourceStep aircraft={aircraft} onRead={setPendingImport} />;
+  return <TextSourceStep aircraft={aircraft} text={text} onChangeText={setText} readAction={readAction} />;
 }

@@ -2,8 +2,8 @@ import { parseShareCode } from '@chockmark/core/api/shareCode';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
+import { ReviewStep } from '@/features/checklists/components/review/ReviewStep';
 import { CodeEntryStep } from '@/features/checklists/components/sharing/CodeEntryStep';
-import { PreviewStep } from '@/features/checklists/components/sharing/PreviewStep';
 import { type ImportParams, importParamsSchema } from '@/features/checklists/services/importInput';
 import type { StackScreenProps } from '@/routes/routes';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
@@ -16,7 +16,16 @@ function ImportSteps({ aircraftId, code: linkText }: ImportParams): ReactElement
     queryFn: code === null ? skipToken : () => backend.getShare(code),
   });
   const result = isFetching ? null : (data ?? null);
-  if (result?.ok) return <PreviewStep checklists={result.value} initialAircraftId={aircraftId} />;
+  if (result?.ok) {
+    return (
+      <ReviewStep
+        hasStatedPhases
+        sourceName={`Code ${code}`}
+        checklists={result.value}
+        initialAircraftId={aircraftId}
+      />
+    );
+  }
   return (
     <CodeEntryStep
       initialText={linkText}

@@ -7,7 +7,9 @@ import { writeChecklistCsv } from '@chockmark/core/checklists/formats/csv/writeC
 import {
   MAX_CHECKLIST_FILE_BYTES,
   readChecklistFile,
+  readChecklistText,
 } from '@chockmark/core/checklists/formats/readChecklists';
+import type { ReportProgress } from '@chockmark/core/progress';
 import { assertFileSize } from '@chockmark/core/text/fileSize';
 import { describeBinaryFile } from '@chockmark/core/text/fileType';
 import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
@@ -15,11 +17,27 @@ import { formatDate, getDateAt } from '@chockmark/core/time/calendarDate';
 import type { AppServices } from '@/services/appServices';
 import { createTextFile, type PickedFile } from '@/services/fileExchange';
 
-/** Loads at most `MAX_CHECKLIST_FILE_BYTES`. An oversized photo or PDF is rejected for its type, not its size. */
-export async function readPickedChecklists(file: PickedFile): Promise<ChecklistImport> {
+/** Loads at most `MAX_CHECKLIST_FILE_BYTES`. An oversized photo is rejected for its type, not its size. */
+async function readPickedChecklists(
+  file: PickedFile,
+  reportProgress: ReportProgress,
+): Promise<ChecklistImport> {
   const bytes = await file.readBytes(0, Math.min(file.sizeBytes, MAX_CHECKLIST_FILE_BYTES));
-  if (describeBinaryFile(bytes) === null) assertFileSize(file.sizeBytes, MAX_CHECKLIST_FILE_BYTES);
-  return readChecklistFile(bytes, file.name);
+  if ([null, 'a PDF'].includes(describeBinaryFile(bytes)))
+    assertFileSize(file.sizeBytes, MAX_CHECKLIST_FILE_BYTES);
+  return readChecklistFile(bytes, file.name, reportProgress);
+}
+
+/** Reads a file, or pasted text. */
+export async function readChecklistInput(
+  input: PickedFile | string,
+  reportProgress: ReportProgress,
+): Promise<ChecklistImport & { sourceName: string }> {
+  if (typeof input === 'string') return { ...(await readChecklistText(input)), sourceName: 'Pasted text' };
+  const result = await readPickedChecklists(input, reportProgress);
+  // Rejects if the pilot cancelled during the last page.
+  await reportProgress(1);
+  return { ...result, sourceName: input.name };
 }
 
 export async function exportChecklistCsv(

@@ -4,7 +4,7 @@ import {
   createChecklist,
 } from '@chockmark/core/checklists/checklist';
 import { type Library, type LibraryChange, revertChange } from '@chockmark/core/checklists/editing/library';
-import { mergeImport } from '@chockmark/core/checklists/editing/mergeImport';
+import { type ChecklistImportMode, mergeImport } from '@chockmark/core/checklists/editing/mergeImport';
 import { InputError } from '@chockmark/core/errors';
 
 import type { BaseRuntime } from '@/runtime/baseRuntime';
@@ -35,16 +35,16 @@ export function updateChecklists(
   }, options);
 }
 
-/** Stores independent copies of `contents` and removes `replacedIds`, completely or not at all. */
+/** Stores independent copies of `contents`, completely or not at all. */
 export function importChecklists(
   { database, services }: Pick<BaseRuntime, 'database' | 'services'>,
   aircraftId: string,
   contents: readonly ChecklistContent[],
-  replacedIds: ReadonlySet<string> = new Set(),
+  mode: ChecklistImportMode,
 ): Promise<LibraryChange> {
   const nowMs = services.clock.getNowMs();
   const imported = contents.map((content) => createChecklist(content, services.createId, nowMs));
-  return updateChecklists(database, aircraftId, (library) => mergeImport(library, imported, replacedIds), {
+  return updateChecklists(database, aircraftId, (library) => mergeImport(library, imported, mode), {
     onWriteFailure: 'reject',
   });
 }

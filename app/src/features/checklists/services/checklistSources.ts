@@ -7,24 +7,26 @@ import { getChecklistsDocument } from '@/storage/aircraftRepository';
 import type { DatabaseReader } from '@/storage/database';
 
 /** A template or an aircraft whose checklists can be copied. */
-export interface ChecklistSource extends Pick<Aircraft, 'category' | 'tailwheel'> {
+export interface ChecklistSource {
   kind: 'template' | 'aircraft';
   /** Id of the template or aircraft. */
   id: string;
   title: string;
   description: string;
+  /** What an aircraft that starts from this source takes over. */
+  fields: Partial<Aircraft>;
 }
 
 /** Returns the templates, followed by `aircraftList`. */
 export function listChecklistSources(aircraftList: readonly Aircraft[]): ChecklistSource[] {
   return [
     ...getTemplates().map(({ id, label, description, tailwheel }): ChecklistSource => {
-      return { kind: 'template', id, title: label, description, category: id, tailwheel };
+      return { kind: 'template', id, title: label, description, fields: { category: id, tailwheel } };
     }),
     ...aircraftList.map((aircraft): ChecklistSource => {
-      const { id, category, tailwheel, tailNumber } = aircraft;
+      const { id, tailNumber } = aircraft;
       const description = `Your checklists for ${getAircraftLabel(aircraft)}`;
-      return { kind: 'aircraft', id, title: `Copy from ${tailNumber}`, description, category, tailwheel };
+      return { kind: 'aircraft', id, title: `Copy from ${tailNumber}`, description, fields: aircraft };
     }),
   ];
 }

@@ -1,11 +1,5 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
-import type { ChecklistImport } from '@chockmark/core/checklists/formats/checklistImport';
 import { listChecklistFormats } from '@chockmark/core/checklists/formats/formatRegistry';
-import {
-  MAX_CHECKLIST_FILE_BYTES,
-  readChecklistText,
-} from '@chockmark/core/checklists/formats/readChecklists';
-import { formatMegabytes } from '@chockmark/core/text/fileSize';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,30 +8,33 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/forms/TextField';
+import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
 import { ListRow } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
-import { readPickedChecklists } from '@/features/checklists/services/checklistFiles';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
-import { useAsyncAction } from '@/utils/useAsyncAction';
+import type { PickedFile } from '@/services/fileExchange';
+import type { ProgressAction } from '@/utils/useProgressAction';
 
 const EXAMPLE_TEXT = 'BEFORE LANDING\nFuel selector ..... BOTH\nMixture - RICH\nLanding light: ON';
 
 interface TextSourceStepProps {
-  aircraft: Aircraft;
+  aircraft: Aircraft | undefined;
   text: string;
   onChangeText: (text: string) => void;
-  onRead: (result: ChecklistImport) => void;
+  readAction: ProgressAction<[getInput: () => Promise<PickedFile | string | null>]>;
 }
 
-export function TextSourceStep({ aircraft, text, onChangeText, onRead }: TextSourceStepProps): ReactElement {
+export function TextSourceStep({
+  aircraft,
+  text,
+  onChangeText,
+  readAction,
+}: TextSourceStepProps): ReactElement {
   const { fileExchange } = useRuntime().services;
-  const readAction = useAsyncAction(async (origin: 'text' | 'file') => {
-    if (origin === 'text') return onRead(await readChecklistText(text));
-    const file = await fileExchange.pickFile();
-    if (file) onRead(await readPickedChecklists(file));
-  });
+  const { discardDialog } = useUnsavedChangesGuard(text.trim() !== '');
   const footer = (
     <>
       {readAction.errorMessage && (
@@ -47,25 +44,25 @@ export function TextSourceStep({ aircraft, text, onChangeText, onRead }: TextSou
         label="Preview"
         disabled={text.trim() === ''}
         isBusy={readAction.isRunning}
-        onPress={() => readAction.runAction('text')}
+        onPress={() => readAction.runAction(async () => text)}
       />
     </>
   );
   return (
-    <Screen title="Import" subtitle={aircraft.tailNumber} footer={footer}>
+    <Screen title="Import" subtitle={aircraft?.tailNumber} footer={footer}>
       <RowGroup>
         <ListRow
           icon="folder-open-outline"
           title="Choose a file"
-          description={`${listChecklistFormats()}, up to ${formatMegabytes(MAX_CHECKLIST_FILE_BYTES)}`}
-          onPress={() => readAction.runAction('file')}
+          description={listChecklistFormats()}
+          onPress={() => readAction.runAction(() => fileExchange.pickFile())}
         />
       </RowGroup>
       <Section title="Or paste text">
         <Card>
           <TextField
             label="Checklist text"
-            hint="From a PDF, a document or a spreadsheet. Several checklists at once are fine."
+            hint="From a document or a spreadsheet. For a PDF, choose the file itself."
             multiline
             autoCorrect={false}
             value={text}
@@ -79,6 +76,14 @@ export function TextSourceStep({ aircraft, text, onChangeText, onRead }: TextSou
           {EXAMPLE_TEXT}
         </AppText>
       </Section>
+      {readAction.fraction !== null && (
+        <ProgressDialog
+          title="Reading the checklists"
+          fraction={readAction.fraction}
+          onCancel={readAction.cancelAction}
+        />
+      )}
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { type Checklist, isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
+import { isTemplateChecklist } from '@chockmark/core/checklists/editing/compareContent';
 import { PHASE_LABELS } from '@chockmark/core/checklists/phaseLabels';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { memo, type ReactElement } from 'react';
@@ -24,6 +25,7 @@ function describeChecklist(checklist: Checklist, walkaroundEnabled: boolean): st
   const parts = [
     !isPhaseEvident && PHASE_LABELS[phase],
     formatCount(items.length, 'item'),
+    isTemplateChecklist(checklist) && 'generic',
     phase === 'preflight-walkaround' && !walkaroundEnabled && 'switched off',
   ];
   return parts.filter(Boolean).join(' · ');

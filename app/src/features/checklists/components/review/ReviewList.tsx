@@ -1,0 +1,119 @@
+import { isAnswerRequired } from '@chockmark/core/checklists/editing/importReview';
+import { formatCount } from '@chockmark/core/text/formatValues';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { AppButton } from '@/components/AppButton';
+import type { ContentInsets } from '@/components/screen/Screen';
+import type { ImportReviewDraft } from '@/features/checklists/hooks/useImportReview';
+import { CARD_GAP, RADII } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
+import {
+  EmergencyQuestion,
+  ReviewChecklistActions,
+  ReviewChecklistRow,
+  ReviewGroupRow,
+} from './ReviewChecklistRows';
+import { ReviewDialog, type ReviewDialogRequest } from './ReviewDialog';
+import { ReviewItemRow } from './ReviewItemRow';
+import { createReviewRows, getInitialExpandedKeys, type ReviewRow } from './reviewRows';
+
+export interface ReviewListHandle {
+  scrollToRequiredQuestion: () => void;
+}
+
+interface ReviewListProps extends Pick<ImportReviewDraft, 'review' | 'editReview'> {
+  ref: Ref<ReviewListHandle>;
+  header: ReactElement;
+  footer: ReactElement;
+  contentInsets: ContentInsets;
+}
+
+function isRequiredQuestion(row: ReviewRow): boolean {
+  return row.type === 'phaseQuestion' || (row.type === 'item' && isAnswerRequired(row.checklist, row.item));
+}
+
+export function ReviewList({
+  ref,
+  review,
+  editReview,
+  header,
+  footer,
+  contentInsets,
+}: ReviewListProps): ReactElement {
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<ReviewRow>>(null);
+  const [expandedKeys, setExpandedKeys] = useState(() => getInitialExpandedKeys(review));
+  const [dialogRequest, openDialog] = useState<ReviewDialogRequest | null>(null);
+  const rows = useMemo(() => createReviewRows(review, expandedKeys), [review, expandedKeys]);
+  const actions = { editReview, openDialog };
+  useImperativeHandle(ref, () => ({
+    // The preceding row gives the question its context.
+    scrollToRequiredQuestion: () =>
+      void listRef.current?.scrollToIndex({
+        index: Math.max(0, rows.findIndex(isRequiredQuestion) - 1),
+        animated: true,
+      }),
+  }));
+
+  const toggleKey = (key: string): void => {
+    const keys = new Set(expandedKeys);
+    if (!keys.delete(key)) keys.add(key);
+    setExpandedKeys(keys);
+  };
+  const renderContent = ({ key, ...row }: ReviewRow): ReactElement => {
+    switch (row.type) {
+      case 'group':
+        return <ReviewGroupRow {...row} {...actions} onToggle={() => toggleKey(key)} />;
+      case 'checklist':
+        return <ReviewChecklistRow {...row} {...actions} onToggle={() => toggleKey(key)} />;
+      case 'actions':
+        return <ReviewChecklistActions {...row} {...actions} hasPrevious={row.checklist !== review[0]} />;
+      case 'phaseQuestion':
+        return <EmergencyQuestion {...row} {...actions} />;
+      case 'item':
+        return <ReviewItemRow {...row} {...actions} />;
+      case 'omission':
+        return (
+          <AppButton
+            variant="text"
+            label={formatCount(row.lineCount, 'more line')}
+            onPress={() => toggleKey(row.checklistKey)}
+          />
+        );
+    }
+  };
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={({ item: row }) => (
+          <View style={[styles.row, row.isFirst && styles.firstRow, row.isLast && styles.lastRow]}>
+            {!row.isFirst && <Divider />}
+            {renderContent(row)}
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        contentContainerStyle={contentInsets}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {dialogRequest && <ReviewDialog key={dialogRequest.type} request={dialogRequest} {...actions} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { overflow: 'hidden', backgroundColor: colors.surface },
+  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  lastRow: {
+    marginBottom: CARD_GAP,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+}));
