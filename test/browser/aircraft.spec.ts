@@ -1,3 +1,5 @@
+import { isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
+import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
@@ -23,6 +25,8 @@ test('validates a new aircraft, copies the checklists of another, and shows the 
   const tailwheelAircraft = createTestAircraft({
     category: 'tailwheel',
     tailwheel: true,
+    lowWing: true,
+    speeds: { bestGlide: 60 },
     manualNoticeAcknowledged: false,
   });
   await launchApp(page, {
@@ -42,7 +46,7 @@ test('validates a new aircraft, copies the checklists of another, and shows the 
   await page.getByRole('radio', { name: /^Copy from D-ABCD/ }).click();
   await getField(page, 'Type').fill('Piper Cub');
   await getField(page, 'Notes').fill('Key in locker 4');
-  await page.getByRole('switch', { name: /^Low wing/ }).click();
+  await getField(page, 'Glide ratio').fill('9,5');
   await page.getByRole('switch', { name: /^Preflight walkaround/ }).click();
   await pressButton(page, 'Back');
   await pressButton(page, 'Keep editing');
@@ -55,12 +59,32 @@ test('validates a new aircraft, copies the checklists of another, and shows the 
   await expect(page.getByRole('dialog')).toContainText(MANUAL_NOTICE);
   await pressButton(page, 'Edit aircraft');
   await expect(getField(page, 'Notes')).toHaveValue('Key in locker 4');
+  await expect(getField(page, 'Best glide')).toHaveValue('60');
+  await expect(getField(page, 'Glide ratio')).toHaveValue('9.5');
   await expect(getButton(page, 'Category Tailwheel')).toBeVisible();
   await expect(page.getByRole('switch', { checked: true })).toHaveText([/Low wing/, /Tailwheel/]);
   await pressButton(page, 'Back');
   await pressButton(page, 'D-EFGH Piper Cub');
   await pressButton(page, 'Checklists');
   await expectTitles(page, 'Normal', ['Club rules']);
+});
+
+test('a corrected category brings its own template', async ({ page }) => {
+  await launchApp(page, { aircraft: [createTestAircraft()] });
+  await pressButton(page, 'Edit D-ABCD');
+  await pressButton(page, /^Category/);
+  await page.getByRole('radio', { name: /^Multi-engine piston/ }).click();
+  await expect(page.getByRole('switch', { name: /^Use the Multi-engine piston template/ })).toBeChecked();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Checklists');
+  const emergencies = getTemplateOrDefault('multi-engine').checklists.filter(isEmergencyChecklist);
+  await expectTitles(
+    page,
+    'Emergency',
+    emergencies.map(({ title }) => title),
+  );
 });
 
 test('explains a denied camera, and stores and removes a downscaled photo', async ({ page }) => {

@@ -92,6 +92,8 @@ function decodeChecklist({ title, phase, exactPhase, items }: SharedChecklist): 
   return {
     title,
     phase: exactPhase ?? refinePhase(title, phase),
-    items: items.map((item) => copyItemContent({ ...item, kind: item.isLink ? 'link' : (item.kind ?? 'check') })),
+    items: items.map((item) =>
+      copyItemContent({ ...item, kind: item.isLink ? 'link' : (item.kind ?? 'check') }),
+    ),
   };
 }

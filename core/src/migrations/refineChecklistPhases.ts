@@ -15,7 +15,8 @@ interface PhaseRule {
 const PHASE_RULES: readonly PhaseRule[] = [
   {
     phase: 'go-around',
-    titlePattern: /\b(go ?a?round|bau?lked landing|missed approach|overshoot|durchstart\w*|remise des? gaz|motor y al aire)\b/g,
+    titlePattern:
+      /\b(go ?a?round|bau?lked landing|missed approach|overshoot|durchstart\w*|remise des? gaz|motor y al aire)\b/g,
   },
   {
     phase: 'final',

@@ -6,9 +6,9 @@ import type { StackScreenProps } from '@/routes/routes';
 import { useAircraft } from '@/runtime/hooks/useDatabase';
 
 export function AircraftEditorScreen({ route }: StackScreenProps<'AircraftEditor'>): ReactElement {
-  const { aircraftId } = route.params;
+  const { aircraftId, hasPendingImport = false } = route.params;
   // The initial value keeps the form on screen during the closing transition after a delete.
   const [aircraft] = useState(useAircraft(aircraftId));
   if (aircraftId !== null && !aircraft) return <MissingAircraftScreen title="Edit aircraft" />;
-  return <AircraftEditor aircraft={aircraft} />;
+  return <AircraftEditor aircraft={aircraft} hasPendingImport={hasPendingImport} />;
 }

@@ -1,5 +1,5 @@
+import { describeLoggedTime } from '@chockmark/core/logbook/summary/loggedTime';
 import { formatCount } from '@chockmark/core/text/formatValues';
-import { formatDuration } from '@chockmark/core/time/duration';
 import type { ReactElement } from 'react';
 
 import { AppButton } from '@/components/AppButton';
@@ -12,12 +12,13 @@ import { useActiveAircraftId } from '@/runtime/hooks/useRecording';
 import { selectAircraft, selectLastUsedAircraft } from '@/storage/aircraftRepository';
 
 function useTotalsText(): string | undefined {
-  const { flightMinutes, landingCount } = useLogTotals();
+  const totals = useLogTotals();
+  const { flightMinutes, blockMinutes, landingCount } = totals;
   const durationFormat = useSetting('durationFormat');
-  if (flightMinutes === 0 && landingCount === 0) return undefined;
+  if (flightMinutes === 0 && blockMinutes === 0 && landingCount === 0) return undefined;
   // The no-break space makes a narrow header wrap between the two totals.
   const landingsText = formatCount(landingCount, 'landing').replace(' ', '\u00a0');
-  return `${formatDuration(flightMinutes, durationFormat)} flight time · ${landingsText}`;
+  return `${describeLoggedTime(totals, durationFormat)} · ${landingsText}`;
 }
 
 export function AircraftListScreen(): ReactElement {
@@ -35,7 +36,7 @@ export function AircraftListScreen(): ReactElement {
         <EmptyState
           icon="airplane"
           title="Add your first aircraft"
-          message="Start from a ready-made set of checklists, or bring your own."
+          message="Start from your club’s PDF, another pilot’s code or a ready-made template."
         >
           <AppButton label="Add aircraft" icon="plus" onPress={addAircraft} />
         </EmptyState>

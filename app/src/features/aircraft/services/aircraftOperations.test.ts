@@ -50,7 +50,7 @@ it('deletes the checklists and photo of an aircraft, and keeps its flights', asy
   const runtime = await launchRuntime([flight]);
   await savePhoto(runtime, { jpegBytes: Uint8Array.of(1) });
   await deleteAircraft(runtime, AIRCRAFT.id);
-  await expect(importChecklists(runtime, AIRCRAFT.id, [CONTENT])).rejects.toThrow('has been deleted');
+  await expect(importChecklists(runtime, AIRCRAFT.id, [CONTENT], 'add')).rejects.toThrow('has been deleted');
   expect(await runtime.database.readRecords(aircraftDocument)).toEqual([]);
   expect(runtime.database.listDocumentNames()).not.toContain(getChecklistsDocument(AIRCRAFT.id).name);
   expect(runtime.services.fileStore.files.size).toBe(0);
@@ -69,7 +69,7 @@ it('imports nothing if the aircraft would exceed the checklist limit', async () 
   const runtime = await launchRuntime();
   const readLibrary = () => runtime.database.readRecords(getChecklistsDocument(AIRCRAFT.id));
   const library = await readLibrary();
-  await expect(importChecklists(runtime, AIRCRAFT.id, Array(200).fill(CONTENT))).rejects.toThrow(
+  await expect(importChecklists(runtime, AIRCRAFT.id, Array(200).fill(CONTENT), 'add')).rejects.toThrow(
     'The limit is 200',
   );
   expect(await readLibrary()).toBe(library);

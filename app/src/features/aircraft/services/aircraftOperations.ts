@@ -1,6 +1,8 @@
 import { type Aircraft, AIRCRAFT_DEFAULTS } from '@chockmark/core/aircraft/aircraft';
 import type { AircraftFields } from '@chockmark/core/aircraft/aircraftForm';
 import { createChecklist } from '@chockmark/core/checklists/checklist';
+import { replaceTemplateChecklists } from '@chockmark/core/checklists/editing/mergeImport';
+import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import { InputError } from '@chockmark/core/errors';
 
 import { PHOTO_DIRECTORY } from '@/constants/storageKeys';
@@ -10,7 +12,7 @@ import { recordingDocument } from '@/runtime/recorder/recordingPersistence';
 import type { AppServices } from '@/services/appServices';
 import { aircraftDocument, getChecklistsDocument, readAircraft } from '@/storage/aircraftRepository';
 import type { Transaction } from '@/storage/database';
-import { putRecord, removeRecord } from '@/storage/records';
+import { putRecord, removeRecord, updateRecords } from '@/storage/records';
 
 export const FLYING_AIRCRAFT_MESSAGE = 'End the flight before you delete this aircraft.';
 
@@ -24,6 +26,8 @@ interface AircraftDraft {
   photoChange: PhotoChange;
   /** Supplies the checklists of an added aircraft. */
   source?: Pick<ChecklistSource, 'kind' | 'id'> | null;
+  /** Replaces the unedited template checklists with those of `fields.category`. */
+  replacesTemplate?: boolean;
 }
 
 type StorageRuntime = Pick<BaseRuntime, 'database' | 'services'>;
@@ -57,6 +61,19 @@ async function createAircraft(
   };
 }
 
+function applyTemplate(
+  transaction: Transaction,
+  { clock, createId }: AppServices,
+  { id, category }: Aircraft,
+): Promise<void> {
+  const checklists = getTemplateOrDefault(category).checklists.map((content) =>
+    createChecklist(content, createId, clock.getNowMs()),
+  );
+  return updateRecords(transaction, getChecklistsDocument(id), (library) =>
+    replaceTemplateChecklists(library, checklists),
+  );
+}
+
 export async function saveAircraft(
   { database, services }: StorageRuntime,
   draft: AircraftDraft,
@@ -73,6 +90,7 @@ export async function saveAircraft(
     const photoPath = photoChange === 'keep' ? previousPhotoPath : newPhotoPath;
     const aircraft = { ...previous, ...fields, photoPath };
     await putRecord(transaction, aircraftDocument, aircraft);
+    if (draft.replacesTemplate) await applyTemplate(transaction, services, aircraft);
     if (previousPhotoPath !== null && previousPhotoPath !== photoPath) {
       transaction.addCleanup(() => services.fileStore.removeFile(previousPhotoPath));
     }
@@ -83,8 +101,8 @@ export async function saveAircraft(
 /** Deletes the aircraft with its checklists and photo, and keeps its flights. Throws an InputError during its flight. */
 export function deleteAircraft({ database, services }: StorageRuntime, aircraftId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const [run] = await transaction.readRecords(recordingDocument);
-    if (run?.aircraft.id === aircraftId) throw new InputError(FLYING_AIRCRAFT_MESSAGE);
+    const [recording] = await transaction.readRecords(recordingDocument);
+    if (recording?.aircraft.id === aircraftId) throw new InputError(FLYING_AIRCRAFT_MESSAGE);
     const { photoPath } = await readAircraft(transaction, aircraftId);
     await removeRecord(transaction, aircraftDocument, aircraftId);
     await transaction.writeRecords(getChecklistsDocument(aircraftId), []);

@@ -16,21 +16,31 @@ import { useAppNavigation } from '@/routes/routes';
 import { AircraftOptions } from './AircraftOptions';
 import { ChecklistSourceField } from './ChecklistSourceField';
 import { PhotoField } from './PhotoField';
+import { SpeedFields } from './SpeedFields';
 
-/** Edits `aircraft`, or adds one if it is undefined. */
-export function AircraftEditor({ aircraft }: { aircraft: Aircraft | undefined }): ReactElement {
+interface AircraftEditorProps {
+  /** Undefined adds an aircraft. */
+  aircraft: Aircraft | undefined;
+  /** True if the import that opened the editor supplies the checklists. */
+  hasPendingImport: boolean;
+}
+
+export function AircraftEditor({ aircraft, hasPendingImport }: AircraftEditorProps): ReactElement {
   const navigation = useAppNavigation();
-  const { control, photo, source, isDirty, selectSource, selectCategory, saveAction } =
-    useAircraftForm(aircraft);
+  const form = useAircraftForm(aircraft, hasPendingImport);
+  const { control, photo, source, isDirty, selectSource, saveAction } = form;
   const { discardDialog, disableGuard } = useUnsavedChangesGuard(isDirty);
   const [isDeleting, setIsDeleting] = useState(false);
   const closeEditor = (): void => {
     disableGuard();
     navigation.goBack();
   };
-  const handleSaved = ({ tailNumber }: Aircraft): void => {
+  const handleSaved = ({ id: aircraftId, tailNumber }: Aircraft): void => {
     showSnackbar(`${tailNumber} ${aircraft ? 'saved' : 'added'}`);
-    closeEditor();
+    disableGuard();
+    if (source === 'file') navigation.replace('ChecklistImport', { aircraftId, source: 'text' });
+    else if (source === 'code') navigation.replace('ImportByCode', { aircraftId });
+    else navigation.goBack();
   };
 
   const footer = (
@@ -67,13 +77,12 @@ export function AircraftEditor({ aircraft }: { aircraft: Aircraft | undefined })
           autoCorrect={false}
         />
       </Card>
-      {!aircraft && <ChecklistSourceField source={source} onSelect={selectSource} />}
+      {!aircraft && !hasPendingImport && <ChecklistSourceField source={source} onSelect={selectSource} />}
       <Section title="Details">
-        <AircraftOptions
-          control={control}
-          hasCategoryRow={aircraft !== undefined || source === null || source?.kind === 'aircraft'}
-          onSelectCategory={selectCategory}
-        />
+        <AircraftOptions {...form} />
+      </Section>
+      <Section title="Speeds">
+        <SpeedFields control={control} />
       </Section>
       <Section title="Photo and notes">
         <PhotoField {...photo} />

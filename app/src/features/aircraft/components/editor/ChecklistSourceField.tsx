@@ -2,34 +2,37 @@ import type { ReactElement } from 'react';
 
 import { RadioGroup } from '@/components/rows/RadioGroup';
 import { Section } from '@/components/Section';
+import type { SourceChoice } from '@/features/aircraft/hooks/useAircraftForm';
 import { useChecklistSources } from '@/features/checklists/hooks/useChecklistSources';
-import type { ChecklistSource } from '@/features/checklists/services/checklistSources';
 
 const TITLE = 'Start from template?';
-const NO_SOURCE_CHOICE = {
-  value: 'none',
-  title: 'No template',
-  description: 'Import or write your own checklists',
+const FIXED_CHOICES = {
+  file: { title: 'From a file', description: 'Such as your club’s PDF. You choose it after saving.' },
+  code: { title: 'From a code', description: 'Shared by another pilot' },
+  none: { title: 'No template', description: 'Write your own checklists' },
 };
 
+function getChoiceValue(choice: SourceChoice): string {
+  return typeof choice === 'string' ? choice : choice.id;
+}
+
 interface ChecklistSourceFieldProps {
-  /** Null is the choice of no template; undefined is no choice yet. */
-  source: ChecklistSource | null | undefined;
-  onSelect: (source: ChecklistSource | null) => void;
+  source: SourceChoice | undefined;
+  onSelect: (source: SourceChoice) => void;
 }
 
 export function ChecklistSourceField({ source, onSelect }: ChecklistSourceFieldProps): ReactElement {
-  const sources = useChecklistSources(null);
+  const choices: SourceChoice[] = ['file', 'code', ...useChecklistSources(null), 'none'];
   return (
     <Section title={TITLE}>
       <RadioGroup
         accessibleName={TITLE}
-        choices={[
-          ...sources.map(({ id, title, description }) => ({ value: id, title, description })),
-          NO_SOURCE_CHOICE,
-        ]}
-        selectedValue={source === null ? NO_SOURCE_CHOICE.value : (source?.id ?? null)}
-        onSelect={(value) => onSelect(sources.find(({ id }) => id === value) ?? null)}
+        choices={choices.map((choice) => {
+          const { title, description } = typeof choice === 'string' ? FIXED_CHOICES[choice] : choice;
+          return { value: getChoiceValue(choice), title, description };
+        })}
+        selectedValue={source === undefined ? null : getChoiceValue(source)}
+        onSelect={(value) => onSelect(choices.find((choice) => getChoiceValue(choice) === value) ?? 'none')}
       />
     </Section>
   );
