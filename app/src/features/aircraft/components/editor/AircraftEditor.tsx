@@ -8,10 +8,11 @@ import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
 import { Screen } from '@/components/screen/Screen';
-import { showSnackbar } from '@/components/screen/snackbarStore';
+import { showFailure, showSnackbar } from '@/components/screen/snackbarStore';
 import { Section } from '@/components/Section';
 import { DeleteAircraftDialog } from '@/features/aircraft/components/DeleteAircraftDialog';
 import { useAircraftForm } from '@/features/aircraft/hooks/useAircraftForm';
+import { useFlightUpdateOffer } from '@/features/logbook/hooks/useFlightUpdateOffer';
 import { useAppNavigation } from '@/routes/routes';
 import { AircraftOptions } from './AircraftOptions';
 import { ChecklistSourceField } from './ChecklistSourceField';
@@ -30,14 +31,17 @@ export function AircraftEditor({ aircraft, hasPendingImport }: AircraftEditorPro
   const form = useAircraftForm(aircraft, hasPendingImport);
   const { control, photo, source, isDirty, selectSource, saveAction } = form;
   const { discardDialog, disableGuard } = useUnsavedChangesGuard(isDirty);
+  const { offerAircraftUpdate, updateDialog } = useFlightUpdateOffer();
   const [isDeleting, setIsDeleting] = useState(false);
   const closeEditor = (): void => {
     disableGuard();
     navigation.goBack();
   };
-  const handleSaved = ({ id: aircraftId, tailNumber }: Aircraft): void => {
+  const handleSaved = async (savedAircraft: Aircraft): Promise<void> => {
+    const { id: aircraftId, tailNumber } = savedAircraft;
     showSnackbar(`${tailNumber} ${aircraft ? 'saved' : 'added'}`);
     disableGuard();
+    await offerAircraftUpdate(aircraft, savedAircraft).catch(showFailure);
     if (source === 'file') navigation.replace('ChecklistImport', { aircraftId, source: 'text' });
     else if (source === 'code') navigation.replace('ImportByCode', { aircraftId });
     else navigation.goBack();
@@ -113,6 +117,7 @@ export function AircraftEditor({ aircraft, hasPendingImport }: AircraftEditorPro
         />
       )}
       {discardDialog}
+      {updateDialog}
     </Screen>
   );
 }
