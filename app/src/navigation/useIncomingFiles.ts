@@ -1,0 +1,59 @@
+import { InputError } from '@chockmark/core/errors';
+import { isLogbookFile } from '@chockmark/core/logbook/formats/import/logbookTable';
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+
+import { showFailure, showSnackbar } from '@/components/screen/snackbarStore';
+import type { StackRoutes } from '@/routes/routes';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { PickedFile } from '@/services/fileExchange';
+
+const LEADING_BYTE_COUNT = 64 * 1024;
+
+type ImportRoute = {
+  [Name in keyof StackRoutes]: [name: Name, params: StackRoutes[Name]];
+}[keyof StackRoutes];
+
+/** The checklist import comes last, because it accepts any text and names the type of any other file. */
+async function selectRoute(file: PickedFile): Promise<ImportRoute> {
+  const leadingBytes = await file.readBytes(0, LEADING_BYTE_COUNT);
+  if (isLogbookFile(leadingBytes)) return ['LogbookImport', { file }];
+  return ['ChecklistImport', { source: 'text', file }];
+}
+
+async function routeFiles(incomingFiles: Promise<PickedFile[]>): Promise<ImportRoute> {
+  const message = 'That file could not be opened. Save it on the phone, then import it from there.';
+  const files = await incomingFiles.catch((cause: unknown) => {
+    throw new InputError(message, { cause });
+  });
+  const [file] = files;
+  if (!file) throw new InputError(message);
+  const route = await selectRoute(file);
+  if (files.length > 1) showSnackbar(`Only ${file.name} was opened. Share the other files one by one.`);
+  return route;
+}
+
+/**
+ * Opens files from other apps in the import that their content calls for. Returns the container's `onReady`
+ * handler, which opens those that arrived earlier, such as during the introduction.
+ */
+export function useIncomingFiles(navigation: NavigationContainerRef<StackRoutes>): () => void {
+  const { fileExchange } = useRuntime().services;
+  const pendingRoutesRef = useRef<ImportRoute[]>([]);
+  const openPendingRoutes = useCallback(() => {
+    if (!navigation.isReady()) return;
+    for (const [name, params] of pendingRoutesRef.current.splice(0))
+      navigation.dispatch(StackActions.push(name, params));
+  }, [navigation]);
+  useEffect(
+    () =>
+      fileExchange.subscribeToIncomingFiles((files) => {
+        routeFiles(files).then((route) => {
+          pendingRoutesRef.current.push(route);
+          openPendingRoutes();
+        }, showFailure);
+      }),
+    [fileExchange, openPendingRoutes],
+  );
+  return openPendingRoutes;
+}
