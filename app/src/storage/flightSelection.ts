@@ -16,6 +16,11 @@ import {
 /** Chosen entries, or a range of displayed dates. */
 export type FlightSelection = readonly FlightReference[] | DateRange;
 
+/** Returns only the identifying fields, for a route parameter. */
+export function getFlightReference({ id, date }: FlightReference): FlightReference {
+  return { id, date };
+}
+
 export function isInDateRange(date: string, { firstDate, lastDate }: DateRange): boolean {
   return date >= (firstDate ?? date) && date <= (lastDate ?? date);
 }

@@ -38,6 +38,11 @@ export function formatKnownDuration(minutes: number | null, format: DurationForm
   return minutes === null || minutes < 0 ? MISSING_VALUE : formatDuration(minutes, format);
 }
 
+/** Joins the non-empty strings among `texts` with a middle dot. */
+export function joinTexts(...texts: (string | false | 0 | null | undefined)[]): string {
+  return texts.filter(Boolean).join(' · ');
+}
+
 /** Returns `EDMA → EDNY`, with `?` for an unknown end. */
 export function formatRouteEnds(flight: Flight): string {
   const texts = ROUTE_ENDS.map((end) => getLocationText(flight, end));
