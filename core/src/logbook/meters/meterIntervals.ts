@@ -1,9 +1,10 @@
+import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getLoggedMinutes } from '@chockmark/core/logbook/flightTimes';
 import { parseDecimal } from '@chockmark/core/time/parseNumber';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@chockmark/core/time/units';
 
-export type MeterKind = 'hobbs' | 'tach';
+export type InstalledMeter = Exclude<Aircraft['meter'], 'none'>;
 
 export interface MeterReadings {
   start: number | null;
@@ -24,7 +25,7 @@ const TOLERANCE = { share: 0.4, minutes: 20 };
  */
 export function getMeterIntervals(
   flights: readonly Flight[],
-  meter: MeterKind,
+  meter: InstalledMeter,
   previousEnd: number | null,
 ): MeterInterval[] {
   const intervals: MeterInterval[] = [];
@@ -98,7 +99,7 @@ export function logMeterHours(flights: readonly Flight[], hours: number | null):
 }
 
 /** Returns the flights of `interval` with its readings. No reading is invented between them. */
-export function storeMeterReadings(interval: MeterInterval, meter: MeterKind, isLoggedTotal: boolean): Flight[] {
+export function storeMeterReadings(interval: MeterInterval, meter: InstalledMeter, isLoggedTotal: boolean): Flight[] {
   const flights = interval.flights.map((flight, index, { length }) => ({
     ...flight,
     details: {

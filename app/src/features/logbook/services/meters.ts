@@ -4,7 +4,7 @@ import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import {
   getMeterIntervals,
   type MeterInterval,
-  type MeterKind,
+  type InstalledMeter,
   storeMeterReadings,
 } from '@chockmark/core/logbook/meters/meterIntervals';
 import { getMonth } from '@chockmark/core/time/calendarDate';
@@ -20,7 +20,7 @@ const MAX_SEARCHED_MONTH_COUNT = 12;
 export interface AircraftMeterInterval extends MeterInterval {
   /** The id of the first flight. */
   id: string;
-  meter: MeterKind;
+  meter: InstalledMeter;
   aircraft: Aircraft;
 }
 
@@ -31,7 +31,7 @@ export interface AircraftMeterInterval extends MeterInterval {
 export async function findPreviousMeterEnd(
   reader: DatabaseReader,
   flight: Flight,
-  meter: MeterKind,
+  meter: InstalledMeter,
 ): Promise<number | null> {
   const tailKey = normalizeTailNumber(flight.tailNumber);
   const months = listMonths(reader).filter((month) => month <= getMonth(flight.date));
