@@ -1,17 +1,16 @@
-import type { Totals } from '@chockmark/core/logbook/totals';
-import { formatDuration } from '@chockmark/core/time/duration';
+import { formatTotalTime, type MainTotals } from '@chockmark/core/logbook/summary/loggedTime';
 import type { ReactElement } from 'react';
 
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { StatCards } from './StatCards';
 
-export function TotalsCards({ totals }: { totals: Totals }): ReactElement {
+export function TotalsCards({ totals }: { totals: MainTotals }): ReactElement {
   const durationFormat = useSetting('durationFormat');
   return (
     <StatCards
       stats={[
-        { label: 'Flight', value: formatDuration(totals.flightMinutes, durationFormat) },
-        { label: 'Block', value: formatDuration(totals.blockMinutes, durationFormat) },
+        { label: 'Block', value: formatTotalTime(totals, 'block', durationFormat) },
+        { label: 'Flight', value: formatTotalTime(totals, 'flight', durationFormat) },
         { label: 'Landings', value: String(totals.landingCount) },
       ]}
     />

@@ -1,16 +1,18 @@
 import { getDisplayedDate, type TimeReference } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
+import { getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
 import type { ReportProgress } from '@chockmark/core/progress';
 import { addDays, getMonth } from '@chockmark/core/time/calendarDate';
 
-import type { DatabaseReader } from './database';
+import type { Database, DatabaseReader } from './database';
 import {
   type DateRange,
   type FlightReference,
   getFlightsDocument,
   listMonths,
   readFlights,
+  selectMonthlyTotals,
 } from './flightRepository';
 
 /** Chosen entries, or a range of displayed dates. */
@@ -60,4 +62,29 @@ export async function readSelectedFlights(
   if (!('firstDate' in selection)) return readReferencedFlights(reader, selection);
   const flights = await readFlights(reader, getStoredDateRange(selection, timeReference), reportProgress);
   return flights.filter((flight) => isInDateRange(getDisplayedDate(flight, timeReference), selection));
+}
+
+/** Returns the totals of the flights displayed in `range`. Only the months at its ends are read. */
+export async function readRangeTotals(database: Database, range: DateRange, timeReference: TimeReference): Promise<Totals> {
+  const dayOffsets = timeReference === 'local' ? [-1, 0, 1] : [0];
+  const boundaryMonths = new Set(
+    [range.firstDate, range.lastDate].flatMap((date) =>
+      date === null ? [] : dayOffsets.map((offset) => getMonth(addDays(date, offset))),
+    ),
+  );
+  const monthlyTotals = selectMonthlyTotals(database.store.getState());
+  const subtotals: Totals[] = [];
+  for (const month of listMonths(database)) {
+    const isBoundary = boundaryMonths.has(month);
+    if (!isBoundary && !isInDateRange(`${month}-01`, range)) continue;
+    const document = getFlightsDocument(month);
+    const storedTotals = monthlyTotals[document.name];
+    if (storedTotals && !isBoundary) subtotals.push(storedTotals);
+    else {
+      const flights = await database.readRecords(document);
+      const inRange = flights.filter((flight) => isInDateRange(getDisplayedDate(flight, timeReference), range));
+      subtotals.push(sumTotals(inRange.map(getFlightTotals)));
+    }
+  }
+  return sumTotals(subtotals);
 }

@@ -1,27 +1,12 @@
 import { getAngleDifferenceDeg } from '@chockmark/core/geo/position';
-import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import escapeHtml from 'escape-html';
 
-import type { TrackPoint } from './trackPoints';
+import { splitTrackSegments, type TrackPoint } from './trackPoints';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
-/** A longer interval between two points is a gap in the recording, across which no line is drawn. */
-const MAX_POINT_INTERVAL_MS = 2 * MS_PER_MINUTE;
-
 /** XML 1.0 cannot represent control characters or lone surrogates, even escaped. */
 const NON_XML_CHARACTERS = /[^\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
-
-/** Splits chronological `points` at each gap in the recording. */
-export function splitTrackSegments<Point extends TrackPoint>(points: readonly Point[]): Point[][] {
-  const segments: Point[][] = [];
-  for (const [index, point] of points.entries()) {
-    if (point.timestamp - (points[index - 1]?.timestamp ?? -Infinity) > MAX_POINT_INTERVAL_MS)
-      segments.push([]);
-    segments.at(-1)?.push(point);
-  }
-  return segments;
-}
 
 function writeTrackPoint({ timestamp, lat, lon, altitudeM, speedMps }: TrackPoint): string {
   // The GPX schema excludes a longitude of +180.

@@ -1,4 +1,5 @@
 import type { GpsFix } from '@chockmark/core/geo/fix';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
 /** One sample of a stored track. */
 export interface TrackPoint extends Pick<GpsFix, 'timestamp' | 'lat' | 'lon' | 'altitudeM'> {
@@ -46,4 +47,26 @@ export function decodeTrackPoints(bytes: Uint8Array): TrackPoint[] {
     });
   }
   return points;
+}
+
+/** A longer interval between two points is a gap in the recording, across which no line is drawn. */
+const MAX_POINT_INTERVAL_MS = 2 * MS_PER_MINUTE;
+
+/** Splits chronological `points` at each gap in the recording. */
+export function splitTrackSegments<Point extends TrackPoint>(points: readonly Point[]): Point[][] {
+  const segments: Point[][] = [];
+  for (const [index, point] of points.entries()) {
+    if (point.timestamp - (points[index - 1]?.timestamp ?? -Infinity) > MAX_POINT_INTERVAL_MS)
+      segments.push([]);
+    segments.at(-1)?.push(point);
+  }
+  return segments;
+}
+
+/** Returns `points` with those `otherPoints` that lie before, after or between its segments. */
+export function fillTrackGaps(points: readonly TrackPoint[], otherPoints: readonly TrackPoint[]): TrackPoint[] {
+  const segments = splitTrackSegments(points);
+  const isInGap = ({ timestamp }: TrackPoint): boolean =>
+    segments.every((segment) => timestamp < (segment[0]?.timestamp ?? 0) || timestamp > (segment.at(-1)?.timestamp ?? 0));
+  return [...points, ...otherPoints.filter(isInGap)].sort((first, second) => first.timestamp - second.timestamp);
 }

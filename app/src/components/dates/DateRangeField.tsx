@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ModalPanel } from '@/components/modals/ModalPanel';
 import { Touchable } from '@/components/Touchable';
 import type { DateRange } from '@/storage/flightRepository';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
@@ -41,6 +42,19 @@ export function DateRangeField({ range, onChange }: DateRangeFieldProps): ReactE
         <CustomRangeSheet initialRange={range} onApply={onChange} onClose={() => setIsSheetOpen(false)} />
       )}
     </View>
+  );
+}
+
+/** `onClose` is called on dismissal, and before `onChange`. */
+export function DateRangeSheet({ range, onChange, onClose }: DateRangeFieldProps & { onClose: () => void }): ReactElement {
+  const applyRange = (selectedRange: DateRange): void => {
+    onClose();
+    onChange(selectedRange);
+  };
+  return (
+    <ModalPanel presentation="sheet" title="Filter by date" onClose={onClose}>
+      <DateRangeField range={range} onChange={applyRange} />
+    </ModalPanel>
   );
 }
 

@@ -18,6 +18,10 @@ export function getMonthRange(month: string): DateRange {
   return { firstDate: `${month}-01`, lastDate: getLastDateOfMonth(month) };
 }
 
+function getYearRange(year: number): DateRange {
+  return { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` };
+}
+
 /** Returns the dates that count for passenger recency. */
 export function getLast90Days(today: string): { firstDate: string; lastDate: string } {
   return { firstDate: getRecencyStartDate(today), lastDate: today };
@@ -25,13 +29,15 @@ export function getLast90Days(today: string): { firstDate: string; lastDate: str
 
 export function getDateRangePresets(today: string): DateRangePreset[] {
   const month = getMonth(today);
-  const year = today.slice(0, 4);
+  const year = Number(today.slice(0, 4));
   return [
     { title: 'All dates', range: ALL_DATES },
+    { title: 'Today', range: { firstDate: today, lastDate: today } },
     { title: 'This month', range: getMonthRange(month) },
     { title: 'Last month', range: getMonthRange(addMonths(month, -1)) },
     { title: 'Last 90 days', range: getLast90Days(today) },
-    { title: 'This year', range: { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` } },
+    { title: 'This year', range: getYearRange(year) },
+    { title: 'Last year', range: getYearRange(year - 1) },
   ];
 }
 

@@ -1,4 +1,5 @@
 import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
+import { getDisplayedDate, type TimeReference } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
 import { getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
@@ -12,7 +13,7 @@ export interface TotalsGroup {
 const GROUP_TITLES = {
   type: ({ aircraftType }: Flight) => aircraftType.trim() || 'No type',
   class: ({ aircraftClass }: Flight) => (aircraftClass ? AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].label : 'No class'),
-  year: ({ date }: Flight) => date.slice(0, 4),
+  year: (flight: Flight, timeReference: TimeReference) => getDisplayedDate(flight, timeReference).slice(0, 4),
 };
 
 export type TotalsGrouping = keyof typeof GROUP_TITLES;
@@ -32,6 +33,7 @@ function getLongerMinutes({ totals }: TotalsGroup): number {
 /** `flights` are ordered newest first. Spellings of one type, such as `PA-28` and `pa28`, form one group. */
 export async function getTotalsBreakdown(
   flights: readonly Flight[],
+  timeReference: TimeReference,
   reportProgress?: ReportProgress,
 ): Promise<TotalsBreakdown> {
   const groupings = (Object.keys(GROUP_TITLES) as TotalsGrouping[]).map((name) => ({
@@ -46,7 +48,7 @@ export async function getTotalsBreakdown(
     if (isSimulatorSession(flight)) return;
     if (!flight.details.pilotFunction && !flight.details.manualFunctionMinutes) unassignedMinutes += totals.blockMinutes;
     for (const { name, membersByKey } of groupings) {
-      const title = GROUP_TITLES[name](flight);
+      const title = GROUP_TITLES[name](flight, timeReference);
       const key = title.toLowerCase().replace(/[\s-]/g, '');
       if (!membersByKey.has(key)) membersByKey.set(key, { title, subtotals: [] });
       membersByKey.get(key)?.subtotals.push(totals);

@@ -99,7 +99,8 @@ function locatePass({ type, time }: RunwayEvent, samples: readonly TrackSample[]
 function findRunwayNumber(airfield: Airfield | null, point: TrackPoint, trueCourseDeg: number): string | null {
   const courseDeg = convertTrueToMagnetic(trueCourseDeg, getDeclinationDeg(point, 0, point.timestamp));
   const getErrorDeg = (number: string): number => Math.abs(getAngleDifferenceDeg(courseDeg, Number(number) * 10));
-  const numbers = airfield?.runway?.designator?.match(/\d\d?/g) ?? [];
+  const runway = airfield?.runway;
+  const numbers = [runway?.designator, runway?.otherDesignators].join().match(/\d\d?/g) ?? [];
   return findMinimum(numbers.filter((number) => getErrorDeg(number) <= MAX_RUNWAY_COURSE_ERROR_DEG), getErrorDeg) ?? null;
 }
 

@@ -18,7 +18,7 @@ import { MeterCard } from '@/features/logbook/components/day/MeterCard';
 import { RecencySummary } from '@/features/logbook/components/RecencySummary';
 import { type MeterDraft, useMeterForm } from '@/features/logbook/hooks/useMeterForm';
 import { createDaySheet, DAY_SHEET_VIEWS, formatDaySheet } from '@/features/logbook/services/daySheet';
-import { joinTexts } from '@/features/logbook/services/flightText';
+import { formatWeekdayDate, joinTexts } from '@/features/logbook/services/flightText';
 import { readMeterIntervals } from '@/features/logbook/services/meters';
 import type { StackScreenProps } from '@/routes/routes';
 import { useAircraftList, useSettings, useUpdateSettings } from '@/runtime/hooks/useDatabase';
@@ -27,14 +27,12 @@ import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { getFlightReference, readSelectedFlights } from '@/storage/flightSelection';
 import { useAsyncAction } from '@/utils/useAsyncAction';
 
-const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const VIEW_CHOICES = (['pilot', 'journey'] as const).map((value) => ({ value, title: DAY_SHEET_VIEWS[value].title }));
 
 function formatTitle(firstDate: string, lastDate: string, today: string): string {
-  const lastText = lastDate.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth(lastDate) : formatDate(lastDate);
-  return firstDate === lastDate
-    ? `${WEEKDAY_NAMES[new Date(lastDate).getUTCDay()]} ${lastText}`
-    : `${formatDayAndMonth(firstDate)} to ${lastText}`;
+  const year = lastDate.slice(0, 4);
+  const days = firstDate === lastDate ? formatWeekdayDate(lastDate) : [firstDate, lastDate].map(formatDayAndMonth).join(' to ');
+  return today.startsWith(year) ? days : `${days} ${year}`;
 }
 
 function formatMeterLine(draft: MeterDraft): string {
@@ -101,7 +99,7 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
     <Screen title={formatTitle(firstDate, lastDate, today)} subtitle={subtitle} footer={footer}>
       {day && flights.length === 0 && (
         <EmptyState icon="calendar-blank-outline" title="No entries on this day" message="If your moving map recorded a flight, its track gives you the entry.">
-          <AppButton variant="secondary" icon="map-marker-path" label="Import track files" onPress={() => navigation.navigate('TrackImport')} />
+          <AppButton variant="secondary" icon="map-marker-path" label="Add from track files" onPress={() => navigation.navigate('TrackImport')} />
         </EmptyState>
       )}
       {flights.length > 0 && (

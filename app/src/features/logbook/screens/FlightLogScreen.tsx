@@ -8,6 +8,7 @@ import { describeDateRange } from '@/components/dates/dateRanges';
 import { useToday } from '@/components/dates/useToday';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
+import { TotalsCards } from '@/components/TotalsCards';
 import { Footnote } from '@/features/logbook/components/Footnote';
 import { LogList } from '@/features/logbook/components/list/LogList';
 import { LogSummary } from '@/features/logbook/components/list/LogSummary';
@@ -15,7 +16,7 @@ import { LogToolbar } from '@/features/logbook/components/list/LogToolbar';
 import { SelectionBar } from '@/features/logbook/components/list/SelectionBar';
 import { useLogPage } from '@/features/logbook/hooks/useLogPage';
 import { useSelection } from '@/features/logbook/hooks/useSelection';
-import { describeTotals } from '@/features/logbook/services/flightText';
+import { formatFlightCount, joinTexts } from '@/features/logbook/services/flightText';
 import { OutboxBanner } from '@/features/mail/components/OutboxBanner';
 import { useAppNavigation } from '@/routes/routes';
 import { useLogTotals, useSetting } from '@/runtime/hooks/useDatabase';
@@ -28,24 +29,18 @@ export function FlightLogScreen(): ReactElement {
   const durationFormat = useSetting('durationFormat');
   const today = useToday();
   const totals = useLogTotals();
-  const selection = useSelection();
-  const { selectedFlights } = selection;
 
   const [searchText, setSearchText] = useState('');
   const [range, setRange] = useState(ALL_DATES);
   const query = useDeferredValue(searchText.trim());
   const filter = useMemo(() => ({ query, range, timeReference }), [query, range, timeReference]);
-  const { page, isSearching, loadMore } = useLogPage(filter);
+  const { page, totals: matchTotals, listMatches, selectVisible, loadMore } = useLogPage(filter);
+  const isSearching = query !== '' && matchTotals === null;
+  const selection = useSelection(selectVisible);
+  const { selectedFlights, hiddenCount } = selection;
   const hasEntries = totals.entryCount > 0;
   const hasRange = range.firstDate !== null || range.lastDate !== null;
   const isFiltered = hasEntries && (hasRange || query !== '');
-  const matchTotalsText = useMemo(() => {
-    if (!isFiltered || !page?.isComplete || page.months.length === 0) return null;
-    return describeTotals(
-      page.months.flatMap(({ entries }) => entries.map(({ flight }) => flight)),
-      durationFormat,
-    );
-  }, [isFiltered, page, durationFormat]);
 
   // The summary makes way for the matches, which the keyboard would otherwise cover.
   const header = (
@@ -58,6 +53,8 @@ export function FlightLogScreen(): ReactElement {
           onChangeSearchText={setSearchText}
           range={range}
           onChangeRange={setRange}
+          listMatches={listMatches}
+          isSearching={isSearching}
         />
       )}
       {hasRange && (
@@ -67,7 +64,12 @@ export function FlightLogScreen(): ReactElement {
           action={{ label: 'Show all', onPress: () => setRange(ALL_DATES) }}
         />
       )}
-      {matchTotalsText && <Footnote text={matchTotalsText} />}
+      {isFiltered && matchTotals && matchTotals.entryCount > 0 && (
+<>
+<TotalsCards totals={matchTotals} />
+<Footnote text={`${formatFlightCount(matchTotals.entryCount)} of ${totals.entryCount}`} />
+</>
+)}
     </View>
   );
   const renderFooter = (): ReactElement | null => {
@@ -84,6 +86,7 @@ export function FlightLogScreen(): ReactElement {
             label="Import a logbook"
             onPress={() => navigation.navigate('LogbookImport')}
           />
+<AppButton variant="secondary" icon="map-marker-path" label="Add from track files" onPress={() => navigation.navigate('TrackImport')} />
         </EmptyState>
       );
     }
@@ -93,7 +96,7 @@ export function FlightLogScreen(): ReactElement {
       <EmptyState
         icon="magnify"
         title="No matching entries"
-        message="Try another airfield, tail number or date range."
+        message="Try an airfield, aircraft, person or remark, or other dates."
       />
     );
   };
@@ -102,7 +105,7 @@ export function FlightLogScreen(): ReactElement {
   return (
     <Screen
       title="Flight log"
-      subtitle={selectedFlights ? `${selectedFlights.size} selected` : timeReferenceText}
+      subtitle={selectedFlights ? joinTexts(`${selectedFlights.size} selected`, hiddenCount > 0 && `${hiddenCount} hidden`) : timeReferenceText}
       addButton={
         selectedFlights
           ? undefined

@@ -11,7 +11,7 @@ import type { Settings } from '@chockmark/core/settings/settings';
 import { formatCount, MISSING_VALUE } from '@chockmark/core/text/formatValues';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
-import { formatKnownDuration, formatRouteEnds, joinTexts } from './flightText';
+import { describeVia, formatKnownDuration, formatRouteEnds, joinTexts } from './flightText';
 
 type DaySheetSettings = Pick<Settings, 'daySheetView' | 'timeReference' | 'durationFormat'>;
 
@@ -95,7 +95,7 @@ function createLeg(flight: Flight, settings: DaySheetSettings, namesAircraft: bo
     ),
     figures: [...clockFigures, duration],
     remark: joinTexts(
-      flight.viaIdents.length > 0 && `via ${flight.viaIdents.join(', ')}`,
+      describeVia(flight),
       isPilotView && describeConditions(flight, settings.durationFormat),
     ),
   };

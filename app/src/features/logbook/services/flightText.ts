@@ -2,9 +2,14 @@ import { getLocationText, ROUTE_ENDS } from '@chockmark/core/logbook/editing/loc
 import { listMissingValues } from '@chockmark/core/logbook/editing/review';
 import { countEvents } from '@chockmark/core/logbook/editing/runwayEvents';
 import type { Flight, ReviewReason, RunwayEventType } from '@chockmark/core/logbook/flight';
-import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { formatIdent } from '@chockmark/core/airfields/airfieldName';
+import { formatFlightTime, type TimeReference } from '@chockmark/core/logbook/displayedTimes';
+import { getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { formatDayAndMonth } from '@chockmark/core/time/calendarDate';
 import { formatCount, MISSING_VALUE } from '@chockmark/core/text/formatValues';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
+
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 export const EVENT_LABELS: Record<RunwayEventType, string> = {
   'take-off': 'Take-off',
@@ -49,10 +54,14 @@ export function formatRouteEnds(flight: Flight): string {
   return texts.some(Boolean) ? texts.map((text) => text ?? '?').join(' → ') : 'No route';
 }
 
+/** Returns `via EDML, EDMS`, or '' for a flight without intermediate landings. */
+export function describeVia({ viaIdents }: Flight): string {
+  return viaIdents.length > 0 ? `via ${viaIdents.map((ident) => formatIdent(ident)).join(', ')}` : '';
+}
+
 /** Returns `D-ABCD · 2 landings · via EDML`. */
-export function describeFlight({ tailNumber, landingCount, viaIdents }: Flight): string {
-  const viaText = viaIdents.length > 0 && `via ${viaIdents.join(', ')}`;
-  return [tailNumber, formatCount(landingCount, 'landing'), viaText].filter(Boolean).join(' · ');
+export function describeFlight(flight: Flight): string {
+  return joinTexts(flight.tailNumber, formatCount(flight.landingCount, 'landing'), describeVia(flight));
 }
 
 /** Returns `5 touch-and-goes · 1 full stop · 0 go-arounds`. */
@@ -68,13 +77,13 @@ export function formatFlightCount(entryCount: number): string {
   return formatCount(entryCount, 'entry', 'entries');
 }
 
-/** Returns `3 entries · flight 2:28 · block 3:11 · 8 landings`. */
-export function describeTotals(flights: readonly Flight[], format: DurationFormat): string {
-  const totals = sumTotals(flights.map(getFlightTotals));
-  return [
-    formatFlightCount(totals.entryCount),
-    `flight ${formatDuration(totals.flightMinutes, format)}`,
-    `block ${formatDuration(totals.blockMinutes, format)}`,
-    formatCount(totals.landingCount, 'landing'),
-  ].join(' · ');
+/** Returns null for a flight without clock times. */
+export function formatStartTime(flight: Flight, timeReference: TimeReference): string | null {
+  const startTime = getStartTime(flight);
+  return startTime && formatFlightTime(flight, startTime, timeReference);
+}
+
+/** Formats `2026-05-02` as `Sat 2 May`. */
+export function formatWeekdayDate(date: string): string {
+  return `${WEEKDAY_NAMES[new Date(date).getUTCDay()]} ${formatDayAndMonth(date)}`;
 }

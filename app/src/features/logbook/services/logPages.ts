@@ -1,43 +1,44 @@
+import { groupItems } from '@chockmark/core/groupItems';
 import { getDisplayedDate, type TimeReference } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import type { ReportProgress } from '@chockmark/core/progress';
 import { addMonths, getMonth } from '@chockmark/core/time/calendarDate';
 
 import { getMonthRange } from '@/components/dates/dateRanges';
-import type { BaseRuntime } from '@/runtime/baseRuntime';
+import type { DatabaseReader } from '@/storage/database';
 import { type DateRange, listMonths } from '@/storage/flightRepository';
 import { isInDateRange, readSelectedFlights } from '@/storage/flightSelection';
-import { createFlightMatcher } from './logSearch';
+import type { IndexedFlight } from './logSearch';
 
-export interface LogFilter {
-  query: string;
-  range: DateRange;
-  timeReference: TimeReference;
+/** The matching flights that are displayed on `date`, newest first. */
+export interface LogDay {
+  date: string;
+  flights: Flight[];
 }
 
-/** The matching entries whose displayed date lies in `month`, newest first. */
 export interface LogMonth {
   month: string;
-  entries: { flight: Flight; displayedDate: string }[];
+  /** Newest first. */
+  days: LogDay[];
 }
 
+/** The newest whole months of a result. */
 export interface LogPage {
-  /** Newest first. */
   months: LogMonth[];
   /** True if no older month can match. */
   isComplete: boolean;
 }
 
-interface PageRequest {
-  filter: LogFilter;
-  minFlightCount: number;
-  reportProgress?: ReportProgress;
+function groupByMonth(flights: readonly Flight[], timeReference: TimeReference): LogMonth[] {
+  const allDays = [...groupItems(flights, (flight) => getDisplayedDate(flight, timeReference))]
+    .map(([date, dayFlights]) => ({ date, flights: dayFlights }))
+    .sort((first, second) => (first.date < second.date ? 1 : -1));
+  return [...groupItems(allDays, ({ date }) => getMonth(date))].map(([month, days]) => ({ month, days }));
 }
 
 /** Returns the months in which an entry may be displayed, newest first. A local date can lie in a neighbouring month. */
-function listDisplayedMonths(storedMonths: readonly string[], { range, timeReference }: LogFilter): string[] {
+function listDisplayedMonths(reader: DatabaseReader, range: DateRange, timeReference: TimeReference): string[] {
   const monthOffsets = timeReference === 'local' ? [1, 0, -1] : [0];
-  const months = storedMonths.flatMap((month) =>
+  const months = listMonths(reader).flatMap((month) =>
     monthOffsets.map((offset) => (offset === 0 ? month : addMonths(month, offset))),
   );
   const monthRange = {
@@ -47,26 +48,35 @@ function listDisplayedMonths(storedMonths: readonly string[], { range, timeRefer
   return [...new Set(months)].filter((month) => isInDateRange(month, monthRange));
 }
 
-/** Reads whole months, newest first, until they hold `minFlightCount` entries that match `filter`. */
+/** Reads months, newest first, until they hold `minFlightCount` flights in `range`. */
 export async function readLogPage(
-  { database, airfields }: Pick<BaseRuntime, 'database' | 'airfields'>,
-  { filter, minFlightCount, reportProgress }: PageRequest,
+  reader: DatabaseReader,
+  range: DateRange,
+  timeReference: TimeReference,
+  minFlightCount: number,
 ): Promise<LogPage> {
-  const { query, range, timeReference } = filter;
-  const matchesQuery = query === '' ? () => true : createFlightMatcher(query, await airfields.loadIndex());
   const months: LogMonth[] = [];
-  let entryCount = 0;
-  const displayedMonths = listDisplayedMonths(listMonths(database), filter);
-  for (const [monthIndex, month] of displayedMonths.entries()) {
-    if (entryCount >= minFlightCount) return { months, isComplete: false };
-    await reportProgress?.(monthIndex / displayedMonths.length);
-    const entries = (await readSelectedFlights(database, getMonthRange(month), timeReference))
-      .filter(matchesQuery)
-      .map((flight) => ({ flight, displayedDate: getDisplayedDate(flight, timeReference) }))
-      .filter(({ displayedDate }) => isInDateRange(displayedDate, range))
-      .sort((first, second) => Date.parse(second.displayedDate) - Date.parse(first.displayedDate));
-    if (entries.length > 0) months.push({ month, entries });
-    entryCount += entries.length;
+  let flightCount = 0;
+  for (const month of listDisplayedMonths(reader, range, timeReference)) {
+    if (flightCount >= minFlightCount) return { months, isComplete: false };
+    const flights = (await readSelectedFlights(reader, getMonthRange(month), timeReference)).filter((flight) =>
+      isInDateRange(getDisplayedDate(flight, timeReference), range),
+    );
+    months.push(...groupByMonth(flights, timeReference));
+    flightCount += flights.length;
   }
   return { months, isComplete: true };
+}
+
+/** Returns the months of `matches` that hold the newest `minFlightCount`. */
+export function createSearchPage(
+  matches: readonly IndexedFlight[],
+  timeReference: TimeReference,
+  minFlightCount: number,
+): LogPage {
+  const oldestMonth = getMonth(matches[minFlightCount - 1]?.displayedDates[timeReference] ?? '');
+  const flights = matches
+    .filter(({ displayedDates }) => displayedDates[timeReference] >= oldestMonth)
+    .map(({ flight }) => flight);
+  return { months: groupByMonth(flights, timeReference), isComplete: flights.length === matches.length };
 }

@@ -1,26 +1,28 @@
-import { getAngleDifferenceDeg, toRadians } from '@chockmark/core/geo/position';
+import { getAngleDifferenceDeg, type Position, toRadians } from '@chockmark/core/geo/position';
 import type { RunwayEvent, RunwayEventType } from '@chockmark/core/logbook/flight';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
-import { splitTrackSegments } from '@chockmark/core/tracks/gpx';
-import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
+import { splitTrackSegments, type TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
 export interface ChartSize {
   width: number;
   height: number;
 }
 
-export interface ChartPoint extends TrackPoint {
+export interface ChartPosition {
   x: number;
   y: number;
 }
 
+export type ChartPoint = TrackPoint & ChartPosition;
+
 export type ProjectTrack = (points: readonly TrackPoint[], size: ChartSize) => ChartPoint[];
 
 /** Leaves room for a marker at the edge. */
-const CHART_PADDING = 10;
+export const CHART_PADDING = 10;
 /** The smallest spans that fill a chart, so that noise on the ground is not magnified. */
 const MIN_ALTITUDE_SPAN_M = 150;
-const MIN_POSITION_SPAN_DEG = 0.005;
+const MIN_POSITION_SPAN_NM = 0.3;
+const NM_PER_DEGREE = 60;
 const MAX_MARKER_OFFSET_MS = MS_PER_MINUTE;
 const MIN_STEP_PX = 1;
 
@@ -53,32 +55,45 @@ export const projectAltitudeProfile: ProjectTrack = (points, { width, height }) 
   );
 };
 
-/** Centres the track, north up, at one scale for both axes. Longitudes are relative, so 180° is no edge. */
-export const projectGroundTrack: ProjectTrack = (points, { width, height }) => {
-  const originLon = points[0]?.lon ?? 0;
-  const north = getExtent(points.map(({ lat }) => lat));
-  const centerLat = north.min + north.span / 2;
-  const getEastDeg = ({ lon }: TrackPoint): number =>
-    getAngleDifferenceDeg(originLon, lon) * Math.cos(toRadians(centerLat));
-  const east = getExtent(points.map(getEastDeg));
+/** Returns the projection that centres `positions` at one scale for both axes. `getOffsetNm` orients them. */
+export function fitToChart(
+  positions: readonly Position[],
+  { width, height }: ChartSize,
+  getOffsetNm: (position: Position) => ChartPosition,
+): (position: Position) => ChartPosition {
+  const offsets = positions.map(getOffsetNm);
+  const horizontal = getExtent(offsets.map(({ x }) => x));
+  const vertical = getExtent(offsets.map(({ y }) => y));
   const scale = Math.min(
-    (width - 2 * CHART_PADDING) / Math.max(east.span, MIN_POSITION_SPAN_DEG),
-    (height - 2 * CHART_PADDING) / Math.max(north.span, MIN_POSITION_SPAN_DEG),
+    (width - 2 * CHART_PADDING) / Math.max(horizontal.span, MIN_POSITION_SPAN_NM),
+    (height - 2 * CHART_PADDING) / Math.max(vertical.span, MIN_POSITION_SPAN_NM),
   );
-  return points.map((point) => ({
-    ...point,
-    x: width / 2 + (getEastDeg(point) - east.min - east.span / 2) * scale,
-    y: height / 2 - (point.lat - centerLat) * scale,
+  return (position) => {
+    const { x, y } = getOffsetNm(position);
+    return {
+      x: width / 2 + (x - horizontal.min - horizontal.span / 2) * scale,
+      y: height / 2 + (y - vertical.min - vertical.span / 2) * scale,
+    };
+  };
+}
+
+/** North is up. Longitudes are relative, so 180° is no edge. */
+export const projectGroundTrack: ProjectTrack = (points, size) => {
+  const origin = points[0] ?? { lat: 0, lon: 0 };
+  const projectPosition = fitToChart(points, size, ({ lat, lon }) => ({
+    x: getAngleDifferenceDeg(origin.lon, lon) * Math.cos(toRadians(origin.lat)) * NM_PER_DEGREE,
+    y: -lat * NM_PER_DEGREE,
   }));
+  return points.map((point) => ({ ...point, ...projectPosition(point) }));
 };
 
-function formatPoint({ x, y }: Pick<ChartPoint, 'x' | 'y'>): string {
+function formatPoint({ x, y }: ChartPosition): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
 /** Omits points within a pixel of their predecessor, so that a long flight gives a short path. */
-function createPolyline(points: readonly ChartPoint[]): string {
-  const visiblePoints: ChartPoint[] = [];
+export function createPolyline(points: readonly ChartPosition[]): string {
+  const visiblePoints: ChartPosition[] = [];
   for (const point of points) {
     const previous = visiblePoints.at(-1);
     if (
@@ -88,7 +103,7 @@ function createPolyline(points: readonly ChartPoint[]): string {
     )
       visiblePoints.push(point);
   }
-  return `M${visiblePoints.map(formatPoint).join('L')}`;
+  return points.length === 0 ? '' : `M${visiblePoints.map(formatPoint).join('L')}`;
 }
 
 /** Returns SVG path data for the recorded line, the area between it and `baselineY`, and the gaps in the recording. */

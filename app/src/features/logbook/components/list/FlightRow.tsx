@@ -1,5 +1,6 @@
+import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
+import { getBlockMinutes, getFlightMinutes, getLoggedMinutes, isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,36 +14,31 @@ import {
   describeFlight,
   formatKnownDuration,
   formatRouteEnds,
+  formatStartTime,
   getReviewLabel,
 } from '@/features/logbook/services/flightText';
 import { useAppNavigation } from '@/routes/routes';
 import { useSetting } from '@/runtime/hooks/useDatabase';
+import { getFlightReference } from '@/storage/flightSelection';
 import { GUTTER, RADII } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useScaledWidth } from '@/theme/useWindowLayout';
 
-/** The gutters, day tile and durations beside the route. */
-const RESERVED_WIDTH = 190;
+/** The gutters, time tile and durations beside the route. */
+const RESERVED_WIDTH = 206;
 const ROUTE_CHARACTER_WIDTH = 10;
 
-export interface FlightRowContent {
+interface FlightRowProps extends Pick<Selection, 'setSelected'> {
   flight: Flight;
-  displayedDate: string;
-  /** The rows of a month form one card, whose corners the first and last row draw. */
-  isFirst: boolean;
+  /** The last row of a day draws the lower corners of its card. */
   isLast: boolean;
-}
-
-interface FlightRowProps extends FlightRowContent, Pick<Selection, 'setSelected'> {
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
 }
 
 export const FlightRow = memo(function FlightRow({
   flight,
-  displayedDate,
-  isFirst,
   isLast,
   isSelected,
   setSelected,
@@ -50,41 +46,49 @@ export const FlightRow = memo(function FlightRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const durationFormat = useSetting('durationFormat');
+  const timeReference = useSetting('timeReference');
   const isSelecting = isSelected !== undefined;
-  const route = formatRouteEnds(flight);
+  const isSimulator = isSimulatorSession(flight);
+  const tileColor = isSelected ? 'onPrimary' : 'link';
+  const route = isSimulator ? 'Simulator' : formatRouteEnds(flight);
   const isStacked = useScaledWidth() < RESERVED_WIDTH + route.length * ROUTE_CHARACTER_WIDTH;
   const description = describeFlight(flight);
-  const flightTime = formatKnownDuration(getFlightMinutes(flight), durationFormat);
-  const blockText = `block ${formatKnownDuration(getBlockMinutes(flight), durationFormat)}`;
+  const startTime = formatStartTime(flight, timeReference);
+  const formatMinutes = (minutes: number | null): string => formatKnownDuration(minutes, durationFormat);
+  const [blockMinutes, flightMinutes] = [getBlockMinutes(flight), getFlightMinutes(flight)];
+  const flightText = `flight ${formatMinutes(flightMinutes)}`;
+  const loggedTime = formatMinutes(getLoggedMinutes(flight));
+  const singleTimeName = blockMinutes === null ? 'flight' : 'block';
+  const timeCaption = blockMinutes !== null && flightMinutes !== null ? flightText : singleTimeName;
   const reviewLabels = flight.reviewReasons.map((reason) => getReviewLabel(flight, reason));
   const toggleSelected = (): void => setSelected([flight], !isSelected);
   const openEditor = (): void =>
-    navigation.navigate('FlightEditor', { flight: { id: flight.id, date: flight.date } });
+    navigation.navigate('FlightEditor', { flight: getFlightReference(flight) });
 
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       aria-label={[
-        formatDate(displayedDate),
+        formatDate(getDisplayedDate(flight, timeReference)),
         route,
         description,
-        `flight ${flightTime}`,
-        blockText,
+        startTime && `at ${startTime}`,
+        isSimulator ? loggedTime : `${flightText}, block ${formatMinutes(blockMinutes)}`,
         ...reviewLabels,
-      ].join(', ')}
+      ].filter(Boolean).join(', ')}
       onPress={isSelecting ? toggleSelected : openEditor}
       onLongPress={toggleSelected}
-      style={[styles.row, isFirst ? styles.firstRow : styles.dividedRow, isLast && styles.lastRow]}
+      style={[styles.row, isLast && styles.lastRow]}
     >
-      <View style={[styles.dayTile, isSelected && styles.selectedDayTile]}>
-        <AppText
-          variant="figureSmall"
-          color={isSelected ? 'onPrimary' : 'link'}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {Number(displayedDate.slice(8))}
-        </AppText>
+      <View style={[styles.timeTile, isSelected && styles.selectedTimeTile]}>
+        {startTime === null ? (
+          <AppIcon name={isSimulator ? 'monitor' : 'airplane'} size={18} color={tileColor} />
+        ) : (
+          <AppText variant="captionStrong" color={tileColor} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {startTime}
+          </AppText>
+        )}
         {isSelecting && (
           <View style={styles.checkmark}>
             <AppIcon
@@ -103,9 +107,9 @@ export const FlightRow = memo(function FlightRow({
           </AppText>
         </View>
         <View style={isStacked ? styles.stackedDurations : styles.durations}>
-          <AppText variant="figureSmall">{flightTime}</AppText>
+          <AppText variant="figureSmall">{loggedTime}</AppText>
           <AppText variant="caption" color="mutedText">
-            {blockText}
+            {isSimulator ? 'session' : timeCaption}
           </AppText>
         </View>
         {reviewLabels.length > 0 && (
@@ -128,20 +132,21 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 12,
     paddingHorizontal: GUTTER,
     paddingVertical: 9,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  dividedRow: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
-  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  dayTile: {
-    width: 36,
+  lastRow: { marginBottom: 8, borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  timeTile: {
+    minWidth: 52,
+    paddingHorizontal: 4,
     height: 36,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 10,
     backgroundColor: colors.primaryContainer,
   },
-  selectedDayTile: { backgroundColor: colors.primary },
+  selectedTimeTile: { backgroundColor: colors.primary },
   // It overlaps the tile, so that entering selection mode moves no text.
   checkmark: { position: 'absolute', top: -8, left: -10, borderRadius: 10, backgroundColor: colors.surface },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },

@@ -1,13 +1,17 @@
+import type { Flight } from '@chockmark/core/logbook/flight';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import type { ContentInsets } from '@/components/screen/Screen';
 import type { Selection } from '@/features/logbook/hooks/useSelection';
 import type { LogMonth } from '@/features/logbook/services/logPages';
-import { FlightRow, type FlightRowContent } from './FlightRow';
+import { DayHeader } from './DayHeader';
+import { FlightRow } from './FlightRow';
 import { MonthHeader } from './MonthHeader';
 
-type ListItem = LogMonth | FlightRowContent;
+type ListItem = { key: string } & (
+  { type: 'month'; logMonth: LogMonth } | { type: 'day' } | { type: 'flight'; flight: Flight; isLast: boolean }
+);
 
 interface LogListProps {
   months: readonly LogMonth[] | undefined;
@@ -19,41 +23,42 @@ interface LogListProps {
 }
 
 function createListItems(months: readonly LogMonth[]): ListItem[] {
-  return months.flatMap((logMonth) => [
-    logMonth,
-    ...logMonth.entries.map((entry, index, entries) => ({
-      ...entry,
-      isFirst: index === 0,
-      isLast: index === entries.length - 1,
-    })),
-  ]);
+  const items: ListItem[] = [];
+  for (const logMonth of months) {
+    items.push({ type: 'month', key: logMonth.month, logMonth });
+    for (const { date, flights } of logMonth.days) {
+      items.push({ type: 'day', key: date });
+      for (const flight of flights)
+        items.push({ type: 'flight', key: flight.id, flight, isLast: flight === flights.at(-1) });
+    }
+  }
+  return items;
 }
 
 export function LogList({
   months,
-  selection,
+  selection: { selectedFlights, setSelected },
   header,
   footer,
   contentInsets,
   onEndReached,
 }: LogListProps): ReactElement {
   const items = useMemo(() => createListItems(months ?? []), [months]);
+  const renderItem = useCallback(
+    ({ item, index }: { item: ListItem; index: number }) => {
+      if (item.type === 'day') return <DayHeader date={item.key} />;
+      if (item.type === 'month')
+        return <MonthHeader {...item.logMonth} isFirst={index === 0} selectedFlights={selectedFlights} setSelected={setSelected} />;
+      return <FlightRow flight={item.flight} isLast={item.isLast} isSelected={selectedFlights?.has(item.key)} setSelected={setSelected} />;
+    },
+    [selectedFlights, setSelected],
+  );
   return (
     <FlashList
       data={items}
-      keyExtractor={(item) => ('month' in item ? item.month : item.flight.id)}
-      getItemType={(item) => ('month' in item ? 'month' : 'entry')}
-      renderItem={({ item, index }) =>
-        'month' in item ? (
-          <MonthHeader {...item} isFirst={index === 0} selection={selection} />
-        ) : (
-          <FlightRow
-            {...item}
-            isSelected={selection.selectedFlights?.has(item.flight.id)}
-            setSelected={selection.setSelected}
-          />
-        )
-      }
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={contentInsets}

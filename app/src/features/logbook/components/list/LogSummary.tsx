@@ -1,10 +1,14 @@
-import { getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
+import { getRepresentativeTime } from '@chockmark/core/logbook/summary/loggedTime';
+import type { Totals } from '@chockmark/core/logbook/totals';
 import { formatCount, MISSING_VALUE } from '@chockmark/core/text/formatValues';
 import { getMonth } from '@chockmark/core/time/calendarDate';
 import { formatDuration } from '@chockmark/core/time/duration';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppButton } from '@/components/AppButton';
+import { SECTION_ACTION_STYLE } from '@/features/logbook/components/sectionActionStyle';
+import { useAppNavigation } from '@/routes/routes';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { getLast90Days } from '@/components/dates/dateRanges';
@@ -15,7 +19,7 @@ import { RecencySummary } from '@/features/logbook/components/RecencySummary';
 import { formatFlightCount } from '@/features/logbook/services/flightText';
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
-import { readSelectedFlights } from '@/storage/flightSelection';
+import { readRangeTotals } from '@/storage/flightSelection';
 import { useIsCompactWidth, useIsLargeText } from '@/theme/useWindowLayout';
 import { MonthlyBars } from './MonthlyBars';
 
@@ -34,30 +38,30 @@ export function LogSummary({ totals }: { totals: Totals }): ReactElement {
       <TotalsCards totals={totals} />
       {missingTimesText !== '' && <Footnote text={missingTimesText} />}
       {totals.entryCount > 0 && (
-        <RecentCard usesBlockTime={totals.missingFlightTimeCount > totals.entryCount / 2} />
+        <RecentCard logTotals={totals} />
       )}
     </>
   );
 }
 
-/** An imported logbook often has block times only, and its flight times would understate the flying. */
-function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement {
+function RecentCard({ logTotals }: { logTotals: Totals }): ReactElement {
+  const navigation = useAppNavigation();
   const isCompactWidth = useIsCompactWidth();
   const isLargeText = useIsLargeText();
   const today = useToday();
   const timeReference = useSetting('timeReference');
   const durationFormat = useSetting('durationFormat');
-  const timeField = usesBlockTime ? 'blockMinutes' : 'flightMinutes';
-  const flights = useFlightQuery(['last90Days', today, timeReference], (reader) =>
-    readSelectedFlights(reader, getLast90Days(today), timeReference),
+  const totals = useFlightQuery(['last90Days', today, timeReference], (database) =>
+    readRangeTotals(database, getLast90Days(today), timeReference),
   );
-  const totals = flights && sumTotals(flights.map(getFlightTotals));
+  const timeName = getRepresentativeTime(totals?.entryCount ? totals : logTotals);
+  const timeField = `${timeName}Minutes` as const;
   return (
     <Card role="group" aria-label="Last 90 days" style={styles.card}>
       <View style={isLargeText ? styles.column : styles.row}>
         <View style={!isLargeText && styles.texts}>
           <AppText variant="caption" color="mutedText">
-            Last 90 days · {usesBlockTime ? 'block' : 'flight'} time
+            Last 90 days · {timeName} time
           </AppText>
           <AppText variant={isCompactWidth ? 'titleSmall' : 'title'}>
             {totals
@@ -67,7 +71,12 @@ function RecentCard({ usesBlockTime }: { usesBlockTime: boolean }): ReactElement
         </View>
         <MonthlyBars lastMonth={getMonth(today)} timeField={timeField} />
       </View>
-      <RecencySummary />
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <RecencySummary />
+        </View>
+        <AppButton variant="text" label="Totals" onPress={() => navigation.navigate('Currency', { tab: 'totals' })} style={SECTION_ACTION_STYLE} />
+      </View>
     </Card>
   );
 }

@@ -1,13 +1,14 @@
+import type { Flight } from '@chockmark/core/logbook/flight';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIconButton } from '@/components/AppIconButton';
-import { DateRangeField } from '@/components/dates/DateRangeField';
+import { DateRangeSheet } from '@/components/dates/DateRangeField';
 import { ActionSheet } from '@/components/modals/ActionSheet';
-import { ModalPanel } from '@/components/modals/ModalPanel';
 import { ExportSheet } from '@/features/logbook/components/ExportSheet';
 import { useAppNavigation } from '@/routes/routes';
-import type { DateRange } from '@/storage/flightRepository';
+import type { DateRange, FlightReference } from '@/storage/flightRepository';
+import { getFlightReference } from '@/storage/flightSelection';
 import { SearchField } from './SearchField';
 
 interface LogToolbarProps {
@@ -15,6 +16,9 @@ interface LogToolbarProps {
   onChangeSearchText: (text: string) => void;
   range: DateRange;
   onChangeRange: (range: DateRange) => void;
+  /** Returns what the search finds, for Send and Export. Without a search it is null, and they take `range`. */
+  listMatches: (() => Flight[]) | null;
+  isSearching: boolean;
 }
 
 export function LogToolbar({
@@ -22,14 +26,13 @@ export function LogToolbar({
   onChangeSearchText,
   range,
   onChangeRange,
+  listMatches,
+  isSearching,
 }: LogToolbarProps): ReactElement {
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'dates' | 'actions' | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const applyRange = (selectedRange: DateRange): void => {
-    closeSheet();
-    onChangeRange(selectedRange);
-  };
+  const getFlights = (): FlightReference[] | null => listMatches?.().map(getFlightReference) ?? null;
   return (
     <View style={styles.toolbar}>
       <SearchField text={searchText} onChangeText={onChangeSearchText} />
@@ -43,13 +46,10 @@ export function LogToolbar({
         isTinted
         icon="tray-arrow-up"
         accessibleName="Send, export or import"
+        disabled={isSearching}
         onPress={() => setOpenSheet('actions')}
       />
-      {openSheet === 'dates' && (
-        <ModalPanel presentation="sheet" title="Filter by date" onClose={closeSheet}>
-          <DateRangeField range={range} onChange={applyRange} />
-        </ModalPanel>
-      )}
+      {openSheet === 'dates' && <DateRangeSheet range={range} onChange={onChangeRange} onClose={closeSheet} />}
       {openSheet === 'actions' && (
         <ActionSheet
           title="Send, export or import"
@@ -59,7 +59,7 @@ export function LogToolbar({
               icon: 'email-outline',
               title: 'Send',
               description: 'A table and summary by e-mail',
-              onPress: () => navigation.navigate('SendLog', { flights: null }),
+              onPress: () => navigation.navigate('SendLog', { flights: getFlights(), initialRange: range }),
             },
             {
               icon: 'export-variant',
@@ -70,13 +70,14 @@ export function LogToolbar({
             {
               icon: 'tray-arrow-down',
               title: 'Import',
-              description: 'Chockmark, ForeFlight or MyFlightbook CSV',
+              description: 'A CSV from another logbook or a spreadsheet',
               onPress: () => navigation.navigate('LogbookImport'),
             },
+            { icon: 'map-marker-path', title: 'Track files', description: 'Entries from your moving map or avionics', onPress: () => navigation.navigate('TrackImport') },
           ]}
         />
       )}
-      {openSheet === 'export' && <ExportSheet flights={null} initialRange={range} onClose={closeSheet} />}
+      {openSheet === 'export' && <ExportSheet flights={getFlights()} initialRange={range} onClose={closeSheet} />}
     </View>
   );
 }

@@ -9,16 +9,14 @@ import type { Selection } from '@/features/logbook/hooks/useSelection';
 import type { LogMonth } from '@/features/logbook/services/logPages';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-interface MonthHeaderProps extends LogMonth {
+interface MonthHeaderProps extends LogMonth, Pick<Selection, 'selectedFlights' | 'setSelected'> {
   /** The first header offers to start a selection. */
   isFirst: boolean;
-  selection: Selection;
 }
 
-function getAction({ month, entries, isFirst, selection }: MonthHeaderProps): AppButtonProps | null {
-  const { selectedFlights, setSelected } = selection;
+function getAction({ month, days, isFirst, selectedFlights, setSelected }: MonthHeaderProps): AppButtonProps | null {
   if (!selectedFlights) return isFirst ? { label: 'Select', onPress: () => setSelected([], true) } : null;
-  const flights = entries.map(({ flight }) => flight);
+  const flights = days.flatMap((day) => day.flights);
   const isMonthSelected = flights.every(({ id }) => selectedFlights.has(id));
   const label = isMonthSelected ? 'Deselect all' : 'Select all';
   return {

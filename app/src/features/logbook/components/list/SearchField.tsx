@@ -6,7 +6,6 @@ import { AppIconButton } from '@/components/AppIconButton';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { TEXT_STYLES } from '@/theme/typography';
-import { useIsCompactWidth } from '@/theme/useWindowLayout';
 
 const MAX_QUERY_LENGTH = 80;
 
@@ -19,14 +18,13 @@ export function SearchField({
 }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const isCompactWidth = useIsCompactWidth();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <AppIcon name="magnify" color="mutedText" />
       <TextInput
-        aria-label="Search by airfield or tail number"
-        placeholder={isCompactWidth ? 'Search' : 'Airfield or aircraft'}
+        aria-label="Search the log"
+        placeholder="Search"
         placeholderTextColor={colors.mutedText}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,11 +1,14 @@
 import { formatDistance, formatWholeNumber } from '@chockmark/core/geo/formatNavigation';
 import { METERS_PER_FOOT } from '@chockmark/core/geo/units';
 import type { FlightWithTrack } from '@chockmark/core/logbook/editing/splitFlight';
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { AppButton } from '@/components/AppButton';
+import { SECTION_ACTION_STYLE } from '@/features/logbook/components/sectionActionStyle';
+import { useAppNavigation } from '@/routes/routes';
+import { getFlightReference } from '@/storage/flightSelection';
 import { describeEvents } from '@/features/logbook/services/flightText';
 import {
   getMaxAltitudeM,
@@ -13,10 +16,31 @@ import {
   projectGroundTrack,
 } from '@/features/logbook/services/trackGeometry';
 import { useSetting } from '@/runtime/hooks/useDatabase';
+import { ChartCard } from './Chart';
 import { TrackChart } from './TrackChart';
 
 const PROFILE_HEIGHT = 88;
 const GROUND_TRACK_HEIGHT = 190;
+
+function EventSummary({ flight }: Pick<FlightWithTrack, 'flight'>): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.footer}>
+      <AppText variant="caption" color="mutedText" style={styles.events}>
+        {describeEvents(flight)}
+      </AppText>
+      {flight.events.some(({ type }) => type !== 'take-off') && (
+        <AppButton
+          variant="text"
+          label="Review landings"
+          trailingIcon="chevron-right"
+          onPress={() => navigation.navigate('Landings', { flight: getFlightReference(flight) })}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
 
 export function AltitudeCard({ flight, trackPoints }: FlightWithTrack): ReactElement | null {
   const maxAltitudeM = useMemo(() => getMaxAltitudeM(trackPoints), [trackPoints]);
@@ -31,9 +55,7 @@ export function AltitudeCard({ flight, trackPoints }: FlightWithTrack): ReactEle
         projectTrack={projectAltitudeProfile}
         height={PROFILE_HEIGHT}
       />
-      <AppText variant="caption" color="mutedText">
-        {describeEvents(flight)}
-      </AppText>
+      <EventSummary flight={flight} />
     </ChartCard>
   );
 }
@@ -49,31 +71,13 @@ export function GroundTrackCard({ flight, trackPoints }: FlightWithTrack): React
         projectTrack={projectGroundTrack}
         height={GROUND_TRACK_HEIGHT}
       />
+      {trackPoints.every(({ altitudeM }) => altitudeM === null) && <EventSummary flight={flight} />}
     </ChartCard>
   );
 }
 
-function ChartCard({
-  title,
-  note,
-  children,
-}: PropsWithChildren<{ title: string; note: string }>): ReactElement {
-  return (
-    <Card style={styles.card}>
-      <View style={styles.titleRow}>
-        <AppText variant="label" color="mutedText">
-          {title}
-        </AppText>
-        <AppText variant="caption" color="mutedText">
-          {note}
-        </AppText>
-      </View>
-      {children}
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { gap: 6 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: 8 },
+  events: { flexGrow: 1, flexBasis: 140 },
+  button: { ...SECTION_ACTION_STYLE, maxWidth: '100%', gap: 0, marginRight: -10 },
 });

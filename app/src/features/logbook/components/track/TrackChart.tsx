@@ -1,11 +1,11 @@
 import type { RunwayEvent } from '@chockmark/core/logbook/flight';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
-import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { type ReactElement, useMemo } from 'react';
+import { Path } from 'react-native-svg';
 
-import { createChartPaths, locateEvents, type ProjectTrack } from '@/features/logbook/services/trackGeometry';
+import { type ChartSize, createChartPaths, locateEvents, type ProjectTrack } from '@/features/logbook/services/trackGeometry';
 import { useColors } from '@/theme/theme';
+import { ChartCanvas, ChartLine } from './Chart';
 import { EventMarker } from './EventMarker';
 
 interface TrackChartProps {
@@ -19,54 +19,26 @@ interface TrackChartProps {
 }
 
 /** Draws a track at the available width, with a marker for each event and a dashed line across each gap. */
-export function TrackChart({
-  accessibleName,
-  trackPoints,
-  events,
-  projectTrack,
-  height,
-  isFilled = false,
-}: TrackChartProps): ReactElement {
-  const colors = useColors();
-  const [width, setWidth] = useState(0);
-  const points = useMemo(
-    () => (width > 0 ? projectTrack(trackPoints, { width, height }) : []),
-    [projectTrack, trackPoints, width, height],
+export function TrackChart(props: TrackChartProps): ReactElement {
+  return (
+    <ChartCanvas accessibleName={props.accessibleName} height={props.height}>
+      {(size) => <TrackLines {...props} {...size} />}
+    </ChartCanvas>
   );
+}
+
+function TrackLines({ trackPoints, events, projectTrack, width, height, isFilled }: TrackChartProps & ChartSize): ReactElement {
+  const colors = useColors();
+  const points = useMemo(() => projectTrack(trackPoints, { width, height }), [projectTrack, trackPoints, width, height]);
   const paths = useMemo(() => createChartPaths(points, height), [points, height]);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={accessibleName}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={{ height }}
-    >
-      {points.length > 0 && (
-        <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-          {isFilled && <Path d={paths.area} fill={colors.primaryContainer} />}
-          {paths.gaps !== '' && (
-            <Path
-              d={paths.gaps}
-              fill="none"
-              stroke={colors.controlOutline}
-              strokeWidth={2}
-              strokeDasharray="4 5"
-            />
-          )}
-          <Path
-            d={paths.line}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={2.5}
-            strokeLinejoin="round"
-            strokeLinecap="round"
-          />
-          {locateEvents(events, points).map(({ type, x, y }, index) => (
-            <EventMarker key={index} type={type} x={x} y={y} />
-          ))}
-        </Svg>
-      )}
-    </View>
+    <>
+      {isFilled && <Path d={paths.area} fill={colors.primaryContainer} />}
+      <ChartLine variant="dashed" path={paths.gaps} />
+      <ChartLine variant="main" path={paths.line} />
+      {locateEvents(events, points).map(({ type, x, y }, index) => (
+        <EventMarker key={index} type={type} x={x} y={y} />
+      ))}
+    </>
   );
 }
