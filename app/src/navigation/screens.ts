@@ -10,10 +10,13 @@ import { ImportByCodeScreen } from '@/features/checklists/screens/ImportByCodeSc
 import { CockpitScreen } from '@/features/cockpit/screens/CockpitScreen';
 import { DetectionSettingsScreen } from '@/features/cockpit/screens/DetectionSettingsScreen';
 import { TimerSettingsScreen } from '@/features/cockpit/screens/TimerSettingsScreen';
+import { CurrencyScreen } from '@/features/logbook/screens/CurrencyScreen';
+import { DaySheetScreen } from '@/features/logbook/screens/DaySheetScreen';
 import { FlightEditorScreen } from '@/features/logbook/screens/FlightEditorScreen';
 import { FlightLogScreen } from '@/features/logbook/screens/FlightLogScreen';
+import { LandingsScreen } from '@/features/logbook/screens/LandingsScreen';
 import { LogbookImportScreen } from '@/features/logbook/screens/LogbookImportScreen';
-import { RecencyScreen } from '@/features/logbook/screens/RecencyScreen';
+import { TrackFilesScreen } from '@/features/logbook/screens/TrackFilesScreen';
 import { UserAirfieldsScreen } from '@/features/logbook/screens/UserAirfieldsScreen';
 import { OutboxScreen } from '@/features/mail/screens/OutboxScreen';
 import { SendLogScreen } from '@/features/mail/screens/SendLogScreen';
@@ -40,17 +43,20 @@ export const STACK_SCREENS: {
   ChecklistEditor: ChecklistEditorScreen,
   ChecklistImport: ChecklistImportScreen,
   ChecklistLibrary: ChecklistLibraryScreen,
+  Currency: CurrencyScreen,
+  DaySheet: DaySheetScreen,
   DetectionSettings: DetectionSettingsScreen,
-  FlightEditor: FlightEditorScreen,
   Flight: CockpitScreen,
+  FlightEditor: FlightEditorScreen,
   ImportByCode: ImportByCodeScreen,
+  Landings: LandingsScreen,
   LogbookImport: LogbookImportScreen,
   MovingMapSettings: MovingMapSettingsScreen,
   NavPanel: NavPanelScreen,
   Outbox: OutboxScreen,
-  Recency: RecencyScreen,
   SendLog: SendLogScreen,
   StartingTotals: StartingTotalsScreen,
   TimerSettings: TimerSettingsScreen,
+  TrackImport: TrackFilesScreen,
   UserAirfields: UserAirfieldsScreen,
 };

@@ -19,18 +19,21 @@ export type StackRoutes = {
   ChecklistEditor: { aircraftId: string; checklistId: string | null };
   ChecklistImport: { aircraftId?: string; source: 'text' | 'template'; file?: PickedFile };
   ChecklistLibrary: { aircraftId: string };
+  Currency: { tab?: 'currency' | 'totals' } | undefined;
+  DaySheet: { firstDate: string; lastDate: string };
   DetectionSettings: undefined;
-  FlightEditor: { flight: { id: string; date: string } | null };
   Flight: undefined;
+  FlightEditor: { flight: { id: string; date: string } | null };
   ImportByCode: { aircraftId?: string; code?: string };
+  Landings: { flight: { id: string; date: string }; eventIndex?: number };
   LogbookImport: { file?: PickedFile } | undefined;
   MovingMapSettings: undefined;
   NavPanel: undefined;
   Outbox: undefined;
-  Recency: undefined;
   SendLog: { flights: { id: string; date: string }[] | null; initialRange?: DateRange };
   StartingTotals: undefined;
   TimerSettings: undefined;
+  TrackImport: { files?: PickedFile[] } | undefined;
   UserAirfields: undefined;
 };
 

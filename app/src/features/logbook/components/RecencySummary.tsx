@@ -18,7 +18,7 @@ export function RecencySummary(): ReactElement {
   const resultColor = summary?.isMet ? 'success' : 'warningText';
   const color = summary ? resultColor : 'link';
   return (
-    <Touchable onPress={() => navigation.navigate('Recency')} style={styles.row}>
+    <Touchable onPress={() => navigation.navigate('Currency')} style={styles.row}>
       <View style={styles.text}>
         <AppText variant="captionStrong" color={color}>
           {summary?.text ?? 'Passenger recency'}
