@@ -24,37 +24,63 @@ describe('a date range', () => {
 
     expect((await readLogPage(database, range, 'utc', 30)).isComplete).toBe(false);
     expect((await readRangeTotals(database, range, 'utc')).entryCount).toBe(350);
-    expect(Object.keys(database.store.getState().contents).filter((name) => name.startsWith('flights/'))).toEqual([
-      'flights/2026-10',
-      'flights/2026-05',
-    ]);
+    expect(
+      Object.keys(database.store.getState().contents).filter((name) => name.startsWith('flights/')),
+    ).toEqual(['flights/2026-10', 'flights/2026-05']);
   });
 
   it('has the totals of its flights', async () => {
-    const flights = createSampleLog(250).map((flight, index) => ({ ...flight, utcOffsetMinutes: index % 2 ? 720 : -720 }));
+    const flights = createSampleLog(250).map((flight, index) => ({
+      ...flight,
+      utcOffsetMinutes: index % 2 ? 720 : -720,
+    }));
     const { database } = await launchWith({ flights });
     const bound = fc.option(
-      fc.tuple(fc.constantFrom('2026-08-01', '2026-10-01'), fc.integer({ min: -2, max: 2 })).map(([date, offset]) => addDays(date, offset)),
+      fc
+        .tuple(fc.constantFrom('2026-08-01', '2026-10-01'), fc.integer({ min: -2, max: 2 }))
+        .map(([date, offset]) => addDays(date, offset)),
     );
     await fc.assert(
-      fc.asyncProperty(fc.record({ firstDate: bound, lastDate: bound }), fc.constantFrom('utc', 'local'), async (range, timeReference) => {
-        const expectedTotals = sumTotals((await readSelectedFlights(database, range, timeReference)).map(getFlightTotals));
-        expect(await readRangeTotals(database, range, timeReference)).toEqual(expectedTotals);
-      }),
+      fc.asyncProperty(
+        fc.record({ firstDate: bound, lastDate: bound }),
+        fc.constantFrom('utc', 'local'),
+        async (range, timeReference) => {
+          const expectedTotals = sumTotals(
+            (await readSelectedFlights(database, range, timeReference)).map(getFlightTotals),
+          );
+          expect(await readRangeTotals(database, range, timeReference)).toEqual(expectedTotals);
+        },
+      ),
     );
   });
 
   it('groups and filters by the displayed date', async () => {
     const { database } = await launchWith({
       flights: [
-        createTestFlight({ id: 'west', date: '2026-05-01', blockOff: '2026-05-01T02:30:00Z', utcOffsetMinutes: -300 }),
-        createTestFlight({ id: 'east', date: '2026-01-31', blockOff: '2026-01-31T22:00:00Z', utcOffsetMinutes: 540 }),
+        createTestFlight({
+          id: 'west',
+          date: '2026-05-01',
+          blockOff: '2026-05-01T02:30:00Z',
+          utcOffsetMinutes: -300,
+        }),
+        createTestFlight({
+          id: 'east',
+          date: '2026-01-31',
+          blockOff: '2026-01-31T22:00:00Z',
+          utcOffsetMinutes: 540,
+        }),
       ],
     });
     const range = { firstDate: '2026-02-01', lastDate: '2026-04-29' };
 
-    expect(listDays(await readLogPage(database, ALL_DATES, 'utc', 30))).toEqual([['2026-05-01', 'west'], ['2026-01-31', 'east']]);
-    expect(listDays(await readLogPage(database, ALL_DATES, 'local', 30))).toEqual([['2026-04-30', 'west'], ['2026-02-01', 'east']]);
+    expect(listDays(await readLogPage(database, ALL_DATES, 'utc', 30))).toEqual([
+      ['2026-05-01', 'west'],
+      ['2026-01-31', 'east'],
+    ]);
+    expect(listDays(await readLogPage(database, ALL_DATES, 'local', 30))).toEqual([
+      ['2026-04-30', 'west'],
+      ['2026-02-01', 'east'],
+    ]);
     expect(listDays(await readLogPage(database, range, 'local', 30))).toEqual([['2026-02-01', 'east']]);
   });
 });
@@ -93,17 +119,27 @@ describe('the search', () => {
     ['stalls', ['crew']],
     ['edma gusty', []],
   ])('for "%s" finds %j', async (query, expectedIds) => {
-    const index = await readSearchIndex(await launchWith({ flights, aircraft: [createTestAircraft({ tailNumber: 'N1' })] }), Infinity);
+    const index = await readSearchIndex(
+      await launchWith({ flights, aircraft: [createTestAircraft({ tailNumber: 'N1' })] }),
+      Infinity,
+    );
     const matches = searchLog(index, { query, range: ALL_DATES, timeReference: 'utc' });
     expect(matches.map(({ flight }) => flight.id).sort()).toEqual(expectedIds);
   });
 
   it('applies the date range, and pages its matches by whole months', async () => {
     const index = await readSearchIndex(await launchWith({ flights: createSampleLog(400) }), Infinity);
-    const matches = searchLog(index, { query: 'da42', range: { firstDate: '2026-08-02', lastDate: '2026-09-30' }, timeReference: 'utc' });
+    const matches = searchLog(index, {
+      query: 'da42',
+      range: { firstDate: '2026-08-02', lastDate: '2026-09-30' },
+      timeReference: 'utc',
+    });
 
     expect(matches).toHaveLength(40);
-    expect(createSearchPage(matches, 'utc', 5)).toMatchObject({ months: [{ month: '2026-09' }], isComplete: false });
+    expect(createSearchPage(matches, 'utc', 5)).toMatchObject({
+      months: [{ month: '2026-09' }],
+      isComplete: false,
+    });
     expect(createSearchPage(matches, 'utc', 50).isComplete).toBe(true);
   });
 });
@@ -120,7 +156,9 @@ it('groups totals by type, class and year, without simulator sessions', async ()
   );
 
   expect(unassignedMinutes).toBe(50);
-  expect(groupings.map(({ groups }) => groups.map(({ title, totals }) => `${title}: ${totals.blockMinutes}`))).toEqual([
+  expect(
+    groupings.map(({ groups }) => groups.map(({ title, totals }) => `${title}: ${totals.blockMinutes}`)),
+  ).toEqual([
     ['PA-28: 60', 'No type: 10'],
     ['Single-engine piston: 60', 'No class: 10'],
     ['2026: 30', '2025: 40'],

@@ -24,14 +24,21 @@ const CIRCUITS = createCircuitScenario({ startTimeMs: START_MS });
 const createFile = (name: string, text: string) => createPickedFile(name, new TextEncoder().encode(text));
 const createGpxFile = (fixes: GpsFix[], name = 'track.gpx') => createFile(name, writeGpx('', fixes));
 const getInstant = (minutes: number) => new Date(START_MS + minutes * MS_PER_MINUTE).toISOString();
-const createTypedFlight = (fields: TestFlightFields) => createTestFlight({ date: '2026-04-20', depIdent: 'EDMA', ...fields });
-const launchLog = async (...flights: Flight[]) => launchTestRuntime(await createDiskImage({ aircraft: FLEET, flights }));
+const createTypedFlight = (fields: TestFlightFields) =>
+  createTestFlight({ date: '2026-04-20', depIdent: 'EDMA', ...fields });
+const launchLog = async (...flights: Flight[]) =>
+  launchTestRuntime(await createDiskImage({ aircraft: FLEET, flights }));
 
 async function importFiles(runtime: TestRuntime, ...files: PickedFile[]) {
   const preview = await previewTrackFiles(runtime, files);
   const items = preview.items.filter(({ outcome }) => outcome === 'new' || outcome === 'completed');
   const change = await importTrackItems(runtime, { ...preview, items }, FLEET[0]);
-  return { ...preview, change, outcomes: preview.items.map(({ outcome }) => outcome), log: await readFlights(runtime.database) };
+  return {
+    ...preview,
+    change,
+    outcomes: preview.items.map(({ outcome }) => outcome),
+    log: await readFlights(runtime.database),
+  };
 }
 
 it('adds a flight once, however many files and imports show it', async () => {
@@ -46,11 +53,17 @@ it('adds a flight once, however many files and imports show it', async () => {
 it('gives the same entry from the GPX file that it exports', async () => {
   const runtime = await launchLog();
   const [flight] = (await importFiles(runtime, createGpxFile(CIRCUITS.fixes))).log as [Flight];
-  const exportedFile = createFile('2026-04-20-D-EFGH-EDMA-EDMA.gpx', writeGpx('', (await readTrack(runtime.services, flight.trackPath))!));
+  const exportedFile = createFile(
+    '2026-04-20-D-EFGH-EDMA-EDMA.gpx',
+    writeGpx('', (await readTrack(runtime.services, flight.trackPath))!),
+  );
   const [copy] = (await importFiles(await launchLog(), exportedFile)).log as [Flight];
 
   expect(copy).toMatchObject({ tailNumber: 'D-EFGH', landingCount: 3, reviewReasons: [] });
-  expect([getBlockMinutes(copy), getFlightMinutes(copy)]).toEqual([getBlockMinutes(flight), getFlightMinutes(flight)]);
+  expect([getBlockMinutes(copy), getFlightMinutes(copy)]).toEqual([
+    getBlockMinutes(flight),
+    getFlightMinutes(flight),
+  ]);
 });
 
 it('takes the tail number that a file states, and names the cause for each unusable file', async () => {
@@ -73,8 +86,12 @@ it('completes a typed entry without changing what the pilot stated, and can undo
   const runtime = await launchLog(createTypedFlight(stated));
   const { log, items, change } = await importFiles(runtime, createGpxFile(CIRCUITS.fixes));
 
-  expect(items).toMatchObject([{ addedValues: ['take-off time', 'landing time', 'arrival', 'track'], trackedLandingCount: 3 }]);
-  expect(log).toMatchObject([{ ...stated, tailNumber: 'D-EABC', arrIdent: 'EDMA', takeOff: expect.any(String) }]);
+  expect(items).toMatchObject([
+    { addedValues: ['take-off time', 'landing time', 'arrival', 'track'], trackedLandingCount: 3 },
+  ]);
+  expect(log).toMatchObject([
+    { ...stated, tailNumber: 'D-EABC', arrIdent: 'EDMA', takeOff: expect.any(String) },
+  ]);
   await undoFlightChange(runtime, change);
   expect(await readFlights(runtime.database)).toEqual([createTypedFlight(stated)]);
 });
@@ -91,13 +108,20 @@ it.each([
 
   expect(partial?.landingCount).toBeLessThan(3);
   expect(log).toMatchObject([{ id: partial!.id, landingCount: 3, reviewReasons: [] }]);
-  for (const { timeMs } of CIRCUITS.events) expect(points!.some(({ timestamp }) => Math.abs(timestamp - timeMs) < 5000)).toBe(true);
+  for (const { timeMs } of CIRCUITS.events)
+    expect(points!.some(({ timestamp }) => Math.abs(timestamp - timeMs) < 5000)).toBe(true);
 });
 
 describe('a return trip', () => {
   const { fixes } = createDeparture({ startTimeMs: START_MS })
-    .flyTo(EDMQ).flyFullStop().taxiToParking(2400).taxiToRunway().flyTakeOff()
-    .flyTo(EDMA).flyFullStop().taxiToParking();
+    .flyTo(EDMQ)
+    .flyFullStop()
+    .taxiToParking(2400)
+    .taxiToRunway()
+    .flyTakeOff()
+    .flyTo(EDMA)
+    .flyFullStop()
+    .taxiToParking();
 
   it('completes one entry without clock times that holds both legs', async () => {
     const typed = createTypedFlight({ arrIdent: 'EDMA', manualBlockMinutes: 42, landingCount: 2 });
@@ -109,12 +133,17 @@ describe('a return trip', () => {
 
   it('adds only the leg that is missing', async () => {
     const typed = createTypedFlight({ arrIdent: 'EDMQ', manualBlockMinutes: 18 });
-    expect((await importFiles(await launchLog(typed), createGpxFile(fixes))).outcomes).toEqual(['completed', 'new']);
+    expect((await importFiles(await launchLog(typed), createGpxFile(fixes))).outcomes).toEqual([
+      'completed',
+      'new',
+    ]);
   });
 });
 
 it('offers an entry whose local times were typed as UTC as a likely duplicate', async () => {
-  const runtime = await launchLog(createTypedFlight({ arrIdent: 'EDMA', blockOff: getInstant(120), blockOn: getInstant(140) }));
+  const runtime = await launchLog(
+    createTypedFlight({ arrIdent: 'EDMA', blockOff: getInstant(120), blockOn: getInstant(140) }),
+  );
   runtime.services.clock.getUtcOffsetMinutes = () => 120;
   expect((await importFiles(runtime, createGpxFile(CIRCUITS.fixes))).outcomes).toEqual(['likely-duplicate']);
 });
@@ -122,7 +151,9 @@ it('offers an entry whose local times were typed as UTC as a likely duplicate', 
 it('stops when it is cancelled, and refuses a preview that the log has outdated', async () => {
   const runtime = await launchLog();
   const files = [createGpxFile(CIRCUITS.fixes)];
-  await expect(previewTrackFiles(runtime, files, () => Promise.reject(new Error('cancelled')))).rejects.toThrow('cancelled');
+  await expect(
+    previewTrackFiles(runtime, files, () => Promise.reject(new Error('cancelled'))),
+  ).rejects.toThrow('cancelled');
 
   const preview = await importFiles(runtime, ...files);
   await expect(importTrackItems(runtime, preview, FLEET[0])).rejects.toThrow('The log has changed');

@@ -65,7 +65,11 @@ export async function readSelectedFlights(
 }
 
 /** Returns the totals of the flights displayed in `range`. Only the months at its ends are read. */
-export async function readRangeTotals(database: Database, range: DateRange, timeReference: TimeReference): Promise<Totals> {
+export async function readRangeTotals(
+  database: Database,
+  range: DateRange,
+  timeReference: TimeReference,
+): Promise<Totals> {
   const dayOffsets = timeReference === 'local' ? [-1, 0, 1] : [0];
   const boundaryMonths = new Set(
     [range.firstDate, range.lastDate].flatMap((date) =>
@@ -82,7 +86,9 @@ export async function readRangeTotals(database: Database, range: DateRange, time
     if (storedTotals && !isBoundary) subtotals.push(storedTotals);
     else {
       const flights = await database.readRecords(document);
-      const inRange = flights.filter((flight) => isInDateRange(getDisplayedDate(flight, timeReference), range));
+      const inRange = flights.filter((flight) =>
+        isInDateRange(getDisplayedDate(flight, timeReference), range),
+      );
       subtotals.push(sumTotals(inRange.map(getFlightTotals)));
     }
   }

@@ -64,9 +64,16 @@ export function splitTrackSegments<Point extends TrackPoint>(points: readonly Po
 }
 
 /** Returns `points` with those `otherPoints` that lie before, after or between its segments. */
-export function fillTrackGaps(points: readonly TrackPoint[], otherPoints: readonly TrackPoint[]): TrackPoint[] {
+export function fillTrackGaps(
+  points: readonly TrackPoint[],
+  otherPoints: readonly TrackPoint[],
+): TrackPoint[] {
   const segments = splitTrackSegments(points);
   const isInGap = ({ timestamp }: TrackPoint): boolean =>
-    segments.every((segment) => timestamp < (segment[0]?.timestamp ?? 0) || timestamp > (segment.at(-1)?.timestamp ?? 0));
-  return [...points, ...otherPoints.filter(isInGap)].sort((first, second) => first.timestamp - second.timestamp);
+    segments.every(
+      (segment) => timestamp < (segment[0]?.timestamp ?? 0) || timestamp > (segment.at(-1)?.timestamp ?? 0),
+    );
+  return [...points, ...otherPoints.filter(isInGap)].sort(
+    (first, second) => first.timestamp - second.timestamp,
+  );
 }

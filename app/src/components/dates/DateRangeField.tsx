@@ -46,7 +46,11 @@ export function DateRangeField({ range, onChange }: DateRangeFieldProps): ReactE
 }
 
 /** `onClose` is called on dismissal, and before `onChange`. */
-export function DateRangeSheet({ range, onChange, onClose }: DateRangeFieldProps & { onClose: () => void }): ReactElement {
+export function DateRangeSheet({
+  range,
+  onChange,
+  onClose,
+}: DateRangeFieldProps & { onClose: () => void }): ReactElement {
   const applyRange = (selectedRange: DateRange): void => {
     onClose();
     onChange(selectedRange);

@@ -34,7 +34,9 @@ it('counts only what the pilot flew in a confirmed piston single', () => {
     { reviewReasons: ['aircraft-unconfirmed'] },
     { details: { simulatorMinutes: 60 }, manualBlockMinutes: null },
   ];
-  const flights = variants.map((fields) => createTestFlight({ manualBlockMinutes: 60, landingCount: 3, ...fields }));
+  const flights = variants.map((fields) =>
+    createTestFlight({ manualBlockMinutes: 60, landingCount: 3, ...fields }),
+  );
 
   expect(getRevalidationProgress(flights).map(({ value }) => value)).toEqual([155, 120, 4, 35]);
 });

@@ -41,7 +41,8 @@ export function getExpiryTitle({ kind, name }: Pick<ExpiryDate, 'kind' | 'name'>
 function getExpiryStatus(expiryDate: ExpiryDate, today: string): ExpiryStatus {
   const dayCount = getDaysBetween(today, expiryDate.date);
   const common = { expiryDate, title: getExpiryTitle(expiryDate) };
-  if (dayCount > EXPIRY_NOTICE_DAY_COUNT) return { ...common, state: 'valid', text: formatDate(expiryDate.date) };
+  if (dayCount > EXPIRY_NOTICE_DAY_COUNT)
+    return { ...common, state: 'valid', text: formatDate(expiryDate.date) };
   if (dayCount < 0) return { ...common, state: 'expired', text: `${formatCount(-dayCount, 'day')} ago` };
   return { ...common, state: 'due', text: ['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days` };
 }

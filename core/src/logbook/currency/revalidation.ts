@@ -33,7 +33,11 @@ export function getRevalidationProgress(periodFlights: readonly Flight[]): Reval
   const flights = periodFlights.filter(countsForRating);
   const sumOverFlights = (getValue: (flight: Flight) => number | null): number =>
     flights.reduce((sum, flight) => sum + (getValue(flight) ?? 0), 0);
-  const requireHours = (label: string, hours: number, getMinutes: (flight: Flight) => number | null): RevalidationRequirement => ({
+  const requireHours = (
+    label: string,
+    hours: number,
+    getMinutes: (flight: Flight) => number | null,
+  ): RevalidationRequirement => ({
     label,
     unit: 'minutes',
     value: sumOverFlights(getMinutes),

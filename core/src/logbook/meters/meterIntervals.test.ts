@@ -18,7 +18,12 @@ const createLeg = (blockMinutes: number, details = {}) =>
   });
 
 it('starts each interval at the previous end, unless a start is stored', () => {
-  const flights = [createLeg(30), createLeg(30, { tachEnd: 101 }), createLeg(30), createLeg(30, { tachStart: 105 })];
+  const flights = [
+    createLeg(30),
+    createLeg(30, { tachEnd: 101 }),
+    createLeg(30),
+    createLeg(30, { tachStart: 105 }),
+  ];
 
   expect(getMeterIntervals(flights, 'tach', 100)).toEqual([
     { flights: flights.slice(0, 2), start: 100, end: 101 },
@@ -34,13 +39,18 @@ it('stores the readings on the outer flights, and logs them only on request', ()
   expect(getMeterIntervals(flights, 'hobbs', null)).toEqual([{ ...interval, flights }]);
   expect(flights.map(getBlockMinutes)).toEqual([39, 35, 76]);
   expect(storeMeterReadings(interval, 'hobbs', false).map(getBlockMinutes)).toEqual([37, 34, 72]);
-  expect(storeMeterReadings({ flights, start: 1, end: null }, 'hobbs', true).map(getBlockMinutes)).toEqual([37, 34, 72]);
+  expect(storeMeterReadings({ flights, start: 1, end: null }, 'hobbs', true).map(getBlockMinutes)).toEqual([
+    37, 34, 72,
+  ]);
 });
 
 it('divides the meter time without a remainder', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(300), { minLength: 1 }), fc.nat(240), (durations, tenths) => {
-      const flights = logMeterHours(durations.map((minutes) => createLeg(minutes)), tenths / 10);
+      const flights = logMeterHours(
+        durations.map((minutes) => createLeg(minutes)),
+        tenths / 10,
+      );
       expect(flights.reduce((sum, flight) => sum + getBlockMinutes(flight)!, 0)).toBe(tenths * 6);
     }),
   );

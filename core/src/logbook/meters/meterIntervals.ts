@@ -99,7 +99,11 @@ export function logMeterHours(flights: readonly Flight[], hours: number | null):
 }
 
 /** Returns the flights of `interval` with its readings. No reading is invented between them. */
-export function storeMeterReadings(interval: MeterInterval, meter: InstalledMeter, isLoggedTotal: boolean): Flight[] {
+export function storeMeterReadings(
+  interval: MeterInterval,
+  meter: InstalledMeter,
+  isLoggedTotal: boolean,
+): Flight[] {
   const flights = interval.flights.map((flight, index, { length }) => ({
     ...flight,
     details: {

@@ -17,9 +17,15 @@ export function sumMainTotals(items: readonly { totals: MainTotals }[]): MainTot
 }
 
 /** A time that is 0 while the other is not was never logged, so it is unknown. */
-export function formatTotalTime(totals: MainTotals, timeName: 'block' | 'flight', format: DurationFormat): string {
+export function formatTotalTime(
+  totals: MainTotals,
+  timeName: 'block' | 'flight',
+  format: DurationFormat,
+): string {
   const minutes = totals[`${timeName}Minutes`];
-  return minutes === 0 && totals.blockMinutes + totals.flightMinutes > 0 ? MISSING_VALUE : formatDuration(minutes, format);
+  return minutes === 0 && totals.blockMinutes + totals.flightMinutes > 0
+    ? MISSING_VALUE
+    : formatDuration(minutes, format);
 }
 
 /** An imported logbook often has block times only, and its flight times would understate the flying. */

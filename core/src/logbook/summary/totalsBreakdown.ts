@@ -12,7 +12,8 @@ export interface TotalsGroup {
 
 const GROUP_TITLES = {
   type: ({ aircraftType }: Flight) => aircraftType.trim() || 'No type',
-  class: ({ aircraftClass }: Flight) => (aircraftClass ? AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].label : 'No class'),
+  class: ({ aircraftClass }: Flight) =>
+    aircraftClass ? AIRCRAFT_CLASS_DEFINITIONS[aircraftClass].label : 'No class',
   year: (flight: Flight, timeReference: TimeReference) => getDisplayedDate(flight, timeReference).slice(0, 4),
 };
 
@@ -46,7 +47,8 @@ export async function getTotalsBreakdown(
     const totals = getFlightTotals(flight);
     allSubtotals.push(totals);
     if (isSimulatorSession(flight)) return;
-    if (!flight.details.pilotFunction && !flight.details.manualFunctionMinutes) unassignedMinutes += totals.blockMinutes;
+    if (!flight.details.pilotFunction && !flight.details.manualFunctionMinutes)
+      unassignedMinutes += totals.blockMinutes;
     for (const { name, membersByKey } of groupings) {
       const title = GROUP_TITLES[name](flight, timeReference);
       const key = title.toLowerCase().replace(/[\s-]/g, '');
@@ -58,7 +60,10 @@ export async function getTotalsBreakdown(
     totals: sumTotals(allSubtotals),
     unassignedMinutes,
     groupings: groupings.map(({ name, membersByKey }) => {
-      const groups = [...membersByKey.values()].map(({ title, subtotals }) => ({ title, totals: sumTotals(subtotals) }));
+      const groups = [...membersByKey.values()].map(({ title, subtotals }) => ({
+        title,
+        totals: sumTotals(subtotals),
+      }));
       if (name !== 'year') groups.sort((first, second) => getLongerMinutes(second) - getLongerMinutes(first));
       return { name, groups };
     }),

@@ -29,7 +29,8 @@ function getEventMs({ time }: RunwayEvent): number {
 
 /** Adds the events that `stored` missed. They replace its events without a time, which were only inferred. */
 function completeEvents(stored: Flight, tracked: Flight): RunwayEvent[] {
-  if (hasRecordingGap(tracked) || (stored.events.length > 0 && !hasRecordingGap(stored))) return stored.events;
+  if (hasRecordingGap(tracked) || (stored.events.length > 0 && !hasRecordingGap(stored)))
+    return stored.events;
   const observedEvents = stored.events.filter(({ time }) => time !== null);
   const isObserved = (event: RunwayEvent): boolean =>
     observedEvents.some(
@@ -52,7 +53,8 @@ export function completeFlight(stored: Flight, tracked: Flight): CompletedFlight
   const addedValues: string[] = [];
 
   for (const field of CLOCK_TIME_FIELDS) {
-    if (flight[field] || !tracked[field] || findTimeOrderError({ ...flight, [field]: tracked[field] })) continue;
+    if (flight[field] || !tracked[field] || findTimeOrderError({ ...flight, [field]: tracked[field] }))
+      continue;
     flight[field] = tracked[field];
     addedValues.push(`${CLOCK_TIME_LABELS[field].toLowerCase()} time`);
   }
@@ -63,7 +65,10 @@ export function completeFlight(stored: Flight, tracked: Flight): CompletedFlight
   if (getStartTime(stored) === null)
     Object.assign(flight, { utcOffsetMinutes: tracked.utcOffsetMinutes, clockChange: tracked.clockChange });
 
-  for (const [end, prefix] of [['departure', 'dep'], ['arrival', 'arr']] as const) {
+  for (const [end, prefix] of [
+    ['departure', 'dep'],
+    ['arrival', 'arr'],
+  ] as const) {
     flight[`${prefix}Position`] ??= tracked[`${prefix}Position`];
     if (getLocationText(stored, end) !== null || tracked[`${prefix}Ident`] === null) continue;
     flight[`${prefix}Ident`] = tracked[`${prefix}Ident`];
@@ -72,7 +77,10 @@ export function completeFlight(stored: Flight, tracked: Flight): CompletedFlight
 
   if (events !== stored.events) {
     const [storedCounts, counts] = [getEventCounts(stored.events), getEventCounts(events)];
-    for (const [field, label] of [['landingCount', 'landings'], ['goAroundCount', 'go-arounds']] as const) {
+    for (const [field, label] of [
+      ['landingCount', 'landings'],
+      ['goAroundCount', 'go-arounds'],
+    ] as const) {
       // A count that differs from the stored events is the pilot's own.
       if (stored[field] !== storedCounts[field] || counts[field] <= stored[field]) continue;
       flight[field] = counts[field];

@@ -1,7 +1,12 @@
 import { groupItems } from '@chockmark/core/groupItems';
 import { CLOCK_TIME_FIELDS, getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { getEndTime, getLoggedMinutes, getStartTime, isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
+import {
+  getEndTime,
+  getLoggedMinutes,
+  getStartTime,
+  isSimulatorSession,
+} from '@chockmark/core/logbook/flightTimes';
 import { addDays } from '@chockmark/core/time/calendarDate';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
@@ -27,7 +32,9 @@ export function isSimultaneous(first: Flight, second: Flight): boolean {
   const overlapMs = Math.min(firstEnd, secondEnd) - Math.max(firstStart, secondStart);
   return (
     overlapMs >= Math.min(firstEnd - firstStart, secondEnd - secondStart) / 2 ||
-    getClockDifferencesMinutes(first, second).some((minutes) => Math.abs(minutes) <= SAME_TIME_TOLERANCE_MINUTES)
+    getClockDifferencesMinutes(first, second).some(
+      (minutes) => Math.abs(minutes) <= SAME_TIME_TOLERANCE_MINUTES,
+    )
   );
 }
 
@@ -53,7 +60,10 @@ function canContain(untimed: Flight, leg: Flight): boolean {
 }
 
 /** Returns the stored flights that each of `legs` is logged in. Several legs can be in one. */
-export function matchTrackedFlights(legs: readonly Flight[], storedFlights: readonly Flight[]): Map<Flight, Flight[]> {
+export function matchTrackedFlights(
+  legs: readonly Flight[],
+  storedFlights: readonly Flight[],
+): Map<Flight, Flight[]> {
   const getNearbyFlights = indexByDate(storedFlights);
   const matches = new Map(
     legs.map((leg) => [leg, getNearbyFlights(leg).filter((stored) => isSimultaneous(stored, leg))]),

@@ -2,7 +2,11 @@ import { InputError } from '@chockmark/core/errors';
 import { groupItems } from '@chockmark/core/groupItems';
 import { mergeFlights } from '@chockmark/core/logbook/editing/mergeFlights';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { compareFlightsNewestFirst, getLoggedMinutes, getStartTime } from '@chockmark/core/logbook/flightTimes';
+import {
+  compareFlightsNewestFirst,
+  getLoggedMinutes,
+  getStartTime,
+} from '@chockmark/core/logbook/flightTimes';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
 import { completeFlight } from './completeFlight';
@@ -38,7 +42,9 @@ function removeRepeatedLegs(legs: readonly TrackedLeg[]): TrackedLeg[] {
   return [...legs]
     .sort((first, second) => first.flight.reviewReasons.length - second.flight.reviewReasons.length)
     .filter(({ flight }) => {
-      const isRepeated = getNearbyFlights(flight).some((nearby) => keptFlights.has(nearby) && isSimultaneous(nearby, flight));
+      const isRepeated = getNearbyFlights(flight).some(
+        (nearby) => keptFlights.has(nearby) && isSimultaneous(nearby, flight),
+      );
       return !isRepeated && keptFlights.add(flight);
     })
     .sort((first, second) => compareFlightsNewestFirst(second.flight, first.flight));
@@ -65,11 +71,19 @@ function hasSameExtent(stored: Flight, tracked: Flight): boolean {
   const hasOtherAirfield = (['depIdent', 'arrIdent'] as const).some(
     (field) => stored[field] && tracked[field] && stored[field] !== tracked[field],
   );
-  return !hasOtherAirfield && !errorsMinutes.some((minutes) => Math.abs(minutes) > TYPED_TIME_TOLERANCE_MINUTES);
+  return (
+    !hasOtherAirfield && !errorsMinutes.some((minutes) => Math.abs(minutes) > TYPED_TIME_TOLERANCE_MINUTES)
+  );
 }
 
 function planCompletion(stored: Flight, legs: readonly TrackedLeg[], isOnlyMatch: boolean): TrackImportItem {
-  const unchanged = { stored, flight: stored, trackPoints: [], addedValues: [], trackedLandingCount: stored.landingCount };
+  const unchanged = {
+    stored,
+    flight: stored,
+    trackPoints: [],
+    addedValues: [],
+    trackedLandingCount: stored.landingCount,
+  };
   const tracked = isOnlyMatch ? joinLegs(legs) : null;
   if (!tracked || !hasSameExtent(stored, tracked)) return { ...unchanged, outcome: 'logged' };
   const { flight, addedValues, takesTrack } = completeFlight(stored, tracked);
@@ -80,11 +94,19 @@ function planCompletion(stored: Flight, legs: readonly TrackedLeg[], isOnlyMatch
 }
 
 /** Returns, chronologically, what importing `legs` does. `storedFlights` must include those within a day of any leg. */
-export function planTrackImport(allLegs: readonly TrackedLeg[], storedFlights: readonly Flight[]): TrackImportItem[] {
+export function planTrackImport(
+  allLegs: readonly TrackedLeg[],
+  storedFlights: readonly Flight[],
+): TrackImportItem[] {
   const legs = removeRepeatedLegs(allLegs);
-  const matches = matchTrackedFlights(legs.map(({ flight }) => flight), storedFlights);
+  const matches = matchTrackedFlights(
+    legs.map(({ flight }) => flight),
+    storedFlights,
+  );
   const matchedFlights = new Set([...matches.values()].flat());
-  const getTypedFlights = indexByDate(storedFlights.filter((stored) => !stored.trackPath && !matchedFlights.has(stored)));
+  const getTypedFlights = indexByDate(
+    storedFlights.filter((stored) => !stored.trackPath && !matchedFlights.has(stored)),
+  );
 
   function planAddition({ flight, trackPoints }: TrackedLeg): TrackImportItem {
     const similar = getTypedFlights(flight).find(
@@ -95,13 +117,24 @@ export function planTrackImport(allLegs: readonly TrackedLeg[], storedFlights: r
         ),
     );
     const outcome = similar ? 'likely-duplicate' : 'new';
-    return { outcome, stored: similar ?? null, flight, trackPoints, addedValues: [], trackedLandingCount: flight.landingCount };
+    return {
+      outcome,
+      stored: similar ?? null,
+      flight,
+      trackPoints,
+      addedValues: [],
+      trackedLandingCount: flight.landingCount,
+    };
   }
 
   return [...groupItems(legs, ({ flight }) => matches.get(flight)?.[0])]
     .flatMap(([stored, group]) =>
       stored
-        ? planCompletion(stored, group, group.every(({ flight }) => matches.get(flight)?.length === 1))
+        ? planCompletion(
+            stored,
+            group,
+            group.every(({ flight }) => matches.get(flight)?.length === 1),
+          )
         : group.map(planAddition),
     )
     .sort((first, second) => compareFlightsNewestFirst(second.flight, first.flight));

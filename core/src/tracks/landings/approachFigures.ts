@@ -14,7 +14,12 @@ const MIN_BAND_HEIGHT_FT = 100;
 const MIN_BAND_SAMPLE_COUNT = 4;
 /** A step between two samples beyond the noise plus the rate is a receiver fault. */
 const ALTITUDE_STEP_LIMIT = { noiseFt: 30, rateFpm: 2500 };
-const DOWNWIND = { maxCourseErrorDeg: 30, minDurationMs: 15_000, maxAgeMs: 5 * MS_PER_MINUTE, minHeightFt: 200 };
+const DOWNWIND = {
+  maxCourseErrorDeg: 30,
+  minDurationMs: 15_000,
+  maxAgeMs: 5 * MS_PER_MINUTE,
+  minHeightFt: 200,
+};
 
 export interface FinalFigures {
   groundSpeedKt: number;
@@ -43,7 +48,11 @@ export function measureFinal(samples: readonly HeightSample[]): FinalFigures | n
   const lowSampleCount = selectTrailing(samples, ({ heightFt }) => heightFt < FINAL_BAND.topFt).length;
   if (lowSampleCount === samples.length) return null;
   const descent = samples.slice(-lowSampleCount - 1);
-  const lowestFt = getQuantile(descent.map(({ heightFt }) => heightFt), 0) ?? 0;
+  const lowestFt =
+    getQuantile(
+      descent.map(({ heightFt }) => heightFt),
+      0,
+    ) ?? 0;
   const bottomFt = Math.max(FINAL_BAND.bottomFt, lowestFt + LEVEL_OFF_HEIGHT_FT);
   const band = descent.slice(0, descent.findIndex(({ heightFt }) => heightFt < bottomFt) + 1);
   const [first, second, beforeLast, last] = [0, 1, -2, -1].map((index) => band.at(index));
@@ -53,7 +62,8 @@ export function measureFinal(samples: readonly HeightSample[]): FinalFigures | n
     band.every((sample, index) => isContinuous(band[index - 1] ?? sample, sample));
   if (!first || !second || !beforeLast || !last || !isSupported) return null;
 
-  const durationMs = getCrossingMs(beforeLast, last, bottomFt) - getCrossingMs(first, second, FINAL_BAND.topFt);
+  const durationMs =
+    getCrossingMs(beforeLast, last, bottomFt) - getCrossingMs(first, second, FINAL_BAND.topFt);
   const speedsKt = band.slice(1, -1).map(({ speedKt }) => speedKt);
   return {
     groundSpeedKt: speedsKt.reduce((sum, speedKt) => sum + speedKt) / speedsKt.length,
@@ -65,7 +75,10 @@ export function measureFinal(samples: readonly HeightSample[]): FinalFigures | n
  * Returns the height of the last downwind leg, or null after a straight-in approach or a base join. The upper
  * quartile excludes the end of the climb and the start of the descent.
  */
-export function measureCircuitHeightFt(samples: readonly HeightSample[], finalCourseDeg: number): number | null {
+export function measureCircuitHeightFt(
+  samples: readonly HeightSample[],
+  finalCourseDeg: number,
+): number | null {
   const startMs = (samples.at(-1)?.timestamp ?? 0) - DOWNWIND.maxAgeMs;
   let leg: HeightSample[] = [];
   let lastDownwind: HeightSample[] = [];
@@ -75,7 +88,10 @@ export function measureCircuitHeightFt(samples: readonly HeightSample[], finalCo
     else leg.push(sample);
     if (sample.timestamp - (leg[0] ?? sample).timestamp >= DOWNWIND.minDurationMs) lastDownwind = leg;
   }
-  return getQuantile(lastDownwind.map(({ heightFt }) => heightFt), 0.75);
+  return getQuantile(
+    lastDownwind.map(({ heightFt }) => heightFt),
+    0.75,
+  );
 }
 
 /** Returns the heights over the last `PROFILE_LENGTH_NM`, from the end back to the first gap or altitude jump. */

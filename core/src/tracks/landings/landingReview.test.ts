@@ -28,7 +28,12 @@ function createCircuits(options = {}) {
 
 function reviewScenario({ events, fixes }: Scenario) {
   return reviewLandings(
-    events.map(({ type, timeMs }) => ({ type, time: new Date(timeMs).toISOString(), ident: 'EDMA', needsReview: false })),
+    events.map(({ type, timeMs }) => ({
+      type,
+      time: new Date(timeMs).toISOString(),
+      ident: 'EDMA',
+      needsReview: false,
+    })),
     decodeTrackPoints(encodeTrackPoints(fixes)),
     () => ({ ...EDMA, runway: { designator: '07L/25R' } }) as Airfield,
   );
@@ -59,7 +64,11 @@ it('measures the generated height, speed and sink rate for any aircraft, runway 
       expect(reviews.map(({ eventIndex }) => eventIndex)).toEqual([1, 2, 3]);
       for (const { circuitHeightFt, final } of reviews) {
         expectNear(circuitHeightFt, 1000, 1);
-        expectNear(final?.groundSpeedKt, flightOptions.aircraft.approachSpeedKt - flightOptions.headwindKt, 0.2);
+        expectNear(
+          final?.groundSpeedKt,
+          flightOptions.aircraft.approachSpeedKt - flightOptions.headwindKt,
+          0.2,
+        );
         expectNear(final?.sinkRateFpm, SINK_RATE_FPM, 3);
       }
     }),
@@ -69,7 +78,12 @@ it('measures the generated height, speed and sink rate for any aircraft, runway 
 
 it.each([1, 5])('stays close with a noisy, offset receiver without speeds, every %d s', (intervalS) => {
   const scenario = createCircuits();
-  const fixes = degradeFixes(scenario.fixes, { seed: 7, intervalS, altitudeOffsetM: 47, reportsSpeed: false });
+  const fixes = degradeFixes(scenario.fixes, {
+    seed: 7,
+    intervalS,
+    altitudeOffsetM: 47,
+    reportsSpeed: false,
+  });
   for (const { circuitHeightFt, final } of reviewScenario({ ...scenario, fixes })) {
     expectNear(circuitHeightFt, 1000, 45);
     expectNear(final?.groundSpeedKt, 65, 2);
@@ -122,7 +136,8 @@ describe('a figure that the fixes cannot support is left out', () => {
       reviewLastLanding((fix, remainingS) => (remainingS > 12 && remainingS < 28 ? [] : fix)),
       reviewLastLanding((fix, remainingS) => (remainingS === 20 ? { ...fix, altitudeM: 600 } : fix)),
     ];
-    for (const review of reviews) expect(review).toMatchObject({ circuitHeightFt: expect.closeTo(1000, 0), final: null });
+    for (const review of reviews)
+      expect(review).toMatchObject({ circuitHeightFt: expect.closeTo(1000, 0), final: null });
   });
 
   it('if the landing lies in a gap', () => {

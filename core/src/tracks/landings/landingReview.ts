@@ -1,7 +1,12 @@
 import type { Airfield } from '@chockmark/core/airfields/airfield';
 import type { AirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
 import { convertTrueToMagnetic, getDeclinationDeg } from '@chockmark/core/geo/declination';
-import { getAngleDifferenceDeg, getDistanceNm, getTrueBearingDeg, toRadians } from '@chockmark/core/geo/position';
+import {
+  getAngleDifferenceDeg,
+  getDistanceNm,
+  getTrueBearingDeg,
+  toRadians,
+} from '@chockmark/core/geo/position';
 import type { RunwayEvent } from '@chockmark/core/logbook/flight';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
@@ -66,13 +71,18 @@ export interface LandingReview {
 }
 
 function findMinimum<Item>(items: readonly Item[], getValue: (item: Item) => number): Item | undefined {
-  return items.length > 0 ? items.reduce((best, item) => (getValue(item) < getValue(best) ? item : best)) : undefined;
+  return items.length > 0
+    ? items.reduce((best, item) => (getValue(item) < getValue(best) ? item : best))
+    : undefined;
 }
 
 /** A phone's altitude lags, and a touch-and-go climbs away soon, so the lower samples are the runway. */
 function getRunwayAltitudeFt(samples: readonly TrackSample[], rollStartMs: number): number | null {
   const roll = selectPeriod(samples, rollStartMs, rollStartMs + ROLL_DURATION_MS);
-  return getQuantile(roll.flatMap(({ altitudeFt }) => altitudeFt ?? []), 0.3);
+  return getQuantile(
+    roll.flatMap(({ altitudeFt }) => altitudeFt ?? []),
+    0.3,
+  );
 }
 
 /** `samples` lie between the neighbouring events. */
@@ -86,22 +96,39 @@ function locatePass({ type, time }: RunwayEvent, samples: readonly TrackSample[]
   if (type === 'go-around') return { endPoint, runwayAltitudeFt: null };
   if (type === 'touch-and-go') return { endPoint, runwayAltitudeFt: getRunwayAltitudeFt(samples, timeMs) };
 
-  const taxiStart = nearby.find(({ timestamp, speedKt }) => timestamp >= endPoint.timestamp && speedKt < MAX_TAXI_SPEED_KT);
+  const taxiStart = nearby.find(
+    ({ timestamp, speedKt }) => timestamp >= endPoint.timestamp && speedKt < MAX_TAXI_SPEED_KT,
+  );
   if (!taxiStart) return { endPoint, runwayAltitudeFt: null };
   const runwayAltitudeFt = getRunwayAltitudeFt(samples, taxiStart.timestamp);
   const heightFt = addHeights([endPoint], runwayAltitudeFt)[0]?.heightFt ?? 0;
   if (endPoint !== taxiStart && heightFt < MAX_TOUCHDOWN_HEIGHT_FT) return { endPoint, runwayAltitudeFt };
   const arrival = addHeights(selectPeriod(nearby, 0, taxiStart.timestamp), runwayAltitudeFt);
-  const [touchdown] = selectTrailing(arrival, (sample) => sample.heightFt < RUNWAY_HEIGHT_FT || sample.speedKt < MAX_TAXI_SPEED_KT);
-  return touchdown && touchdown.speedKt >= MAX_TAXI_SPEED_KT ? { endPoint: touchdown, runwayAltitudeFt } : null;
+  const [touchdown] = selectTrailing(
+    arrival,
+    (sample) => sample.heightFt < RUNWAY_HEIGHT_FT || sample.speedKt < MAX_TAXI_SPEED_KT,
+  );
+  return touchdown && touchdown.speedKt >= MAX_TAXI_SPEED_KT
+    ? { endPoint: touchdown, runwayAltitudeFt }
+    : null;
 }
 
-function findRunwayNumber(airfield: Airfield | null, point: TrackPoint, trueCourseDeg: number): string | null {
+function findRunwayNumber(
+  airfield: Airfield | null,
+  point: TrackPoint,
+  trueCourseDeg: number,
+): string | null {
   const courseDeg = convertTrueToMagnetic(trueCourseDeg, getDeclinationDeg(point, 0, point.timestamp));
-  const getErrorDeg = (number: string): number => Math.abs(getAngleDifferenceDeg(courseDeg, Number(number) * 10));
+  const getErrorDeg = (number: string): number =>
+    Math.abs(getAngleDifferenceDeg(courseDeg, Number(number) * 10));
   const runway = airfield?.runway;
   const numbers = [runway?.designator, runway?.otherDesignators].join().match(/\d\d?/g) ?? [];
-  return findMinimum(numbers.filter((number) => getErrorDeg(number) <= MAX_RUNWAY_COURSE_ERROR_DEG), getErrorDeg) ?? null;
+  return (
+    findMinimum(
+      numbers.filter((number) => getErrorDeg(number) <= MAX_RUNWAY_COURSE_ERROR_DEG),
+      getErrorDeg,
+    ) ?? null
+  );
 }
 
 export function isAtSameAirfield(first: TrackPoint, second: TrackPoint): boolean {
@@ -151,7 +178,11 @@ export function reviewLandings(
   const allSamples = createTrackSamples(trackPoints);
   const getTimeMs = (eventIndex: number): number => Date.parse(events[eventIndex]?.time ?? '');
   const located = events.map((event, eventIndex) => {
-    const samples = selectPeriod(allSamples, getTimeMs(eventIndex - 1) || 0, getTimeMs(eventIndex + 1) || Infinity);
+    const samples = selectPeriod(
+      allSamples,
+      getTimeMs(eventIndex - 1) || 0,
+      getTimeMs(eventIndex + 1) || Infinity,
+    );
     return { event, eventIndex, samples, pass: locatePass(event, samples) };
   });
   const landings = located.flatMap(({ event, pass }) => (event.type === 'go-around' ? [] : (pass ?? [])));
@@ -166,6 +197,15 @@ export function reviewLandings(
     .map(({ event, eventIndex, samples, pass }) => {
       const airfield = event.ident === null ? null : findByIdent(event.ident, pass?.endPoint);
       const measurements = pass && measurePass(pass, findLanding(pass), samples, airfield);
-      return { event, eventIndex, path: null, runwayNumber: null, circuitHeightFt: null, final: null, profile: [], ...measurements };
+      return {
+        event,
+        eventIndex,
+        path: null,
+        runwayNumber: null,
+        circuitHeightFt: null,
+        final: null,
+        profile: [],
+        ...measurements,
+      };
     });
 }

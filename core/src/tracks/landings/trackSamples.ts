@@ -24,10 +24,14 @@ export function createTrackSamples(points: readonly TrackPoint[]): TrackSample[]
   return points.map((point) => {
     const { timestamp, altitudeM, speedMps } = point;
     while ((points[beforeIndex + 1]?.timestamp ?? Infinity) <= timestamp - HALF_WINDOW_MS) beforeIndex++;
-    while (afterIndex < points.length - 1 && (points[afterIndex]?.timestamp ?? 0) < timestamp + HALF_WINDOW_MS)
+    while (
+      afterIndex < points.length - 1 &&
+      (points[afterIndex]?.timestamp ?? 0) < timestamp + HALF_WINDOW_MS
+    )
       afterIndex++;
     const [before = point, after = point] = [points[beforeIndex], points[afterIndex]];
-    const derivedKt = (getDistanceNm(before, after) * MS_PER_HOUR) / (after.timestamp - before.timestamp || 1);
+    const derivedKt =
+      (getDistanceNm(before, after) * MS_PER_HOUR) / (after.timestamp - before.timestamp || 1);
     return {
       ...point,
       altitudeFt: altitudeM === null ? null : altitudeM / METERS_PER_FOOT,

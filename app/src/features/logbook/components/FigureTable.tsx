@@ -42,14 +42,23 @@ export function FigureTable({ accessibleName, columnTitles, rows }: FigureTableP
     <RowGroup role={rows[0]?.onSelect ? 'radiogroup' : 'group'} aria-label={accessibleName}>
       <View aria-hidden style={[styles.row, styles.header]}>
         {columnTitles.map((title, index) => (
-          <AppText key={title} variant="label" color="mutedText" align="right" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={[cellStyles[index], styles.columnTitle]}>
+          <AppText
+            key={title}
+            variant="label"
+            color="mutedText"
+            align="right"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={[cellStyles[index], styles.columnTitle]}
+          >
             {title}
           </AppText>
         ))}
       </View>
       {rows.map(({ title, description, values, isSelected, onSelect }) => {
         const color = isSelected ? 'link' : 'text';
-        const valueTexts = values.map((value, index) => `${columnTitles[index]?.replace('\n', ' ')} ${value}`);
+        const valueTexts = values.map(
+          (value, index) => `${columnTitles[index]?.replace('\n', ' ')} ${value}`,
+        );
         const label = [title, description, ...valueTexts].filter(Boolean).join(', ');
         const cells = (
           <>
@@ -64,14 +73,28 @@ export function FigureTable({ accessibleName, columnTitles, rows }: FigureTableP
               ) : null}
             </View>
             {values.map((value, index) => (
-              <AppText key={index} variant="figureSmall" color={color} align="right" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={cellStyles[index]}>
+              <AppText
+                key={index}
+                variant="figureSmall"
+                color={color}
+                align="right"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={cellStyles[index]}
+              >
                 {value}
               </AppText>
             ))}
           </>
         );
         return onSelect ? (
-          <Touchable key={title} role="radio" aria-checked={isSelected} aria-label={label} onPress={onSelect} style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}>
+          <Touchable
+            key={title}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={label}
+            onPress={onSelect}
+            style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}
+          >
             {cells}
           </Touchable>
         ) : (

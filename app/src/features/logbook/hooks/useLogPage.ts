@@ -5,7 +5,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { createSearchPage, type LogPage, readLogPage } from '@/features/logbook/services/logPages';
-import { type LogFilter, readSearchIndex, type SearchIndex, searchLog } from '@/features/logbook/services/logSearch';
+import {
+  type LogFilter,
+  readSearchIndex,
+  type SearchIndex,
+  searchLog,
+} from '@/features/logbook/services/logSearch';
 import { useDatabaseState } from '@/runtime/hooks/useDatabase';
 import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
@@ -38,7 +43,11 @@ function useSearchIndex(monthCount: number, isEnabled: boolean): SearchIndex | n
   return useFlightQuery(
     ['searchIndex', monthCount, userAirfields],
     (_database, signal) =>
-      readSearchIndex(runtime, monthCount, createProgressReporter({ signal, maxBlockingMs: MAX_BLOCKING_MS })),
+      readSearchIndex(
+        runtime,
+        monthCount,
+        createProgressReporter({ signal, maxBlockingMs: MAX_BLOCKING_MS }),
+      ),
     { isEnabled },
   );
 }
@@ -91,7 +100,9 @@ export function useLogPage(filter: LogFilter): FilteredLog & { loadMore: () => v
     ...(query === '' && rangeLog),
     listMatches: null,
     selectVisible: (flights) =>
-      flights.filter((flight) => query === '' && isInDateRange(getDisplayedDate(flight, timeReference), range)),
+      flights.filter(
+        (flight) => query === '' && isInDateRange(getDisplayedDate(flight, timeReference), range),
+      ),
   };
 
   const loadMore = (): void => {

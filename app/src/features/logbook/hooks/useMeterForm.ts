@@ -42,7 +42,12 @@ export function useMeterForm(intervals: readonly AircraftMeterInterval[]): Meter
       const texts = { start: formatMeterHours(interval.start), end: formatMeterHours(interval.end) };
       return { ...interval, texts, errorMessage: null, isChanged: false };
     }
-    const draft = { ...interval, ...parseMeterReadings(edit.texts), texts: edit.texts, isChanged: !edit.savedOver };
+    const draft = {
+      ...interval,
+      ...parseMeterReadings(edit.texts),
+      texts: edit.texts,
+      isChanged: !edit.savedOver,
+    };
     if (draft.errorMessage !== null) return draft;
     return { ...draft, flights: storeMeterReadings(draft, draft.meter, draft.aircraft.isMeterLoggedTotal) };
   });
@@ -50,7 +55,8 @@ export function useMeterForm(intervals: readonly AircraftMeterInterval[]): Meter
   return {
     drafts,
     showsErrors,
-    applyDrafts: (flight) => drafts.flatMap(({ flights }) => flights).find(({ id }) => id === flight.id) ?? flight,
+    applyDrafts: (flight) =>
+      drafts.flatMap(({ flights }) => flights).find(({ id }) => id === flight.id) ?? flight,
     setText({ id, texts }, field, text) {
       setShowsErrors(false);
       setEdits({ ...edits, [id]: { texts: { ...texts, [field]: text } } });

@@ -29,7 +29,9 @@ export function useSelection(selectVisible: (flights: readonly Flight[]) => Flig
   const selectedFlights = useMemo(
     () =>
       flightsById &&
-      new Map(selectVisible([...flightsById.values()]).map((flight) => [flight.id, getFlightReference(flight)])),
+      new Map(
+        selectVisible([...flightsById.values()]).map((flight) => [flight.id, getFlightReference(flight)]),
+      ),
     [flightsById, selectVisible],
   );
   const hiddenCount = (flightsById?.size ?? 0) - (selectedFlights?.size ?? 0);

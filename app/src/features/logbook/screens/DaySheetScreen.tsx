@@ -27,11 +27,17 @@ import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { getFlightReference, readSelectedFlights } from '@/storage/flightSelection';
 import { useAsyncAction } from '@/utils/useAsyncAction';
 
-const VIEW_CHOICES = (['pilot', 'journey'] as const).map((value) => ({ value, title: DAY_SHEET_VIEWS[value].title }));
+const VIEW_CHOICES = (['pilot', 'journey'] as const).map((value) => ({
+  value,
+  title: DAY_SHEET_VIEWS[value].title,
+}));
 
 function formatTitle(firstDate: string, lastDate: string, today: string): string {
   const year = lastDate.slice(0, 4);
-  const days = firstDate === lastDate ? formatWeekdayDate(lastDate) : [firstDate, lastDate].map(formatDayAndMonth).join(' to ');
+  const days =
+    firstDate === lastDate
+      ? formatWeekdayDate(lastDate)
+      : [firstDate, lastDate].map(formatDayAndMonth).join(' to ');
   return today.startsWith(year) ? days : `${days} ${year}`;
 }
 
@@ -51,14 +57,19 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
   const aircraftList = useAircraftList();
   const today = useToday();
   const { timeReference } = settings;
-  const day = useFlightQuery(['daySheet', firstDate, lastDate, timeReference, aircraftList], async (database) => {
-    const flights = (await readSelectedFlights(database, { firstDate, lastDate }, timeReference)).reverse();
-    return { flights, meterIntervals: await readMeterIntervals(database, flights, aircraftList) };
-  });
+  const day = useFlightQuery(
+    ['daySheet', firstDate, lastDate, timeReference, aircraftList],
+    async (database) => {
+      const flights = (await readSelectedFlights(database, { firstDate, lastDate }, timeReference)).reverse();
+      return { flights, meterIntervals: await readMeterIntervals(database, flights, aircraftList) };
+    },
+  );
   const meterForm = useMeterForm(day?.meterIntervals ?? []);
   const flights = (day?.flights ?? []).map(meterForm.applyDrafts);
   const tables = createDaySheet(flights, settings);
-  const { discardDialog, disableGuard } = useUnsavedChangesGuard(meterForm.drafts.some(({ isChanged }) => isChanged));
+  const { discardDialog, disableGuard } = useUnsavedChangesGuard(
+    meterForm.drafts.some(({ isChanged }) => isChanged),
+  );
   const subtitle = joinTexts(
     ...new Set(flights.map(({ tailNumber }) => tailNumber)),
     timeReference === 'utc' ? 'times in UTC' : 'local times',
@@ -75,7 +86,8 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
     await services.clipboard.writeText([heading, ...formatDaySheet(tables), ...meterLines].join('\n'));
     showSnackbar('Copied');
   };
-  const sendFlights = (): void => navigation.navigate('SendLog', { flights: flights.map(getFlightReference) });
+  const sendFlights = (): void =>
+    navigation.navigate('SendLog', { flights: flights.map(getFlightReference) });
   const closeSheet = (): void => {
     disableGuard();
     navigation.goBack();
@@ -87,8 +99,20 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
       <View style={styles.buttons}>
         {flights.length > 0 && (
           <>
-            <AppButton variant="secondary" icon="content-copy" label="Copy" onPress={() => runAfterSave(copySheet)} style={styles.button} />
-            <AppButton variant="secondary" icon="email-outline" label="Send" onPress={() => runAfterSave(sendFlights)} style={styles.button} />
+            <AppButton
+              variant="secondary"
+              icon="content-copy"
+              label="Copy"
+              onPress={() => runAfterSave(copySheet)}
+              style={styles.button}
+            />
+            <AppButton
+              variant="secondary"
+              icon="email-outline"
+              label="Send"
+              onPress={() => runAfterSave(sendFlights)}
+              style={styles.button}
+            />
           </>
         )}
         <AppButton label="Done" onPress={() => runAfterSave(closeSheet)} style={styles.button} />
@@ -98,8 +122,17 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
   return (
     <Screen title={formatTitle(firstDate, lastDate, today)} subtitle={subtitle} footer={footer}>
       {day && flights.length === 0 && (
-        <EmptyState icon="calendar-blank-outline" title="No entries on this day" message="If your moving map recorded a flight, its track gives you the entry.">
-          <AppButton variant="secondary" icon="map-marker-path" label="Add from track files" onPress={() => navigation.navigate('TrackImport')} />
+        <EmptyState
+          icon="calendar-blank-outline"
+          title="No entries on this day"
+          message="If your moving map recorded a flight, its track gives you the entry."
+        >
+          <AppButton
+            variant="secondary"
+            icon="map-marker-path"
+            label="Add from track files"
+            onPress={() => navigation.navigate('TrackImport')}
+          />
         </EmptyState>
       )}
       {flights.length > 0 && (
@@ -115,12 +148,19 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
               key={table.title}
               table={table}
               onOpenFlight={(flight) =>
-                runAfterSave(() => navigation.navigate('FlightEditor', { flight: getFlightReference(flight) }))
+                runAfterSave(() =>
+                  navigation.navigate('FlightEditor', { flight: getFlightReference(flight) }),
+                )
               }
             />
           ))}
           {meterForm.drafts.map((draft) => (
-            <MeterCard key={draft.id} draft={draft} form={meterForm} namesLegs={draft.flights.length < flights.length} />
+            <MeterCard
+              key={draft.id}
+              draft={draft}
+              form={meterForm}
+              namesLegs={draft.flights.length < flights.length}
+            />
           ))}
           {lastDate >= addDays(today, -1) && (
             <Card style={styles.recency}>

@@ -65,11 +65,11 @@ export function FlightLogScreen(): ReactElement {
         />
       )}
       {isFiltered && matchTotals && matchTotals.entryCount > 0 && (
-<>
-<TotalsCards totals={matchTotals} />
-<Footnote text={`${formatFlightCount(matchTotals.entryCount)} of ${totals.entryCount}`} />
-</>
-)}
+        <>
+          <TotalsCards totals={matchTotals} />
+          <Footnote text={`${formatFlightCount(matchTotals.entryCount)} of ${totals.entryCount}`} />
+        </>
+      )}
     </View>
   );
   const renderFooter = (): ReactElement | null => {
@@ -86,7 +86,12 @@ export function FlightLogScreen(): ReactElement {
             label="Import a logbook"
             onPress={() => navigation.navigate('LogbookImport')}
           />
-<AppButton variant="secondary" icon="map-marker-path" label="Add from track files" onPress={() => navigation.navigate('TrackImport')} />
+          <AppButton
+            variant="secondary"
+            icon="map-marker-path"
+            label="Add from track files"
+            onPress={() => navigation.navigate('TrackImport')}
+          />
         </EmptyState>
       );
     }
@@ -105,7 +110,11 @@ export function FlightLogScreen(): ReactElement {
   return (
     <Screen
       title="Flight log"
-      subtitle={selectedFlights ? joinTexts(`${selectedFlights.size} selected`, hiddenCount > 0 && `${hiddenCount} hidden`) : timeReferenceText}
+      subtitle={
+        selectedFlights
+          ? joinTexts(`${selectedFlights.size} selected`, hiddenCount > 0 && `${hiddenCount} hidden`)
+          : timeReferenceText
+      }
       addButton={
         selectedFlights
           ? undefined

@@ -20,7 +20,11 @@ import { Section } from '@/components/Section';
 import { TrackPreviewRow } from '@/features/logbook/components/track/TrackPreviewRow';
 import { undoFlightChange } from '@/features/logbook/services/flightOperations';
 import { formatFlightCount, joinTexts } from '@/features/logbook/services/flightText';
-import { importTrackItems, previewTrackFiles, type TrackFilesPreview } from '@/features/logbook/services/trackFiles';
+import {
+  importTrackItems,
+  previewTrackFiles,
+  type TrackFilesPreview,
+} from '@/features/logbook/services/trackFiles';
 import type { StackScreenProps } from '@/routes/routes';
 import { useAircraftList, useSetting } from '@/runtime/hooks/useDatabase';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
@@ -35,7 +39,13 @@ function RejectedFiles({ rejectedFiles }: Pick<TrackFilesPreview, 'rejectedFiles
       <Section title={`${formatCount(rejectedFiles.length, 'file')} not used`}>
         <RowGroup>
           {rejectedFiles.map(({ name, message }, index) => (
-            <ListRow key={index} icon="file-alert-outline" tone="warning" title={name} description={message} />
+            <ListRow
+              key={index}
+              icon="file-alert-outline"
+              tone="warning"
+              title={name}
+              description={message}
+            />
           ))}
         </RowGroup>
       </Section>
@@ -68,16 +78,26 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
 
   const importAction = useProgressAction(async (reportProgress) => {
     if (!preview) return;
-    const change = await importTrackItems(runtime, { ...preview, items: [...chosenItems] }, aircraft, reportProgress);
+    const change = await importTrackItems(
+      runtime,
+      { ...preview, items: [...chosenItems] },
+      aircraft,
+      reportProgress,
+    );
     const [completedCount, newCount] = [change.removed.length, change.added.length - change.removed.length];
     offerUndo(
-      joinTexts(newCount > 0 && `${formatFlightCount(newCount)} added`, completedCount > 0 && `${formatFlightCount(completedCount)} completed`),
+      joinTexts(
+        newCount > 0 && `${formatFlightCount(newCount)} added`,
+        completedCount > 0 && `${formatFlightCount(completedCount)} completed`,
+      ),
       () => undoFlightChange(runtime, change),
     );
     if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Log' });
   });
   const toggleItem = (item: TrackImportItem): void =>
-    setChosenItems((items) => (items.includes(item) ? items.filter((chosen) => chosen !== item) : [...items, item]));
+    setChosenItems((items) =>
+      items.includes(item) ? items.filter((chosen) => chosen !== item) : [...items, item],
+    );
 
   const errorMessage = readAction.errorMessage ?? importAction.errorMessage;
   const runningAction = importAction.isRunning ? importAction : readAction;
@@ -94,12 +114,18 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
           }}
         />
         {chosenItems.length > 0 && (
-          <AppButton label={`Import ${formatCount(chosenItems.length, 'flight')}`} isBusy={importAction.isRunning} onPress={importAction.runAction} />
+          <AppButton
+            label={`Import ${formatCount(chosenItems.length, 'flight')}`}
+            isBusy={importAction.isRunning}
+            onPress={importAction.runAction}
+          />
         )}
       </ButtonRow>
     </>
   );
-  const needsAircraft = preview?.items.some(({ flight, stored }) => flight.id !== stored?.id && flight.tailNumber === '');
+  const needsAircraft = preview?.items.some(
+    ({ flight, stored }) => flight.id !== stored?.id && flight.tailNumber === '',
+  );
   const header = preview && preview.items.length > 0 && (
     <View style={styles.header}>
       {needsAircraft && aircraft && (
@@ -108,7 +134,11 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
             icon="airplane"
             title="Aircraft"
             description="For flights whose file names none"
-            choices={aircraftList.map((choice) => ({ value: choice.id, title: choice.tailNumber, description: choice.type }))}
+            choices={aircraftList.map((choice) => ({
+              value: choice.id,
+              title: choice.tailNumber,
+              description: choice.type,
+            }))}
             selectedValue={aircraft.id}
             onSelect={setAircraftId}
           />
@@ -125,7 +155,13 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
             <FlashList
               data={preview.items}
               keyExtractor={({ flight }) => flight.id}
-              renderItem={({ item }) => <TrackPreviewRow item={item} isChosen={chosenItems.includes(item)} onToggle={() => toggleItem(item)} />}
+              renderItem={({ item }) => (
+                <TrackPreviewRow
+                  item={item}
+                  isChosen={chosenItems.includes(item)}
+                  onToggle={() => toggleItem(item)}
+                />
+              )}
               ListHeaderComponent={header || null}
               ListFooterComponent={<RejectedFiles rejectedFiles={preview.rejectedFiles} />}
               contentContainerStyle={contentInsets}

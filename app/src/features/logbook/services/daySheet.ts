@@ -81,7 +81,8 @@ function createLeg(flight: Flight, settings: DaySheetSettings, namesAircraft: bo
     const dayText = time?.dayOffset ? ` +${time.dayOffset}` : '';
     return { label: CLOCK_TIME_LABELS[field] + dayText, value: time?.clockTime ?? MISSING_VALUE };
   });
-  const overridesClock = flight[view.manualField] !== null && view.clockFields.every((field) => flight[field]);
+  const overridesClock =
+    flight[view.manualField] !== null && view.clockFields.every((field) => flight[field]);
   const duration = {
     label: overridesClock ? 'Logged' : view.durationLabel,
     value: formatKnownDuration(view.getMinutes(flight), settings.durationFormat),
@@ -115,7 +116,8 @@ export function createDaySheet(flights: readonly Flight[], settings: DaySheetSet
   return flightGroups.map((group) => {
     const namesAircraft = groupByAircraft(group).size > 1;
     const knownMinutes = group.flatMap((flight) => view.getMinutes(flight) ?? []);
-    const totalMinutes = knownMinutes.length > 0 ? knownMinutes.reduce((sum, minutes) => sum + minutes) : null;
+    const totalMinutes =
+      knownMinutes.length > 0 ? knownMinutes.reduce((sum, minutes) => sum + minutes) : null;
     const landingCount = group.reduce((count, flight) => count + view.getLandingCount(flight), 0);
     return {
       title: flightGroups.length > 1 ? group[0]?.tailNumber || 'No aircraft' : null,
@@ -131,7 +133,12 @@ export function formatDaySheet(tables: readonly DaySheetTable[]): string[] {
   return tables.flatMap(({ title, legs, totalLabel, totalValue }) => [
     ...(title === null ? [] : [title]),
     ...legs.map(({ flight, note, figures, remark }) =>
-      joinTexts(formatRouteEnds(flight), ...figures.map(({ label, value }) => `${label} ${value}`), note, remark),
+      joinTexts(
+        formatRouteEnds(flight),
+        ...figures.map(({ label, value }) => `${label} ${value}`),
+        note,
+        remark,
+      ),
     ),
     joinTexts(totalLabel, totalValue),
   ]);

@@ -1,12 +1,12 @@
+import { formatIdent } from '@chockmark/core/airfields/airfieldName';
+import { formatFlightTime, type TimeReference } from '@chockmark/core/logbook/displayedTimes';
 import { getLocationText, ROUTE_ENDS } from '@chockmark/core/logbook/editing/locations';
 import { listMissingValues } from '@chockmark/core/logbook/editing/review';
 import { countEvents } from '@chockmark/core/logbook/editing/runwayEvents';
 import type { Flight, ReviewReason, RunwayEventType } from '@chockmark/core/logbook/flight';
-import { formatIdent } from '@chockmark/core/airfields/airfieldName';
-import { formatFlightTime, type TimeReference } from '@chockmark/core/logbook/displayedTimes';
 import { getStartTime } from '@chockmark/core/logbook/flightTimes';
-import { formatDayAndMonth } from '@chockmark/core/time/calendarDate';
 import { formatCount, MISSING_VALUE } from '@chockmark/core/text/formatValues';
+import { formatDayAndMonth } from '@chockmark/core/time/calendarDate';
 import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];

@@ -31,7 +31,10 @@ export function createProfileProjection(
   points: readonly ProfilePoint[],
   { width, height }: ChartSize,
 ): (point: ProfilePoint) => ChartPosition {
-  const maxHeightFt = [...GLIDE_PATH, ...points].reduce((highest, { heightFt }) => Math.max(highest, heightFt), 0);
+  const maxHeightFt = [...GLIDE_PATH, ...points].reduce(
+    (highest, { heightFt }) => Math.max(highest, heightFt),
+    0,
+  );
   return ({ distanceNm, heightFt }) => ({
     x: width - CHART_PADDING - (distanceNm / PROFILE_LENGTH_NM) * (width - 2 * CHART_PADDING),
     y: height - CHART_PADDING - (heightFt / maxHeightFt) * (height - 2 * CHART_PADDING),

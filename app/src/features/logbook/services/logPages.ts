@@ -36,7 +36,11 @@ function groupByMonth(flights: readonly Flight[], timeReference: TimeReference):
 }
 
 /** Returns the months in which an entry may be displayed, newest first. A local date can lie in a neighbouring month. */
-function listDisplayedMonths(reader: DatabaseReader, range: DateRange, timeReference: TimeReference): string[] {
+function listDisplayedMonths(
+  reader: DatabaseReader,
+  range: DateRange,
+  timeReference: TimeReference,
+): string[] {
   const monthOffsets = timeReference === 'local' ? [1, 0, -1] : [0];
   const months = listMonths(reader).flatMap((month) =>
     monthOffsets.map((offset) => (offset === 0 ? month : addMonths(month, offset))),
@@ -59,8 +63,8 @@ export async function readLogPage(
   let flightCount = 0;
   for (const month of listDisplayedMonths(reader, range, timeReference)) {
     if (flightCount >= minFlightCount) return { months, isComplete: false };
-    const flights = (await readSelectedFlights(reader, getMonthRange(month), timeReference)).filter((flight) =>
-      isInDateRange(getDisplayedDate(flight, timeReference), range),
+    const flights = (await readSelectedFlights(reader, getMonthRange(month), timeReference)).filter(
+      (flight) => isInDateRange(getDisplayedDate(flight, timeReference), range),
     );
     months.push(...groupByMonth(flights, timeReference));
     flightCount += flights.length;

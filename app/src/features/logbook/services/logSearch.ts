@@ -73,7 +73,14 @@ function indexFlight(flight: Flight, airfields: AirfieldIndex, { textsByIdent }:
   for (const ident of flight.viaIdents) addAirfield(ident, flight.depPosition);
 
   const displayedDates = { utc: flight.date, local: getDisplayedDate(flight, 'local') };
-  return { flight, totals: getFlightTotals(flight), displayedDates, tailKey, codeKeys, text: lines.join('\n') };
+  return {
+    flight,
+    totals: getFlightTotals(flight),
+    displayedDates,
+    tailKey,
+    codeKeys,
+    text: lines.join('\n'),
+  };
 }
 
 /** Indexes the newest `monthCount` months. */
@@ -83,15 +90,21 @@ export async function readSearchIndex(
   reportProgress?: ReportProgress,
 ): Promise<SearchIndex> {
   const airfieldIndex = await airfields.loadIndex();
-  const cache: IndexCache = caches.get(airfieldIndex) ?? { textsByIdent: new Map(), entriesByMonth: new WeakMap() };
+  const cache: IndexCache = caches.get(airfieldIndex) ?? {
+    textsByIdent: new Map(),
+    entriesByMonth: new WeakMap(),
+  };
   caches.set(airfieldIndex, cache);
   const entries: IndexedFlight[] = [];
-  const codeKeys = new Set(selectAircraftList(database.store.getState()).map(({ tailNumber }) => getSearchKey(tailNumber)));
+  const codeKeys = new Set(
+    selectAircraftList(database.store.getState()).map(({ tailNumber }) => getSearchKey(tailNumber)),
+  );
   const months = listMonths(database).slice(0, monthCount);
   for (const [monthIndex, month] of months.entries()) {
     await reportProgress?.(monthIndex / months.length);
     const flights = await database.readRecords(getFlightsDocument(month));
-    const monthEntries = cache.entriesByMonth.get(flights) ?? flights.map((flight) => indexFlight(flight, airfieldIndex, cache));
+    const monthEntries =
+      cache.entriesByMonth.get(flights) ?? flights.map((flight) => indexFlight(flight, airfieldIndex, cache));
     cache.entriesByMonth.set(flights, monthEntries);
     for (const entry of monthEntries) {
       entries.push(entry);
@@ -102,7 +115,10 @@ export async function readSearchIndex(
 }
 
 /** A term that is a tail number or an airfield code of the log matches only itself. Any other matches as a substring. */
-function createTermMatcher(term: string, { codeKeys, findByIdent }: SearchIndex): (entry: IndexedFlight) => boolean {
+function createTermMatcher(
+  term: string,
+  { codeKeys, findByIdent }: SearchIndex,
+): (entry: IndexedFlight) => boolean {
   const key = getSearchKey(term);
   if (key === '') return () => true;
   if (codeKeys.has(key)) return (entry) => entry.codeKeys.includes(key);

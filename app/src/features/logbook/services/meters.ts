@@ -38,7 +38,8 @@ export async function findPreviousMeterEnd(
   for (const month of months.slice(0, MAX_SEARCHED_MONTH_COUNT)) {
     const previous = (await reader.readRecords(getFlightsDocument(month))).find(
       (candidate) =>
-        normalizeTailNumber(candidate.tailNumber) === tailKey && compareFlightsNewestFirst(flight, candidate) < 0,
+        normalizeTailNumber(candidate.tailNumber) === tailKey &&
+        compareFlightsNewestFirst(flight, candidate) < 0,
     );
     if (previous) return previous.details[`${meter}End`];
   }
@@ -63,10 +64,17 @@ export async function readMeterIntervals(
   return intervals;
 }
 
-export function saveMeterInterval(runtime: LogbookRuntime, interval: AircraftMeterInterval): Promise<FlightChange> {
+export function saveMeterInterval(
+  runtime: LogbookRuntime,
+  interval: AircraftMeterInterval,
+): Promise<FlightChange> {
   return commitFlightChange(runtime, async (reader) => {
     const flights = (await readReferencedFlights(reader, interval.flights)).reverse();
-    const edited = storeMeterReadings({ ...interval, flights }, interval.meter, interval.aircraft.isMeterLoggedTotal);
+    const edited = storeMeterReadings(
+      { ...interval, flights },
+      interval.meter,
+      interval.aircraft.isMeterLoggedTotal,
+    );
     return { removed: flights, added: edited.map((flight) => ({ ...flight, editedByHand: true })) };
   });
 }

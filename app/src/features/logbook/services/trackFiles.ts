@@ -10,7 +10,11 @@ import { detectFlights } from '@chockmark/core/recording/replayFixes';
 import { assertFileSize } from '@chockmark/core/text/fileSize';
 import { addDays } from '@chockmark/core/time/calendarDate';
 import { MAX_TRACK_BYTE_COUNT, readTrackFile } from '@chockmark/core/tracks/files/readTrackFile';
-import { planTrackImport, type TrackedLeg, type TrackImportItem } from '@chockmark/core/tracks/import/trackImportPlan';
+import {
+  planTrackImport,
+  type TrackedLeg,
+  type TrackImportItem,
+} from '@chockmark/core/tracks/import/trackImportPlan';
 import { fillTrackGaps } from '@chockmark/core/tracks/trackPoints';
 import isDeepEqual from 'fast-deep-equal';
 
@@ -39,17 +43,27 @@ export interface TrackFilesPreview {
 }
 
 /** Returns the aircraft fields for the tail number that a file states, or that its name contains. */
-function identifyAircraft(aircraftList: readonly Aircraft[], statedTailNumber: string | null, fileName: string): Partial<Flight> {
+function identifyAircraft(
+  aircraftList: readonly Aircraft[],
+  statedTailNumber: string | null,
+  fileName: string,
+): Partial<Flight> {
   const aircraft = aircraftList.find(({ tailNumber }) => {
     const key = normalizeTailNumber(tailNumber);
     if (statedTailNumber !== null) return key === normalizeTailNumber(statedTailNumber);
     const nameParts = fileName.toUpperCase().split(/[^A-Z0-9]+/);
     return nameParts.some((part, index) => part === key || part + (nameParts[index + 1] ?? '') === key);
   });
-  return aircraft ? createAircraftSnapshot(aircraft) : { tailNumber: statedTailNumber?.slice(0, 20).toUpperCase() ?? '' };
+  return aircraft
+    ? createAircraftSnapshot(aircraft)
+    : { tailNumber: statedTailNumber?.slice(0, 20).toUpperCase() ?? '' };
 }
 
-async function readLegs(runtime: BaseRuntime, file: PickedFile, reportProgress: ReportProgress): Promise<TrackedLeg[]> {
+async function readLegs(
+  runtime: BaseRuntime,
+  file: PickedFile,
+  reportProgress: ReportProgress,
+): Promise<TrackedLeg[]> {
   const { clock, createId } = runtime.services;
   assertFileSize(file.sizeBytes, MAX_TRACK_BYTE_COUNT);
   const { fixes, tailNumber } = await readTrackFile(await file.readBytes(0, file.sizeBytes), {
@@ -58,7 +72,11 @@ async function readLegs(runtime: BaseRuntime, file: PickedFile, reportProgress: 
   const context = await loadDetectionContext(runtime);
   const legs = await detectFlights(fixes, context, scaleProgress(reportProgress, PARSING_SHARE, 1));
   if (legs.length === 0) throw new InputError('This track shows no flight: it has no take-off.');
-  const aircraftFields = identifyAircraft(selectAircraftList(runtime.database.store.getState()), tailNumber, file.name);
+  const aircraftFields = identifyAircraft(
+    selectAircraftList(runtime.database.store.getState()),
+    tailNumber,
+    file.name,
+  );
   return legs.map(({ flight, trackPoints }) => ({
     trackPoints,
     flight: createFlight({
@@ -86,11 +104,17 @@ export async function previewTrackFiles(
   reportProgress?: ReportProgress,
 ): Promise<TrackFilesPreview> {
   if (files.length > MAX_TRACK_FILE_COUNT)
-    throw new InputError(`These are ${files.length} files. Choose at most ${MAX_TRACK_FILE_COUNT} at a time.`);
+    throw new InputError(
+      `These are ${files.length} files. Choose at most ${MAX_TRACK_FILE_COUNT} at a time.`,
+    );
   const legs: TrackedLeg[] = [];
   const rejectedFiles: TrackFilesPreview['rejectedFiles'] = [];
   for (const [index, file] of files.entries()) {
-    const reportFileProgress = scaleProgress(reportProgress, index / files.length, (index + 1) / files.length);
+    const reportFileProgress = scaleProgress(
+      reportProgress,
+      index / files.length,
+      (index + 1) / files.length,
+    );
     try {
       legs.push(...(await readLegs(runtime, file, reportFileProgress)));
     } catch (error) {
@@ -99,14 +123,21 @@ export async function previewTrackFiles(
     // Rejects again if the error was the cancellation.
     await reportFileProgress(1);
   }
-  const dates = [...new Set(legs.flatMap(({ flight }) => [-1, 0, 1].map((dayCount) => addDays(flight.date, dayCount))))];
+  const dates = [
+    ...new Set(legs.flatMap(({ flight }) => [-1, 0, 1].map((dayCount) => addDays(flight.date, dayCount)))),
+  ];
   const flights = await readFlightsOnDates(runtime.database, dates);
   return { items: planTrackImport(legs, flights), rejectedFiles, comparedLog: { dates, flights } };
 }
 
 /** Gives a new flight its aircraft, and the details that a recorded one would start with. */
-async function prepareNewFlight({ database }: BaseRuntime, detected: Flight, aircraft: Aircraft | undefined): Promise<Flight> {
-  const flight = detected.tailNumber === '' && aircraft ? { ...detected, ...createAircraftSnapshot(aircraft) } : detected;
+async function prepareNewFlight(
+  { database }: BaseRuntime,
+  detected: Flight,
+  aircraft: Aircraft | undefined,
+): Promise<Flight> {
+  const flight =
+    detected.tailNumber === '' && aircraft ? { ...detected, ...createAircraftSnapshot(aircraft) } : detected;
   const lastFlight = await findLastFlight(database, flight.tailNumber);
   return {
     ...flight,
@@ -129,12 +160,17 @@ export async function importTrackItems(
   const added: Flight[] = [];
   for (const item of items) {
     await reportProgress?.(added.length / items.length);
-    const flight = item.outcome === 'completed' ? item.flight : await prepareNewFlight(runtime, item.flight, aircraft);
+    const flight =
+      item.outcome === 'completed' ? item.flight : await prepareNewFlight(runtime, item.flight, aircraft);
     const points = fillTrackGaps((await readTrack(services, flight.trackPath)) ?? [], item.trackPoints);
-    const trackPath = item.trackPoints.length > 0 ? await createTrackFile(services, points) : flight.trackPath;
+    const trackPath =
+      item.trackPoints.length > 0 ? await createTrackFile(services, points) : flight.trackPath;
     added.push(applyNightCalculation({ ...flight, trackPath }, points));
   }
-  const change = { removed: items.flatMap(({ outcome, stored }) => (outcome === 'completed' && stored) || []), added };
+  const change = {
+    removed: items.flatMap(({ outcome, stored }) => (outcome === 'completed' && stored) || []),
+    added,
+  };
   await database.runTransaction(
     async (transaction) => {
       if (!isDeepEqual(await readFlightsOnDates(transaction, comparedLog.dates), comparedLog.flights))

@@ -12,6 +12,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { AppButton } from '@/components/AppButton';
 import { DateField } from '@/components/dates/DateField';
 import { useToday } from '@/components/dates/useToday';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -20,11 +21,10 @@ import { ModalPanel } from '@/components/modals/ModalPanel';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { offerUndo } from '@/components/screen/snackbarStore';
 import { Section } from '@/components/Section';
-import { AppButton } from '@/components/AppButton';
 import { Footnote } from '@/features/logbook/components/Footnote';
+import { storeExpiryDate } from '@/features/logbook/services/storeExpiryDate';
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
-import { storeExpiryDate } from '@/features/logbook/services/storeExpiryDate';
 import { StatusRow } from './StatusRow';
 
 /** A new one has an empty `date`. */
@@ -56,7 +56,13 @@ function ExpirySheet({ expiryDate, onClose }: { expiryDate: ExpiryDate; onClose:
       ]}
     >
       {kind === 'other' && (
-        <FormTextField control={control} name="name" label="Name" hint="Such as Language proficiency or Club check" maxLength={60} />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          hint="Such as Language proficiency or Club check"
+          maxLength={60}
+        />
       )}
       <Controller
         control={control}
@@ -72,7 +78,9 @@ function ExpirySheet({ expiryDate, onClose }: { expiryDate: ExpiryDate; onClose:
           />
         )}
       />
-      {storedDate !== '' && <AppButton variant="destructive" icon="trash-can-outline" label="Remove" onPress={removeDate} />}
+      {storedDate !== '' && (
+        <AppButton variant="destructive" icon="trash-can-outline" label="Remove" onPress={removeDate} />
+      )}
     </ModalPanel>
   );
 }
@@ -101,14 +109,17 @@ export function ExpirySection(): ReactElement {
         <StatusRow state="action" title="Add a date" onPress={() => setIsChoosingKind(true)} />
       </RowGroup>
       {statuses.length === 0 && (
-        <Footnote text={`Add your medical, rating or flight review, and get a notice ${EXPIRY_NOTICE_DAY_COUNT} days before it expires. An SEP rating also shows your revalidation progress.`} />
+        <Footnote
+          text={`Add your medical, rating or flight review, and get a notice ${EXPIRY_NOTICE_DAY_COUNT} days before it expires. An SEP rating also shows your revalidation progress.`}
+        />
       )}
       {isChoosingKind && (
         <ActionSheet
           title="Add a date"
           actions={unusedKinds.map((kind) => ({
             title: EXPIRY_KIND_LABELS[kind],
-            onPress: () => setEditedDate({ id: kind === 'other' ? createId() : kind, kind, name: '', date: '' }),
+            onPress: () =>
+              setEditedDate({ id: kind === 'other' ? createId() : kind, kind, name: '', date: '' }),
           }))}
           onClose={() => setIsChoosingKind(false)}
         />

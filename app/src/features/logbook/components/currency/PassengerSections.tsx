@@ -10,8 +10,8 @@ import { ListRow } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { Section } from '@/components/Section';
 import { Footnote } from '@/features/logbook/components/Footnote';
-import { describeFlight, formatRouteEnds, joinTexts } from '@/features/logbook/services/flightText';
 import { useRecency } from '@/features/logbook/hooks/useRecency';
+import { describeFlight, formatRouteEnds, joinTexts } from '@/features/logbook/services/flightText';
 import { RECENCY_CHOICES } from '@/features/logbook/services/recencyChoices';
 import { useAppNavigation } from '@/routes/routes';
 import { useSetting, useUpdateSettings } from '@/runtime/hooks/useDatabase';
@@ -47,7 +47,11 @@ export function PassengerSections(): ReactElement | null {
       {classes.length === 0 && (
         <Section title="Passengers">
           <RowGroup>
-            <StatusRow state="unmet" title="Not current" description="This log shows no take-off or landing that counts." />
+            <StatusRow
+              state="unmet"
+              title="Not current"
+              description="This log shows no take-off or landing that counts."
+            />
           </RowGroup>
         </Section>
       )}
@@ -78,7 +82,9 @@ export function PassengerSections(): ReactElement | null {
               />
             ))}
           </RowGroup>
-          <Footnote text={`Landings as instructor or co-pilot count once you confirm them in the entry. Still open: ${formatCount(unconfirmedFlights.length, 'flight')}.`} />
+          <Footnote
+            text={`Landings as instructor or co-pilot count once you confirm them in the entry. Still open: ${formatCount(unconfirmedFlights.length, 'flight')}.`}
+          />
         </Section>
       )}
     </>
@@ -91,9 +97,16 @@ export function PassengerRules(): ReactElement {
   return (
     <>
       <RowGroup>
-        <ChoiceRow title="Rules" choices={RECENCY_CHOICES} selectedValue={rules} onSelect={(recencyRules) => updateSettings({ recencyRules })} />
+        <ChoiceRow
+          title="Rules"
+          choices={RECENCY_CHOICES}
+          selectedValue={rules}
+          onSelect={(recencyRules) => updateSettings({ recencyRules })}
+        />
       </RowGroup>
-      <Footnote text={`${RULE_TEXTS[rules]} Turbine aircraft count per type. An instrument rating is not considered.`} />
+      <Footnote
+        text={`${RULE_TEXTS[rules]} Turbine aircraft count per type. An instrument rating is not considered.`}
+      />
     </>
   );
 }

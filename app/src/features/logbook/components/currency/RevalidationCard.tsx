@@ -58,9 +58,11 @@ export function RevalidationCard(): ReactElement | null {
   return (
     <Card role="group" aria-label="SEP revalidation" style={styles.card}>
       <AppText variant="bodyStrong">SEP: flown in the 12 months before it expires</AppText>
-      {startDate <= today && requirements.map((requirement) => <RequirementBar key={requirement.label} {...requirement} />)}
+      {startDate <= today &&
+        requirements.map((requirement) => <RequirementBar key={requirement.label} {...requirement} />)}
       <AppText variant="caption" color="mutedText">
-        EASA rule, counted from {formatDate(startDate)}. All dual time is shown, but only refresher training qualifies. A proficiency check is the alternative.
+        EASA rule, counted from {formatDate(startDate)}. All dual time is shown, but only refresher training
+        qualifies. A proficiency check is the alternative.
       </AppText>
     </Card>
   );

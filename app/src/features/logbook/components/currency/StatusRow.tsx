@@ -31,7 +31,11 @@ export function StatusRow({ state, title, value, description, onPress }: StatusR
     <>
       <AppIcon name={icon} color={color} />
       <View style={styles.texts}>
-        <AppText variant={isAction ? 'bodyStrong' : 'body'} color={isAction ? color : 'text'} style={styles.text}>
+        <AppText
+          variant={isAction ? 'bodyStrong' : 'body'}
+          color={isAction ? color : 'text'}
+          style={styles.text}
+        >
           {title}
         </AppText>
         {value !== undefined && (
@@ -59,7 +63,14 @@ export function StatusRow({ state, title, value, description, onPress }: StatusR
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
   text: { flexShrink: 1 },
   description: { width: '100%' },

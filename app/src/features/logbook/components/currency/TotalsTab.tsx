@@ -1,4 +1,8 @@
-import { getField, TOTAL_FIELD_NAMES, type TotalFieldName } from '@chockmark/core/logbook/fields/logbookFields';
+import {
+  getField,
+  TOTAL_FIELD_NAMES,
+  type TotalFieldName,
+} from '@chockmark/core/logbook/fields/logbookFields';
 import { formatTotalTime } from '@chockmark/core/logbook/summary/loggedTime';
 import { getTotalsBreakdown, type TotalsBreakdown } from '@chockmark/core/logbook/summary/totalsBreakdown';
 import { addStartingTotals, hasStartingTotals, sumTotals } from '@chockmark/core/logbook/totals';
@@ -23,16 +27,31 @@ import { readSelectedFlights } from '@/storage/flightSelection';
 import { createProgressReporter } from '@/utils/progressReporter';
 
 const MAX_BLOCKING_MS = 30;
-const FUNCTION_FIELDS: readonly TotalFieldName[] = ['picMinutes', 'picusMinutes', 'soloMinutes', 'dualMinutes', 'instructorMinutes', 'coPilotMinutes'];
+const FUNCTION_FIELDS: readonly TotalFieldName[] = [
+  'picMinutes',
+  'picusMinutes',
+  'soloMinutes',
+  'dualMinutes',
+  'instructorMinutes',
+  'coPilotMinutes',
+];
 const OTHER_FIELDS = TOTAL_FIELD_NAMES.filter((name) => !FUNCTION_FIELDS.includes(name));
 /** Every logbook has these columns, so they are listed even while they are 0. */
 const BASIC_FIELDS: readonly TotalFieldName[] = ['picMinutes', 'dualMinutes', 'nightMinutes', 'ifrMinutes'];
 
-function BreakdownSections({ breakdown, addsStartingTotals }: { breakdown: TotalsBreakdown; addsStartingTotals: boolean }): ReactElement {
+function BreakdownSections({
+  breakdown,
+  addsStartingTotals,
+}: {
+  breakdown: TotalsBreakdown;
+  addsStartingTotals: boolean;
+}): ReactElement {
   const settings = useSettings();
   const { durationFormat } = settings;
   const totals = addsStartingTotals ? addStartingTotals(breakdown.totals, settings) : breakdown.totals;
-  const startingGroups = addsStartingTotals ? [{ title: 'Before this log', totals: addStartingTotals(sumTotals([]), settings) }] : [];
+  const startingGroups = addsStartingTotals
+    ? [{ title: 'Before this log', totals: addStartingTotals(sumTotals([]), settings) }]
+    : [];
 
   const renderRow = (title: string, value: string): ReactElement => (
     <ListRow key={title} role="group" aria-label={title} title={title} value={value} isValueStrong />
@@ -42,7 +61,10 @@ function BreakdownSections({ breakdown, addsStartingTotals }: { breakdown: Total
       .filter((name) => totals[name] > 0 || BASIC_FIELDS.includes(name))
       .map((name) => {
         const { label, kind } = getField(name);
-        return renderRow(label, kind === 'duration' ? formatDuration(totals[name], durationFormat) : String(totals[name]));
+        return renderRow(
+          label,
+          kind === 'duration' ? formatDuration(totals[name], durationFormat) : String(totals[name]),
+        );
       });
   return (
     <>
@@ -50,28 +72,32 @@ function BreakdownSections({ breakdown, addsStartingTotals }: { breakdown: Total
       <Section title="By function">
         <RowGroup>
           {renderFields(FUNCTION_FIELDS)}
-          {breakdown.unassignedMinutes > 0 && renderRow('No function set', formatDuration(breakdown.unassignedMinutes, durationFormat))}
+          {breakdown.unassignedMinutes > 0 &&
+            renderRow('No function set', formatDuration(breakdown.unassignedMinutes, durationFormat))}
         </RowGroup>
       </Section>
       <Section title="Conditions and more">
         <RowGroup>{renderFields(OTHER_FIELDS)}</RowGroup>
       </Section>
-      {breakdown.groupings.map(({ name, groups }) => (
-        groups.length > 0 && <Section key={name} title={`By ${name}`}>
-          <FigureTable
-            accessibleName={`By ${name}`}
-            columnTitles={['Block', 'Flight', 'Ldgs']}
-            rows={[...groups, ...startingGroups].map((group) => ({
-              title: group.title,
-              values: [
-                formatTotalTime(group.totals, 'block', durationFormat),
-                formatTotalTime(group.totals, 'flight', durationFormat),
-                String(group.totals.landingCount),
-              ],
-            }))}
-          />
-        </Section>
-      ))}
+      {breakdown.groupings.map(
+        ({ name, groups }) =>
+          groups.length > 0 && (
+            <Section key={name} title={`By ${name}`}>
+              <FigureTable
+                accessibleName={`By ${name}`}
+                columnTitles={['Block', 'Flight', 'Ldgs']}
+                rows={[...groups, ...startingGroups].map((group) => ({
+                  title: group.title,
+                  values: [
+                    formatTotalTime(group.totals, 'block', durationFormat),
+                    formatTotalTime(group.totals, 'flight', durationFormat),
+                    String(group.totals.landingCount),
+                  ],
+                }))}
+              />
+            </Section>
+          ),
+      )}
     </>
   );
 }
@@ -95,7 +121,12 @@ export function TotalsTab(): ReactElement {
   return (
     <>
       <RowGroup>
-        <ListRow icon="calendar-filter-outline" title="Dates" value={describeDateRange(range, today)} onPress={() => setIsChoosingRange(true)} />
+        <ListRow
+          icon="calendar-filter-outline"
+          title="Dates"
+          value={describeDateRange(range, today)}
+          onPress={() => setIsChoosingRange(true)}
+        />
         <ListRow
           icon="counter"
           title="Starting totals"
@@ -104,9 +135,19 @@ export function TotalsTab(): ReactElement {
         />
       </RowGroup>
       {!breakdown && <ActivityIndicator aria-label="Adding up the log" />}
-      {isEmpty && <EmptyState icon="sigma" title="Nothing to add up" message="Choose other dates, or enter your starting totals." />}
-      {breakdown && !isEmpty && <BreakdownSections breakdown={breakdown} addsStartingTotals={addsStartingTotals} />}
-      {isChoosingRange && <DateRangeSheet range={range} onChange={setRange} onClose={() => setIsChoosingRange(false)} />}
+      {isEmpty && (
+        <EmptyState
+          icon="sigma"
+          title="Nothing to add up"
+          message="Choose other dates, or enter your starting totals."
+        />
+      )}
+      {breakdown && !isEmpty && (
+        <BreakdownSections breakdown={breakdown} addsStartingTotals={addsStartingTotals} />
+      )}
+      {isChoosingRange && (
+        <DateRangeSheet range={range} onChange={setRange} onClose={() => setIsChoosingRange(false)} />
+      )}
     </>
   );
 }

@@ -28,7 +28,12 @@ export function Figure({ label, value, isResult = false, children }: FigureProps
   return (
     <View style={[{ minWidth }, !isResult && styles.growingColumn]}>
       {label !== undefined && (
-        <AppText variant="label" color="mutedText" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.label}>
+        <AppText
+          variant="label"
+          color="mutedText"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
       )}

@@ -1,6 +1,10 @@
 import { formatFlightTime } from '@chockmark/core/logbook/displayedTimes';
 import { clearResolvedReasons, confirmReviewReasons } from '@chockmark/core/logbook/editing/review';
-import { isLowPassType, type LowPassType, setLowPassType } from '@chockmark/core/logbook/editing/runwayEvents';
+import {
+  isLowPassType,
+  type LowPassType,
+  setLowPassType,
+} from '@chockmark/core/logbook/editing/runwayEvents';
 import type { Flight, ReviewReason } from '@chockmark/core/logbook/flight';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -54,7 +58,8 @@ export function LegReview({ flight, onOpen }: { flight: Flight; onOpen: () => vo
     if (reason === 'doubtful-event' && lowPassQuestions.length > 0) return lowPassQuestions;
     if (reason !== 'aircraft-unconfirmed')
       return [{ text: getReviewLabel(flight, reason), answers: [{ label: 'Open entry', onPress: onOpen }] }];
-    const confirmAircraft = (): void => saveAnswer(confirmReviewReasons(flight, [reason]), 'Aircraft confirmed');
+    const confirmAircraft = (): void =>
+      saveAnswer(confirmReviewReasons(flight, [reason]), 'Aircraft confirmed');
     const answers = [
       { label: 'Yes', onPress: confirmAircraft },
       { label: 'Change', onPress: onOpen },
@@ -81,7 +86,12 @@ export function LegReview({ flight, onOpen }: { flight: Flight; onOpen: () => vo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  review: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10, backgroundColor: colors.warningContainer },
+  review: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    backgroundColor: colors.warningContainer,
+  },
   question: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   text: { flexGrow: 100, flexShrink: 1 },
   answers: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 8 },

@@ -54,7 +54,11 @@ export function MeterCard({ draft, form, namesLegs }: MeterCardProps): ReactElem
               value={draft.texts[field]}
               onChangeText={(text) => form.setText(draft, field, text)}
               onBlur={() => form.saveDrafts()}
-              style={[styles.input, isCompactWidth && styles.compactInput, draft.texts[field] === '' && styles.emptyInput]}
+              style={[
+                styles.input,
+                isCompactWidth && styles.compactInput,
+                draft.texts[field] === '' && styles.emptyInput,
+              ]}
             />
           </Figure>
         ))}
@@ -78,7 +82,9 @@ export function MeterCard({ draft, form, namesLegs }: MeterCardProps): ReactElem
       )}
       {draft.aircraft.isMeterLoggedTotal && (
         <AppText variant="caption" color="mutedText">
-          {hours === null ? 'The clock counts until you enter both readings.' : 'These hours are your logged total.'}
+          {hours === null
+            ? 'The clock counts until you enter both readings.'
+            : 'These hours are your logged total.'}
         </AppText>
       )}
     </Card>

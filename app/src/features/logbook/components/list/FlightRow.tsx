@@ -1,6 +1,11 @@
 import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { getBlockMinutes, getFlightMinutes, getLoggedMinutes, isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
+import {
+  getBlockMinutes,
+  getFlightMinutes,
+  getLoggedMinutes,
+  isSimulatorSession,
+} from '@chockmark/core/logbook/flightTimes';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -62,8 +67,7 @@ export const FlightRow = memo(function FlightRow({
   const timeCaption = blockMinutes !== null && flightMinutes !== null ? flightText : singleTimeName;
   const reviewLabels = flight.reviewReasons.map((reason) => getReviewLabel(flight, reason));
   const toggleSelected = (): void => setSelected([flight], !isSelected);
-  const openEditor = (): void =>
-    navigation.navigate('FlightEditor', { flight: getFlightReference(flight) });
+  const openEditor = (): void => navigation.navigate('FlightEditor', { flight: getFlightReference(flight) });
 
   return (
     <Touchable
@@ -76,7 +80,9 @@ export const FlightRow = memo(function FlightRow({
         startTime && `at ${startTime}`,
         isSimulator ? loggedTime : `${flightText}, block ${formatMinutes(blockMinutes)}`,
         ...reviewLabels,
-      ].filter(Boolean).join(', ')}
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={isSelecting ? toggleSelected : openEditor}
       onLongPress={toggleSelected}
       style={[styles.row, isLast && styles.lastRow]}

@@ -10,7 +10,9 @@ import { FlightRow } from './FlightRow';
 import { MonthHeader } from './MonthHeader';
 
 type ListItem = { key: string } & (
-  { type: 'month'; logMonth: LogMonth } | { type: 'day' } | { type: 'flight'; flight: Flight; isLast: boolean }
+  | { type: 'month'; logMonth: LogMonth }
+  | { type: 'day' }
+  | { type: 'flight'; flight: Flight; isLast: boolean }
 );
 
 interface LogListProps {
@@ -48,8 +50,22 @@ export function LogList({
     ({ item, index }: { item: ListItem; index: number }) => {
       if (item.type === 'day') return <DayHeader date={item.key} />;
       if (item.type === 'month')
-        return <MonthHeader {...item.logMonth} isFirst={index === 0} selectedFlights={selectedFlights} setSelected={setSelected} />;
-      return <FlightRow flight={item.flight} isLast={item.isLast} isSelected={selectedFlights?.has(item.key)} setSelected={setSelected} />;
+        return (
+          <MonthHeader
+            {...item.logMonth}
+            isFirst={index === 0}
+            selectedFlights={selectedFlights}
+            setSelected={setSelected}
+          />
+        );
+      return (
+        <FlightRow
+          flight={item.flight}
+          isLast={item.isLast}
+          isSelected={selectedFlights?.has(item.key)}
+          setSelected={setSelected}
+        />
+      );
     },
     [selectedFlights, setSelected],
   );

@@ -7,8 +7,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
-import { SECTION_ACTION_STYLE } from '@/features/logbook/components/sectionActionStyle';
-import { useAppNavigation } from '@/routes/routes';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { getLast90Days } from '@/components/dates/dateRanges';
@@ -16,7 +14,9 @@ import { useToday } from '@/components/dates/useToday';
 import { TotalsCards } from '@/components/TotalsCards';
 import { Footnote } from '@/features/logbook/components/Footnote';
 import { RecencySummary } from '@/features/logbook/components/RecencySummary';
+import { SECTION_ACTION_STYLE } from '@/features/logbook/components/sectionActionStyle';
 import { formatFlightCount } from '@/features/logbook/services/flightText';
+import { useAppNavigation } from '@/routes/routes';
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
 import { readRangeTotals } from '@/storage/flightSelection';
@@ -37,9 +37,7 @@ export function LogSummary({ totals }: { totals: Totals }): ReactElement {
     <>
       <TotalsCards totals={totals} />
       {missingTimesText !== '' && <Footnote text={missingTimesText} />}
-      {totals.entryCount > 0 && (
-        <RecentCard logTotals={totals} />
-      )}
+      {totals.entryCount > 0 && <RecentCard logTotals={totals} />}
     </>
   );
 }
@@ -75,7 +73,12 @@ function RecentCard({ logTotals }: { logTotals: Totals }): ReactElement {
         <View style={styles.texts}>
           <RecencySummary />
         </View>
-        <AppButton variant="text" label="Totals" onPress={() => navigation.navigate('Currency', { tab: 'totals' })} style={SECTION_ACTION_STYLE} />
+        <AppButton
+          variant="text"
+          label="Totals"
+          onPress={() => navigation.navigate('Currency', { tab: 'totals' })}
+          style={SECTION_ACTION_STYLE}
+        />
       </View>
     </Card>
   );

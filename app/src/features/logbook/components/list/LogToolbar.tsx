@@ -49,7 +49,9 @@ export function LogToolbar({
         disabled={isSearching}
         onPress={() => setOpenSheet('actions')}
       />
-      {openSheet === 'dates' && <DateRangeSheet range={range} onChange={onChangeRange} onClose={closeSheet} />}
+      {openSheet === 'dates' && (
+        <DateRangeSheet range={range} onChange={onChangeRange} onClose={closeSheet} />
+      )}
       {openSheet === 'actions' && (
         <ActionSheet
           title="Send, export or import"
@@ -73,11 +75,18 @@ export function LogToolbar({
               description: 'A CSV from another logbook or a spreadsheet',
               onPress: () => navigation.navigate('LogbookImport'),
             },
-            { icon: 'map-marker-path', title: 'Track files', description: 'Entries from your moving map or avionics', onPress: () => navigation.navigate('TrackImport') },
+            {
+              icon: 'map-marker-path',
+              title: 'Track files',
+              description: 'Entries from your moving map or avionics',
+              onPress: () => navigation.navigate('TrackImport'),
+            },
           ]}
         />
       )}
-      {openSheet === 'export' && <ExportSheet flights={getFlights()} initialRange={range} onClose={closeSheet} />}
+      {openSheet === 'export' && (
+        <ExportSheet flights={getFlights()} initialRange={range} onClose={closeSheet} />
+      )}
     </View>
   );
 }

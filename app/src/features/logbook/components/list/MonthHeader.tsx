@@ -14,7 +14,13 @@ interface MonthHeaderProps extends LogMonth, Pick<Selection, 'selectedFlights' |
   isFirst: boolean;
 }
 
-function getAction({ month, days, isFirst, selectedFlights, setSelected }: MonthHeaderProps): AppButtonProps | null {
+function getAction({
+  month,
+  days,
+  isFirst,
+  selectedFlights,
+  setSelected,
+}: MonthHeaderProps): AppButtonProps | null {
   if (!selectedFlights) return isFirst ? { label: 'Select', onPress: () => setSelected([], true) } : null;
   const flights = days.flatMap((day) => day.flights);
   const isMonthSelected = flights.every(({ id }) => selectedFlights.has(id));

@@ -8,7 +8,11 @@ import type { ChartSize } from '@/features/logbook/services/trackGeometry';
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/theme';
 
-export function ChartCard({ title, note, children }: PropsWithChildren<{ title: string; note: string }>): ReactElement {
+export function ChartCard({
+  title,
+  note,
+  children,
+}: PropsWithChildren<{ title: string; note: string }>): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
@@ -57,11 +61,26 @@ const LINE_STYLES = {
   runway: { color: 'text', strokeWidth: 8 },
 } satisfies Record<string, { color: ColorName } & Record<string, string | number>>;
 
-export function ChartLine({ path, variant }: { path: string; variant: keyof typeof LINE_STYLES }): ReactElement | null {
+export function ChartLine({
+  path,
+  variant,
+}: {
+  path: string;
+  variant: keyof typeof LINE_STYLES;
+}): ReactElement | null {
   const colors = useColors();
   const { color, ...strokeProps } = LINE_STYLES[variant];
   if (path === '') return null;
-  return <Path d={path} fill="none" stroke={colors[color]} strokeLinejoin="round" strokeLinecap="round" {...strokeProps} />;
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={colors[color]}
+      strokeLinejoin="round"
+      strokeLinecap="round"
+      {...strokeProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,11 @@ import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { createCircuitProjection, createProfileProjection, GLIDE_PATH } from '@/features/logbook/services/landingGeometry';
+import {
+  createCircuitProjection,
+  createProfileProjection,
+  GLIDE_PATH,
+} from '@/features/logbook/services/landingGeometry';
 import { createChartPaths, createPolyline } from '@/features/logbook/services/trackGeometry';
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { ChartCanvas, ChartCard, ChartLine } from './Chart';
@@ -28,7 +32,11 @@ function MissingChart({ message, height }: { message: string; height: number }):
   );
 }
 
-export function CircuitCard({ title, review, otherReviews }: LandingChartProps & { title: string }): ReactElement {
+export function CircuitCard({
+  title,
+  review,
+  otherReviews,
+}: LandingChartProps & { title: string }): ReactElement {
   const { path } = review;
   if (!path) {
     return (
@@ -44,14 +52,28 @@ export function CircuitCard({ title, review, otherReviews }: LandingChartProps &
       <ChartCanvas accessibleName={`${title} from above`} height={CIRCUIT_HEIGHT}>
         {(size) => {
           const positions = allPaths.flatMap(({ circuit, groundRoll }) => [...circuit, ...groundRoll]);
-          const projectPosition = createCircuitProjection(positions, path.endPoint, path.finalCourseDeg, size);
+          const projectPosition = createCircuitProjection(
+            positions,
+            path.endPoint,
+            path.finalCourseDeg,
+            size,
+          );
           const createPath = (points: readonly TrackPoint[]): string =>
-            createChartPaths(points.map((point) => ({ ...point, ...projectPosition(point) })), 0).line;
+            createChartPaths(
+              points.map((point) => ({ ...point, ...projectPosition(point) })),
+              0,
+            ).line;
           return (
             <>
-              <ChartLine variant="background" path={otherPaths.map(({ circuit }) => createPath(circuit)).join('')} />
+              <ChartLine
+                variant="background"
+                path={otherPaths.map(({ circuit }) => createPath(circuit)).join('')}
+              />
               <ChartLine variant="main" path={createPath(path.circuit)} />
-              <ChartLine variant="runway" path={allPaths.map(({ groundRoll }) => createPath(groundRoll)).join('')} />
+              <ChartLine
+                variant="runway"
+                path={allPaths.map(({ groundRoll }) => createPath(groundRoll)).join('')}
+              />
               <EventMarker type={review.event.type} {...projectPosition(path.endPoint)} />
             </>
           );
@@ -65,7 +87,10 @@ export function FinalApproachCard({ review, otherReviews }: LandingChartProps): 
   const units = useSetting('units');
   const [endPoint, previousPoint] = review.profile;
   return (
-    <ChartCard title="Final approach" note={`dashed: 3° · last ${formatDistance(PROFILE_LENGTH_NM, units)} ${units}`}>
+    <ChartCard
+      title="Final approach"
+      note={`dashed: 3° · last ${formatDistance(PROFILE_LENGTH_NM, units)} ${units}`}
+    >
       {endPoint && previousPoint ? (
         <ChartCanvas accessibleName="Final approach against a 3° line" height={PROFILE_HEIGHT}>
           {(size) => {
@@ -73,7 +98,10 @@ export function FinalApproachCard({ review, otherReviews }: LandingChartProps): 
             const projectPoint = createProfileProjection([review.profile, ...otherProfiles].flat(), size);
             return (
               <>
-                <ChartLine variant="background" path={otherProfiles.map((profile) => createPolyline(profile.map(projectPoint))).join('')} />
+                <ChartLine
+                  variant="background"
+                  path={otherProfiles.map((profile) => createPolyline(profile.map(projectPoint))).join('')}
+                />
                 <ChartLine variant="dashed" path={createPolyline(GLIDE_PATH.map(projectPoint))} />
                 <ChartLine variant="main" path={createPolyline(review.profile.map(projectPoint))} />
                 <EventMarker type={review.event.type} {...projectPoint(endPoint)} />

@@ -4,18 +4,18 @@ import type { FlightWithTrack } from '@chockmark/core/logbook/editing/splitFligh
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
 import { SECTION_ACTION_STYLE } from '@/features/logbook/components/sectionActionStyle';
-import { useAppNavigation } from '@/routes/routes';
-import { getFlightReference } from '@/storage/flightSelection';
 import { describeEvents } from '@/features/logbook/services/flightText';
 import {
   getMaxAltitudeM,
   projectAltitudeProfile,
   projectGroundTrack,
 } from '@/features/logbook/services/trackGeometry';
+import { useAppNavigation } from '@/routes/routes';
 import { useSetting } from '@/runtime/hooks/useDatabase';
+import { getFlightReference } from '@/storage/flightSelection';
 import { ChartCard } from './Chart';
 import { TrackChart } from './TrackChart';
 
@@ -77,7 +77,13 @@ export function GroundTrackCard({ flight, trackPoints }: FlightWithTrack): React
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: 8 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
   events: { flexGrow: 1, flexBasis: 140 },
   button: { ...SECTION_ACTION_STYLE, maxWidth: '100%', gap: 0, marginRight: -10 },
 });

@@ -3,7 +3,12 @@ import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 import { type ReactElement, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 
-import { type ChartSize, createChartPaths, locateEvents, type ProjectTrack } from '@/features/logbook/services/trackGeometry';
+import {
+  type ChartSize,
+  createChartPaths,
+  locateEvents,
+  type ProjectTrack,
+} from '@/features/logbook/services/trackGeometry';
 import { useColors } from '@/theme/theme';
 import { ChartCanvas, ChartLine } from './Chart';
 import { EventMarker } from './EventMarker';
@@ -27,9 +32,19 @@ export function TrackChart(props: TrackChartProps): ReactElement {
   );
 }
 
-function TrackLines({ trackPoints, events, projectTrack, width, height, isFilled }: TrackChartProps & ChartSize): ReactElement {
+function TrackLines({
+  trackPoints,
+  events,
+  projectTrack,
+  width,
+  height,
+  isFilled,
+}: TrackChartProps & ChartSize): ReactElement {
   const colors = useColors();
-  const points = useMemo(() => projectTrack(trackPoints, { width, height }), [projectTrack, trackPoints, width, height]);
+  const points = useMemo(
+    () => projectTrack(trackPoints, { width, height }),
+    [projectTrack, trackPoints, width, height],
+  );
   const paths = useMemo(() => createChartPaths(points, height), [points, height]);
   return (
     <>

@@ -45,11 +45,19 @@ export function TrackPreviewRow({ item, isChosen, onToggle }: TrackPreviewRowPro
     addedValues.length > 0 && `Adds ${addedValues.join(', ')}.`,
     trackedLandingCount !== flight.landingCount &&
       `The track shows ${formatCount(trackedLandingCount, 'landing')}; your entry keeps ${flight.landingCount}.`,
-    outcome === 'likely-duplicate' && stored && `Your entry of ${formatStartTime(stored, timeReference)} looks like this flight, typed in local time.`,
+    outcome === 'likely-duplicate' &&
+      stored &&
+      `Your entry of ${formatStartTime(stored, timeReference)} looks like this flight, typed in local time.`,
   ].filter(Boolean);
   return (
     <Card isFlush style={styles.card}>
-      <Touchable role="checkbox" aria-checked={isChosen} disabled={isLogged} onPress={onToggle} style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChosen}
+        disabled={isLogged}
+        onPress={onToggle}
+        style={styles.row}
+      >
         {isLogged ? (
           <AppIcon name="book-check-outline" color="mutedText" />
         ) : (
@@ -60,10 +68,16 @@ export function TrackPreviewRow({ item, isChosen, onToggle }: TrackPreviewRowPro
             <AppText variant="bodyStrong" style={styles.texts}>
               {formatRouteEnds(flight)}
             </AppText>
-            <AppText variant="figureSmall">{formatKnownDuration(getLoggedMinutes(flight), durationFormat)}</AppText>
+            <AppText variant="figureSmall">
+              {formatKnownDuration(getLoggedMinutes(flight), durationFormat)}
+            </AppText>
           </View>
           <AppText variant="caption" color="mutedText">
-            {joinTexts(formatDate(getDisplayedDate(flight, timeReference)), formatStartTime(flight, timeReference), describeFlight(flight))}
+            {joinTexts(
+              formatDate(getDisplayedDate(flight, timeReference)),
+              formatStartTime(flight, timeReference),
+              describeFlight(flight),
+            )}
           </AppText>
           <View style={styles.badges}>
             <Badge {...OUTCOME_BADGES[outcome]} />
