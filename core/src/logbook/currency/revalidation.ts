@@ -1,8 +1,12 @@
 /** Revalidation of a single-engine piston rating by experience, EASA FCL.740.A(b)(1)(ii). */
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getLoggedMinutes, isSimulatorSession } from '@chockmark/core/logbook/flightTimes';
-import { getFunctionMinutes } from '@chockmark/core/logbook/logbookDetailsValues';
-import { GENERAL_RULE, getQualifyingCounts } from '@chockmark/core/logbook/recency/qualifyingCounts';
+import { getFunctionMinutes, hasUnconfirmedLandings } from '@chockmark/core/logbook/logbookDetailsValues';
+import {
+  GENERAL_RULE,
+  getQualifyingCounts,
+  type QualifyingCounts,
+} from '@chockmark/core/logbook/recency/qualifyingCounts';
 import { addDays, getDateAt } from '@chockmark/core/time/calendarDate';
 import { MINUTES_PER_HOUR } from '@chockmark/core/time/units';
 
@@ -43,10 +47,11 @@ export function getRevalidationProgress(periodFlights: readonly Flight[]): Reval
     value: sumOverFlights(getMinutes),
     requiredValue: hours * MINUTES_PER_HOUR,
   });
-  const eventCount = Math.min(
-    sumOverFlights((flight) => getQualifyingCounts(flight, GENERAL_RULE).takeOffCount),
-    sumOverFlights((flight) => getQualifyingCounts(flight, GENERAL_RULE).landingCount),
-  );
+  const countEvents = (field: keyof QualifyingCounts): number =>
+    sumOverFlights((flight) =>
+      hasUnconfirmedLandings(flight) ? 0 : getQualifyingCounts(flight, GENERAL_RULE)[field],
+    );
+  const eventCount = Math.min(countEvents('takeOffCount'), countEvents('landingCount'));
   return [
     requireHours('Hours', 12, getLoggedMinutes),
     requireHours('As PIC', 6, (flight) => getFunctionMinutes(flight, 'pic')),

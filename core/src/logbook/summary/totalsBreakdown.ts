@@ -27,6 +27,12 @@ export interface TotalsBreakdown {
   groupings: { name: TotalsGrouping; groups: TotalsGroup[] }[];
 }
 
+export function lacksFunction(flight: Flight): boolean {
+  return (
+    !flight.details.pilotFunction && !flight.details.manualFunctionMinutes && !isSimulatorSession(flight)
+  );
+}
+
 function getLongerMinutes({ totals }: TotalsGroup): number {
   return Math.max(totals.blockMinutes, totals.flightMinutes);
 }
@@ -47,8 +53,7 @@ export async function getTotalsBreakdown(
     const totals = getFlightTotals(flight);
     allSubtotals.push(totals);
     if (isSimulatorSession(flight)) return;
-    if (!flight.details.pilotFunction && !flight.details.manualFunctionMinutes)
-      unassignedMinutes += totals.blockMinutes;
+    if (lacksFunction(flight)) unassignedMinutes += totals.blockMinutes;
     for (const { name, membersByKey } of groupings) {
       const title = GROUP_TITLES[name](flight, timeReference);
       const key = title.toLowerCase().replace(/[\s-]/g, '');

@@ -1,7 +1,9 @@
 import { METER_LABELS } from '@chockmark/core/aircraft/aircraft';
 import { formatMeterHours, getMeterHours } from '@chockmark/core/logbook/meters/meterIntervals';
-import { addDays, formatDate, formatDateRange, formatDayAndMonth } from '@chockmark/core/time/calendarDate';
-import type { ReactElement } from 'react';
+import { lacksFunction } from '@chockmark/core/logbook/summary/totalsBreakdown';
+import { formatCount } from '@chockmark/core/text/formatValues';
+import { addDays, formatDateRange, formatDayAndMonth } from '@chockmark/core/time/calendarDate';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
@@ -16,6 +18,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { LegTable } from '@/features/logbook/components/day/LegTable';
 import { MeterCard } from '@/features/logbook/components/day/MeterCard';
 import { RecencySummary } from '@/features/logbook/components/RecencySummary';
+import { SetFunctionSheet } from '@/features/logbook/components/SetFunctionSheet';
 import { type MeterDraft, useMeterForm } from '@/features/logbook/hooks/useMeterForm';
 import { createDaySheet, DAY_SHEET_VIEWS, formatDaySheet } from '@/features/logbook/services/daySheet';
 import { formatWeekdayDate, joinTexts } from '@/features/logbook/services/flightText';
@@ -70,6 +73,8 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
   const { discardDialog, disableGuard } = useUnsavedChangesGuard(
     meterForm.drafts.some(({ isChanged }) => isChanged),
   );
+  const [isSettingFunction, setIsSettingFunction] = useState(false);
+  const unassignedFlights = settings.daySheetView === 'pilot' ? flights.filter(lacksFunction) : [];
   const subtitle = joinTexts(
     ...new Set(flights.map(({ tailNumber }) => tailNumber)),
     timeReference === 'utc' ? 'times in UTC' : 'local times',
@@ -162,12 +167,22 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
               namesLegs={draft.flights.length < flights.length}
             />
           ))}
+          {unassignedFlights.length > 0 && (
+            <Banner
+              icon="account-tie-hat-outline"
+              title={`${formatCount(unassignedFlights.length, 'leg')} without a function`}
+              action={{ label: 'Set', onPress: () => setIsSettingFunction(true) }}
+            />
+          )}
           {lastDate >= addDays(today, -1) && (
             <Card style={styles.recency}>
               <RecencySummary />
             </Card>
           )}
         </>
+      )}
+      {isSettingFunction && (
+        <SetFunctionSheet flights={unassignedFlights} onClose={() => setIsSettingFunction(false)} />
       )}
       {discardDialog}
     </Screen>

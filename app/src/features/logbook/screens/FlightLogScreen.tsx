@@ -26,7 +26,6 @@ import { CARD_GAP } from '@/theme/layout';
 export function FlightLogScreen(): ReactElement {
   const navigation = useAppNavigation();
   const timeReference = useSetting('timeReference');
-  const durationFormat = useSetting('durationFormat');
   const today = useToday();
   const totals = useLogTotals();
 

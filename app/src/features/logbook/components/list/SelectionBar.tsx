@@ -10,19 +10,20 @@ import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { offerUndo } from '@/components/screen/snackbarStore';
 import { Touchable } from '@/components/Touchable';
 import { ExportSheet } from '@/features/logbook/components/ExportSheet';
+import { SetFunctionSheet } from '@/features/logbook/components/SetFunctionSheet';
 import { deleteFlights, undoFlightChange } from '@/features/logbook/services/flightOperations';
 import { formatFlightCount } from '@/features/logbook/services/flightText';
 import { useAppNavigation } from '@/routes/routes';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import type { FlightReference } from '@/storage/flightRepository';
 import type { ColorName } from '@/theme/colors';
-import { SHADOWS } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, SHADOWS } from '@/theme/layout';
 import { useAsyncAction } from '@/utils/useAsyncAction';
 import { useHardwareBack } from '@/utils/useHardwareBack';
 import { MergeSheet } from './MergeSheet';
 
-/** Five labels must fit side by side at 320 px. */
-const MAX_LABEL_FONT_SCALE = 1.2;
+/** Six labels must fit side by side at 320 px. */
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 interface SelectionBarProps {
   selectedFlights: ReadonlyMap<string, FlightReference>;
@@ -33,7 +34,7 @@ export function SelectionBar({ selectedFlights, onDone }: SelectionBarProps): Re
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const references = useMemo(() => [...selectedFlights.values()], [selectedFlights]);
-  const [openPanel, setOpenPanel] = useState<'export' | 'merge' | 'delete' | null>(null);
+  const [openPanel, setOpenPanel] = useState<'export' | 'function' | 'merge' | 'delete' | null>(null);
   const closePanel = (): void => setOpenPanel(null);
   const countText = formatFlightCount(references.length);
   const disabled = references.length === 0;
@@ -60,6 +61,12 @@ export function SelectionBar({ selectedFlights, onDone }: SelectionBarProps): Re
           onPress={() => setOpenPanel('export')}
         />
         <BarButton
+          icon="account-tie-hat-outline"
+          label="Function"
+          disabled={disabled}
+          onPress={() => setOpenPanel('function')}
+        />
+        <BarButton
           icon="call-merge"
           label="Merge"
           disabled={disabled}
@@ -75,6 +82,7 @@ export function SelectionBar({ selectedFlights, onDone }: SelectionBarProps): Re
         <BarButton icon="close" label="Done" color="text" onPress={onDone} />
       </Card>
       {openPanel === 'export' && <ExportSheet flights={references} onClose={closePanel} />}
+      {openPanel === 'function' && <SetFunctionSheet flights={references} onClose={closePanel} />}
       {openPanel === 'merge' && <MergeSheet references={references} onMerged={onDone} onClose={closePanel} />}
       {openPanel === 'delete' && (
         <ConfirmDialog
@@ -107,7 +115,12 @@ function BarButton({ icon, label, color = 'link', disabled = false, onPress }: B
       style={[styles.button, disabled && styles.disabled]}
     >
       <AppIcon name={icon} color={color} />
-      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -115,7 +128,14 @@ function BarButton({ icon, label, color = 'link', disabled = false, onPress }: B
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', boxShadow: SHADOWS.floating },
-  button: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center' },
+  bar: { flexDirection: 'row', marginHorizontal: -8, boxShadow: SHADOWS.floating },
+  button: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { fontSize: 12 },
   disabled: { opacity: 0.4 },
 });
