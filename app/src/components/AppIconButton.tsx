@@ -15,6 +15,8 @@ interface AppIconButtonProps extends Pick<TouchableProps, 'repeatDelayMs'> {
   color?: ColorName;
   isTinted?: boolean;
   disabled?: boolean;
+  /** Enlarges the button and its icon. */
+  scale?: number;
 }
 
 export function AppIconButton({
@@ -24,28 +26,29 @@ export function AppIconButton({
   isTinted = false,
   color = isTinted ? 'link' : 'text',
   disabled = false,
+  scale = 1,
   repeatDelayMs,
 }: AppIconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <IconButton
-      icon={() => <AppIcon name={icon} size={24} color={color} />}
+      icon={() => <AppIcon name={icon} size={24 * scale} color={color} />}
       accessibilityLabel={accessibleName}
       disabled={disabled}
       hitSlop={0}
       onPress={guardPress(onPress, repeatDelayMs)}
-      style={[styles.button, isTinted && styles.tinted, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        { width: MIN_TOUCH_SIZE * scale, height: MIN_TOUCH_SIZE * scale },
+        isTinted && styles.tinted,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    margin: 0,
-    borderRadius: RADII.control,
-  },
+  button: { margin: 0, borderRadius: RADII.control },
   tinted: { backgroundColor: colors.primaryContainer },
   disabled: { opacity: 0.35 },
 }));

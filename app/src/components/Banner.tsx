@@ -22,7 +22,7 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 /** True where banners take their room from a checklist. */
 export const IsDenseBannerContext = createContext(false);
 
-interface BannerProps {
+export interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { TOUCH_DELAY_MS } from './TouchGuard';
 
 interface TouchDelayViewProps extends ViewProps {
-  /** A change of this value restarts the delay. */
+  /** A change of this value restarts the delay. While it is null, touches pass. */
   resetKey?: string | number | null;
 }
 
@@ -22,7 +22,7 @@ export function TouchDelayView({ resetKey, children, ...viewProps }: TouchDelayV
   return (
     <View {...viewProps}>
       {children}
-      {delay.isRunning && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {delay.isRunning && resetKey !== null && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

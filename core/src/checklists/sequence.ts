@@ -83,11 +83,3 @@ export function findFollowingChecklist(
     ? findChecklistAt(routine, { checklistId: null, phase: 'after-take-off' })
     : getAdjacentChecklists(routine, current).next;
 }
-
-/** Returns the ids of the items of `checklist` that take a checkmark and are not in `checkedItemIds`. */
-export function listUncheckedItemIds(checklist: Checklist, checkedItemIds: readonly string[]): string[] {
-  const checkedIds = new Set(checkedItemIds);
-  return checklist.items
-    .filter(({ id, kind }) => kind === 'check' && !checkedIds.has(id))
-    .map(({ id }) => id);
-}

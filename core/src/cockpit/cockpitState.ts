@@ -1,25 +1,42 @@
 import { CHECKLIST_PHASES } from '@chockmark/core/checklists/checklist';
+import {
+  INITIAL_RUNNER_STATE,
+  itemReferenceSchema,
+  runnerStateSchema,
+} from '@chockmark/core/checklists/runnerState';
 import { tankTimerSchema } from '@chockmark/core/timer/tankTimer';
 import { z } from 'zod';
+
+/** A checklist that was replaced while some of its items were neither checked nor read. */
+const unfinishedChecklistSchema = z.object({ title: z.string(), uncheckedCount: z.int() });
+export type UnfinishedChecklist = z.infer<typeof unfinishedChecklistSchema>;
 
 /** A checklist that came up automatically. */
 const checklistPromptSchema = z.object({
   title: z.string(),
   timeMs: z.number(),
-  /** The checklist that it replaced, if that had unchecked items. */
-  unfinished: z.object({ title: z.string(), uncheckedCount: z.int() }).nullable(),
+  unfinished: unfinishedChecklistSchema.nullable(),
 });
 export type ChecklistPrompt = z.infer<typeof checklistPromptSchema>;
 
 const checklistProgressSchema = z.object({
-  position: z.object({ checklistId: z.string().nullable(), phase: z.enum(CHECKLIST_PHASES) }),
-  /** True if the pilot chose `position` during the current circuit. */
+  runner: runnerStateSchema,
+  /** True if the pilot opened the current checklist during this circuit. */
   isSelectedByPilot: z.boolean(),
-  /** By checklist id. `sinceMs` is the time of the first checkmark. */
-  checkmarks: z.record(z.string(), z.object({ sinceMs: z.number(), itemIds: z.array(z.string()) })),
-  /** What the pilot had left unchecked in the current checklist when its checkmarks were cleared. */
-  uncheckedCountBeforeReset: z.int().nullable(),
+  /** The phases that have been due since their marks were last cleared. */
+  offeredPhases: z.array(z.enum(CHECKLIST_PHASES)),
+  /**
+   * Non-null from when the open checklist is cleared until the next prompt or action. Meanwhile, the
+   * checklist that has taken its place is shown, but neither spoken nor notified.
+   */
+  standby: z.object({ unfinished: unfinishedChecklistSchema.nullable() }).nullable(),
   prompt: checklistPromptSchema.nullable(),
+  /** True while Final waits for Before landing to be finished. */
+  isFinalDeferred: z.boolean(),
+  /** When the starred items of Final itself get their last call, if no other item has had one. */
+  lastCallDueMs: z.number().nullable(),
+  /** The starred items that the last call of this approach has named. */
+  lastCallItems: z.array(itemReferenceSchema),
 });
 export type ChecklistProgress = z.infer<typeof checklistProgressSchema>;
 
@@ -27,7 +44,7 @@ export type ChecklistProgress = z.infer<typeof checklistProgressSchema>;
 export const cockpitStateSchema = z.object({
   progress: checklistProgressSchema,
   tankTimer: tankTimerSchema.nullable(),
-  /** The timer of the closed leg, which resumes if the leg reopens. */
+  /** The timer at the latest block-on, which resumes if that was only a hold. */
   suspendedTankTimer: tankTimerSchema.nullable(),
 });
 export type CockpitState = z.infer<typeof cockpitStateSchema>;
@@ -35,11 +52,14 @@ export type CockpitState = z.infer<typeof cockpitStateSchema>;
 export function createCockpitState(): CockpitState {
   return {
     progress: {
-      position: { checklistId: null, phase: 'preflight-walkaround' },
+      runner: INITIAL_RUNNER_STATE,
       isSelectedByPilot: false,
-      checkmarks: {},
-      uncheckedCountBeforeReset: null,
+      offeredPhases: [],
+      standby: null,
       prompt: null,
+      isFinalDeferred: false,
+      lastCallDueMs: null,
+      lastCallItems: [],
     },
     tankTimer: null,
     suspendedTankTimer: null,

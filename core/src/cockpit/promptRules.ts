@@ -1,75 +1,133 @@
-/** Which checklist comes up, which checkmarks are cleared and how the tank timer runs at each prompt event. */
-import type { Checklist, ChecklistPhase } from '@chockmark/core/checklists/checklist';
-import { comparePhases, findChecklistAt } from '@chockmark/core/checklists/sequence';
-import {
-  clearCheckmarks,
-  moveToChecklist,
-  offerChecklist,
-} from '@chockmark/core/recording/checklistProgress';
+/** Which checklist comes up, which marks are cleared and how the tank timer runs at each prompt event. */
+import type { ChecklistPhase } from '@chockmark/core/checklists/checklist';
+import { reduceRunner, type RunnerAction } from '@chockmark/core/checklists/runner';
+import type { RunnerContext } from '@chockmark/core/checklists/runnerState';
+import { comparePhases } from '@chockmark/core/checklists/sequence';
 import type { OfferedPhase, PromptEvent } from '@chockmark/core/recording/promptEvents';
-import { startTankTimer } from '@chockmark/core/timer/tankTimer';
+import { shiftTankTimer, startTankTimer } from '@chockmark/core/timer/tankTimer';
 
 import type { ChecklistProgress, CockpitState } from './cockpitState';
+import { beginFinal, offerDeferredFinal } from './finalApproach';
+import { clearPhases, getOpenStatus, hasMarks, listPhaseStatuses, offerPhase } from './phaseOffers';
 
-type Sequence = readonly Checklist[];
-
-const CHECKLIST_PHASES: Partial<Record<OfferedPhase, ChecklistPhase>> = {
-  afterTakeoff: 'after-take-off',
-  cruise: 'cruise',
-  approach: 'before-landing',
-};
-
-function clearPhases(
-  progress: ChecklistProgress,
-  sequence: Sequence,
-  firstPhase: ChecklistPhase,
-  lastPhase: ChecklistPhase = 'shutdown',
-): ChecklistProgress {
-  const isInRange = ({ phase }: Checklist): boolean =>
-    comparePhases(phase, firstPhase) >= 0 && comparePhases(phase, lastPhase) <= 0;
-  return { ...clearCheckmarks(progress, sequence, isInRange), isSelectedByPilot: false };
+/** Discards the report of what was left unchecked, for a checklist that turned out not to be due. */
+function omitUnfinishedReport(progress: ChecklistProgress): ChecklistProgress {
+  return { ...progress, standby: progress.standby && { unfinished: null } };
 }
 
-/** A leg begins with taxiing, so a checklist or checkmark of an earlier phase already belongs to it. */
-function beginNextLeg(progress: ChecklistProgress, sequence: Sequence): ChecklistProgress {
-  const cleared = clearPhases(progress, sequence, 'before-take-off');
-  return comparePhases(progress.position.phase, 'after-landing') < 0
-    ? cleared
-    : moveToChecklist(cleared, { checklistId: null, phase: 'before-taxi' }, false);
+/** Lets the next offer of `phase` count as its first. */
+function resetOffer(progress: ChecklistProgress, phase: ChecklistPhase): ChecklistProgress {
+  return {
+    ...progress,
+    offeredPhases: progress.offeredPhases.filter((offeredPhase) => offeredPhase !== phase),
+  };
+}
+
+function applyPhaseOffer(
+  progress: ChecklistProgress,
+  context: RunnerContext,
+  phase: OfferedPhase,
+  timeMs: number,
+): ChecklistProgress {
+  switch (phase) {
+    case 'afterTakeoff':
+      return offerPhase(progress, context, 'after-take-off', timeMs);
+    case 'cruise':
+      return offerPhase(resetOffer(progress, 'descent'), context, 'cruise', timeMs);
+    case 'descent':
+      return offerPhase(progress, context, 'descent', timeMs);
+    case 'approach': {
+      const offeredProgress = offerPhase(progress, context, 'before-landing', timeMs);
+      return progress.offeredPhases.includes('before-landing') || progress.offeredPhases.includes('final')
+        ? offeredProgress
+        : clearPhases(offeredProgress, context, ['go-around', 'go-around'], 'before-landing');
+    }
+    case 'final':
+      return beginFinal(progress, context, timeMs);
+  }
+}
+
+function applyGoAround(
+  progress: ChecklistProgress,
+  context: RunnerContext,
+  timeMs: number,
+): ChecklistProgress {
+  const statuses = listPhaseStatuses(progress.runner, context, 'go-around');
+  // A go-around is detected after a climb of 300 ft, by when the pilot may have done its checklist.
+  const isStarted =
+    !progress.offeredPhases.includes('go-around') && statuses.some(({ checkedIds }) => checkedIds.size > 0);
+  const clearedProgress = omitUnfinishedReport(
+    clearPhases(progress, context, ['after-take-off', isStarted ? 'final' : 'shutdown'], 'after-take-off'),
+  );
+  if (statuses.length > 0) return offerPhase(clearedProgress, context, 'go-around', timeMs);
+  return resetOffer(offerPhase(clearedProgress, context, 'before-landing', timeMs), 'before-landing');
+}
+
+/** True if the open checklist precedes a take-off. */
+function isDeparting({ runner }: ChecklistProgress, context: RunnerContext): boolean {
+  const phase = getOpenStatus(runner, context)?.checklist.phase;
+  return phase !== undefined && comparePhases(phase, 'after-take-off') <= 0;
 }
 
 function getNextProgress(
   progress: ChecklistProgress,
   event: PromptEvent,
-  sequence: Sequence,
+  context: RunnerContext,
 ): ChecklistProgress {
+  const { timeMs } = event;
   switch (event.type) {
-    case 'block-off':
-      return event.isFirstLeg ? progress : beginNextLeg(progress, sequence);
-    case 'phase-offered': {
-      const phase = CHECKLIST_PHASES[event.phase];
-      return phase ? offerChecklist(progress, sequence, phase, event.timeMs) : progress;
+    case 'block-off': {
+      if (event.isFirstLeg) return progress;
+      // A leg begins with taxiing, so the marks of an earlier phase already belong to it.
+      const clearedProgress = omitUnfinishedReport(
+        clearPhases(progress, context, ['before-take-off', 'shutdown'], 'before-taxi'),
+      );
+      return clearedProgress.standby
+        ? offerPhase(resetOffer(clearedProgress, 'before-taxi'), context, 'before-taxi', timeMs)
+        : clearedProgress;
     }
     case 'lift-off':
-    case 'go-around':
-      return clearPhases(progress, sequence, 'after-take-off');
-    case 'approach-abandoned':
-      return clearPhases(progress, sequence, 'before-landing');
-    case 'full-stop': {
-      const cleared = clearPhases(progress, sequence, 'preflight-walkaround', 'before-landing');
-      return offerChecklist(cleared, sequence, 'after-landing', event.timeMs);
-    }
+      return clearPhases(progress, context, ['after-take-off', 'shutdown'], 'after-take-off');
     case 'take-off-retracted':
-      return moveToChecklist(progress, { checklistId: null, phase: 'before-take-off' }, false);
-    case 'block-on': {
-      // A leg also closes during a long hold, while the pilot works through the current phase.
-      const currentPhase = findChecklistAt(sequence, progress.position)?.phase;
-      return { ...clearCheckmarks(progress, sequence, ({ phase }) => phase !== currentPhase), prompt: null };
+      return omitUnfinishedReport(
+        clearPhases(progress, context, ['after-take-off', 'go-around'], 'before-take-off'),
+      );
+    case 'phase-offered':
+      return applyPhaseOffer(progress, context, event.phase, timeMs);
+    case 'approach-abandoned':
+      return omitUnfinishedReport(clearPhases(progress, context, ['descent', 'final'], 'cruise'));
+    case 'go-around':
+      return applyGoAround(progress, context, timeMs);
+    case 'full-stop': {
+      const clearedProgress = clearPhases(
+        progress,
+        context,
+        ['preflight-walkaround', 'go-around'],
+        'after-landing',
+      );
+      return offerPhase(clearedProgress, context, 'after-landing', timeMs);
     }
-    case 'block-on-retracted':
-      return clearPhases(progress, sequence, 'shutdown');
-    default:
-      return progress;
+    case 'taxi-back':
+      return offerPhase(progress, context, 'before-take-off', timeMs);
+    case 'block-on': {
+      // A long hold looks like a block-on, and must not interrupt a pilot who prepares the next take-off.
+      const status = getOpenStatus(progress.runner, context);
+      const isPreparing =
+        isDeparting(progress, context) && (progress.isSelectedByPilot || (status && hasMarks(status)));
+      return isPreparing ? progress : offerPhase({ ...progress, prompt: null }, context, 'shutdown', timeMs);
+    }
+    case 'block-on-retracted': {
+      const standbyPhase = progress.offeredPhases.includes('before-take-off')
+        ? 'before-take-off'
+        : 'after-landing';
+      return omitUnfinishedReport(clearPhases(progress, context, ['shutdown', 'shutdown'], standbyPhase));
+    }
+    case 'clock-changed':
+      return {
+        ...progress,
+        prompt: progress.prompt?.unfinished ? progress.prompt : null,
+        lastCallDueMs: progress.lastCallDueMs && progress.lastCallDueMs + event.shiftMs,
+      };
   }
 }
 
@@ -86,6 +144,11 @@ function getTimerChanges(
       return { tankTimer: null, suspendedTankTimer: tankTimer ?? suspendedTankTimer };
     case 'block-on-retracted':
       return { tankTimer: tankTimer ?? suspendedTankTimer };
+    case 'clock-changed':
+      return {
+        tankTimer: tankTimer && shiftTankTimer(tankTimer, event.shiftMs),
+        suspendedTankTimer: suspendedTankTimer && shiftTankTimer(suspendedTankTimer, event.shiftMs),
+      };
     default:
       return {};
   }
@@ -94,7 +157,33 @@ function getTimerChanges(
 export function applyPromptEvent(
   state: CockpitState,
   event: PromptEvent,
-  sequence: Sequence,
+  context: RunnerContext,
 ): Partial<CockpitState> {
-  return { progress: getNextProgress(state.progress, event, sequence), ...getTimerChanges(state, event) };
+  return { progress: getNextProgress(state.progress, event, context), ...getTimerChanges(state, event) };
+}
+
+/** Applies an action of the pilot or the voice. */
+export function applyRunnerAction(
+  progress: ChecklistProgress,
+  action: RunnerAction,
+  context: RunnerContext,
+  nowMs: number,
+): ChecklistProgress {
+  const runner = reduceRunner(progress.runner, action, context);
+  const isPhaseLeft =
+    runner.openCount !== progress.runner.openCount && runner.phase !== progress.runner.phase;
+  const isOpened = isPhaseLeft || action.type === 'open';
+  const nextProgress = {
+    ...progress,
+    runner,
+    standby: null,
+    ...(isOpened && { isSelectedByPilot: true, prompt: null }),
+  };
+  return offerDeferredFinal(nextProgress, context, nowMs);
+}
+
+/** True once every item of the first Shutdown checklist is checked. Having been read does not show that the engine is off. */
+export function isShutdownChecked({ runner }: ChecklistProgress, context: RunnerContext): boolean {
+  const [status] = listPhaseStatuses(runner, context, 'shutdown');
+  return status !== undefined && status.checkedIds.size > 0 && status.uncheckedItems.length === 0;
 }

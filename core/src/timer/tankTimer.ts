@@ -6,12 +6,11 @@ export const TIMER_MINUTES_RANGE = { min: 5, max: 120, step: 5 } as const;
 
 export const tankTimerSchema = z.object({
   startMs: z.number(),
-  /** Every reminder up to and including this time has been acknowledged. */
-  acknowledgedMs: z.number(),
+  /** The latest acknowledgement, which came `delayMs` after its reminder, with the interval that was set then. */
+  lastSwitch: z.object({ timeMs: z.number(), delayMs: z.number(), intervalMs: z.number() }).nullable(),
 });
 export type TankTimer = z.infer<typeof tankTimerSchema>;
 
-/** Reminder times depend on the start alone, so a late acknowledgement does not shift the later ones. */
 export interface TankSchedule {
   firstDelayMs: number;
   intervalMs: number;
@@ -33,26 +32,37 @@ export function getTankSchedule(settings: TimerSettings, isLowWing: boolean): Ta
 }
 
 export function startTankTimer(startMs: number): TankTimer {
-  return { startMs, acknowledgedMs: startMs };
+  return { startMs, lastSwitch: null };
 }
 
-export function acknowledgeReminders(timer: TankTimer, nowMs: number): TankTimer {
-  return { ...timer, acknowledgedMs: Math.max(timer.acknowledgedMs, nowMs) };
+export function shiftTankTimer({ startMs, lastSwitch }: TankTimer, shiftMs: number): TankTimer {
+  return {
+    startMs: startMs + shiftMs,
+    lastSwitch: lastSwitch && { ...lastSwitch, timeMs: lastSwitch.timeMs + shiftMs },
+  };
 }
 
-function getFirstReminderAfterMs({ startMs }: TankTimer, schedule: TankSchedule, timeMs: number): number {
-  const firstMs = startMs + schedule.firstDelayMs;
-  const elapsedCount = Math.max(0, Math.floor((timeMs - firstMs) / schedule.intervalMs) + 1);
-  return firstMs + elapsedCount * schedule.intervalMs;
+/**
+ * Returns the time of the first unacknowledged reminder, which is in the past while it is due. A late
+ * switch does not move the following reminders, but a changed interval counts from the switch itself.
+ */
+export function getPendingReminderMs({ startMs, lastSwitch }: TankTimer, schedule: TankSchedule): number {
+  if (!lastSwitch) return startMs + schedule.firstDelayMs;
+  const delayMs = lastSwitch.intervalMs === schedule.intervalMs ? lastSwitch.delayMs : 0;
+  return lastSwitch.timeMs - delayMs + schedule.intervalMs;
 }
 
-/** Returns the time of the first unacknowledged reminder, which is in the past while it is due. */
-export function getPendingReminderMs(timer: TankTimer, schedule: TankSchedule): number {
-  return getFirstReminderAfterMs(timer, schedule, timer.acknowledgedMs);
+/** Returns the time of the latest reminder that is due at `nowMs`, or null if none is. */
+export function getDueReminderMs(timer: TankTimer, schedule: TankSchedule, nowMs: number): number | null {
+  const overdueMs = nowMs - getPendingReminderMs(timer, schedule);
+  return overdueMs < 0 ? null : nowMs - (overdueMs % schedule.intervalMs);
 }
 
-export function isReminderDue(timer: TankTimer, schedule: TankSchedule, nowMs: number): boolean {
-  return nowMs >= getPendingReminderMs(timer, schedule);
+/** Returns `timer` itself unless a reminder is due. */
+export function acknowledgeReminders(timer: TankTimer, schedule: TankSchedule, nowMs: number): TankTimer {
+  const dueMs = getDueReminderMs(timer, schedule, nowMs);
+  if (dueMs === null) return timer;
+  return { ...timer, lastSwitch: { timeMs: nowMs, delayMs: nowMs - dueMs, intervalMs: schedule.intervalMs } };
 }
 
 /** Returns `count` consecutive unacknowledged reminder times, of which only the first can be due at `nowMs`. */
@@ -62,7 +72,6 @@ export function listReminderTimesMs(
   nowMs: number,
   count: number,
 ): number[] {
-  const afterMs = Math.max(timer.acknowledgedMs, nowMs - schedule.intervalMs);
-  const firstMs = getFirstReminderAfterMs(timer, schedule, afterMs);
+  const firstMs = getDueReminderMs(timer, schedule, nowMs) ?? getPendingReminderMs(timer, schedule);
   return Array.from({ length: count }, (_, index) => firstMs + index * schedule.intervalMs);
 }

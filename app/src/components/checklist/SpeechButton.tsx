@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { AppIconButton } from '@/components/AppIconButton';
 import type { ColorName } from '@/theme/colors';
+import { useCockpitMetrics } from '@/theme/useCockpitMetrics';
 import type { SessionProps } from './useChecklistSession';
 
 const BUTTONS = {
@@ -18,6 +19,7 @@ export function SpeechButton({ session, color }: SessionProps & { color?: ColorN
     <AppIconButton
       {...BUTTONS[status]}
       isTinted={!color}
+      scale={useCockpitMetrics().scale}
       color={color}
       onPress={() => session.toggleReading()}
     />

@@ -3,13 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppIconButton } from '@/components/AppIconButton';
 import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
 import { GUTTER } from '@/theme/layout';
+import { useIsLargeText } from '@/theme/useWindowLayout';
+import type { RowLabelProps } from './ListRow';
 
 const MIN_TITLE_WIDTH = 120;
 
-interface StepperRowProps {
-  title: string;
-  description?: string;
+interface StepperRowProps extends Omit<RowLabelProps, 'tone'> {
   unit: string;
   value: number;
   range: { min: number; max: number; step: number };
@@ -20,23 +21,28 @@ interface StepperRowProps {
 export function StepperRow({
   title,
   description,
+  icon,
   unit,
   value,
   range,
   onChange,
 }: StepperRowProps): ReactElement {
   const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
+  const isLargeText = useIsLargeText();
   const changeValue = (change: number): void =>
     onChange(Math.min(range.max, Math.max(range.min, value + change)));
   return (
     <View role="group" aria-label={title} style={styles.row}>
-      <View style={[styles.texts, { flexBasis }]}>
-        <AppText>{title}</AppText>
-        {description ? (
-          <AppText variant="caption" color="mutedText">
-            {description}
-          </AppText>
-        ) : null}
+      <View style={[styles.label, { flexBasis }]}>
+        {icon && !isLargeText && <IconTile icon={icon} />}
+        <View style={styles.texts}>
+          <AppText>{title}</AppText>
+          {description ? (
+            <AppText variant="caption" color="mutedText">
+              {description}
+            </AppText>
+          ) : null}
+        </View>
       </View>
       <View style={styles.stepper}>
         <AppIconButton
@@ -73,7 +79,8 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingLeft: GUTTER,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 72, paddingHorizontal: 4 },
 });

@@ -23,8 +23,8 @@ function formatUnreadableRecords({ contents }: DatabaseState): string {
     .join('');
 }
 
-/** Reports a failed write, or else stored records that cannot be read. */
-export function StorageBanner(): ReactElement | null {
+/** Reports a failed write, or else stored records that cannot be read. `isFlush` omits the padding. */
+export function StorageBanner({ isFlush = false }: { isFlush?: boolean }): ReactElement | null {
   const { database, services } = useRuntime();
   const hasUnsavedChanges = useDatabaseState((state) => state.hasUnsavedChanges);
   const unreadableCount = useDatabaseState(countUnreadableRecords);
@@ -35,28 +35,23 @@ export function StorageBanner(): ReactElement | null {
     ),
   );
   if (!hasUnsavedChanges && unreadableCount <= dismissedCount) return null;
-  return (
-    <ContentColumn style={styles.container}>
-      {hasUnsavedChanges ? (
-        <Banner
-          tone="error"
-          title="Not saved yet"
-          message="Keep Chockmark open and free some storage. It keeps trying."
-          action={{ label: 'Retry', onPress: () => void database.retryUnsavedChanges() }}
-        />
-      ) : (
-        <Banner
-          tone="warning"
-          title={`${formatCount(unreadableCount, 'saved record')} could not be read`}
-          message={
-            exportAction.errorMessage ?? 'The damaged data is kept on the phone, and you can export it.'
-          }
-          action={{ label: 'Export', onPress: exportAction.runAction }}
-          onDismiss={() => useDismissedRecordCount.setState(unreadableCount)}
-        />
-      )}
-    </ContentColumn>
+  const banner = hasUnsavedChanges ? (
+    <Banner
+      tone="error"
+      title="Not saved yet"
+      message="Keep Chockmark open and free some storage. It keeps trying."
+      action={{ label: 'Retry', onPress: () => void database.retryUnsavedChanges() }}
+    />
+  ) : (
+    <Banner
+      tone="warning"
+      title={`${formatCount(unreadableCount, 'saved record')} could not be read`}
+      message={exportAction.errorMessage ?? 'The damaged data is kept on the phone, and you can export it.'}
+      action={{ label: 'Export', onPress: exportAction.runAction }}
+      onDismiss={() => useDismissedRecordCount.setState(unreadableCount)}
+    />
   );
+  return isFlush ? banner : <ContentColumn style={styles.container}>{banner}</ContentColumn>;
 }
 
 const styles = StyleSheet.create({ container: { paddingBottom: 8 } });

@@ -48,6 +48,10 @@ export class Voice {
     };
   }
 
+  dismissFailure(): void {
+    this.store.setState({ hasFailed: false });
+  }
+
   private cancelReading(): void {
     const { reading } = this;
     this.reading = null;

@@ -1,26 +1,35 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { useChecklistSequence } from '@/features/cockpit/hooks/useChecklistSequence';
+import { StorageBanner } from '@/components/screen/StorageBanner';
 import type { EndRecordingFlow } from '@/features/cockpit/hooks/useEndRecording';
+import { useOpenChecklist, useRunnerContext } from '@/features/cockpit/hooks/useRunnerContext';
 import { useAppNavigation } from '@/routes/routes';
 import { ChecklistCard } from './ChecklistCard';
 import { CockpitControls } from './CockpitControls';
-import { CockpitHeader } from './CockpitHeader';
-import { CockpitLayout } from './CockpitLayout';
+import { CockpitHeader, CockpitMenuButton } from './CockpitHeader';
+import { CockpitLayout, useCockpitArrangement } from './CockpitLayout';
 import { CockpitNotices } from './CockpitNotices';
 import { CockpitStats } from './CockpitStats';
 import { EndRecordingDialog } from './EndRecordingDialog';
+import { ManualTimeButtons } from './ManualTimeButtons';
 
-function NoChecklistsCard({ aircraftId }: { aircraftId: string }): ReactElement {
+function NoChecklistsCard({
+  aircraftId,
+  menuButton,
+}: {
+  aircraftId: string;
+  menuButton: ReactNode;
+}): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Card isFlush style={styles.card}>
+      {menuButton}
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           icon="format-list-checks"
@@ -45,17 +54,20 @@ export function ActiveRecording({
   aircraft: Aircraft;
   endFlow: EndRecordingFlow;
 }): ReactElement {
-  const { sequence, current } = useChecklistSequence(aircraft);
+  const context = useRunnerContext(aircraft);
+  const checklist = useOpenChecklist();
+  const headerProps = { tailNumber: aircraft.tailNumber, onEndFlight: endFlow.requestEnd };
+  const menuButton = useCockpitArrangement() === 'checklist-only' && <CockpitMenuButton {...headerProps} />;
   return (
     <>
       <CockpitLayout
-        header={<CockpitHeader tailNumber={aircraft.tailNumber} onEndFlight={endFlow.requestEnd} />}
+        header={<CockpitHeader {...headerProps} />}
         stats={<CockpitStats />}
         checklist={
-          current ? (
-            <ChecklistCard checklist={current} sequence={sequence} />
+          checklist ? (
+            <ChecklistCard checklist={checklist} checklists={context.checklists} menuButton={menuButton} />
           ) : (
-            <NoChecklistsCard aircraftId={aircraft.id} />
+            <NoChecklistsCard aircraftId={aircraft.id} menuButton={menuButton} />
           )
         }
         notices={
@@ -63,10 +75,12 @@ export function ActiveRecording({
             {endFlow.errorMessage && (
               <Banner tone="error" title="The flight is still running" message={endFlow.errorMessage} />
             )}
-            <CockpitNotices />
+            <StorageBanner isFlush />
+            <CockpitNotices context={context} />
           </>
         }
-        controls={<CockpitControls sequence={sequence} current={current} isLowWing={aircraft.lowWing} />}
+        timeButtons={<ManualTimeButtons />}
+        controls={<CockpitControls checklists={context.checklists} isLowWing={aircraft.lowWing} />}
       />
       <EndRecordingDialog {...endFlow} />
     </>

@@ -1,122 +1,121 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
-import { listUncheckedItemIds } from '@chockmark/core/checklists/sequence';
-import { getCheckedItemIds } from '@chockmark/core/recording/checklistProgress';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { listAllDoneItems } from '@chockmark/core/checklists/runnerView';
+import { formatCount } from '@chockmark/core/text/formatValues';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppButton } from '@/components/AppButton';
 import { AppIcon } from '@/components/AppIcon';
-import { AppIconButton } from '@/components/AppIconButton';
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { ChecklistItemList } from '@/components/checklist/ChecklistItemList';
+import { SpeechButton } from '@/components/checklist/SpeechButton';
+import { type SessionProps, useProgressText } from '@/components/checklist/useChecklistSession';
 import { ChoiceSheet } from '@/components/modals/ChoiceSheet';
+import { offerUndo } from '@/components/screen/snackbarStore';
 import { Touchable } from '@/components/Touchable';
-import { useSetting } from '@/runtime/hooks/useDatabase';
-import { useRecordingValue } from '@/runtime/hooks/useRecording';
+import { TouchDelayView } from '@/components/TouchDelayView';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
-import { useIsCompactWidth } from '@/theme/useWindowLayout';
-import { ChecklistItems } from './ChecklistItems';
-import { BAR_TEXT_PROPS } from './cockpitMetrics';
+import { createThemedStyles } from '@/theme/theme';
+import { getTextSize, useCockpitMetrics } from '@/theme/useCockpitMetrics';
+import { CONTROL_TEXT_PROPS } from './cockpitMetrics';
 
-/** The last button keeps its position in every status, so that a second tap pauses. */
-function ReadAloudControls({ checklist }: { checklist: Checklist }): ReactElement {
-  const { reader } = useRuntime().recorder;
-  const status = useStore(reader.store, (state) => state.status);
-  const readChecklist = (): void => reader.readChecklist(checklist);
-  const mainButtons = {
-    idle: { icon: 'volume-high', accessibleName: 'Read aloud', onPress: readChecklist },
-    reading: { icon: 'pause', accessibleName: 'Pause reading', onPress: () => reader.pauseReading() },
-    paused: { icon: 'play', accessibleName: 'Resume reading', onPress: () => reader.resumeReading() },
-  } as const;
+function AllDoneButton({ session }: SessionProps): ReactElement | null {
+  const hasCheckmarks = useStore(session.store, ({ view }) => view?.hasCheckmarks);
+  const hasItems = useStore(session.store, ({ view }) => view !== null && listAllDoneItems(view).length > 0);
+  const openCount = useStore(session.store, ({ view }) => view?.openCount);
+  const { scale } = useCockpitMetrics();
+  if (!hasCheckmarks) return null;
+
+  const checkAllItems = (): void => {
+    const { view } = session.store.getState();
+    if (!view) return;
+    const itemIds = listAllDoneItems(view).map(({ id }) => id);
+    session.dispatchAction({ type: 'all-done' });
+    offerUndo(`${formatCount(itemIds.length, 'item')} checked in ${view.checklist.title}`, async () =>
+      session.dispatchAction({
+        type: 'undo',
+        step: { checklistId: view.checklist.id, mark: 'checked', itemIds },
+      }),
+    );
+  };
   return (
-    <>
-      {status !== 'idle' && (
-        <AppIconButton icon="replay" accessibleName="Repeat checklist" color="link" onPress={readChecklist} />
-      )}
-      <AppIconButton isTinted {...mainButtons[status]} />
-    </>
+    <TouchDelayView resetKey={openCount}>
+      <AppButton
+        variant="secondary"
+        label="All done"
+        disabled={!hasItems}
+        maxFontScale={1}
+        onPress={checkAllItems}
+        style={{ minHeight: MIN_TOUCH_SIZE * scale, minWidth: 80 * scale, paddingHorizontal: 6 }}
+      />
+    </TouchDelayView>
+  );
+}
+
+function ProgressLabel({ session }: SessionProps): ReactElement {
+  const { scale } = useCockpitMetrics();
+  const text = useProgressText(session);
+  return (
+    <AppText
+      variant="caption"
+      color="mutedText"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1}
+      style={getTextSize(13, scale)}
+    >
+      {text || ' '}
+    </AppText>
   );
 }
 
 interface ChecklistCardProps {
   checklist: Checklist;
-  sequence: readonly Checklist[];
+  checklists: readonly Checklist[];
+  /** A further button for the header, in a window that has no room for the flight's own header. */
+  menuButton?: ReactNode;
 }
 
-function ProgressLabel({
-  checklist,
-  uncheckedCount,
-}: {
-  checklist: Checklist;
-  uncheckedCount: number;
-}): ReactElement | null {
-  const totalCount = listUncheckedItemIds(checklist, []).length;
-  if (totalCount === 0) return null;
-  if (uncheckedCount === 0)
-    return <Badge tone="success" icon="check" label="Done" maxFontScale={MAX_BAR_FONT_SCALE} />;
-  return (
-    <AppText variant="caption" color="mutedText" {...BAR_TEXT_PROPS}>
-      {`${totalCount - uncheckedCount} of ${totalCount}`}
-    </AppText>
-  );
-}
-
-/** The current checklist. Its title opens the list of all checklists. */
-export function ChecklistCard({ checklist, sequence }: ChecklistCardProps): ReactElement {
-  const { recorder } = useRuntime();
+/** The open checklist. Its title leads to the list of all checklists. */
+export function ChecklistCard({ checklist, checklists, menuButton }: ChecklistCardProps): ReactElement {
+  const styles = useStyles();
+  const { session } = useRuntime().cockpit;
+  const { scale, isShort } = useCockpitMetrics();
   const [isChoosing, setIsChoosing] = useState(false);
-  const checkmarksEnabled = useSetting('checkmarksEnabled');
-  const checkedItemIds = useRecordingValue(({ progress }) => getCheckedItemIds(progress, checklist.id));
-  const uncheckedItemIds = checkmarksEnabled ? listUncheckedItemIds(checklist, checkedItemIds ?? []) : null;
-  const isCompactWidth = useIsCompactWidth(MAX_BAR_FONT_SCALE);
-  const progressLabel = uncheckedItemIds && (
-    <ProgressLabel checklist={checklist} uncheckedCount={uncheckedItemIds.length} />
-  );
-
-  const menuIcon = <AppIcon name="menu-down" color="mutedText" />;
-
   return (
     <Card isFlush role="region" aria-label={checklist.title} style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, { padding: isShort ? 4 : 8 * scale }]}>
         <Touchable
           aria-label={`${checklist.title}, choose another checklist`}
           onPress={() => setIsChoosing(true)}
-          style={styles.titleButton}
+          style={[styles.titleButton, { paddingLeft: isShort ? 8 : 6 * scale }]}
         >
-          <View style={styles.title}>
-            <AppText variant={isCompactWidth ? 'titleSmall' : 'title'} {...BAR_TEXT_PROPS} numberOfLines={2}>
+          <View style={styles.titleRow}>
+            <AppText
+              variant="title"
+              {...CONTROL_TEXT_PROPS}
+              numberOfLines={2}
+              style={[styles.title, getTextSize(isShort ? 18 : 21, scale)]}
+            >
               {checklist.title}
             </AppText>
-            {isCompactWidth && (
-              <View style={styles.stackedProgress}>
-                {progressLabel}
-                {menuIcon}
-              </View>
-            )}
+            <AppIcon name="menu-down" size={20 * scale} color="mutedText" />
           </View>
-          {!isCompactWidth && menuIcon}
+          <ProgressLabel session={session} />
         </Touchable>
-        {!isCompactWidth && <View style={styles.progress}>{progressLabel}</View>}
-        <ReadAloudControls checklist={checklist} />
+        <AllDoneButton session={session} />
+        <SpeechButton session={session} />
+        {menuButton}
       </View>
-      <Divider />
-      <ChecklistItems
-        key={`${checklist.id} ${checklist.updatedAt}`}
-        checklist={checklist}
-        uncheckedItemIds={uncheckedItemIds}
-      />
+      <ChecklistItemList session={session} />
       {isChoosing && (
         <ChoiceSheet
           title="Checklists"
-          choices={sequence.map(({ id, title }) => ({ value: id, title }))}
+          choices={checklists.map(({ id, title }) => ({ value: id, title }))}
           selectedValue={checklist.id}
-          onSelect={(id) =>
-            recorder.selectChecklist(sequence.find((choice) => choice.id === id) ?? checklist)
-          }
+          onSelect={(checklistId) => session.dispatchAction({ type: 'open', checklistId })}
           onClose={() => setIsChoosing(false)}
         />
       )}
@@ -124,25 +123,22 @@ export function ChecklistCard({ checklist, sequence }: ChecklistCardProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   card: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 60,
-    paddingVertical: 2,
-    paddingLeft: 6,
-    paddingRight: 10,
+    gap: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
   },
   titleButton: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 8,
+    justifyContent: 'center',
+    marginRight: -6,
     borderRadius: RADII.control,
   },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
-  stackedProgress: { flexDirection: 'row', alignItems: 'center' },
-  progress: { paddingLeft: 4, paddingRight: 8 },
-});
+}));

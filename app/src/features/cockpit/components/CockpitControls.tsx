@@ -1,17 +1,21 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
 import { getAdjacentChecklists } from '@chockmark/core/checklists/sequence';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '@/components/AppIcon';
-import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
-import type { ChecklistSequence } from '@/features/cockpit/hooks/useChecklistSequence';
+import { CheckButton } from '@/components/checklist/CheckButton';
+import { SideButton } from '@/components/checklist/SideButton';
+import { useIsModalOpen } from '@/components/modals/modalStack';
+import { TouchDelayView } from '@/components/TouchDelayView';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/TouchGuard';
+import { useOpenChecklist } from '@/features/cockpit/hooks/useRunnerContext';
 import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
+import { useIsScreenVisible } from '@/runtime/hooks/useIsScreenVisible';
+import { useRecordingValue } from '@/runtime/hooks/useRecording';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
-import { RADII } from '@/theme/layout';
-import { createThemedStyles } from '@/theme/theme';
-import { COCKPIT_GAP, cockpitStyles, MAX_CONTROL_FONT_SCALE } from './cockpitMetrics';
+import { COCKPIT_TOUCH_SIZE } from '@/theme/layout';
+import { COCKPIT_GAP, useCockpitMetrics } from '@/theme/useCockpitMetrics';
+import { cockpitStyles } from './cockpitMetrics';
 import { TankChip } from './TankChip';
 
 interface StepButtonProps {
@@ -19,66 +23,60 @@ interface StepButtonProps {
   checklist: Checklist | null;
 }
 
-/** Unlike `AppButton`, it limits its label to two lines, because its size must not depend on a title. */
 function StepButton({ direction, checklist }: StepButtonProps): ReactElement {
-  const styles = useStyles();
-  const { recorder } = useRuntime();
-  const isNext = direction === 'Next';
-  const color = isNext ? 'onPrimary' : 'link';
+  const { session } = useRuntime().cockpit;
   return (
-    <Touchable
-      aria-label={checklist ? `${direction}: ${checklist.title}` : direction}
+    <SideButton
+      icon={direction === 'Next' ? 'chevron-right' : 'chevron-left'}
+      label={checklist?.title ?? direction}
+      accessibleName={checklist ? `${direction}: ${checklist.title}` : direction}
       disabled={!checklist}
-      onPress={() => checklist && recorder.selectChecklist(checklist)}
-      style={[cockpitStyles.button, styles.step, isNext && styles.next, !checklist && styles.disabled]}
-    >
-      <AppIcon name={isNext ? 'chevron-right' : 'chevron-left'} color={color} />
-      <AppText
-        variant="bodyStrong"
-        color={color}
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.label}
-      >
-        {checklist?.title ?? direction}
-      </AppText>
-    </Touchable>
+      repeatDelayMs={DOUBLE_TAP_TIMEOUT_MS}
+      onPress={() => checklist && session.dispatchAction({ type: 'open', checklistId: checklist.id })}
+    />
   );
 }
 
-export function CockpitControls({
-  sequence,
-  current,
-  isLowWing,
-}: ChecklistSequence & { isLowWing: boolean }): ReactElement {
-  const styles = useStyles();
-  const { previous, next } = getAdjacentChecklists(sequence, current);
+/** A press just after a checklist has come up by itself was meant for the previous one. */
+function FlightCheckButton(): ReactElement {
+  const { session } = useRuntime().cockpit;
+  const isModalOpen = useIsModalOpen();
+  const hasKeys = useIsScreenVisible() && !isModalOpen;
+  const promptTimeMs = useRecordingValue(({ progress }) => progress.prompt?.timeMs ?? null);
+  return (
+    <TouchDelayView resetKey={promptTimeMs} style={styles.checkButton}>
+      <CheckButton session={session} hasKeys={hasKeys} />
+    </TouchDelayView>
+  );
+}
+
+interface CockpitControlsProps {
+  checklists: readonly Checklist[];
+  isLowWing: boolean;
+}
+
+export function CockpitControls({ checklists, isLowWing }: CockpitControlsProps): ReactElement {
+  const { previous, next } = getAdjacentChecklists(checklists, useOpenChecklist());
+  const { scale } = useCockpitMetrics();
   return (
     <View style={styles.controls}>
-      <View style={cockpitStyles.buttonRow}>
+      <View style={[cockpitStyles.buttonRow, { height: Math.round(COCKPIT_TOUCH_SIZE * scale) }]}>
         <TankChip isLowWing={isLowWing} />
-        <EmergencyButton style={cockpitStyles.button} />
+        <EmergencyButton style={styles.emergencyButton} />
       </View>
-      <View style={cockpitStyles.buttonRow}>
-        <StepButton direction="Previous" checklist={previous} />
-        <StepButton direction="Next" checklist={next} />
-      </View>
+      {checklists.length > 0 && (
+        <View style={cockpitStyles.buttonRow}>
+          <StepButton direction="Previous" checklist={previous} />
+          <FlightCheckButton />
+          <StepButton direction="Next" checklist={next} />
+        </View>
+      )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   controls: { gap: COCKPIT_GAP },
-  step: {
-    height: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.control,
-    backgroundColor: colors.primaryContainer,
-  },
-  next: { flexDirection: 'row-reverse', backgroundColor: colors.primary },
-  disabled: { opacity: 0.45 },
-  label: { flexShrink: 1 },
-}));
+  checkButton: { flex: 1, flexDirection: 'row' },
+  emergencyButton: { flexGrow: 1, flexBasis: 110, gap: 4, paddingHorizontal: 4 },
+});

@@ -1,38 +1,47 @@
 import { formatWholeNumber } from '@chockmark/core/geo/formatNavigation';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { AppIconButton } from '@/components/AppIconButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { ActionSheet } from '@/components/modals/ActionSheet';
 import { useGpsQuality } from '@/features/cockpit/hooks/useGpsQuality';
+import { useOpenMovingMap } from '@/features/nav/hooks/useOpenMovingMap';
 import { useAppNavigation } from '@/routes/routes';
-import { useRecordingValue } from '@/runtime/hooks/useRecording';
-import { getPhaseLabel } from '@/runtime/recorder/recordingText';
+import { usePhaseLabel } from '@/runtime/hooks/useRecording';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
-import { useIsCompactWidth, useScaledWidth } from '@/theme/useWindowLayout';
-import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitMetrics';
+import { getTextSize, useCockpitMetrics } from '@/theme/useCockpitMetrics';
+import { useScaledWidth } from '@/theme/useWindowLayout';
+import { useCockpitArrangement } from './CockpitLayout';
+import { CONTROL_TEXT_PROPS } from './cockpitMetrics';
 
-const APPEARANCES = {
-  good: { tone: 'success', icon: 'crosshairs-gps', description: 'GPS' },
+const GPS_APPEARANCES = {
+  good: { tone: 'info', description: 'GPS' },
   poor: { tone: 'warning', icon: 'crosshairs-question', description: 'Poor GPS' },
   none: { tone: 'warning', description: 'No GPS' },
-  unknown: { tone: 'info', icon: 'crosshairs', description: 'GPS' },
+  unknown: { tone: 'info', description: 'GPS' },
 } as const;
 
-function GpsChip(): ReactElement {
+/** The phase and the GPS accuracy. */
+function StatusBadge(): ReactElement {
+  const phaseLabel = usePhaseLabel();
   const { quality, fix } = useGpsQuality();
-  const { description, ...appearance } = APPEARANCES[quality];
+  const { description, ...appearance } = GPS_APPEARANCES[quality];
   const accuracy = typeof fix?.hAccM === 'number' ? `${formatWholeNumber(fix.hAccM)} m` : null;
   return (
-    <View accessible role="img" aria-label={accuracy ? `${description} accuracy ${accuracy}` : description}>
-      <Badge {...appearance} label={accuracy ?? description} maxFontScale={MAX_CONTROL_FONT_SCALE} />
+    <View
+      accessible
+      role="img"
+      aria-label={`${phaseLabel}, ${description}${accuracy ? ` accuracy ${accuracy}` : ''}`}
+    >
+      <Badge {...appearance} label={`${phaseLabel} · ${accuracy ?? description}`} maxFontScale={1} />
     </View>
   );
 }
 
-/** In a narrower window, the badges move below the tail number. */
+/** In a narrower window, the badge moves below the tail number. */
 const MIN_SINGLE_ROW_WIDTH = 385;
 
 interface CockpitHeaderProps {
@@ -42,25 +51,35 @@ interface CockpitHeaderProps {
 
 export function CockpitHeader({ tailNumber, onEndFlight }: CockpitHeaderProps): ReactElement {
   const navigation = useAppNavigation();
-  const hasSingleRow = useScaledWidth() >= MIN_SINGLE_ROW_WIDTH;
-  const isSmallPhone = useIsCompactWidth(1);
-  const phaseLabel = useRecordingValue(({ detector }) => getPhaseLabel(detector));
+  const openMovingMap = useOpenMovingMap();
+  const { scale } = useCockpitMetrics();
+  const isStacked = useCockpitArrangement() === 'stacked';
+  const hasSingleRow = useScaledWidth() >= MIN_SINGLE_ROW_WIDTH && isStacked;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { height: 52 * scale }]}>
       <AppIconButton icon="chevron-down" accessibleName="Leave flight view" onPress={navigation.goBack} />
       <View style={[styles.status, hasSingleRow && styles.singleRow]}>
-        <AppText role="heading" aria-level={1} variant="title" {...BAR_TEXT_PROPS} style={styles.title}>
+        <AppText
+          role="heading"
+          aria-level={1}
+          variant="title"
+          {...CONTROL_TEXT_PROPS}
+          style={[styles.title, getTextSize(hasSingleRow ? 20 : 18, scale)]}
+        >
           {tailNumber}
         </AppText>
-        <View style={styles.badges}>
-          {phaseLabel && <Badge label={phaseLabel} maxFontScale={MAX_CONTROL_FONT_SCALE} />}
-          <GpsChip />
-        </View>
+        <StatusBadge />
       </View>
+      <AppIconButton
+        icon="map-outline"
+        color="link"
+        accessibleName="Open moving map"
+        onPress={openMovingMap}
+      />
       <AppButton
         variant="text"
         label="End flight"
-        maxFontScale={isSmallPhone ? 1 : MAX_CONTROL_FONT_SCALE}
+        maxFontScale={1}
         onPress={onEndFlight}
         style={styles.endButton}
       />
@@ -68,11 +87,35 @@ export function CockpitHeader({ tailNumber, onEndFlight }: CockpitHeaderProps): 
   );
 }
 
+/** Offers the actions of `CockpitHeader` in a window that has no room for it. */
+export function CockpitMenuButton({ tailNumber, onEndFlight }: CockpitHeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const openMovingMap = useOpenMovingMap();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View style={styles.menuButton}>
+      <AppIconButton icon="dots-vertical" accessibleName="Flight menu" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ActionSheet
+          title={tailNumber}
+          onClose={() => setIsOpen(false)}
+          actions={[
+            { icon: 'compass-outline', title: 'Nav', onPress: () => navigation.navigate('NavPanel') },
+            { icon: 'map-outline', title: 'Open moving map', onPress: openMovingMap },
+            { icon: 'chevron-down', title: 'Leave flight view', onPress: navigation.goBack },
+            { icon: 'flag-checkered', title: 'End flight', onPress: onEndFlight },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginLeft: -14, marginRight: -8 },
-  status: { flex: 1, marginLeft: -4 },
+  header: { flexDirection: 'row', alignItems: 'center', marginLeft: -12 },
+  status: { flex: 1, alignItems: 'flex-start', marginHorizontal: -4 },
   singleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
-  title: { flexShrink: 1, fontSize: 20 },
-  badges: { flexDirection: 'row', gap: 4 },
-  endButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
+  title: { flexShrink: 1 },
+  endButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
+  menuButton: { marginLeft: -6, marginRight: -4 },
 });

@@ -1,83 +1,89 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IsDenseBannerContext } from '@/components/Banner';
-import { ContentColumn, useContentPadding } from '@/components/screen/ContentColumn';
-import { StorageBanner } from '@/components/screen/StorageBanner';
-import { CARD_GAP } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
-import { useIsCompactHeight } from '@/theme/useWindowLayout';
-import { COCKPIT_GAP } from './cockpitMetrics';
+import { COCKPIT_GAP, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 
-type CockpitLayoutProps = Record<'header' | 'stats' | 'checklist' | 'notices' | 'controls', ReactNode>;
+const MIN_TWO_COLUMN_WIDTH = 560;
+/** A lower window, such as a split screen, has room for the checklist and the controls alone. */
+const MIN_STACKED_HEIGHT = 540;
+const SIDE_COLUMN_WIDTH = 312;
+/** The checklist's header and its current item. Notices that need more than the rest scroll. */
+const MIN_CHECKLIST_HEIGHT = 134;
 
-/**
- * `notices` take their room from the bottom of `checklist`, so neither a row nor a control moves when
- * one appears. On a phone in landscape, `checklist` gets a column of its own.
- */
+export function useCockpitArrangement(): 'stacked' | 'two-columns' | 'checklist-only' {
+  const { width, height } = useWindowDimensions();
+  if (width > height && width >= MIN_TWO_COLUMN_WIDTH) return 'two-columns';
+  return height < MIN_STACKED_HEIGHT ? 'checklist-only' : 'stacked';
+}
+
+type CockpitLayoutProps = Record<
+  'header' | 'stats' | 'checklist' | 'notices' | 'timeButtons' | 'controls',
+  ReactNode
+>;
+
+/** `notices` take their room from the bottom of `checklist`, so no control moves when one appears. */
 export function CockpitLayout({
   header,
   stats,
   checklist,
   notices,
+  timeButtons,
   controls,
 }: CockpitLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const contentPadding = useContentPadding();
-  const hasTwoColumns = useIsCompactHeight();
-  const padding = { paddingTop: insets.top + 4, paddingBottom: Math.max(insets.bottom, CARD_GAP) };
-  const noticeList = (
-    <ScrollView
-      tabIndex={0}
-      style={hasTwoColumns ? styles.sideNotices : styles.stackedNotices}
-      contentContainerStyle={styles.notices}
-    >
-      <IsDenseBannerContext value>
-        {/* StorageBanner has its own side and bottom padding. */}
-        <View style={{ marginHorizontal: -contentPadding, top: COCKPIT_GAP }}>
-          <StorageBanner />
-        </View>
-        {notices}
-      </IsDenseBannerContext>
-    </ScrollView>
+  const { scale, isShort } = useCockpitMetrics();
+  const arrangement = useCockpitArrangement();
+  const margin = isShort ? COCKPIT_GAP : 14 * scale;
+  const padding = {
+    paddingTop: insets.top + (arrangement === 'stacked' ? 4 : margin),
+    paddingBottom: Math.max(insets.bottom, margin),
+    paddingLeft: Math.max(insets.left, margin),
+    paddingRight: Math.max(insets.right, margin),
+  };
+  const status = (
+    <View style={styles.status}>
+      {header}
+      {stats}
+    </View>
   );
   return (
-    <View style={[styles.screen, padding]}>
-      <ContentColumn style={styles.header}>{header}</ContentColumn>
-      {hasTwoColumns ? (
-        <ContentColumn style={styles.columns}>
-          <View style={styles.checklistColumn}>{checklist}</View>
-          <View style={[styles.column, styles.sideColumn]}>
-            {stats}
-            {noticeList}
+    <IsDenseBannerContext value>
+      <View style={[styles.screen, padding]}>
+        <View style={[styles.fill, styles.column]}>
+          {arrangement === 'stacked' && status}
+          <View style={styles.fill}>
+            <View style={styles.checklist}>{checklist}</View>
+            <ScrollView style={styles.notices} contentContainerStyle={styles.column}>
+              {/* It gives the first notice its gap, and takes no room without one. */}
+              <View />
+              {notices}
+            </ScrollView>
+          </View>
+          {arrangement !== 'two-columns' && timeButtons}
+          {arrangement !== 'two-columns' && controls}
+        </View>
+        {arrangement === 'two-columns' && (
+          <View style={[styles.column, styles.sideColumn, { width: SIDE_COLUMN_WIDTH * scale }]}>
+            <ScrollView>{status}</ScrollView>
+            {timeButtons}
             {controls}
           </View>
-        </ContentColumn>
-      ) : (
-        <ContentColumn style={styles.column}>
-          {stats}
-          <View style={styles.fill}>
-            {checklist}
-            {noticeList}
-          </View>
-          {controls}
-        </ContentColumn>
-      )}
-    </View>
+        )}
+      </View>
+    </IsDenseBannerContext>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  header: { paddingBottom: 4 },
+  screen: { flex: 1, flexDirection: 'row', gap: COCKPIT_GAP, backgroundColor: colors.background },
   fill: { flex: 1 },
-  columns: { flex: 1, flexDirection: 'row', gap: COCKPIT_GAP },
-  column: { flex: 1, gap: COCKPIT_GAP },
-  checklistColumn: { flex: 1.2 },
-  sideColumn: { minWidth: 280 },
-  stackedNotices: { flexGrow: 0, maxHeight: '42%' },
-  sideNotices: { flex: 1, marginTop: -COCKPIT_GAP },
-  notices: { gap: COCKPIT_GAP },
+  column: { gap: COCKPIT_GAP },
+  sideColumn: { maxWidth: '52%' },
+  status: { gap: 2 },
+  checklist: { flexGrow: 1, flexBasis: MIN_CHECKLIST_HEIGHT },
+  notices: { flexGrow: 0, flexShrink: 1 },
 }));

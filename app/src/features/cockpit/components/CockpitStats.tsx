@@ -1,9 +1,9 @@
-import type { DetectorState } from '@chockmark/core/detection/detectorState';
+import { getAirfieldLabel, getShortAirfieldName } from '@chockmark/core/airfields/airfieldName';
 import { formatBearing, formatDistance } from '@chockmark/core/geo/formatNavigation';
 import {
   getBlockTimerBounds,
   getFlightTimerBounds,
-  type TimerBounds,
+  type GetTimerBounds,
 } from '@chockmark/core/recording/legTimers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,25 +16,44 @@ import { useAppNavigation } from '@/routes/routes';
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useIsScreenVisible } from '@/runtime/hooks/useIsScreenVisible';
 import { useTimerText } from '@/runtime/hooks/useRecording';
-import { GUTTER } from '@/theme/layout';
-import { BAR_TEXT_PROPS, MAX_CONTROL_FONT_SCALE } from './cockpitMetrics';
+import { getTextSize, useCockpitMetrics } from '@/theme/useCockpitMetrics';
+import { useIsCompactWidth } from '@/theme/useWindowLayout';
+import { CONTROL_TEXT_PROPS } from './cockpitMetrics';
 
-const STAT_TEXT_PROPS = { ...BAR_TEXT_PROPS, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
-
-interface TimerStatProps {
+interface StatTextsProps {
   label: string;
-  getBounds: (detector: DetectorState) => TimerBounds;
+  value: string | null;
+  unit?: string;
+  isMuted?: boolean;
 }
 
-function TimerStat({ label, getBounds }: TimerStatProps): ReactElement {
+function StatTexts({ label, value, unit, isMuted = false }: StatTextsProps): ReactElement {
+  const { scale, isShort } = useCockpitMetrics();
+  const valueSize = useIsCompactWidth() || isShort ? 21 : 25;
   return (
-    <View role="group" aria-label={`${label} time`} style={styles.stat}>
-      <AppText variant="label" color="mutedText" {...STAT_TEXT_PROPS}>
+    <View style={{ paddingLeft: 14 * scale, paddingVertical: isShort ? 4 : 9 * scale }}>
+      <AppText variant="label" color="mutedText" {...CONTROL_TEXT_PROPS} style={getTextSize(12, scale)}>
         {label}
       </AppText>
-      <AppText variant="figure" {...STAT_TEXT_PROPS}>
-        {useTimerText(getBounds)}
+      <AppText
+        variant="figure"
+        color={isMuted ? 'mutedText' : 'text'}
+        {...CONTROL_TEXT_PROPS}
+        style={getTextSize(valueSize, scale)}
+      >
+        {value}
+        {unit && (
+          <AppText variant="detail" color="mutedText" style={getTextSize(13, scale)}>{` ${unit}`}</AppText>
+        )}
       </AppText>
+    </View>
+  );
+}
+
+function TimerStat({ label, getBounds }: { label: string; getBounds: GetTimerBounds }): ReactElement {
+  return (
+    <View role="group" aria-label={`${label} time`} style={styles.timerStat}>
+      <StatTexts label={label} value={useTimerText(getBounds)} />
     </View>
   );
 }
@@ -44,32 +63,20 @@ function NearestAirfieldStat(): ReactElement {
   const units = useSetting('units');
   const values = useNavigationValues(1, useIsScreenVisible());
   const nearest = values?.nearestAirfields[0];
-  const ident = nearest?.airfield.ident ?? 'Nearest';
   const bearing = formatBearing(nearest?.magneticBearingDeg);
   const distance = formatDistance(nearest?.distanceNm, units);
   return (
     <Touchable
-      aria-label={`Nearest airfield: ${nearest ? `${ident}, ${bearing}, ${distance} ${units}` : 'waiting for GPS'}`}
+      aria-label={`Nearest airfield: ${nearest ? `${getAirfieldLabel(nearest.airfield)}, ${bearing}, ${distance} ${units}` : 'waiting for GPS'}`}
       onPress={() => navigation.navigate('NavPanel')}
-      style={[styles.stat, styles.airfieldStat]}
+      style={styles.airfieldStat}
     >
-      <View style={styles.labelRow}>
-        <AppText variant="label" color="mutedText" {...STAT_TEXT_PROPS} style={styles.ident}>
-          {ident}
-        </AppText>
-        {nearest && (
-          <AppText
-            variant="label"
-            color="mutedText"
-            {...STAT_TEXT_PROPS}
-            style={styles.bearing}
-          >{`· ${bearing}`}</AppText>
-        )}
-      </View>
-      <AppText variant="figure" color={values?.isAccurate ? 'text' : 'mutedText'} {...STAT_TEXT_PROPS}>
-        {distance}
-        <AppText variant="detail" color="mutedText">{` ${units}`}</AppText>
-      </AppText>
+      <StatTexts
+        label={nearest ? getShortAirfieldName(nearest.airfield.name) : 'Nearest'}
+        value={nearest ? `${bearing} ${distance}` : distance}
+        unit={units}
+        isMuted={!values?.isAccurate}
+      />
     </Touchable>
   );
 }
@@ -86,9 +93,6 @@ export function CockpitStats(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
-  stat: { flex: 1, paddingVertical: 8, paddingLeft: GUTTER },
-  airfieldStat: { flex: 1.55, paddingRight: 6 },
-  labelRow: { flexDirection: 'row', gap: 3 },
-  ident: { flexShrink: 1 },
-  bearing: { flexShrink: 0 },
+  timerStat: { minWidth: '23%' },
+  airfieldStat: { flex: 1 },
 });

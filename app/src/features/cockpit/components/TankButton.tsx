@@ -13,7 +13,7 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { RADII } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
-import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from './cockpitMetrics';
+import { getTextSize, MAX_CONTROL_FONT_SCALE, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 
 /** One flash per second, well below the three that can trigger a seizure. */
 const HALF_PERIOD_MS = 500;
@@ -34,7 +34,7 @@ function ReminderFlash({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export interface TankButtonProps {
+interface TankButtonProps {
   label: string;
   isDue?: boolean;
   onPress: () => void;
@@ -48,11 +48,17 @@ function ButtonLayer({
   isHighlighted?: boolean;
 }): ReactElement {
   const styles = useStyles();
+  const { scale } = useCockpitMetrics();
   const color = isHighlighted ? 'onReminder' : 'text';
   return (
     <View style={[styles.layer, isHighlighted && styles.highlighted]}>
-      <AppIcon name="gas-station" color={color} />
-      <AppText variant="figureSmall" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <AppIcon name="gas-station" size={22 * scale} color={color} />
+      <AppText
+        variant="figureSmall"
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={getTextSize(17, scale)}
+      >
         {label}
       </AppText>
     </View>
@@ -63,11 +69,7 @@ function ButtonLayer({
 export function TankButton({ label, isDue = false, onPress }: TankButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[cockpitStyles.button, styles.button, isDue && styles.due]}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, isDue && styles.due]}>
       <ButtonLayer label={label} />
       {isDue && (
         <ReminderFlash>
@@ -80,6 +82,8 @@ export function TankButton({ label, isDue = false, onPress }: TankButtonProps): 
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
+    flexGrow: 2.5,
+    flexBasis: 132,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.outline,

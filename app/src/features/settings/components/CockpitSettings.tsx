@@ -5,6 +5,7 @@ import { ChoiceRow } from '@/components/rows/ChoiceRow';
 import { ListRow } from '@/components/rows/ListRow';
 import type { Choice } from '@/components/rows/RadioGroup';
 import { RowGroup } from '@/components/rows/RowGroup';
+import { StepperRow } from '@/components/rows/StepperRow';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { Section } from '@/components/Section';
 import { getSelectedMovingMap } from '@/features/nav/services/movingMapApps';
@@ -12,10 +13,21 @@ import { useAppNavigation } from '@/routes/routes';
 import { useSettings, useUpdateSettings } from '@/runtime/hooks/useDatabase';
 
 const APPEARANCE_CHOICES: Choice<Settings['appearance']>[] = [
-  { value: 'automatic', title: 'Automatic', description: 'Follows the phone' },
+  {
+    value: 'automatic',
+    title: 'Automatic',
+    description: 'Follows the phone, and turns to night when you fly after dusk',
+  },
   { value: 'day', title: 'Day' },
   { value: 'night', title: 'Night' },
 ];
+
+const PACING_CHOICES: Choice<Settings['speechPacing']>[] = [
+  { value: 'wait', title: 'Wait for Check', description: 'The next item follows when you confirm this one' },
+  { value: 'pause', title: 'Pause', description: 'The next item follows by itself, with no touch' },
+];
+
+const PAUSE_SECONDS_RANGE = { min: 1, max: 15, step: 1 };
 
 function describeTimer({ timerMode, timerIntervalMinutes, firstSwitchMinutes }: Settings): string {
   return {
@@ -44,6 +56,23 @@ export function CockpitSettings(): ReactElement {
           value={settings.readAloudEnabled}
           onChange={(readAloudEnabled) => updateSettings({ readAloudEnabled })}
         />
+        <ChoiceRow
+          icon="account-voice"
+          title="After each item"
+          choices={PACING_CHOICES}
+          selectedValue={settings.speechPacing}
+          onSelect={(speechPacing) => updateSettings({ speechPacing })}
+        />
+        {settings.speechPacing === 'pause' && (
+          <StepperRow
+            icon="timer-sand"
+            title="Pause"
+            unit="s"
+            range={PAUSE_SECONDS_RANGE}
+            value={settings.speechPauseSeconds}
+            onChange={(speechPauseSeconds) => updateSettings({ speechPauseSeconds })}
+          />
+        )}
         <ListRow
           icon="gas-station"
           title="Tank timer"

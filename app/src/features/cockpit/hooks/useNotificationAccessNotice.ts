@@ -1,13 +1,13 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { Banner } from '@/components/Banner';
+import type { BannerProps } from '@/components/Banner';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import type { NotificationAccess } from '@/services/notificationScheduler';
 import { logServiceFailure } from '@/utils/errors';
 import { useAsyncAction } from '@/utils/useAsyncAction';
 
-/** Shown while notifications are not allowed. */
-export function NotificationAccessBanner(): ReactElement | null {
+/** Returns a notice while `isEnabled` and notifications are not allowed. */
+export function useNotificationAccessNotice(isEnabled: boolean): BannerProps | null {
   const { notifications, appVisibility, linkOpener } = useRuntime().services;
   const [access, setAccess] = useState<NotificationAccess | null>(null);
   const [isDismissed, setIsDismissed] = useState(false);
@@ -26,14 +26,12 @@ export function NotificationAccessBanner(): ReactElement | null {
     return appVisibility.subscribe(readAccess);
   }, [notifications, appVisibility]);
 
-  if (access === null || access === 'granted' || isDismissed) return null;
-  return (
-    <Banner
-      icon={canRequest ? 'bell-ring-outline' : 'bell-off-outline'}
-      title={canRequest ? 'Allow notifications' : 'Notifications are off'}
-      message={action.errorMessage ?? 'They reach you in other apps.'}
-      action={{ label: canRequest ? 'Allow' : 'Open settings', onPress: action.runAction }}
-      onDismiss={canRequest ? undefined : () => setIsDismissed(true)}
-    />
-  );
+  if (!isEnabled || access === null || access === 'granted' || isDismissed) return null;
+  return {
+    icon: canRequest ? 'bell-ring-outline' : 'bell-off-outline',
+    title: canRequest ? 'Allow notifications' : 'Notifications are off',
+    message: action.errorMessage ?? 'They reach you in other apps.',
+    action: { label: canRequest ? 'Allow' : 'Open settings', onPress: action.runAction },
+    onDismiss: canRequest ? undefined : () => setIsDismissed(true),
+  };
 }

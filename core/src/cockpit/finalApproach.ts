@@ -1,0 +1,106 @@
+/** On final: the Final checklist, which waits for Before landing, and the last call for starred items. */
+import type { ChecklistItem, ChecklistPhase } from '@chockmark/core/checklists/checklist';
+import type { ItemReference, RunnerContext } from '@chockmark/core/checklists/runnerState';
+
+import type { ChecklistProgress } from './cockpitState';
+import { hasMarks, hasPendingSteps, listPhaseStatuses, offerPhase } from './phaseOffers';
+
+/** A plain list takes no marks, so it counts as finished once it has been up for this long. */
+const PLAIN_LIST_DURATION_MS = 30_000;
+/** About half of the time from 500 ft to the runway. */
+const FINAL_LAST_CALL_DELAY_MS = 25_000;
+
+const APPROACH_PHASES: readonly ChecklistPhase[] = ['descent', 'before-landing'];
+const ARRIVAL_PHASES: readonly ChecklistPhase[] = [...APPROACH_PHASES, 'final'];
+
+export interface StarredItem extends ItemReference {
+  item: ChecklistItem;
+}
+
+function listUncheckedStarredItems(
+  { runner }: ChecklistProgress,
+  context: RunnerContext,
+  phases: readonly ChecklistPhase[],
+): StarredItem[] {
+  return phases
+    .flatMap((phase) => listPhaseStatuses(runner, context, phase))
+    .flatMap(({ checklist, uncheckedItems }) =>
+      uncheckedItems
+        .filter(({ isStarred }) => isStarred)
+        .map((item) => ({ checklistId: checklist.id, itemId: item.id, item })),
+    );
+}
+
+/** Returns the items of the last call that are still not checked. */
+export function listLastCallItems(progress: ChecklistProgress, context: RunnerContext): StarredItem[] {
+  if (progress.lastCallItems.length === 0) return [];
+  const calledIds = new Set(progress.lastCallItems.map(({ itemId }) => itemId));
+  return listUncheckedStarredItems(progress, context, ARRIVAL_PHASES).filter(({ itemId }) =>
+    calledIds.has(itemId),
+  );
+}
+
+/** The items also become current, so that a blind press of Check confirms what the voice has just named. */
+function makeLastCall(
+  progress: ChecklistProgress,
+  context: RunnerContext,
+  phases: readonly ChecklistPhase[],
+): ChecklistProgress {
+  const lastCallItems = listUncheckedStarredItems(progress, context, phases).map(
+    ({ item, ...reference }) => reference,
+  );
+  const recalledItems = context.checkmarksEnabled ? lastCallItems : [];
+  return { ...progress, runner: { ...progress.runner, recalledItems }, lastCallItems, lastCallDueMs: null };
+}
+
+/** Returns `progress` itself unless a last call is due at `nowMs`. */
+export function makeDueLastCall(
+  progress: ChecklistProgress,
+  context: RunnerContext,
+  nowMs: number,
+): ChecklistProgress {
+  return nowMs >= (progress.lastCallDueMs ?? Infinity)
+    ? makeLastCall(progress, context, ARRIVAL_PHASES)
+    : progress;
+}
+
+function isBeforeLandingFinished(
+  progress: ChecklistProgress,
+  context: RunnerContext,
+  nowMs: number,
+): boolean {
+  const statuses = listPhaseStatuses(progress.runner, context, 'before-landing');
+  if (!statuses.some(hasPendingSteps)) return true;
+  return (
+    !context.checkmarksEnabled &&
+    !statuses.some(hasMarks) &&
+    progress.offeredPhases.includes('before-landing') &&
+    nowMs - (progress.prompt?.timeMs ?? -Infinity) >= PLAIN_LIST_DURATION_MS
+  );
+}
+
+export function offerDeferredFinal(
+  progress: ChecklistProgress,
+  context: RunnerContext,
+  nowMs: number,
+): ChecklistProgress {
+  return progress.isFinalDeferred && isBeforeLandingFinished(progress, context, nowMs)
+    ? offerPhase({ ...progress, isFinalDeferred: false }, context, 'final', nowMs)
+    : progress;
+}
+
+/** Acts once per approach. */
+export function beginFinal(
+  progress: ChecklistProgress,
+  context: RunnerContext,
+  timeMs: number,
+): ChecklistProgress {
+  if (progress.isFinalDeferred || progress.offeredPhases.includes('final')) return progress;
+  const offeredProgress = isBeforeLandingFinished(progress, context, timeMs)
+    ? offerPhase(progress, context, 'final', timeMs)
+    : { ...offerPhase(progress, context, 'before-landing', timeMs), isFinalDeferred: true };
+  const calledProgress = makeLastCall(offeredProgress, context, APPROACH_PHASES);
+  return calledProgress.lastCallItems.length > 0
+    ? calledProgress
+    : { ...calledProgress, lastCallDueMs: timeMs + FINAL_LAST_CALL_DELAY_MS };
+}
