@@ -10,6 +10,8 @@ import { createSeededStore, createTestAircraft, type SeedData } from '@chockmark
 import { createStore } from 'zustand/vanilla';
 
 import { type BaseRuntime, createBaseRuntime } from '@/runtime/baseRuntime';
+import { Cockpit } from '@/runtime/cockpit/cockpit';
+import { Voice } from '@/runtime/cockpit/voice';
 import { Recorder } from '@/runtime/recorder/recorder';
 import { selectSequence } from '@/runtime/recorder/recordingSelectors';
 import { changeFlights, readFlights } from '@/storage/flightRepository';
@@ -19,10 +21,14 @@ export class RecorderHarness {
   readonly emergencyStore = createStore(() => ({ isOpen: false }));
   readonly runtime: BaseRuntime;
   readonly recorder: Recorder;
+  readonly voice: Voice;
+  readonly cockpit: Cockpit;
 
   constructor(readonly services: FakeServices) {
     this.runtime = createBaseRuntime(services);
-    this.recorder = new Recorder(this.runtime, this.emergencyStore);
+    this.recorder = new Recorder(this.runtime);
+    this.voice = new Voice(this.runtime);
+    this.cockpit = new Cockpit(this.runtime, this.recorder, this.voice, this.emergencyStore);
   }
 
   getRecording(): RecordingState | null {

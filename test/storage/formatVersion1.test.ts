@@ -85,7 +85,7 @@ describe('storage format version 1', () => {
     await waitUntilReady();
     expect(recorder.store.getState().recording).toMatchObject({
       detector: { flightState: 'airborne' },
-      progress: { position: { checklistId: 'seed-1' }, checkmarks: { 'seed-1': { itemIds: ['seed-3'] } } },
+      progress: { runner: { checklistId: 'seed-1', marks: { 'seed-1': { checked: ['seed-3'] } } } },
       tankTimer: { startMs: 1793523734167 },
     });
 

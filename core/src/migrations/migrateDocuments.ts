@@ -1,3 +1,4 @@
+import { convertCockpitState } from './convertCockpitState';
 import { correctTemplateChecklists } from './correctTemplateChecklists';
 import type { MigrationStep, StoredDocuments } from './migrationStep';
 
@@ -5,7 +6,7 @@ import type { MigrationStep, StoredDocuments } from './migrationStep';
 export const FORMAT_VERSION = 2;
 
 /** In order of execution. A new field with a default needs no step. */
-const MIGRATION_STEPS: readonly MigrationStep[] = [correctTemplateChecklists];
+const MIGRATION_STEPS: readonly MigrationStep[] = [correctTemplateChecklists, convertCockpitState];
 
 function applyStep(documents: StoredDocuments, step: MigrationStep): StoredDocuments {
   const migratedDocuments = new Map(documents);

@@ -8,8 +8,6 @@ import {
 import { detectedFlightSchema } from '@chockmark/core/logbook/flight';
 import { z } from 'zod';
 
-export type { ChecklistProgress, ChecklistPrompt } from '@chockmark/core/cockpit/cockpitState';
-
 const closedLegSchema = z.object({
   legNumber: z.int(),
   flight: detectedFlightSchema,

@@ -1,12 +1,9 @@
-import type { Checklist } from '@chockmark/core/checklists/checklist';
 import type { CockpitState } from '@chockmark/core/cockpit/cockpitState';
-import { applyPromptEvent } from '@chockmark/core/cockpit/promptRules';
 import { getLastObservationMs } from '@chockmark/core/detection/gaps';
 import type { ManualEventType } from '@chockmark/core/detection/manualEvents';
 import type { DetectionContext } from '@chockmark/core/detection/transition';
 import { InputError } from '@chockmark/core/errors';
 import type { GpsFix } from '@chockmark/core/geo/fix';
-import { moveToChecklist, toggleCheckmark } from '@chockmark/core/recording/checklistProgress';
 import { FutureFixFilter } from '@chockmark/core/recording/futureFixFilter';
 import type { PromptEvent } from '@chockmark/core/recording/promptEvents';
 import {
@@ -17,7 +14,6 @@ import {
   type RecordingInput,
 } from '@chockmark/core/recording/recordingReducer';
 import { createRecordingState, type RecordingState } from '@chockmark/core/recording/recordingState';
-import { acknowledgeReminders, startTankTimer } from '@chockmark/core/timer/tankTimer';
 import { Mutex } from 'async-mutex';
 
 import type { BaseRuntime } from '@/runtime/baseRuntime';
@@ -25,17 +21,9 @@ import { selectAircraft } from '@/storage/aircraftRepository';
 import type { FlightReference } from '@/storage/flightRepository';
 import { logServiceFailure } from '@/utils/errors';
 import { memoizeSuccess } from '@/utils/memoizeSuccess';
-import { ChecklistReader } from './checklistReader';
 import { loadDetectionContext } from './detectionContext';
 import { RecordingNotifier } from './recordingNotifier';
-import {
-  announceChecklist,
-  type Cleanup,
-  connectRecordingOutputs,
-  type OutputContext,
-} from './recordingOutputs';
 import { RecordingPersistence } from './recordingPersistence';
-import { selectSequence } from './recordingSelectors';
 import { createRecordingStore, updateRecording } from './recordingStore';
 import { TrackRecorder } from './trackRecorder';
 
@@ -44,28 +32,21 @@ export type PromptReducer = (recording: RecordingState, event: PromptEvent) => P
 /** Runs the recording. It needs no view, because a headless background start mounts none. */
 export class Recorder {
   readonly store = createRecordingStore();
-  readonly reader: ChecklistReader;
   /** Resolves once a stored recording is in `store`. It does not wait for the airfield table. */
   readonly waitUntilRestored = memoizeSuccess(() => this.restoreRecording());
+  private readonly notifier: RecordingNotifier;
   private readonly track: TrackRecorder;
   private readonly persistence: RecordingPersistence;
-  private readonly outputs: OutputContext;
   /** Keeps starting, detector inputs and ending in order. */
   private readonly mutex = new Mutex();
   private readonly futureFixFilter = new FutureFixFilter();
-  private cleanups: Cleanup[] = [];
-  private promptReducer: PromptReducer = (recording, event) =>
-    applyPromptEvent(recording, event, selectSequence(this.runtime.database.store.getState(), recording));
+  private cleanups: (() => void)[] = [];
+  private promptReducer: PromptReducer = () => ({});
 
-  constructor(
-    private readonly runtime: BaseRuntime,
-    emergencyStore: OutputContext['emergencyStore'],
-  ) {
-    this.reader = new ChecklistReader(runtime.services.speech);
+  constructor(private readonly runtime: BaseRuntime) {
     this.track = new TrackRecorder(runtime.services.fileStore);
     this.persistence = new RecordingPersistence(runtime, this.store, this.track);
-    const notifier = new RecordingNotifier(runtime);
-    this.outputs = { ...runtime, store: this.store, emergencyStore, reader: this.reader, notifier };
+    this.notifier = new RecordingNotifier(runtime);
     runtime.location.setRecorderListener((fixes) => this.processFixes(fixes));
   }
 
@@ -81,7 +62,6 @@ export class Recorder {
         createRecordingState(services.createId(), aircraft, this.getNowMs()),
       );
       this.connectRecording();
-      announceChecklist(this.outputs);
       await location.setRecording(true);
     });
   }
@@ -118,32 +98,6 @@ export class Recorder {
     return this.persistence.saveRecording();
   }
 
-  selectChecklist({ id, phase }: Checklist): Promise<void> {
-    return this.updateCockpit(({ progress }) => ({
-      progress: moveToChecklist(progress, { checklistId: id, phase }, true),
-    }));
-  }
-
-  toggleItem(checklistId: string, itemId: string): Promise<void> {
-    return this.updateCockpit(({ progress }) => ({
-      progress: toggleCheckmark(progress, checklistId, itemId, this.getNowMs()),
-    }));
-  }
-
-  dismissPrompt(): Promise<void> {
-    return this.updateCockpit(({ progress }) => ({ progress: { ...progress, prompt: null } }));
-  }
-
-  restartTankTimer(): Promise<void> {
-    return this.updateCockpit(() => ({ tankTimer: startTankTimer(this.getNowMs()) }));
-  }
-
-  acknowledgeTankReminder(): Promise<void> {
-    return this.updateCockpit(({ tankTimer }) => ({
-      tankTimer: tankTimer && acknowledgeReminders(tankTimer, this.getNowMs()),
-    }));
-  }
-
   private getNowMs(): number {
     return this.runtime.services.clock.getNowMs();
   }
@@ -159,7 +113,7 @@ export class Recorder {
     const { recording } = this.store.getState();
     // Notifications and the location task outlive the process that started them.
     // A restored recording keeps its notifications, because Android restarts a headless runtime every few seconds.
-    if (!recording) void this.outputs.notifier.cancelAllNotifications();
+    if (!recording) void this.notifier.cancelAllNotifications();
     if (recording && (recording.stopReason || isRecordingExpired(recording, this.getNowMs())))
       return this.processTick();
     if (recording) this.connectRecording();
@@ -168,7 +122,6 @@ export class Recorder {
 
   private connectRecording(): void {
     this.cleanups = [
-      ...connectRecordingOutputs(this.outputs),
       this.runtime.services.clock.subscribeToTicks(() => {
         if (!this.mutex.isLocked()) this.processTick();
       }),
@@ -232,8 +185,8 @@ export class Recorder {
     );
     this.cleanups.splice(0).forEach((cleanup) => cleanup());
     const { automaticStop } = this.store.getState();
-    await this.outputs.notifier.cancelAllNotifications();
-    if (automaticStop) await this.outputs.notifier.showAutomaticStop(automaticStop);
+    await this.notifier.cancelAllNotifications();
+    if (automaticStop) await this.notifier.showAutomaticStop(automaticStop);
     // Last, because the system may suspend a background app as soon as its location task stops.
     await this.runtime.location.setRecording(false);
     return flight;

@@ -1,6 +1,5 @@
 import type { DetectorState, FlightPhase, FlightState } from '@chockmark/core/detection/detectorState';
-import type { AutomaticStopReason, ChecklistPrompt } from '@chockmark/core/recording/recordingState';
-import { formatCount } from '@chockmark/core/text/formatValues';
+import type { AutomaticStopReason } from '@chockmark/core/recording/recordingState';
 
 import type { AutomaticStop } from './recordingStore';
 
@@ -34,13 +33,4 @@ export function describeAutomaticStop({ reason, flight }: AutomaticStop): string
   if (!flight) return `${STOP_CAUSES[reason]} No flight was logged.`;
   const advice = reason === 'expired' ? ' Please check its times.' : '';
   return `${STOP_CAUSES[reason]} Your flight is in the log.${advice}`;
-}
-
-/** Returns undefined if nothing was left unchecked, or the pilot flies without checkmarks. */
-export function describeUncheckedItems(
-  { unfinished }: ChecklistPrompt,
-  checkmarksEnabled: boolean,
-): string | undefined {
-  if (!unfinished || !checkmarksEnabled) return undefined;
-  return `${formatCount(unfinished.uncheckedCount, 'item')} left unchecked in ${unfinished.title}`;
 }
