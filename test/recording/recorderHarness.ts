@@ -11,9 +11,9 @@ import { createStore } from 'zustand/vanilla';
 
 import { type BaseRuntime, createBaseRuntime } from '@/runtime/baseRuntime';
 import { Cockpit } from '@/runtime/cockpit/cockpit';
+import { selectRunnerContext } from '@/runtime/cockpit/cockpitSelectors';
 import { Voice } from '@/runtime/cockpit/voice';
 import { Recorder } from '@/runtime/recorder/recorder';
-import { selectSequence } from '@/runtime/recorder/recordingSelectors';
 import { changeFlights, readFlights } from '@/storage/flightRepository';
 
 /** One process of the app on fake services, without a view. */
@@ -37,7 +37,9 @@ export class RecorderHarness {
 
   findChecklist(title: string): Checklist | undefined {
     const recording = this.getRecording();
-    const sequence = recording ? selectSequence(this.runtime.database.store.getState(), recording) : [];
+    const sequence = recording
+      ? selectRunnerContext(this.runtime.database.store.getState(), recording).checklists
+      : [];
     return sequence.find((checklist) => checklist.title === title);
   }
 

@@ -3,7 +3,6 @@ import type { RestoreChoices } from '@chockmark/core/backup/restore/restoreConte
 import { planRestore, type RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
 import { createPickedFile } from '@chockmark/test/fakes/fakeFileExchange';
 import { createFakeServices, type FakeServices } from '@chockmark/test/fakes/fakeServices';
-import { createStore } from 'zustand/vanilla';
 
 import { openBackup, restoreBackup } from '@/features/backup/services/restoreBackup';
 import { shareBackup } from '@/features/backup/services/shareBackup';
@@ -52,8 +51,7 @@ export async function launchTestRuntime(disk = EMPTY_DISK): Promise<TestRuntime>
 }
 
 export function startRecording(runtime: TestRuntime, aircraftId: string): Promise<void> {
-  const emergencyStore = createStore(() => ({ isOpen: false }));
-  return new Recorder(runtime, emergencyStore).startRecording(aircraftId);
+  return new Recorder(runtime).startRecording(aircraftId);
 }
 
 /** Returns the records that a launch on `disk` finds. */

@@ -6,7 +6,7 @@ import { AppButton, type AppButtonProps } from '@/components/AppButton';
 import { useGpsQuality } from '@/features/cockpit/hooks/useGpsQuality';
 import { useRecordingValue } from '@/runtime/hooks/useRecording';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
-import { cockpitStyles, MAX_CONTROL_FONT_SCALE } from '@/theme/useCockpitMetrics';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/useCockpitMetrics';
 
 const BUTTONS: Record<ManualEventType, Pick<AppButtonProps, 'label' | 'icon'>> = {
   'block-off': { label: 'Off block', icon: 'timer-play-outline' },
