@@ -3,8 +3,6 @@ import { StyleSheet } from 'react-native';
 import { COCKPIT_TOUCH_SIZE } from '@/theme/layout';
 import { COCKPIT_GAP, MAX_CONTROL_FONT_SCALE } from '@/theme/useCockpitMetrics';
 
-export { COCKPIT_GAP, MAX_CONTROL_FONT_SCALE };
-
 /** For text whose height must not depend on its content, because the checklist would move under a finger. */
 export const CONTROL_TEXT_PROPS = {
   numberOfLines: 1,
