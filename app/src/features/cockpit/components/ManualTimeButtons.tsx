@@ -7,6 +7,7 @@ import { useGpsQuality } from '@/features/cockpit/hooks/useGpsQuality';
 import { useRecordingValue } from '@/runtime/hooks/useRecording';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/useCockpitMetrics';
+import { cockpitStyles } from './cockpitMetrics';
 
 const BUTTONS: Record<ManualEventType, Pick<AppButtonProps, 'label' | 'icon'>> = {
   'block-off': { label: 'Off block', icon: 'timer-play-outline' },
