@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
@@ -12,6 +17,7 @@ import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { useColors } from '@/theme/theme';
 import { FloatingTabBar, TABS } from './FloatingTabBar';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
+import { useIncomingFiles } from './useIncomingFiles';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -50,10 +56,14 @@ export function RootNavigator(): ReactElement {
   const [initialState] = useState(
     recorder.store.getState().recording ? RECORDING_NAVIGATION_STATE : undefined,
   );
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const openPendingFiles = useIncomingFiles(navigationRef);
   if (!useSetting('introductionCompleted')) return <IntroductionScreen />;
   return (
     <ModalBackground>
       <NavigationContainer
+        ref={navigationRef}
+        onReady={openPendingFiles}
         theme={theme}
         linking={LINKING}
         initialState={initialState}

@@ -1,12 +1,17 @@
 import { convertCockpitState } from './convertCockpitState';
 import { correctTemplateChecklists } from './correctTemplateChecklists';
 import type { MigrationStep, StoredDocuments } from './migrationStep';
+import { refineChecklistPhases } from './refineChecklistPhases';
 
 /** The version of the stored records, in storage and in a backup. */
 export const FORMAT_VERSION = 2;
 
 /** In order of execution. A new field with a default needs no step. */
-const MIGRATION_STEPS: readonly MigrationStep[] = [correctTemplateChecklists, convertCockpitState];
+const MIGRATION_STEPS: readonly MigrationStep[] = [
+  correctTemplateChecklists,
+  convertCockpitState,
+  refineChecklistPhases,
+];
 
 function applyStep(documents: StoredDocuments, step: MigrationStep): StoredDocuments {
   const migratedDocuments = new Map(documents);
