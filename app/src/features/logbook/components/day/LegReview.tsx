@@ -1,10 +1,6 @@
 import { formatFlightTime } from '@chockmark/core/logbook/displayedTimes';
 import { clearResolvedReasons, confirmReviewReasons } from '@chockmark/core/logbook/editing/review';
-import {
-  isLowPassType,
-  type LowPassType,
-  setLowPassType,
-} from '@chockmark/core/logbook/editing/runwayEvents';
+import { setApproachOutcome } from '@chockmark/core/logbook/editing/runwayEvents';
 import type { Flight, ReviewReason } from '@chockmark/core/logbook/flight';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,17 +15,11 @@ import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { GUTTER, MIN_TOUCH_SIZE } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 
+const LOW_PASS_OUTCOMES = ['touch-and-go', 'go-around'] as const;
+
 interface ReviewQuestion {
   text: string;
   answers: AppButtonProps[];
-}
-
-function confirmLowPass(flight: Flight, eventIndex: number, type: LowPassType): Flight {
-  const edited = setLowPassType(flight, eventIndex, type);
-  const events = edited.events.map((event, index) =>
-    index === eventIndex ? { ...event, needsReview: false } : event,
-  );
-  return clearResolvedReasons({ ...edited, events });
 }
 
 /** What `flight` needs from the pilot. A choice is answered here, and a missing value in the editor. */
@@ -46,10 +36,14 @@ export function LegReview({ flight, onOpen }: { flight: Flight; onOpen: () => vo
   }
 
   const lowPassQuestions = flight.events.flatMap(({ type, time, needsReview }, eventIndex) => {
-    if (!needsReview || time === null || !isLowPassType(type)) return [];
-    const answers = (['touch-and-go', 'go-around'] as const).map((answer) => ({
+    if (!needsReview || time === null || !LOW_PASS_OUTCOMES.some((outcome) => outcome === type)) return [];
+    const answers = LOW_PASS_OUTCOMES.map((answer) => ({
       label: EVENT_LABELS[answer],
-      onPress: () => saveAnswer(confirmLowPass(flight, eventIndex, answer), `${EVENT_LABELS[answer]} logged`),
+      onPress: () =>
+        saveAnswer(
+          clearResolvedReasons(setApproachOutcome(flight, eventIndex, answer)),
+          `${EVENT_LABELS[answer]} logged`,
+        ),
     }));
     return { text: `Did you touch down at ${formatFlightTime(flight, time, timeReference)}?`, answers };
   });
