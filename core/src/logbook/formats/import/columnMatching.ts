@@ -8,7 +8,7 @@ import { type DurationUnit, parseClockTimeCell, parseDurationCell } from './cell
 import { detectDateOrder } from './dateCells';
 import type { LogbookTable, TableColumn } from './logbookTable';
 import { proposeTargets } from './proposeTargets';
-import { type CellKind, type ColumnTarget, TARGET_DEFINITIONS } from './targets';
+import { type CellKind, type ColumnTarget, getCellKind } from './targets';
 
 /** The pilot's corrections. Whatever is absent is proposed. */
 export interface MatchingChoices {
@@ -46,10 +46,7 @@ export function isNamedInMinutes({ name }: TableColumn): boolean {
 }
 
 function selectColumns(table: LogbookTable, targets: readonly ColumnTarget[], kind: CellKind): TableColumn[] {
-  return table.columns.filter((_, index) => {
-    const target = targets[index] ?? 'extra';
-    return target !== 'extra' && target !== 'omitted' && TARGET_DEFINITIONS[target].kind === kind;
-  });
+  return table.columns.filter((_, index) => getCellKind(targets[index]) === kind);
 }
 
 function interpretDates(table: LogbookTable, targets: readonly ColumnTarget[]): Interpretation<DateOrder> {

@@ -21,6 +21,10 @@ import { type CellKind, TARGET_DEFINITIONS } from './targets';
 export const MAX_LOGBOOK_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE;
 const MAX_LINE_COUNT = 200_000;
 const MAX_COLUMN_COUNT = 1000;
+/** A career of 20,000 flights with 100 values each. */
+const MAX_FILLED_CELL_COUNT = 2_000_000;
+/** Each extra field stores its column's name. */
+const MAX_COLUMN_NAME_LENGTH = 100;
 const MAX_SAMPLE_COUNT = 100;
 const UNNAMED_TABLE_SEARCH_LENGTH = 20_000;
 
@@ -138,20 +142,29 @@ function createColumns({ names, rows }: TableLayout): TableColumn[] {
   }
   const usedNames = new Set<string>();
   const columns = Array.from({ length: columnCount }, (_, index): TableColumn => {
-    const statedName = names[index]?.name || `Column ${index + 1}`;
+    const statedName = names[index]?.name.slice(0, MAX_COLUMN_NAME_LENGTH) || `Column ${index + 1}`;
     const name = usedNames.has(statedName) ? `${statedName} (column ${index + 1})` : statedName;
     usedNames.add(name);
     return { name, shortName: names[index]?.shortName ?? '', samples: [] };
   });
+  collectSamples(columns, rows);
+  return columns;
+}
+
+function collectSamples(columns: readonly TableColumn[], rows: readonly CsvRow[]): void {
+  let filledCellCount = 0;
   for (const row of rows) {
     for (let index = 0; index < row.cells.length; index++) {
+      if (row.cells[index] === '') continue;
+      if (++filledCellCount > MAX_FILLED_CELL_COUNT) {
+        throw new InputError(`This file has too many filled cells. The limit is ${MAX_FILLED_CELL_COUNT}.`);
+      }
       const samples = columns[index]?.samples;
-      if (!samples || samples.length === MAX_SAMPLE_COUNT || row.cells[index] === '') continue;
+      if (!samples || samples.length === MAX_SAMPLE_COUNT) continue;
       const text = getCell(row, index);
       if (!isBlankCell(text) && !isZeroCell(text)) samples.push(text);
     }
   }
-  return columns;
 }
 
 function decodeLogbook(bytes: Uint8Array): string {

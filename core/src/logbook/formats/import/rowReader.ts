@@ -17,7 +17,7 @@ import {
 import { type ColumnMatching, isNamedInMinutes } from './columnMatching';
 import type { LogbookTable } from './logbookTable';
 import { CHOCKMARK_PRESET, type Preset } from './presets';
-import type { ColumnTarget, Target } from './targets';
+import { type ColumnTarget, getCellKind, type Target } from './targets';
 
 const MAX_QUOTED_LENGTH = 40;
 const COUNT_EXPECTATION = `a whole number from 0 to ${MAX_EVENT_COUNT}`;
@@ -190,19 +190,23 @@ export class RowReader {
 
   /** Call it after every value has been read. */
   getExtraFields(): ExtraField[] {
-    // Programs write zeros into unused cells, whereas a pilot types them.
-    const retainsZeros = this.table.preset === null || this.isOwnFormat;
     const extraFields: ExtraField[] = [];
     this.row.cells.forEach((cell, index) => {
       const column = this.table.columns[index];
       if (cell === '' || !column || column.target === 'omitted') return;
       if (this.cellStates[index] === 'read' && !column.isAlwaysRetained) return;
       const value = this.getCellText(column);
-      const isUnused =
-        isBlankCell(value) || (isZeroCell(value) && !(retainsZeros && column.target === 'extra'));
+      const isUnused = isBlankCell(value) || (isZeroCell(value) && !this.isZeroMeaningful(column));
       if (!isUnused) extraFields.push({ name: column.name, value });
     });
     return extraFields;
+  }
+
+  /** Programs write zeros into unused cells, whereas a pilot types them. `00:00` is also midnight. */
+  private isZeroMeaningful({ target }: MatchedColumn): boolean {
+    return target === 'extra'
+      ? this.table.preset === null || this.isOwnFormat
+      : getCellKind(target) === 'clockTime';
   }
 
   private getColumns(target: Target): readonly MatchedColumn[] {

@@ -91,3 +91,7 @@ export const TARGETS = Object.keys(DEFINITIONS) as Target[];
 
 /** `extra` stores a column's cells as extra fields, and `omitted` discards them. */
 export type ColumnTarget = Target | 'extra' | 'omitted';
+
+export function getCellKind(target: ColumnTarget = 'extra'): CellKind {
+  return target === 'extra' || target === 'omitted' ? 'any' : TARGET_DEFINITIONS[target].kind;
+}

@@ -1,7 +1,7 @@
 import { formatIdent } from '@chockmark/core/airfields/airfieldName';
 import type { CsvValue } from '@chockmark/core/csv/writeCsv';
 import { groupItems } from '@chockmark/core/groupItems';
-import type { Flight } from '@chockmark/core/logbook/flight';
+import type { ExtraField, Flight } from '@chockmark/core/logbook/flight';
 import { getStartTime } from '@chockmark/core/logbook/flightTimes';
 import { EXTRA_COLUMN_PREFIX } from '@chockmark/core/logbook/formats/logColumns';
 import type { NightValues } from '@chockmark/core/logbook/logbookDetails';
@@ -33,13 +33,22 @@ export function createExtraColumns(
   getColumnName = (fieldName: string): string => EXTRA_COLUMN_PREFIX + fieldName,
 ): Columns {
   const fieldNames = new Set(flights.flatMap(({ extraFields }) => extraFields.map(({ name }) => name)));
+  // Grouping once per flight keeps a row linear in its number of cells.
+  let groupedFlight: Flight | undefined;
+  let fieldsByColumn = new Map<string, ExtraField[]>();
   const columns: Columns = {};
-  for (const [columnName, names] of groupItems(fieldNames, getColumnName)) {
-    columns[columnName] = ({ extraFields }) =>
-      extraFields
-        .filter(({ name }) => names.includes(name))
-        .map(({ value }) => value)
-        .join('\n');
+  for (const columnName of Array.from(fieldNames, (name) => getColumnName(name))) {
+    columns[columnName] = (flight) => {
+      if (flight !== groupedFlight)
+        fieldsByColumn = groupItems(flight.extraFields, ({ name }) => getColumnName(name));
+      groupedFlight = flight;
+      return (
+        fieldsByColumn
+          .get(columnName)
+          ?.map(({ value }) => value)
+          .join('\n') ?? null
+      );
+    };
   }
   return columns;
 }
