@@ -1,51 +1,60 @@
-import type { ReactElement } from 'react';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Path, Text } from 'react-native-svg';
 
+import type { CurrentNavigation } from '@/features/nav/hooks/useNavigationValues';
 import { useColors } from '@/theme/theme';
 import { FONT_FAMILIES } from '@/theme/typography';
+import { useGpsStatus, useLiveValues } from './LiveValues';
 
-const TICK_ANGLES_DEG = Array.from({ length: 35 }, (_, index) => (index + 1) * 10);
+const TICK_ANGLES_DEG = Array.from({ length: 33 }, (_, index) => (index + 2) * 10);
 
-interface BearingDialProps {
-  bearingDeg: number | null;
-  /** The direction at the top of the dial. Null puts north there. */
-  trackDeg: number | null;
-  isMuted: boolean;
+interface DirectionLayerProps extends PropsWithChildren {
+  /** Returns the magnetic direction in which the top of the children points. Undefined hides them. */
+  getDirectionDeg: (values: CurrentNavigation | null) => number | undefined;
 }
 
-export function BearingDial({ bearingDeg, trackDeg, isMuted }: BearingDialProps): ReactElement {
+/** Rotates its children without rendering them again. The track is at the top, or north if there is none. */
+function DirectionLayer({ getDirectionDeg, children }: DirectionLayerProps): ReactElement | null {
+  const values = useLiveValues();
+  const directionDeg = getDirectionDeg(values);
+  if (directionDeg === undefined) return null;
+  const rotate = `${Math.round(directionDeg - (values?.magneticTrackDeg ?? 0))}deg`;
+  return <View style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>{children}</View>;
+}
+
+/** Points to the nearest airfield, as seen along the track. */
+export function BearingDial({ size, hasCompassRose = true }: { size: number; hasCompassRose?: boolean }): ReactElement {
   const colors = useColors();
+  const pointerColor = useGpsStatus() === 'accurate' ? colors.accent : colors.controlOutline;
+  const radius = hasCompassRose ? 100 : 68;
+  const svgProps = { width: size, height: size, viewBox: [-radius, -radius, 2 * radius, 2 * radius].join(' ') };
   return (
-    <Svg width="100%" height="100%" viewBox="-100 -100 200 200" aria-hidden>
-      <Circle r={100} fill={colors.background} />
-      <G transform={`rotate(${-(trackDeg ?? 0)})`}>
-        <Text
-          y={-82}
-          textAnchor="middle"
-          fontFamily={FONT_FAMILIES.bold}
-          fontSize={16}
-          fill={colors.mutedText}
-        >
-          N
-        </Text>
-        {TICK_ANGLES_DEG.map((angleDeg) => (
-          <Line
-            key={angleDeg}
-            y1={-96}
-            y2={angleDeg % 30 === 0 ? -84 : -90}
-            stroke={colors.controlOutline}
-            strokeWidth={1.5}
-            transform={`rotate(${angleDeg})`}
-          />
-        ))}
-        {bearingDeg !== null && (
-          <Path
-            d="M0 -68 L34 50 L0 28 L-34 50 Z"
-            fill={isMuted ? colors.controlOutline : colors.accent}
-            transform={`rotate(${bearingDeg})`}
-          />
-        )}
-      </G>
-    </Svg>
+    <View aria-hidden style={{ width: size, height: size }}>
+      {hasCompassRose && (
+        <DirectionLayer getDirectionDeg={() => 0}>
+          <Svg {...svgProps}>
+            <Text y={-78} textAnchor="middle" fontFamily={FONT_FAMILIES.bold} fontSize={26} fill={colors.mutedText}>
+              N
+            </Text>
+            {TICK_ANGLES_DEG.map((angleDeg) => (
+              <Line
+                key={angleDeg}
+                y1={-98}
+                y2={angleDeg % 30 === 0 ? -84 : -91}
+                stroke={colors.controlOutline}
+                strokeWidth={2}
+                transform={`rotate(${angleDeg})`}
+              />
+            ))}
+          </Svg>
+        </DirectionLayer>
+      )}
+      <DirectionLayer getDirectionDeg={(values) => values?.nearestAirfields[0]?.magneticBearingDeg}>
+        <Svg {...svgProps}>
+          <Path d="M0 -68 L38 52 L0 28 L-38 52 Z" fill={pointerColor} />
+        </Svg>
+      </DirectionLayer>
+    </View>
   );
 }

@@ -1,91 +1,82 @@
-import { getAirfieldLabel } from '@chockmark/core/airfields/airfieldName';
-import type { GpsFix } from '@chockmark/core/geo/fix';
-import {
-  formatBearing,
-  formatDistance,
-  formatSpeed,
-  formatWholeNumber,
-} from '@chockmark/core/geo/formatNavigation';
-import { SPEED_UNIT_LABELS } from '@chockmark/core/geo/units';
+import { formatWholeNumber } from '@chockmark/core/geo/formatNavigation';
 import { MISSING_VALUE } from '@chockmark/core/text/formatValues';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { Banner } from '@/components/Banner';
-import { ListRow } from '@/components/rows/ListRow';
-import { RowGroup } from '@/components/rows/RowGroup';
+import { Card } from '@/components/Card';
 import { Screen } from '@/components/screen/Screen';
-import { Section } from '@/components/Section';
-import { StatCards } from '@/components/StatCards';
-import { BearingCard } from '@/features/nav/components/BearingCard';
+import { DistanceFlownReading, FlightReadings, PositionLine } from '@/features/nav/components/FlightReadings';
+import { LiveValuesProvider, useGpsStatus, useLiveValues } from '@/features/nav/components/LiveValues';
 import { LocationAccessBanner } from '@/features/nav/components/LocationAccessBanner';
-import { useNavigationValues } from '@/features/nav/hooks/useNavigationValues';
+import { NearestAirfieldCard } from '@/features/nav/components/NearestAirfieldCard';
+import { NextAirfieldList } from '@/features/nav/components/NextAirfieldList';
+import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
 import { useOpenMovingMap } from '@/features/nav/hooks/useOpenMovingMap';
-import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useIsScreenVisible } from '@/runtime/hooks/useIsScreenVisible';
-import { useDistanceFlownNm } from '@/runtime/hooks/useRecording';
-
-function MovingMapButton(): ReactElement {
-  const openApp = useOpenMovingMap();
-  return <AppButton variant="secondary" icon="map-outline" label="Open in moving map" onPress={openApp} />;
-}
+import { CARD_GAP } from '@/theme/layout';
+import { useIsCompactHeight } from '@/theme/useWindowLayout';
 
 const LISTED_AIRFIELD_COUNT = 5;
 
-function formatAccuracy({ hAccM, vAccM }: GpsFix): string {
-  const formatError = (errorM: number | null): string =>
-    errorM === null ? MISSING_VALUE : `±${formatWholeNumber(errorM)}\u00a0m`;
-  return `GPS ${formatError(hAccM)} · vertical\u00a0${formatError(vAccM)}`;
+function formatError(errorM: number | null): string {
+  return errorM === null ? MISSING_VALUE : `±${formatWholeNumber(errorM)}\u00a0m`;
+}
+
+function AccuracyValue(): string {
+  const values = useLiveValues();
+  if (!values) return 'No position';
+  const { hAccM, vAccM } = values.fix;
+  return `${values.isAccurate ? 'GPS' : 'Poor GPS'} ${formatError(hAccM)} · vertical\u00a0${formatError(vAccM)}`;
+}
+
+function AccuracyBanner(): ReactElement | null {
+  if (useGpsStatus() !== 'inaccurate') return null;
+  return <Banner tone="warning" title="Poor GPS accuracy" message="Do not rely on these values." />;
+}
+
+/** Fits bearing, distance, speed, track and altitude between the header and the floating bars of any window. */
+function Instruments(): ReactElement {
+  const { density } = useInstrumentLayout();
+  const isLandscape = useIsCompactHeight();
+  const hasGrid = density === 'regular' || isLandscape;
+  const cardStyle = [hasGrid ? styles.card : styles[density], isLandscape && styles.column];
+  return (
+    <View style={[styles.instruments, isLandscape && styles.columns]}>
+      <NearestAirfieldCard density={isLandscape ? 'compact' : density} style={cardStyle}>
+        {!hasGrid && density === 'dense' && <FlightReadings isSingleRow />}
+      </NearestAirfieldCard>
+      <Card style={cardStyle}>
+        {(hasGrid || density === 'compact') && <FlightReadings isSingleRow={!hasGrid} />}
+        <PositionLine />
+        {!hasGrid && <DistanceFlownReading />}
+      </Card>
+    </View>
+  );
 }
 
 /** Serves both the Nav tab and the stack route that the flight view opens. */
 export function NavPanelScreen(): ReactElement {
-  const units = useSetting('units');
-  const isVisible = useIsScreenVisible();
-  const values = useNavigationValues(LISTED_AIRFIELD_COUNT, isVisible);
-  const distanceFlownNm = useDistanceFlownNm(isVisible);
-  const isMuted = !values?.isAccurate;
-  const nextAirfields = values?.nearestAirfields.slice(1) ?? [];
+  const openMovingMap = useOpenMovingMap();
   return (
-    <Screen title="Nav" subtitle={values ? formatAccuracy(values.fix) : 'No position'}>
-      <LocationAccessBanner reason="Your position gives the nearest airfield, speed and track. It never leaves the phone." />
-      {values && isMuted && (
-        <Banner tone="warning" title="Poor GPS accuracy" message="Do not rely on these values." />
-      )}
-      <BearingCard values={values} units={units} />
-      <StatCards
-        isMuted={isMuted}
-        stats={[
-          {
-            label: 'Ground speed',
-            value: formatSpeed(values?.groundSpeedKt, units),
-            unit: SPEED_UNIT_LABELS[units],
-          },
-          { label: 'Magnetic track', value: formatBearing(values?.magneticTrackDeg) },
-        ]}
-      />
-      <StatCards
-        isMuted={isMuted}
-        stats={[
-          { label: 'GPS altitude', value: formatWholeNumber(values?.altitudeFt), unit: 'ft MSL' },
-          { label: 'Since take-off', value: formatDistance(distanceFlownNm, units), unit: units },
-        ]}
-      />
-      <MovingMapButton />
-      {nextAirfields.length > 0 && (
-        <Section title="Next nearest">
-          <RowGroup>
-            {nextAirfields.map(({ airfield, magneticBearingDeg, distanceNm }) => (
-              <ListRow
-                key={airfield.id}
-                title={getAirfieldLabel(airfield)}
-                value={`${formatBearing(magneticBearingDeg)} · ${formatDistance(distanceNm, units)}\u00a0${units}`}
-                isValueStrong={!isMuted}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-    </Screen>
+    <LiveValuesProvider airfieldCount={LISTED_AIRFIELD_COUNT} isVisible={useIsScreenVisible()}>
+      <Screen title="Nav" subtitle={<AccuracyValue />}>
+        <LocationAccessBanner reason="Your position gives the nearest airfield, speed and track. It never leaves the phone." />
+        <Instruments />
+        <AccuracyBanner />
+        <AppButton variant="secondary" icon="map-outline" label="Open in moving map" onPress={openMovingMap} />
+        <NextAirfieldList />
+      </Screen>
+    </LiveValuesProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  instruments: { gap: CARD_GAP },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, justifyContent: 'space-between' },
+  card: { gap: 6, paddingVertical: 12 },
+  compact: { gap: 4, paddingVertical: 10, paddingHorizontal: 12 },
+  dense: { gap: 2, paddingVertical: 8 },
+});

@@ -1,0 +1,35 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+
+const MIN_REGULAR_HEIGHT = 700;
+const MIN_COMPACT_HEIGHT = 500;
+const MIN_TABLET_SIZE = 600;
+const TABLET_TEXT_SCALE = 1.4;
+/** The window size that the figures fill at font scale 1. */
+const MIN_SCALED_WIDTH = 310;
+const MIN_SCALED_HEIGHT = 400;
+
+export interface InstrumentLayout {
+  /** `compact` is a small phone, and `dense` a split screen or a phone in landscape. */
+  density: 'regular' | 'compact' | 'dense';
+  /** Enlarges the text on a tablet. */
+  textScale: number;
+  /** The largest system font scale at which all figures still fit without scrolling. */
+  maxFontScale: number;
+  /** The system font scale, limited to `maxFontScale`. */
+  fontScale: number;
+}
+
+export function useInstrumentLayout(): InstrumentLayout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const fittingScale = Math.min(width / MIN_SCALED_WIDTH, height / MIN_SCALED_HEIGHT, MAX_BAR_FONT_SCALE);
+  const maxFontScale = Math.max(1, fittingScale);
+  const lowDensity = height >= MIN_COMPACT_HEIGHT ? 'compact' : 'dense';
+  return {
+    density: height >= MIN_REGULAR_HEIGHT ? 'regular' : lowDensity,
+    textScale: Math.min(width, height) >= MIN_TABLET_SIZE ? TABLET_TEXT_SCALE : 1,
+    maxFontScale,
+    fontScale: Math.max(1, Math.min(fontScale, maxFontScale)),
+  };
+}
