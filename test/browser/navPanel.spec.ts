@@ -1,3 +1,6 @@
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
+
 import {
   expect,
   getField,
@@ -8,26 +11,53 @@ import {
   relaunchApp,
   test,
 } from './support/app';
-import { flyEastOfAugsburg, getLocationMode } from './support/navPanel';
+import { expectUncovered, flyEastOfAugsburg, getLocationMode, SMALL_WINDOW_SIZES } from './support/navPanel';
 import { callSimulator } from './support/simulator';
 
 test('shows every value without a flight, and uses GPS only while visible', async ({ page }) => {
   await launchApp(page);
   await flyEastOfAugsburg(page);
-  await expect(getGroup(page, 'Nearest airfield')).toContainText('EDMA · Augsburg');
-  await expect(getGroup(page, 'magnetic')).toContainText('266°');
-  await expect(getGroup(page, 'nm away')).toContainText('2.0');
+  await expect(getGroup(page, 'Nearest airfield')).toContainText(
+    /Augsburg\s*EDMA.*07\/25 · 1,594\sm asphalt · elev 1,516 ft/,
+  );
+  await expect(getGroup(page, 'Magnetic bearing')).toContainText('266°');
+  await expect(getGroup(page, 'Distance')).toContainText('2.0 nm');
   await expect(getGroup(page, 'Ground speed')).toContainText('100 kt');
   await expect(getGroup(page, 'Magnetic track')).toContainText('086°');
   await expect(getGroup(page, 'GPS altitude')).toContainText('3,150 ft MSL');
   await expect(page.getByText('GPS ±5 m · vertical ±8 m')).toBeVisible();
+  await expect(page.getByText("N 48°25.5' E 010°58.9' · 09:00 UTC")).toBeVisible();
 
   await openTab(page, 'Settings');
   await expect.poll(() => getLocationMode(page)).toBe('off');
   await page.getByRole('radio', { name: 'Statute' }).click();
   await openTab(page, 'Nav');
-  await expect(getGroup(page, 'sm away')).toContainText('2.3');
+  await expect(getGroup(page, 'Distance')).toContainText('2.3 sm');
   await expect(getGroup(page, 'Ground speed')).toContainText('115 mph');
+});
+
+test('in flight, fits every window, derives a missing speed and track, and clears a reminder in place', async ({
+  page,
+}) => {
+  await launchApp(page, { aircraft: [createTestAircraft({ lowWing: true })] });
+  await pressButton(page, /^Start flight/);
+  await pressButton(page, 'Start timer');
+  await pressButton(page, 'Leave flight view');
+  await flyEastOfAugsburg(page, { speedMps: null, courseDegTrue: null });
+  await expect(getGroup(page, 'Ground speed')).toContainText('100 kt');
+  await expect(getGroup(page, 'Magnetic track')).toContainText('086°');
+  for (const windowSize of SMALL_WINDOW_SIZES) {
+    await page.setViewportSize(windowSize);
+    for (const name of ['Magnetic bearing', 'Distance', 'Ground speed', 'Magnetic track', 'GPS altitude'])
+      await expectUncovered(getGroup(page, name));
+    await expectUncovered(page.getByText('09:00 UTC'));
+  }
+
+  await callSimulator(page, 'advance', 30 * MS_PER_MINUTE);
+  await expect(page.getByTestId('reminder-flash')).toBeVisible();
+  await pressButton(page, /Switch tank/);
+  await expect(page.getByTestId('reminder-flash')).toBeHidden();
+  await expect(getGroup(page, 'Ground speed')).toBeVisible();
 });
 
 test('greys inaccurate values, drops stale ones, and explains missing access', async ({ page }) => {
@@ -99,9 +129,7 @@ test('validates, edits and restores a user airfield, which becomes the nearest o
 
   await relaunchApp(page);
   await flyEastOfAugsburg(page);
-  await expect(getGroup(page, 'Nearest airfield')).toContainText('FARM1 · North Farm');
+  await expect(getGroup(page, 'Nearest airfield')).toContainText(/North Farm\s*FARM1.*No runway data/);
   await pressButton(page, 'Emergency');
-  await expect(getGroup(page, 'Nearest airfield')).toContainText('FARM1 North Farm');
-  await pressButton(page, 'Engine fire');
-  await expect(getGroup(page, 'Nearest airfield')).toContainText('FARM1 North Farm');
+  await expect(getGroup(page, 'Nearest airfield')).toContainText(/North Farm\s*No runway data/);
 });

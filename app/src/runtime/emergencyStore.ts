@@ -1,11 +1,68 @@
+import { reduceRunner, type RunnerAction } from '@chockmark/core/checklists/runner';
+import {
+  INITIAL_RUNNER_STATE,
+  type RunnerContext,
+  runnerStateSchema,
+} from '@chockmark/core/checklists/runnerState';
+import { z } from 'zod';
 import { create } from 'zustand';
 
-export const useEmergencyStore = create<{ isOpen: boolean }>(() => ({ isOpen: false }));
+export const emergencyStateSchema = z.object({
+  isOpen: z.boolean(),
+  aircraftId: z.string().nullable(),
+  page: z.enum(['scenarios', 'checklist', 'mayday', 'aircraft']),
+  runner: runnerStateSchema,
+  /** The scenario that the pilot chose, which the Mayday call names also after a link has been followed. */
+  scenarioTitle: z.string().nullable(),
+  /** True while `runner` is from an earlier opening. Its checkmarks return only if the pilot continues it. */
+  isRunnerSuspended: z.boolean(),
+});
+export type EmergencyState = z.infer<typeof emergencyStateSchema>;
 
-export function openEmergency(): void {
-  useEmergencyStore.setState({ isOpen: true });
+export const NO_SCENARIO = { runner: INITIAL_RUNNER_STATE, scenarioTitle: null };
+
+export const useEmergencyStore = create<EmergencyState>(() => ({
+  isOpen: false,
+  aircraftId: null,
+  page: 'scenarios',
+  ...NO_SCENARIO,
+  isRunnerSuspended: false,
+}));
+
+/** Shows the scenarios of the aircraft `aircraftId`, or the generic ones if it is null. */
+export function openEmergency(aircraftId: string | null = null): void {
+  useEmergencyStore.setState((state) => ({
+    isOpen: true,
+    aircraftId,
+    page: 'scenarios',
+    ...(aircraftId !== state.aircraftId && NO_SCENARIO),
+  }));
 }
 
 export function closeEmergency(): void {
-  useEmergencyStore.setState({ isOpen: false });
+  useEmergencyStore.setState({ isOpen: false, isRunnerSuspended: true });
+}
+
+export function showEmergencyPage(page: EmergencyState['page']): void {
+  useEmergencyStore.setState(({ isRunnerSuspended }) => ({
+    page,
+    isRunnerSuspended: isRunnerSuspended && page !== 'checklist',
+  }));
+}
+
+export function openScenario(checklistId: string, context: RunnerContext): void {
+  useEmergencyStore.setState(({ runner, isRunnerSuspended }) => ({
+    page: 'checklist',
+    runner: reduceRunner(
+      isRunnerSuspended ? INITIAL_RUNNER_STATE : runner,
+      { type: 'open', checklistId },
+      context,
+    ),
+    scenarioTitle: context.checklists.find(({ id }) => id === checklistId)?.title ?? null,
+    isRunnerSuspended: false,
+  }));
+}
+
+export function dispatchEmergencyAction(action: RunnerAction, context: RunnerContext): void {
+  useEmergencyStore.setState(({ runner }) => ({ runner: reduceRunner(runner, action, context) }));
 }

@@ -85,11 +85,11 @@ describe('getEmergencyScenarios', () => {
   });
 
   it("omits a covered scenario, and links the others to the pilot's version", () => {
-    const { genericChecklists, allChecklists } = getScenarios([createContent('Notlandung')]);
+    const { genericChecklists, ownChecklists } = getScenarios([createContent('Notlandung')]);
     expect(getTitles(genericChecklists)).toEqual(
       TEMPLATE_TITLES.filter((title) => title !== 'Forced landing'),
     );
-    expect(findLinkTarget(allChecklists, genericChecklists[0].items.at(-1)!)?.title).toBe('Notlandung');
+    expect(findLinkTarget(ownChecklists, genericChecklists[0].items.at(-1)!)?.title).toBe('Notlandung');
   });
 
   it('does not let an empty checklist cover a scenario', () => {

@@ -17,8 +17,6 @@ export interface EmergencyScenarios {
   /** Offered after `ownChecklists`, and labelled with `templateLabel`. */
   genericChecklists: Checklist[];
   templateLabel: string;
-  /** The scenarios, and the aircraft's normal checklists, which a link can open too. */
-  allChecklists: Checklist[];
 }
 
 /** Equal for two titles of the same emergency. */
@@ -37,9 +35,7 @@ function redirectLinks(checklist: Checklist, checklists: readonly Checklist[]): 
   const items = checklist.items.map((item) => {
     if (item.kind !== 'link' || findLinkTarget(checklists, item)) return item;
     const scenarioKey = getScenarioKey(item.response);
-    const target = checklists
-      .filter(isEmergencyChecklist)
-      .find(({ title }) => getScenarioKey(title) === scenarioKey);
+    const target = checklists.find(({ title }) => getScenarioKey(title) === scenarioKey);
     return target ? { ...item, response: target.title } : item;
   });
   return { ...checklist, items };
@@ -70,17 +66,12 @@ export function getEmergencyScenarios(
     ...new Set([...ownScenarios, ...storedScenarios]),
     ...missingScenarios.map(createGenericChecklist),
   ];
-  const checklists = [
-    ...scenarios,
-    ...storedChecklists.filter((checklist) => !isEmergencyChecklist(checklist)),
-  ];
-  const allChecklists = checklists.map((checklist) =>
-    resolveSpeeds(redirectLinks(checklist, checklists), aircraft),
+  const checklists = scenarios.map((checklist) =>
+    resolveSpeeds(redirectLinks(checklist, scenarios), aircraft),
   );
   return {
-    ownChecklists: allChecklists.slice(0, ownScenarios.length),
-    genericChecklists: allChecklists.slice(ownScenarios.length, scenarios.length),
+    ownChecklists: checklists.slice(0, ownScenarios.length),
+    genericChecklists: checklists.slice(ownScenarios.length),
     templateLabel: template.label,
-    allChecklists,
   };
 }

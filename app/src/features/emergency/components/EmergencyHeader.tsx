@@ -1,73 +1,63 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIconButton } from '@/components/AppIconButton';
-import { AppText } from '@/components/AppText';
 import { ContentColumn } from '@/components/screen/ContentColumn';
-import { HEADER_HEIGHT } from '@/theme/layout';
-import { useColors } from '@/theme/theme';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
-import { useIsCompactHeight, useIsCompactWidth } from '@/theme/useWindowLayout';
+import { InstrumentText } from '@/features/nav/components/Reading';
+import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
+import { createThemedStyles } from '@/theme/theme';
+import { useIsCompactWidth } from '@/theme/useWindowLayout';
 
 /** A longer title is set smaller, so that it does not displace the checklist. */
-const MAX_SHORT_TITLE_LENGTH = 32;
+const MAX_SHORT_TITLE_LENGTH = 24;
 
-interface EmergencyHeaderProps {
+export interface EmergencyHeaderProps {
   title: string;
-  subtitle: string;
+  subtitle: ReactNode;
   onBack: () => void;
+  headerAction?: ReactNode;
 }
 
-export function EmergencyHeader({ title, subtitle, onBack }: EmergencyHeaderProps): ReactElement {
-  const colors = useColors();
+export function EmergencyHeader({
+  title,
+  subtitle,
+  onBack,
+  headerAction,
+}: EmergencyHeaderProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompactWidth = useIsCompactWidth();
-  const isCompactHeight = useIsCompactHeight();
-  const shortTitleVariant = isCompactWidth || isCompactHeight ? 'title' : 'pageTitle';
+  const isRegular = useInstrumentLayout().density === 'regular';
+  const hasLargeTitle = !useIsCompactWidth() && isRegular && title.length <= MAX_SHORT_TITLE_LENGTH;
   return (
-    <LinearGradient
-      colors={[colors.emergency, colors.emergencyDark]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 0 }}
-      style={{ paddingTop: insets.top }}
-    >
+    <ContentColumn style={[styles.header, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
-      <ContentColumn style={styles.row}>
-        <AppIconButton icon="arrow-left" accessibleName="Back" color="onPrimary" onPress={onBack} />
+      <View style={[styles.row, isRegular && styles.regularRow]}>
+        <AppIconButton icon="arrow-left" accessibleName="Back" color="onEmergencyHeader" onPress={onBack} />
         <View style={styles.titles}>
-          <AppText
+          <InstrumentText
             role="heading"
             aria-level={1}
-            variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'titleSmall' : shortTitleVariant}
-            color="onPrimary"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            variant={hasLargeTitle ? 'title' : 'titleSmall'}
+            color="onEmergencyHeader"
+            numberOfLines={3}
           >
             {title}
-          </AppText>
-          <AppText
-            variant="detail"
-            color="onPrimary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          </InstrumentText>
+          <InstrumentText variant="detail" color="onEmergencyHeader" ellipsizeMode="head">
             {subtitle}
-          </AppText>
+          </InstrumentText>
         </View>
-      </ContentColumn>
-    </LinearGradient>
+        {headerAction}
+      </View>
+    </ContentColumn>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    minHeight: HEADER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: -12,
-    paddingVertical: 10,
-  },
-  titles: { flex: 1, gap: 2 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  header: { backgroundColor: colors.emergencyHeader },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -12, paddingVertical: 2 },
+  regularRow: { paddingVertical: 10 },
+  titles: { flex: 1 },
+}));

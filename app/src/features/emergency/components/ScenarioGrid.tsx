@@ -1,67 +1,94 @@
-import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
+import type { Checklist } from '@chockmark/core/checklists/checklist';
+import { getScenarioKind, type ScenarioKind } from '@chockmark/core/emergency/scenarioKinds';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
-import { useContentPadding } from '@/components/screen/ContentColumn';
 import { Touchable } from '@/components/Touchable';
-import { CARD_GAP, COCKPIT_TOUCH_SIZE, RADII, SHADOWS } from '@/theme/layout';
+import { COCKPIT_TOUCH_SIZE, RADII, SHADOWS } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
-import { useIsCompactHeight } from '@/theme/useWindowLayout';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
+import { COCKPIT_GAP, getTextSize, useCockpitMetrics } from '@/theme/useCockpitMetrics';
+import { useFrameContentWidth } from './EmergencyFrame';
 
-/** The first matching pattern wins. */
-const ICONS_BY_TITLE_PATTERN: readonly [RegExp, IconName][] = [
-  [/smoke|fumes|monoxide/i, 'smoke'],
-  [/fire/i, 'fire'],
-  [/take-?off/i, 'airplane-alert'],
-  [/ditch/i, 'waves'],
-  [/gear|tyre|tire|brake/i, 'tire'],
-  [/landing|descent/i, 'airplane-landing'],
-  [/electric|alternator|generator|battery/i, 'flash-alert'],
-  [/radio|comm/i, 'radio-handheld'],
-  [/engine (failure|out)|flame-?out/i, 'engine-off'],
-  [/\boil\b/i, 'oil'],
-  [/engine|power|start/i, 'engine'],
-  [/prop/i, 'fan-alert'],
-  [/fuel/i, 'gas-station'],
-  [/\bic(e|ing)\b/i, 'snowflake-alert'],
-  [/spin|loop/i, 'rotate-3d-variant'],
-  [/parachute/i, 'parachute'],
-  [/door|canopy/i, 'door-open'],
-];
+const SCENARIO_ICONS: Record<ScenarioKind, IconName> = {
+  'engine-failure': 'engine-off',
+  'take-off-failure': 'airplane-takeoff',
+  'rejected-take-off': 'airplane-remove',
+  'rough-engine': 'engine',
+  'power-rollback': 'engine',
+  'abnormal-start': 'thermometer-alert',
+  'oil-pressure': 'oil',
+  'propeller-overspeed': 'fan-alert',
+  'engine-fire': 'fire',
+  'ground-fire': 'fire-extinguisher',
+  'electrical-fire': 'fire',
+  'other-fire': 'fire',
+  'cabin-fire': 'smoke',
+  smoke: 'smoke',
+  'electrical-failure': 'flash-alert',
+  'battery-only': 'battery-alert',
+  'radio-failure': 'radio-handheld',
+  'forced-landing': 'airplane-landing',
+  'precautionary-landing': 'airplane-landing',
+  'single-engine-landing': 'airplane-landing',
+  'gear-up-landing': 'airplane-alert',
+  'gear-failure': 'tire',
+  ditching: 'waves',
+  'pressure-loss': 'gauge-low',
+  'emergency-descent': 'arrow-bottom-right-thick',
+  icing: 'snowflake-alert',
+  spin: 'rotate-3d-variant',
+  'ground-loop': 'rotate-3d-variant',
+  parachute: 'parachute',
+  'open-door': 'door-open',
+};
 
 function getScenarioIcon(title: string): IconName {
-  return ICONS_BY_TITLE_PATTERN.find(([pattern]) => pattern.test(title))?.[1] ?? 'alert';
+  const kind = getScenarioKind(title);
+  return kind ? SCENARIO_ICONS[kind] : 'alert';
 }
 
-const TILE_PADDING = 14;
-/** The average in a title at font scale 1. */
-const CHARACTER_WIDTH = 10;
+const TILE_PADDING = 10;
+const ICON_SIZE = 36;
+const FONT_SIZE = 18;
+/** The average in a title at `FONT_SIZE`. */
+const CHARACTER_WIDTH = 9.8;
 
 interface ScenarioGridProps {
-  checklists: readonly ChecklistContent[];
-  onSelect: (checklist: ChecklistContent) => void;
+  checklists: readonly Checklist[];
+  onSelect: (checklistId: string) => void;
 }
 
+/** Where the longest word would not fit a tile, the grid drops the icons, and then its second column. */
 export function ScenarioGrid({ checklists, onSelect }: ScenarioGridProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const columnTextWidth = (width - CARD_GAP) / 2 - useContentPadding() - 2 * TILE_PADDING;
-  const maxWordLength = columnTextWidth / (CHARACTER_WIDTH * fontScale);
-  const hasOneColumn = checklists.some(({ title }) =>
-    title.split(/[\s-]/).some((word) => word.length > maxWordLength),
-  );
-  const hasRowTiles = useIsCompactHeight() || hasOneColumn;
-  const tileStyle = [styles.tile, hasRowTiles && styles.rowTile, hasOneColumn && styles.fullWidth];
+  const { scale, isShort } = useCockpitMetrics();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TITLE_FONT_SCALE);
+  const columnWidth = (useFrameContentWidth() - COCKPIT_GAP) / 2 / scale - 2 * TILE_PADDING;
+  const wordLengths = checklists.flatMap(({ title }) => title.split(/[\s-]/)).map((word) => word.length);
+  const spareWidth = columnWidth - Math.max(...wordLengths) * CHARACTER_WIDTH * fontScale;
+  const hasOneColumn = spareWidth < 0;
+  const hasIcons = hasOneColumn || spareWidth >= ICON_SIZE + COCKPIT_GAP;
+  const tileSize = {
+    flexBasis: hasOneColumn ? '100%' : '40%',
+    minHeight: (isShort || hasOneColumn ? COCKPIT_TOUCH_SIZE : 92) * scale,
+    paddingHorizontal: TILE_PADDING * scale,
+    gap: COCKPIT_GAP * scale,
+  } as const;
   return (
     <View style={styles.grid}>
-      {checklists.map((checklist, index) => (
-        <Touchable key={index} onPress={() => onSelect(checklist)} style={tileStyle}>
-          <IconTile icon={getScenarioIcon(checklist.title)} tone="error" size={44} />
-          <AppText variant="cockpitStrong" style={styles.title}>
-            {checklist.title}
+      {checklists.map(({ id, title }) => (
+        <Touchable key={id} onPress={() => onSelect(id)} style={[styles.tile, tileSize]}>
+          {hasIcons && <IconTile icon={getScenarioIcon(title)} tone="error" size={ICON_SIZE * scale} />}
+          <AppText
+            variant="cockpitStrong"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={[styles.title, getTextSize(FONT_SIZE, scale)]}
+          >
+            {title}
           </AppText>
         </Touchable>
       ))}
@@ -70,26 +97,15 @@ export function ScenarioGrid({ checklists, onSelect }: ScenarioGridProps): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: COCKPIT_GAP },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
-    minHeight: 128,
-    justifyContent: 'space-between',
-    gap: 8,
-    padding: TILE_PADDING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 6,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
   },
-  rowTile: {
-    minHeight: COCKPIT_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: CARD_GAP,
-    paddingVertical: 8,
-  },
-  fullWidth: { flexBasis: '100%' },
   title: { flexShrink: 1 },
 }));

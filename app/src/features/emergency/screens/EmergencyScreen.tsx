@@ -1,144 +1,137 @@
 import { type Aircraft, getAircraftLabel } from '@chockmark/core/aircraft/aircraft';
-import { type ChecklistContent, isEmergencyChecklist } from '@chockmark/core/checklists/checklist';
-import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
-import { type ReactElement, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GLIDE_AIRFIELD_COUNT } from '@chockmark/core/emergency/glideRange';
+import { type EmergencyScenarios, getEmergencyScenarios } from '@chockmark/core/emergency/scenarios';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
-import { AppButton } from '@/components/AppButton';
-import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
 import { RadioGroup } from '@/components/rows/RadioGroup';
-import { ContentColumn, useContentPadding } from '@/components/screen/ContentColumn';
-import { EmergencyChecklist } from '@/features/emergency/components/EmergencyChecklist';
-import { EmergencyHeader } from '@/features/emergency/components/EmergencyHeader';
-import { NearestAirfieldCard } from '@/features/emergency/components/NearestAirfieldCard';
+import { ChecklistPage } from '@/features/emergency/components/ChecklistPage';
+import { ContinueButton } from '@/features/emergency/components/EmergencyControls';
+import { EmergencyFrame } from '@/features/emergency/components/EmergencyFrame';
+import { MaydayCall } from '@/features/emergency/components/MaydayCall';
+import { OverflowScrollView } from '@/features/emergency/components/OverflowScrollView';
 import { ScenarioGrid } from '@/features/emergency/components/ScenarioGrid';
-import { closeEmergency } from '@/runtime/emergencyStore';
-import { useAircraft, useAircraftList, useChecklists } from '@/runtime/hooks/useDatabase';
+import { LiveValuesProvider } from '@/features/nav/components/LiveValues';
+import { InstrumentText } from '@/features/nav/components/Reading';
+import {
+  closeEmergency,
+  openEmergency,
+  openScenario,
+  showEmergencyPage,
+  useEmergencyStore,
+} from '@/runtime/emergencyStore';
+import { useAircraft, useAircraftList, useChecklists, useSetting } from '@/runtime/hooks/useDatabase';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
-import { CARD_GAP, COCKPIT_TOUCH_SIZE, GUTTER } from '@/theme/layout';
-import { createThemedStyles } from '@/theme/theme';
-import { useIsCompactHeight } from '@/theme/useWindowLayout';
-import { useHardwareBack } from '@/utils/useHardwareBack';
 
-export interface EmergencyScenarios {
-  /** Empty only while the aircraft's checklists are being read. */
-  checklists: readonly ChecklistContent[];
-  /** The template's label if `checklists` are not the aircraft's own. */
-  genericTemplateLabel: string | null;
+interface ScenarioListProps {
+  scenarios: EmergencyScenarios;
+  onSelect: (checklistId: string) => void;
 }
 
-function useEmergencyScenarios(aircraft: Aircraft | undefined): EmergencyScenarios {
-  const storedChecklists = useChecklists(aircraft?.id ?? null);
-  const checklists = storedChecklists?.filter(isEmergencyChecklist) ?? [];
-  const isLoading = aircraft !== undefined && storedChecklists === undefined;
-  if (isLoading || checklists.length > 0) return { checklists, genericTemplateLabel: null };
-  const template = getTemplateOrDefault(aircraft?.category);
-  return {
-    checklists: template.checklists.filter(isEmergencyChecklist),
-    genericTemplateLabel: template.label,
-  };
-}
-
-type Page =
-  { type: 'picker' } | { type: 'aircraft-choice' } | { type: 'checklist'; checklist: ChecklistContent };
-
-const SIDE_COLUMN_WIDTH = 290;
-const PICKER_PAGE: Page = { type: 'picker' };
-
-export function EmergencyScreen({ initialAircraftId }: { initialAircraftId: string | null }): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { wakeLock } = useRuntime().services;
-  const [page, setPage] = useState(PICKER_PAGE);
-  const [aircraftId, setAircraftId] = useState(initialAircraftId);
-  const aircraftList = useAircraftList();
-  const aircraft = useAircraft(aircraftId);
-  const { checklists, genericTemplateLabel } = useEmergencyScenarios(aircraft);
-
-  const contentPadding = useContentPadding();
-  const hasSideColumn = useIsCompactHeight() && page.type === 'checklist';
-
-  const goBack = (): void => (page.type === 'aircraft-choice' ? setPage(PICKER_PAGE) : closeEmergency());
-  const selectAircraft = (id: string): void => {
-    setAircraftId(id);
-    setPage(PICKER_PAGE);
-  };
-  useHardwareBack(goBack);
-  useEffect(() => wakeLock.acquireLock(), [wakeLock]);
-
+function ScenarioList({ scenarios, onSelect }: ScenarioListProps): ReactElement {
+  const { ownChecklists, genericChecklists, templateLabel } = scenarios;
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <EmergencyHeader
-        title={page.type === 'checklist' ? page.checklist.title : 'Emergency'}
-        subtitle={aircraft ? getAircraftLabel(aircraft) : 'No aircraft selected'}
-        onBack={goBack}
-      />
-      <View style={[styles.body, hasSideColumn && styles.columns]}>
-        <ScrollView key={page.type} tabIndex={0} style={styles.body}>
-          <ContentColumn style={[styles.content, hasSideColumn && styles.mainColumn]}>
-            {!hasSideColumn && <NearestAirfieldCard />}
-            {genericTemplateLabel && (
-              <Banner
-                tone="warning"
-                title={`Generic: ${genericTemplateLabel}`}
-                message="Your flight manual comes first."
-              />
-            )}
-            {page.type === 'picker' && (
-              <ScenarioGrid
-                checklists={checklists}
-                onSelect={(checklist) => setPage({ type: 'checklist', checklist })}
-              />
-            )}
-            {page.type === 'picker' && aircraftList.length > 1 && (
-              <AppButton
-                variant="secondary"
-                icon="swap-horizontal"
-                label="Change aircraft"
-                onPress={() => setPage({ type: 'aircraft-choice' })}
-                style={styles.pageButton}
-              />
-            )}
-            {page.type === 'checklist' && <EmergencyChecklist items={page.checklist.items} />}
-            {page.type === 'aircraft-choice' && (
-              <RadioGroup
-                accessibleName="Aircraft"
-                choices={aircraftList.map((choice) => ({
-                  value: choice.id,
-                  title: getAircraftLabel(choice),
-                }))}
-                selectedValue={aircraftId}
-                onSelect={selectAircraft}
-              />
-            )}
-          </ContentColumn>
-        </ScrollView>
-        {page.type === 'checklist' && (
-          <ContentColumn
-            style={hasSideColumn && [styles.sideColumn, { width: SIDE_COLUMN_WIDTH + contentPadding }]}
+    <>
+      {ownChecklists.length > 0 && <ScenarioGrid checklists={ownChecklists} onSelect={onSelect} />}
+      {genericChecklists.length > 0 && (
+        <>
+          <InstrumentText
+            role="heading"
+            aria-level={2}
+            variant="detailStrong"
+            color="warningText"
+            numberOfLines={3}
           >
-            {hasSideColumn && <NearestAirfieldCard />}
-            <AppButton
-              variant="secondary"
-              icon="view-grid-outline"
-              label="All emergencies"
-              onPress={() => setPage(PICKER_PAGE)}
-              style={styles.pageButton}
-            />
-          </ContentColumn>
-        )}
-      </View>
-    </View>
+            Generic: {templateLabel}. Your flight manual comes first.
+          </InstrumentText>
+          <ScenarioGrid checklists={genericChecklists} onSelect={onSelect} />
+        </>
+      )}
+    </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  screen: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
-  body: { flex: 1 },
-  columns: { flexDirection: 'row' },
-  mainColumn: { paddingRight: CARD_GAP },
-  sideColumn: { justifyContent: 'space-between', paddingLeft: 0, paddingTop: GUTTER },
-  content: { gap: CARD_GAP, paddingVertical: GUTTER },
-  pageButton: { minHeight: COCKPIT_TOUCH_SIZE, marginVertical: 8 },
-}));
+function AircraftChoice({ aircraft }: { aircraft: Aircraft | null }): ReactElement {
+  const choices = useAircraftList().map((choice) => ({ value: choice.id, title: getAircraftLabel(choice) }));
+  return (
+    <RadioGroup
+      accessibleName="Aircraft"
+      choices={choices}
+      selectedValue={aircraft?.id ?? null}
+      onSelect={openEmergency}
+    />
+  );
+}
+
+interface EmergencyScreenProps {
+  /** Leaves out the aircraft's stored checklists. */
+  isGenericOnly?: boolean;
+}
+
+function EmergencyPage({ isGenericOnly }: EmergencyScreenProps): ReactElement {
+  const page = useEmergencyStore((state) => state.page);
+  const checklistId = useEmergencyStore(({ runner }) => runner.checklistId);
+  const isRunnerSuspended = useEmergencyStore((state) => state.isRunnerSuspended);
+  const aircraft = useAircraft(useEmergencyStore((state) => state.aircraftId)) ?? null;
+  const checklistOwnerId = aircraft && !isGenericOnly ? aircraft.id : null;
+  const storedChecklists = useChecklists(checklistOwnerId);
+  const checkmarksEnabled = useSetting('checkmarksEnabled');
+  // Null while the checklists are read, so that no generic tile is replaced under the pilot's finger.
+  const scenarios = useMemo(
+    () =>
+      checklistOwnerId && !storedChecklists ? null : getEmergencyScenarios(aircraft, storedChecklists ?? []),
+    [aircraft, checklistOwnerId, storedChecklists],
+  );
+  const context = useMemo(
+    () => ({
+      checklists: scenarios ? [...scenarios.ownChecklists, ...scenarios.genericChecklists] : [],
+      checkmarksEnabled,
+    }),
+    [scenarios, checkmarksEnabled],
+  );
+  const checklist = context.checklists.find(({ id }) => id === checklistId);
+
+  if (page === 'checklist' && checklist) {
+    const isGeneric = !scenarios?.ownChecklists.includes(checklist);
+    return (
+      <ChecklistPage aircraft={aircraft} title={checklist.title} isGeneric={isGeneric} context={context} />
+    );
+  }
+  const isSubpage = page === 'mayday' || page === 'aircraft';
+  const parentPage = page === 'mayday' && checklist && !isRunnerSuspended ? 'checklist' : 'scenarios';
+  return (
+    <EmergencyFrame
+      aircraft={aircraft}
+      title={page === 'mayday' ? 'Mayday' : 'Emergency'}
+      subtitle={aircraft ? getAircraftLabel(aircraft) : 'No aircraft selected'}
+      onBack={isSubpage ? () => showEmergencyPage(parentPage) : closeEmergency}
+      mainButton={checklist && <ContinueButton title={checklist.title} />}
+    >
+      <OverflowScrollView key={page}>
+        {page === 'mayday' && (
+          <Card>
+            <MaydayCall aircraft={aircraft} isEnlarged />
+            <InstrumentText variant="cockpit" color="text" numberOfLines={undefined}>
+              Add your intentions and the persons on board. Call on the frequency in use or 121.5, and squawk
+              7700.
+            </InstrumentText>
+          </Card>
+        )}
+        {page === 'aircraft' && <AircraftChoice aircraft={aircraft} />}
+        {!isSubpage && scenarios && (
+          <ScenarioList scenarios={scenarios} onSelect={(id) => openScenario(id, context)} />
+        )}
+      </OverflowScrollView>
+    </EmergencyFrame>
+  );
+}
+
+export function EmergencyScreen(props: EmergencyScreenProps): ReactElement {
+  const { wakeLock } = useRuntime().services;
+  useEffect(() => wakeLock.acquireLock(), [wakeLock]);
+  return (
+    <LiveValuesProvider airfieldCount={GLIDE_AIRFIELD_COUNT}>
+      <EmergencyPage {...props} />
+    </LiveValuesProvider>
+  );
+}

@@ -24,17 +24,33 @@ function DirectionLayer({ getDirectionDeg, children }: DirectionLayerProps): Rea
 }
 
 /** Points to the nearest airfield, as seen along the track. */
-export function BearingDial({ size, hasCompassRose = true }: { size: number; hasCompassRose?: boolean }): ReactElement {
+export function BearingDial({
+  size,
+  hasCompassRose = true,
+}: {
+  size: number;
+  hasCompassRose?: boolean;
+}): ReactElement {
   const colors = useColors();
   const pointerColor = useGpsStatus() === 'accurate' ? colors.accent : colors.controlOutline;
   const radius = hasCompassRose ? 100 : 68;
-  const svgProps = { width: size, height: size, viewBox: [-radius, -radius, 2 * radius, 2 * radius].join(' ') };
+  const svgProps = {
+    width: size,
+    height: size,
+    viewBox: [-radius, -radius, 2 * radius, 2 * radius].join(' '),
+  };
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       {hasCompassRose && (
         <DirectionLayer getDirectionDeg={() => 0}>
           <Svg {...svgProps}>
-            <Text y={-78} textAnchor="middle" fontFamily={FONT_FAMILIES.bold} fontSize={26} fill={colors.mutedText}>
+            <Text
+              y={-78}
+              textAnchor="middle"
+              fontFamily={FONT_FAMILIES.bold}
+              fontSize={26}
+              fill={colors.mutedText}
+            >
               N
             </Text>
             {TICK_ANGLES_DEG.map((angleDeg) => (

@@ -1,5 +1,12 @@
-import { formatBearing, formatDistance, formatPosition, formatSpeed, formatWholeNumber } from '@chockmark/core/geo/formatNavigation';
+import {
+  formatBearing,
+  formatDistance,
+  formatPosition,
+  formatSpeed,
+  formatWholeNumber,
+} from '@chockmark/core/geo/formatNavigation';
 import { SPEED_UNIT_LABELS } from '@chockmark/core/geo/units';
+import { formatClockTime } from '@chockmark/core/time/clockTime';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +15,7 @@ import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useIsScreenVisible } from '@/runtime/hooks/useIsScreenVisible';
 import { useDistanceFlownNm } from '@/runtime/hooks/useRecording';
 import { LiveValue, useLiveValues } from './LiveValues';
-import { InstrumentText, Reading } from './Reading';
+import { InstrumentText, Reading, type ReadingProps } from './Reading';
 
 const ROW_FIGURE_SIZE = 22;
 
@@ -27,11 +34,11 @@ export function DistanceFlownReading(): ReactElement {
 function PositionAndTimeValue(): string {
   const values = useLiveValues();
   const isVisible = useIsScreenVisible();
-  const time = useClockValue((nowMs) => isVisible && `${new Date(nowMs).toISOString().slice(11, 16)} UTC`);
+  const time = useClockValue((nowMs) => isVisible && `${formatClockTime(nowMs)} UTC`);
   return [values && formatPosition(values.fix), time].filter(Boolean).join(' · ');
 }
 
-export function PositionLine(): ReactElement {
+function PositionLine(): ReactElement {
   return (
     <InstrumentText color="mutedText" fontSize={14} numberOfLines={2} style={styles.position}>
       <PositionAndTimeValue />
@@ -39,10 +46,10 @@ export function PositionLine(): ReactElement {
   );
 }
 
-/** Speed, track and altitude in one row, or in a grid together with the distance flown. */
+/** Speed, track and altitude in one row, or in a grid together with the distance flown. Coordinates and UTC follow. */
 export function FlightReadings({ isSingleRow }: { isSingleRow: boolean }): ReactElement {
   const units = useSetting('units');
-  const getProps = (accessibleName: string, shortLabel: string) =>
+  const getProps = (accessibleName: string, shortLabel: string): ReadingProps =>
     isSingleRow
       ? { accessibleName, label: shortLabel, fontSize: ROW_FIGURE_SIZE, style: styles.rowCell }
       : { label: accessibleName, style: styles.gridCell };
@@ -58,13 +65,14 @@ export function FlightReadings({ isSingleRow }: { isSingleRow: boolean }): React
         <LiveValue formatValue={(values) => formatWholeNumber(values?.altitudeFt)} />
       </Reading>
       {!isSingleRow && <DistanceFlownReading />}
+      <PositionLine />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
   gridCell: { width: '50%' },
   rowCell: { flexGrow: 1, minWidth: '27%' },
-  position: { fontVariant: ['tabular-nums'] },
+  position: { width: '100%', fontVariant: ['tabular-nums'] },
 });

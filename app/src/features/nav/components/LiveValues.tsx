@@ -1,9 +1,9 @@
 import type { Airfield } from '@chockmark/core/airfields/airfield';
 import { getShortAirfieldName } from '@chockmark/core/airfields/airfieldName';
-import { useLocationState } from '@/runtime/hooks/useLocation';
 import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 
 import { type CurrentNavigation, useNavigationValues } from '@/features/nav/hooks/useNavigationValues';
+import { useLocationState } from '@/runtime/hooks/useLocation';
 
 export type FormatLiveValue = (values: CurrentNavigation | null) => string;
 type GpsStatus = 'accurate' | 'inaccurate' | 'no-fix';
@@ -17,7 +17,11 @@ interface LiveValuesProviderProps extends PropsWithChildren {
 }
 
 /** Computes the navigation values once per fix. A fix re-renders only the leaves that read them. */
-export function LiveValuesProvider({ airfieldCount, isVisible, children }: LiveValuesProviderProps): ReactElement {
+export function LiveValuesProvider({
+  airfieldCount,
+  isVisible,
+  children,
+}: LiveValuesProviderProps): ReactElement {
   const values = useNavigationValues(airfieldCount, isVisible);
   const fixStatus = values?.isAccurate ? 'accurate' : 'inaccurate';
   return (
@@ -42,7 +46,11 @@ export function LiveValue({ formatValue }: { formatValue: FormatLiveValue }): st
 }
 
 /** A text about the nearest airfield. Without one it is a space, which keeps the height of its line. */
-export function NearestAirfieldValue({ formatAirfield }: { formatAirfield: (airfield: Airfield) => string | null }): string {
+export function NearestAirfieldValue({
+  formatAirfield,
+}: {
+  formatAirfield: (airfield: Airfield) => string | null;
+}): string {
   const nearest = useLiveValues()?.nearestAirfields[0];
   return (nearest && formatAirfield(nearest.airfield)) ?? '\u00a0';
 }

@@ -8,5 +8,13 @@ export function LocationAccessBanner({ reason }: { reason: string }): ReactEleme
   const missingAccess = useMissingLocationAccess();
   if (!missingAccess) return null;
   const { title, canRequest, action, errorMessage } = missingAccess;
-  return <Banner tone={canRequest ? 'info' : 'warning'} icon="crosshairs-off" title={title} message={errorMessage ?? reason} action={action} />;
+  return (
+    <Banner
+      tone={canRequest ? 'info' : 'warning'}
+      icon="crosshairs-off"
+      title={title}
+      message={errorMessage ?? reason}
+      action={action}
+    />
+  );
 }

@@ -28,7 +28,7 @@ interface NearestAirfieldCardProps extends PropsWithChildren, Pick<ViewProps, 's
   density: keyof typeof SIZES;
 }
 
-/** `children` are further readings, which precede the runway. */
+/** `children` are further readings that share the card. */
 export function NearestAirfieldCard({ density, style, children }: NearestAirfieldCardProps): ReactElement {
   const units = useSetting('units');
   const { textScale, fontScale } = useInstrumentLayout();
@@ -48,21 +48,37 @@ export function NearestAirfieldCard({ density, style, children }: NearestAirfiel
           <InstrumentText color="mutedText" style={styles.code}>
             <NearestAirfieldValue formatAirfield={getAirfieldCode} />
           </InstrumentText>
+          {density === 'dense' && (
+            <InstrumentText variant="detail" style={styles.runway}>
+              <NearestAirfieldValue formatAirfield={formatRunway} />
+            </InstrumentText>
+          )}
         </View>
       </View>
       <View style={styles.row}>
         <BearingDial size={(dialSize * textScale) / fontScale ** 2} />
-        <Reading label="Magnetic" accessibleName="Magnetic bearing" fontSize={figureSize} style={styles.bearing}>
-          <LiveValue formatValue={(values) => formatBearing(values?.nearestAirfields[0]?.magneticBearingDeg)} />
+        <Reading
+          label="Magnetic"
+          accessibleName="Magnetic bearing"
+          fontSize={figureSize}
+          style={styles.bearing}
+        >
+          <LiveValue
+            formatValue={(values) => formatBearing(values?.nearestAirfields[0]?.magneticBearingDeg)}
+          />
         </Reading>
         <Reading label="Distance" unit={units} fontSize={figureSize} style={styles.distance}>
-          <LiveValue formatValue={(values) => formatDistance(values?.nearestAirfields[0]?.distanceNm, units)} />
+          <LiveValue
+            formatValue={(values) => formatDistance(values?.nearestAirfields[0]?.distanceNm, units)}
+          />
         </Reading>
       </View>
+      {density !== 'dense' && (
+        <InstrumentText fontSize={density === 'regular' ? 16 : 14} maxFontSizeMultiplier={1.1}>
+          <NearestAirfieldValue formatAirfield={formatAirfieldDetails} />
+        </InstrumentText>
+      )}
       {children}
-      <InstrumentText fontSize={density === 'regular' ? 16 : 14} maxFontSizeMultiplier={1.1}>
-        <NearestAirfieldValue formatAirfield={formatAirfieldDetails} />
-      </InstrumentText>
     </Card>
   );
 }
@@ -71,6 +87,7 @@ const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   name: { flexShrink: 1 },
   code: { flexShrink: 0 },
+  runway: { flexShrink: 0, marginLeft: 'auto' },
   row: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
   bearing: { flexGrow: 1 },
   distance: { flexGrow: 1, minWidth: '32%' },

@@ -45,7 +45,9 @@ const AirfieldRow = memo(function AirfieldRow({ airfield, index }: AirfieldRowPr
 
 function AirfieldRows(): ReactElement[] {
   const nextAirfields = useLiveValues()?.nearestAirfields.slice(1) ?? [];
-  return nextAirfields.map(({ airfield }, index) => <AirfieldRow key={index} airfield={airfield} index={index + 1} />);
+  return nextAirfields.map(({ airfield }, index) => (
+    <AirfieldRow key={index} airfield={airfield} index={index + 1} />
+  ));
 }
 
 export function NextAirfieldList(): ReactElement | null {
@@ -60,7 +62,13 @@ export function NextAirfieldList(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP, paddingHorizontal: GUTTER, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CARD_GAP,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
   divided: { borderTopWidth: 1, borderTopColor: colors.outline },
   names: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
@@ -12,7 +12,12 @@ interface InstrumentTextProps extends ComponentProps<typeof AppText> {
 }
 
 /** One line of text, so that no fix changes the layout. Without a `color`, it is grey unless GPS is accurate. */
-export function InstrumentText({ variant = 'body', fontSize, style, ...textProps }: InstrumentTextProps): ReactElement {
+export function InstrumentText({
+  variant = 'body',
+  fontSize,
+  style,
+  ...textProps
+}: InstrumentTextProps): ReactElement {
   const { textScale, maxFontScale } = useInstrumentLayout();
   const metrics = TEXT_STYLES[variant];
   const scale = (textScale * (fontSize ?? metrics.fontSize)) / metrics.fontSize;
@@ -22,7 +27,10 @@ export function InstrumentText({ variant = 'body', fontSize, style, ...textProps
       color={useGpsStatus() === 'accurate' ? 'text' : 'mutedText'}
       numberOfLines={1}
       maxFontSizeMultiplier={maxFontScale}
-      style={[{ fontSize: metrics.fontSize * scale, lineHeight: Math.round(metrics.lineHeight * scale) }, style]}
+      style={[
+        { fontSize: metrics.fontSize * scale, lineHeight: Math.round(metrics.lineHeight * scale) },
+        style,
+      ]}
       {...textProps}
     />
   );
@@ -32,26 +40,34 @@ export function UnitText({ unit }: { unit: string }): ReactElement {
   return <InstrumentText variant="detail" color="mutedText">{` ${unit}`}</InstrumentText>;
 }
 
-interface ReadingProps extends PropsWithChildren {
+export interface ReadingProps extends PropsWithChildren, Pick<InstrumentTextProps, 'color' | 'fontSize'> {
   label: string;
   /** Defaults to `label`. */
   accessibleName?: string;
   unit?: string;
-  fontSize?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A labelled figure, such as the ground speed. */
-export function Reading({ label, accessibleName, unit, fontSize, style, children }: ReadingProps): ReactElement {
+export function Reading({
+  label,
+  accessibleName,
+  unit,
+  style,
+  children,
+  ...figureProps
+}: ReadingProps): ReactElement {
   return (
     <View role="group" aria-label={accessibleName ?? label} style={style}>
-      <InstrumentText variant="label" color="mutedText">
+      <InstrumentText variant="label" color="mutedText" style={styles.label}>
         {label}
       </InstrumentText>
-      <InstrumentText variant="figure" fontSize={fontSize}>
+      <InstrumentText variant="figure" style={styles.figure} {...figureProps}>
         {children}
         {unit ? <UnitText unit={unit} /> : null}
       </InstrumentText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 }, figure: { flexShrink: 0 } });

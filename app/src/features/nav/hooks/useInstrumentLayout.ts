@@ -1,11 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { useCockpitMetrics } from '@/theme/useCockpitMetrics';
 
 const MIN_REGULAR_HEIGHT = 700;
 const MIN_COMPACT_HEIGHT = 500;
-const MIN_TABLET_SIZE = 600;
-const TABLET_TEXT_SCALE = 1.4;
 /** The window size that the figures fill at font scale 1. */
 const MIN_SCALED_WIDTH = 310;
 const MIN_SCALED_HEIGHT = 400;
@@ -28,7 +27,7 @@ export function useInstrumentLayout(): InstrumentLayout {
   const lowDensity = height >= MIN_COMPACT_HEIGHT ? 'compact' : 'dense';
   return {
     density: height >= MIN_REGULAR_HEIGHT ? 'regular' : lowDensity,
-    textScale: Math.min(width, height) >= MIN_TABLET_SIZE ? TABLET_TEXT_SCALE : 1,
+    textScale: useCockpitMetrics().scale,
     maxFontScale,
     fontScale: Math.max(1, Math.min(fontScale, maxFontScale)),
   };

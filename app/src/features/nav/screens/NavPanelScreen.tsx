@@ -7,7 +7,7 @@ import { AppButton } from '@/components/AppButton';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/screen/Screen';
-import { DistanceFlownReading, FlightReadings, PositionLine } from '@/features/nav/components/FlightReadings';
+import { DistanceFlownReading, FlightReadings } from '@/features/nav/components/FlightReadings';
 import { LiveValuesProvider, useGpsStatus, useLiveValues } from '@/features/nav/components/LiveValues';
 import { LocationAccessBanner } from '@/features/nav/components/LocationAccessBanner';
 import { NearestAirfieldCard } from '@/features/nav/components/NearestAirfieldCard';
@@ -41,15 +41,16 @@ function Instruments(): ReactElement {
   const { density } = useInstrumentLayout();
   const isLandscape = useIsCompactHeight();
   const hasGrid = density === 'regular' || isLandscape;
-  const cardStyle = [hasGrid ? styles.card : styles[density], isLandscape && styles.column];
+  const isSplitScreen = density === 'dense' && !isLandscape;
+  const cardStyle = isLandscape ? [styles.regular, styles.column] : styles[density];
+  const readings = <FlightReadings isSingleRow={!hasGrid} />;
   return (
     <View style={[styles.instruments, isLandscape && styles.columns]}>
       <NearestAirfieldCard density={isLandscape ? 'compact' : density} style={cardStyle}>
-        {!hasGrid && density === 'dense' && <FlightReadings isSingleRow />}
+        {isSplitScreen && readings}
       </NearestAirfieldCard>
       <Card style={cardStyle}>
-        {(hasGrid || density === 'compact') && <FlightReadings isSingleRow={!hasGrid} />}
-        <PositionLine />
+        {!isSplitScreen && readings}
         {!hasGrid && <DistanceFlownReading />}
       </Card>
     </View>
@@ -65,7 +66,12 @@ export function NavPanelScreen(): ReactElement {
         <LocationAccessBanner reason="Your position gives the nearest airfield, speed and track. It never leaves the phone." />
         <Instruments />
         <AccuracyBanner />
-        <AppButton variant="secondary" icon="map-outline" label="Open in moving map" onPress={openMovingMap} />
+        <AppButton
+          variant="secondary"
+          icon="map-outline"
+          label="Open in moving map"
+          onPress={openMovingMap}
+        />
         <NextAirfieldList />
       </Screen>
     </LiveValuesProvider>
@@ -76,7 +82,7 @@ const styles = StyleSheet.create({
   instruments: { gap: CARD_GAP },
   columns: { flexDirection: 'row' },
   column: { flex: 1, justifyContent: 'space-between' },
-  card: { gap: 6, paddingVertical: 12 },
+  regular: { gap: 6, paddingVertical: 12 },
   compact: { gap: 4, paddingVertical: 10, paddingHorizontal: 12 },
   dense: { gap: 2, paddingVertical: 8 },
 });
