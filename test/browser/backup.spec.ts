@@ -92,29 +92,29 @@ test('moves everything, with a photo and a track, to a new phone', async ({ page
   await expect(getButton(page, 'Restore')).toBeDisabled();
 });
 
-test('keeps newer edits unless the pilot chooses the backup, and always keeps newer flights', async ({
-  page,
-  browser,
-}) => {
+test('takes an edit without a question, and asks about a flight that both sides edited', async ({ page, browser }) => {
+  const unedited = createTestFlight({ id: 'other', date: '2026-11-01', landingCount: 10 });
+  const editFlight = (edited, landingCount) => ({ ...edited, landingCount, editedByHand: true });
   const oldPage = await browser.newPage();
-  await launchApp(oldPage, { flights: [flight] });
+  await launchApp(oldPage, { flights: [editFlight(flight, 4), editFlight(unedited, 20)] });
   await openBackupScreen(oldPage);
   const backup = await downloadBackup(oldPage);
   await oldPage.close();
 
-  const newerFlight = createTestFlight({ id: 'newer', date: '2026-11-01', landingCount: 10 });
-  await launchApp(page, { flights: [{ ...flight, landingCount: 5 }, newerFlight] });
+  await launchApp(page, { flights: [editFlight(flight, 5), unedited, createTestFlight({ date: '2026-12-01' })] });
   await openBackupScreen(page);
   await chooseBackup(page, backup);
-  await expect(page.getByText('17 Oct 2026 · EDDM → EDDM: landings')).toBeVisible();
+  const conflict = getGroup(page, '17 Oct 2026 · EDDM → EDDM');
+  await expect(conflict).toContainText('Landings54');
+  await expect(getButton(page, /^1 change/)).toContainText('1 taken from the backup');
   await expect(getGroup(page, 'Flights')).toContainText('1 only on this phone, kept');
   await expect(page.getByRole('radio', { name: 'Keep phone’s' })).toBeChecked();
-  await expect(getGroup(page, 'Landings')).toContainText('15');
+  await expect(getGroup(page, 'Landings')).toContainText('26');
 
   await page.getByRole('radio', { name: 'Use backup’s' }).click();
-  await expect(getGroup(page, 'Landings')).toContainText('13');
+  await expect(getGroup(page, 'Landings')).toContainText('25');
   await pressButton(page, 'Restore');
-  await expect(page.getByText('2 flights · 0 aircraft')).toBeVisible();
+  await expect(page.getByText('3 flights · 0 aircraft')).toBeVisible();
   await chooseBackup(page, backup);
   await expect(page.getByText('Nothing to restore')).toBeVisible();
 });

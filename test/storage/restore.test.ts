@@ -3,6 +3,7 @@ import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/te
 
 import { openBackup, restoreBackup } from '@/features/backup/services/restoreBackup';
 import {
+  editFlights,
   mergeStoredFlights,
   saveFlight,
   splitStoredFlight,
@@ -48,7 +49,7 @@ describe('entries that were merged or split after the backup', () => {
     const { runtime, backupFile, readStoredData } = await launchRuntimeWithBackup();
     await editLog(runtime);
     const expectedData = await readStoredData();
-    const plan = await restoreFile(runtime, backupFile, { flights: source });
+    const plan = await restoreFile(runtime, backupFile, { 'flight/circuits': source });
     expect(plan.flightChanges.skipped).toHaveLength(1);
     expect(await readStoredData()).toEqual(expectedData);
     expect(getLogTotals(plan.result).landingCount).toBe(4);
@@ -58,10 +59,26 @@ describe('entries that were merged or split after the backup', () => {
     const { disk, runtime, backupFile, readStoredData } = await launchRuntimeWithBackup();
     await mergeStoredFlights(runtime, [circuits, nextLeg]);
     disk.files.forEach((_, path) => runtime.services.fileStore.files.delete(path));
-    await restoreFile(runtime, backupFile, { flights: 'backup' });
+    await restoreFile(runtime, backupFile, { 'flight/circuits': 'backup' });
     expect(await readStoredData()).toEqual(await readDiskData(disk));
     expect(runtime.services.fileStore.files).toEqual(disk.files);
   });
+});
+
+it('carries later edits back and forth between two stores without a question', async () => {
+  const { runtime: firstRuntime, backupFile } = await launchRuntimeWithBackup();
+  const secondRuntime = await launchTestRuntime();
+  await restoreFile(secondRuntime, backupFile);
+  for (const [source, target, remarks] of [
+    [firstRuntime, secondRuntime, 'Gusty'],
+    [secondRuntime, firstRuntime, 'Calm'],
+    [firstRuntime, secondRuntime, ''],
+  ]) {
+    await editFlights(source, [nextLeg], (flight) => ({ ...flight, remarks }));
+    const plan = await restoreFile(target, await createBackupFile(source));
+    expect(plan.differences).toMatchObject([{ source: 'backup', isConflict: false }]);
+    expect(await restoreFile(target, backupFile)).toMatchObject({ hasChanges: false });
+  }
 });
 
 it('recovers a track file that the phone has lost', async () => {

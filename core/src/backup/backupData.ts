@@ -4,7 +4,7 @@ import type { Checklist } from '@chockmark/core/checklists/checklist';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import type { Settings } from '@chockmark/core/settings/settings';
 
-/** The pilot's records, in the local data or in a backup. Photos and tracks are files that they refer to. */
+/** The pilot's records, in the store or in a backup. Photos and tracks are files that they refer to. */
 export interface BackupData {
   settings: Settings;
   aircraft: readonly Aircraft[];

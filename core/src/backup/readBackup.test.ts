@@ -25,7 +25,13 @@ const files = { 'photos/a.jpg': Uint8Array.of(0xff, 0xd8, 0xff), 'tracks/a.track
 async function createArchive(fileContents = files) {
   const chunks = [];
   const readFile = async (path) => fileContents[path];
-  const content = { data, createdMs: Date.UTC(2026, 10, 1), filePaths: Object.keys(fileContents), readFile };
+  const content = {
+    data,
+    history: [],
+    createdMs: Date.UTC(2026, 10, 1),
+    filePaths: Object.keys(fileContents),
+    readFile,
+  };
   await writeBackup(content, (chunk) => chunks.push(chunk));
   return Buffer.concat(chunks);
 }

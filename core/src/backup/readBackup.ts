@@ -18,6 +18,7 @@ import type { ByteSource, ZipEntry } from './zip/zipDirectory';
 export interface Backup {
   createdAt: string;
   data: BackupData;
+  history: string[];
   filePaths: string[];
   readFile(path: string): Promise<Uint8Array>;
 }
@@ -60,6 +61,7 @@ async function parseDocuments(
     airfields: new Map(),
     checklists: new Map(),
     flights: new Map(),
+    history: new Map(),
     unreadable: new Map(),
   };
   for (const [name, values] of documents) {
@@ -113,9 +115,8 @@ export async function readBackup(source: ByteSource, reportProgress?: ReportProg
   const completeStep = async (): Promise<void> => reportProgress?.(++completedCount / stepCount);
 
   const documents = await readDocuments(source, recordsEntries, completeStep);
-  const data = createBackupData(
-    await parseDocuments(migrateDocuments(documents, formatVersion), completeStep),
-  );
+  const records = await parseDocuments(migrateDocuments(documents, formatVersion), completeStep);
+  const data = createBackupData(records);
   validateBackupData(data);
   for (const entry of fileEntries.values()) {
     await readZipEntry(source, entry);
@@ -124,6 +125,7 @@ export async function readBackup(source: ByteSource, reportProgress?: ReportProg
   return {
     createdAt,
     data,
+    history: records.history.get('')?.[0] ?? [],
     filePaths: [...fileEntries.keys()],
     async readFile(path) {
       const entry = fileEntries.get(path);

@@ -11,6 +11,7 @@ import { createZipWriter } from './zip/zipWriter';
 
 export interface BackupContent {
   data: BackupData;
+  history: readonly string[];
   createdMs: number;
   filePaths: readonly string[];
   /** Returns null for a file that no longer exists, which is left out. */
@@ -20,7 +21,7 @@ export interface BackupContent {
 /** The records are produced on demand, so that no step handles the whole log. */
 type RecordsEntry = [name: string, getRecords: () => readonly unknown[]];
 
-function listRecordsEntries(data: BackupData): RecordsEntry[] {
+function listRecordsEntries(data: BackupData, history: readonly string[]): RecordsEntry[] {
   const flightsByMonth = groupItems(data.flights, ({ date }) => getMonth(date));
   const unreadableRecords = [...data.unreadableLinesByDocument].flatMap(([documentName, lines]) =>
     lines.map((line) => ({ documentName, line })),
@@ -29,6 +30,7 @@ function listRecordsEntries(data: BackupData): RecordsEntry[] {
     ['settings.json', () => [data.settings]],
     ['aircraft.json', () => data.aircraft],
     ['airfields.json', () => data.userAirfields],
+    ['history.json', () => [history]],
     ['unreadable.json', () => unreadableRecords],
     ...[...data.checklistsByAircraftId].map(([aircraftId, checklists]): RecordsEntry => [
       `checklists/${aircraftId}.json`,
@@ -47,12 +49,12 @@ function encodeJson(value: unknown): Uint8Array {
 
 /** Streams a backup to `writeChunk`, holding one photo or track in memory at a time. */
 export async function writeBackup(
-  { data, createdMs, filePaths, readFile }: BackupContent,
+  { data, history, createdMs, filePaths, readFile }: BackupContent,
   writeChunk: (bytes: Uint8Array) => void,
   reportProgress?: ReportProgress,
 ): Promise<void> {
   const zip = createZipWriter(writeChunk, createdMs);
-  const recordsEntries = listRecordsEntries(data);
+  const recordsEntries = listRecordsEntries(data, history);
   const entryNames: string[] = [];
   const addEntry = async (name: string, bytes: Uint8Array): Promise<void> => {
     zip.addEntry(name, bytes);

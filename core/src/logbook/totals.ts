@@ -73,6 +73,10 @@ export type StartingTotals = Record<keyof typeof STARTING_TOTAL_TARGETS, number>
 
 export const STARTING_TOTAL_NAMES = Object.keys(STARTING_TOTAL_TARGETS) as (keyof StartingTotals)[];
 
+export function getStartingTotals(settings: StartingTotals): StartingTotals {
+  return mapFields(STARTING_TOTAL_NAMES, (name) => settings[name]);
+}
+
 export function addStartingTotals(totals: Totals, starting: StartingTotals): Totals {
   const sum = { ...totals };
   for (const name of STARTING_TOTAL_NAMES) sum[STARTING_TOTAL_TARGETS[name]] += starting[name];

@@ -1,19 +1,26 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getArrivalText, getDepartureText } from '@chockmark/core/logbook/formats/writers/columns';
 import { formatDate } from '@chockmark/core/time/calendarDate';
-import isEqual from 'fast-deep-equal';
+
+import { type ChangedValue, mapVersions, type Versions } from './restoreContext';
 
 const MAX_LISTED_COUNT = 8;
 
-/** The fields that each of the pilot's words covers. */
-export type FieldLabels<Item> = Readonly<Record<string, readonly (keyof Item)[]>>;
+/** The values of a record as the pilot reads them, by label. */
+export type ValueTexts = Record<string, string>;
 
-/** Returns `times, remarks` for the fields in which the records differ. */
-export function describeChangedFields<Item>(first: Item, second: Item, labels: FieldLabels<Item>): string {
-  const changedLabels = Object.entries(labels)
-    .filter(([, fields]) => fields.some((field) => !isEqual(first[field], second[field])))
-    .map(([label]) => label);
-  return changedLabels.join(', ') || 'other details';
+export function listChangedValues<Item>(
+  versions: Versions<Item>,
+  describeValues: (item: Item) => ValueTexts,
+): ChangedValue[] {
+  const texts = mapVersions(versions, (item) => new Map(Object.entries(describeValues(item))));
+  return [...new Set([...texts.local.keys(), ...texts.backup.keys()])]
+    .map((label) => ({ label, ...mapVersions(texts, (textsByLabel) => textsByLabel.get(label) ?? '') }))
+    .filter(({ local, backup }) => local !== backup);
+}
+
+export function formatSwitch(isOn: boolean): string {
+  return isOn ? 'On' : 'Off';
 }
 
 export function describeFlight(flight: Flight): string {

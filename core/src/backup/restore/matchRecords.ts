@@ -1,5 +1,7 @@
 import { groupItems } from '@chockmark/core/groupItems';
 
+import type { DataSource, Versions } from './restoreContext';
+
 export interface MergeCounts {
   addedCount: number;
   /** Records that both have, equal or not. */
@@ -46,9 +48,11 @@ export function mergeRecords<Item>(
   localRecords: readonly Item[],
   backupRecords: readonly Item[],
   matches: ReadonlyMap<Item, Item>,
-  selectVersion: (local: Item, backup: Item) => Item,
+  selectSource: (versions: Versions<Item>) => DataSource,
 ): RecordMerge<Item> {
-  const versions = new Map([...matches].map(([backup, local]) => [local, selectVersion(local, backup)]));
+  const versions = new Map(
+    [...matches].map(([backup, local]) => [local, { local, backup }[selectSource({ local, backup })]]),
+  );
   const addedRecords = backupRecords.filter((record) => !matches.has(record));
   return {
     records: [...localRecords.map((record) => versions.get(record) ?? record), ...addedRecords],

@@ -35,9 +35,16 @@ export function findOverlappingFlights(
   existingFlights: readonly Flight[],
 ): Set<Flight> {
   if (candidates.length === 0 || existingFlights.length === 0) return new Set();
-  const otherIds = new Set(existingFlights.flatMap(getContainedIds));
+  const existingIds = new Set(existingFlights.flatMap(getContainedIds));
+  // Identical rows share a source key, so only the keys that a merge added identify a flight.
+  const existingKeys = new Set(existingFlights.flatMap(({ sourceKeys }) => sourceKeys));
+  const mergedKeys = new Set(existingFlights.flatMap(({ sourceKeys }) => sourceKeys.slice(1)));
   const overlapping = new Set(
-    candidates.filter((flight) => getContainedIds(flight).some((id) => otherIds.has(id))),
+    candidates.filter(
+      (flight) =>
+        getContainedIds(flight).some((id) => existingIds.has(id)) ||
+        flight.sourceKeys.some((key, index) => (index === 0 ? mergedKeys : existingKeys).has(key)),
+    ),
   );
   const intervals = [...getIntervals(candidates, true), ...getIntervals(existingFlights, false)];
   intervals.sort((first, second) => first.startMs - second.startMs);

@@ -1,29 +1,30 @@
+import { getFlightFingerprint } from '@chockmark/core/backup/history';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { matchFlights } from '@chockmark/core/logbook/formats/duplicates';
 import { type ReportProgress, forEachInBatches } from '@chockmark/core/progress';
-import { formatCount } from '@chockmark/core/text/formatValues';
 import isEqual from 'fast-deep-equal';
 
-import { describeChangedFields, describeFlight, describeItems, type FieldLabels } from './differenceText';
+import { describeFlight, listChangedValues } from './differenceText';
+import { describeFlightValues } from './flightValues';
 import { filterLocalOnly, getId, matchRecords, type MergeCounts } from './matchRecords';
 import { findOverlappingFlights } from './overlappingFlights';
-import type { RestoreContext } from './restoreContext';
+import {
+  type Ancestry,
+  type ChangedValue,
+  CONFLICT,
+  type Decision,
+  type Difference,
+  mapVersions,
+  preferDescendant,
+  preferEdited,
+  type RestoreContext,
+  type Versions,
+} from './restoreContext';
 
-const FLIGHT_LABELS: FieldLabels<Flight> = {
-  date: ['date'],
-  aircraft: ['aircraftId', 'tailNumber', 'aircraftType', 'aircraftClass', 'tailwheel'],
-  airfields: ['depIdent', 'depName', 'arrIdent', 'arrName', 'viaIdents'],
-  times: ['blockOff', 'takeOff', 'landing', 'blockOn', 'manualBlockMinutes', 'manualFlightMinutes'],
-  landings: ['landingCount'],
-  'go-arounds': ['goAroundCount'],
-  remarks: ['remarks'],
-  track: ['trackPath'],
-  'logbook details': ['details'],
-};
-
-interface FlightVersions {
-  local: Flight;
-  backup: Flight;
+interface FlightVersions extends Versions<Flight> {
+  difference: Difference;
+  /** Local flights that are merged into the backup's version. Choosing that version removes them. */
+  mergedFlights: Flight[];
 }
 
 export interface FlightComparison {
@@ -35,17 +36,37 @@ export interface FlightComparison {
 
 export interface FlightMerge {
   removed: Flight[];
-  /** The new flights, and a replacement with the same id for each of `removed`. */
+  /** The new flights, followed by the versions that replace `removed`. */
   added: Flight[];
-  /** Flights of the backup that would count a second time beside a flight that stays in the local data. */
+  /** Flights of the backup that would count a second time beside a retained local flight. */
   skipped: Flight[];
   counts: MergeCounts;
 }
 
+function decideVersion(
+  versions: Versions<Flight>,
+  changedValues: ChangedValue[],
+  ancestry: Ancestry,
+): Decision {
+  const { local, backup } = versions;
+  const isSameRecord = local.id === backup.id;
+  const hasSameOrigin = isSameRecord || local.sourceKeys.some((key) => backup.sourceKeys.includes(key));
+  const hasOwnValues = {
+    local: changedValues.some((value) => value.local !== ''),
+    backup: changedValues.some((value) => value.backup !== ''),
+  };
+  return (
+    (isSameRecord ? preferDescendant(ancestry, mapVersions(versions, getFlightFingerprint)) : null) ??
+    (hasSameOrigin ? preferEdited(mapVersions(versions, ({ editedByHand }) => editedByHand)) : null) ??
+    preferEdited(hasOwnValues) ??
+    CONFLICT
+  );
+}
+
 /** Matches flights by id, and then as an import does, which finds those that were typed or imported again. */
 export async function compareFlights(
-  localFlights: readonly Flight[],
-  backupFlights: readonly Flight[],
+  { local: localFlights, backup: backupFlights }: Versions<readonly Flight[]>,
+  context: Omit<RestoreContext, 'resolveDifference'>,
   reportProgress?: ReportProgress,
 ): Promise<FlightComparison> {
   const idMatches = matchRecords(localFlights, backupFlights, getId);
@@ -55,57 +76,71 @@ export async function compareFlights(
     reportProgress,
   );
   const matches = new Map([...idMatches, ...contentMatches]);
+  const localOnly = filterLocalOnly(localFlights, matches);
+  const localOnlyById = new Map(localOnly.map((flight) => [flight.id, flight]));
+  const hasUnknownEdits = (flight: Flight): boolean =>
+    flight.editedByHand && !context.histories.backup.has(getFlightFingerprint(flight));
   const differing: FlightVersions[] = [];
-  await forEachInBatches([...matches], reportProgress, ([flight, local]) => {
-    const backup = { ...flight, id: local.id, trackPath: flight.trackPath ?? local.trackPath };
-    if (!isEqual(local, backup)) differing.push({ local, backup });
+  await forEachInBatches([...matches], reportProgress, ([backup, local]) => {
+    if (isEqual(local, backup)) return;
+    const replacement = { ...backup, id: local.id, trackPath: backup.trackPath ?? local.trackPath };
+    const changedValues = listChangedValues({ local, backup: replacement }, (flight) =>
+      describeFlightValues(flight, context.durationFormat),
+    );
+    if (changedValues.length === 0) return;
+    const mergedFlights = backup.mergedIds.flatMap((id) => localOnlyById.get(id) ?? []);
+    const decision = decideVersion({ local, backup }, changedValues, context);
+    const difference = {
+      key: `flight/${local.id}`,
+      title: describeFlight(local),
+      changedValues,
+      advice:
+        mergedFlights.length > 0
+          ? `The backup’s entry is merged, and also replaces ${mergedFlights.map(describeFlight).join(' and ')}.`
+          : undefined,
+      ...(decision.source === 'backup' && mergedFlights.some(hasUnknownEdits) ? CONFLICT : decision),
+    };
+    differing.push({ local, backup: replacement, difference, mergedFlights });
   });
   return {
     backupOnly: backupFlights.filter((flight) => !matches.has(flight)),
-    localOnly: filterLocalOnly(localFlights, matches),
+    localOnly,
     differing,
     matchedCount: matches.size,
   };
 }
 
-/** Returns the flights that are one flight in the backup and several in the local data. */
+/** Returns the flights whose backup version also covers a local flight that it does not replace. */
 function findSplitFlights({ differing, localOnly }: FlightComparison): Set<FlightVersions> {
+  const mergedFlights = new Set(differing.flatMap((versions) => versions.mergedFlights));
   const overlapping = findOverlappingFlights(
     differing.flatMap(({ local, backup }) => [local, backup]),
-    localOnly,
+    localOnly.filter((flight) => !mergedFlights.has(flight)),
   );
   return new Set(differing.filter(({ local, backup }) => overlapping.has(backup) && !overlapping.has(local)));
-}
-
-function selectReplacements(candidates: FlightVersions[], context: RestoreContext): FlightVersions[] {
-  if (candidates.length === 0) return [];
-  const details = describeItems(
-    candidates,
-    ({ local, backup }) => `${describeFlight(local)}: ${describeChangedFields(local, backup, FLIGHT_LABELS)}`,
-  );
-  const title = formatCount(candidates.length, 'flight');
-  return context.resolveDifference({ key: 'flights', title, details }, 'local') === 'backup'
-    ? candidates
-    : [];
 }
 
 export function restoreFlights(comparison: FlightComparison, context: RestoreContext): FlightMerge {
   const { backupOnly, localOnly, differing, matchedCount } = comparison;
   const splitFlights = findSplitFlights(comparison);
-  const replacements = selectReplacements(
-    differing.filter((versions) => !splitFlights.has(versions)),
-    context,
+  const replacements = differing.filter(
+    (versions) => !splitFlights.has(versions) && context.resolveDifference(versions.difference) === 'backup',
   );
-  const retainedVersions = replacements.length > 0 ? [...splitFlights] : differing;
-  const coveredFlights = findOverlappingFlights(backupOnly, [
-    ...localOnly,
-    ...retainedVersions.map(({ local }) => local),
-  ]);
+  const removed = new Set(replacements.flatMap(({ local, mergedFlights }) => [local, ...mergedFlights]));
+  const isRetained = (flight: Flight): boolean => !removed.has(flight);
+  const coveredFlights = findOverlappingFlights(
+    backupOnly,
+    [...localOnly, ...differing.map(({ local }) => local)].filter(isRetained),
+  );
   const newFlights = backupOnly.filter((flight) => !coveredFlights.has(flight));
   return {
-    removed: replacements.map(({ local }) => local),
+    removed: [...removed],
     added: [...newFlights, ...replacements.map(({ backup }) => backup)],
     skipped: [...coveredFlights, ...[...splitFlights].map(({ backup }) => backup)],
-    counts: { addedCount: newFlights.length, matchedCount, localOnlyCount: localOnly.length },
+    counts: {
+      addedCount: newFlights.length,
+      matchedCount,
+      localOnlyCount: localOnly.filter(isRetained).length,
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { listFingerprints } from '@chockmark/core/backup/history';
 import { createChecklist } from '@chockmark/core/checklists/checklist';
 import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import { mergeFlights } from '@chockmark/core/logbook/editing/mergeFlights';
@@ -27,9 +28,15 @@ function createData({ aircraft = [], checklists = [], flights = [], userAirfield
   };
 }
 
-async function createPlan(local, backup, choices = {}) {
-  const plan = planRestore(await compareBackup(createData(local), createData(backup)), choices);
-  return { ...plan, sources: Object.fromEntries(plan.differences.map(({ key, source }) => [key, source])) };
+/** `choices` may be one source for every difference. Without `histories`, it plans as for format version 1. */
+async function createPlan(local, backup, choices = {}, histories = { local: [], backup: [] }) {
+  const comparison = await compareBackup({ local: createData(local), backup: createData(backup) }, histories);
+  const keys = planRestore(comparison, {}).differences.map(({ key }) => key);
+  const plan = planRestore(
+    comparison,
+    typeof choices === 'string' ? Object.fromEntries(keys.map((key) => [key, choices])) : choices,
+  );
+  return { ...plan, conflicts: plan.differences.filter(({ isConflict }) => isConflict) };
 }
 
 const oldAircraft = createTestAircraft({ id: 'old', tailNumber: 'D-EABC', photoPath: 'photos/a.jpg' });
@@ -63,12 +70,8 @@ describe('a new phone with the same aircraft and a first flight', () => {
   };
 
   it('ends with one aircraft, its own checklists, both flights and the settings of both', async () => {
-    const { result, sources } = await createPlan(local, backup);
-    expect(sources).toEqual({
-      'aircraft/new': 'backup',
-      'checklists/new': 'backup',
-      'starting-totals': 'backup',
-    });
+    const { result, conflicts } = await createPlan(local, backup);
+    expect(conflicts).toEqual([]);
     expect(result.aircraft).toEqual([{ ...oldAircraft, id: 'new' }]);
     expect([...result.checklistsByAircraftId]).toEqual([['new', backup.checklists]]);
     expect(result.flights).toEqual([newFlight, { ...oldFlight, aircraftId: 'new' }]);
@@ -98,44 +101,178 @@ describe('a new phone with the same aircraft and a first flight', () => {
     const getChecklists = async (choices) =>
       (await createPlan({ ...local, checklists }, backup, choices)).result.checklistsByAircraftId.get('new');
     expect(await getChecklists({})).toEqual([...checklists, ...laterChecklists]);
-    expect(await getChecklists({ 'checklists/new': 'backup' })).toEqual([...backup.checklists, ownChecklist]);
+    expect(await getChecklists('backup')).toEqual([backup.checklists[0], ownChecklist, ...laterChecklists]);
   });
 
   it('recognises a flight that was imported from a CSV file, and adds its track', async () => {
     const importedFlight = { ...oldFlight, id: 'imported', aircraftId: 'new', events: [], trackPath: null };
-    const getFlights = async (choices) =>
-      (await createPlan({ ...local, flights: [importedFlight] }, backup, choices)).result.flights;
-    expect(await getFlights({})).toEqual([importedFlight]);
-    expect(await getFlights({ flights: 'backup' })).toEqual([
-      { ...oldFlight, id: 'imported', aircraftId: 'new' },
+    const { result, conflicts } = await createPlan({ ...local, flights: [importedFlight] }, backup);
+    expect(conflicts).toEqual([]);
+    expect(result.flights).toEqual([{ ...oldFlight, id: 'imported', aircraftId: 'new' }]);
+  });
+
+  it('keeps each side’s edited checklist against the other side’s untouched template', async () => {
+    const checklists = local.checklists.map((checklist, index) =>
+      index === 2 ? shortenChecklist(checklist) : checklist,
+    );
+    const { result, conflicts } = await createPlan({ ...local, checklists }, backup);
+    expect(conflicts).toEqual([]);
+    expect(result.checklistsByAircraftId.get('new').slice(0, 2)).toEqual([
+      backup.checklists[0],
+      checklists[2],
     ]);
+  });
+
+  it('takes the edits of its own backup after the aircraft was deleted and created again', async () => {
+    const history = await listFingerprints(createData(backup));
+    const { result } = await createPlan(local, backup, {}, { local: history, backup: history });
+    expect(result.aircraft[0].photoPath).toBe(oldAircraft.photoPath);
+    expect(result.checklistsByAircraftId.get('new')).toEqual(backup.checklists);
+  });
+
+  it('does not drop its starting totals for a backup that has none and begins earlier', async () => {
+    const { result } = await createPlan(
+      { ...local, settings: { baseBlockMinutes: 6000 } },
+      { flights: [oldFlight] },
+    );
+    expect(result.settings.baseBlockMinutes).toBe(6000);
+  });
+
+  it('takes the edit of a row that both sides imported', async () => {
+    const row = createTestFlight({ id: 'here', manualBlockMinutes: 66, sourceKeys: ['row'] });
+    const edited = { ...row, id: 'there', manualBlockMinutes: 70, editedByHand: true };
+    for (const [localFlight, backupFlight] of [
+      [row, edited],
+      [edited, row],
+    ]) {
+      expect(await createPlan({ flights: [localFlight] }, { flights: [backupFlight] })).toMatchObject({
+        conflicts: [],
+        result: { flights: [{ manualBlockMinutes: 70 }] },
+      });
+    }
   });
 });
 
-describe('an older backup over newer edits', () => {
-  const local = {
-    aircraft: [{ ...oldAircraft, photoPath: null }],
-    checklists: [firstChecklist, ...laterChecklists],
-    flights: [{ ...oldFlight, date: '2026-09-17', landingCount: 4 }],
-    userAirfields: [{ ...airfield, elevationFt: 1520 }],
-    settings: { lastUsedAircraftId: 'old' },
+describe('two stores with a common backup', () => {
+  const medical = { id: 'medical', kind: 'medical', name: '', date: '2027-03-14' };
+  const common = {
+    ...backup,
+    flights: ['a', 'b'].map((id, index) =>
+      createTestFlight({ id, date: `2026-05-0${index + 1}`, remarks: 'Typed', editedByHand: true }),
+    ),
+    settings: { ...backup.settings, expiryDates: [medical] },
   };
-  const KEYS = ['flights', 'aircraft/old', 'checklists/old', 'airfields', 'starting-totals', 'settings'];
-  const chooseAll = (source) => Object.fromEntries(KEYS.map((key) => [key, source]));
-
-  it('lists every difference and changes nothing by default', async () => {
-    const { result, sources, differences, hasChanges } = await createPlan(local, backup);
-    expect(sources).toEqual(chooseAll('local'));
-    expect(differences[0].details).toEqual(['17 Sep 2026 · EDDM → EDDM: date, landings']);
-    expect(result).toEqual(createData(local));
-    expect(hasChanges).toBe(false);
+  const editFirst = (kind, getChanges) => (data, variant) => ({
+    ...data,
+    [kind]: [{ ...data[kind][0], ...getChanges(variant) }, ...data[kind].slice(1)],
+  });
+  const editSettings = (getChanges) => (data, variant) => ({
+    ...data,
+    settings: { ...data.settings, ...getChanges(variant) },
+  });
+  /** Each changes another record, differently for each `variant`. */
+  const EDITS = [
+    editFirst('flights', (variant) => ({ landingCount: 1 + variant })),
+    (data, variant) => ({
+      ...data,
+      flights: [
+        data.flights[0],
+        { ...data.flights[1], extraFields: [{ name: 'Fuel', value: `${variant}` }] },
+      ],
+    }),
+    editFirst('aircraft', (variant) => ({ speeds: { bestGlide: 60 + variant } })),
+    editFirst('checklists', (variant) => ({ title: `Outside ${variant}` })),
+    editFirst('userAirfields', (variant) => ({ elevationFt: variant })),
+    editSettings((variant) => ({ pilotName: `Pilot ${variant}` })),
+    editSettings((variant) => ({ baseNightMinutes: variant })),
+    editSettings((variant) => ({ expiryDates: [{ ...medical, date: `203${variant}-03-14` }] })),
+  ];
+  const applyEdits = (data, edits, variant) => edits.reduce((current, edit) => edit(current, variant), data);
+  const sortFlights = (data) => ({
+    ...data,
+    flights: [...data.flights].sort((first, second) => first.id.localeCompare(second.id)),
   });
 
-  it('returns to the backup where the pilot chooses it', async () => {
-    expect((await createPlan(local, backup, chooseAll('backup'))).result).toEqual(createData(backup));
-    expect((await createPlan(local, backup, { flights: 'backup' })).result).toEqual(
-      createData({ ...local, flights: backup.flights }),
+  it('keeps the edits of both sides, and asks exactly about the records that both edited', async () => {
+    const history = await listFingerprints(createData(common));
+    await fc.assert(
+      fc.asyncProperty(fc.subarray(EDITS), fc.subarray(EDITS), async (localEdits, backupEdits) => {
+        const backupData = applyEdits(common, backupEdits, 2);
+        const histories = {
+          local: history,
+          backup: [...history, ...(await listFingerprints(createData(backupData)))],
+        };
+        const { result, conflicts } = await createPlan(
+          applyEdits(common, localEdits, 1),
+          backupData,
+          {},
+          histories,
+        );
+        expect(conflicts).toHaveLength(localEdits.filter((edit) => backupEdits.includes(edit)).length);
+        expect(sortFlights(result)).toEqual(createData(applyEdits(backupData, localEdits, 1)));
+      }),
     );
+  });
+
+  it('shows both values of a conflict, and follows a choice for each record', async () => {
+    const [local, backupData] = [1, 2].map((variant) => applyEdits(common, EDITS, variant));
+    const { conflicts, result } = await createPlan(local, backupData, { 'flight/b': 'backup' });
+    expect(conflicts.map(({ changedValues }) => changedValues.map(Object.values))).toEqual([
+      [['Landings', '2', '3']],
+      [['Fuel (extra field)', '1', '2']],
+      [['Speeds', 'Best glide 61 kt', 'Best glide 62 kt']],
+      [['Title', 'Outside 1', 'Outside 2']],
+      [['Elevation', '1 ft', '2 ft']],
+      [['Night time', '0:01', '0:02']],
+      [['Setting', 'Pilot 1', 'Pilot 2']],
+      [['Expires', '14 Mar 2031', '14 Mar 2032']],
+    ]);
+    expect(result).toEqual(createData({ ...local, flights: [local.flights[0], backupData.flights[1]] }));
+    expect((await createPlan(local, backupData, 'backup')).result).toEqual(createData(backupData));
+  });
+
+  it('keeps a reset to the default, and asks about it only without a history', async () => {
+    const local = {
+      ...common,
+      aircraft: [{ ...oldAircraft, photoPath: null }],
+      settings: { ...common.settings, units: 'nm' },
+    };
+    const history = [
+      ...(await listFingerprints(createData(local))),
+      ...(await listFingerprints(createData(common))),
+    ];
+    expect(await createPlan(local, common, {}, { local: history, backup: history })).toMatchObject({
+      conflicts: [],
+      hasChanges: false,
+    });
+    expect(await createPlan(local, common)).toMatchObject({
+      conflicts: [{ title: 'D-EABC' }, { title: 'Units' }],
+      hasChanges: false,
+    });
+  });
+
+  it('takes an edited recording and starting totals without a history', async () => {
+    const edited = { ...oldFlight, landingCount: 4, editedByHand: true };
+    const { result, conflicts } = await createPlan(
+      { flights: [oldFlight] },
+      { flights: [edited], settings: { baseLandingCount: 500 } },
+    );
+    expect(conflicts).toEqual([]);
+    expect(getLogTotals(result).landingCount).toBe(504);
+  });
+
+  it('takes a merge from the backup, and asks if a merged flight was edited locally', async () => {
+    const separate = ['first', 'second'].map((id) => createTestFlight({ id, manualBlockMinutes: 30 }));
+    const flights = [mergeFlights(separate[0], separate[1], [], { includesStop: false })];
+    expect(await createPlan({ flights: separate }, { flights })).toMatchObject({
+      conflicts: [],
+      result: { flights },
+    });
+    const edited = [separate[0], { ...separate[1], remarks: 'Gusty', editedByHand: true }];
+    expect(await createPlan({ flights: edited }, { flights })).toMatchObject({
+      conflicts: [{}],
+      hasChanges: false,
+    });
   });
 });
 
@@ -175,7 +312,7 @@ describe('flights with overlapping times', () => {
           const { result, counts, flightChanges } = await createPlan(
             { flights: localFlights },
             { flights: backupFlights },
-            { flights: source },
+            source,
           );
           const ids = result.flights.map(({ id }) => id);
           expect(new Set(ids).size).toBe(ids.length);
@@ -200,11 +337,7 @@ it.each(['local', 'backup'])(
       [merged, separate],
       [separate, merged],
     ]) {
-      const plan = await createPlan(
-        { flights: localFlights },
-        { flights: backupFlights },
-        { flights: source },
-      );
+      const plan = await createPlan({ flights: localFlights }, { flights: backupFlights }, source);
       expect(getLogTotals(plan.result)).toMatchObject({ blockMinutes: 60, landingCount: 2 });
     }
   },

@@ -1,14 +1,21 @@
 import type { BackupData } from '@chockmark/core/backup/backupData';
+import { extendHistory, listFingerprints } from '@chockmark/core/backup/history';
 import { addStartingTotals, getFlightTotals, sumTotals, type Totals } from '@chockmark/core/logbook/totals';
-import type { ReportProgress } from '@chockmark/core/progress';
+import { type ReportProgress, scaleProgress } from '@chockmark/core/progress';
 import isEqual from 'fast-deep-equal';
 
 import { getId, type MergeCounts } from './matchRecords';
 import { alignAircraftIds, restoreAircraft } from './restoreAircraft';
-import { restoreAirfields } from './restoreAirfields';
 import { restoreChecklists } from './restoreChecklists';
-import type { Difference, RestoreContext, RestoreChoices } from './restoreContext';
+import {
+  type Difference,
+  mapVersions,
+  type RestoreChoices,
+  type RestoreContext,
+  type Versions,
+} from './restoreContext';
 import { compareFlights, type FlightComparison, type FlightMerge, restoreFlights } from './restoreFlights';
+import { AIRFIELD_KIND, restorePlainRecords } from './restorePlainRecords';
 import { restoreSettings } from './restoreSettings';
 
 /** The part of a restore plan that does not depend on the pilot's choices. */
@@ -16,8 +23,10 @@ export interface BackupComparison {
   local: BackupData;
   /** With the local ids for the aircraft that both have. */
   backup: BackupData;
-  hasCommonHistory: boolean;
+  context: Omit<RestoreContext, 'resolveDifference'>;
   flights: FlightComparison;
+  /** The history of the store after the restore. */
+  mergedHistory: string[];
 }
 
 export interface RestorePlan {
@@ -38,17 +47,27 @@ function listRecordIds({ aircraft, userAirfields, flights }: BackupData): string
 }
 
 export async function compareBackup(
-  local: BackupData,
-  backupData: BackupData,
+  data: Versions<BackupData>,
+  histories: Versions<readonly string[]>,
   reportProgress?: ReportProgress,
 ): Promise<BackupComparison> {
+  const { local } = data;
   const localIds = new Set(listRecordIds(local));
-  const backup = alignAircraftIds(local.aircraft, backupData);
+  const backupFingerprints = await listFingerprints(data.backup, scaleProgress(reportProgress, 0, 0.5));
+  const context = {
+    histories: mapVersions(histories, (history) => new Set(history)),
+    isBackupKnown: histories.local.includes(backupFingerprints.at(-1) ?? ''),
+    sharedIds: new Set(listRecordIds(data.backup).filter((id) => localIds.has(id))),
+    durationFormat: local.settings.durationFormat,
+  };
+  const backup = alignAircraftIds(local.aircraft, data.backup);
+  const flights = { local: local.flights, backup: backup.flights };
   return {
     local,
     backup,
-    hasCommonHistory: listRecordIds(backupData).some((id) => localIds.has(id)),
-    flights: await compareFlights(local.flights, backup.flights, reportProgress),
+    context,
+    flights: await compareFlights(flights, context, scaleProgress(reportProgress, 0.5, 1)),
+    mergedHistory: extendHistory([...histories.backup, ...histories.local], backupFingerprints),
   };
 }
 
@@ -73,12 +92,12 @@ function getComparableFields(data: BackupData): unknown[] {
 
 /** Determines what a restore does. It changes nothing, so the plan is also the preview. */
 export function planRestore(comparison: BackupComparison, choices: RestoreChoices): RestorePlan {
-  const { local, backup, hasCommonHistory } = comparison;
+  const { local, backup } = comparison;
   const differences: Difference[] = [];
   const context: RestoreContext = {
-    hasCommonHistory,
-    resolveDifference(difference, defaultSource) {
-      const source = choices[difference.key] ?? defaultSource;
+    ...comparison.context,
+    resolveDifference(difference) {
+      const source = choices[difference.key] ?? difference.source;
       differences.push({ ...difference, source });
       return source;
     },
@@ -86,10 +105,14 @@ export function planRestore(comparison: BackupComparison, choices: RestoreChoice
   const flightChanges = restoreFlights(comparison.flights, context);
   const aircraft = restoreAircraft(local.aircraft, backup.aircraft, context);
   const checklists = restoreChecklists(local, backup, context);
-  const userAirfields = restoreAirfields(local.userAirfields, backup.userAirfields, context);
+  const userAirfields = restorePlainRecords(
+    { local: local.userAirfields, backup: backup.userAirfields },
+    AIRFIELD_KIND,
+    context,
+  );
   const removedFlights = new Set(flightChanges.removed);
   const result = {
-    settings: restoreSettings(local, backup, context),
+    settings: restoreSettings({ local, backup }, context),
     aircraft: aircraft.records,
     checklistsByAircraftId: checklists.recordsByAircraftId,
     userAirfields: userAirfields.records,

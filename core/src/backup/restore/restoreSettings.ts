@@ -1,99 +1,110 @@
 import type { BackupData } from '@chockmark/core/backup/backupData';
-import { hasStartingTotals, STARTING_TOTAL_NAMES, type StartingTotals } from '@chockmark/core/logbook/totals';
+import { getFingerprint } from '@chockmark/core/backup/history';
+import { PILOT_FUNCTION_LABELS } from '@chockmark/core/logbook/logbookDetails';
+import type { StartingTotals } from '@chockmark/core/logbook/totals';
 import { DEFAULT_SETTINGS, type Settings } from '@chockmark/core/settings/settings';
-import { formatCount } from '@chockmark/core/text/formatValues';
-import { type DurationFormat, formatDuration } from '@chockmark/core/time/duration';
 import isEqual from 'fast-deep-equal';
 
-import { describeChangedFields, type FieldLabels } from './differenceText';
-import type { DataSource, RestoreContext } from './restoreContext';
+import { formatSwitch } from './differenceText';
+import {
+  type Decision,
+  mapVersions,
+  preferDescendant,
+  type RestoreContext,
+  type Versions,
+} from './restoreContext';
+import { EXPIRY_DATE_KIND, restorePlainRecords } from './restorePlainRecords';
+import { restoreStartingTotals } from './restoreStartingTotals';
 
-const SETTINGS_LABELS: FieldLabels<Settings> = {
-  units: ['units'],
-  checkmarks: ['checkmarksEnabled'],
-  'reading aloud': ['readAloudEnabled'],
-  appearance: ['appearance'],
-  'tank timer': ['timerMode', 'timerIntervalMinutes', 'firstSwitchMinutes', 'timerForcedOn'],
-  'moving map': ['movingMapAppId', 'movingMapCustomUrl'],
-  'flight detection': ['detectionOverrides'],
-  'home e-mail': ['homeEmail'],
-  'starting totals': ['baseFlightMinutes', 'baseBlockMinutes', 'baseLandingCount'],
-  'time format': ['timeReference', 'durationFormat'],
-  'recency rules': ['recencyRules'],
+/** The settings that are restored one by one. */
+type SettingName = Exclude<
+  keyof Settings,
+  keyof StartingTotals | 'expiryDates' | 'lastUsedAircraftId' | 'introductionCompleted'
+>;
+
+const SETTING_LABELS: Record<SettingName, string> = {
+  units: 'Units',
+  checkmarksEnabled: 'Checkmarks',
+  readAloudEnabled: 'Read aloud',
+  speechPacing: 'After a spoken item',
+  speechPauseSeconds: 'Pause after a spoken item (seconds)',
+  appearance: 'Appearance',
+  timerMode: 'Tank timer',
+  timerIntervalMinutes: 'Tank timer interval (minutes)',
+  firstSwitchMinutes: 'First tank switch (minutes)',
+  timerForcedOn: 'Tank timer for every aircraft',
+  movingMapAppId: 'Moving map',
+  movingMapCustomUrl: 'Moving map link',
+  detectionOverrides: 'Flight detection',
+  pilotName: 'Your name',
+  licenceNumber: 'Licence number',
+  usualFunction: 'Usual function',
+  homeEmail: 'Home e-mail',
+  daySheetView: 'Day sheet',
+  timeReference: 'Times',
+  durationFormat: 'Durations',
+  recencyRules: 'Recency rules',
 };
 
-export function describeChangedSettings(first: Settings, second: Settings): string {
-  return describeChangedFields(first, second, SETTINGS_LABELS);
+const VALUE_LABELS = new Map(
+  Object.entries({
+    ...PILOT_FUNCTION_LABELS,
+    utc: 'UTC',
+    easa: 'EASA',
+    faa: 'FAA',
+    hoursMinutes: 'hours and minutes',
+  }),
+);
+
+/** Returns `take off speed kt` for `takeOffSpeedKt`. */
+function formatIdentifier(identifier: string): string {
+  return identifier.replace(/(?=[A-Z])/g, ' ').toLowerCase();
 }
 
-function getStartingTotals({ settings }: BackupData): StartingTotals {
-  return Object.fromEntries(STARTING_TOTAL_NAMES.map((name) => [name, settings[name]])) as StartingTotals;
+function formatSetting(value: Settings[SettingName]): string {
+  if (value === null) return '';
+  if (typeof value === 'boolean') return formatSwitch(value);
+  if (typeof value !== 'object') return VALUE_LABELS.get(String(value)) ?? String(value);
+  return Object.entries(value)
+    .map(([name, threshold]) => `${formatIdentifier(name)}: ${threshold}`)
+    .join('\n');
 }
 
-function describeStartingTotals(totals: StartingTotals, format: DurationFormat): string {
-  if (!hasStartingTotals(totals)) return 'none';
-  return [
-    `${formatDuration(totals.baseFlightMinutes, format)} flight`,
-    `${formatDuration(totals.baseBlockMinutes, format)} block`,
-    formatCount(totals.baseLandingCount, 'landing'),
-  ].join(', ');
+/** Counts a value as an edit unless it is the default. In a store that shares records, that may be a reset. */
+function decideByDefault(name: SettingName, values: Versions<unknown>, context: RestoreContext): Decision {
+  const isEdited = mapVersions(values, (value) => !isEqual(value, DEFAULT_SETTINGS[name]));
+  if (!isEdited.local && context.sharedIds.size === 0) return { source: 'backup', isConflict: false };
+  return { source: 'local', isConflict: isEdited.backup };
 }
 
-/** An empty log begins after every other. */
-function getFirstDate({ flights }: BackupData): string {
-  return flights.reduce((firstDate, { date }) => (date < firstDate ? date : firstDate), '9999-12-31');
-}
-
-/**
- * Starting totals cover the time before a log's first flight, so those of the log that begins earlier apply.
- * The others typically include that log's flights, as when they were copied from the old phone's grand totals.
- */
-function getDefaultTotalsSource(local: BackupData, backup: BackupData, context: RestoreContext): DataSource {
-  const localDate = getFirstDate(local);
-  const backupDate = getFirstDate(backup);
-  const isLocalUnset = !context.hasCommonHistory && !hasStartingTotals(local.settings);
-  if (isLocalUnset && (backupDate === localDate || backup.flights.length === 0)) return 'backup';
-  return backupDate < localDate ? 'backup' : 'local';
-}
-
-function mergeStartingTotals(local: BackupData, backup: BackupData, context: RestoreContext): StartingTotals {
-  const totals = { local: getStartingTotals(local), backup: getStartingTotals(backup) };
-  const isLogEmpty = local.flights.length === 0 && !hasStartingTotals(totals.local);
-  if (isEqual(totals.local, totals.backup) || (isLogEmpty && !context.hasCommonHistory)) return totals.backup;
-  const { durationFormat } = local.settings;
-  const details = [
-    `This phone: ${describeStartingTotals(totals.local, durationFormat)}`,
-    `Backup: ${describeStartingTotals(totals.backup, durationFormat)}`,
-    'Choose the totals from before your earliest entry, so that no flight counts twice.',
-  ];
-  const difference = { key: 'starting-totals', title: 'Starting totals', details };
-  return totals[context.resolveDifference(difference, getDefaultTotalsSource(local, backup, context))];
-}
-
-/** Returns `settings` with the value of `fallback` in each field that is at its default. */
-function fillDefaults(settings: Settings, fallback: Settings): Settings {
-  const changedFields = Object.entries(settings).filter(
-    ([name, value]) => !isEqual(value, DEFAULT_SETTINGS[name as keyof Settings]),
-  );
-  return { ...fallback, ...Object.fromEntries(changedFields) };
-}
-
-export function restoreSettings(local: BackupData, backup: BackupData, context: RestoreContext): Settings {
-  const resolvedFields = {
-    ...mergeStartingTotals(local, backup, context),
-    lastUsedAircraftId: local.settings.lastUsedAircraftId ?? backup.settings.lastUsedAircraftId,
-    introductionCompleted: local.settings.introductionCompleted || backup.settings.introductionCompleted,
-  };
-  // With a common history, a default value can be the pilot's later choice.
-  const createVersion = (settings: Settings, other: Settings): Settings => ({
-    ...(context.hasCommonHistory ? settings : fillDefaults(settings, other)),
-    ...resolvedFields,
+function restoreSetting(
+  name: SettingName,
+  versions: Versions<Settings>,
+  context: RestoreContext,
+): Settings[SettingName] {
+  const values = mapVersions(versions, (settings) => settings[name]);
+  if (isEqual(values.local, values.backup)) return values.local;
+  const fingerprints = mapVersions(values, (value) => getFingerprint(name, value));
+  const source = context.resolveDifference({
+    key: `setting/${name}`,
+    title: SETTING_LABELS[name],
+    changedValues: [{ label: 'Setting', ...mapVersions(values, formatSetting) }],
+    ...(preferDescendant(context, fingerprints) ?? decideByDefault(name, values, context)),
   });
-  const versions = {
-    local: createVersion(local.settings, backup.settings),
-    backup: createVersion(backup.settings, local.settings),
+  return values[source];
+}
+
+export function restoreSettings(data: Versions<BackupData>, context: RestoreContext): Settings {
+  const versions = mapVersions(data, ({ settings }) => settings);
+  const { local, backup } = versions;
+  const expiryDates = mapVersions(versions, (settings) => settings.expiryDates);
+  const names = Object.keys(SETTING_LABELS) as SettingName[];
+  return {
+    ...local,
+    ...restoreStartingTotals(data, context),
+    ...Object.fromEntries(names.map((name) => [name, restoreSetting(name, versions, context)])),
+    expiryDates: [...restorePlainRecords(expiryDates, EXPIRY_DATE_KIND, context).records],
+    lastUsedAircraftId: local.lastUsedAircraftId ?? backup.lastUsedAircraftId,
+    introductionCompleted: local.introductionCompleted || backup.introductionCompleted,
   };
-  if (isEqual(versions.local, versions.backup)) return versions.local;
-  const details = [`Different: ${describeChangedSettings(versions.local, versions.backup)}`];
-  return versions[context.resolveDifference({ key: 'settings', title: 'Settings', details }, 'local')];
 }

@@ -17,18 +17,14 @@ import { type OpenedBackup, restoreBackup } from '@/features/backup/services/res
 import { getSummaryRows } from '@/features/backup/services/restoreSummary';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { useProgressAction } from '@/utils/useProgressAction';
-import { DifferenceCard } from './DifferenceCard';
+import { DifferenceSections } from './DifferenceSections';
 
 interface RestorePreviewProps {
   openedBackup: OpenedBackup;
   onClose: () => void;
 }
 
-export function RestorePreview({
-  openedBackup,
-
-  onClose,
-}: RestorePreviewProps): ReactElement {
+export function RestorePreview({ openedBackup, onClose }: RestorePreviewProps): ReactElement {
   const runtime = useRuntime();
   const { clock } = runtime.services;
   const [choices, setChoices] = useState<RestoreChoices>({});
@@ -66,27 +62,21 @@ export function RestorePreview({
         </>
       }
     >
-      {plan.differences.length > 0 ? (
-        <Section title="Different in the backup">
-          {plan.differences.map((difference) => (
-            <DifferenceCard
-              key={difference.key}
-              difference={difference}
-              onSelect={(source) => setChoices({ ...choices, [difference.key]: source })}
-            />
-          ))}
-        </Section>
-      ) : (
+      {!plan.differences.some(({ isConflict }) => isConflict) && (
         <Banner
           tone="success"
           title={hasChanges ? 'The backup is intact' : 'Nothing to restore'}
           message={
             hasChanges
-              ? 'Restoring it only adds to this phone.'
-              : 'This phone already has everything in the backup.'
+              ? 'Nothing in it conflicts with this phone.'
+              : 'This phone has everything in the backup, or a later version of it.'
           }
         />
       )}
+      <DifferenceSections
+        differences={plan.differences}
+        onChoose={(newChoices) => setChoices({ ...choices, ...newChoices })}
+      />
       <Section title="What is added and kept">
         <RowGroup>
           {rows.map((row) => (

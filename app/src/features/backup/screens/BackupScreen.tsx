@@ -1,5 +1,5 @@
 import { formatCount } from '@chockmark/core/text/formatValues';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { AppButton } from '@/components/AppButton';
 import { Banner } from '@/components/Banner';
@@ -13,22 +13,29 @@ import {
   ACTIVE_RECORDING_MESSAGE,
 } from '@/features/backup/services/restoreBackup';
 import { shareBackup } from '@/features/backup/services/shareBackup';
+import type { StackScreenProps } from '@/routes/routes';
 import { useAircraftList, useLogTotals } from '@/runtime/hooks/useDatabase';
 import { useActiveAircraftId } from '@/runtime/hooks/useRecording';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { PickedFile } from '@/services/fileExchange';
 import { useProgressAction } from '@/utils/useProgressAction';
 
-export function BackupScreen(): ReactElement {
+export function BackupScreen({ route }: StackScreenProps<'Backup'>): ReactElement {
   const runtime = useRuntime();
   const aircraftCount = useAircraftList().length;
   const flightsText = formatCount(useLogTotals().entryCount, 'flight');
   const isRecording = useActiveAircraftId() !== null;
   const [openedBackup, setOpenedBackup] = useState<OpenedBackup | null>(null);
   const backUpAction = useProgressAction((reportProgress) => shareBackup(runtime, reportProgress));
-  const openAction = useProgressAction(async (reportProgress) => {
-    const file = await runtime.services.fileExchange.pickFile();
+  const openAction = useProgressAction(async (reportProgress, givenFile?: PickedFile) => {
+    const file = givenFile ?? (await runtime.services.fileExchange.pickFile());
     if (file) setOpenedBackup(await openBackup(runtime, file, reportProgress));
   });
+  const incomingFile = route.params?.file;
+  const openFile = useEffectEvent(openAction.runAction);
+  useEffect(() => {
+    if (incomingFile && !isRecording) openFile(incomingFile);
+  }, [incomingFile, isRecording]);
 
   if (openedBackup)
     return <RestorePreview openedBackup={openedBackup} onClose={() => setOpenedBackup(null)} />;
@@ -61,7 +68,7 @@ export function BackupScreen(): ReactElement {
           icon="folder-open-outline"
           label="Choose backup file"
           disabled={isRecording}
-          onPress={openAction.runAction}
+          onPress={() => openAction.runAction()}
         />
       </ActionCard>
       {backUpAction.fraction !== null && (

@@ -20,6 +20,7 @@ import {
   listStoredFiles,
   removeFiles,
 } from '@/storage/storedFiles';
+import { readHistory, writeHistory } from './backupHistory';
 import { writeRestoredRecords } from './restoreRecords';
 
 export const ACTIVE_RECORDING_MESSAGE =
@@ -40,9 +41,13 @@ export async function openBackup(
   file: PickedFile,
   reportProgress?: ReportProgress,
 ): Promise<OpenedBackup> {
-  const backup = await readBackup(file, scaleProgress(reportProgress, 0, 0.85));
-  const local = await createSnapshot(database, scaleProgress(reportProgress, 0.85, 0.95));
-  const comparison = await compareBackup(local, backup.data, scaleProgress(reportProgress, 0.95, 1));
+  const backup = await readBackup(file, scaleProgress(reportProgress, 0, 0.75));
+  const local = await createSnapshot(database, scaleProgress(reportProgress, 0.75, 0.85));
+  const comparison = await compareBackup(
+    { local, backup: backup.data },
+    { local: await readHistory(database), backup: backup.history },
+    scaleProgress(reportProgress, 0.85, 1),
+  );
   const referencedPaths = getReferencedPaths(local);
   const absentPaths = await listAbsentFiles(services.fileStore, backup);
   return {
@@ -52,7 +57,7 @@ export async function openBackup(
   };
 }
 
-/** A file's content never changes, so one that the local data already has is not written again. */
+/** A file's content never changes, so one that is already stored is not written again. */
 async function listAbsentFiles(fileStore: FileStore, backup: Backup): Promise<string[]> {
   const storedPaths = new Set(await listStoredFiles(fileStore));
   return backup.filePaths.filter((path) => !storedPaths.has(path));
@@ -89,6 +94,7 @@ export async function restoreBackup(
       await reportFileProgress(writtenPaths.length / newPaths.length);
     }
     await writeRestoredRecords(transaction, plan, scaleProgress(reportProgress, 0.8, 1));
+    await writeHistory(transaction, comparison.mergedHistory);
     transaction.addCleanup(() => removeFiles(fileStore, replacedPaths));
   };
   try {

@@ -1,10 +1,8 @@
 import { describeFlight, describeItems } from '@chockmark/core/backup/restore/differenceText';
 import type { MergeCounts } from '@chockmark/core/backup/restore/matchRecords';
 import type { RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
-import { describeChangedSettings } from '@chockmark/core/backup/restore/restoreSettings';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDateRange } from '@chockmark/core/time/calendarDate';
-import isEqual from 'fast-deep-equal';
 
 import type { RowLabelProps } from '@/components/rows/ListRow';
 import type { OpenedBackup } from './restoreBackup';
@@ -34,7 +32,7 @@ export function getSummaryRows(
   plan: RestorePlan,
 ): SummaryRow[] {
   const { counts, flightChanges, result } = plan;
-  const { local, backup } = comparison;
+  const { backup } = comparison;
   const newDates = flightChanges.added.slice(0, counts.flights.addedCount).map(({ date }) => date);
   const unreadableCount = [...backup.unreadableLinesByDocument.values()].flat().length;
   const rows: (SummaryRow | false)[] = [
@@ -58,11 +56,6 @@ export function getSummaryRows(
       icon: 'map-marker-outline',
       title: 'Your airfields',
       ...describeCounts(counts.userAirfields),
-    },
-    !isEqual(local.settings, result.settings) && {
-      icon: 'cog-outline',
-      title: 'Settings',
-      description: `From the backup: ${describeChangedSettings(local.settings, result.settings)}`,
     },
     recoverableFileCount > 0 && {
       icon: 'image-outline',
