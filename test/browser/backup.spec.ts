@@ -92,7 +92,10 @@ test('moves everything, with a photo and a track, to a new phone', async ({ page
   await expect(getButton(page, 'Restore')).toBeDisabled();
 });
 
-test('takes an edit without a question, and asks about a flight that both sides edited', async ({ page, browser }) => {
+test('takes an edit without a question, and asks about a flight that both sides edited', async ({
+  page,
+  browser,
+}) => {
   const unedited = createTestFlight({ id: 'other', date: '2026-11-01', landingCount: 10 });
   const editFlight = (edited, landingCount) => ({ ...edited, landingCount, editedByHand: true });
   const oldPage = await browser.newPage();
@@ -101,7 +104,9 @@ test('takes an edit without a question, and asks about a flight that both sides 
   const backup = await downloadBackup(oldPage);
   await oldPage.close();
 
-  await launchApp(page, { flights: [editFlight(flight, 5), unedited, createTestFlight({ date: '2026-12-01' })] });
+  await launchApp(page, {
+    flights: [editFlight(flight, 5), unedited, createTestFlight({ id: 'newer', date: '2026-12-01' })],
+  });
   await openBackupScreen(page);
   await chooseBackup(page, backup);
   const conflict = getGroup(page, '17 Oct 2026 · EDDM → EDDM');

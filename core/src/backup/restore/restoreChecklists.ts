@@ -94,7 +94,9 @@ function mergeAircraftChecklists(
   const matches = matchRecords(localChecklists, backupChecklists, getId, getTitleKey);
   const isRecreated = [...matches].every(([backup, local]) => backup.id !== local.id);
   if (!isRecreated || backupChecklists.length === 0) {
-    const { records, counts } = mergeRecords(localChecklists, backupChecklists, matches, (versions) => selectSource(versions, tailNumber, context));
+    const { records, counts } = mergeRecords(localChecklists, backupChecklists, matches, (versions) =>
+      selectSource(versions, tailNumber, context),
+    );
     const localCount = localChecklists.length;
     return { records: records.slice(localCount).reduce(putChecklist, records.slice(0, localCount)), counts };
   }

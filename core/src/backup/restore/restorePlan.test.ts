@@ -96,7 +96,7 @@ describe('a new phone with the same aircraft and a first flight', () => {
   });
 
   it('keeps a checklist that was edited on the phone, and one that was written there under either choice', async () => {
-    const ownChecklist = copyChecklist({ title: 'Night', phase: 'before-start', items: [] });
+    const ownChecklist = copyChecklist({ title: 'Night', phase: 'preflight-walkaround', items: [] });
     const checklists = [shortenChecklist(local.checklists[0], 2), ownChecklist];
     const getChecklists = async (choices) =>
       (await createPlan({ ...local, checklists }, backup, choices)).result.checklistsByAircraftId.get('new');

@@ -1,11 +1,7 @@
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 
-import { type ClassRecency, findMostRestrictiveResult, type Recency, type RecencyStatus } from './recency';
-
-export function describeRecencyClass({ title }: ClassRecency): string {
-  return title;
-}
+import { findMostRestrictiveResult, type Recency, type RecencyStatus } from './recency';
 
 /** Returns `until 10 Apr 2026`, or what is missing: `needs 1 take-off and 2 landings`. */
 export function describeRecencyStatus(status: RecencyStatus): string {

@@ -17,6 +17,7 @@ import { useAircraftList, useSetting } from '@/runtime/hooks/useDatabase';
 import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { findLastFlight } from '@/storage/flightRepository';
+import { useMeterTexts } from './useMeterTexts';
 
 type FlightEdit = (flight: Flight) => Flight;
 
@@ -61,7 +62,9 @@ export function useFlightDraft(original: Flight, isNew: boolean): FlightDraft {
     (flight, edit) => edit(flight),
     isNew ? { ...original, details: carryOverDetails(lastFlight?.details, usualFunction) } : original,
   );
-  const baseForm = createFlightForm(base, context);
+  const storedForm = createFlightForm(base, context);
+  const meterTexts = useMeterTexts({ base, form: { ...storedForm, ...typedTexts }, typedTexts, context });
+  const baseForm = { ...storedForm, ...meterTexts };
   const form = { ...baseForm, ...typedTexts };
   const result = applyFlightForm(base, form, context);
   const extraFields = typedExtraFields ?? original.extraFields;

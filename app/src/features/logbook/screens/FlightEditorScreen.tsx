@@ -24,6 +24,7 @@ function NewFlightEditor(): ReactElement {
     createNewFlight({
       id: services.createId(),
       date: today,
+      nowMs: services.clock.getNowMs(),
       aircraft: selectLastUsedAircraft(database.store.getState()),
       getUtcOffsetMinutes: (timeMs) => services.clock.getUtcOffsetMinutes(timeMs),
     }),

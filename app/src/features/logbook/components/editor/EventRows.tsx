@@ -11,6 +11,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
+import { AppIconButton } from '@/components/AppIconButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { ChoiceSheet } from '@/components/modals/ChoiceSheet';
@@ -18,6 +19,7 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { EventSymbol } from '@/features/logbook/components/track/EventMarker';
 import type { FlightEditor } from '@/features/logbook/hooks/useFlightEditor';
 import { EVENT_LABELS } from '@/features/logbook/services/flightText';
+import { useAppNavigation } from '@/routes/routes';
 import { GUTTER, MIN_TOUCH_SIZE } from '@/theme/layout';
 
 interface EventRowsProps {
@@ -42,7 +44,12 @@ function EventRow({
   event,
   eventIndex,
 }: EventRowsProps & { event: RunwayEvent; eventIndex: number }): ReactElement {
-  const { flight } = editor;
+  const { flight, original } = editor;
+  const navigation = useAppNavigation();
+  // The review shows the stored flight, whose events may differ from those of the draft.
+  const storedIndex = original.events.findIndex(
+    ({ type, time }) => type !== 'take-off' && time !== null && time === event.time,
+  );
   const [isChanging, setIsChanging] = useState(false);
   const timeText = event.time
     ? formatFlightTime(flight, event.time, editor.context.timeReference)
@@ -75,6 +82,19 @@ function EventRow({
             accessibleName={`Change the ${eventName}`}
             onPress={() => setIsChanging(true)}
             style={styles.action}
+          />
+        )}
+        {event.type !== 'take-off' && storedIndex >= 0 && editor.trackPoints.length > 1 && (
+          <AppIconButton
+            icon="chevron-right"
+            color="link"
+            accessibleName={`Review the ${eventName}`}
+            onPress={() =>
+              navigation.navigate('Landings', {
+                flight: { id: original.id, date: original.date },
+                eventIndex: storedIndex,
+              })
+            }
           />
         )}
       </View>
