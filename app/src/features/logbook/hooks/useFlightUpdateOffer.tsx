@@ -88,7 +88,7 @@ export function useFlightUpdateOffer(): FlightUpdateOffer {
         presentation="dialog"
         title={`Update ${formatFlightCount(offer.flights.length)}?`}
         actions={[
-          { label: 'Not now', variant: 'secondary', onPress: offer.closeOffer },
+          { label: 'Leave as is', variant: 'secondary', onPress: offer.closeOffer },
           { label: 'Update', isBusy: updateAction.isRunning, onPress: () => updateAction.runAction(offer) },
         ]}
       >
