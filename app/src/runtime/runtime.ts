@@ -2,6 +2,7 @@ import type { AppServices } from '@/services/appServices';
 import { type BaseRuntime, createBaseRuntime } from './baseRuntime';
 import { Cockpit } from './cockpit/cockpit';
 import { Voice } from './cockpit/voice';
+import { restoreEmergency } from './emergencyPersistence';
 import { useEmergencyStore } from './emergencyStore';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { Recorder } from './recorder/recorder';
@@ -17,6 +18,7 @@ export interface AppRuntime extends BaseRuntime {
 }
 
 export function createRuntime(services: AppServices): AppRuntime {
+  const pendingEmergency = restoreEmergency(services);
   const base = createBaseRuntime(services);
   const recorder = new Recorder(base);
   const voice = new Voice(base);
@@ -26,6 +28,9 @@ export function createRuntime(services: AppServices): AppRuntime {
     outbox: createOutbox(base),
     voice,
     cockpit: new Cockpit(base, recorder, voice, useEmergencyStore),
-    waitUntilReady: recorder.waitUntilRestored,
+    waitUntilReady: async () => {
+      await pendingEmergency;
+      await recorder.waitUntilRestored();
+    },
   };
 }

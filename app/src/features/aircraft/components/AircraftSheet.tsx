@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { useAircraftActions } from '@/features/aircraft/hooks/useAircraftActions';
 import { usePhotoUri } from '@/features/aircraft/hooks/usePhotoUri';
 import { ManualNotice } from '@/features/checklists/components/ManualNotice';
+import { useAircraftOnScreen } from '@/features/emergency/hooks/useOpenEmergency';
 import { RADII } from '@/theme/layout';
 import { AircraftPicture } from './AircraftPicture';
 import { DeleteAircraftDialog } from './DeleteAircraftDialog';
@@ -22,6 +23,7 @@ interface AircraftSheetProps {
 
 /** Opening an aircraft does not make it the last used one, because that selects the emergency checklists. */
 export function AircraftSheet({ aircraft, summary, onClose }: AircraftSheetProps): ReactElement {
+  useAircraftOnScreen(aircraft.id);
   const [isDeleting, setIsDeleting] = useState(false);
   const photoUri = usePhotoUri(aircraft.photoPath);
   const { buttons, openEditor, isOtherAircraftFlying } = useAircraftActions(aircraft.id, onClose);
