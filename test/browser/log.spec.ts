@@ -37,11 +37,16 @@ test('the log scrolls through months, searches old entries and filters by date',
   );
 
   await getField(page, /^Search/).pressSequentially('friedrichshafen');
-  await expect(page.getByText('1 entry · flight 0:12')).toBeVisible();
+  await expectStats(page, { Block: '–', Flight: '0:12' });
+  await getField(page, /^Search/).fill('C172');
+  await expect(page.getByText('68 entries of 201')).toBeVisible();
   await getField(page, /^Search/).fill('dkolx');
   await expect(getHeading(page, 'No matching entries')).toBeVisible();
   await pressButton(page, 'Clear search');
 
+  await pressButton(page, 'Filter by date');
+  await page.getByRole('radio', { name: 'This year' }).click();
+  await expect(page.getByText('200 entries of 201')).toBeVisible();
   await pressButton(page, 'Filter by date');
   await page.getByRole('radio', { name: 'Last month' }).click();
   await expect(page.getByText(/^60 entries/)).toBeVisible();
@@ -87,6 +92,24 @@ test('send, export and import are reachable with and without a selection', async
   await pressButton(page.getByRole('dialog', { name: 'Delete 3 entries?' }), 'Delete');
   await pressButton(page, 'Import a logbook');
   await expect(getHeading(page, /^Import/).first()).toBeVisible();
+});
+
+test('export follows the search, and delete spares the selected entries that it hides', async ({ page }) => {
+  await launchLog(page, { flights: createSampleLog(3, '2026-04-20') });
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all in April 2026');
+  await getField(page, /^Search/).fill('d-eabc');
+  await expect(page.getByText('1 selected · 2 hidden')).toBeVisible();
+
+  await pressButton(page, 'Send, export or import');
+  await pressButton(page.getByRole('dialog'), /^Export/);
+  const { content } = await receiveSharedFile(getButton(page, /^Spreadsheet/));
+  expect(content.toString().match(/^2026-04-\d\d/gm)).toEqual(['2026-04-19']);
+
+  await pressButton(page, 'Delete');
+  await pressButton(page.getByRole('dialog', { name: 'Delete 1 entry?' }), 'Delete');
+  await pressButton(page, 'Clear search');
+  await expect(getButton(page, /^\d+ Apr 2026/)).toHaveCount(2);
 });
 
 test('a recorded flight shows its track, takes a corrected event, and survives delete and undo', async ({

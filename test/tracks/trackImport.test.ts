@@ -11,7 +11,7 @@ import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import { createDiskImage, launchTestRuntime, type TestRuntime } from '@chockmark/test/storage/testRuntime';
 
 import { undoFlightChange } from '@/features/logbook/services/flightOperations';
-import { importTrackItems, previewTrackFiles } from '@/features/logbook/services/trackFiles';
+import { assignAircraft, importTrackItems, previewTrackFiles } from '@/features/logbook/services/trackFiles';
 import type { PickedFile } from '@/services/fileExchange';
 import { readFlights } from '@/storage/flightRepository';
 import { readTrack } from '@/storage/trackRepository';
@@ -31,8 +31,8 @@ const launchLog = async (...flights: Flight[]) =>
 
 async function importFiles(runtime: TestRuntime, ...files: PickedFile[]) {
   const preview = await previewTrackFiles(runtime, files);
-  const items = preview.items.filter(({ outcome }) => outcome === 'new' || outcome === 'completed');
-  const change = await importTrackItems(runtime, { ...preview, items }, FLEET[0]);
+  const items = preview.items.filter(({ outcome }) => outcome === 'new' || outcome === 'completed').map((item) => assignAircraft(item, { defaultAircraft: FLEET[0] }));
+  const change = await importTrackItems(runtime, { ...preview, items });
   return {
     ...preview,
     change,
@@ -156,5 +156,5 @@ it('stops when it is cancelled, and refuses a preview that the log has outdated'
   ).rejects.toThrow('cancelled');
 
   const preview = await importFiles(runtime, ...files);
-  await expect(importTrackItems(runtime, preview, FLEET[0])).rejects.toThrow('The log has changed');
+  await expect(importTrackItems(runtime, preview)).rejects.toThrow('The log has changed');
 });

@@ -44,6 +44,11 @@ it('stores the readings on the outer flights, and logs them only on request', ()
   ]);
 });
 
+it('keeps a typed block time until both readings are known', () => {
+  const flights = [{ ...createLeg(30), manualBlockMinutes: 45 }];
+  expect(storeMeterReadings({ flights, start: 100, end: null }, 'tach', true).map(getBlockMinutes)).toEqual([45]);
+});
+
 it('divides the meter time without a remainder', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(300), { minLength: 1 }), fc.nat(240), (durations, tenths) => {

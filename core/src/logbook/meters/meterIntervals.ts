@@ -65,8 +65,9 @@ export function parseMeterReadings(
   return { start, end, errorMessage };
 }
 
+/** The clock times of a merged flight include its stops, so they give no duration. */
 function getClockBlockMinutes(flight: Flight): number | null {
-  return getBlockMinutes({ ...flight, manualBlockMinutes: null });
+  return flight.mergedIds.length > 0 ? null : getBlockMinutes({ ...flight, manualBlockMinutes: null });
 }
 
 function sumValues(values: readonly number[]): number {
@@ -112,5 +113,7 @@ export function storeMeterReadings(
       ...(index === length - 1 && { [`${meter}End`]: interval.end }),
     },
   }));
-  return isLoggedTotal ? logMeterHours(flights, getMeterHours(interval)) : flights;
+  const hours = getMeterHours(interval);
+  const hadHours = getMeterIntervals(interval.flights, meter, null).some((stored) => getMeterHours(stored) !== null);
+  return isLoggedTotal && (hours !== null || hadHours) ? logMeterHours(flights, hours) : flights;
 }

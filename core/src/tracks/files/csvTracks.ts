@@ -21,6 +21,8 @@ type MeasuredField = Exclude<keyof GpsFix, 'timestamp' | 'lat' | 'lon'>;
 interface CsvLayout {
   positionColumns: [lat: string, lon: string];
   timeColumns: string[];
+  /** Tell the layout from other loggers' files, which have the same position columns in other units. */
+  signatureColumns: string[];
   /** The parser receives the cells of `timeColumns`, and returns NaN if they hold no time. */
   createTimeParser(): (...texts: string[]) => number;
   /** Of several column names, the first that exists is read. */
@@ -59,6 +61,7 @@ function createEpochLayout(msPerUnit: number): Pick<CsvLayout, 'timeColumns' | '
 export const FIX_LAYOUT: CsvLayout = {
   ...createEpochLayout(1),
   positionColumns: ['lat', 'lon'],
+  signatureColumns: [],
   measurements: (['altitudeM', 'speedMps', 'courseDegTrue', 'hAccM', 'vAccM'] as const).map((field) => [
     field,
     1,
@@ -68,6 +71,7 @@ export const FIX_LAYOUT: CsvLayout = {
 
 const FOREFLIGHT_LAYOUT: CsvLayout = {
   ...createEpochLayout(MS_PER_SECOND),
+  signatureColumns: ['Altitude', 'Course', 'Speed'],
   positionColumns: ['Latitude', 'Longitude'],
   measurements: [
     ['altitudeM', METERS_PER_FOOT, 'Altitude'],
@@ -81,6 +85,7 @@ const FOREFLIGHT_LAYOUT: CsvLayout = {
 const GARMIN_LAYOUT: CsvLayout = {
   timeColumns: ['Lcl Date', 'Lcl Time', 'UTCOfst'],
   createTimeParser: createGarminTimeParser,
+  signatureColumns: ['GndSpd'],
   positionColumns: ['Latitude', 'Longitude'],
   measurements: [
     // A G1000 has both, and its AltGPS is ellipsoidal.
@@ -122,8 +127,8 @@ export function findCsvTrackHeader(leadingText: string): CsvTrackHeader | null {
   for (const [lineIndex, line] of lines.entries()) {
     for (const delimiter of CSV_DELIMITERS) {
       const columns = indexColumns(parseCells(line, delimiter));
-      const layout = LAYOUTS.find(({ positionColumns, timeColumns }) =>
-        [...positionColumns, ...timeColumns].every((name) => hasColumn(columns, name)),
+      const layout = LAYOUTS.find(({ positionColumns, timeColumns, signatureColumns }) =>
+        [...positionColumns, ...timeColumns, ...signatureColumns].every((name) => hasColumn(columns, name)),
       );
       if (layout)
         return {

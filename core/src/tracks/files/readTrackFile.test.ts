@@ -118,7 +118,7 @@ describe('XML', () => {
 describe('CSV', () => {
   it('reads UTC columns, and the dates and times of a spreadsheet', async () => {
     const fixes = await readFixes(
-      'My flight\n;;;\nUTC Date;UTC Time;Latitude;Longitude;AltGPS\n02.05.2026;6:59:00 AM;48,5;11;1000\n02.05.2026;12:59:00 PM;48,5;11;\n',
+      'My flight\n;;;\nUTC Date;UTC Time;Latitude;Longitude;AltGPS;GndSpd\n02.05.2026;6:59:00 AM;48,5;11;1000\n02.05.2026;12:59:00 PM;48,5;11;\n',
     );
     expect(fixes).toMatchObject([
       { timestamp: START_MS, lat: 48.5, altitudeM: 304.8 },
@@ -146,6 +146,7 @@ describe('CSV', () => {
 it.each([
   ['an empty file', '', 'This file is empty.'],
   ['a logbook', 'Date,From,To\n2026-05-02,EDMA,EDML', 'This file is not a track.'],
+  ['a logger with hemisphere columns', 'UTC DATE,UTC TIME,LATITUDE,N/S,LONGITUDE,E/W\n', 'This file is not a track.'],
   ['a PDF', '%PDF-1.7', 'This file is a PDF, not a track.'],
   [
     'a route',
@@ -157,10 +158,10 @@ it.each([
     '<kml><Placemark><LineString><coordinates>11,48 11,49</coordinates></LineString></Placemark></kml>',
     'no positions with times',
   ],
-  ['rounded times', 'Timestamp,Latitude,Longitude\n1.63E+09,48,11\n1.63E+09,48.1,11', 'rounded away'],
+  ['rounded times', 'Timestamp,Latitude,Longitude,Altitude,Course,Speed\n1.63E+09,48,11\n1.63E+09,48.1,11', 'rounded away'],
   [
     'an ambiguous date',
-    'UTC Date,UTC Time,Latitude,Longitude\n5/2/2026,07:00:00,48,11',
+    'UTC Date,UTC Time,Latitude,Longitude,GndSpd\n5/2/2026,07:00:00,48,11',
     '“5/2/2026 07:00:00”',
   ],
   ['endless nesting', `<kml>${'<Folder>'.repeat(1000)}`, 'nest more than 100 deep'],

@@ -5,7 +5,6 @@ import {
   getAngleDifferenceDeg,
   getDistanceNm,
   getTrueBearingDeg,
-  toRadians,
 } from '@chockmark/core/geo/position';
 import type { RunwayEvent } from '@chockmark/core/logbook/flight';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
@@ -21,6 +20,7 @@ import {
 import {
   addHeights,
   createTrackSamples,
+  getCourseOffset,
   getQuantile,
   MAX_POINT_SPACING_MS,
   selectPeriod,
@@ -35,6 +35,7 @@ const SAME_AIRFIELD_DISTANCE_NM = 2;
 const COURSE_BASELINE_NM = 0.12;
 /** A designator is rounded to 10°, and lags behind the changing declination. */
 const MAX_RUNWAY_COURSE_ERROR_DEG = 18;
+const MAX_CENTRELINE_OFFSET_NM = 0.1;
 const MAX_TAXI_SPEED_KT = 25;
 /** GPS altitude cannot tell a lower height from the runway. */
 const RUNWAY_HEIGHT_FT = 20;
@@ -66,7 +67,7 @@ export interface LandingReview {
   runwayNumber: string | null;
   circuitHeightFt: number | null;
   final: FinalFigures | null;
-  /** Starts at `endPoint`. A go-around's distances refer to the touchdown of a landing at that airfield. */
+  /** Starts at `endPoint`. A go-around's distances refer to the touchdown of a landing on that runway. */
   profile: ProfilePoint[];
 }
 
@@ -135,6 +136,12 @@ export function isAtSameAirfield(first: TrackPoint, second: TrackPoint): boolean
   return getDistanceNm(first, second) <= SAME_AIRFIELD_DISTANCE_NM;
 }
 
+/** Returns 0 if `touchdown` lies behind `point`, or on another runway. */
+function getRemainingDistanceNm(point: TrackPoint, courseDeg: number, touchdown: TrackPoint): number {
+  const { alongNm, acrossNm } = getCourseOffset(point, courseDeg, touchdown);
+  return Math.abs(acrossNm) <= MAX_CENTRELINE_OFFSET_NM ? Math.max(0, alongNm) : 0;
+}
+
 /** `landing` is the pass itself or, for a go-around, the landing at that airfield that is nearest in time. */
 function measurePass(
   { endPoint }: RunwayPass,
@@ -152,9 +159,7 @@ function measurePass(
   const runwayAltitudeFt = landing ? landing.runwayAltitudeFt : (airfield?.elevationFt ?? null);
   const approach = addHeights(circuit, runwayAltitudeFt);
 
-  const touchdown = landing?.endPoint ?? endPoint;
-  const touchdownAngle = toRadians(getTrueBearingDeg(endPoint, touchdown) - finalCourseDeg);
-  const remainingNm = Math.max(0, getDistanceNm(endPoint, touchdown) * Math.cos(touchdownAngle));
+  const remainingNm = landing ? getRemainingDistanceNm(endPoint, finalCourseDeg, landing.endPoint) : 0;
   const departure = addHeights(selectPeriod(samples, endPoint.timestamp, Infinity), runwayAltitudeFt);
   const rollEndIndex = departure.findIndex(
     ({ heightFt, speedKt }) => heightFt > MAX_TOUCHDOWN_HEIGHT_FT || speedKt < MAX_TAXI_SPEED_KT,

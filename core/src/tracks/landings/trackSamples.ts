@@ -1,4 +1,4 @@
-import { getDistanceNm, getTrueBearingDeg } from '@chockmark/core/geo/position';
+import { getDistanceNm, getTrueBearingDeg, type Position, toRadians } from '@chockmark/core/geo/position';
 import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
 import { MS_PER_HOUR } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
@@ -40,6 +40,13 @@ export function createTrackSamples(points: readonly TrackPoint[]): TrackSample[]
       courseDeg: getTrueBearingDeg(before, after),
     };
   });
+}
+
+/** Returns how far `position` lies ahead and to the right of an aircraft at `origin` on `courseDeg`. */
+export function getCourseOffset(origin: Position, courseDeg: number, position: Position): { alongNm: number; acrossNm: number } {
+  const angle = toRadians(getTrueBearingDeg(origin, position) - courseDeg);
+  const distanceNm = getDistanceNm(origin, position);
+  return { alongNm: distanceNm * Math.cos(angle), acrossNm: distanceNm * Math.sin(angle) };
 }
 
 /** Both bounds are inclusive. */

@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
 import { useToday } from '@/components/dates/useToday';
 import { EmptyState } from '@/components/EmptyState';
 import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
@@ -17,7 +16,7 @@ import { showSnackbar } from '@/components/screen/snackbarStore';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { LegTable } from '@/features/logbook/components/day/LegTable';
 import { MeterCard } from '@/features/logbook/components/day/MeterCard';
-import { RecencySummary } from '@/features/logbook/components/RecencySummary';
+import { PassengerCard } from '@/features/logbook/components/currency/PassengerSections';
 import { SetFunctionSheet } from '@/features/logbook/components/SetFunctionSheet';
 import { type MeterDraft, useMeterForm } from '@/features/logbook/hooks/useMeterForm';
 import { createDaySheet, DAY_SHEET_VIEWS, formatDaySheet } from '@/features/logbook/services/daySheet';
@@ -174,11 +173,7 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
               action={{ label: 'Set', onPress: () => setIsSettingFunction(true) }}
             />
           )}
-          {lastDate >= addDays(today, -1) && (
-            <Card style={styles.recency}>
-              <RecencySummary />
-            </Card>
-          )}
+          {lastDate >= addDays(today, -1) && <PassengerCard />}
         </>
       )}
       {isSettingFunction && (
@@ -192,5 +187,4 @@ export function DaySheetScreen({ navigation, route }: StackScreenProps<'DaySheet
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   button: { flexGrow: 1, minWidth: '30%' },
-  recency: { paddingVertical: 2 },
 });

@@ -64,10 +64,10 @@ export function FlightLogScreen(): ReactElement {
         />
       )}
       {isFiltered && matchTotals && matchTotals.entryCount > 0 && (
-        <>
+        <View role="group" aria-label="Totals of the matches" style={styles.header}>
           <TotalsCards totals={matchTotals} />
           <Footnote text={`${formatFlightCount(matchTotals.entryCount)} of ${totals.entryCount}`} />
-        </>
+        </View>
       )}
     </View>
   );

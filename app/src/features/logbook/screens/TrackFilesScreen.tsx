@@ -21,7 +21,9 @@ import { TrackPreviewRow } from '@/features/logbook/components/track/TrackPrevie
 import { undoFlightChange } from '@/features/logbook/services/flightOperations';
 import { formatFlightCount, joinTexts } from '@/features/logbook/services/flightText';
 import {
+  assignAircraft,
   importTrackItems,
+  isAddition,
   previewTrackFiles,
   type TrackFilesPreview,
 } from '@/features/logbook/services/trackFiles';
@@ -56,8 +58,12 @@ function RejectedFiles({ rejectedFiles }: Pick<TrackFilesPreview, 'rejectedFiles
 export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackImport'>): ReactElement {
   const runtime = useRuntime();
   const aircraftList = useAircraftList();
-  const [aircraftId, setAircraftId] = useState(useSetting('lastUsedAircraftId'));
-  const aircraft = aircraftList.find(({ id }) => id === aircraftId) ?? aircraftList[0];
+  const lastUsedAircraftId = useSetting('lastUsedAircraftId');
+  const [chosenAircraftId, setChosenAircraftId] = useState<string | null>(null);
+  const assignment = {
+    chosenAircraft: aircraftList.find(({ id }) => id === chosenAircraftId),
+    defaultAircraft: aircraftList.find(({ id }) => id === lastUsedAircraftId) ?? aircraftList[0],
+  };
   const [preview, setPreview] = useState<(TrackFilesPreview & { subtitle: string }) | null>(null);
   const [chosenItems, setChosenItems] = useState<readonly TrackImportItem[]>([]);
 
@@ -68,6 +74,7 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
     const rejectedCount = result.rejectedFiles.length;
     const countText = joinTexts(`${files.length} files`, rejectedCount > 0 && `${rejectedCount} not used`);
     setPreview({ ...result, subtitle: files.length > 1 ? countText : (files[0]?.name ?? '') });
+    setChosenAircraftId(null);
     setChosenItems(result.items.filter(({ outcome }) => outcome === 'new' || outcome === 'completed'));
   });
   const sharedFiles = route.params?.files;
@@ -78,12 +85,8 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
 
   const importAction = useProgressAction(async (reportProgress) => {
     if (!preview) return;
-    const change = await importTrackItems(
-      runtime,
-      { ...preview, items: [...chosenItems] },
-      aircraft,
-      reportProgress,
-    );
+    const items = chosenItems.map((item) => assignAircraft(item, assignment));
+    const change = await importTrackItems(runtime, { ...preview, items }, reportProgress);
     const [completedCount, newCount] = [change.removed.length, change.added.length - change.removed.length];
     offerUndo(
       joinTexts(
@@ -123,24 +126,23 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
       </ButtonRow>
     </>
   );
-  const needsAircraft = preview?.items.some(
-    ({ flight, stored }) => flight.id !== stored?.id && flight.tailNumber === '',
-  );
+  const newFlights = preview?.items.filter(isAddition).map((item) => assignAircraft(item, assignment).flight) ?? [];
+  const commonFlight = newFlights.every(({ tailNumber }) => tailNumber === newFlights[0]?.tailNumber) ? newFlights[0] : undefined;
   const header = preview && preview.items.length > 0 && (
     <View style={styles.header}>
-      {needsAircraft && aircraft && (
+      {newFlights.length > 0 && aircraftList.length > 0 && (
         <RowGroup>
           <ChoiceRow
             icon="airplane"
             title="Aircraft"
-            description="For flights whose file names none"
+            placeholder={commonFlight?.tailNumber ?? 'Several'}
             choices={aircraftList.map((choice) => ({
               value: choice.id,
               title: choice.tailNumber,
               description: choice.type,
             }))}
-            selectedValue={aircraft.id}
-            onSelect={setAircraftId}
+            selectedValue={commonFlight?.aircraftId ?? null}
+            onSelect={setChosenAircraftId}
           />
         </RowGroup>
       )}
@@ -157,7 +159,7 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
               keyExtractor={({ flight }) => flight.id}
               renderItem={({ item }) => (
                 <TrackPreviewRow
-                  item={item}
+                  item={assignAircraft(item, assignment)}
                   isChosen={chosenItems.includes(item)}
                   onToggle={() => toggleItem(item)}
                 />

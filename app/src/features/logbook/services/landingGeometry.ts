@@ -1,6 +1,7 @@
-import { getDistanceNm, getTrueBearingDeg, type Position, toRadians } from '@chockmark/core/geo/position';
+import { type Position, toRadians } from '@chockmark/core/geo/position';
 import { METERS_PER_FOOT, METERS_PER_NM } from '@chockmark/core/geo/units';
 import { PROFILE_LENGTH_NM, type ProfilePoint } from '@chockmark/core/tracks/landings/approachFigures';
+import { getCourseOffset } from '@chockmark/core/tracks/landings/trackSamples';
 
 import { CHART_PADDING, type ChartPosition, type ChartSize, fitToChart } from './trackGeometry';
 
@@ -20,9 +21,8 @@ export function createCircuitProjection(
   size: ChartSize,
 ): (position: Position) => ChartPosition {
   return fitToChart(positions, size, (position) => {
-    const angle = toRadians(getTrueBearingDeg(origin, position) - finalCourseDeg);
-    const distanceNm = getDistanceNm(origin, position);
-    return { x: distanceNm * Math.cos(angle), y: distanceNm * Math.sin(angle) };
+    const { alongNm, acrossNm } = getCourseOffset(origin, finalCourseDeg, position);
+    return { x: alongNm, y: acrossNm };
   });
 }
 

@@ -33,6 +33,7 @@ import type { FlightChange } from './flightOperations';
 export const MAX_TRACK_FILE_COUNT = 500;
 /** The share of a file's time that parsing takes; detection takes the rest. */
 const PARSING_SHARE = 0.3;
+const MAX_CARRY_BACK_DAY_COUNT = 30;
 
 export interface TrackFilesPreview {
   /** A new flight has an empty tail number unless its file names the aircraft. */
@@ -130,30 +131,37 @@ export async function previewTrackFiles(
   return { items: planTrackImport(legs, flights), rejectedFiles, comparedLog: { dates, flights } };
 }
 
-/** Gives a new flight its aircraft, and the details that a recorded one would start with. */
-async function prepareNewFlight(
-  { database }: BaseRuntime,
-  detected: Flight,
-  aircraft: Aircraft | undefined,
-): Promise<Flight> {
-  const flight =
-    detected.tailNumber === '' && aircraft ? { ...detected, ...createAircraftSnapshot(aircraft) } : detected;
+/** The pilot's choice applies to every new flight, and the default only where the file names no aircraft. */
+export type AircraftAssignment = Partial<Record<'chosenAircraft' | 'defaultAircraft', Aircraft>>;
+
+export function isAddition({ outcome }: TrackImportItem): boolean {
+  return outcome === 'new' || outcome === 'likely-duplicate';
+}
+
+export function assignAircraft(item: TrackImportItem, { chosenAircraft, defaultAircraft }: AircraftAssignment): TrackImportItem {
+  const aircraft = chosenAircraft ?? (item.flight.tailNumber === '' && defaultAircraft);
+  return aircraft && isAddition(item) ? { ...item, flight: { ...item.flight, ...createAircraftSnapshot(aircraft) } } : item;
+}
+
+/** Adds what the log knows of the aircraft, which need not be among the pilot's own. */
+async function prepareNewFlight({ database }: BaseRuntime, flight: Flight): Promise<Flight> {
   const lastFlight = await findLastFlight(database, flight.tailNumber);
+  // Today's PIC may have been a student on an earlier flight.
+  const isEarlier = lastFlight !== undefined && flight.date < addDays(lastFlight.date, -MAX_CARRY_BACK_DAY_COUNT);
+  const { usualFunction } = selectSettings(database.store.getState());
   return {
     ...flight,
-    // The log may know an aircraft that is not among the pilot's own.
     aircraftType: flight.aircraftType || (lastFlight?.aircraftType ?? ''),
     aircraftClass: flight.aircraftClass ?? lastFlight?.aircraftClass ?? null,
     reviewReasons: flight.reviewReasons.concat(flight.tailNumber === '' ? 'incomplete-import' : []),
-    details: carryOverDetails(lastFlight?.details, selectSettings(database.store.getState()).usualFunction),
+    details: isEarlier ? flight.details : carryOverDetails(lastFlight?.details, usualFunction),
   };
 }
 
-/** Stores all of `items`, which are chosen from `preview`, or nothing. `aircraft` applies where a file names none. */
+/** Stores all of `items`, which are chosen from a preview, or nothing. */
 export async function importTrackItems(
   runtime: BaseRuntime,
   { items, comparedLog }: Pick<TrackFilesPreview, 'items' | 'comparedLog'>,
-  aircraft: Aircraft | undefined,
   reportProgress?: ReportProgress,
 ): Promise<FlightChange> {
   const { database, services } = runtime;
@@ -161,7 +169,7 @@ export async function importTrackItems(
   for (const item of items) {
     await reportProgress?.(added.length / items.length);
     const flight =
-      item.outcome === 'completed' ? item.flight : await prepareNewFlight(runtime, item.flight, aircraft);
+      isAddition(item) ? await prepareNewFlight(runtime, item.flight) : item.flight;
     const points = fillTrackGaps((await readTrack(services, flight.trackPath)) ?? [], item.trackPoints);
     const trackPath =
       item.trackPoints.length > 0 ? await createTrackFile(services, points) : flight.trackPath;

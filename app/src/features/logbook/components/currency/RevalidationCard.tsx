@@ -13,6 +13,7 @@ import { ProgressBar } from 'react-native-paper';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { useToday } from '@/components/dates/useToday';
+import { Section } from '@/components/Section';
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
 import { readSelectedFlights } from '@/storage/flightSelection';
@@ -56,15 +57,15 @@ export function RevalidationCard(): ReactElement | null {
   if (expiryDate === undefined || !requirements) return null;
   const startDate = getRevalidationStartDate(expiryDate);
   return (
-    <Card role="group" aria-label="SEP revalidation" style={styles.card}>
-      <AppText variant="bodyStrong">SEP: flown in the 12 months before it expires</AppText>
+<Section title="SEP revalidation"><Card role="group" aria-label="SEP revalidation" style={styles.card}>
+      <AppText variant="bodyStrong">Flown in the 12 months before it expires</AppText>
       {startDate <= today &&
         requirements.map((requirement) => <RequirementBar key={requirement.label} {...requirement} />)}
       <AppText variant="caption" color="mutedText">
         EASA rule, counted from {formatDate(startDate)}. All dual time is shown, but only refresher training
         qualifies. A proficiency check is the alternative.
       </AppText>
-    </Card>
+</Card></Section>
   );
 }
 
