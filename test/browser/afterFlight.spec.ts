@@ -5,7 +5,17 @@ import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 import { writeGarminTrackCsv } from '@chockmark/test/tracks/trackFileWriters';
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, getField, getGroup, getHeading, openTab, pressButton, relaunchApp, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getField,
+  getGroup,
+  getHeading,
+  openTab,
+  pressButton,
+  relaunchApp,
+  test,
+} from './support/app';
 import { chooseFile, openFilesInApp } from './support/files';
 import { expectStats, fillFields, launchLog } from './support/flightLog';
 
@@ -18,7 +28,10 @@ function createLeg(depIdent: string, arrIdent: string, clockTimes: string, field
   return createTestFlight({ id: depIdent, tailNumber: 'D-ABCD', depIdent, arrIdent, ...times, ...fields });
 }
 
-test('the day sheet takes answers and a meter reading, and copies and sends both books', async ({ page, context }) => {
+test('the day sheet takes answers and a meter reading, and copies and sends both books', async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await launchLog(page, {
     aircraft: [createTestAircraft({ meter: 'hobbs', isMeterLoggedTotal: true })],
@@ -41,7 +54,9 @@ test('the day sheet takes answers and a meter reading, and copies and sends both
   await getButton(page, 'Go-around').dblclick();
   await pressButton(page, 'Set');
   await chooseOption(page, 'PIC');
-  await expect(getGroup(page, 'EDML → EDMA')).toContainText(/PIC · 1 landing.*Off block05:00On block05:20Block0:20$/);
+  await expect(getGroup(page, 'EDML → EDMA')).toContainText(
+    /PIC · 1 landing.*Off block05:00On block05:20Block0:20$/,
+  );
 
   await expect(getField(page, 'Hobbs start')).toHaveValue('2314.6');
   await fillFields(page, { 'Hobbs end': '231.8' });
@@ -50,13 +65,15 @@ test('the day sheet takes answers and a meter reading, and copies and sends both
   await fillFields(page, { 'Hobbs end': '2315,8' });
   await chooseOption(page, 'Aircraft journey log');
   await pressButton(page, 'Copy');
-  await expect.poll(async () => (await page.evaluate(() => navigator.clipboard.readText())).split('\n')).toEqual([
-    '2 May 2026 · D-ABCD · times in UTC',
-    'EDMA → EDML · Take-off 04:10 · Landing 04:36 · Flight 0:26 · 1 landing',
-    'EDML → EDMA · Take-off 05:10 · Landing 05:15 · Flight 0:05 · 1 landing',
-    'Day total · 2 landings · 0:31',
-    'D-ABCD Hobbs 2314.6 to 2315.8 · 1.2 hours',
-  ]);
+  await expect
+    .poll(async () => (await page.evaluate(() => navigator.clipboard.readText())).split('\n'))
+    .toEqual([
+      '2 May 2026 · D-ABCD · times in UTC',
+      'EDMA → EDML · Take-off 04:10 · Landing 04:36 · Flight 0:26 · 1 landing',
+      'EDML → EDMA · Take-off 05:10 · Landing 05:15 · Flight 0:05 · 1 landing',
+      'Day total · 2 landings · 0:31',
+      'D-ABCD Hobbs 2314.6 to 2315.8 · 1.2 hours',
+    ]);
   await pressButton(page, 'Send');
   await expectStats(page, { Block: '1:12', Landings: '2' });
 
@@ -94,7 +111,9 @@ test('a track file gives an entry once, and its landings can be reviewed', async
   await expect(getButton(page, /^Import/)).toBeHidden();
 });
 
-test('an expiry date gives revalidation progress and a notice, and totals follow the dates', async ({ page }) => {
+test('an expiry date gives revalidation progress and a notice, and totals follow the dates', async ({
+  page,
+}) => {
   await launchLog(page, {
     aircraft: [createTestAircraft()],
     settings: { baseBlockMinutes: 6000, basePicMinutes: 3000 },

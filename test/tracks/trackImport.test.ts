@@ -31,7 +31,9 @@ const launchLog = async (...flights: Flight[]) =>
 
 async function importFiles(runtime: TestRuntime, ...files: PickedFile[]) {
   const preview = await previewTrackFiles(runtime, files);
-  const items = preview.items.filter(({ outcome }) => outcome === 'new' || outcome === 'completed').map((item) => assignAircraft(item, { defaultAircraft: FLEET[0] }));
+  const items = preview.items
+    .filter(({ outcome }) => outcome === 'new' || outcome === 'completed')
+    .map((item) => assignAircraft(item, { defaultAircraft: FLEET[0] }));
   const change = await importTrackItems(runtime, { ...preview, items });
   return {
     ...preview,

@@ -46,7 +46,9 @@ it('stores the readings on the outer flights, and logs them only on request', ()
 
 it('keeps a typed block time until both readings are known', () => {
   const flights = [{ ...createLeg(30), manualBlockMinutes: 45 }];
-  expect(storeMeterReadings({ flights, start: 100, end: null }, 'tach', true).map(getBlockMinutes)).toEqual([45]);
+  expect(storeMeterReadings({ flights, start: 100, end: null }, 'tach', true).map(getBlockMinutes)).toEqual([
+    45,
+  ]);
 });
 
 it('divides the meter time without a remainder', () => {

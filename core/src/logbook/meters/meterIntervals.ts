@@ -114,6 +114,8 @@ export function storeMeterReadings(
     },
   }));
   const hours = getMeterHours(interval);
-  const hadHours = getMeterIntervals(interval.flights, meter, null).some((stored) => getMeterHours(stored) !== null);
+  const hadHours = getMeterIntervals(interval.flights, meter, null).some(
+    (stored) => getMeterHours(stored) !== null,
+  );
   return isLoggedTotal && (hours !== null || hadHours) ? logMeterHours(flights, hours) : flights;
 }

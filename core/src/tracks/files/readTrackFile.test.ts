@@ -146,7 +146,11 @@ describe('CSV', () => {
 it.each([
   ['an empty file', '', 'This file is empty.'],
   ['a logbook', 'Date,From,To\n2026-05-02,EDMA,EDML', 'This file is not a track.'],
-  ['a logger with hemisphere columns', 'UTC DATE,UTC TIME,LATITUDE,N/S,LONGITUDE,E/W\n', 'This file is not a track.'],
+  [
+    'a logger with hemisphere columns',
+    'UTC DATE,UTC TIME,LATITUDE,N/S,LONGITUDE,E/W\n',
+    'This file is not a track.',
+  ],
   ['a PDF', '%PDF-1.7', 'This file is a PDF, not a track.'],
   [
     'a route',
@@ -158,7 +162,11 @@ it.each([
     '<kml><Placemark><LineString><coordinates>11,48 11,49</coordinates></LineString></Placemark></kml>',
     'no positions with times',
   ],
-  ['rounded times', 'Timestamp,Latitude,Longitude,Altitude,Course,Speed\n1.63E+09,48,11\n1.63E+09,48.1,11', 'rounded away'],
+  [
+    'rounded times',
+    'Timestamp,Latitude,Longitude,Altitude,Course,Speed\n1.63E+09,48,11\n1.63E+09,48.1,11',
+    'rounded away',
+  ],
   [
     'an ambiguous date',
     'UTC Date,UTC Time,Latitude,Longitude,GndSpd\n5/2/2026,07:00:00,48,11',

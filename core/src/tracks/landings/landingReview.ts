@@ -1,11 +1,7 @@
 import type { Airfield } from '@chockmark/core/airfields/airfield';
 import type { AirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
 import { convertTrueToMagnetic, getDeclinationDeg } from '@chockmark/core/geo/declination';
-import {
-  getAngleDifferenceDeg,
-  getDistanceNm,
-  getTrueBearingDeg,
-} from '@chockmark/core/geo/position';
+import { getAngleDifferenceDeg, getDistanceNm, getTrueBearingDeg } from '@chockmark/core/geo/position';
 import type { RunwayEvent } from '@chockmark/core/logbook/flight';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';

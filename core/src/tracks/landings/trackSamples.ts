@@ -43,7 +43,11 @@ export function createTrackSamples(points: readonly TrackPoint[]): TrackSample[]
 }
 
 /** Returns how far `position` lies ahead and to the right of an aircraft at `origin` on `courseDeg`. */
-export function getCourseOffset(origin: Position, courseDeg: number, position: Position): { alongNm: number; acrossNm: number } {
+export function getCourseOffset(
+  origin: Position,
+  courseDeg: number,
+  position: Position,
+): { alongNm: number; acrossNm: number } {
   const angle = toRadians(getTrueBearingDeg(origin, position) - courseDeg);
   const distanceNm = getDistanceNm(origin, position);
   return { alongNm: distanceNm * Math.cos(angle), acrossNm: distanceNm * Math.sin(angle) };

@@ -126,8 +126,11 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
       </ButtonRow>
     </>
   );
-  const newFlights = preview?.items.filter(isAddition).map((item) => assignAircraft(item, assignment).flight) ?? [];
-  const commonFlight = newFlights.every(({ tailNumber }) => tailNumber === newFlights[0]?.tailNumber) ? newFlights[0] : undefined;
+  const newFlights =
+    preview?.items.filter(isAddition).map((item) => assignAircraft(item, assignment).flight) ?? [];
+  const commonFlight = newFlights.every(({ tailNumber }) => tailNumber === newFlights[0]?.tailNumber)
+    ? newFlights[0]
+    : undefined;
   const header = preview && preview.items.length > 0 && (
     <View style={styles.header}>
       {newFlights.length > 0 && aircraftList.length > 0 && (

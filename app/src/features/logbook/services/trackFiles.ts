@@ -138,16 +138,22 @@ export function isAddition({ outcome }: TrackImportItem): boolean {
   return outcome === 'new' || outcome === 'likely-duplicate';
 }
 
-export function assignAircraft(item: TrackImportItem, { chosenAircraft, defaultAircraft }: AircraftAssignment): TrackImportItem {
+export function assignAircraft(
+  item: TrackImportItem,
+  { chosenAircraft, defaultAircraft }: AircraftAssignment,
+): TrackImportItem {
   const aircraft = chosenAircraft ?? (item.flight.tailNumber === '' && defaultAircraft);
-  return aircraft && isAddition(item) ? { ...item, flight: { ...item.flight, ...createAircraftSnapshot(aircraft) } } : item;
+  return aircraft && isAddition(item)
+    ? { ...item, flight: { ...item.flight, ...createAircraftSnapshot(aircraft) } }
+    : item;
 }
 
 /** Adds what the log knows of the aircraft, which need not be among the pilot's own. */
 async function prepareNewFlight({ database }: BaseRuntime, flight: Flight): Promise<Flight> {
   const lastFlight = await findLastFlight(database, flight.tailNumber);
   // Today's PIC may have been a student on an earlier flight.
-  const isEarlier = lastFlight !== undefined && flight.date < addDays(lastFlight.date, -MAX_CARRY_BACK_DAY_COUNT);
+  const isEarlier =
+    lastFlight !== undefined && flight.date < addDays(lastFlight.date, -MAX_CARRY_BACK_DAY_COUNT);
   const { usualFunction } = selectSettings(database.store.getState());
   return {
     ...flight,
@@ -168,8 +174,7 @@ export async function importTrackItems(
   const added: Flight[] = [];
   for (const item of items) {
     await reportProgress?.(added.length / items.length);
-    const flight =
-      isAddition(item) ? await prepareNewFlight(runtime, item.flight) : item.flight;
+    const flight = isAddition(item) ? await prepareNewFlight(runtime, item.flight) : item.flight;
     const points = fillTrackGaps((await readTrack(services, flight.trackPath)) ?? [], item.trackPoints);
     const trackPath =
       item.trackPoints.length > 0 ? await createTrackFile(services, points) : flight.trackPath;

@@ -1,4 +1,8 @@
-import { type RecencyRules, type RecencyStatus, SUMMARY_HISTORY_DAYS } from '@chockmark/core/logbook/recency/recency';
+import {
+  type RecencyRules,
+  type RecencyStatus,
+  SUMMARY_HISTORY_DAYS,
+} from '@chockmark/core/logbook/recency/recency';
 import { describeRecencyStatus, summarizeRecency } from '@chockmark/core/logbook/recency/recencyText';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDate } from '@chockmark/core/time/calendarDate';
@@ -99,7 +103,13 @@ export function PassengerCard(): ReactElement | null {
   const { text, detail, isMet } = summarizeRecency(recency);
   return (
     <RowGroup>
-      <ListRow icon={isMet ? 'account-multiple-check' : 'account-multiple-remove'} tone={isMet ? 'success' : 'warning'} title={text} description={detail} onPress={() => navigation.navigate('Currency')} />
+      <ListRow
+        icon={isMet ? 'account-multiple-check' : 'account-multiple-remove'}
+        tone={isMet ? 'success' : 'warning'}
+        title={text}
+        description={detail}
+        onPress={() => navigation.navigate('Currency')}
+      />
     </RowGroup>
   );
 }

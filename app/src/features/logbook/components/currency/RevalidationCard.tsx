@@ -57,15 +57,17 @@ export function RevalidationCard(): ReactElement | null {
   if (expiryDate === undefined || !requirements) return null;
   const startDate = getRevalidationStartDate(expiryDate);
   return (
-<Section title="SEP revalidation"><Card role="group" aria-label="SEP revalidation" style={styles.card}>
-      <AppText variant="bodyStrong">Flown in the 12 months before it expires</AppText>
-      {startDate <= today &&
-        requirements.map((requirement) => <RequirementBar key={requirement.label} {...requirement} />)}
-      <AppText variant="caption" color="mutedText">
-        EASA rule, counted from {formatDate(startDate)}. All dual time is shown, but only refresher training
-        qualifies. A proficiency check is the alternative.
-      </AppText>
-</Card></Section>
+    <Section title="SEP revalidation">
+      <Card role="group" aria-label="SEP revalidation" style={styles.card}>
+        <AppText variant="bodyStrong">Flown in the 12 months before it expires</AppText>
+        {startDate <= today &&
+          requirements.map((requirement) => <RequirementBar key={requirement.label} {...requirement} />)}
+        <AppText variant="caption" color="mutedText">
+          EASA rule, counted from {formatDate(startDate)}. All dual time is shown, but only refresher training
+          qualifies. A proficiency check is the alternative.
+        </AppText>
+      </Card>
+    </Section>
   );
 }
 
