@@ -120,9 +120,10 @@ test('a recorded flight shows its track, takes a corrected event, and survives d
     .first()
     .click();
   await expect(page.getByRole('img', { name: 'Altitude profile' })).toBeVisible();
-  await getButton(page, /to a go-around$/)
+  await getButton(page, /^Change the touch-and-go/)
     .first()
     .click();
+  await page.getByRole('radio', { name: 'Go-around' }).click();
   await expectStats(page, { Landings: '4' });
   await expect(getField(page, 'Go-arounds')).toHaveValue('1');
   await expect(page.getByText('3 touch-and-goes · 1 full stop · 1 go-around')).toBeVisible();

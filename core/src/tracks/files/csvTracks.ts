@@ -116,9 +116,11 @@ function parseCells(line: string, delimiter: string): string[] {
 
 /** Garmin states it in the first row, and ForeFlight in a table of one row above the header. */
 function findTailNumber(preambleLines: readonly string[], delimiter: string): string | null {
-  const [names = [], values = []] = preambleLines.slice(-2).map((line) => parseCells(line, delimiter));
-  const columnIndex = findColumnIndex(indexColumns(names), 'Tail Number') ?? -1;
-  return values[columnIndex]?.trim() || (GARMIN_TAIL_NUMBER_PATTERN.exec(preambleLines.join())?.[1] ?? null);
+  const rows = preambleLines.map((line) => parseCells(line, delimiter));
+  const tableValues = rows.map((cells, rowIndex) =>
+    rows[rowIndex + 1]?.[findColumnIndex(indexColumns(cells), 'Tail Number') ?? -1]?.trim(),
+  );
+  return tableValues.find(Boolean) ?? GARMIN_TAIL_NUMBER_PATTERN.exec(preambleLines.join())?.[1] ?? null;
 }
 
 /** Returns the header of a known layout among the first rows of `leadingText`, or null. */
@@ -181,6 +183,8 @@ export async function readCsvTrack(
   // It also cuts off the last row, possibly within a number.
   readRow(incompleteLine, lastRow.cellCount);
 
+  if (fixes.length === 0)
+    throw new InputError('No row of this track log has a readable latitude and longitude.');
   const timeText = lastRow.timeTexts.join(' ').trim();
   if (timeText !== '' && fixes.every(({ timestamp }) => Number.isNaN(timestamp))) {
     throw new InputError(

@@ -118,7 +118,7 @@ describe('XML', () => {
 describe('CSV', () => {
   it('reads UTC columns, and the dates and times of a spreadsheet', async () => {
     const fixes = await readFixes(
-      'My flight\n;;;\nUTC Date;UTC Time;Latitude;Longitude;AltGPS;GndSpd\n02.05.2026;6:59:00 AM;48,5;11;1000\n02.05.2026;12:59:00 PM;48,5;11;\n',
+      'My flight\n;;;\nUTC Date;UTC Time;Latitude;Longitude;AltGPS;GndSpd\n02.05.2026;6:59:00 AM;48,5;11;1.000,0\n02.05.2026;12:59:00 PM;48,5;11;\n',
     );
     expect(fixes).toMatchObject([
       { timestamp: START_MS, lat: 48.5, altitudeM: 304.8 },
@@ -151,6 +151,7 @@ it.each([
     'UTC DATE,UTC TIME,LATITUDE,N/S,LONGITUDE,E/W\n',
     'This file is not a track.',
   ],
+  ['an unset clock', createGpx('<time>1970-01-01T00:00:05Z</time>'), 'not real dates'],
   ['a PDF', '%PDF-1.7', 'This file is a PDF, not a track.'],
   [
     'a route',

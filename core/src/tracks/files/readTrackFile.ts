@@ -116,6 +116,8 @@ function selectTimedFixes(fixes: readonly GpsFix[]): GpsFix[] {
     ({ timestamp, lat, lon }) =>
       timestamp >= MIN_TIMESTAMP && timestamp < MAX_TIMESTAMP && Math.abs(lat) <= 90 && Math.abs(lon) <= 180,
   );
+  if (timedFixes.length === 0 && fixes.some(({ timestamp, lat }) => Number.isFinite(timestamp + lat)))
+    throw new InputError('The times in this file are not real dates, so it cannot give an entry.');
   if (timedFixes.length < 2) {
     throw new InputError(
       'This file has no positions with times. A planned route or a drawn line cannot give an entry: export the recorded track log instead.',

@@ -1,5 +1,6 @@
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import type { ReportProgress } from '@chockmark/core/progress';
+import { parseDecimal } from '@chockmark/core/time/parseNumber';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
 
 export interface TrackFile {
@@ -29,11 +30,12 @@ export async function readTextChunks(
   }
 }
 
-/** Returns the number in `text`, which may have a decimal comma, times `unitFactor`; null if there is none. */
+/** Returns the number in `text`, which may have a decimal comma or grouped digits, times `unitFactor`; null if there is none. */
 export function parseMeasurement(text: string | undefined, unitFactor = 1): number | null {
   if (!text?.trim()) return null;
-  const value = Number(text.replace(',', '.'));
-  return Number.isFinite(value) ? value * unitFactor : null;
+  const plainValue = Number(text.replace(',', '.'));
+  const value = Number.isFinite(plainValue) ? plainValue : parseDecimal(text);
+  return value && value * unitFactor;
 }
 
 /** Parses `Z`, `+02:00` or `-0700`. Empty text is UTC, and any other text gives NaN. */
