@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -23,6 +23,16 @@ import { useLogTotals, useSetting } from '@/runtime/hooks/useDatabase';
 import { ALL_DATES } from '@/storage/flightRepository';
 import { CARD_GAP } from '@/theme/layout';
 
+/** Lets a keystroke show before its results. Not `useDeferredValue`: FlashList cannot take an interrupted render. */
+function useValueAfterFrame(value: string): string {
+  const [delayedValue, setDelayedValue] = useState(value);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setDelayedValue(value));
+    return () => cancelAnimationFrame(frameId);
+  }, [value]);
+  return delayedValue;
+}
+
 export function FlightLogScreen(): ReactElement {
   const navigation = useAppNavigation();
   const timeReference = useSetting('timeReference');
@@ -31,7 +41,7 @@ export function FlightLogScreen(): ReactElement {
 
   const [searchText, setSearchText] = useState('');
   const [range, setRange] = useState(ALL_DATES);
-  const query = useDeferredValue(searchText.trim());
+  const query = useValueAfterFrame(searchText.trim());
   const filter = useMemo(() => ({ query, range, timeReference }), [query, range, timeReference]);
   const { page, totals: matchTotals, listMatches, selectVisible, loadMore } = useLogPage(filter);
   const isSearching = query !== '' && matchTotals === null;

@@ -2,11 +2,11 @@ import { formatMegabytes } from '@chockmark/core/text/fileSize';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { MAX_TRACK_BYTE_COUNT } from '@chockmark/core/tracks/files/readTrackFile';
 import type { TrackImportItem } from '@chockmark/core/tracks/import/trackImportPlan';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
+import { AppList } from '@/components/AppList';
 import { Banner } from '@/components/Banner';
 import { ButtonRow } from '@/components/ButtonRow';
 import { EmptyState } from '@/components/EmptyState';
@@ -157,7 +157,7 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
       <Screen title="Track files" subtitle={preview?.subtitle} footer={footer}>
         {preview ? (
           (contentInsets) => (
-            <FlashList
+            <AppList
               data={preview.items}
               keyExtractor={({ flight }) => flight.id}
               renderItem={({ item }) => (
@@ -170,7 +170,6 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
               ListHeaderComponent={header || null}
               ListFooterComponent={<RejectedFiles rejectedFiles={preview.rejectedFiles} />}
               contentContainerStyle={contentInsets}
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           )
         ) : (

@@ -1,7 +1,7 @@
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
+import { AppList } from '@/components/AppList';
 import type { ContentInsets } from '@/components/screen/Screen';
 import type { Selection } from '@/features/logbook/hooks/useSelection';
 import type { LogMonth } from '@/features/logbook/services/logPages';
@@ -70,7 +70,7 @@ export function LogList({
     [selectedFlights, setSelected],
   );
   return (
-    <FlashList
+    <AppList
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
@@ -78,8 +78,6 @@ export function LogList({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={contentInsets}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
     />
