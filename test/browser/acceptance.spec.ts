@@ -157,7 +157,7 @@ test('check 9: kilometres give distance in km and speed in km/h', async ({ page 
   await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Kilometres' }).click();
   await flyEastOfAugsburg(page);
-  await expect(getGroup(page, 'km away')).toContainText('3.7');
+  await expect(getGroup(page, 'Distance')).toContainText('3.7 km');
   await expect(getGroup(page, 'Ground speed')).toContainText('185 km/h');
 });
 
