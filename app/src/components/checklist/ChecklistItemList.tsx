@@ -20,7 +20,10 @@ import { ItemRow, type ItemRowProps, type RowStatus } from './ItemRow';
 import { ListScroller } from './listScroller';
 import type { SessionProps } from './useChecklistSession';
 
-/** Rows are mounted in batches of this size, at least one batch ahead of the viewport. */
+/**
+ * Only the batch of rows at the viewport and its two neighbours are mounted. Not a FlashList, which
+ * measures every row on each render and recycles rows out of reading order.
+ */
 const ROW_BATCH_SIZE = 20;
 
 interface ChecklistItemListProps extends SessionProps {
@@ -85,9 +88,11 @@ function OpenChecklist({
   const { id: checklistId, items } = view.checklist;
   const currentItem = useStore(session.store, isPaging) ? null : view.currentItem;
   const itemIndex = currentItem ? items.indexOf(currentItem) : -1;
-  const batchCount = useStore(session.store, ({ firstHiddenIndex }) =>
-    Math.floor(Math.max(firstHiddenIndex ?? 0, itemIndex) / ROW_BATCH_SIZE + 2),
+  const batchIndex = useStore(session.store, ({ firstHiddenIndex }) =>
+    Math.floor((firstHiddenIndex ?? 0) / ROW_BATCH_SIZE),
   );
+  const startIndex = Math.max(0, batchIndex - 1) * ROW_BATCH_SIZE;
+  const endIndex = (Math.max(batchIndex, Math.floor(itemIndex / ROW_BATCH_SIZE)) + 2) * ROW_BATCH_SIZE;
   useLayoutEffect(
     () => scroller.setTarget(currentItem && { leadInIndex: findLeadInIndex(view, currentItem), itemIndex }),
     [scroller, view, currentItem, itemIndex],
@@ -104,13 +109,14 @@ function OpenChecklist({
 
   return (
     <RowScrollView scroller={scroller}>
-      {items.slice(0, batchCount * ROW_BATCH_SIZE).map((item, index) => {
+      <View style={{ height: scroller.geometry.getRowTop(startIndex) }} />
+      {items.slice(startIndex, endIndex).map((item, index) => {
         const status = getRowStatus(view, item);
         const isPressable = status === 'link' || (item.kind === 'check' && view.hasCheckmarks);
         return (
           <MeasuredRow
             key={item.id}
-            index={index}
+            index={startIndex + index}
             scroller={scroller}
             item={item}
             status={status}

@@ -62,7 +62,7 @@ export class ListGeometry {
     return this.clampOffset(rowTop > this.offset + this.rowPadding ? rowTop : this.offset + pageHeight);
   }
 
-  private getRowTop(index: number): number {
+  getRowTop(index: number): number {
     return this.rowHeights.slice(0, index).reduce((sum, height) => sum + height, 0);
   }
 

@@ -9,7 +9,7 @@ import { ListGeometry, type ScrollTarget } from './listGeometry';
 export class ListScroller {
   /** `moveCount` increases whenever rows move for another reason than the pilot's finger. */
   readonly store = createStore(() => ({ moveCount: 0 }));
-  private readonly geometry = new ListGeometry(ROW_PADDING);
+  readonly geometry = new ListGeometry(ROW_PADDING);
   private scrollView: ScrollView | null = null;
   private target: ScrollTarget | null = null;
   private isRowTapPending = false;
