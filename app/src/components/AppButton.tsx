@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -6,6 +6,7 @@ import type { ColorName } from '@/theme/colors';
 import { RADII, SHADOWS } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
+import { ControlScaleContext } from '@/theme/useCockpitMetrics';
 import { useIsCompactWidth } from '@/theme/useWindowLayout';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -59,6 +60,7 @@ export function AppButton({
   style,
 }: AppButtonProps): ReactElement {
   const colors = useColors();
+  const scale = use(ControlScaleContext);
   const isCompactWidth = useIsCompactWidth(maxFontScale);
   const {
     background,
@@ -76,11 +78,12 @@ export function AppButton({
       style={[styles.button, variantStyle, disabled && styles.disabled, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden size={20} color={colors[foreground]} />}
-      {icon && !isBusy && !isCompactWidth && <AppIcon name={icon} color={foreground} />}
+      {icon && !isBusy && !isCompactWidth && <AppIcon name={icon} size={22 * scale} color={foreground} />}
       <AppText
         variant="bodyStrong"
         color={foreground}
         align="center"
+        scale={scale}
         maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { IconButton } from 'react-native-paper';
 
 import type { ColorName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
+import { ControlScaleContext } from '@/theme/useCockpitMetrics';
 import { AppIcon, type IconName } from './AppIcon';
 import type { TouchableProps } from './Touchable';
 import { guardPress } from './TouchGuard';
@@ -15,8 +16,6 @@ interface AppIconButtonProps extends Pick<TouchableProps, 'repeatDelayMs'> {
   color?: ColorName;
   isTinted?: boolean;
   disabled?: boolean;
-  /** Enlarges the button and its icon. */
-  scale?: number;
 }
 
 export function AppIconButton({
@@ -26,10 +25,10 @@ export function AppIconButton({
   isTinted = false,
   color = isTinted ? 'link' : 'text',
   disabled = false,
-  scale = 1,
   repeatDelayMs,
 }: AppIconButtonProps): ReactElement {
   const styles = useStyles();
+  const scale = use(ControlScaleContext);
   return (
     <IconButton
       icon={() => <AppIcon name={icon} size={24 * scale} color={color} />}

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/theme/theme';
+import { ControlScaleContext } from '@/theme/useCockpitMetrics';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { type Tone, TONE_COLORS } from './tone';
@@ -17,12 +18,14 @@ interface BadgeProps {
 export function Badge({ label, tone = 'info', icon, maxFontScale }: BadgeProps): ReactElement {
   const { background, foreground } = TONE_COLORS[tone];
   const backgroundColor = useColors()[background];
+  const scale = use(ControlScaleContext);
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      {icon && <AppIcon name={icon} size={16} color={foreground} />}
+      {icon && <AppIcon name={icon} size={16 * scale} color={foreground} />}
       <AppText
         variant="captionStrong"
         color={foreground}
+        scale={scale}
         maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >

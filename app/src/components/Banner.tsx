@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { ControlScaleContext } from '@/theme/useCockpitMetrics';
 import { useIsCompactWidth } from '@/theme/useWindowLayout';
 import { AppButton } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
@@ -44,6 +45,7 @@ export function Banner({
   const backgroundColor = useColors()[background];
   const isDense = use(IsDenseBannerContext);
   const maxFontScale = isDense ? MAX_BAR_FONT_SCALE : undefined;
+  const scale = use(ControlScaleContext);
   const hasIcon = !useIsCompactWidth(maxFontScale);
   return (
     <TouchDelayView
@@ -52,16 +54,21 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, hasIcon && styles.iconPadding, { backgroundColor }]}
     >
-      {hasIcon && <AppIcon name={icon} color={foreground} />}
+      {hasIcon && <AppIcon name={icon} size={22 * scale} color={foreground} />}
       <View style={styles.content}>
         <View style={[styles.texts, isDense && styles.denseTexts]}>
           {title ? (
-            <AppText variant="detailStrong" maxFontSizeMultiplier={maxFontScale} color={foreground}>
+            <AppText
+              variant="detailStrong"
+              scale={scale}
+              maxFontSizeMultiplier={maxFontScale}
+              color={foreground}
+            >
               {title}
             </AppText>
           ) : null}
           {message ? (
-            <AppText variant="detail" maxFontSizeMultiplier={maxFontScale}>
+            <AppText variant="detail" scale={scale} maxFontSizeMultiplier={maxFontScale}>
               {message}
             </AppText>
           ) : null}

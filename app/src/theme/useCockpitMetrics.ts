@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 export const COCKPIT_GAP = 8;
@@ -9,6 +10,9 @@ export const MAX_CONTROL_FONT_SCALE = 1.15;
 const MAX_PHONE_WIDTH = 500;
 const MAX_TABLET_SCALE = 1.6;
 const MIN_REGULAR_HEIGHT = 640;
+
+/** Enlarges the buttons, badges and banners below it. */
+export const ControlScaleContext = createContext(1);
 
 export interface CockpitMetrics {
   /** 1 on a phone. On a tablet, checklist text and controls grow by this factor. */

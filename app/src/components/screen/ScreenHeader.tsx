@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppIconButton } from '@/components/AppIconButton';
 import { AppText } from '@/components/AppText';
 import { HEADER_HEIGHT } from '@/theme/layout';
-import { TEXT_STYLES } from '@/theme/typography';
 import { ContentColumn } from './ContentColumn';
 import { ScreenSlotsContext } from './screenSlots';
 
@@ -20,8 +19,6 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack }: ScreenHeaderProps): ReactElement {
   const { EmergencyButton } = use(ScreenSlotsContext);
-  const variant = onBack ? 'title' : 'pageTitle';
-  const { fontSize, lineHeight } = TEXT_STYLES[variant];
   const scale = Math.min(1, useWindowDimensions().width / FULL_SIZE_WINDOW_WIDTH);
   return (
     <ContentColumn style={styles.header}>
@@ -34,10 +31,10 @@ export function ScreenHeader({ title, subtitle, onBack }: ScreenHeaderProps): Re
         <AppText
           role="heading"
           aria-level={1}
-          variant={variant}
+          variant={onBack ? 'title' : 'pageTitle'}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
+          scale={scale}
         >
           {title}
         </AppText>

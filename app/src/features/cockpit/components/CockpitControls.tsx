@@ -78,5 +78,5 @@ export function CockpitControls({ checklists, isLowWing }: CockpitControlsProps)
 const styles = StyleSheet.create({
   controls: { gap: COCKPIT_GAP },
   checkButton: { flex: 1, flexDirection: 'row' },
-  emergencyButton: { flexGrow: 1, flexBasis: 110, gap: 4, paddingHorizontal: 4 },
+  emergencyButton: { flexGrow: 1, flexBasis: 122, gap: 4, paddingHorizontal: 4 },
 });

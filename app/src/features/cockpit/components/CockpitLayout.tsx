@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IsDenseBannerContext } from '@/components/Banner';
 import { createThemedStyles } from '@/theme/theme';
-import { COCKPIT_GAP, useCockpitMetrics } from '@/theme/useCockpitMetrics';
+import { COCKPIT_GAP, ControlScaleContext, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 
 const MIN_TWO_COLUMN_WIDTH = 560;
 /** A lower window, such as a split screen, has room for the checklist and the controls alone. */
 const MIN_STACKED_HEIGHT = 540;
-const SIDE_COLUMN_WIDTH = 312;
+const SIDE_COLUMN_WIDTH = 332;
 /** The checklist's header and its current item. Notices that need more than the rest scroll. */
 const MIN_CHECKLIST_HEIGHT = 134;
 
@@ -52,28 +52,30 @@ export function CockpitLayout({
   );
   return (
     <IsDenseBannerContext value>
-      <View style={[styles.screen, padding]}>
-        <View style={[styles.fill, styles.column]}>
-          {arrangement === 'stacked' && status}
-          <View style={styles.fill}>
-            <View style={styles.checklist}>{checklist}</View>
-            <ScrollView style={styles.notices} contentContainerStyle={styles.column}>
-              {/* It gives the first notice its gap, and takes no room without one. */}
-              <View />
-              {notices}
-            </ScrollView>
+      <ControlScaleContext value={scale}>
+        <View style={[styles.screen, padding]}>
+          <View style={[styles.fill, styles.column]}>
+            {arrangement === 'stacked' && status}
+            <View style={styles.fill}>
+              <View style={styles.checklist}>{checklist}</View>
+              <ScrollView style={styles.notices} contentContainerStyle={styles.column}>
+                {/* It gives the first notice its gap, and takes no room without one. */}
+                <View />
+                {notices}
+              </ScrollView>
+            </View>
+            {arrangement !== 'two-columns' && timeButtons}
+            {arrangement !== 'two-columns' && controls}
           </View>
-          {arrangement !== 'two-columns' && timeButtons}
-          {arrangement !== 'two-columns' && controls}
+          {arrangement === 'two-columns' && (
+            <View style={[styles.column, styles.sideColumn, { width: SIDE_COLUMN_WIDTH * scale }]}>
+              <ScrollView>{status}</ScrollView>
+              {timeButtons}
+              {controls}
+            </View>
+          )}
         </View>
-        {arrangement === 'two-columns' && (
-          <View style={[styles.column, styles.sideColumn, { width: SIDE_COLUMN_WIDTH * scale }]}>
-            <ScrollView>{status}</ScrollView>
-            {timeButtons}
-            {controls}
-          </View>
-        )}
-      </View>
+      </ControlScaleContext>
     </IsDenseBannerContext>
   );
 }
