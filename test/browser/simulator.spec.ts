@@ -1,4 +1,5 @@
 import { expect, getButton, pressButton, test } from './support/app';
+import { launchFlight } from './support/flight';
 import { callSimulator } from './support/simulator';
 
 test('the panel beside the app plays a scenario, pauses, and keeps its state across a reload', async ({
@@ -23,6 +24,17 @@ test('the panel beside the app plays a scenario, pauses, and keeps its state acr
   await expect(getButton(page, 'Circuits')).toHaveAttribute('aria-pressed', 'true');
   expect(await callSimulator(page, 'getState')).toMatchObject({ nowMs, playback });
   expect(await page.frames()[1].evaluate(() => window.innerWidth)).toBe(390);
+});
+
+test('the panel presses the buttons of a notification', async ({ page }) => {
+  await launchFlight(page);
+  await page.route('**/dev/mail', (route) => route.abort());
+  await page.evaluate(() => sessionStorage.clear());
+  await page.goto('/');
+  await pressButton(page, 'Show simulator');
+  await page.getByLabel('App in front').uncheck();
+  await pressButton(page.getByRole('article', { name: 'Walkaround · 0 of' }), 'Check');
+  await expect(page.getByRole('article', { name: 'Walkaround · 1 of' })).toBeVisible();
 });
 
 test('a narrow window collapses the panel to a handle below the app', async ({ page }) => {

@@ -44,12 +44,13 @@ function addUndoStep(state: RunnerState, step: UndoStep): RunnerState {
   return { ...state, undoSteps: [...state.undoSteps, step].slice(-MAX_UNDO_STEP_COUNT) };
 }
 
+/** A plain list that the pilot has paged through counts as read, and so as finished. */
 function continueWithChecklist(state: RunnerState, view: RunnerView, target: Checklist | null): RunnerState {
   if (!target) return state;
-  return moveToChecklist(
-    addUndoStep(state, { checklistId: view.checklist.id, mark: 'read', itemIds: [] }),
-    target,
-  );
+  const checklistId = view.checklist.id;
+  const itemIds = view.hasCheckmarks ? [] : view.pendingSteps.map(({ id }) => id);
+  const markedState = setMarks(state, checklistId, { read: [...view.readIds, ...itemIds] });
+  return moveToChecklist(addUndoStep(markedState, { checklistId, mark: 'read', itemIds }), target);
 }
 
 /** If the marks finish the open checklist, the next unfinished one of its phase opens. */

@@ -5,7 +5,7 @@ import type { ItemReference, RunnerContext } from '@chockmark/core/checklists/ru
 import type { ChecklistProgress } from './cockpitState';
 import { hasMarks, hasPendingSteps, listPhaseStatuses, offerPhase } from './phaseOffers';
 
-/** A plain list takes no marks, so it counts as finished once it has been up for this long. */
+/** Plain lists take no marks, so they count as finished once the last one has been up for this long. */
 const PLAIN_LIST_DURATION_MS = 30_000;
 /** About half of the time from 500 ft to the runway. */
 const FINAL_LAST_CALL_DELAY_MS = 25_000;
@@ -71,10 +71,11 @@ function isBeforeLandingFinished(
 ): boolean {
   const statuses = listPhaseStatuses(progress.runner, context, 'before-landing');
   if (!statuses.some(hasPendingSteps)) return true;
+  const lastStatus = statuses.at(-1);
   return (
     !context.checkmarksEnabled &&
-    !statuses.some(hasMarks) &&
-    progress.offeredPhases.includes('before-landing') &&
+    lastStatus?.checklist.id === progress.runner.checklistId &&
+    !hasMarks(lastStatus) &&
     nowMs - (progress.prompt?.timeMs ?? -Infinity) >= PLAIN_LIST_DURATION_MS
   );
 }

@@ -27,6 +27,10 @@ export function hasMarks({ checkedIds, readIds }: ChecklistStatus): boolean {
   return checkedIds.size + readIds.size > 0;
 }
 
+export function hasCheckedItems({ checkedIds }: ChecklistStatus): boolean {
+  return checkedIds.size > 0;
+}
+
 export function hasPendingSteps({ pendingSteps }: ChecklistStatus): boolean {
   return pendingSteps.length > 0;
 }
@@ -41,7 +45,7 @@ function getUnfinishedChecklist(
   const isOpenedAhead =
     comparePhases(phase, 'after-take-off') >= 0 &&
     !progress.offeredPhases.includes(phase) &&
-    status.checkedIds.size === 0;
+    !hasCheckedItems(status);
   const uncheckedCount = status.pendingSteps.filter(({ kind }) => kind === 'check').length;
   return status.hasCheckmarks && uncheckedCount > 0 && !isOpenedAhead ? { title, uncheckedCount } : null;
 }

@@ -1,151 +1,156 @@
-import { CHECKLIST_PHASES } from '@chockmark/core/checklists/checklist';
-import { findChecklistAt, getChecklistSequence } from '@chockmark/core/checklists/sequence';
-import {
-  MAX_EARLY_CHECK_AGE_MS,
-  moveToChecklist,
-  offerChecklist,
-  toggleCheckmark,
-} from '@chockmark/core/recording/checklistProgress';
-import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
-import { listPromptEvents } from '@chockmark/test/scenarios/detectionResults';
-import { EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
-import {
-  createCircuitScenario,
-  createCrossCountryScenario,
-  createDeparture,
-} from '@chockmark/test/scenarios/scenarios';
+import { formatProgress, getRunnerView } from '@chockmark/core/checklists/runnerView';
+import { OFFERED_PHASES } from '@chockmark/core/recording/promptEvents';
+import { CLUB_CHECKLISTS, createTestChecklist } from '@chockmark/test/checklists/clubChecklists';
 import fc from 'fast-check';
 
-import { createCockpitState } from './cockpitState';
-import { applyPromptEvent } from './promptRules';
+import { cockpitStateSchema, createCockpitState } from './cockpitState';
+import { listLastCallItems, makeDueLastCall } from './finalApproach';
+import { applyPromptEvent, applyRunnerAction, isShutdownChecked } from './promptRules';
 
-const OPTIONS = { startTimeMs: DEFAULT_START_TIME_MS };
-const ITEMS = ['gear', 'flaps'].map((id) => ({ id, kind: 'check' }));
-const SEQUENCE = getChecklistSequence(
-  CHECKLIST_PHASES.flatMap((phase) =>
-    [phase, `${phase} 2`].map((id) => ({ id, title: id, phase, items: ITEMS })),
-  ),
-  true,
-);
-const INITIAL_STATE = createCockpitState();
-const CROSS_COUNTRY = createCrossCountryScenario({ ...OPTIONS, arrival: EDMQ });
+const STEP_MS = 20_000;
+const ACTION_TYPES = ['advance', 'all-done', 'undo', 'read', 'next'];
+const CLUB = { checklists: CLUB_CHECKLISTS, checkmarksEnabled: true };
+const PLAIN = { ...CLUB, checkmarksEnabled: false };
+const BASIC = {
+  ...CLUB,
+  checklists: CLUB_CHECKLISTS.filter(({ title }) => !/Descent|Final|Go-around/.test(title)),
+};
 
-/** Returns the state and the prompt events after each fix. `applyTaps` changes the progress before a fix. */
-function replayRecording(fixes, { sequence = SEQUENCE, applyTaps = ({ progress }) => progress } = {}) {
-  const allEvents = listPromptEvents(fixes);
-  let state = INITIAL_STATE;
-  return fixes.map(({ timestamp }, index) => {
-    const events = allEvents.filter(({ timeMs }) => timeMs === timestamp);
-    state = { ...state, progress: applyTaps(state, timestamp, index) };
-    for (const event of events) state = { ...state, ...applyPromptEvent(state, event, sequence) };
-    return { ...state, events };
-  });
+/** A step is an event type, an offered phase, an action type, or the title of a checklist that the pilot opens. */
+function applyStep(state, step, timeMs, context) {
+  const isTitle = /^[A-Z]/.test(step);
+  if (isTitle || ACTION_TYPES.includes(step)) {
+    const itemIds = getRunnerView(state.progress.runner, context).steps.map(({ id }) => id);
+    const action = isTitle ? { type: 'open', checklistId: step } : { type: step, itemIds };
+    return { ...state, progress: applyRunnerAction(state.progress, action, context, timeMs) };
+  }
+  const event = OFFERED_PHASES.includes(step) ? { type: 'phase-offered', phase: step } : { type: step };
+  return { ...state, ...applyPromptEvent(state, { ...event, timeMs, shiftMs: 1000 }, context) };
 }
 
-function listPrompts(states) {
-  return [...new Set(states.map(({ progress }) => progress.prompt))].filter(Boolean);
-}
-
-function openChecklist(progress, { id, phase }) {
-  return moveToChecklist(progress, { checklistId: id, phase }, true);
-}
-
-it('brings up the first checklist of each phase that has one', () => {
-  const phases = ['after-take-off', 'cruise', 'before-landing', 'after-landing'];
-  const property = fc.property(fc.subarray(SEQUENCE), (sequence) => {
-    const expectedTitles = phases.flatMap(
-      (phase) => sequence.find((checklist) => checklist.phase === phase)?.title ?? [],
+function runSteps(script, context = CLUB) {
+  const state = script
+    .split(', ')
+    .reduce(
+      (previous, step, index) => applyStep(previous, step, index * STEP_MS, context),
+      createCockpitState(),
     );
-    expect(listPrompts(replayRecording(CROSS_COUNTRY.fixes, { sequence })).map(({ title }) => title)).toEqual(
-      expectedTitles,
-    );
-  });
-  fc.assert(property, { numRuns: 15, examples: [[[]], [SEQUENCE]] });
+  const view = getRunnerView(state.progress.runner, context);
+  return { ...state, state, summary: `${view.checklist.title}: ${formatProgress(view)}` };
+}
+
+const CHECKED_APPROACH = 'approach, all-done, advance, advance';
+
+it.each([
+  ['afterTakeoff', 'Initial climb: 0 of 2'],
+  ['descent', 'Descent: 0 of 2'],
+  ['descent, approach', 'Approach: 0 of 2'],
+  ['afterTakeoff, all-done, lift-off, afterTakeoff', 'Initial climb: 0 of 2'],
+  [`${CHECKED_APPROACH}, final`, 'Final: 0 of 2'],
+  ['approach, all-done, advance, final', 'Before landing: 1 of 2'],
+  ['approach, all-done, advance, final, advance', 'Final: 0 of 2'],
+  ['cruise, final, advance', 'Approach: 0 of 2'],
+  [`${CHECKED_APPROACH}, go-around`, 'Go-around: 0 of 2'],
+  [`${CHECKED_APPROACH}, go-around, approach`, 'Approach: 0 of 2'],
+  ['approach, Go-around, advance, go-around', 'Go-around: 1 of 2'],
+  ['approach, Go-around, all-done, advance, go-around', 'Initial climb: 0 of 2'],
+  ['go-around, all-done, approach, go-around', 'Go-around: 0 of 2'],
+  ['go-around, all-done, approach, Go-around', 'Go-around: 0 of 2'],
+  ['go-around, all-done, go-around', 'Go-around: 0 of 2'],
+  [`${CHECKED_APPROACH}, approach, cruise, descent, approach`, 'Before landing: Done'],
+  ['Approach, all-done, advance, advance, cruise, descent, approach', 'Before landing: Done'],
+  [`${CHECKED_APPROACH}, approach-abandoned, approach`, 'Approach: 0 of 2'],
+  ['Final, approach', 'Approach: 0 of 2'],
+  ['Approach, read, read, Cruise, approach', 'Approach: 0 of 2'],
+  ['descent, read, cruise, descent', 'Descent: 0 of 2'],
+  ['Speeds, descent', 'Descent: 0 of 2'],
+  ['all-done, all-done, full-stop, taxi-back', 'Run-up: 0 of 1'],
+  ['full-stop, block-on', 'Shutdown: 0 of 2'],
+  ['full-stop, taxi-back, advance, block-on', 'Line-up: 0 of 2'],
+  ['full-stop, all-done, block-on, advance, block-on-retracted', 'After landing: Done'],
+  ['full-stop, block-on, all-done, block-off', 'Run-up: 0 of 1'],
+  ['lift-off, afterTakeoff, take-off-retracted', 'Run-up: 0 of 1'],
+])('after %s, shows %s', (script, expectedSummary) => {
+  expect(runSteps(script).summary).toBe(expectedSummary);
 });
 
-it('keeps no in-flight checkmark across a runway event, whatever the pilot taps', () => {
-  const flight = createDeparture(OPTIONS).flyCircuit().flyGoAround().flyCircuit().flyTouchAndGo();
-  const { fixes } = flight.flyCircuit().flyFullStop().taxiToRunway().flyTakeOff().buildScenario();
-  const tapArbitrary = fc.tuple(fc.noBias(fc.nat(fixes.length)), fc.constantFrom(...SEQUENCE));
-  const property = fc.property(fc.array(tapArbitrary, { minLength: 100, maxLength: 200 }), (taps) => {
-    const checklistsByFixIndex = new Map(taps);
-    const states = replayRecording(fixes, {
-      applyTaps({ progress }, nowMs, index) {
-        const checklist = checklistsByFixIndex.get(index);
-        return checklist
-          ? toggleCheckmark(openChecklist(progress, checklist), checklist.id, 'gear', nowMs)
-          : progress;
-      },
-    });
-    const statesAtEvents = states.filter(({ events }) =>
-      events.some(({ type }) => ['lift-off', 'go-around', 'full-stop'].includes(type)),
-    );
-    expect(statesAtEvents).toHaveLength(5);
-    for (const { progress } of statesAtEvents)
-      expect(Object.keys(progress.checkmarks).join()).not.toMatch(/after-take-off|cruise|before-landing/);
-  });
-  fc.assert(property, { numRuns: 15 });
+it('offers Before landing again after a go-around if the aircraft has no optional phases', () => {
+  expect(runSteps(`${CHECKED_APPROACH}, final`, BASIC).summary).toBe('Before landing: Done');
+  expect(runSteps(`${CHECKED_APPROACH}, go-around`, BASIC).summary).toBe('Approach: 0 of 2');
+  expect(runSteps('go-around, read, read, approach', BASIC).summary).toBe('Approach: 0 of 2');
 });
 
-it('reports what the pilot left unchecked, although a landing has cleared the checkmarks', () => {
-  let answeredPrompt = null;
-  const states = replayRecording(createCircuitScenario({ ...OPTIONS, touchAndGoCount: 1 }).fixes, {
-    applyTaps({ progress }, nowMs) {
-      if (progress.prompt === answeredPrompt) return progress;
-      answeredPrompt = progress.prompt;
-      return toggleCheckmark(progress, progress.position.checklistId, 'gear', nowMs);
+it('lets Final replace a plain Before landing only after its last list has been up for a while', () => {
+  expect(runSteps('approach, approach, final', PLAIN).summary).toBe('Approach: null');
+  expect(runSteps('approach, next, final', PLAIN).summary).toBe('Final: null');
+  expect(runSteps('approach, next, next, approach, final', PLAIN).summary).toBe('Final: null');
+});
+
+it.each([
+  ['afterTakeoff, advance, approach', { title: 'Initial climb', uncheckedCount: 1 }],
+  ['approach, advance, lift-off, afterTakeoff', { title: 'Approach', uncheckedCount: 1 }],
+  [`${CHECKED_APPROACH}, full-stop`, null],
+  ['approach, read, read, full-stop', null],
+  ['afterTakeoff, all-done, all-done, advance, approach', null],
+])('after %s, reports %j as left unchecked', (script, expectedReport) => {
+  expect(runSteps(script).progress.prompt.unfinished).toEqual(expectedReport);
+});
+
+describe('last call', () => {
+  const listCalledIds = (progress, context = CLUB) =>
+    listLastCallItems(progress, context).map(({ itemId }) => itemId);
+
+  it.each(['approach', 'approach, all-done, all-done', 'approach, read, read'])(
+    'names the gear once after %s',
+    (script) => {
+      const { state, progress } = runSteps(`${script}, final`);
+      expect(listCalledIds(progress)).toEqual(['Before landing/Gear']);
+      expect(applyStep(state, 'final', 0, CLUB).progress).toBe(progress);
+      expect(listCalledIds(runSteps(`${script}, final, advance`).progress)).toEqual([]);
     },
-  });
-  expect(listPrompts(states).map(({ unfinished }) => unfinished.uncheckedCount)).toEqual([2, 1, 1, 1, 1]);
-});
-
-describe('before-landing checkmarks made ahead of the offer', () => {
-  const beforeLanding = { id: 'before-landing', phase: 'before-landing' };
-  const progress = toggleCheckmark(
-    openChecklist(INITIAL_STATE.progress, beforeLanding),
-    beforeLanding.id,
-    'gear',
-    0,
   );
 
-  it('remain if they are recent, and are cleared otherwise', () => {
-    const getCheckmarks = (timeMs) => offerChecklist(progress, SEQUENCE, 'before-landing', timeMs).checkmarks;
-    expect(getCheckmarks(MAX_EARLY_CHECK_AGE_MS)).toEqual(progress.checkmarks);
-    expect(getCheckmarks(MAX_EARLY_CHECK_AGE_MS + 1)).toEqual({});
-  });
-
-  it('are not interrupted by the offer of an earlier phase', () => {
-    expect(offerChecklist(progress, SEQUENCE, 'cruise', 0)).toBe(progress);
-  });
-
-  it('are cleared by an abandoned approach', () => {
-    const event = { type: 'approach-abandoned', timeMs: 0 };
-    expect(applyPromptEvent({ progress }, event, SEQUENCE).progress.checkmarks).toEqual({});
+  it('gives a starred item of Final itself time to be checked', () => {
+    const context = { ...CLUB, checklists: [createTestChecklist('Final', 'final', ['*Gear: Down'])] };
+    const { progress } = runSteps('final', context);
+    expect(listCalledIds(makeDueLastCall(progress, context, 10_000), context)).toEqual([]);
+    expect(listCalledIds(makeDueLastCall(progress, context, 30_000), context)).toEqual(['Final/Gear']);
   });
 });
 
-it('drops the prompt on block, and leaves the after-landing checklist when the next leg begins', () => {
-  const flight = createDeparture(OPTIONS).flyCircuit().flyFullStop().taxiToParking(900);
-  const parkedIndex = flight.fixes.length - 1;
-  const { fixes } = flight.taxiToRunway().buildScenario();
-  const states = replayRecording(fixes);
-  expect(states[parkedIndex].progress).toMatchObject({ position: { phase: 'after-landing' }, prompt: null });
-  expect(findChecklistAt(SEQUENCE, states.at(-1).progress.position).id).toBe('before-taxi');
-
-  const beforeStart = { id: 'before-start', phase: 'before-start' };
-  const applyTaps = ({ progress }, _nowMs, index) =>
-    index === parkedIndex ? openChecklist(progress, beforeStart) : progress;
-  expect(replayRecording(fixes, { applyTaps }).at(-1).progress.position.checklistId).toBe('before-start');
+it('takes a checked Shutdown for the end of the leg, but not a read one', () => {
+  expect(isShutdownChecked(runSteps('Shutdown, all-done').progress, CLUB)).toBe(true);
+  expect(isShutdownChecked(runSteps('Shutdown, read').progress, CLUB)).toBe(false);
 });
 
-it('runs the tank timer from the first take-off of each leg, except while the leg is closed', () => {
-  const flight = createDeparture(OPTIONS).flyCircuit().flyTouchAndGo().flyCircuit().flyFullStop();
-  flight.taxiToParking().taxiToParking(900).taxiToRunway().flyTakeOff();
-  const states = replayRecording(flight.buildScenario().fixes);
-  const startTimesMs = states.map(({ tankTimer }) => tankTimer?.startMs ?? null);
-  const [firstMs, , secondMs] = states.flatMap(({ events }) =>
-    events.flatMap(({ firstTakeOffMs }) => firstTakeOffMs ?? []),
+it.each([
+  ['lift-off, lift-off', 0],
+  ['lift-off, block-on', undefined],
+  ['lift-off, block-on, block-on-retracted', 0],
+  ['lift-off, block-on, block-off, lift-off', 3 * STEP_MS],
+  ['lift-off, clock-changed', 1000],
+])('after %s, runs the tank timer from %s', (script, expectedStartMs) => {
+  expect(runSteps(script).tankTimer?.startMs).toBe(expectedStartMs);
+});
+
+it('begins each approach after a climb at its first item, whatever happened before', () => {
+  const resetTypes = ['lift-off', 'go-around', 'approach-abandoned'];
+  const stepArbitrary = fc.oneof(
+    fc.constantFrom(...ACTION_TYPES),
+    fc.constantFrom(...OFFERED_PHASES),
+    fc.constantFrom(...resetTypes, 'full-stop', 'taxi-back', 'block-on', 'block-on-retracted', 'block-off'),
+    fc.constantFrom(...CLUB_CHECKLISTS.map(({ title }) => title)),
   );
-  const changes = startTimesMs.filter((startMs, index) => startMs !== startTimesMs[index - 1]);
-  expect(changes).toEqual([null, firstMs, null, firstMs, null, secondMs]);
+  const property = fc.property(
+    fc.array(stepArbitrary, { size: 'medium' }),
+    fc.constantFrom(...resetTypes),
+    fc.constantFrom(CLUB, BASIC),
+    (steps, resetType, context) => {
+      const { state, summary } = runSteps([...steps, resetType, 'approach'].join(', '), context);
+      expect(summary).toBe('Approach: 0 of 2');
+      expect(listLastCallItems(applyStep(state, 'final', 0, context).progress, context)).toHaveLength(1);
+      expect(cockpitStateSchema.parse(JSON.parse(JSON.stringify(state)))).toEqual(state);
+    },
+  );
+  fc.assert(property);
 });

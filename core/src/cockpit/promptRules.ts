@@ -8,7 +8,14 @@ import { shiftTankTimer, startTankTimer } from '@chockmark/core/timer/tankTimer'
 
 import type { ChecklistProgress, CockpitState } from './cockpitState';
 import { beginFinal, offerDeferredFinal } from './finalApproach';
-import { clearPhases, getOpenStatus, hasMarks, listPhaseStatuses, offerPhase } from './phaseOffers';
+import {
+  clearPhases,
+  getOpenStatus,
+  hasCheckedItems,
+  hasPendingSteps,
+  listPhaseStatuses,
+  offerPhase,
+} from './phaseOffers';
 
 /** Discards the report of what was left unchecked, for a checklist that turned out not to be due. */
 function omitUnfinishedReport(progress: ChecklistProgress): ChecklistProgress {
@@ -54,19 +61,23 @@ function applyGoAround(
 ): ChecklistProgress {
   const statuses = listPhaseStatuses(progress.runner, context, 'go-around');
   // A go-around is detected after a climb of 300 ft, by when the pilot may have done its checklist.
-  const isStarted =
-    !progress.offeredPhases.includes('go-around') && statuses.some(({ checkedIds }) => checkedIds.size > 0);
+  const isStarted = !progress.offeredPhases.includes('go-around') && statuses.some(hasCheckedItems);
   const clearedProgress = omitUnfinishedReport(
     clearPhases(progress, context, ['after-take-off', isStarted ? 'final' : 'shutdown'], 'after-take-off'),
   );
+  if (isStarted && !statuses.some(hasPendingSteps)) return clearedProgress;
   if (statuses.length > 0) return offerPhase(clearedProgress, context, 'go-around', timeMs);
   return resetOffer(offerPhase(clearedProgress, context, 'before-landing', timeMs), 'before-landing');
 }
 
-/** True if the open checklist precedes a take-off. */
-function isDeparting({ runner }: ChecklistProgress, context: RunnerContext): boolean {
+/** True if the pilot has opened or begun a checklist that precedes a take-off. */
+function isPreparingTakeOff(
+  { runner, isSelectedByPilot }: ChecklistProgress,
+  context: RunnerContext,
+): boolean {
   const phase = getOpenStatus(runner, context)?.checklist.phase;
-  return phase !== undefined && comparePhases(phase, 'after-take-off') <= 0;
+  if (!phase || comparePhases(phase, 'after-take-off') > 0) return false;
+  return isSelectedByPilot || listPhaseStatuses(runner, context, phase).some(hasCheckedItems);
 }
 
 function getNextProgress(
@@ -109,13 +120,11 @@ function getNextProgress(
     }
     case 'taxi-back':
       return offerPhase(progress, context, 'before-take-off', timeMs);
-    case 'block-on': {
-      // A long hold looks like a block-on, and must not interrupt a pilot who prepares the next take-off.
-      const status = getOpenStatus(progress.runner, context);
-      const isPreparing =
-        isDeparting(progress, context) && (progress.isSelectedByPilot || (status && hasMarks(status)));
-      return isPreparing ? progress : offerPhase({ ...progress, prompt: null }, context, 'shutdown', timeMs);
-    }
+    case 'block-on':
+      // A long hold looks like a block-on.
+      return isPreparingTakeOff(progress, context)
+        ? progress
+        : offerPhase({ ...progress, prompt: null }, context, 'shutdown', timeMs);
     case 'block-on-retracted': {
       const standbyPhase = progress.offeredPhases.includes('before-take-off')
         ? 'before-take-off'
@@ -185,5 +194,5 @@ export function applyRunnerAction(
 /** True once every item of the first Shutdown checklist is checked. Having been read does not show that the engine is off. */
 export function isShutdownChecked({ runner }: ChecklistProgress, context: RunnerContext): boolean {
   const [status] = listPhaseStatuses(runner, context, 'shutdown');
-  return status !== undefined && status.checkedIds.size > 0 && status.uncheckedItems.length === 0;
+  return status !== undefined && hasCheckedItems(status) && status.uncheckedItems.length === 0;
 }

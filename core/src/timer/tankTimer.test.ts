@@ -4,9 +4,9 @@ import fc from 'fast-check';
 
 import {
   acknowledgeReminders,
+  getDueReminderMs,
   getPendingReminderMs,
   getTankSchedule,
-  isReminderDue,
   listReminderTimesMs,
   startTankTimer,
 } from './tankTimer';
@@ -46,14 +46,33 @@ it('is due exactly if a reminder time has passed since the latest acknowledgemen
       elapsedArbitrary,
       (schedule, tapOffsetsMs, elapsedMs) => {
         const tapTimesMs = tapOffsetsMs.map((offsetMs) => START_MS + offsetMs);
-        const timer = tapTimesMs.reduce(acknowledgeReminders, startTankTimer(START_MS));
+        const timer = tapTimesMs.reduce(
+          (previous, timeMs) => acknowledgeReminders(previous, schedule, timeMs),
+          startTankTimer(START_MS),
+        );
         const expectedMs = enumerateReminders(schedule).find((timeMs) => timeMs > Math.max(...tapTimesMs));
         expect(getPendingReminderMs(timer, schedule)).toBe(expectedMs);
-        expect(isReminderDue(timer, schedule, START_MS + elapsedMs)).toBe(START_MS + elapsedMs >= expectedMs);
+        expect(getDueReminderMs(timer, schedule, START_MS + elapsedMs) !== null).toBe(
+          START_MS + elapsedMs >= expectedMs,
+        );
       },
     ),
   );
 });
+
+it.each([
+  [30, 60],
+  [40, 72],
+  [20, 52],
+])(
+  'after a switch at 0:32, an interval of %i minutes is next due at minute %i',
+  (intervalMinutes, expectedMinute) => {
+    const getSchedule = (timerIntervalMinutes) =>
+      getTankSchedule({ ...DEFAULT_SETTINGS, timerIntervalMinutes }, true);
+    const timer = acknowledgeReminders(startTankTimer(0), getSchedule(30), 32 * MS_PER_MINUTE);
+    expect(getPendingReminderMs(timer, getSchedule(intervalMinutes))).toBe(expectedMinute * MS_PER_MINUTE);
+  },
+);
 
 it('lists the latest due reminder and the following ones', () => {
   fc.assert(

@@ -67,6 +67,7 @@ export class Cockpit {
     ])
       source.subscribe(() => this.updateOutputs());
     services.notifications.subscribeToActions((event) => {
+      if (this.inputs) return this.applyNotificationAction(event);
       // An action can be what starts the process. A failure to restore is reported by the start-up screen.
       recorder.waitUntilRestored().then(
         () => this.applyNotificationAction(event),

@@ -5,7 +5,7 @@ import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/s
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AppText } from '@/components/AppText';
-import { ChecklistItemRow } from '@/components/ChecklistItemRow';
+import { ItemRow } from '@/components/checklist/ItemRow';
 import { createApp } from '@/createApp';
 
 jest.mock(
@@ -16,8 +16,8 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => tr
 jest.mock('@/components/AppText', () => ({
   AppText: jest.fn(jest.requireActual('@/components/AppText').AppText),
 }));
-jest.mock('@/components/ChecklistItemRow', () => ({
-  ChecklistItemRow: jest.fn(jest.requireActual('@/components/ChecklistItemRow').ChecklistItemRow),
+jest.mock('@/components/checklist/ItemRow', () => ({
+  ItemRow: jest.fn(jest.requireActual('@/components/checklist/ItemRow').ItemRow),
 }));
 
 it('re-renders no checklist row and no hidden screen for a fix', async () => {
@@ -41,12 +41,12 @@ it('re-renders no checklist row and no hidden screen for a fix', async () => {
   await act(async () => fireEvent.press(screen.getByText('Start flight')));
   await act(() => services.location.replayFixes(fixes.splice(0, 601), 601));
   expect(screen.getByText('Now: Cruise')).toBeTruthy();
-  expect(ChecklistItemRow).toHaveBeenCalled();
+  expect(ItemRow).toHaveBeenCalled();
 
   // Both spans include checkpoints, and lie within one minute of the timers.
-  const flightViewTexts = ['# m', '· #°', 'Tank #'];
-  expect(await collectRenderedTexts(25)).toEqual(new Set([...flightViewTexts, 'DE-#', '#', ' nm']));
-  expect(ChecklistItemRow).not.toHaveBeenCalled();
+  const flightViewTexts = ['Cruise · # m', '#° #', 'Tank #'];
+  expect(await collectRenderedTexts(25)).toEqual(new Set([...flightViewTexts, 'Aichach', ' nm']));
+  expect(ItemRow).not.toHaveBeenCalled();
 
   await act(async () => fireEvent.press(screen.getByLabelText(/^Nearest airfield: /)));
   const navPanelTexts = await collectRenderedTexts(25);
@@ -54,5 +54,5 @@ it('re-renders no checklist row and no hidden screen for a fix', async () => {
   expect([...flightViewTexts, 'Nearest', 'GPS', 'Block'].filter((text) => navPanelTexts.has(text))).toEqual(
     [],
   );
-  expect(ChecklistItemRow).not.toHaveBeenCalled();
+  expect(ItemRow).not.toHaveBeenCalled();
 });
