@@ -54,7 +54,7 @@ export function FlightLogSettings(): ReactElement {
         <ListRow
           icon="sigma"
           title="Starting totals"
-          value={`${formatDuration(settings.baseFlightMinutes, settings.durationFormat)} · ${settings.baseLandingCount}`}
+          value={`${formatDuration(settings.baseFlightMinutes || settings.baseBlockMinutes, settings.durationFormat)} · ${settings.baseLandingCount}`}
           onPress={() => navigation.navigate('StartingTotals')}
         />
         <ChoiceRow

@@ -4,7 +4,7 @@ import type { DateOrder } from '@chockmark/core/time/parseDate';
 import { parseDecimal } from '@chockmark/core/time/parseNumber';
 import { MINUTES_PER_DAY } from '@chockmark/core/time/units';
 
-import { type DurationUnit, parseClockTimeCell, parseDurationCell } from './cellValues';
+import { type DurationUnit, normalizeCell, parseClockTimeCell, parseDurationCell } from './cellValues';
 import { detectDateOrder } from './dateCells';
 import type { LogbookTable, TableColumn } from './logbookTable';
 import { proposeTargets } from './proposeTargets';
@@ -75,7 +75,7 @@ function compareWithClockTimes(
     if (!start || !end) continue;
     const elapsedMinutes = (end.minuteOfDay - start.minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
     const getErrorMinutes = (candidate: DurationUnit): number =>
-      Math.abs((parseDurationCell(getCell(row, durationIndex), candidate) ?? 0) - elapsedMinutes);
+      Math.abs((parseDurationCell(normalizeCell(getCell(row, durationIndex)), candidate) ?? 0) - elapsedMinutes);
     score += Math.sign(getErrorMinutes('hours') - getErrorMinutes(unit));
   }
   return score;

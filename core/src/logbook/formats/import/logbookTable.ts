@@ -12,7 +12,7 @@ import { assertFileSize, BYTES_PER_MEGABYTE } from '@chockmark/core/text/fileSiz
 import { describeBinaryFile } from '@chockmark/core/text/fileType';
 import { countLineBreaks, normalizeLineEndings } from '@chockmark/core/text/lines';
 
-import { isBlankCell, isZeroCell } from './cellValues';
+import { isBlankCell, isZeroCell, normalizeCell } from './cellValues';
 import { findNameMatches } from './columnNames';
 import { isDateCell } from './dateCells';
 import { findPreset, type Preset } from './presets';
@@ -162,7 +162,7 @@ function collectSamples(columns: readonly TableColumn[], rows: readonly CsvRow[]
       const samples = columns[index]?.samples;
       if (!samples || samples.length === MAX_SAMPLE_COUNT) continue;
       const text = getCell(row, index);
-      if (!isBlankCell(text) && !isZeroCell(text)) samples.push(text);
+      if (!isBlankCell(text) && !isZeroCell(text)) samples.push(normalizeCell(text));
     }
   }
 }

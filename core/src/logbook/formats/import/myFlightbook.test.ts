@@ -64,8 +64,8 @@ describe('MyFlightbook preset', () => {
       { Landings: 4, 'FS Night Landings': 1, 'Landings - Touch and Go (Night)': 3 },
       { manualNight: { landingCount: 4 } },
     ],
-    [
-      { SIC: '', 'Co-Pilot Time': 1, 'IFR Time': 0.5 },
+    [{ Landings: 3, 'FS Day Landings': 3, Night: 0.3 }, { manualNight: { landingCount: 0 } }],
+    [{ SIC: '', 'Co-Pilot Time': 1, 'IFR Time': 0.5 },
       { pilotFunction: 'co-pilot', ifrMinutes: 30 },
     ],
     [{ SIC: 0.5, 'Co-Pilot Time': 0.5 }, { manualFunctionMinutes: { 'co-pilot': 30 } }],

@@ -4,7 +4,6 @@ import { EXTRA_COLUMN_PREFIX } from '@chockmark/core/logbook/formats/logColumns'
 import { PILOT_FUNCTION_LABELS } from '@chockmark/core/logbook/logbookDetails';
 
 import {
-  normalizeCell,
   parseChoice,
   parseClockTimeCell,
   parseCountCell,
@@ -70,7 +69,7 @@ interface Candidate extends TableColumn {
 
 function hasMajority({ samples }: TableColumn, isMatch: CellPredicate): boolean {
   return (
-    samples.length > 0 && samples.filter((text) => isMatch(normalizeCell(text))).length * 2 >= samples.length
+    samples.length > 0 && samples.filter(isMatch).length * 2 >= samples.length
   );
 }
 

@@ -77,7 +77,9 @@ function addLandingCounts(row: RowReader, values: StatedValues): number | undefi
     row.addWarning('landingCount', 'is less than the day and night landings');
     row.retainCells('dayLandingCount', 'dayFullStopCount', 'dayTouchAndGoCount', 'nightTouchAndGoCount');
   }
+  const isEveryLandingByDay = dayCount !== undefined && !nightCount && dayCount >= (statedCount ?? 0);
   if (nightTouchAndGoCount) values.nightLandingCount = nightCount;
+  if (values.nightMinutes && isEveryLandingByDay) values.nightLandingCount = 0;
   if (row.hasColumn('dayFullStopCount'))
     values.manualFullStopCount ??= sumStated(0, dayFullStopCount, nightFullStopCount);
   return statedCount || sumStated(statedCount, partSum);

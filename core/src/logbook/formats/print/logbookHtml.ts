@@ -15,18 +15,23 @@ import {
   type PrintedLogbook,
 } from './logbookPages';
 import { describeMissingValues, type PrintLayout, UNKNOWN_TIME_OF_DAY_MARK } from './printColumns';
-import { PRINT_STYLES, TABLE_WIDTH_MM } from './printStyles';
+import { FONT_SIZE_MM, PRINT_STYLES, TABLE_WIDTH_MM } from './printStyles';
 
-function renderTableHead(layout: PrintLayout): string {
+const MAX_FULL_SIZE_TOTAL_LENGTH = '999:59'.length;
+
+/** Returns the table up to its body. */
+function renderTableStart(layout: PrintLayout): string {
+  const totalWidthMm = layout.columns.reduce((sum, { widthMm }) => sum + widthMm, 0);
+  const fontSizeMm = (FONT_SIZE_MM * TABLE_WIDTH_MM) / totalWidthMm;
   const widths = layout.columns.map(
-    ({ widthMm }) => `<col style="width:${((100 * widthMm) / TABLE_WIDTH_MM).toFixed(2)}%">`,
+    ({ widthMm }) => `<col style="width:${((100 * widthMm) / totalWidthMm).toFixed(2)}%">`,
   );
   const groupCells = layout.groups.map(
     ({ title, columns }) =>
       `<th colspan="${columns.length}" rowspan="${columns[0]?.title ? 1 : 2}">${title}</th>`,
   );
   const columnCells = layout.columns.filter(({ title }) => title).map(({ title }) => `<th>${title}</th>`);
-  return `<colgroup>${widths.join('')}</colgroup><thead><tr>${groupCells.join('')}</tr><tr>${columnCells.join('')}</tr></thead>`;
+  return `<table style="font-size:${fontSizeMm.toFixed(2)}mm"><colgroup>${widths.join('')}</colgroup><thead><tr>${groupCells.join('')}</tr><tr>${columnCells.join('')}</tr></thead>`;
 }
 
 function renderFlightRow(cellTexts: readonly string[]): string {
@@ -37,7 +42,9 @@ function renderTotals(page: LogbookPage, layout: PrintLayout, { durationFormat }
   const labelColumnCount = layout.columns.findIndex((column) => column.kind !== 'text');
   const renderRow = (label: string, totals: readonly number[]): string => {
     const cells = layout.columns.map(
-      (column, index) => `<td>${formatColumnValue(column, totals[index] ?? 0, durationFormat)}</td>`,
+      (column, index) => {
+ const text = formatColumnValue(column, totals[index] ?? 0, durationFormat);
+ return `<td${text.length > MAX_FULL_SIZE_TOTAL_LENGTH ? ' class="long"' : ''}>${text}</td>`; },
     );
     return `<tr><th colspan="${labelColumnCount}">${label}</th>${cells.slice(labelColumnCount).join('')}</tr>`;
   };
@@ -84,12 +91,12 @@ export async function renderLogbookHtml(
   const { pages, notes } = logbook;
   const holder = `Holder: <b>${escapeHtml(options.pilotName)}</b>Licence number: <b>${escapeHtml(options.licenceNumber)}</b>`;
   const dateRange = formatDateRange(flights.map((flight) => flight.date));
-  const tableHead = renderTableHead(logbook);
+  const tableStart = renderTableStart(logbook);
   const sections = pages.map((page, pageIndex) => {
     const footnotes = getFootnotes(page, logbook, options);
     return `<section>
 <header><div><h1>Pilot logbook</h1>${dateRange}</div><div class="holder">${holder}</div><div>Chockmark · Page ${pageIndex + 1} of ${pages.length}</div></header>
-<table>${tableHead}<tbody>${page.rows.map(renderFlightRow).join('')}</tbody><tfoot>${renderTotals(page, logbook, options)}</tfoot></table>
+${tableStart}<tbody>${page.rows.map(renderFlightRow).join('')}</tbody><tfoot>${renderTotals(page, logbook, options)}</tfoot></table>
 <footer><p>${footnotes.join(' ')}</p><p class="signature">I certify that the entries in this log are true. Pilot’s signature:</p></footer>
 </section>`;
   });

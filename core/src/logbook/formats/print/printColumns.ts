@@ -19,10 +19,10 @@ import type { StartingTotals } from '@chockmark/core/logbook/totals';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 
-import { TABLE_WIDTH_MM } from './printStyles';
 
 interface ColumnLayout {
   title: string;
+  /** At the full font size. If the columns exceed the page's width, they and the font shrink together. */
   widthMm: number;
   /** The other columns stay empty in the row of a simulator session. */
   appliesToSessions?: boolean;
@@ -174,14 +174,14 @@ function listColumnGroups(hasOtherTime: boolean, hasSessions: boolean): ColumnGr
       title: 'Departure',
       columns: [
         createTextColumn('Place', 13, getDepartureText),
-        createTextColumn('Time UTC', 8, (flight) => formatOptionalClockTime(flight.blockOff)),
+        createTextColumn('Time UTC', 8.5, (flight) => formatOptionalClockTime(flight.blockOff)),
       ],
     },
     {
       title: 'Arrival',
       columns: [
         createTextColumn('Place', 13, getArrivalText),
-        createTextColumn('Time UTC', 8, formatArrivalTime),
+        createTextColumn('Time UTC', 8.5, formatArrivalTime),
       ],
     },
     {
@@ -236,7 +236,7 @@ function listColumnGroups(hasOtherTime: boolean, hasSessions: boolean): ColumnGr
     { title: 'FSTD session', columns: hasSessions ? SESSION_COLUMNS : UNUSED_SESSION_COLUMNS },
     {
       title: 'Remarks and endorsements',
-      columns: [{ ...createTextColumn('', 34.5, formatRemarks), appliesToSessions: true }],
+      columns: [{ ...createTextColumn('', 33.5, formatRemarks), appliesToSessions: true }],
     },
   ];
 }
@@ -247,19 +247,12 @@ export interface PrintLayout {
   hasOtherTime: boolean;
 }
 
-/** Returns the columns that `flights` and `startingTotals` need, scaled to the table's width. */
+/** Returns the columns that `flights` and `startingTotals` need. */
 export function createPrintLayout(flights: readonly Flight[], startingTotals: StartingTotals): PrintLayout {
   const hasOtherTime = startingTotals.baseBlockMinutes > 0 || flights.some(OTHER_CLASS_COLUMN.getValue);
-  const unscaledGroups = listColumnGroups(
+  const groups = listColumnGroups(
     hasOtherTime,
     flights.some(({ details }) => details.simulatorMinutes),
   );
-  const scale =
-    TABLE_WIDTH_MM /
-    unscaledGroups.flatMap(({ columns }) => columns).reduce((sum, { widthMm }) => sum + widthMm, 0);
-  const groups = unscaledGroups.map(({ title, columns }) => ({
-    title,
-    columns: columns.map((column) => ({ ...column, widthMm: column.widthMm * scale })),
-  }));
   return { groups, columns: groups.flatMap(({ columns }) => columns), hasOtherTime };
 }

@@ -28,14 +28,15 @@ h2 { margin: 3mm 0 0; font-size: inherit; page-break-after: avoid; }
 p { margin: 0; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; border: 0.3mm solid #000; }
 tr { page-break-inside: avoid; }
-th, td { padding: 0.35mm 0.4mm; border: 0.15mm solid #777; text-align: center; overflow-wrap: anywhere; }
-thead th { height: 6.6mm; background: #e9ecef; font-size: 2.2mm; overflow-wrap: normal; }
+th, td { padding: 0.35mm 0.15em; border: 0.15mm solid #777; text-align: center; overflow-wrap: anywhere; }
+thead th { height: 6.6mm; background: #e9ecef; font-size: 0.88em; overflow-wrap: normal; }
 thead tr + tr th { font-weight: normal; }
 tbody td { height: ${MIN_ROW_LINE_COUNT * LINE_HEIGHT_MM + ROW_INSET_MM}mm; }
 tbody td:last-child { text-align: left; }
 tfoot { border-top: 0.5mm solid #000; }
 tfoot th { padding-right: 2mm; text-align: right; font-weight: inherit; }
 tfoot td { height: 5mm; padding: 0; white-space: nowrap; }
+tfoot .long { font-size: 0.82em; }
 tfoot tr:last-child { background: #e9ecef; font-weight: bold; }
 footer { margin-top: 2mm; }
 .signature { flex: none; width: 80mm; height: 11mm; border-bottom: 0.2mm solid #000; }

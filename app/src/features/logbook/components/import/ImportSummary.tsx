@@ -15,6 +15,7 @@ import { formatFlightCount } from '@/features/logbook/services/flightText';
 import type { ImportChoices, LogbookPreview } from '@/features/logbook/services/importLogbook';
 import { useSetting } from '@/runtime/hooks/useDatabase';
 
+const NO_BREAK_SPACE = '\u00a0';
 const MAX_NAMED_AIRCRAFT_COUNT = 12;
 const CLASS_CHOICES = AIRCRAFT_CLASSES.map((value) => ({
   value,
@@ -46,7 +47,7 @@ export function ImportTotals({ totals }: { totals: Totals }): ReactElement {
       />
       {fieldTexts.length > 0 && (
         <AppText variant="caption" color="mutedText" align="center">
-          {fieldTexts.join(' · ')}
+          {fieldTexts.map((text) => text.replace(/ /g, NO_BREAK_SPACE)).join(' · ')}
         </AppText>
       )}
     </>
