@@ -5,7 +5,6 @@ import { getEndTime, getLoggedMinutes, getStartTime } from '@chockmark/core/logb
 import { getPilotLandingCount } from '@chockmark/core/logbook/logbookDetailsValues';
 import type { ReportProgress } from '@chockmark/core/progress';
 import { addDays } from '@chockmark/core/time/calendarDate';
-import { formatClockTime } from '@chockmark/core/time/clockTime';
 
 import { getArrivalText, getDepartureText } from './writers/columns';
 
@@ -51,10 +50,7 @@ export function getSourceKey(flight: Flight): string {
 }
 
 /** A row with bare clock times cannot say that they belong to the UTC day after its local date. */
-const getTimeOfDayKey: GetKey = (flight) => {
-  const startTime = getStartTime(flight);
-  return startTime && formatClockTime(startTime) + getSummaryKey(flight);
-};
+const getTimeOfDayKey: GetKey = (flight) => getStartTime(flight) && getSourceKey(flight);
 
 const getUntimedKey: GetKey = (flight) => (getStartTime(flight) === null ? getSummaryKey(flight) : null);
 const getRoundedTimedKey: GetKey = (flight) =>

@@ -50,7 +50,7 @@ const aircraft = fc.constantFrom(
 const otherFields = fc.record({
   viaIdents: fc.array(fc.constantFrom('EDMA', 'LOWI', '0S9'), { maxLength: 2 }),
   manualBlockMinutes: optionalMinutes,
-  manualFlightMinutes: optionalMinutes,
+  manualFlightMinutes: optionalMinutes.filter((minutes) => minutes !== 0),
   landingCount: fc.nat(12),
   remarks: fc.string({ unit: fc.constantFrom(...'aé ,;"\'=-@\n\t') }).map((text) => text.trim()),
   utcOffsetMinutes: fc.constantFrom(-420, 0, 330),

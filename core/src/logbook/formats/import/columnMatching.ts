@@ -75,7 +75,9 @@ function compareWithClockTimes(
     if (!start || !end) continue;
     const elapsedMinutes = (end.minuteOfDay - start.minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
     const getErrorMinutes = (candidate: DurationUnit): number =>
-      Math.abs((parseDurationCell(normalizeCell(getCell(row, durationIndex)), candidate) ?? 0) - elapsedMinutes);
+      Math.abs(
+        (parseDurationCell(normalizeCell(getCell(row, durationIndex)), candidate) ?? 0) - elapsedMinutes,
+      );
     score += Math.sign(getErrorMinutes('hours') - getErrorMinutes(unit));
   }
   return score;

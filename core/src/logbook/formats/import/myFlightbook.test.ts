@@ -65,7 +65,8 @@ describe('MyFlightbook preset', () => {
       { manualNight: { landingCount: 4 } },
     ],
     [{ Landings: 3, 'FS Day Landings': 3, Night: 0.3 }, { manualNight: { landingCount: 0 } }],
-    [{ SIC: '', 'Co-Pilot Time': 1, 'IFR Time': 0.5 },
+    [
+      { SIC: '', 'Co-Pilot Time': 1, 'IFR Time': 0.5 },
       { pilotFunction: 'co-pilot', ifrMinutes: 30 },
     ],
     [{ SIC: 0.5, 'Co-Pilot Time': 0.5 }, { manualFunctionMinutes: { 'co-pilot': 30 } }],

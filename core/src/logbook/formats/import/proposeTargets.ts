@@ -68,9 +68,7 @@ interface Candidate extends TableColumn {
 }
 
 function hasMajority({ samples }: TableColumn, isMatch: CellPredicate): boolean {
-  return (
-    samples.length > 0 && samples.filter(isMatch).length * 2 >= samples.length
-  );
+  return samples.length > 0 && samples.filter(isMatch).length * 2 >= samples.length;
 }
 
 function isRowCounter({ samples }: TableColumn): boolean {

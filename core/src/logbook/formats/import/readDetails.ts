@@ -18,6 +18,9 @@ import type { Target } from './targets';
 /** The fields that a row states. */
 type StatedValues = { [Name in FieldName]?: NonNullable<FieldValues[Name]> };
 
+/** Copying it gives every row's values one object shape, which is faster than adding properties. */
+const NO_STATED_VALUES: StatedValues = Object.fromEntries(FIELD_NAMES.map((name) => [name, undefined]));
+
 /** A part in tenths of an hour can exceed a total in minutes by this much. */
 const ROUNDING_TOLERANCE_MINUTES = 6;
 
@@ -162,17 +165,21 @@ function addPersonNames(row: RowReader, values: StatedValues): void {
 }
 
 /** Marks each stated value that exceeds its whole, and retains the cells of those that `flight` does not give back. */
-function checkStatedValues(row: RowReader, values: StatedValues, flight: Flight): void {
-  const loggedMinutes = getLoggedMinutes(flight);
+function checkStatedValues(
+  row: RowReader,
+  values: StatedValues,
+  flight: Flight,
+  loggedMinutes: number | null,
+): void {
   for (const name of FIELD_NAMES) {
     const value = values[name];
+    if (typeof value !== 'number' || value === 0) continue;
     const field = getField(name);
-    if (typeof value !== 'number' || value === 0 || !('hasTotal' in field)) continue;
     if (field.kind === 'duration') {
       const isTooLong =
         name !== 'simulatorMinutes' && value > (loggedMinutes ?? Infinity) + ROUNDING_TOLERANCE_MINUTES;
       if (isTooLong) row.addWarning(name, 'is longer than the flight');
-    } else if (value > (field.limit?.getValue(flight) ?? Infinity)) {
+    } else if (field.kind === 'count' && value > (field.limit?.getValue(flight) ?? Infinity)) {
       row.addWarning(name, 'is more than the flight’s total');
     }
     if (getFieldValue(flight, name) !== value) row.retainCells(name);
@@ -182,9 +189,10 @@ function checkStatedValues(row: RowReader, values: StatedValues, flight: Flight)
 /** Returns `flight`, which has its times, with the landings and logbook fields of `row`. */
 export function addDetails(row: RowReader, flight: Flight): Flight {
   const loggedMinutes = getLoggedMinutes(flight);
-  const values: StatedValues = {};
+  const values = { ...NO_STATED_VALUES };
   for (const name of FIELD_NAMES) {
-    const value = row.hasColumn(name) ? readField(row, name, loggedMinutes) : null;
+    if (!row.hasColumn(name)) continue;
+    const value = readField(row, name, loggedMinutes);
     // Programs write zeros into unused columns, which would make the editor show every field.
     const isUnused = value === 0 && !row.isOwnFormat && getField(name).merge === 'sum';
     if (value !== null && !isUnused) (values as Record<FieldName, FieldValue>)[name] = value;
@@ -202,7 +210,7 @@ export function addDetails(row: RowReader, flight: Flight): Flight {
   });
   const result = { ...flight, landingCount, details };
   if (row.isOwnFormat && statedLandingCount === undefined) result.reviewReasons = ['incomplete-import'];
-  checkStatedValues(row, values, result);
+  checkStatedValues(row, values, result, loggedMinutes);
 
   const isPilotFlying = row.getFlag('isPilotMonitoring') ? false : row.getFlag('isPilotFlying');
   row.retainCells('isPilotMonitoring', 'isPilotFlying');

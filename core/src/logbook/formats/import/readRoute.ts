@@ -33,6 +33,7 @@ function parseLocation(text: string, statedName: string): { ident: string | null
 }
 
 function splitWords(text: string): string[] {
+  if (text === '') return [];
   return text
     .split(/[\s,;>→–—/]/)
     .flatMap((word) => (DATABASE_IDENT_PATTERN.test(word) ? word : word.split('-')))
@@ -102,7 +103,7 @@ export function readRoute(row: RowReader): Route {
   const keysText = row.getText('airfieldKeys');
   if (keysText !== '') return readKeyedRoute(row, keysText);
   const routeText = row.getText('route');
-  const allWords = routeText === '' ? [] : splitWords(routeText);
+  const allWords = splitWords(routeText);
   const words = allWords.filter((word) => !ROUTE_FILLER_PATTERN.test(word));
   let [fromText, toText] = [row.getText('departure'), row.getText('arrival')];
   if (fromText + toText === '') [fromText, toText] = getEndPoints(routeText, words);
@@ -116,8 +117,8 @@ export function readRoute(row: RowReader): Route {
   const viaIdents = (viaWords.length > 0 ? viaWords : airfieldWords).flatMap(
     (word) => parseIdent(word) ?? [],
   );
-  if (words.length < allWords.length || viaIdents.length !== intermediateWords.length)
-    row.retainCells('route');
+  const hasProse = words.length < allWords.length || /[a-z]{3}/.test(routeText);
+  if (hasProse || viaIdents.length !== intermediateWords.length) row.retainCells('route');
   if (viaIdents.length < viaWords.length) row.retainCells('via');
 
   const { ident: depIdent, name: depName } = parseLocation(fromText, row.getText('departureName'));

@@ -1,4 +1,4 @@
-import { CLOCK_TIME_FIELDS } from '@chockmark/core/logbook/displayedTimes';
+import { CLOCK_TIME_FIELDS, type ClockTimeField } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
 import { getDateAt, getDaysBetween } from '@chockmark/core/time/calendarDate';
@@ -10,8 +10,10 @@ import { parseClockTimeCell, parseUtcOffsetCell } from './cellValues';
 import type { RowReader } from './rowReader';
 import type { Target } from './targets';
 
-type ClockTimes = Pick<Flight, 'date' | 'blockOff' | 'takeOff' | 'landing' | 'blockOn' | 'utcOffsetMinutes'>;
-export type FlightTimes = ClockTimes & Pick<Flight, 'manualBlockMinutes' | 'manualFlightMinutes'>;
+export type FlightTimes = Pick<
+  Flight,
+  'date' | ClockTimeField | 'utcOffsetMinutes' | 'manualBlockMinutes' | 'manualFlightMinutes'
+>;
 
 /** Returns the offset at `timeMs` of the zone in which the file's clock times are stated. */
 export type GetZoneOffsetMinutes = (timeMs: number) => number;
@@ -45,10 +47,12 @@ function parseRowTime(text: string, rowDate: string): RowTime | null {
 }
 
 function isChronological(instants: readonly (string | null)[]): boolean {
-  const timesMs = instants.filter((instant) => instant !== null).map(Date.parse);
-  return timesMs.every(
-    (timeMs, index) =>
-      timeMs >= (timesMs[index - 1] ?? timeMs) && timeMs - (timesMs[0] ?? timeMs) <= MS_PER_DAY,
+  const knownInstants = instants.filter((instant) => instant !== null);
+  const [firstInstant, lastInstant] = [knownInstants[0], knownInstants.at(-1)];
+  if (!firstInstant || !lastInstant) return true;
+  return (
+    knownInstants.every((instant, index) => index === 0 || instant >= (knownInstants[index - 1] ?? '')) &&
+    Date.parse(lastInstant) - Date.parse(firstInstant) <= MS_PER_DAY
   );
 }
 
@@ -68,7 +72,7 @@ function readClockTimes(
   date: string,
   statedMinutes: number | null,
   getZoneOffsetMinutes: GetZoneOffsetMinutes | null,
-): ClockTimes {
+): FlightTimes {
   // Engine time is not logged time, so it never replaces a total that the pilot left empty.
   const usesEngineTimes =
     row.hasColumn('engineStart') &&
@@ -107,6 +111,8 @@ function readClockTimes(
     takeOff,
     landing,
     blockOn,
+    manualBlockMinutes: null,
+    manualFlightMinutes: null,
     utcOffsetMinutes:
       row.getValue('utcOffsetMinutes', parseUtcOffsetCell, 'a number of minutes') ?? zoneOffsetMinutes ?? 0,
   };
@@ -147,15 +153,14 @@ export function readTimes(
   const blockMinutes = row.getMinutes('blockMinutes');
   if (blockMinutes && blockMinutes > MINUTES_PER_DAY) row.addWarning('blockMinutes', 'is more than 24 hours');
   const statedFlightMinutes = row.getMinutes('flightMinutes');
+  // Other programs write 0:00 for an unknown airborne time.
   const flightMinutes = row.isOwnFormat ? statedFlightMinutes : statedFlightMinutes || null;
-  const times: FlightTimes = {
-    ...readClockTimes(row, date, blockMinutes ?? flightMinutes, getZoneOffsetMinutes),
-    manualBlockMinutes: null,
-    manualFlightMinutes: null,
-  };
-  if (blockMinutes !== getBlockMinutes(times)) times.manualBlockMinutes = blockMinutes;
-  if (flightMinutes !== getFlightMinutes(times)) times.manualFlightMinutes = flightMinutes;
-  if (!row.hasColumn('blockMinutes') && getBlockMinutes(times) === null)
+  const times = readClockTimes(row, date, blockMinutes ?? flightMinutes, getZoneOffsetMinutes);
+  const elapsedBlockMinutes = getBlockMinutes(times);
+  if (blockMinutes !== elapsedBlockMinutes) times.manualBlockMinutes = blockMinutes;
+  if (flightMinutes !== null && flightMinutes !== getFlightMinutes(times))
+    times.manualFlightMinutes = flightMinutes;
+  if (elapsedBlockMinutes === null && !row.hasColumn('blockMinutes'))
     times.manualBlockMinutes = deriveTotalMinutes(row);
   return times;
 }

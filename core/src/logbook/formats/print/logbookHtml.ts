@@ -41,11 +41,10 @@ function renderFlightRow(cellTexts: readonly string[]): string {
 function renderTotals(page: LogbookPage, layout: PrintLayout, { durationFormat }: PrintOptions): string {
   const labelColumnCount = layout.columns.findIndex((column) => column.kind !== 'text');
   const renderRow = (label: string, totals: readonly number[]): string => {
-    const cells = layout.columns.map(
-      (column, index) => {
- const text = formatColumnValue(column, totals[index] ?? 0, durationFormat);
- return `<td${text.length > MAX_FULL_SIZE_TOTAL_LENGTH ? ' class="long"' : ''}>${text}</td>`; },
-    );
+    const cells = layout.columns.map((column, index) => {
+      const text = formatColumnValue(column, totals[index] ?? 0, durationFormat);
+      return `<td${text.length > MAX_FULL_SIZE_TOTAL_LENGTH ? ' class="long"' : ''}>${text}</td>`;
+    });
     return `<tr><th colspan="${labelColumnCount}">${label}</th>${cells.slice(labelColumnCount).join('')}</tr>`;
   };
   return (

@@ -19,7 +19,6 @@ import type { StartingTotals } from '@chockmark/core/logbook/totals';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 
-
 interface ColumnLayout {
   title: string;
   /** At the full font size. If the columns exceed the page's width, they and the font shrink together. */
