@@ -19,7 +19,7 @@ export interface AirfieldCatalog {
   getIndex(): AirfieldIndex | null;
 }
 
-/** Half a frame. The load yields between two parts once it has run for this long. */
+/** Half a frame. The load yields between two steps once it has run for this long. */
 const MAX_BLOCKING_MS = 8;
 
 async function loadBundledData(): Promise<AirfieldData> {
@@ -29,7 +29,9 @@ async function loadBundledData(): Promise<AirfieldData> {
     parts.push(decodeAirfieldPart((await loadPart()).default));
     await reportProgress(parts.length / AIRFIELD_PART_LOADERS.length);
   }
-  return joinAirfieldParts(parts);
+  const data = joinAirfieldParts(parts);
+  await reportProgress(1);
+  return data;
 }
 
 export function createAirfieldCatalog(database: Database): AirfieldCatalog {

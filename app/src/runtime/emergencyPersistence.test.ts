@@ -1,5 +1,6 @@
 import { getEmergencyScenarios } from '@chockmark/core/emergency/scenarios';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { flushPromises } from '@chockmark/test/fakes/flushPromises';
 import { createMemoryKeyValueStore } from '@chockmark/test/fakes/memoryKeyValueStore';
 
 import { EMERGENCY_KEY } from '@/constants/storageKeys';
@@ -11,6 +12,7 @@ let keyValueStore;
 
 /** Loads the modules anew, because the store is a singleton. */
 async function launchStore() {
+  await flushPromises();
   jest.resetModules();
   const { restoreEmergency } = jest.requireActual('./emergencyPersistence');
   await restoreEmergency({ keyValueStore, clock: { getNowMs: () => nowMs } });

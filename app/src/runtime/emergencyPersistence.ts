@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { EMERGENCY_KEY } from '@/constants/storageKeys';
@@ -20,15 +21,15 @@ async function readEmergency({ clock, keyValueStore }: PersistenceServices): Pro
 }
 
 function saveChanges({ clock, keyValueStore }: PersistenceServices): void {
+  const writeMutex = new Mutex();
   let changedMs = clock.getNowMs();
   useEmergencyStore.subscribe((state, previousState) => {
     const isExpired = !previousState.isOpen && clock.getNowMs() - changedMs >= EXPIRY_MS;
     changedMs = clock.getNowMs();
     if (isExpired) return useEmergencyStore.setState(NO_SCENARIO);
-    const pendingWrite = state.isOpen
+    writeMutex.runExclusive(() => state.isOpen
       ? keyValueStore.setItem(EMERGENCY_KEY, JSON.stringify({ state, changedMs }))
-      : keyValueStore.multiRemove([EMERGENCY_KEY]);
-    pendingWrite.catch((error: unknown) => logServiceFailure('Saving the emergency', error));
+      : keyValueStore.multiRemove([EMERGENCY_KEY])).catch((error: unknown) => logServiceFailure('Saving the emergency', error));
   });
 }
 

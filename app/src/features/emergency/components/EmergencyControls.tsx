@@ -25,7 +25,7 @@ export function ContinueButton({ title }: { title: string }): ReactElement {
     variant: 'bodyStrong',
     align: 'center',
     numberOfLines: 1,
-    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+    maxFontSizeMultiplier: 1,
   } as const;
   return (
     <Touchable

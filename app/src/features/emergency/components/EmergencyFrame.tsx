@@ -3,10 +3,11 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ContentColumn, useContentPadding } from '@/components/screen/ContentColumn';
+import { useContentPadding } from '@/components/screen/ContentColumn';
 import { createThemedStyles } from '@/theme/theme';
-import { COCKPIT_GAP } from '@/theme/useCockpitMetrics';
-import { useIsCompactHeight } from '@/theme/useWindowLayout';
+import { COCKPIT_GAP, useCockpitMetrics } from '@/theme/useCockpitMetrics';
+import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
+import { GUTTER } from '@/theme/layout';
 import { useHardwareBack } from '@/utils/useHardwareBack';
 import { EmergencyControls } from './EmergencyControls';
 import { EmergencyHeader, type EmergencyHeaderProps } from './EmergencyHeader';
@@ -14,10 +15,17 @@ import { EmergencyStrip } from './EmergencyStrip';
 
 const SIDE_COLUMN_WIDTH = 300;
 
-/** Returns the width that `EmergencyFrame` leaves for its children. */
-export function useFrameContentWidth(): number {
-  const sideWidth = useIsCompactHeight() ? SIDE_COLUMN_WIDTH + COCKPIT_GAP : 0;
-  return useWindowDimensions().width - 2 * useContentPadding() - sideWidth;
+/** Returns the widths of `EmergencyFrame`. `contentWidth` is left for its children. */
+export function useFrameWidths(): Record<'padding' | 'sideWidth' | 'contentWidth', number> {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const { scale } = useCockpitMetrics();
+  const columnPadding = useContentPadding();
+  if (!useInstrumentLayout().isLandscape)
+    return { padding: columnPadding, sideWidth: 0, contentWidth: width - 2 * columnPadding };
+  const padding = Math.max(GUTTER, left, right);
+  const sideWidth = SIDE_COLUMN_WIDTH * scale;
+  return { padding, sideWidth, contentWidth: width - 2 * padding - sideWidth - COCKPIT_GAP };
 }
 
 interface EmergencyFrameProps extends EmergencyHeaderProps, PropsWithChildren {
@@ -35,28 +43,30 @@ export function EmergencyFrame({
 }: EmergencyFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isLandscape = useIsCompactHeight();
+  const { isLandscape } = useInstrumentLayout();
+  const { padding, sideWidth } = useFrameWidths();
   const strip = <EmergencyStrip aircraft={aircraft} />;
   useHardwareBack(headerProps.onBack);
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <EmergencyHeader {...headerProps} />
-      <ContentColumn style={[styles.body, isLandscape && styles.columns]}>
+      <View style={[styles.header, { paddingTop: insets.top, paddingHorizontal: padding }]}><EmergencyHeader {...headerProps} /></View>
+      <View style={[styles.body, isLandscape && styles.columns, { paddingHorizontal: padding }]}>
         {!isLandscape && strip}
         <View style={styles.fill}>{children}</View>
-        <View style={isLandscape && styles.sideColumn}>
+        <View style={isLandscape && [styles.sideColumn, { width: sideWidth }]}>
           {isLandscape && strip}
           <EmergencyControls>{mainButton}</EmergencyControls>
         </View>
-      </ContentColumn>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  header: { backgroundColor: colors.emergencyHeader },
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
-  sideColumn: { width: SIDE_COLUMN_WIDTH, justifyContent: 'space-between' },
+  sideColumn: { justifyContent: 'space-between' },
   body: { flex: 1, gap: COCKPIT_GAP, paddingVertical: COCKPIT_GAP },
 }));

@@ -1,13 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIconButton } from '@/components/AppIconButton';
-import { ContentColumn } from '@/components/screen/ContentColumn';
 import { InstrumentText } from '@/features/nav/components/Reading';
 import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
-import { createThemedStyles } from '@/theme/theme';
 import { useIsCompactWidth } from '@/theme/useWindowLayout';
 
 /** A longer title is set smaller, so that it does not displace the checklist. */
@@ -26,14 +23,11 @@ export function EmergencyHeader({
   onBack,
   headerAction,
 }: EmergencyHeaderProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const isRegular = useInstrumentLayout().density === 'regular';
   const hasLargeTitle = !useIsCompactWidth() && isRegular && title.length <= MAX_SHORT_TITLE_LENGTH;
   return (
-    <ContentColumn style={[styles.header, { paddingTop: insets.top }]}>
-      <StatusBar style="light" />
       <View style={[styles.row, isRegular && styles.regularRow]}>
+<StatusBar style="light" />
         <AppIconButton icon="arrow-left" accessibleName="Back" color="onEmergencyHeader" onPress={onBack} />
         <View style={styles.titles}>
           <InstrumentText
@@ -51,13 +45,11 @@ export function EmergencyHeader({
         </View>
         {headerAction}
       </View>
-    </ContentColumn>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  header: { backgroundColor: colors.emergencyHeader },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -12, paddingVertical: 2 },
   regularRow: { paddingVertical: 10 },
   titles: { flex: 1 },
-}));
+});

@@ -22,7 +22,7 @@ import { useMissingLocationAccess } from '@/features/nav/hooks/useMissingLocatio
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
-import { useIsCompactHeight, useIsCompactWidth } from '@/theme/useWindowLayout';
+import { useIsCompactWidth } from '@/theme/useWindowLayout';
 
 function WhileBeyondGlide({
   glideRatio,
@@ -94,9 +94,9 @@ function NearestAirfieldRows({ glideRatio, figureSize, isNarrow }: NearestAirfie
 /** The figures for a landing. Its height is constant, so that a fix moves nothing under the pilot's finger. */
 export function EmergencyStrip({ aircraft }: { aircraft: Aircraft | null }): ReactElement {
   const styles = useStyles();
-  const isLandscape = useIsCompactHeight();
+  const { density, isLandscape } = useInstrumentLayout();
   const isNarrow = useIsCompactWidth() || isLandscape;
-  const isLow = useInstrumentLayout().density !== 'regular' && !isLandscape;
+  const isLow = density !== 'regular' && !isLandscape;
   const figureSize = isLow || isNarrow ? 22 : 26;
   const readingProps = { fontSize: figureSize, style: isLow ? styles.inlineReading : styles.fill };
   const altitudeLabel = isLow ? 'GPS' : 'GPS altitude';

@@ -11,7 +11,7 @@ import { COCKPIT_TOUCH_SIZE, RADII, SHADOWS } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/theme/typography';
 import { COCKPIT_GAP, getTextSize, useCockpitMetrics } from '@/theme/useCockpitMetrics';
-import { useFrameContentWidth } from './EmergencyFrame';
+import { useFrameWidths } from './EmergencyFrame';
 
 const SCENARIO_ICONS: Record<ScenarioKind, IconName> = {
   'engine-failure': 'engine-off',
@@ -52,6 +52,7 @@ function getScenarioIcon(title: string): IconName {
 }
 
 const TILE_PADDING = 10;
+const EXTRA_TILE_HEIGHT = 34;
 const ICON_SIZE = 36;
 const FONT_SIZE = 18;
 /** The average in a title at `FONT_SIZE`. */
@@ -67,14 +68,14 @@ export function ScenarioGrid({ checklists, onSelect }: ScenarioGridProps): React
   const styles = useStyles();
   const { scale, isShort } = useCockpitMetrics();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TITLE_FONT_SCALE);
-  const columnWidth = (useFrameContentWidth() - COCKPIT_GAP) / 2 / scale - 2 * TILE_PADDING;
+  const columnWidth = (useFrameWidths().contentWidth - COCKPIT_GAP) / 2 / scale - 2 * TILE_PADDING;
   const wordLengths = checklists.flatMap(({ title }) => title.split(/[\s-]/)).map((word) => word.length);
   const spareWidth = columnWidth - Math.max(...wordLengths) * CHARACTER_WIDTH * fontScale;
   const hasOneColumn = spareWidth < 0;
   const hasIcons = hasOneColumn || spareWidth >= ICON_SIZE + COCKPIT_GAP;
   const tileSize = {
     flexBasis: hasOneColumn ? '100%' : '40%',
-    minHeight: (isShort || hasOneColumn ? COCKPIT_TOUCH_SIZE : 92) * scale,
+    minHeight: COCKPIT_TOUCH_SIZE * scale + (isShort || hasOneColumn ? 0 : EXTRA_TILE_HEIGHT),
     paddingHorizontal: TILE_PADDING * scale,
     gap: COCKPIT_GAP * scale,
   } as const;
