@@ -102,7 +102,10 @@ test('opens over a dialog with a generic checklist that is spoken and run by key
   await expect
     .poll(async () => (await callSimulator(page, 'getState')).spokenTexts.join())
     .toContain('Best glide');
+  await callSimulator(page, 'setSwitches', { isSpeechFailing: true });
   await page.keyboard.press('PageDown');
+  await callSimulator(page, 'advance', 10_000);
+  await expect(page.getByText('Voice failed')).toBeVisible();
   await expect(getCheckedItems(page)).toHaveCount(1);
   await pressButton(page, 'Mayday');
   await expect(getGroup(page, 'Mayday call')).toContainText(

@@ -50,10 +50,16 @@ it('does not restore a closed or unreadable emergency', async () => {
 it.each([
   [29, CONTEXT.checklists[0].id],
   [30, null],
-])('reopened %d minutes after closing, offers to continue %s', async (elapsedMinutes, expectedChecklistId) => {
-  const store = await checkFirstItem();
-  store.closeEmergency();
-  nowMs = elapsedMinutes * MS_PER_MINUTE;
-  store.openEmergency();
-  expect(store.useEmergencyStore.getState()).toMatchObject({ isOpen: true, runner: { checklistId: expectedChecklistId } });
-});
+])(
+  'reopened %d minutes after closing, offers to continue %s',
+  async (elapsedMinutes, expectedChecklistId) => {
+    const store = await checkFirstItem();
+    store.closeEmergency();
+    nowMs = elapsedMinutes * MS_PER_MINUTE;
+    store.openEmergency();
+    expect(store.useEmergencyStore.getState()).toMatchObject({
+      isOpen: true,
+      runner: { checklistId: expectedChecklistId },
+    });
+  },
+);

@@ -27,9 +27,13 @@ function saveChanges({ clock, keyValueStore }: PersistenceServices): void {
     const isExpired = !previousState.isOpen && clock.getNowMs() - changedMs >= EXPIRY_MS;
     changedMs = clock.getNowMs();
     if (isExpired) return useEmergencyStore.setState(NO_SCENARIO);
-    writeMutex.runExclusive(() => state.isOpen
-      ? keyValueStore.setItem(EMERGENCY_KEY, JSON.stringify({ state, changedMs }))
-      : keyValueStore.multiRemove([EMERGENCY_KEY])).catch((error: unknown) => logServiceFailure('Saving the emergency', error));
+    writeMutex
+      .runExclusive(() =>
+        state.isOpen
+          ? keyValueStore.setItem(EMERGENCY_KEY, JSON.stringify({ state, changedMs }))
+          : keyValueStore.multiRemove([EMERGENCY_KEY]),
+      )
+      .catch((error: unknown) => logServiceFailure('Saving the emergency', error));
   });
 }
 

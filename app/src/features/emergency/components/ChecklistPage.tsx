@@ -3,6 +3,7 @@ import type { ChecklistItem } from '@chockmark/core/checklists/checklist';
 import type { RunnerAction } from '@chockmark/core/checklists/runner';
 import type { RunnerContext } from '@chockmark/core/checklists/runnerState';
 import { type ReactElement, useCallback } from 'react';
+import { useStore } from 'zustand';
 
 import { Card } from '@/components/Card';
 import { CheckButton } from '@/components/checklist/CheckButton';
@@ -14,12 +15,15 @@ import {
   useProgressText,
 } from '@/components/checklist/useChecklistSession';
 import { closeEmergency, dispatchEmergencyAction, useEmergencyStore } from '@/runtime/emergencyStore';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { createThemedStyles } from '@/theme/theme';
 import { EmergencyFrame } from './EmergencyFrame';
 import { MaydayCall } from './MaydayCall';
 
+/** A speech failure is reported here, because a banner would displace the checklist. */
 function Subtitle({ session, source }: SessionProps & { source: string | undefined }): string {
-  return [source, useProgressText(session)].filter(Boolean).join(' · ');
+  const { hasFailed } = useStore(useRuntime().voice.store);
+  return [hasFailed ? 'Voice failed' : source, useProgressText(session)].filter(Boolean).join(' · ');
 }
 
 interface ChecklistPageProps {

@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContentPadding } from '@/components/screen/ContentColumn';
-import { createThemedStyles } from '@/theme/theme';
-import { COCKPIT_GAP, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
 import { GUTTER } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/theme';
+import { COCKPIT_GAP, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 import { useHardwareBack } from '@/utils/useHardwareBack';
 import { EmergencyControls } from './EmergencyControls';
 import { EmergencyHeader, type EmergencyHeaderProps } from './EmergencyHeader';
@@ -49,7 +49,9 @@ export function EmergencyFrame({
   useHardwareBack(headerProps.onBack);
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <View style={[styles.header, { paddingTop: insets.top, paddingHorizontal: padding }]}><EmergencyHeader {...headerProps} /></View>
+      <View style={[styles.header, { paddingTop: insets.top, paddingHorizontal: padding }]}>
+        <EmergencyHeader {...headerProps} />
+      </View>
       <View style={[styles.body, isLandscape && styles.columns, { paddingHorizontal: padding }]}>
         {!isLandscape && strip}
         <View style={styles.fill}>{children}</View>

@@ -26,25 +26,25 @@ export function EmergencyHeader({
   const isRegular = useInstrumentLayout().density === 'regular';
   const hasLargeTitle = !useIsCompactWidth() && isRegular && title.length <= MAX_SHORT_TITLE_LENGTH;
   return (
-      <View style={[styles.row, isRegular && styles.regularRow]}>
-<StatusBar style="light" />
-        <AppIconButton icon="arrow-left" accessibleName="Back" color="onEmergencyHeader" onPress={onBack} />
-        <View style={styles.titles}>
-          <InstrumentText
-            role="heading"
-            aria-level={1}
-            variant={hasLargeTitle ? 'title' : 'titleSmall'}
-            color="onEmergencyHeader"
-            numberOfLines={3}
-          >
-            {title}
-          </InstrumentText>
-          <InstrumentText variant="detail" color="onEmergencyHeader" ellipsizeMode="head">
-            {subtitle}
-          </InstrumentText>
-        </View>
-        {headerAction}
+    <View style={[styles.row, isRegular && styles.regularRow]}>
+      <StatusBar style="light" />
+      <AppIconButton icon="arrow-left" accessibleName="Back" color="onEmergencyHeader" onPress={onBack} />
+      <View style={styles.titles}>
+        <InstrumentText
+          role="heading"
+          aria-level={1}
+          variant={hasLargeTitle ? 'title' : 'titleSmall'}
+          color="onEmergencyHeader"
+          numberOfLines={3}
+        >
+          {title}
+        </InstrumentText>
+        <InstrumentText variant="detail" color="onEmergencyHeader" ellipsizeMode="head">
+          {subtitle}
+        </InstrumentText>
       </View>
+      {headerAction}
+    </View>
   );
 }
 

@@ -22,7 +22,10 @@ import { useMissingLocationAccess } from '@/features/nav/hooks/useMissingLocatio
 import { useSetting } from '@/runtime/hooks/useDatabase';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
-import { useIsCompactWidth } from '@/theme/useWindowLayout';
+import { useScaledWidth } from '@/theme/useWindowLayout';
+
+/** A narrower window has no room for the arrow and the warning's icon. */
+const MIN_WIDE_WIDTH = 385;
 
 function WhileBeyondGlide({
   glideRatio,
@@ -95,7 +98,7 @@ function NearestAirfieldRows({ glideRatio, figureSize, isNarrow }: NearestAirfie
 export function EmergencyStrip({ aircraft }: { aircraft: Aircraft | null }): ReactElement {
   const styles = useStyles();
   const { density, isLandscape } = useInstrumentLayout();
-  const isNarrow = useIsCompactWidth() || isLandscape;
+  const isNarrow = useScaledWidth() < MIN_WIDE_WIDTH || isLandscape;
   const isLow = density !== 'regular' && !isLandscape;
   const figureSize = isLow || isNarrow ? 22 : 26;
   const readingProps = { fontSize: figureSize, style: isLow ? styles.inlineReading : styles.fill };

@@ -3,12 +3,12 @@ import { getAirfieldCode } from '@chockmark/core/airfields/airfieldName';
 import { formatRunway } from '@chockmark/core/airfields/runway';
 import { formatBearing, formatDistance, formatWholeNumber } from '@chockmark/core/geo/formatNavigation';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
 import { useSetting } from '@/runtime/hooks/useDatabase';
-import { CARD_GAP } from '@/theme/layout';
+import { CARD_GAP, GUTTER } from '@/theme/layout';
 import { BearingDial } from './BearingDial';
 import { LiveValue, NearestAirfieldName, NearestAirfieldValue } from './LiveValues';
 import { InstrumentText, Reading } from './Reading';
@@ -18,6 +18,10 @@ const SIZES = {
   compact: { dialSize: 68, figureSize: 30, nameSize: 20 },
   dense: { dialSize: 56, figureSize: 28, nameSize: 18 },
 };
+
+/** The dial gets the width that the paddings, the gaps and `360° 99.9 km` leave. */
+const ROW_SPACING = 4 * GUTTER + 2 * CARD_GAP;
+const FIGURES_WIDTH_EM = 5.2;
 
 function formatAirfieldDetails(airfield: Airfield): string {
   const elevation = airfield.elevationFt !== null && `elev ${formatWholeNumber(airfield.elevationFt)} ft`;
@@ -33,6 +37,8 @@ export function NearestAirfieldCard({ density, style, children }: NearestAirfiel
   const units = useSetting('units');
   const { textScale, fontScale } = useInstrumentLayout();
   const { dialSize, figureSize, nameSize } = SIZES[density];
+  const spareWidth =
+    useWindowDimensions().width - ROW_SPACING - FIGURES_WIDTH_EM * figureSize * textScale * fontScale;
   return (
     <Card role="group" aria-label="Nearest airfield" style={style}>
       <View>
@@ -56,7 +62,7 @@ export function NearestAirfieldCard({ density, style, children }: NearestAirfiel
         </View>
       </View>
       <View style={styles.row}>
-        <BearingDial size={(dialSize * textScale) / fontScale ** 2} />
+        <BearingDial size={Math.min(dialSize * textScale, spareWidth)} />
         <Reading
           label="Magnetic"
           accessibleName="Magnetic bearing"

@@ -33,7 +33,7 @@ export function useInstrumentLayout(): InstrumentLayout {
   return {
     density: height >= MIN_REGULAR_HEIGHT ? 'regular' : lowDensity,
     isLandscape: width > height && width >= MIN_LANDSCAPE_WIDTH,
-textScale,
+    textScale,
     maxFontScale,
     fontScale: Math.max(1, Math.min(fontScale, maxFontScale)),
   };
