@@ -1,5 +1,7 @@
 import { getLogTotals, planRestore } from '@chockmark/core/backup/restore/restorePlan';
+import { createPickedFile } from '@chockmark/test/fakes/fakeFileExchange';
 import { createDuskCircuits, createTestFlight } from '@chockmark/test/logbook/testFlights';
+import { readFileSync } from 'node:fs';
 
 import { openBackup, restoreBackup } from '@/features/backup/services/restoreBackup';
 import {
@@ -79,6 +81,17 @@ it('carries later edits back and forth between two stores without a question', a
     expect(plan.differences).toMatchObject([{ source: 'backup', isConflict: false }]);
     expect(await restoreFile(target, backupFile)).toMatchObject({ hasChanges: false });
   }
+});
+
+it('keeps an edit against a backup of format version 1 without a question', async () => {
+  const backupFile = createPickedFile('backup.zip', readFileSync(`${__dirname}/fixtures/backup-v1.zip`));
+  const runtime = await launchTestRuntime();
+  const { flights } = (await restoreFile(runtime, backupFile)).result;
+  await editFlights(runtime, flights, (flight) => ({ ...flight, landingCount: 9 }));
+  expect(await restoreFile(runtime, backupFile)).toMatchObject({
+    hasChanges: false,
+    differences: flights.map(() => ({ source: 'local', isConflict: false })),
+  });
 });
 
 it('recovers a track file that the phone has lost', async () => {

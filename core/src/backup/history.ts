@@ -18,16 +18,15 @@ const MAX_OUTDATED_VERSION_COUNT = 50_000;
 export const STARTING_TOTALS_KEY = 'starting-totals';
 
 /** Sorts the keys and omits empty values, so that a field that a later format adds changes no fingerprint. */
-function serializeContent(value: unknown): string {
-  if (!value) return '';
-  if (typeof value !== 'object') return typeof value === 'string' ? `"${value}"` : String(value);
-  let text = '';
-  for (const key of Object.keys(value).sort()) {
-    const fieldValue = (value as Record<string, unknown>)[key];
-    const fieldText = fieldValue === 0 ? '0' : serializeContent(fieldValue);
-    if (fieldText !== '') text += `${key}:${fieldText},`;
+function serializeContent(content: object): string {
+  const fieldTexts: string[] = [];
+  for (const key in content) {
+    const value = (content as Record<string, unknown>)[key];
+    if (!value && value !== 0) continue;
+    const text = typeof value === 'object' ? serializeContent(value) : value;
+    if (text !== '') fieldTexts.push(`${key}(${text})`);
   }
-  return text && `{${text}}`;
+  return fieldTexts.sort().join('');
 }
 
 export function getFingerprint(recordKey: string, content: unknown): string {

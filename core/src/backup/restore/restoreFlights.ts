@@ -52,7 +52,8 @@ function decideVersion(
   const isSameRecord = local.id === backup.id;
   const hasSameOrigin = isSameRecord || local.sourceKeys.some((key) => backup.sourceKeys.includes(key));
   const hasOwnValues = {
-    local: changedValues.some((value) => value.local !== ''),
+    // An edited local version may lack a value because the pilot cleared it.
+    local: (isSameRecord && local.editedByHand) || changedValues.some((value) => value.local !== ''),
     backup: changedValues.some((value) => value.backup !== ''),
   };
   return (

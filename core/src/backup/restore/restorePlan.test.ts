@@ -261,6 +261,19 @@ describe('two stores with a common backup', () => {
     expect(getLogTotals(result).landingCount).toBe(504);
   });
 
+  it('does not bring back a cleared value without a history', async () => {
+    const [flight] = common.flights;
+    const cleared = { ...flight, remarks: '' };
+    expect(await createPlan({ flights: [cleared] }, { flights: [flight] })).toMatchObject({
+      conflicts: [{}],
+      hasChanges: false,
+    });
+    expect(await createPlan({ flights: [flight] }, { flights: [cleared] })).toMatchObject({
+      conflicts: [],
+      hasChanges: false,
+    });
+  });
+
   it('takes a merge from the backup, and asks if a merged flight was edited locally', async () => {
     const separate = ['first', 'second'].map((id) => createTestFlight({ id, manualBlockMinutes: 30 }));
     const flights = [mergeFlights(separate[0], separate[1], [], { includesStop: false })];

@@ -12,6 +12,7 @@ import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import fc from 'fast-check';
 
 import { createNewFlight } from './newFlight';
+import { applyClockChange } from './typedTimes';
 
 /** Central European time in 2026. */
 const getBerlinOffsetMinutes = (timeMs: number) =>
@@ -163,6 +164,11 @@ describe('local times', () => {
       clockChange: null,
     });
     expect(getBlockMinutes(editFlight(flight, { date: '20 Mar 2026' }, inBerlin).flight)).toBe(120);
+  });
+
+  it('finds the clock change in a flight that was stored without it', () => {
+    const { flight } = createRecordedFlight('2026-10-25T00:50:00Z', [], { utcOffsetMinutes: 120 });
+    expect(getDisplayedTime(applyClockChange(flight, inBerlin), 'blockOn', 'local').clockTime).toBe('02:08');
   });
 
   it('keeps the offset of an entry from another time zone', () => {

@@ -134,6 +134,13 @@ function getFlightTimeZone(flight: Flight, { getUtcOffsetMinutes }: TimeZoneCont
     : (timeMs) => getDisplayOffsetMinutes(flight, 'local', timeMs);
 }
 
+/** Returns `flight` with the clock change that its time zone has between its times, if it has any times. */
+export function applyClockChange(flight: Flight, context: TimeZoneContext): Flight {
+  return getStartTime(flight) === null
+    ? flight
+    : { ...flight, ...getTimeZoneFields(flight, getFlightTimeZone(flight, context)) };
+}
+
 /**
  * Corrects `timesMs`, which assume one offset, so that `timeZone` displays each non-null `minutesOfDay`.
  * A time in the hour that occurs twice is the first occurrence that keeps the times in order.

@@ -9,6 +9,7 @@ import {
   type FlightFormField,
   type FlightForm,
 } from '@chockmark/core/logbook/editing/flightForm';
+import { applyClockChange } from '@chockmark/core/logbook/editing/typedTimes';
 import { carryOverDetails } from '@chockmark/core/logbook/fields/fieldValues';
 import type { ExtraField, Flight } from '@chockmark/core/logbook/flight';
 import { useState } from 'react';
@@ -60,7 +61,9 @@ export function useFlightDraft(original: Flight, isNew: boolean): FlightDraft {
   );
   const base = edits.reduce(
     (flight, edit) => edit(flight),
-    isNew ? { ...original, details: carryOverDetails(lastFlight?.details, usualFunction) } : original,
+    isNew
+      ? { ...original, details: carryOverDetails(lastFlight?.details, usualFunction) }
+      : applyClockChange(original, context),
   );
   const storedForm = createFlightForm(base, context);
   const meterTexts = useMeterTexts({ base, form: { ...storedForm, ...typedTexts }, typedTexts, context });

@@ -40,7 +40,10 @@ export function AddFieldRow({ editor, hiddenNames, onAdd }: AddFieldRowProps): R
       (await readRecentFlights(reader)).flatMap((flight) => flight.extraFields.map(({ name }) => name)),
     ),
   ]);
-  const extraNames = extraFields.map(({ name }) => name);
+  const existingNames = [
+    ...extraFields.map(({ name }) => name),
+    ...FIELD_NAMES.map((name) => getField(name).label),
+  ];
   const addExtraField = (name: string): void => editor.setExtraFields([...extraFields, { name, value: '' }]);
   const closeModal = (): void => setOpenModal(null);
   return (
@@ -56,7 +59,7 @@ export function AddFieldRow({ editor, hiddenNames, onAdd }: AddFieldRowProps): R
             ...[
               ...hiddenNames.map((name) => ({ title: getField(name).label, onPress: () => onAdd(name) })),
               ...(recentNames ?? [])
-                .filter((name) => !extraNames.includes(name))
+                .filter((name) => !existingNames.includes(name))
                 .map((name) => ({ title: name, onPress: () => addExtraField(name) })),
             ].sort((first, second) => first.title.localeCompare(second.title)),
           ]}
@@ -68,7 +71,7 @@ export function AddFieldRow({ editor, hiddenNames, onAdd }: AddFieldRowProps): R
           title="A field of your own"
           label="Field name"
           initialValue=""
-          schema={createNameSchema([...extraNames, ...FIELD_NAMES.map((name) => getField(name).label)])}
+          schema={createNameSchema(existingNames)}
           onSave={addExtraField}
           onClose={closeModal}
         />

@@ -24,6 +24,7 @@ import { StepperRow } from '@/components/rows/StepperRow';
 import type { FlightActions } from '@/features/logbook/hooks/useFlightActions';
 import type { FlightEditor } from '@/features/logbook/hooks/useFlightEditor';
 import { formatKnownDuration, formatRouteEnds, getReviewLabel } from '@/features/logbook/services/flightText';
+import { InputErrorDialog } from './InputErrorDialog';
 import { describeDetails } from './LogbookDetailsSection';
 
 interface SplitSheetProps extends Pick<SplitOptions, 'eventIndex'> {
@@ -101,18 +102,8 @@ export function SplitSheet({ editor, actions, eventIndex, onClose }: SplitSheetP
   const { flight } = source;
   const [firstLandingCount, setFirstLandingCount] = useState<number>();
   const parts = previewSplit(source, { eventIndex, firstLandingCount });
-  if (parts instanceof InputError) {
-    return (
-      <ModalPanel
-        presentation="dialog"
-        title="Cannot split"
-        onClose={onClose}
-        actions={[{ label: 'OK', onPress: onClose }]}
-      >
-        <AppText>{parts.message}</AppText>
-      </ModalPanel>
-    );
-  }
+  if (parts instanceof InputError)
+    return <InputErrorDialog title="Cannot split" error={parts} onClose={onClose} />;
   const totalChangesText = describeTotalChanges(flight, parts, editor.context.durationFormat);
   return (
     <ModalPanel

@@ -11,6 +11,7 @@ import { ModalPanel } from '@/components/modals/ModalPanel';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { offerUndo } from '@/components/screen/snackbarStore';
+import { InputErrorDialog } from '@/features/logbook/components/editor/InputErrorDialog';
 import { FlightStats } from '@/features/logbook/components/FlightStats';
 import {
   mergeStoredFlights,
@@ -60,18 +61,8 @@ export function MergeSheet({ references, onMerged, onClose }: MergeSheetProps): 
 
   // A running merge removes the second flight, which the preview would report as a refusal.
   if (!preview || (preview instanceof InputError && mergeAction.isRunning)) return null;
-  if (preview instanceof InputError) {
-    return (
-      <ModalPanel
-        presentation="dialog"
-        title="Cannot merge"
-        onClose={onClose}
-        actions={[{ label: 'OK', onPress: onClose }]}
-      >
-        <AppText>{preview.message}</AppText>
-      </ModalPanel>
-    );
-  }
+  if (preview instanceof InputError)
+    return <InputErrorDialog title="Cannot merge" error={preview} onClose={onClose} />;
   const merged = includesStop ? preview.withStop : preview.withoutStop;
   return (
     <ModalPanel
