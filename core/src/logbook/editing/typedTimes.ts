@@ -141,6 +141,18 @@ export function applyClockChange(flight: Flight, context: TimeZoneContext): Flig
     : { ...flight, ...getTimeZoneFields(flight, getFlightTimeZone(flight, context)) };
 }
 
+/** Returns the instants around `nearMs` at which `timeZone` displays `minuteOfDay`, ascending. */
+function findOccurrencesMs(minuteOfDay: number, nearMs: number, timeZone: TimeZone): number[] {
+  return [nearMs - CLOCK_CHANGE_MARGIN_MS, nearMs + CLOCK_CHANGE_MARGIN_MS]
+    .map(timeZone)
+    .flatMap((offsetMinutes) => {
+      const epochDayMs = (minuteOfDay - offsetMinutes) * MS_PER_MINUTE;
+      const timeMs =
+        epochDayMs + Math.round((nearMs - epochDayMs) / MS_PER_DAY) * MS_PER_DAY + (nearMs % MS_PER_MINUTE);
+      return timeZone(timeMs) === offsetMinutes ? timeMs : [];
+    });
+}
+
 /**
  * Corrects `timesMs`, which assume one offset, so that `timeZone` displays each non-null `minutesOfDay`.
  * A time in the hour that occurs twice is the first occurrence that keeps the times in order.
@@ -153,11 +165,8 @@ function correctForClockChange(
   let previousMs = -Infinity;
   return timesMs.map((timeMs, index) => {
     if (timeMs === null) return null;
-    const changeMinutes = timeZone(timeMs + CLOCK_CHANGE_MARGIN_MS) - timeZone(timeMs - MS_PER_DAY);
-    const changeMs = Math.abs(changeMinutes) * MS_PER_MINUTE;
-    const candidatesMs = [timeMs - changeMs, timeMs, timeMs + changeMs].filter(
-      (candidateMs) => getMinuteOfDay(candidateMs, timeZone(candidateMs)) === minutesOfDay[index],
-    );
+    const minuteOfDay = minutesOfDay[index] ?? null;
+    const candidatesMs = minuteOfDay === null ? [] : findOccurrencesMs(minuteOfDay, timeMs, timeZone);
     const orderedMs = candidatesMs.filter((candidateMs) => candidateMs >= previousMs);
     previousMs = orderedMs.includes(timeMs) ? timeMs : (orderedMs[0] ?? candidatesMs[0] ?? timeMs);
     return previousMs;

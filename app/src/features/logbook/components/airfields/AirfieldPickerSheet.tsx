@@ -3,11 +3,11 @@ import { getAirfieldLabel } from '@chockmark/core/airfields/airfieldName';
 import { MAX_AIRFIELD_NAME_LENGTH } from '@chockmark/core/airfields/userAirfield';
 import type { FlightLocation } from '@chockmark/core/logbook/editing/locations';
 import type { GroundPosition } from '@chockmark/core/logbook/flight';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { AppList } from '@/components/AppList';
 import { TextField } from '@/components/forms/TextField';
 import { ModalPanel } from '@/components/modals/ModalPanel';
 import { ListRow } from '@/components/rows/ListRow';
@@ -62,7 +62,7 @@ export function AirfieldPickerSheet({
       <ModalPanel presentation="sheet" title={title} hasOwnList onClose={onClose}>
         <QueryField hasNoMatch={query !== '' && results?.length === 0} onChangeQuery={setQuery} />
         <View style={styles.list}>
-          <FlashList
+          <AppList
             data={results}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
