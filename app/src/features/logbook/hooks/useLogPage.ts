@@ -2,6 +2,7 @@ import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { type MainTotals, sumMainTotals } from '@chockmark/core/logbook/summary/loggedTime';
 import { useIsFocused } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useMemo, useState } from 'react';
 
 import { createSearchPage, type LogPage, readLogPage } from '@/features/logbook/services/logPages';
@@ -89,15 +90,15 @@ export function useLogPage(filter: LogFilter): FilteredLog & { loadMore: () => v
   const rangeLog = useFlightQuery(
     ['logPage', range, timeReference, minFlightCount],
     async (database) => ({
+      range,
       page: await readLogPage(database, range, timeReference, minFlightCount),
       totals: await readRangeTotals(database, range, timeReference),
     }),
     { isEnabled: query === '', keepsPreviousResult: true },
   );
   const log: FilteredLog = useSearchedLog(filter, minFlightCount) ?? {
-    page: null,
-    totals: null,
-    ...(query === '' && rangeLog),
+    page: query === '' && rangeLog ? rangeLog.page : null,
+    totals: query === '' && rangeLog && isDeepEqual(rangeLog.range, range) ? rangeLog.totals : null,
     listMatches: null,
     selectVisible: (flights) =>
       flights.filter(

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -23,25 +23,14 @@ import { useLogTotals, useSetting } from '@/runtime/hooks/useDatabase';
 import { ALL_DATES } from '@/storage/flightRepository';
 import { CARD_GAP } from '@/theme/layout';
 
-/** Lets a keystroke show before its results. Not `useDeferredValue`: FlashList cannot take an interrupted render. */
-function useValueAfterFrame(value: string): string {
-  const [delayedValue, setDelayedValue] = useState(value);
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setDelayedValue(value));
-    return () => cancelAnimationFrame(frameId);
-  }, [value]);
-  return delayedValue;
-}
-
 export function FlightLogScreen(): ReactElement {
   const navigation = useAppNavigation();
   const timeReference = useSetting('timeReference');
   const today = useToday();
   const totals = useLogTotals();
 
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
   const [range, setRange] = useState(ALL_DATES);
-  const query = useValueAfterFrame(searchText.trim());
   const filter = useMemo(() => ({ query, range, timeReference }), [query, range, timeReference]);
   const { page, totals: matchTotals, listMatches, selectVisible, loadMore } = useLogPage(filter);
   const isSearching = query !== '' && matchTotals === null;
@@ -58,8 +47,7 @@ export function FlightLogScreen(): ReactElement {
       {!isFiltered && <LogSummary totals={totals} />}
       {hasEntries && (
         <LogToolbar
-          searchText={searchText}
-          onChangeSearchText={setSearchText}
+          onChangeQuery={setQuery}
           range={range}
           onChangeRange={setRange}
           listMatches={listMatches}

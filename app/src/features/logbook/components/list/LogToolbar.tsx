@@ -12,8 +12,7 @@ import { getFlightReference } from '@/storage/flightSelection';
 import { SearchField } from './SearchField';
 
 interface LogToolbarProps {
-  searchText: string;
-  onChangeSearchText: (text: string) => void;
+  onChangeQuery: (query: string) => void;
   range: DateRange;
   onChangeRange: (range: DateRange) => void;
   /** Returns what the search finds, for Send and Export. Without a search it is null, and they take `range`. */
@@ -22,8 +21,7 @@ interface LogToolbarProps {
 }
 
 export function LogToolbar({
-  searchText,
-  onChangeSearchText,
+  onChangeQuery,
   range,
   onChangeRange,
   listMatches,
@@ -35,7 +33,7 @@ export function LogToolbar({
   const getFlights = (): FlightReference[] | null => listMatches?.().map(getFlightReference) ?? null;
   return (
     <View style={styles.toolbar}>
-      <SearchField text={searchText} onChangeText={onChangeSearchText} />
+      <SearchField onChangeQuery={onChangeQuery} />
       <AppIconButton
         isTinted
         icon="calendar-filter-outline"

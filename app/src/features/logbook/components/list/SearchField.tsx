@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
@@ -9,16 +9,16 @@ import { TEXT_STYLES } from '@/theme/typography';
 
 const MAX_QUERY_LENGTH = 80;
 
-export function SearchField({
-  text,
-  onChangeText,
-}: {
-  text: string;
-  onChangeText: (text: string) => void;
-}): ReactElement {
+export function SearchField({ onChangeQuery }: { onChangeQuery: (query: string) => void }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const [text, setText] = useState('');
+  // A keystroke shows a frame before its results. Not `useDeferredValue`: FlashList cannot take an interrupted render.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => onChangeQuery(text.trim()));
+    return () => cancelAnimationFrame(frameId);
+  }, [text, onChangeQuery]);
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <AppIcon name="magnify" color="mutedText" />
@@ -31,7 +31,7 @@ export function SearchField({
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
         value={text}
-        onChangeText={onChangeText}
+        onChangeText={setText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
@@ -41,7 +41,7 @@ export function SearchField({
           icon="close"
           color="mutedText"
           accessibleName="Clear search"
-          onPress={() => onChangeText('')}
+          onPress={() => setText('')}
         />
       )}
     </View>
