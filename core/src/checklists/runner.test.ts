@@ -64,10 +64,10 @@ it.each([
   ['keeps a skipped item current', 'Cruise', [createToggle('Cruise/Mixture')], ['Cruise', 'Power', '1 of 2']],
   ['leaves a star out of All done', 'Before landing', ['all-done'], ['Before landing', 'Gear', '1 of 2']],
   [
-    'counts a read item apart',
+    'does not count a read item as checked',
     'Cruise',
     [createRead('Cruise/Power'), 'advance'],
-    ['Cruise', null, '1 of 2 · 1 read'],
+    ['Cruise', null, '1 of 2'],
   ],
   [
     'returns to a star that was only read',

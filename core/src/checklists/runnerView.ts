@@ -98,7 +98,7 @@ export function getRunnerView(state: RunnerState, context: RunnerContext): Runne
   };
 }
 
-/** Returns `2 of 9`, `2 of 9 · 3 read`, `5 of 9 read` or `Done`, and null if there is nothing to count. */
+/** Returns `2 of 9`, `5 of 9 read` or `Done`, and null if there is nothing to count. */
 export function formatProgress({
   steps,
   uncheckedItems,
@@ -110,6 +110,5 @@ export function formatProgress({
   const readCount = uncheckedItems.filter(({ id }) => readIds.has(id)).length;
   if (readCount > 0 && checkedCount === 0) return `${readCount} of ${totalCount} read`;
   if (totalCount === 0 || !hasCheckmarks) return null;
-  if (checkedCount === totalCount) return 'Done';
-  return `${checkedCount} of ${totalCount}${readCount > 0 ? ` · ${readCount} read` : ''}`;
+  return checkedCount === totalCount ? 'Done' : `${checkedCount} of ${totalCount}`;
 }

@@ -15,7 +15,10 @@ import { getTextSize, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 export const ROW_PADDING = 10;
 
 const FONT_SIZE = 18;
-const CURRENT_FONT_SIZES = { challenge: 22, response: 28 };
+const CURRENT_FONT_SIZES = {
+  regular: { challenge: 22, response: 28 },
+  short: { challenge: 20, response: 25 },
+};
 /** Enlarged system text stops at twice `FONT_SIZE`, above which long words would not fit a line. */
 const MAX_FONT_SIZE = 2 * FONT_SIZE;
 
@@ -73,9 +76,9 @@ function Star({ size }: { size: number }): ReactElement {
 function CurrentContent({ item }: Pick<ItemRowProps, 'item'>): ReactElement {
   const styles = useStyles();
   const { scale, isShort } = useCockpitMetrics();
-  const textScale = isShort ? scale * 0.9 : scale;
+  const sizes = CURRENT_FONT_SIZES[isShort ? 'short' : 'regular'];
   // A lone challenge takes the size of a response.
-  const challengeSize = item.response ? CURRENT_FONT_SIZES.challenge : CURRENT_FONT_SIZES.response;
+  const challengeSize = item.response ? sizes.challenge : sizes.response;
   return (
     <>
       <View style={styles.marker} />
@@ -84,24 +87,24 @@ function CurrentContent({ item }: Pick<ItemRowProps, 'item'>): ReactElement {
           <AppText
             variant="cockpit"
             maxFontSizeMultiplier={MAX_FONT_SIZE / challengeSize}
-            style={[styles.text, getTextSize(challengeSize, textScale)]}
+            style={[styles.text, getTextSize(challengeSize, scale)]}
           >
             {item.challenge}
           </AppText>
-          {item.isStarred && <Star size={24 * textScale} />}
+          {item.isStarred && <Star size={24 * scale} />}
         </View>
         {item.response ? (
           <AppText
             variant="cockpitStrong"
             color="link"
-            maxFontSizeMultiplier={MAX_FONT_SIZE / CURRENT_FONT_SIZES.response}
-            style={getTextSize(CURRENT_FONT_SIZES.response, textScale)}
+            maxFontSizeMultiplier={MAX_FONT_SIZE / sizes.response}
+            style={getTextSize(sizes.response, scale)}
           >
             {item.response}
           </AppText>
         ) : null}
       </View>
-      {item.kind === 'link' && <AppIcon name="arrow-right-circle" size={32 * textScale} color="link" />}
+      {item.kind === 'link' && <AppIcon name="arrow-right-circle" size={32 * scale} color="link" />}
     </>
   );
 }

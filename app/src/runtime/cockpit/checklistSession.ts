@@ -140,6 +140,7 @@ export class ChecklistSession {
 
   private stopReading(readingStatus: 'idle' | 'paused'): void {
     this.cancelReading?.();
+    this.lastReadItem = null;
     if (readingStatus !== this.store.getState().readingStatus) this.store.setState({ readingStatus });
   }
 

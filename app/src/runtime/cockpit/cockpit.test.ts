@@ -157,6 +157,17 @@ describe('speech', () => {
   });
 });
 
+it('does not take a Check that was meant for another item as the answer to the last call', async () => {
+  const { session, clock, emitEvent } = await startApproach();
+  await emitEvent('phase-offered', 'final');
+  const currentChallenges = [1000, 1000].map((delayMs) => {
+    clock.advanceTime(delayMs);
+    session.stepForward();
+    return session.store.getState().view.currentItem.challenge;
+  });
+  expect(currentChallenges).toEqual(['Gear', 'Seat belts']);
+});
+
 describe('notifications', () => {
   it('make the last call by voice and vibration, also without read aloud, and check its item', async () => {
     const { appVisibility, notifications, haptics, emitEvent, listDisplayed, takeSpokenTexts } =

@@ -11,6 +11,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { BaseRuntime } from '@/runtime/baseRuntime';
 import type { Recorder } from '@/runtime/recorder/recorder';
 import { selectRecordingAircraft } from '@/runtime/recorder/recordingSelectors';
+import type { VibrationKind } from '@/services/haptics';
 import type { NotificationActionEvent } from '@/services/notificationScheduler';
 import { ChecklistSession } from './checklistSession';
 import {
@@ -23,6 +24,10 @@ import {
 import { selectRunnerContext } from './cockpitSelectors';
 import { TankReminder } from './tankReminder';
 import type { Voice } from './voice';
+
+/** For this long after an alert, a Check was meant for the item that the alert has displaced. */
+const REACTION_TIMES_MS: Record<VibrationKind, number> = { prompt: 700, alarm: 1500 };
+const CHECKING_ACTION_TYPES: readonly RunnerAction['type'][] = ['advance', 'toggle', 'all-done'];
 
 /** Everything that the checklist outputs depend on. A fix changes none of it. */
 interface OutputInputs {
@@ -42,6 +47,7 @@ export class Cockpit {
   private inputs: OutputInputs | null = null;
   /** The latest progress whose prompt and last call the pilot has been alerted to. */
   private alertedProgress: ChecklistProgress | null = null;
+  private lastAlert: { kind: VibrationKind; timeMs: number } | null = null;
   private unsubscribeFromTicks: (() => void) | null = null;
   private releaseWakeLock: (() => void) | null = null;
 
@@ -93,7 +99,20 @@ export class Cockpit {
     }));
   }
 
+  private alertPilot(kind: VibrationKind): void {
+    const { clock, haptics } = this.runtime.services;
+    this.lastAlert = { kind, timeMs: clock.getNowMs() };
+    haptics.playVibration(kind);
+  }
+
+  private isWithinReactionTime(): boolean {
+    if (!this.lastAlert) return false;
+    const elapsedMs = this.runtime.services.clock.getNowMs() - this.lastAlert.timeMs;
+    return elapsedMs > 0 && elapsedMs < REACTION_TIMES_MS[this.lastAlert.kind];
+  }
+
   private applyAction(action: RunnerAction): void {
+    if (CHECKING_ACTION_TYPES.includes(action.type) && this.isWithinReactionTime()) return;
     const hasShutDown = (): boolean =>
       this.inputs !== null && isShutdownChecked(this.inputs.progress, this.inputs.context);
     const hadShutDown = hasShutDown();
@@ -158,8 +177,7 @@ export class Cockpit {
     const isLastCallNew =
       lastCallItems.length > 0 && progress.lastCallItems !== alertedProgress.lastCallItems;
 
-    if (isLastCallNew || newPrompt)
-      this.runtime.services.haptics.playVibration(isLastCallNew ? 'alarm' : 'prompt');
+    if (isLastCallNew || newPrompt) this.alertPilot(isLastCallNew ? 'alarm' : 'prompt');
     if (isLastCallNew)
       this.voice.addAnnouncement(
         lastCallItems.flatMap(({ item }) => listLastCallUtterances(item, checkmarksEnabled, voiceLanguage)),

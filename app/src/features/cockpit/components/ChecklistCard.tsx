@@ -34,6 +34,7 @@ function AllDoneButton({ session }: SessionProps): ReactElement | null {
     if (!view) return;
     const itemIds = listAllDoneItems(view).map(({ id }) => id);
     session.dispatchAction({ type: 'all-done' });
+    if (session.store.getState().view === view) return;
     offerUndo(`${formatCount(itemIds.length, 'item')} checked in ${view.checklist.title}`, async () =>
       session.dispatchAction({
         type: 'undo',

@@ -25,7 +25,7 @@ import { CONTROL_TEXT_PROPS } from './cockpitMetrics';
 import { SwitchTankButton } from './TankChip';
 
 const RECORDING_BAR_HEIGHT = 52;
-const TANK_BUTTON_WIDTH = 144;
+const TANK_BUTTON_WIDTH = 156;
 
 /** Screens that a pilot keeps open in flight. They have no text field, so the keys keep working. */
 const KEY_ROUTE_NAMES = ['Nav', 'NavPanel'];
@@ -45,7 +45,7 @@ function ActiveRecordingBar({ aircraft }: { aircraft: Aircraft }): ReactElement 
   const hasKeys = useIsScreenVisible() && KEY_ROUTE_NAMES.includes(routeName);
   const label = starredItem
     ? describeLastCall(starredItem, context.checkmarksEnabled).title
-    : [!isDue && aircraft.tailNumber, checklist?.title].filter(Boolean).join(' · ');
+    : [aircraft.tailNumber, checklist?.title].filter(Boolean).join(' · ');
   const color = starredItem ? 'onReminder' : 'onInverseSurface';
   return (
     <View style={styles.row}>
@@ -68,7 +68,7 @@ function ActiveRecordingBar({ aircraft }: { aircraft: Aircraft }): ReactElement 
           {...CONTROL_TEXT_PROPS}
           style={styles.label}
         >
-          {label}
+          {isDue && !starredItem ? '' : label}
         </AppText>
         <AppIcon name="chevron-up" color={color} />
       </Touchable>
@@ -93,7 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
   tank: { height: RECORDING_BAR_HEIGHT, flexDirection: 'row' },
   bar: {
     flexGrow: 1,
-    flexBasis: 120,
+    flexBasis: 116,
     height: RECORDING_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

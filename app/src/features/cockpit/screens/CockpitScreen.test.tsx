@@ -20,7 +20,7 @@ jest.mock('@/components/checklist/ItemRow', () => ({
   ItemRow: jest.fn(jest.requireActual('@/components/checklist/ItemRow').ItemRow),
 }));
 
-it('re-renders no checklist row and no hidden screen for a fix', async () => {
+it('re-renders no checklist row and no hidden screen for a fix, and two rows for a checkmark', async () => {
   const keyValueStore = await createSeededStore({ aircraft: [createTestAircraft({ lowWing: true })] });
   const services = createFakeServices({ keyValueStore });
   const { fixes } = createCrossCountryScenario({ startTimeMs: DEFAULT_START_TIME_MS });
@@ -47,6 +47,9 @@ it('re-renders no checklist row and no hidden screen for a fix', async () => {
   const flightViewTexts = ['Cruise · # m', '#° #', 'Tank #'];
   expect(await collectRenderedTexts(25)).toEqual(new Set([...flightViewTexts, 'Aichach', ' nm']));
   expect(ItemRow).not.toHaveBeenCalled();
+
+  await act(async () => fireEvent.press(screen.getByLabelText('Check')));
+  expect(ItemRow).toHaveBeenCalledTimes(2);
 
   await act(async () => fireEvent.press(screen.getByLabelText(/^Nearest airfield: /)));
   const navPanelTexts = await collectRenderedTexts(25);
