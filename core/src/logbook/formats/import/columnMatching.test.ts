@@ -117,6 +117,11 @@ describe('tables without a preset', () => {
       'Fecha,Matrícula,Origen,Destino,Duración,Tomas',
       '17/05/2026,D-EABC,EDMA,EDML,0:54,3',
     ],
+    [
+      'an unknown name for the date',
+      'LOG_WHEN;AC_REG;AF_DEP;AF_ARR;TIME_DEP;TIME_ARR;Takeoffs/Landings',
+      '2026-05-17;D-EABC;EDMA;EDML;09:10;10:04;3',
+    ],
     ['no header', '', '17/05/2026,DR400,D-EABC,EDMA,EDML,3,09:10,10:04'],
   ])('reads one with %s', async (_description, header, row) => {
     expect(await readFirstRow([header, row])).toMatchObject({
@@ -125,6 +130,12 @@ describe('tables without a preset', () => {
       flight: EXPECTED_FLIGHT,
       totals: EXPECTED_TOTALS,
     });
+  });
+
+  it('does not add up a running total', async () => {
+    const lines = Array.from({ length: 8 }, (_, index) => `2026-05-17,${(index + 101) * 1.5},1.5`);
+    const { matching } = await readFirstRow(['Date,Total time,Flight time', ...lines]);
+    expect(matching.targets).toEqual(['date', 'extra', 'blockMinutes']);
   });
 
   it('repeats an omitted date with a warning, and skips a row of totals', async () => {

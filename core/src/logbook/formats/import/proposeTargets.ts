@@ -41,7 +41,6 @@ function matchPattern(pattern: RegExp): CellPredicate {
 
 /** For a table without known names: each target takes the first remaining column whose values satisfy its predicate. */
 const VALUE_PREDICATES: readonly (readonly [Target, CellPredicate])[] = [
-  ['date', isDateCell],
   ['tailNumber', matchPattern(/^(?:[A-Z\d]{1,2}-(?:[A-Z]{3,4}|\d{4})|N\d[A-Z\d]{1,4})$/i)],
   ['pilotFunction', KIND_PREDICATES.choice],
   ['departure', matchPattern(/^[A-Z]{4}$/)],
@@ -63,6 +62,9 @@ const DIVIDED_TARGETS: readonly Target[] = [
   'nightDualMinutes',
 ];
 
+/** Real durations or counts rise or fall strictly over this many rows in fewer than 1 of 20,000 tables. */
+const MIN_CUMULATIVE_SAMPLE_COUNT = 8;
+
 interface Candidate extends TableColumn {
   target: ColumnTarget | undefined;
 }
@@ -73,6 +75,13 @@ function hasMajority({ samples }: TableColumn, isMatch: CellPredicate): boolean 
 
 function isRowCounter({ samples }: TableColumn): boolean {
   return samples.length > 2 && samples.every((text, index) => Number(text) === Number(samples[0]) + index);
+}
+
+/** Recognises a running total, which must not be added up again. */
+function isCumulative({ samples }: TableColumn): boolean {
+  const values = samples.map((text) => parseDurationCell(text, 'hours') ?? NaN);
+  const signs = new Set(values.slice(1).map((value, index) => Math.sign(value - (values[index] ?? NaN))));
+  return values.length >= MIN_CUMULATIVE_SAMPLE_COUNT && signs.size === 1 && (signs.has(1) || signs.has(-1));
 }
 
 function findColumn(columns: readonly Candidate[], target: Target): Candidate | undefined {
@@ -146,7 +155,16 @@ export function proposeTargets(table: LogbookTable): ColumnTarget[] {
   const columns = allColumns.filter(({ fallbackTarget }) => !fallbackTarget);
   const hasValuesOfKind = (column: TableColumn, kind: CellKind): boolean =>
     hasMajority(column, KIND_PREDICATES[kind]);
-  assignByName(columns, 'name', hasValuesOfKind);
+  assignByName(
+    columns,
+    'name',
+    (column, kind) =>
+      hasValuesOfKind(column, kind) && !((kind === 'duration' || kind === 'count') && isCumulative(column)),
+  );
+  const cumulativeColumns = columns.filter(
+    (column) => !column.target && !table.preset && isCumulative(column),
+  );
+  for (const column of cumulativeColumns) column.target = 'extra';
   assignByName(columns, 'shortName', hasValuesOfKind);
   if (!table.hasKnownHeader) assignByValues(columns);
   // An empty column states that nothing was logged, and unreadable values must be reported.
@@ -157,6 +175,8 @@ export function proposeTargets(table: LogbookTable): ColumnTarget[] {
       (column.samples.length === 0 && kind !== 'clockTime') || kind === 'date' || kind === 'count',
   );
   if (!table.preset) resolveDependentTargets(columns);
+  const dateColumn = findColumn(columns, 'date') ?? columns.find((column) => hasMajority(column, isDateCell));
+  if (dateColumn) dateColumn.target ??= 'date';
   return allColumns.map(({ target, fallbackTarget }) => fallbackTarget ?? target ?? 'extra');
 }
 
