@@ -1,9 +1,9 @@
 import { createAirfieldIndex } from '@chockmark/core/airfields/airfieldIndex';
 import { BUNDLED_AIRFIELDS } from '@chockmark/core/airfields/bundledAirfields';
 import { DEFAULT_DETECTION_SETTINGS } from '@chockmark/core/detection/detectionSettings';
-import { replayFixes } from '@chockmark/core/detection/replayFixes';
 import { getErrorMessage } from '@chockmark/core/errors';
-import { ALTITUDE_DATUMS, parseTrackCsv } from '@chockmark/core/tracks/trackCsv';
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
+import { ALTITUDE_DATUMS, readTrackFile } from '@chockmark/core/tracks/files/readTrackFile';
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
@@ -11,7 +11,7 @@ import { formatReplayJson, formatReplayText } from './replayReport';
 
 const USAGE = `Usage: npm run replay -- [--json] [--altitude-datum ${ALTITUDE_DATUMS.join('|')}] FILE...`;
 
-function replayFiles(): void {
+async function replayFiles(): Promise<void> {
   const { values: options, positionals: paths } = parseArgs({
     allowPositionals: true,
     options: { json: { type: 'boolean' }, 'altitude-datum': { type: 'string', default: 'msl' } },
@@ -31,9 +31,8 @@ function replayFiles(): void {
   const formatReplay = options.json ? formatReplayJson : formatReplayText;
   for (const path of paths) {
     try {
-      console.log(
-        formatReplay(path, replayFixes(parseTrackCsv(readFileSync(path, 'utf8'), altitudeDatum), context)),
-      );
+      const { fixes } = await readTrackFile(readFileSync(path), { altitudeDatum });
+      console.log(formatReplay(path, replayFixes(fixes, context)));
     } catch (error) {
       console.error(`${path}: ${getErrorMessage(error)}`);
       process.exitCode = 1;
@@ -41,9 +40,7 @@ function replayFiles(): void {
   }
 }
 
-try {
-  replayFiles();
-} catch (error) {
+replayFiles().catch((error: unknown) => {
   console.error(`${getErrorMessage(error)}\n${USAGE}`);
   process.exitCode = 2;
-}
+});

@@ -1,17 +1,35 @@
 import type { FlightPhase } from '@chockmark/core/detection/detectorState';
-import type { ReplayResult } from '@chockmark/core/detection/replayFixes';
 import { type DetectedFlight, needsReview } from '@chockmark/core/logbook/flight';
+import type { PromptEvent } from '@chockmark/core/recording/promptEvents';
+import type { ReplayResult } from '@chockmark/core/recording/replayFixes';
+
+/** Without a go-around checklist, a go-around brings up the before-landing checklist again. */
+const IMPLIED_PHASES: Partial<Record<PromptEvent['type'], FlightPhase>> = {
+  'go-around': 'approach',
+  'full-stop': 'ground',
+  'take-off-retracted': 'ground',
+};
 
 function getPhaseChanges({ events }: ReplayResult): { phase: FlightPhase; time: string }[] {
-  return events
-    .filter((event) => event.type === 'phase-offered')
-    .map(({ phase, timeMs }) => ({ phase, time: new Date(timeMs).toISOString() }));
+  return events.flatMap((event) => {
+    const phase = event.type === 'phase-offered' ? event.phase : IMPLIED_PHASES[event.type];
+    return phase ? { phase, time: new Date(event.timeMs).toISOString() } : [];
+  });
+}
+
+function getStopTime({ stoppedAtMs }: ReplayResult): string | null {
+  return stoppedAtMs === null ? null : new Date(stoppedAtMs).toISOString();
 }
 
 /** Returns one line of JSON. */
 export function formatReplayJson(file: string, result: ReplayResult): string {
   const flights = result.flights.map((flight) => ({ ...flight, needsReview: needsReview(flight) }));
-  return JSON.stringify({ file, flights, phaseChanges: getPhaseChanges(result) });
+  return JSON.stringify({
+    file,
+    stoppedAt: getStopTime(result),
+    flights,
+    phaseChanges: getPhaseChanges(result),
+  });
 }
 
 function formatTimedLine(time: string | null, description: string): string {
@@ -45,6 +63,7 @@ export function formatReplayText(file: string, result: ReplayResult): string {
     ...result.flights.flatMap(formatFlightLines),
     '  Phases',
     ...phaseLines,
+    ...(result.stoppedAtMs === null ? [] : [formatTimedLine(getStopTime(result), 'automatic stop')]),
     '',
   ].join('\n');
 }

@@ -1,4 +1,6 @@
 import type { GpsFix } from '@chockmark/core/geo/fix';
+import { createMotionEstimator } from '@chockmark/core/geo/motionEstimator';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
@@ -10,8 +12,12 @@ export interface LocationState {
   access: LocationAccess | null;
   /** The mode in effect, which is weaker than the requested one if access is missing. */
   mode: LocationMode;
+  /** For display: it has a speed and course where positions allow, and its timestamp is a system time. */
   latestFix: GpsFix | null;
 }
+
+/** A fix that follows another one within this time is live, whereas a first one may come from a cache. */
+const MAX_LIVE_FIX_INTERVAL_MS = MS_PER_MINUTE;
 
 /** Shares the one `LocationSource` between the flight recorder and the screens that display fixes. */
 export class LocationController {
@@ -20,10 +26,13 @@ export class LocationController {
   private recorderListener: FixListener | null = null;
   private isRecording = false;
   private viewerCount = 0;
+  private readonly estimateMotion = createMotionEstimator();
+  private previousTimestamp = -Infinity;
 
-  constructor(private readonly services: Pick<AppServices, 'location' | 'appVisibility'>) {
+  constructor(private readonly services: Pick<AppServices, 'location' | 'appVisibility' | 'clock'>) {
     services.location.setFixListener(async (fixes) => {
-      this.store.setState(({ latestFix }) => ({ latestFix: fixes.at(-1) ?? latestFix }));
+      const latestFix = fixes.map((fix) => this.createDisplayFix(fix)).at(-1);
+      if (latestFix) this.store.setState({ latestFix });
       await this.recorderListener?.(fixes);
     });
     // Access can change in the system settings, and Android starts the recording service only while the app is visible.
@@ -50,6 +59,18 @@ export class LocationController {
   async requestAccess(): Promise<void> {
     await this.services.location.requestAccess();
     await this.applyMode();
+  }
+
+  /** A live fix must not look stale because the system clock differs from GPS time. */
+  private createDisplayFix(fix: GpsFix): GpsFix {
+    const intervalMs = fix.timestamp - this.previousTimestamp;
+    this.previousTimestamp = fix.timestamp;
+    const nowMs = this.services.clock.getNowMs();
+    const isClockWrong =
+      intervalMs > 0 &&
+      intervalMs <= MAX_LIVE_FIX_INTERVAL_MS &&
+      Math.abs(nowMs - fix.timestamp) > MS_PER_MINUTE;
+    return { ...this.estimateMotion(fix), timestamp: isClockWrong ? nowMs : fix.timestamp };
   }
 
   private changeViewerCount(change: number): void {

@@ -1,61 +1,61 @@
-import { getDistanceNm } from '@chockmark/core/geo/position';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
-import { getAirfieldProximity } from './airfieldProximity';
+import { getAirfieldProximity, isOnAirfield } from './airfieldProximity';
 import { classifyLowPass } from './classifyLowPass';
 import { detectContactBySpeed, type RunwayContact } from './contactBySpeed';
 import type { AirborneState, RollOut, Sample } from './detectorState';
-import type { Gap } from './gaps';
-import { addRunwayEvent, addUnobservedInterval } from './leg';
-import { recordFullStop, recordTakeOff, retractTakeOff } from './legLifecycle';
-import { isClimbingSteadily } from './liftOff';
-import { trackLowPass } from './lowPass';
-import { MAX_STOPPING_SPEED_KT } from './motion';
-import { offerAfterTakeOffIfDue, updatePhase } from './phases';
-import { trackRollOut } from './rollOut';
-import { hasAltitude, hasClimbed, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
 import {
-  addHeightEvidence,
   addAltitudeMinimum,
-  hasFailedToClimb,
+  addHeightEvidence,
   isCertainFlight,
   isCompletedFlight,
-} from './takeOffEvidence';
-import { emitEvent, offerPhase, type Transition } from './transition';
+  isPlausibleFlight,
+  isRoadStop,
+  isTouchdownObserved,
+} from './flightEvidence';
+import type { Gap } from './gaps';
+import { createUnobservedLiftOff } from './liftOff';
+import { trackLowPass } from './lowPass';
+import { MAX_STOPPING_SPEED_KT } from './motion';
+import { offerAfterTakeOffIfDue, restartCircuit, updatePhase } from './phases';
+import { recordRoadTravel } from './roadTravel';
+import { findFinalRollOut, hasFinalDescent, trackRollOut } from './rollOut';
+import { addRunwayFact, createEvidence, discardFlight, recordFullStop, recordTakeOff } from './runwayEvents';
+import { hasAltitude, hasClimbed, hasHeldFor, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
+import { findLastFact, SAME_EVENT_TOLERANCE_MS } from './timeline';
+import { getOdometerNm, type Transition } from './transition';
 
 /** The wheels touch after the flare, and leave before the climb shows: this share of the level time at each end. */
 const AIRBORNE_LEVEL_RATIO = 0.2;
-/** From cruise, a descent, a touch-and-go and the climb back take longer than this. */
-const MAX_IGNORED_GAP_MS = 2 * MS_PER_MINUTE;
+/** Landing, parking and boarding a car take longer than this. */
+const MIN_VEHICLE_CHANGE_DURATION_MS = 5 * MS_PER_MINUTE;
 /** A later climb is unrelated to the low pass. */
 const GO_AROUND_CLIMB_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
+function observeTime(
+  transition: Transition,
+  timeMs: number,
+): { timeMs: number; isObserved: true; odometerNm: number } {
+  return { timeMs, isObserved: true, odometerNm: getOdometerNm(transition, timeMs) };
+}
+
 function recordRunwayContact(transition: Transition, airborne: AirborneState, contact: RunwayContact): void {
-  const { leg } = transition.state;
   const { touchdownMs, liftOffMs, location, needsReview } = contact;
   const groundAltitudeFt = location.position?.elevationFt ?? airborne.groundAltitudeFt;
-  // A full stop cannot be retracted, so it needs a take-off that is beyond doubt.
-  if (contact.hasStopped && (airborne.evidence?.hasAircraftClimb ?? true)) {
-    const { distanceNm } = leg;
-    recordFullStop(transition, touchdownMs, location, needsReview);
-    recordTakeOff(transition, {
-      timeMs: liftOffMs,
-      location,
-      groundAltitudeFt,
-      origin: 'certain',
-      needsReview: false,
-    });
-    // The climb-out is already part of the distance.
-    leg.distanceNm = distanceNm;
-    return;
+  const touchdown = { ...observeTime(transition, touchdownMs), location, needsReview };
+  // A full stop makes the flight certain, so it needs a take-off that is beyond doubt.
+  const hasStopped = contact.hasStopped && (airborne.evidence?.hasAircraftClimb ?? true);
+  if (hasStopped) {
+    const liftOff = observeTime(transition, liftOffMs);
+    recordFullStop(transition, touchdown);
+    recordTakeOff(transition, { ...liftOff, location, groundAltitudeFt, origin: null, needsReview: false });
+  } else {
+    addRunwayFact(transition, 'touch-and-go', { ...touchdown, location: { ...location, position: null } });
+    restartCircuit(airborne, liftOffMs);
+    airborne.groundAltitudeFt = groundAltitudeFt;
+    airborne.isAfterTakeOffPending = true;
   }
-  addRunwayEvent(leg, { type: 'touch-and-go', timeMs: touchdownMs, ident: location.ident, needsReview });
-  airborne.groundAltitudeFt = groundAltitudeFt;
-  airborne.climbStartMs = liftOffMs;
-  airborne.isAfterTakeOffPending = true;
-  airborne.pendingGoAround = null;
-  airborne.approach = null;
-  emitEvent(transition, { type: 'lift-off', isTouchAndGo: true });
+  transition.events.push({ type: 'runway-contact', hasStopped });
 }
 
 function updateLowPass(
@@ -93,12 +93,12 @@ function confirmGoAround(transition: Transition, airborne: AirborneState): void 
     return;
   }
   if (!hasClimbed(state.samples, goAround.altitudeFt, settings.goAroundClimbFt)) return;
-  airborne.climbStartMs = goAround.timeMs;
-  airborne.pendingGoAround = null;
-  airborne.approach = null;
-  addRunwayEvent(state.leg, { type: 'go-around', ...goAround });
-  emitEvent(transition, { type: 'go-around' });
-  offerPhase(transition, 'approach');
+  const { timeMs, ident, needsReview } = goAround;
+  const location = { ident, position: null };
+  addRunwayFact(transition, 'go-around', { ...observeTime(transition, timeMs), location, needsReview });
+  restartCircuit(airborne, timeMs);
+  state.phase = 'approach';
+  transition.events.push({ type: 'go-around' });
 }
 
 function updateEvidence(airborne: AirborneState, previous: Sample, sample: Sample): void {
@@ -112,45 +112,61 @@ function updateEvidence(airborne: AirborneState, previous: Sample, sample: Sampl
   airborne.evidence = isCertain ? null : addHeightEvidence(evidence, heightFt, intervalMs);
 }
 
-/** Ends the airborne state with a full stop, or with a retraction if the movement was ground travel. */
-export function completeRollOut(transition: Transition, { evidence }: AirborneState, rollOut: RollOut): void {
-  const { state } = transition;
+/** Ends the airborne state with a full stop, unless the movement was ground travel. */
+function completeRollOut(transition: Transition, { evidence }: AirborneState, rollOut: RollOut): void {
   if (evidence && !isCompletedFlight(evidence, rollOut)) {
-    retractTakeOff(transition, evidence);
-    state.isOnRoad ||= rollOut.proximity !== 'runway';
+    discardFlight(transition, evidence);
+    // A rejected take-off ends on the runway.
+    if (rollOut.proximity !== 'runway' || evidence.origin !== 'runway') recordRoadTravel(transition);
     return;
   }
-  state.leg.distanceNm = rollOut.distanceNm;
-  if (rollOut.touchdownMs === null) addUnobservedInterval(state.leg, state.lastGap);
-  recordFullStop(transition, rollOut.touchdownMs, rollOut.location);
+  const touchdownMs = !evidence || isTouchdownObserved(evidence, rollOut) ? rollOut.touchdownMs : null;
+  recordFullStop(transition, {
+    ...rollOut,
+    timeMs: touchdownMs ?? rollOut.detectedMs,
+    isObserved: touchdownMs !== null,
+    needsReview: touchdownMs !== null && !isOnAirfield(rollOut) && !hasFinalDescent(rollOut),
+  });
 }
 
 function updateGroundContact(transition: Transition, airborne: AirborneState, sample: Sample): void {
   const rollOut = trackRollOut(transition, airborne, sample);
   const { evidence, pendingRollOut } = airborne;
-  // A car stops at a junction only briefly, so a retraction does not wait for the confirmation of a landing.
-  const isRoadStop =
-    evidence?.hasAircraftClimb === false &&
-    pendingRollOut !== null &&
-    pendingRollOut.minSpeedKt <= MAX_STOPPING_SPEED_KT &&
-    !isCompletedFlight(evidence, pendingRollOut);
-  const finalRollOut = rollOut ?? (isRoadStop ? pendingRollOut : null);
-  if (finalRollOut) {
-    completeRollOut(transition, airborne, finalRollOut);
-  } else if (evidence && hasFailedToClimb(evidence)) {
-    retractTakeOff(transition, evidence);
-    transition.state.isOnRoad = true;
+  if (rollOut) return completeRollOut(transition, airborne, rollOut);
+  if (!evidence || !pendingRollOut) return;
+  if (isRoadStop(evidence, pendingRollOut)) completeRollOut(transition, airborne, pendingRollOut);
+  else if (pendingRollOut.proximity === 'elsewhere') airborne.evidence = { ...evidence, hasSlowed: true };
+}
+
+/** Decides what the newest sample leaves open, because no further one follows. A flight in progress remains. */
+export function endFlight(transition: Transition, airborne: AirborneState): void {
+  const lastSample = transition.state.samples.at(-1);
+  const rollOut = lastSample && findFinalRollOut(transition, airborne, lastSample);
+  if (rollOut) {
+    completeRollOut(transition, airborne, rollOut);
+  } else if (airborne.evidence && !isPlausibleFlight(airborne.evidence)) {
+    discardFlight(transition, airborne.evidence);
+    recordRoadTravel(transition);
   }
 }
 
-/** Also true shortly after the gap, because the first sample after it may lack a speed or be on the runway. */
-function mayGapHideLanding(
-  { state: { lastGap, phase }, nowMs }: Transition,
-  airborne: AirborneState,
-): boolean {
-  if (!lastGap || lastGap.startMs < airborne.climbStartMs) return false;
-  const isGapIgnored = phase === 'cruise' && lastGap.endMs - lastGap.startMs <= MAX_IGNORED_GAP_MS;
-  return !isGapIgnored && nowMs - lastGap.endMs <= MAX_CONTINUOUS_INTERVAL_MS;
+/** After a long gap the take-off stands, but the movement must prove again that it is flight. */
+function restartEvidence(transition: Transition, airborne: AirborneState, sample: Sample): void {
+  if (airborne.evidence && !isPlausibleFlight(airborne.evidence)) return;
+  const resumption = createUnobservedLiftOff(transition, sample, 'flight-gap');
+  airborne.evidence = createEvidence(transition, resumption);
+  airborne.groundAltitudeFt = resumption.groundAltitudeFt ?? airborne.groundAltitudeFt;
+}
+
+/** Resumes the leg's flight if the aircraft still flies long after a tapped landing. */
+function overruleTappedLanding(transition: Transition, sample: Sample): void {
+  const { state, settings, flightState } = transition;
+  if (flightState === 'airborne') return;
+  const tapMs = findLastFact(state.timeline, 'tap')?.timeMs ?? -Infinity;
+  const isFlying = ({ timeMs, speedKt }: Sample): boolean =>
+    timeMs >= tapMs && speedKt > settings.takeOffSpeedKt;
+  if (hasHeldFor(state.samples, SAME_EVENT_TOLERANCE_MS, isFlying))
+    addRunwayFact(transition, 'take-off', createUnobservedLiftOff(transition, sample, null));
 }
 
 export function reduceAirborneSample(
@@ -159,18 +175,14 @@ export function reduceAirborneSample(
   sample: Sample,
   gap: Gap | null,
 ): void {
-  const { state, settings } = transition;
+  const { state } = transition;
   const previous = state.samples.at(-2) ?? sample;
-  const isFast = sample.speedKt >= settings.landingSpeedKt;
-  airborne.isAwaitingRoll &&= !gap && !isFast && !isClimbingSteadily(state.samples);
-  if (airborne.isAwaitingRoll) return;
-
-  state.leg.distanceNm += getDistanceNm(previous, sample);
-  state.leg.hasAirborneGap ||= isFast && mayGapHideLanding(transition, airborne);
   if (gap) {
     airborne.extremum = null;
     airborne.pendingRollOut = sample.speedKt <= MAX_STOPPING_SPEED_KT ? airborne.pendingRollOut : null;
+    if (gap.durationMs >= MIN_VEHICLE_CHANGE_DURATION_MS) restartEvidence(transition, airborne, sample);
   }
+  overruleTappedLanding(transition, sample);
   updateEvidence(airborne, previous, sample);
   updateGroundContact(transition, airborne, sample);
   if (!state.airborne) return;

@@ -7,7 +7,8 @@ import {
 } from '@chockmark/core/geo/position';
 import type { GroundPosition } from '@chockmark/core/logbook/flight';
 
-import type { EventLocation, RollOut, Sample } from './detectorState';
+import type { RollOut, Sample } from './detectorState';
+import type { EventLocation } from './timeline';
 import type { Transition } from './transition';
 
 /** A listed airfield, or an unlisted strip used in this recording, as seen from one sample. */
@@ -37,8 +38,6 @@ export const RUNWAY_HEIGHT_TOLERANCE_FT = 100;
 /** Slow flight and stalls are practised above this height. */
 export const MIN_AIR_WORK_HEIGHT_FT = 1000;
 const MAX_CANDIDATE_COUNT = 5;
-
-export const UNOBSERVED_LOCATION: EventLocation = { ident: null, position: null };
 
 function findCandidates({ state, findNearestAirfields }: Transition, sample: Sample): AirfieldCandidate[] {
   const departure = state.airborne?.departure;

@@ -24,6 +24,8 @@ const NEUTRAL_LEVEL_DURATION_S = 14;
 /** The level time shifts the speed loss by this much per second, up to the limit: it only decides close cases. */
 const LEVEL_WEIGHT_PERCENT_PER_S = 0.7;
 const MAX_LEVEL_WEIGHT_PERCENT = 7;
+/** The gain counts less than the loss, because a go-around from a slow approach also accelerates. */
+const SPEED_GAIN_WEIGHT = 1 / 3;
 /** A score this close to the threshold is marked for review. */
 const REVIEW_MARGIN_PERCENT = 4;
 /** The speed minimum of a touch-and-go can fall entirely into a longer interval between samples. */
@@ -59,7 +61,8 @@ function getLevelDurationS(pass: LowPass): number {
 function getTouchdownScore(pass: LowPass, settings: DetectionSettings): number {
   const levelWeight = (getLevelDurationS(pass) - NEUTRAL_LEVEL_DURATION_S) * LEVEL_WEIGHT_PERCENT_PER_S;
   const limitedWeight = Math.max(-MAX_LEVEL_WEIGHT_PERCENT, Math.min(MAX_LEVEL_WEIGHT_PERCENT, levelWeight));
-  return pass.speedLossPercent + limitedWeight - settings.touchAndGoSpeedLossPercent;
+  const dipPercent = pass.speedLossPercent * (1 - SPEED_GAIN_WEIGHT) + pass.speedGainPercent * SPEED_GAIN_WEIGHT;
+  return dipPercent + limitedWeight - settings.touchAndGoSpeedLossPercent;
 }
 
 function getLandingType(pass: LowPass): PassClassification['type'] {

@@ -1,6 +1,6 @@
 import { getAirfieldProximity, getTurnAngleDeg, RUNWAY_HEIGHT_TOLERANCE_FT } from './airfieldProximity';
 import { MAX_GROUND_ROLL_TURN_DEG } from './classifyLowPass';
-import type { AirborneState, EventLocation, Sample } from './detectorState';
+import type { AirborneState, Sample } from './detectorState';
 import {
   getAltitudesFt,
   getMedianSpeedKt,
@@ -11,6 +11,7 @@ import {
   isLookupDue,
   mapIntervals,
 } from './sampleHistory';
+import type { EventLocation } from './timeline';
 import type { Transition } from './transition';
 
 /** A landing that is recognised only after the following lift-off. */

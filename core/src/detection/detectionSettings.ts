@@ -13,10 +13,8 @@ export const DEFAULT_DETECTION_SETTINGS = {
   /** A go-around descends below `goAroundHeightFt` above the airfield and then climbs `goAroundClimbFt`. */
   goAroundHeightFt: 500,
   goAroundClimbFt: 300,
-  /** A stop of this duration after a landing closes the leg. */
+  /** A stop of this duration after a landing logs the flight. */
   blockOnDurationS: 120,
-  /** Taxiing within this time after closing reopens the leg. Later taxiing starts the next leg. */
-  reopenDurationS: 600,
   afterTakeOffDelayS: 20,
   /** Cruise is level flight, within `cruiseVerticalSpeedFpm` for `cruiseDurationS`, above this height. */
   cruiseHeightFt: 1500,

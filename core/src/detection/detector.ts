@@ -1,104 +1,101 @@
 import type { GpsFix } from '@chockmark/core/geo/fix';
-import { MS_PER_HOUR } from '@chockmark/core/time/units';
+import { getDistanceNm } from '@chockmark/core/geo/position';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/units';
 
-import { reduceAirborneSample } from './airborneReducer';
-import { createDetectorState, createLeg, type DetectorState, type Sample } from './detectorState';
-import { endLeg, MAX_OBSERVATION_AGE_MS } from './endDetection';
-import { findGap, getLastObservationMs } from './gaps';
-import { closeLegIfParked, reduceGroundSample, requestStopIfParked } from './groundReducer';
-import { getNextMotion, MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT } from './motion';
-import { isPositionJump, normalizeFix } from './normalizeFix';
+import { endFlight, reduceAirborneSample } from './airborneReducer';
+import { createDetectorState, type Sample } from './detectorState';
+import { findGap, getCurrentSample, getLastObservationMs, recordGap } from './gaps';
+import { reduceGroundSample } from './groundReducer';
+import { getNextMotion, isParked, MAX_TAXI_SPEED_KT, MIN_MOVING_SPEED_KT, recordStandstill } from './motion';
+import { normalizeFix } from './normalizeFix';
 import { offerAfterTakeOffIfDue } from './phases';
-import { appendSample, MAX_CONTINUOUS_INTERVAL_MS, MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
-import {
-  type DetectionContext,
-  type DetectorResult,
-  requestStop,
-  runTransition,
-  type Transition,
-} from './transition';
+import { leaveFlight } from './runwayEvents';
+import { appendSample, MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
+import { isReachable, screenSample } from './screenSample';
+import { findLastMotionFact, LEG_TIMEOUT_MS } from './timeline';
+import { addFact, getOdometerNm, type Transition } from './transition';
 
-/** Exceeds the endurance of a light aircraft, so a fix after a longer silence belongs to another flight. */
-export const LEG_TIMEOUT_MS = 10 * MS_PER_HOUR;
-/** The start of the year 10000, which an ISO 8601 date cannot represent. */
-const MAX_TIMESTAMP_MS = 253_402_300_800_000;
+/** A tick this long after the last sample follows a suspension of the app or a jump of the system clock. */
+const MAX_TICK_DELAY_MS = 15 * MS_PER_MINUTE;
 
-function endExpiredLeg(transition: Transition): void {
-  const { state, nowMs } = transition;
-  if (nowMs - (getLastObservationMs(state) ?? nowMs) <= LEG_TIMEOUT_MS) return;
-  endLeg(transition);
-  requestStop(transition, 'parked');
-  if (state.leg.events.length > 0) return;
-  state.flightState = 'idle';
-  state.leg = createLeg(state.leg.number, nowMs);
-}
-
-/** Discards the history that `sample` disproves. Returns false if `sample` itself is the outlier. */
-function reconcileHistory({ state }: Transition, sample: Sample): boolean {
-  const previous = state.samples.at(-1);
-  if (!previous) return true;
-  const intervalMs = sample.timeMs - previous.timeMs;
-  const isJump = isPositionJump(previous, sample);
-  if (isJump && intervalMs <= MAX_CONTINUOUS_INTERVAL_MS) return false;
-  // The first fix may be cached from another day and airfield, or lack a speed although taken in flight.
+/** The first fix may be cached from another day and airfield, or lack a speed although taken in flight. */
+function discardDisprovedFirstSample({ state }: Transition, sample: Sample): void {
+  const [first] = state.samples;
+  if (!first || state.samples.length > 1 || state.odometerNm > 0) return;
   const isDiscontinuous =
-    intervalMs > MAX_SAMPLE_INTERVAL_MS || (previous.speedKt === 0 && sample.speedKt > MAX_TAXI_SPEED_KT);
-  const isRestart = state.flightState === 'idle' && state.samples.length === 1 && isDiscontinuous;
-  if (isJump || isRestart) {
-    state.samples = [];
-    state.groundOrigin = null;
-    state.reopenDeadlineMs = null;
-  }
-  if (isRestart) {
-    state.motion = createDetectorState().motion;
-    state.leg.createdMs = sample.timeMs;
-  }
-  return true;
+    sample.timeMs - first.timeMs > MAX_SAMPLE_INTERVAL_MS ||
+    (first.speedKt === 0 && sample.speedKt > MAX_TAXI_SPEED_KT);
+  if (!isDiscontinuous) return;
+  const { samples, motion, groundOrigin } = createDetectorState();
+  Object.assign(state, { samples, motion, groundOrigin });
 }
 
 function reduceSample(transition: Transition, sample: Sample): void {
   const { state } = transition;
-  state.lastFixTimeMs = sample.timeMs;
-  if (!reconcileHistory(transition, sample)) return;
-  endExpiredLeg(transition);
+  discardDisprovedFirstSample(transition, sample);
+  const previous = state.samples.at(-1) ?? sample;
   const gap = findGap(state, sample);
-  if (gap) state.lastGap = { startMs: gap.startMs, endMs: gap.endMs };
+  if (gap && gap.durationMs > LEG_TIMEOUT_MS && state.airborne) {
+    endFlight(transition, state.airborne);
+    leaveFlight(transition);
+    state.groundOrigin = null;
+  }
+  if (gap) recordGap(transition, gap, sample);
+
+  const isJump = !isReachable(previous, sample);
+  if (isJump) {
+    state.odometerNm += (sample.speedKt * (sample.timeMs - previous.timeMs)) / MS_PER_HOUR;
+    state.samples = [];
+    state.groundOrigin = null;
+    if (gap) gap.previous = undefined;
+  } else if (gap || sample.speedKt > MIN_MOVING_SPEED_KT) {
+    state.odometerNm += getDistanceNm(previous, sample);
+  }
   state.samples = appendSample(state.samples, sample);
-  state.motion = getNextMotion(transition, sample, gap !== null);
+  state.motion = getNextMotion(transition, sample, gap?.lastObservationMs ?? null);
   if (state.airborne) reduceAirborneSample(transition, state.airborne, sample, gap);
   else reduceGroundSample(transition, sample, gap);
 }
 
-/** Advances the detector by one fix. A fix older than the newest fix or manual event is ignored. */
-export function reduceFix(state: DetectorState, fix: GpsFix, context: DetectionContext): DetectorResult {
-  const { timestamp } = fix;
-  const isNew = timestamp > (state.lastFixTimeMs ?? -1) && timestamp < MAX_TIMESTAMP_MS;
-  if (!isNew) return { state, events: [] };
-  const sample = timestamp < (state.lastManualEventMs ?? 0) ? null : normalizeFix(state.samples, fix);
-  if (!sample) return { state: { ...state, lastFixTimeMs: timestamp }, events: [] };
-  return runTransition(state, timestamp, context, (transition) => reduceSample(transition, sample));
+/** Advances the detector by `fix`, which must be newer than all earlier fixes. */
+export function reduceFix(transition: Transition, fix: GpsFix): void {
+  const normalizedSample = normalizeFix(transition.state.samples, fix);
+  const sample = normalizedSample && screenSample(transition, normalizedSample);
+  if (sample) reduceSample(transition, sample);
 }
 
-/**
- * Advances the detector without a fix; call it every few seconds while recording. It closes the leg of a
- * parked aircraft whose source omits stationary fixes. Later fixes correct a wrong conclusion.
- */
-export function reduceClockTick(
-  state: DetectorState,
-  nowMs: number,
-  context: DetectionContext,
-): DetectorResult {
-  const result = runTransition(state, nowMs, context, (transition) => {
-    if (state.flightState !== 'idle') endExpiredLeg(transition);
-    const { airborne, samples, flightState } = transition.state;
-    const lastSample = samples.at(-1);
-    const hasStopped =
-      lastSample?.timeMs === getLastObservationMs(state) &&
-      lastSample.speedKt <= MAX_STOPPING_SPEED_KT &&
-      nowMs - lastSample.timeMs <= MAX_OBSERVATION_AGE_MS;
-    if (airborne) offerAfterTakeOffIfDue(transition, airborne);
-    else if (flightState === 'closed') requestStopIfParked(transition);
-    else if (hasStopped) closeLegIfParked(transition);
-  });
-  return result.events.length > 0 ? result : { state, events: [] };
+/** Returns true if the last observation is a sample on the ground and outside a moving vehicle. */
+export function wasLastSeenAtRest({ state }: Transition): boolean {
+  const sample = state.samples.at(-1);
+  if (state.airborne || sample?.timeMs !== getLastObservationMs(state)) return false;
+  return sample.speedKt <= MIN_MOVING_SPEED_KT || state.motion.movement?.isVehicle !== true;
+}
+
+/** Advances the detector without a fix. It concludes nothing that a later fix cannot correct. */
+export function reduceClockTick(transition: Transition): void {
+  const { state, nowMs, flightState } = transition;
+  if (nowMs - (state.samples.at(-1)?.timeMs ?? -Infinity) > MAX_TICK_DELAY_MS) return;
+  if (state.airborne) return offerAfterTakeOffIfDue(transition, state.airborne);
+  // The receiver falls silent when the aircraft is pushed into a hangar.
+  if (flightState === 'taxiIn' && isParked(transition) && wasLastSeenAtRest(transition))
+    recordStandstill(transition);
+}
+
+/** Completes the timeline at "End flight", which may be days after the last fix. */
+export function endDetection(transition: Transition): void {
+  const { state, nowMs } = transition;
+  if (state.airborne) endFlight(transition, state.airborne);
+  const isObserved = getCurrentSample(transition) !== null;
+  const lastFact = findLastMotionFact(state.timeline);
+  // An aircraft that taxis on after a hold does not reach the speed of a car.
+  const hasDrivenOff =
+    transition.flightState === 'taxiIn' &&
+    lastFact?.type === 'movement' &&
+    state.samples.some(({ timeMs, speedKt }) => timeMs > lastFact.timeMs && speedKt > MAX_TAXI_SPEED_KT);
+  if (hasDrivenOff) addFact(transition, { type: 'road', timeMs: nowMs });
+  else if (wasLastSeenAtRest(transition)) recordStandstill(transition);
+  else if (isObserved && !state.airborne)
+    addFact(transition, { type: 'standstill', timeMs: nowMs, endMs: nowMs, isObserved, isFinal: true });
+  const timeMs = getLastObservationMs(state) ?? nowMs;
+  addFact(transition, { type: 'end', timeMs, isObserved, odometerNm: getOdometerNm(transition, timeMs) });
 }

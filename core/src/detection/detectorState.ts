@@ -1,11 +1,13 @@
-import { groundPositionSchema, runwayEventSchema } from '@chockmark/core/logbook/flight';
+import { groundPositionSchema } from '@chockmark/core/logbook/flight';
 import { z } from 'zod';
 
-const FLIGHT_STATES = ['idle', 'taxiOut', 'airborne', 'taxiIn', 'closed'] as const;
-export type FlightState = (typeof FLIGHT_STATES)[number];
+import { eventLocationSchema, factSchema } from './timeline';
 
-const FLIGHT_PHASES = ['ground', 'afterTakeoff', 'cruise', 'approach'] as const;
+const FLIGHT_PHASES = ['ground', 'afterTakeoff', 'cruise', 'descent', 'approach', 'final'] as const;
 export type FlightPhase = (typeof FLIGHT_PHASES)[number];
+
+/** The state of the current leg. It is derived from the timeline, tapped times included. */
+export type FlightState = 'idle' | 'taxiOut' | 'airborne' | 'taxiIn' | 'closed';
 
 const optionalNumber = z.number().nullable();
 const positionSchema = z.object({ lat: z.number(), lon: z.number() });
@@ -18,68 +20,75 @@ const sampleSchema = positionSchema.extend({
 });
 export type Sample = z.infer<typeof sampleSchema>;
 
-/** `ident` is null at an unlisted airfield; `position` is null too if no fix located the event. */
-const locationSchema = z.object({ ident: z.string().nullable(), position: groundPositionSchema.nullable() });
-export type EventLocation = z.infer<typeof locationSchema>;
-
-/** The source of one log entry. */
-const legSchema = z.object({
-  /** Counts from 1 within a recording. */
-  number: z.int().positive(),
-  /** Dates a leg that has no observed time. */
-  createdMs: optionalNumber,
-  blockOffMs: optionalNumber,
-  /** Retained while the leg is reopened, because the new movement may turn out to be a car. */
-  blockOnMs: optionalNumber,
-  events: z.array(runwayEventSchema),
-  depPosition: groundPositionSchema.nullable(),
-  arrPosition: groundPositionSchema.nullable(),
-  distanceNm: z.number(),
-  unobservedInterval: z.object({ startMs: z.number(), endMs: optionalNumber }).nullable(),
-  /** True if a gap in flight may have hidden a landing. */
-  hasAirborneGap: z.boolean(),
-});
-export type Leg = z.infer<typeof legSchema>;
+/** A point on the centre line of a runway, and the true course in which the aircraft used it. */
+const runwayAxisSchema = positionSchema.extend({ courseDeg: z.number() });
+export type RunwayAxis = z.infer<typeof runwayAxisSchema>;
 
 const motionSchema = z.object({
   /** The current uninterrupted movement, on foot or in a vehicle. */
   movement: z
     .object({ startMs: z.number(), lastMs: z.number(), isStartObserved: z.boolean(), isVehicle: z.boolean() })
     .nullable(),
-  /** End of the last vehicle movement. Walking does not advance it. */
+  /** End of the last vehicle movement, or its earliest possible time if unobserved. Walking does not advance it. */
   stopMs: optionalNumber,
   isStopObserved: z.boolean(),
 });
 export type Motion = z.infer<typeof motionSchema>;
 
-/** What is known about a take-off that could still be ground travel. */
-const takeOffEvidenceSchema = z.object({
-  /** A retraction restores the leg to these three values. */
-  previousEventCount: z.int(),
-  previousDistanceNm: z.number(),
-  hadAirborneGap: z.boolean(),
-  origin: z.enum(['runway', 'elsewhere', 'unobserved']),
+/** How a movement that may be flight began. */
+const originSchema = z.enum([
+  'runway',
+  /** An observed climb from an unlisted strip, or from a road. */
+  'elsewhere',
+  /** First seen at speed, after a gap that began on the way to the runway. */
+  'departure-gap',
+  /** After a gap in flight that was long enough to land and board a car. */
+  'flight-gap',
+  /** First seen at speed in any other situation. */
+  'unobserved',
+]);
+
+const liftOffSchema = z.object({
+  timeMs: z.number(),
+  isObserved: z.boolean(),
+  odometerNm: z.number(),
+  location: eventLocationSchema,
+  groundAltitudeFt: optionalNumber,
+  /** Null if the flight is certain. */
+  origin: originSchema.nullable(),
+  needsReview: z.boolean(),
+});
+export type LiftOff = z.infer<typeof liftOffSchema>;
+
+/** What is known about a flight that could still be ground travel. */
+const flightEvidenceSchema = z.object({
+  origin: originSchema,
+  startMs: z.number(),
+  startOdometerNm: z.number(),
   observedDurationMs: z.number(),
   heightFt: z.number(),
   maxHeightFt: z.number(),
   hasAircraftClimb: z.boolean(),
   /** True once the vehicle has come back to its starting altitude away from a runway. */
   hasFollowedTerrain: z.boolean(),
+  /** True once the vehicle has moved slowly and level away from an airfield. */
+  hasSlowed: z.boolean(),
 });
-export type TakeOffEvidence = z.infer<typeof takeOffEvidenceSchema>;
+export type FlightEvidence = z.infer<typeof flightEvidenceSchema>;
 
 /** Slow, level movement that is either a landing or slow flight into the wind. */
 const rollOutSchema = z.object({
   detectedMs: z.number(),
   touchdownMs: optionalNumber,
-  location: locationSchema,
+  odometerNm: z.number(),
+  location: eventLocationSchema,
   proximity: z.enum(['runway', 'airfield', 'elsewhere']),
   heightFt: optionalNumber,
   approachSpeedKt: optionalNumber,
-  hasFinalDescent: z.boolean(),
+  /** Height lost in the minute before the touchdown. */
+  finalDescentFt: z.number(),
   minSpeedKt: z.number(),
-  /** The leg's distance at touchdown. */
-  distanceNm: z.number(),
+  hasTaxied: z.boolean(),
 });
 export type RollOut = z.infer<typeof rollOutSchema>;
 
@@ -92,9 +101,7 @@ const airborneSchema = z.object({
   climbStartMs: z.number(),
   isAfterTakeOffPending: z.boolean(),
   /** Null once the flight is certain. */
-  evidence: takeOffEvidenceSchema.nullable(),
-  /** True after a manual take-off while fixes still show the aircraft on the ground. */
-  isAwaitingRoll: z.boolean(),
+  evidence: flightEvidenceSchema.nullable(),
   /** The highest altitude of the current climb, or the lowest of the current descent. */
   extremum: z.object({ type: z.enum(['maximum', 'minimum']), altitudeFt: z.number() }).nullable(),
   /** A low pass that becomes a go-around if the climb continues. */
@@ -107,66 +114,58 @@ const airborneSchema = z.object({
     })
     .nullable(),
   pendingRollOut: rollOutSchema.nullable(),
-  /** The approach for which the before-landing checklist was offered. */
-  approach: z.object({ offeredMs: z.number(), minAltitudeFt: z.number() }).nullable(),
+  /** The highest altitude of the cruise phase, or the lowest of the descent phase or of the approach. */
+  phaseAltitudeFt: optionalNumber,
+  /** The airfield for which the before-landing checklist was offered. */
+  approach: positionSchema.extend({ offeredMs: z.number(), distanceNm: z.number() }).nullable(),
+  /** Height above the nearest airfield at the latest lookup. */
+  heightFt: optionalNumber,
 });
 export type AirborneState = z.infer<typeof airborneSchema>;
 
 export const detectorStateSchema = z.object({
-  flightState: z.enum(FLIGHT_STATES),
+  timeline: z.array(factSchema),
   phase: z.enum(FLIGHT_PHASES),
-  /** Timestamp of the newest fix, accurate or not. */
-  lastFixTimeMs: optionalNumber,
-  lastManualEventMs: optionalNumber,
-  leg: legSchema,
   /** Bounded history, oldest first. */
   samples: z.array(sampleSchema),
-  /** The latest interval without usable fixes in which the aircraft may have moved. */
-  lastGap: z.object({ startMs: z.number(), endMs: z.number() }).nullable(),
+  /** The bounds of the current run of samples that agree with each other, but not with `samples`. */
+  outliers: z.object({ first: sampleSchema, last: sampleSchema }).nullable(),
+  odometerNm: z.number(),
   motion: motionSchema,
-  /** Non-null exactly while `flightState` is `airborne`. */
+  /** Non-null while the fixes show flight. */
   airborne: airborneSchema.nullable(),
+  /** The start of a fast movement that becomes a take-off if flight follows from it. */
+  pendingLiftOff: liftOffSchema.nullable(),
+  /** The runway of the latest runway event, until the aircraft leaves its circuit. */
+  runwayAxis: runwayAxisSchema.nullable(),
+  /** True if the aircraft has returned to the start of the runway since the latest landing. */
+  hasTaxiedBack: z.boolean(),
+  /** Where the aircraft came to rest after the latest landing. */
+  parkingPosition: positionSchema.nullable(),
   /** Runways used in this recording with their measured altitude, newest first. */
   visitedRunways: z.array(groundPositionSchema),
-  /** Where the current stay on the ground began. */
+  /** Where the current movement on the ground began. */
   groundOrigin: positionSchema.extend({ isAirfield: z.boolean() }).nullable(),
-  isOnRoad: z.boolean(),
-  /** A movement that starts by this time reopens the closed leg. */
-  reopenDeadlineMs: optionalNumber,
-  isStopRequested: z.boolean(),
+  /** `ended` lasts from the end of a drive to the next landing. */
+  roadTravel: z.enum(['none', 'ongoing', 'ended']),
 });
 export type DetectorState = z.infer<typeof detectorStateSchema>;
 
-export function createLeg(number: number, createdMs: number | null): Leg {
-  return {
-    number,
-    createdMs,
-    blockOffMs: null,
-    blockOnMs: null,
-    events: [],
-    depPosition: null,
-    arrPosition: null,
-    distanceNm: 0,
-    unobservedInterval: null,
-    hasAirborneGap: false,
-  };
-}
-
 export function createDetectorState(): DetectorState {
   return {
-    flightState: 'idle',
+    timeline: [],
     phase: 'ground',
-    lastFixTimeMs: null,
-    lastManualEventMs: null,
-    leg: createLeg(1, null),
     samples: [],
-    lastGap: null,
+    outliers: null,
+    odometerNm: 0,
     motion: { movement: null, stopMs: null, isStopObserved: true },
     airborne: null,
+    pendingLiftOff: null,
+    runwayAxis: null,
+    hasTaxiedBack: false,
+    parkingPosition: null,
     visitedRunways: [],
     groundOrigin: null,
-    isOnRoad: false,
-    reopenDeadlineMs: null,
-    isStopRequested: false,
+    roadTravel: 'none',
   };
 }

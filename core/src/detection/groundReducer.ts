@@ -1,95 +1,118 @@
 import { getDistanceNm } from '@chockmark/core/geo/position';
-import { MS_PER_HOUR, MS_PER_SECOND } from '@chockmark/core/time/units';
+import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
 import { getAirfieldProximity, isOnAirfield } from './airfieldProximity';
-import type { Sample } from './detectorState';
+import type { LiftOff, Sample } from './detectorState';
 import type { Gap } from './gaps';
-import { addUnobservedInterval } from './leg';
-import { closeLeg, recordTakeOff, startTaxi } from './legLifecycle';
-import { detectLiftOff, type LiftOff, UNOBSERVED_LIFT_OFF } from './liftOff';
-import { isManualEventRecent, locateManualLanding } from './manualEvents';
-import { getStopDurationMs, isParked, MIN_MOVING_SPEED_KT } from './motion';
+import { createUnobservedLiftOff, detectLiftOff } from './liftOff';
+import { MIN_MOVING_SPEED_KT, recordGroundMotion } from './motion';
 import { MAX_AIRFIELD_EXTENT_NM, updateRoadTravel } from './roadTravel';
-import { getMeanSpeedKt } from './sampleHistory';
-import { requestStop, type Transition } from './transition';
+import { getRunwayOffset } from './runwayAxis';
+import { enterFlight, recordTakeOff } from './runwayEvents';
+import { getMeanSpeedKt, getRecentSamples, hasHeldFor, roundToFraction } from './sampleHistory';
+import { findLastFact, LEG_TIMEOUT_MS } from './timeline';
+import { addFact, type Transition } from './transition';
 
-const MAX_PARKED_DURATION_MS = 2 * MS_PER_HOUR;
-/** A car averages less than this along the straight line between two airfields. */
+/** A car averages less than this along the straight line between two points. */
 const MIN_MEAN_FLIGHT_SPEED_KT = 50;
+const MIN_CIRCUIT_DURATION_MS = 3 * MS_PER_MINUTE;
+/** Within this time at take-off speed, the fixes would have shown the lift-off of a tapped take-off. */
+const LIFT_OFF_TIMEOUT_MS = MS_PER_MINUTE;
+/** Holding points lie within 90 m of the centre line, and up to this far before the touchdown point. */
+const MAX_HOLDING_POINT_OFFSET_NM = 0.05;
+const MAX_TOUCHDOWN_DISTANCE_NM = 0.6;
+const MIN_HOLD_DURATION_MS = 4000;
+/** 5 m in the runway's direction, within 20 m of its centre line. */
+const MIN_LINE_UP_DISTANCE_NM = 0.003;
+const MAX_LINE_UP_OFFSET_NM = 0.011;
 
-/** Returns the take-off that `gap` hid, if the phone was on an airfield before it and is on another one now. */
-function detectFlightInGap(transition: Transition, sample: Sample, { previous }: Gap): LiftOff | null {
-  if (!previous || getDistanceNm(previous, sample) <= MAX_AIRFIELD_EXTENT_NM) return null;
-  const wasDeparting = transition.state.flightState === 'taxiOut';
-  if (!wasDeparting && getMeanSpeedKt(previous, sample) < MIN_MEAN_FLIGHT_SPEED_KT) return null;
-  const isBetweenAirfields = [previous, sample].every((point) =>
-    isOnAirfield(getAirfieldProximity(transition, point)),
+/** Returns true if the phone was on an airfield before `gap`, and only a flight explains that it is on another. */
+function hasFlownInGap(transition: Transition, sample: Sample, { previous, durationMs }: Gap): boolean {
+  if (!previous || getDistanceNm(previous, sample) <= MAX_AIRFIELD_EXTENT_NM) return false;
+  const wasDeparting = transition.flightState === 'taxiOut' && durationMs <= LEG_TIMEOUT_MS;
+  if (!wasDeparting && getMeanSpeedKt(previous, sample) < MIN_MEAN_FLIGHT_SPEED_KT) return false;
+  return (
+    transition.state.roadTravel !== 'ongoing' &&
+    [previous, sample].every((point) => isOnAirfield(getAirfieldProximity(transition, point)))
   );
-  return isBetweenAirfields && !transition.state.isOnRoad ? UNOBSERVED_LIFT_OFF : null;
+}
+
+/** Returns true if the pilot has tapped a take-off that the fixes have missed. */
+function hasMissedTappedTakeOff(
+  { state, settings, flightState, nowMs }: Transition,
+  gap: Gap | null,
+): boolean {
+  if (!gap) {
+    const isFast = ({ speedKt }: Sample): boolean => speedKt > settings.takeOffSpeedKt;
+    return flightState === 'airborne' && hasHeldFor(state.samples, LIFT_OFF_TIMEOUT_MS, isFast);
+  }
+  const takeOffs = state.timeline.filter((fact) => fact.type === 'tap' && fact.tapType === 'take-off');
+  const tapMs = takeOffs.at(-1)?.timeMs ?? -Infinity;
+  const unobservedMs = nowMs - Math.max(tapMs, gap.startMs);
+  const isRelevant = flightState === 'airborne' || tapMs >= gap.startMs;
+  return isRelevant && unobservedMs >= MIN_CIRCUIT_DURATION_MS && unobservedMs <= LEG_TIMEOUT_MS;
+}
+
+/** Replaces a doubtful full stop by a gap, if the aircraft has come too far to have stopped. Returns whether it did. */
+function discardDisprovedStop(transition: Transition, sample: Sample): boolean {
+  const { state } = transition;
+  const stop = findLastFact(state.timeline, 'runway');
+  if (!stop?.position || (stop.isObserved && !stop.needsReview)) return false;
+  const { timeMs, odometerNm, position } = stop;
+  if (getMeanSpeedKt({ ...position, timeMs, altitudeFt: null }, sample) < MIN_MEAN_FLIGHT_SPEED_KT)
+    return false;
+  const stopIndex = state.timeline.indexOf(stop);
+  state.timeline = state.timeline.filter(
+    ({ type }, index) => index < stopIndex || type === 'tap' || type === 'clock-change',
+  );
+  state.visitedRunways = state.visitedRunways.slice(1);
+  addFact(transition, { type: 'gap', timeMs, endMs: sample.timeMs, odometerNm, mayHideLanding: true });
+  return true;
 }
 
 /** An unobserved take-off was from the airfield where the aircraft was last seen on the ground. */
 function locateLiftOff(transition: Transition, liftOff: LiftOff, sample: Sample): LiftOff {
-  const { groundOrigin, isOnRoad } = transition.state;
-  if (liftOff.location.position || !groundOrigin?.isAirfield || isOnRoad) return liftOff;
+  const { groundOrigin } = transition.state;
+  if (!groundOrigin?.isAirfield) return liftOff;
   const origin = { ...sample, lat: groundOrigin.lat, lon: groundOrigin.lon, altitudeFt: null };
-  return { ...liftOff, location: getAirfieldProximity(transition, origin).location };
+  return {
+    ...liftOff,
+    location: getAirfieldProximity(transition, origin).location,
+    odometerNm: roundToFraction(liftOff.odometerNm - getDistanceNm(origin, sample), 100),
+  };
 }
 
 function updateTakeOff(transition: Transition, sample: Sample, gap: Gap | null): void {
-  const detected = (gap && detectFlightInGap(transition, sample, gap)) ?? detectLiftOff(transition, sample);
-  // A pilot who taps "Landing" on short final is still in the air, but not on another flight.
-  if (!detected || (detected.timeMs === null && isManualEventRecent(transition))) return;
-  const liftOff = locateLiftOff(transition, detected, sample);
-  recordTakeOff(transition, liftOff);
-  const { position } = liftOff.location;
-  if (liftOff.timeMs === null && position) transition.state.leg.distanceNm += getDistanceNm(position, sample);
+  if (hasMissedTappedTakeOff(transition, gap))
+    return enterFlight(transition, createUnobservedLiftOff(transition, sample, gap && 'flight-gap'));
+  const liftOff =
+    gap && hasFlownInGap(transition, sample, gap)
+      ? createUnobservedLiftOff(transition, sample, null)
+      : detectLiftOff(transition, sample);
+  if (!liftOff) return;
+  if (liftOff.isObserved) recordTakeOff(transition, liftOff);
+  else if (discardDisprovedStop(transition, sample)) enterFlight(transition, { ...liftOff, origin: null });
+  else recordTakeOff(transition, locateLiftOff(transition, liftOff, sample));
 }
 
-function getReopenDeadlineMs({ settings }: Transition, stopMs: number): number {
-  return stopMs + (settings.blockOnDurationS + settings.reopenDurationS) * MS_PER_SECOND;
-}
-
-/** Handles a gap that began before the aircraft had been seen parked. */
-function closeLegAfterGap(transition: Transition, gap: Gap): void {
-  const { state, settings } = transition;
-  const parkedMs = (state.leg.blockOnMs ?? -Infinity) + settings.blockOnDurationS * MS_PER_SECOND;
-  const wasClosedByClock =
-    state.flightState === 'closed' && state.reopenDeadlineMs !== null && gap.startMs < parkedMs;
-  const reopenDeadlineMs = getReopenDeadlineMs(transition, gap.startMs);
-  if (!wasClosedByClock && !(state.flightState === 'taxiIn' && gap.endMs > reopenDeadlineMs)) return;
-  const blockOnMs = wasClosedByClock ? null : state.leg.blockOnMs;
-  if (blockOnMs === null) addUnobservedInterval(state.leg, gap);
-  closeLeg(transition, blockOnMs, reopenDeadlineMs);
-}
-
-export function closeLegIfParked(transition: Transition): void {
-  const { state } = transition;
-  const { stopMs, isStopObserved, movement } = state.motion;
-  if (state.flightState !== 'taxiIn' || stopMs === null) return;
-  // An aircraft found standing after a long gap may have been parked since the start of that gap.
-  const earliestStopMs = isStopObserved ? stopMs : (state.lastGap?.startMs ?? stopMs);
-  const reopenDeadlineMs = getReopenDeadlineMs(transition, earliestStopMs);
-  if (!isParked(transition) && (movement || transition.nowMs <= reopenDeadlineMs)) return;
-  if (!isStopObserved) addUnobservedInterval(state.leg, state.lastGap);
-  closeLeg(transition, isStopObserved ? stopMs : null, reopenDeadlineMs);
-}
-
-export function requestStopIfParked(transition: Transition): void {
-  if (getStopDurationMs(transition) >= MAX_PARKED_DURATION_MS) requestStop(transition, 'parked');
+function detectTaxiBack({ state, events, flightState }: Transition, sample: Sample): void {
+  if (!state.runwayAxis || state.hasTaxiedBack || flightState !== 'taxiIn') return;
+  const { aheadNm, lateralNm } = getRunwayOffset(state.runwayAxis, sample);
+  if (aheadNm > 0 || aheadNm < -MAX_TOUCHDOWN_DISTANCE_NM || lateralNm > MAX_HOLDING_POINT_OFFSET_NM) return;
+  // An aircraft that passes on its way to the apron neither holds nor lines up.
+  const previous = getRecentSamples(state.samples, MIN_HOLD_DURATION_MS)[0] ?? sample;
+  const isHolding = hasHeldFor(state.samples, MIN_HOLD_DURATION_MS, ({ speedKt }) => speedKt <= MIN_MOVING_SPEED_KT);
+  const isLiningUp = aheadNm - getRunwayOffset(state.runwayAxis, previous).aheadNm > MIN_LINE_UP_DISTANCE_NM && lateralNm <= MAX_LINE_UP_OFFSET_NM;
+  if (!isHolding && !isLiningUp) return;
+  state.hasTaxiedBack = true;
+  events.push({ type: 'taxi-back' });
 }
 
 export function reduceGroundSample(transition: Transition, sample: Sample, gap: Gap | null): void {
-  const { state } = transition;
-  locateManualLanding(transition, sample);
-  if (gap) closeLegAfterGap(transition, gap);
+  if (gap) transition.state.pendingLiftOff = null;
   updateTakeOff(transition, sample, gap);
-  if (state.airborne) return;
-
-  updateRoadTravel(transition, sample, gap !== null);
-  const { movement } = state.motion;
-  if (sample.speedKt <= MIN_MOVING_SPEED_KT) requestStopIfParked(transition);
-  else if (movement?.isVehicle && !state.isOnRoad)
-    startTaxi(transition, movement.startMs, movement.isStartObserved);
-  closeLegIfParked(transition);
+  if (transition.state.airborne) return;
+  updateRoadTravel(transition, sample, gap);
+  recordGroundMotion(transition);
+  detectTaxiBack(transition, sample);
 }

@@ -1,11 +1,13 @@
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
 
-import { getAirfieldProximity, isOnAirfield, UNOBSERVED_LOCATION } from './airfieldProximity';
-import type { EventLocation, Sample, TakeOffEvidence } from './detectorState';
-import { MAX_STOPPING_SPEED_KT } from './motion';
+import { getAirfieldProximity, isOnAirfield } from './airfieldProximity';
+import type { LiftOff, Sample } from './detectorState';
+import { isAircraftClimb, isCertainFlight, MAX_ROAD_SPEED_KT, MIN_FLIGHT_HEIGHT_FT } from './flightEvidence';
+import { MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT } from './motion';
 import {
   type AltitudeSample,
   findLastSample,
+  getAltitudeRangeFt,
   getRecentSamples,
   getVerticalSpeedsFpm,
   hasAltitude,
@@ -14,26 +16,8 @@ import {
   interpolateTimeMs,
   isLookupDue,
 } from './sampleHistory';
-import { isCertainFlight, MAX_ROAD_SPEED_KT } from './takeOffEvidence';
-import type { Transition } from './transition';
-
-export interface LiftOff {
-  /** Null if the aircraft was first seen in the air. */
-  timeMs: number | null;
-  location: EventLocation;
-  groundAltitudeFt: number | null;
-  /** `certain` rules out a retraction. */
-  origin: TakeOffEvidence['origin'] | 'certain';
-  needsReview: boolean;
-}
-
-export const UNOBSERVED_LIFT_OFF: LiftOff = {
-  timeMs: null,
-  location: UNOBSERVED_LOCATION,
-  groundAltitudeFt: null,
-  origin: 'certain',
-  needsReview: false,
-};
+import { findLastFact, UNOBSERVED_LOCATION } from './timeline';
+import { getOdometerNm, type Transition } from './transition';
 
 /** "Altitude rising" is this gain, which exceeds the altitude drift during a take-off roll. */
 const MIN_INITIAL_GAIN_FT = 50;
@@ -52,6 +36,14 @@ const MAX_ROLL_DURATION_MS = 75_000;
 /** Heights that suggest flight when the take-off was not recorded. Terrain varies more away from an airfield. */
 const MIN_AIRBORNE_HEIGHT_AT_AIRFIELD_FT = 250;
 const MIN_AIRBORNE_HEIGHT_ELSEWHERE_FT = 400;
+/** An aircraft accelerates from taxi speed to take-off speed within this time. A train does not. */
+const MAX_ACCELERATION_DURATION_MS = 20_000;
+/** A trainer lifts off about this long after passing the default take-off speed. */
+const ROTATION_DELAY_MS = 6000;
+/** After this long at take-off speed, the runway has ended. */
+const MAX_FAST_ROLL_DURATION_MS = 40_000;
+/** A working receiver's altitude varies by more than this along any road or climb-out. */
+const MAX_STALE_ALTITUDE_CHANGE_FT = 2;
 
 /** Returns the lift-off point, at runway altitude, of a climb that is under way. */
 function findClimbStart(samples: readonly Sample[]): AltitudeSample | null {
@@ -74,10 +66,29 @@ export function isClimbingSteadily(samples: readonly Sample[]): boolean {
   return verticalSpeedsFpm !== null && Math.min(...verticalSpeedsFpm) >= MIN_STEADY_CLIMB_FPM;
 }
 
+/** Returns the lift-off of an aircraft that was first seen in the air or at its destination. */
+export function createUnobservedLiftOff(
+  transition: Transition,
+  sample: Sample,
+  origin: LiftOff['origin'],
+): LiftOff {
+  const { heightFt } = getAirfieldProximity(transition, sample);
+  return {
+    timeMs: sample.timeMs,
+    isObserved: false,
+    odometerNm: getOdometerNm(transition, sample.timeMs),
+    location: UNOBSERVED_LOCATION,
+    groundAltitudeFt: sample.altitudeFt === null ? null : sample.altitudeFt - (heightFt ?? 0),
+    origin,
+    needsReview: false,
+  };
+}
+
 function detectClimbOut(transition: Transition, hasTakeOffSpeed: boolean): LiftOff | null {
   const { state, settings } = transition;
+  const isOnRoad = state.roadTravel === 'ongoing';
   const isSteady = isClimbingSteadily(state.samples);
-  const start = isSteady || (hasTakeOffSpeed && !state.isOnRoad) ? findClimbStart(state.samples) : null;
+  const start = isSteady || (hasTakeOffSpeed && !isOnRoad) ? findClimbStart(state.samples) : null;
   if (!start) return null;
 
   const history = getRecentSamples(state.samples, Infinity);
@@ -87,53 +98,92 @@ function detectClimbOut(transition: Transition, hasTakeOffSpeed: boolean): LiftO
   if (!hasAccelerated && !startsDuringRoll) return null;
 
   const airfieldProximity = getAirfieldProximity(transition, start);
-  const hasTaxied = hasAccelerated && !state.isOnRoad && state.motion.movement?.isStartObserved === true;
-  const isNearAirfield = airfieldProximity.location.ident !== null;
-  if (!isOnAirfield(airfieldProximity) && !(hasTaxied && (isNearAirfield || isSteady))) return null;
+  const { location, proximity } = airfieldProximity;
+  // A track that begins level, and only then climbs, begins on the runway.
+  const isRollObserved = hasAccelerated
+    ? state.motion.movement?.isStartObserved === true || !findLastFact(state.timeline, 'gap')
+    : start.timeMs > (history[0]?.timeMs ?? Infinity) && !findLastFact(state.timeline, 'gap');
+  const mayBeStrip = isRollObserved && !isOnRoad && (location.ident !== null || isSteady);
+  if (!isOnAirfield(airfieldProximity) && !mayBeStrip) return null;
   return {
     timeMs: start.timeMs,
-    location: airfieldProximity.location,
+    isObserved: true,
+    odometerNm: getOdometerNm(transition, start.timeMs),
+    location,
     groundAltitudeFt: start.altitudeFt,
-    origin: airfieldProximity.proximity === 'runway' && !state.isOnRoad ? 'runway' : 'elsewhere',
+    origin: proximity === 'runway' && !isOnRoad ? 'runway' : 'elsewhere',
     needsReview: false,
   };
 }
 
-/** Without any altitude, only an acceleration from a runway to more than road speed shows a take-off. */
-function detectAcceleration(transition: Transition, sample: Sample): LiftOff | null {
-  const { state, settings } = transition;
-  if (sample.speedKt <= MAX_ROAD_SPEED_KT || state.isOnRoad) return null;
-  const history = getRecentSamples(state.samples, Infinity);
-  const start = findLastSample(history, ({ speedKt }) => speedKt <= settings.takeOffSpeedKt);
-  if (!start || getRecentSamples(history, RUNWAY_SEARCH_DURATION_MS).some(hasAltitude)) return null;
-  const { proximity, location } = getAirfieldProximity(transition, start);
+/** Returns the lift-off that an acceleration on a runway suggests, in case no climb shows it. */
+function detectAcceleration(transition: Transition): LiftOff | null {
+  const { state, settings, nowMs } = transition;
+  const history = getRecentSamples(state.samples, MAX_ROLL_DURATION_MS);
+  const lastTaxi = findLastSample(history, ({ speedKt }) => speedKt <= MAX_TAXI_SPEED_KT);
+  const lastSlow = findLastSample(history, ({ speedKt }) => speedKt <= settings.takeOffSpeedKt);
+  if (!lastTaxi || !lastSlow || lastSlow.timeMs - lastTaxi.timeMs > MAX_ACCELERATION_DURATION_MS) return null;
+  const { proximity, location } = getAirfieldProximity(transition, lastSlow);
   if (proximity !== 'runway') return null;
-  return { timeMs: start.timeMs, location, groundAltitudeFt: null, origin: 'runway', needsReview: true };
+  const timeMs = Math.min(nowMs, lastSlow.timeMs + ROTATION_DELAY_MS);
+  return {
+    timeMs,
+    isObserved: true,
+    odometerNm: getOdometerNm(transition, timeMs),
+    location,
+    groundAltitudeFt: lastSlow.altitudeFt,
+    origin: 'runway',
+    needsReview: true,
+  };
 }
 
-function detectFlightInProgress(transition: Transition, sample: AltitudeSample): LiftOff | null {
-  const isStartObserved = transition.state.motion.movement?.isStartObserved === true;
+function isLiftOffConfirmed({ state }: Transition, liftOff: LiftOff, sample: Sample): boolean {
+  const elapsedMs = sample.timeMs - liftOff.timeMs;
+  const heightFt = (sample.altitudeFt ?? NaN) - (liftOff.groundAltitudeFt ?? NaN);
+  if (liftOff.origin !== 'runway') return isAircraftClimb('runway', heightFt, elapsedMs);
+  if (elapsedMs < MAX_FAST_ROLL_DURATION_MS) return false;
+  const lacksAltitude = getAltitudeRangeFt(getRecentSamples(state.samples, STEADY_CLIMB_DURATION_MS)) <= MAX_STALE_ALTITUDE_CHANGE_FT;
+  return lacksAltitude || sample.speedKt > MAX_ROAD_SPEED_KT || Math.abs(heightFt) >= MIN_FLIGHT_HEIGHT_FT;
+}
+
+function detectFlightInProgress(transition: Transition, sample: Sample): LiftOff | null {
+  const { state, flightState } = transition;
+  const isStartObserved = state.motion.movement?.isStartObserved === true;
   if (isStartObserved && sample.speedKt <= MAX_ROAD_SPEED_KT) return null;
+  const mayHaveTakenOff = !isStartObserved && state.roadTravel !== 'ongoing';
+  if (mayHaveTakenOff && flightState === 'taxiOut' && state.groundOrigin?.isAirfield)
+    return createUnobservedLiftOff(transition, sample, 'departure-gap');
+
   const { proximity, heightFt } = getAirfieldProximity(transition, sample);
-  if (heightFt === null) return null;
   const minHeightFt =
     proximity === 'elsewhere' ? MIN_AIRBORNE_HEIGHT_ELSEWHERE_FT : MIN_AIRBORNE_HEIGHT_AT_AIRFIELD_FT;
-  const isProbable = !isStartObserved && !transition.state.isOnRoad && heightFt >= minHeightFt;
-  if (!isProbable && !isCertainFlight(sample.speedKt, heightFt)) return null;
-  return { ...UNOBSERVED_LIFT_OFF, groundAltitudeFt: sample.altitudeFt - heightFt, origin: 'unobserved' };
+  const isFlight =
+    heightFt !== null &&
+    ((mayHaveTakenOff && heightFt >= minHeightFt) || isCertainFlight(sample.speedKt, heightFt));
+  return isFlight ? createUnobservedLiftOff(transition, sample, 'unobserved') : null;
 }
 
-/** Returns the lift-off that the newest `sample` reveals while the detector is in a ground state. */
+/** Advances `state.pendingLiftOff`, and returns the lift-off that the newest `sample` reveals. */
 export function detectLiftOff(transition: Transition, sample: Sample): LiftOff | null {
-  if (sample.speedKt <= MAX_STOPPING_SPEED_KT) return null;
   const { state, settings } = transition;
+  const durationMs = settings.takeOffDurationS * MS_PER_SECOND;
+  const isSlow = ({ speedKt }: Sample): boolean => speedKt < settings.landingSpeedKt;
+  if (state.pendingLiftOff && hasHeldFor(state.samples, durationMs, isSlow) && !isClimbingSteadily(state.samples))
+    state.pendingLiftOff = null;
+  if (sample.speedKt <= MAX_STOPPING_SPEED_KT) return null;
   const hasTakeOffSpeed = hasHeldFor(
     state.samples,
-    settings.takeOffDurationS * MS_PER_SECOND,
+    durationMs,
     ({ speedKt }) => speedKt > settings.takeOffSpeedKt,
   );
-  if (!hasAltitude(sample)) return hasTakeOffSpeed ? detectAcceleration(transition, sample) : null;
-  const climbOut = detectClimbOut(transition, hasTakeOffSpeed);
-  if (climbOut || !hasTakeOffSpeed || !isLookupDue(state.samples)) return climbOut;
-  return detectFlightInProgress(transition, sample);
+  const climbOut = hasAltitude(sample) ? detectClimbOut(transition, hasTakeOffSpeed) : null;
+  // Away from a runway, a slow climb or one that follows a drive is probably a hill.
+  if (climbOut && (climbOut.origin === 'runway' || (hasTakeOffSpeed && state.roadTravel === 'none'))) return climbOut;
+  state.pendingLiftOff ??= climbOut;
+  if (state.pendingLiftOff)
+    return isLiftOffConfirmed(transition, state.pendingLiftOff, sample) ? state.pendingLiftOff : null;
+  if (!hasTakeOffSpeed || !isLookupDue(state.samples)) return null;
+
+  if (state.roadTravel !== 'ongoing') state.pendingLiftOff = detectAcceleration(transition);
+  return state.pendingLiftOff ? null : detectFlightInProgress(transition, sample);
 }

@@ -24,6 +24,8 @@ export interface LowPass {
   minSpeedKt: number;
   /** Loss from the speed at `entry` to `minSpeedKt`. Being relative, it holds for any aircraft and wind. */
   speedLossPercent: number;
+  /** How far `minSpeedKt` lies below the speed at `exit`. A take-off gains speed, and a low approach trades it for height. */
+  speedGainPercent: number;
   /** Height lost before the pass, excluding the largest step that may be an altitude jump. */
   sustainedDescentFt: number;
   /** The longest interval between samples, in which the speed minimum may have been missed. */
@@ -33,15 +35,13 @@ export interface LowPass {
 /** A reversal of this size is a manoeuvre and not noise. At this height the flare has not begun. */
 export const PASS_HEIGHT_FT = 100;
 const LEVEL_BAND_FT = 20;
-const APPROACH_SPEED_DURATION_MS = 8000;
+const SPEED_MEDIAN_DURATION_MS = 8000;
 const DESCENT_DURATION_MS = 60_000;
 const MAX_APPROACH_DESCENT_FPM = 1500;
 
-/** Returns the ground speed on short final, as the median of the samples that lead up to `entry`. */
-export function getApproachSpeedKt(samples: readonly Sample[], entry: Sample): number {
-  return getMedianSpeedKt(
-    getSamplesBetween(samples, entry.timeMs - APPROACH_SPEED_DURATION_MS, entry.timeMs),
-  );
+/** Returns the median ground speed of the samples that lead up to `sample`. */
+export function getSpeedBeforeKt(samples: readonly Sample[], { timeMs }: Sample): number {
+  return getMedianSpeedKt(getSamplesBetween(samples, timeMs - SPEED_MEDIAN_DURATION_MS, timeMs));
 }
 
 function getSustainedDescentFt(descent: readonly AltitudeSample[], lowest: AltitudeSample): number {
@@ -71,7 +71,10 @@ function measureLowPass(samples: readonly Sample[], lowestFt: number): LowPass |
   // Phone altitude lags the speed by several seconds, so the search for the minimum starts at the entry.
   const deceleration = getSamplesBetween(samples, entry.timeMs, lastLevel.timeMs);
   const minSpeedKt = Math.min(...deceleration.map(({ speedKt }) => speedKt));
-  const approachSpeedKt = getApproachSpeedKt(samples, entry);
+  const getDeficitPercent = (reference: Sample): number => {
+    const speedKt = getSpeedBeforeKt(samples, reference);
+    return speedKt > 0 ? 100 * (1 - minSpeedKt / speedKt) : 0;
+  };
   const descent = getSamplesBetween(profile, entry.timeMs - DESCENT_DURATION_MS, lowest.timeMs);
   const levelSamples = getSamplesBetween(samples, beforeLevel.timeMs, afterLevel.timeMs);
   return {
@@ -81,7 +84,8 @@ function measureLowPass(samples: readonly Sample[], lowestFt: number): LowPass |
     levelStartMs: interpolateTimeMs(beforeLevel, firstLevel, bandTopFt),
     levelEndMs: interpolateTimeMs(lastLevel, afterLevel, bandTopFt),
     minSpeedKt,
-    speedLossPercent: approachSpeedKt > 0 ? 100 * (1 - minSpeedKt / approachSpeedKt) : 0,
+    speedLossPercent: getDeficitPercent(entry),
+    speedGainPercent: getDeficitPercent(exit),
     sustainedDescentFt: getSustainedDescentFt(descent, lowest),
     maxIntervalMs: Math.max(...mapIntervals(levelSamples, (from, to) => to.timeMs - from.timeMs)),
   };

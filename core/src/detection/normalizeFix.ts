@@ -13,13 +13,17 @@ import {
   hasAltitude,
   mapIntervals,
   MAX_CONTINUOUS_INTERVAL_MS,
+  roundToFraction,
   type TimedPoint,
 } from './sampleHistory';
 
 /** Keeps every second fix of a 1 Hz receiver despite jitter. The shortest runway event lasts 10 s. */
-const MIN_SAMPLE_INTERVAL_MS = 1750;
+export const MIN_SAMPLE_INTERVAL_MS = 1750;
 /** With the new interval this covers three, whose median is immune to one wrong position or timestamp. */
 const SPEED_MEDIAN_DURATION_MS = 3500;
+/** Some recorders stamp a fix up to 1 s late. Over this baseline, that changes a speed by less than a landing does. */
+const FLYING_SPEED_BASELINE_MS = 7500;
+const MIN_FLYING_SPEED_KT = 30;
 /** Android reports a missing speed as 0. It is false if the position moves faster than jitter can. */
 const ZERO_SPEED_KT = 1;
 const MAX_JITTER_SPEED_KT = 8;
@@ -38,11 +42,6 @@ const MAX_SPIKE_DURATION_MS = 12_000;
 const MAX_SPEED_MPS = 500;
 const MAX_ALTITUDE_M = 30_000;
 
-/** Rounding keeps the serialised state small. Adding 0 turns -0, which JSON cannot represent, into 0. */
-function roundToFraction(value: number, denominator: number): number {
-  return Math.round(value * denominator) / denominator + 0;
-}
-
 function isAltitudeSpike(samples: readonly Sample[], timeMs: number, altitudeFt: number): boolean {
   const recent = getRecentSamples(samples, MAX_SPIKE_DURATION_MS).filter(hasAltitude);
   const [beforeLast, last] = [recent.at(-2), recent.at(-1)];
@@ -58,7 +57,7 @@ function isAltitudeSpike(samples: readonly Sample[], timeMs: number, altitudeFt:
 
 function getAltitudeFt(samples: readonly Sample[], { altitudeM, vAccM, timestamp }: GpsFix): number | null {
   if (altitudeM === null || !(Math.abs(altitudeM) < MAX_ALTITUDE_M) || (vAccM ?? 0) < 0) return null;
-  if (altitudeM === 0 && samples.length > 0) {
+  if (altitudeM === 0) {
     const lastAltitudeFt = findLastSample(samples, hasAltitude)?.altitudeFt ?? Infinity;
     if (Math.abs(lastAltitudeFt) > SEA_LEVEL_TOLERANCE_FT) return null;
   }
@@ -67,6 +66,10 @@ function getAltitudeFt(samples: readonly Sample[], { altitudeM, vAccM, timestamp
 }
 
 function deriveSpeedKt(samples: readonly Sample[], previous: Sample, point: TimedPoint): number {
+  const baselineStart = findLastSample(samples, ({ timeMs }) => point.timeMs - timeMs >= FLYING_SPEED_BASELINE_MS);
+  const flyingSpeedKt = baselineStart && point.timeMs - baselineStart.timeMs <= MAX_CONTINUOUS_INTERVAL_MS ? getMeanSpeedKt(baselineStart, point) : 0;
+  if (flyingSpeedKt >= MIN_FLYING_SPEED_KT) return flyingSpeedKt;
+
   const isDense = point.timeMs - previous.timeMs <= SPEED_MEDIAN_DURATION_MS;
   const earlierSamples = isDense ? getRecentSamples(samples, SPEED_MEDIAN_DURATION_MS) : [];
   const speedKt = getMedian([
@@ -96,20 +99,10 @@ function getSpeedKt(samples: readonly Sample[], point: TimedPoint, speedMps: num
   return reportedKt === null || isMoving ? derivedKt : reportedKt;
 }
 
-/** A receiver without a solution reports latitude and longitude 0. */
-function hasValidPosition({ lat, lon }: GpsFix): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
-}
-
-/** Returns true if no aircraft could get from `previous` to `sample`, so that one of the two is wrong. */
-export function isPositionJump(previous: Sample, sample: Sample): boolean {
-  return getMeanSpeedKt(previous, sample) * MPS_PER_KT > MAX_SPEED_MPS;
-}
-
-/** Returns the sample that `fix` adds to `samples`, or null if it is inaccurate, invalid or too soon. */
+/** Returns the sample that `fix` adds to `samples`, or null if it is inaccurate or too soon. */
 export function normalizeFix(samples: readonly Sample[], fix: GpsFix): Sample | null {
   if (fix.timestamp - (samples.at(-1)?.timeMs ?? -Infinity) < MIN_SAMPLE_INTERVAL_MS) return null;
-  if (!isFixAccurate(fix) || !hasValidPosition(fix)) return null;
+  if (!isFixAccurate(fix)) return null;
   const point = {
     lat: roundToFraction(fix.lat, 1e6),
     lon: roundToFraction(fix.lon, 1e6),

@@ -6,15 +6,14 @@ import {
   isOnAirfield,
   MIN_AIR_WORK_HEIGHT_FT,
   RUNWAY_HEIGHT_TOLERANCE_FT,
-  UNOBSERVED_LOCATION,
 } from './airfieldProximity';
 import type { AirborneState, RollOut, Sample } from './detectorState';
-import { getApproachSpeedKt, PASS_HEIGHT_FT } from './lowPass';
-import { MAX_STOPPING_SPEED_KT } from './motion';
+import { getSpeedBeforeKt, PASS_HEIGHT_FT } from './lowPass';
+import { isTaxiing, MAX_STOPPING_SPEED_KT } from './motion';
 import {
   findLastSample,
+  getAltitudeRangeFt,
   getAltitudesFt,
-  getDistanceSinceNm,
   getMedian,
   getRecentSamples,
   getSamplesBetween,
@@ -24,7 +23,8 @@ import {
   isLookupDue,
   MAX_SAMPLE_INTERVAL_MS,
 } from './sampleHistory';
-import type { Transition } from './transition';
+import { UNOBSERVED_LOCATION } from './timeline';
+import { getOdometerNm, type Transition } from './transition';
 
 /** Altitude range within `landingDurationS` that noise and runway slope explain. A final descent exceeds it. */
 const MAX_LEVEL_RANGE_FT = 30;
@@ -38,15 +38,22 @@ const FINAL_DESCENT_DURATION_MS = 60_000;
 const MIN_FINAL_DESCENT_FT = 180;
 /** A microlight flies its final below the landing speed in a headwind, so it must also have slowed to this share. */
 const MAX_ROLL_OUT_SPEED_RATIO = 0.5;
+/** An approach is flown at 1.3 to 1.4 times the stall speed. */
+const STALL_SPEED_RATIO = 0.7;
 /** Away from a known runway, a near stop must be part of this much slow, level movement. */
 const LOW_CONFIRMATION_DURATION_MS = 15_000;
 const HIGH_CONFIRMATION_DURATION_MS = 100_000;
+/** A stop without any taxiing may be a receiver that has lost its solution, which it regains within this time. */
+const MOTIONLESS_CONFIRMATION_DURATION_MS = 600_000;
+
+export function hasFinalDescent({ finalDescentFt }: RollOut): boolean {
+  return finalDescentFt >= MIN_FINAL_DESCENT_FT;
+}
 
 function isSlowAndLevel({ state: { samples }, settings }: Transition): boolean {
   const durationMs = settings.landingDurationS * MS_PER_SECOND;
   if (!hasHeldFor(samples, durationMs, ({ speedKt }) => speedKt < settings.landingSpeedKt)) return false;
-  const altitudesFt = getAltitudesFt(getRecentSamples(samples, durationMs));
-  return Math.max(...altitudesFt) - Math.min(...altitudesFt) <= MAX_LEVEL_RANGE_FT;
+  return getAltitudeRangeFt(getRecentSamples(samples, durationMs)) <= MAX_LEVEL_RANGE_FT;
 }
 
 /** Returns the last sample that satisfies `isMatch` and its successor, if both belong to this landing. */
@@ -80,7 +87,7 @@ function findTouchdownMs({ state: { samples }, settings }: Transition, ground: S
 
 /** Describes the landing that would have led to `sample`, the newest element of the history. */
 function measureRollOut(transition: Transition, sample: Sample): RollOut {
-  const { samples, leg } = transition.state;
+  const { samples } = transition.state;
   const altitudesFt = getAltitudesFt(
     getRecentSamples(samples, transition.settings.landingDurationS * MS_PER_SECOND),
   );
@@ -106,10 +113,11 @@ function measureRollOut(transition: Transition, sample: Sample): RollOut {
     location: isLocated ? location : UNOBSERVED_LOCATION,
     proximity,
     heightFt,
-    approachSpeedKt: entry ? getApproachSpeedKt(samples, entry) : null,
-    hasFinalDescent: final.some((candidate) => getHeightFt(candidate) >= MIN_FINAL_DESCENT_FT),
+    approachSpeedKt: entry ? getSpeedBeforeKt(samples, entry) : null,
+    finalDescentFt: Math.max(0, ...final.map(getHeightFt)),
     minSpeedKt: sample.speedKt,
-    distanceNm: Math.max(0, leg.distanceNm - getDistanceSinceNm(samples, groundStartMs)),
+    hasTaxied: false,
+    odometerNm: getOdometerNm(transition, groundStartMs),
   };
 }
 
@@ -126,8 +134,9 @@ function isRunwayLanding({ state, settings }: Transition, rollOut: RollOut): boo
 
 /** Covers unlisted strips and airfields with a missing or wrong elevation. */
 function isLandingElsewhere(rollOut: RollOut, nowMs: number): boolean {
-  const isLow = rollOut.hasFinalDescent && (rollOut.heightFt ?? 0) < MIN_AIR_WORK_HEIGHT_FT;
-  const durationMs = isLow ? LOW_CONFIRMATION_DURATION_MS : HIGH_CONFIRMATION_DURATION_MS;
+  const isLow = hasFinalDescent(rollOut) && (rollOut.heightFt ?? 0) < MIN_AIR_WORK_HEIGHT_FT;
+  const highDurationMs = rollOut.hasTaxied ? HIGH_CONFIRMATION_DURATION_MS : MOTIONLESS_CONFIRMATION_DURATION_MS;
+  const durationMs = isLow ? LOW_CONFIRMATION_DURATION_MS : highDurationMs;
   return rollOut.minSpeedKt <= MAX_STOPPING_SPEED_KT && nowMs - rollOut.detectedMs >= durationMs;
 }
 
@@ -155,6 +164,7 @@ export function trackRollOut(
     if (isRunwayLanding(transition, rollOut)) return rollOut;
     airborne.pendingRollOut ??= rollOut;
   }
+  if (isTaxiing(transition)) airborne.pendingRollOut = { ...airborne.pendingRollOut, hasTaxied: true };
   return isLandingElsewhere(airborne.pendingRollOut, sample.timeMs) ? airborne.pendingRollOut : null;
 }
 
@@ -166,7 +176,10 @@ export function findFinalRollOut(
 ): RollOut | null {
   const { landingSpeedKt, touchAndGoSpeedLossPercent } = transition.settings;
   const rollOut = measureRollOut(transition, sample);
-  const touchdownSpeedKt = (rollOut.approachSpeedKt ?? 0) * (1 - touchAndGoSpeedLossPercent / 100);
+  const approachSpeedKt = rollOut.approachSpeedKt ?? 0;
+  const touchdownSpeedKt = approachSpeedKt * (1 - touchAndGoSpeedLossPercent / 100);
   if (isOnAirfield(rollOut) && sample.speedKt < Math.max(landingSpeedKt, touchdownSpeedKt)) return rollOut;
-  return sample.speedKt <= MAX_STOPPING_SPEED_KT ? (airborne.pendingRollOut ?? rollOut) : null;
+  const hasLostFlyingSpeed = hasFinalDescent(rollOut) && sample.speedKt < approachSpeedKt * STALL_SPEED_RATIO;
+  const isOnGround = hasLostFlyingSpeed || sample.speedKt <= MAX_STOPPING_SPEED_KT;
+  return isOnGround ? (airborne.pendingRollOut ?? rollOut) : null;
 }

@@ -1,73 +1,55 @@
 import type { FindNearestAirfields } from '@chockmark/core/airfields/airfield';
-import type { DetectedFlight } from '@chockmark/core/logbook/flight';
 
 import type { DetectionSettings } from './detectionSettings';
-import type { DetectorState, FlightPhase } from './detectorState';
+import type { DetectorState, FlightPhase, FlightState } from './detectorState';
+import { getDistanceSinceNm, roundToFraction } from './sampleHistory';
+import type { Fact } from './timeline';
 
 export interface DetectionContext {
   findNearestAirfields: FindNearestAirfields;
   settings: DetectionSettings;
 }
 
-export type StopReason = 'parked' | 'left-by-road';
-
-type DetectorEventBody =
-  /** The checklist of `phase` is due. `phase` equals the previous phase when the offer is repeated. */
-  | { type: 'phase-offered'; phase: FlightPhase }
-  | { type: 'lift-off'; isTouchAndGo: boolean }
+/** The prompts that do not follow from a change of the leg's state. */
+export type DetectorEvent =
+  | { type: 'phase-offered'; phase: Exclude<FlightPhase, 'ground'> }
+  | { type: 'runway-contact'; hasStopped: boolean }
   | { type: 'go-around' }
   | { type: 'approach-abandoned' }
-  | { type: 'full-stop' }
-  /** `flight` is the leg without the false take-off, or null if the leg has no other take-off. */
-  | { type: 'take-off-retracted'; flight: DetectedFlight | null }
-  /** Can repeat for one `legNumber`; the later `flight` replaces the earlier one. */
-  | { type: 'leg-closed'; flight: DetectedFlight }
-  | { type: 'leg-reopened' }
-  /** Advisory: the detector keeps working if fixes continue. */
-  | { type: 'stop-requested'; reason: StopReason };
-
-/** `timeMs` is the time of detection. The backdated times are in the leg. */
-export type DetectorEvent = DetectorEventBody & { legNumber: number; timeMs: number };
-
-export interface DetectorResult {
-  state: DetectorState;
-  events: DetectorEvent[];
-}
+  | { type: 'taxi-back' };
 
 /**
- * The working copy of one reducer call. Fields of `state`, `state.leg` and `state.airborne` may be assigned.
+ * The working copy of one reducer call. Fields of `state` and `state.airborne` may be assigned.
  * Anything deeper is shared with the caller's state and must be replaced instead of mutated.
  */
-export interface Transition extends DetectorResult, DetectionContext {
+export interface Transition extends DetectionContext {
+  state: DetectorState;
+  events: DetectorEvent[];
   nowMs: number;
+  /** As it was before this transition. A tapped time makes it differ from what the fixes show. */
+  flightState: FlightState;
 }
 
-export function runTransition(
+export function createTransition(
   state: DetectorState,
+  flightState: FlightState,
   nowMs: number,
   { findNearestAirfields, settings }: DetectionContext,
-  applyChanges: (transition: Transition) => void,
-): DetectorResult {
-  const draft = {
-    ...state,
-    leg: { ...state.leg, createdMs: state.leg.createdMs ?? nowMs },
-    airborne: state.airborne && { ...state.airborne },
-  };
-  const events: DetectorEvent[] = [];
-  applyChanges({ state: draft, events, nowMs, findNearestAirfields, settings });
-  return { state: draft, events };
+): Transition {
+  const draft = { ...state, airborne: state.airborne && { ...state.airborne } };
+  return { state: draft, events: [], nowMs, flightState, findNearestAirfields, settings };
 }
 
-export function emitEvent({ state, events, nowMs }: Transition, body: DetectorEventBody): void {
-  events.push({ ...body, legNumber: state.leg.number, timeMs: nowMs });
+export function addFact({ state }: Transition, fact: Fact): void {
+  state.timeline = [...state.timeline, fact];
 }
 
-export function offerPhase(transition: Transition, phase: FlightPhase): void {
-  transition.state.phase = phase;
-  emitEvent(transition, { type: 'phase-offered', phase });
+/** Returns the odometer at `timeMs`, which must lie within the sample history. */
+export function getOdometerNm({ state }: Transition, timeMs: number): number {
+  return roundToFraction(state.odometerNm - getDistanceSinceNm(state.samples, timeMs), 100);
 }
 
-export function requestStop(transition: Transition, reason: StopReason): void {
-  if (!transition.state.isStopRequested) emitEvent(transition, { type: 'stop-requested', reason });
-  transition.state.isStopRequested = true;
+export function offerPhase({ state, events }: Transition, phase: Exclude<FlightPhase, 'ground'>): void {
+  state.phase = phase;
+  events.push({ type: 'phase-offered', phase });
 }

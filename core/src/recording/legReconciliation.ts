@@ -1,39 +1,51 @@
-/** Reconciles a leg that has closed again with its stored flight, which the pilot may have edited since. */
+/** Reconciles the derived legs with their stored flights, which the pilot may have edited since. */
+import { replaceFact } from '@chockmark/core/detection/timeline';
+import { clearResolvedReasons } from '@chockmark/core/logbook/editing/review';
 import {
-  clearResolvedReasons,
-  getPartReviewReasons,
-  START_REASONS,
-} from '@chockmark/core/logbook/editing/review';
-import {
-  createFlight,
   type DetectedFlight,
   detectedFlightSchema,
   type Flight,
+  type RunwayEvent,
 } from '@chockmark/core/logbook/flight';
 import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
-import { getDateAt } from '@chockmark/core/time/calendarDate';
 import isDeepEqual from 'fast-deep-equal';
 
-import type { LoggedLeg } from './recordingState';
+import { getLegs, type Leg } from './legs';
+import type { RecordingState } from './recordingState';
 
-/** Three-way merge: `storedFlight` was written from `previous`, and keeps every field in which it differs from it. */
-export function mergeDetection(storedFlight: Flight, previous: DetectedFlight, next: DetectedFlight): Flight {
-  const uneditedFields = detectedFlightSchema
-    .keyof()
-    .options.filter((name) => isDeepEqual(storedFlight[name], previous[name]))
-    .map((name) => [name, next[name]]);
-  const newReasons = next.reviewReasons.filter((reason) => !previous.reviewReasons.includes(reason));
-  const events = [...storedFlight.events, ...next.events.slice(previous.events.length)];
-  return clearResolvedReasons({
-    ...storedFlight,
-    viaIdents: events.length > storedFlight.events.length ? getViaIdents(events) : storedFlight.viaIdents,
-    distanceNm: Math.max(0, storedFlight.distanceNm + next.distanceNm - previous.distanceNm),
-    landingCount: Math.max(0, storedFlight.landingCount + next.landingCount - previous.landingCount),
-    goAroundCount: Math.max(0, storedFlight.goAroundCount + next.goAroundCount - previous.goAroundCount),
-    events,
-    reviewReasons: [...new Set([...storedFlight.reviewReasons, ...newReasons])],
-    ...(Object.fromEntries(uneditedFields) as Partial<DetectedFlight>),
-  });
+/** Returns the closed legs that are not in the log as they now are. A leg before the last logged one is settled. */
+export function listUnloggedLegs(recording: RecordingState): Leg[] {
+  const lastIndex = recording.loggedFlights.length - 1;
+  return getLegs(recording).flownLegs.filter(
+    ({ index, flightState, flight }) =>
+      flightState === 'closed' &&
+      (index > lastIndex || (index === lastIndex && !isDeepEqual(flight, recording.lastLoggedLeg))),
+  );
+}
+
+/** Returns true if the pilot has undone the taps of the last logged leg. */
+export function hasUndoneLeg(recording: RecordingState): boolean {
+  return recording.loggedFlights.length > getLegs(recording).flownLegs.length;
+}
+
+/** Returns true if the aircraft has taken off again within the last logged leg. */
+export function hasLoggedLegFlownOn(recording: RecordingState): boolean {
+  const leg = getLegs(recording).flownLegs[recording.loggedFlights.length - 1];
+  return (leg?.flight.events.length ?? 0) > (recording.lastLoggedLeg?.events.length ?? Infinity);
+}
+
+/** Makes the logged block-on final, so that further flying is another leg. */
+export function finalizeLoggedLeg(recording: RecordingState): RecordingState {
+  const { detector, loggedFlights, lastLoggedLeg } = recording;
+  const leg = getLegs(recording).flownLegs[loggedFlights.length - 1];
+  if (!leg || !lastLoggedLeg?.blockOn) return recording;
+  const blockOnMs = Date.parse(lastLoggedLeg.blockOn) + leg.timeOffsetMs;
+  const standstill = detector.timeline
+    .filter((fact) => fact.type === 'standstill')
+    .find(({ endMs }) => endMs >= blockOnMs);
+  if (!standstill) return recording;
+  const timeline = replaceFact(detector.timeline, standstill, { ...standstill, isFinal: true });
+  return { ...recording, detector: { ...detector, timeline } };
 }
 
 /** Returns whether the pilot has stated how the flight ended, which further flying would contradict. */
@@ -46,29 +58,44 @@ export function hasEditedArrival(storedFlight: Flight, previous: DetectedFlight)
   );
 }
 
-/** Returns the part of the leg `flight` that follows `split`, or the whole leg if `split` is null. */
-export function getLegPart(flight: DetectedFlight, split: LoggedLeg['split']): DetectedFlight {
-  if (!split) return flight;
-  const { earlierFlight, blockOffMs } = split;
-  const events = flight.events.slice(earlierFlight.events.length);
-  const takeOff = events[0]?.time ?? null;
-  const blockOff = blockOffMs === null ? takeOff : new Date(blockOffMs).toISOString();
-  const part = {
-    ...flight,
-    date: blockOff === null ? flight.date : getDateAt(blockOff),
-    // The pilot may have added the airfield during the stop.
-    depIdent: events[0]?.ident ?? earlierFlight.arrIdent,
-    depPosition: earlierFlight.arrPosition,
-    viaIdents: flight.viaIdents
-      .slice(earlierFlight.viaIdents.length)
-      .filter((ident, index) => index > 0 || ident !== earlierFlight.arrIdent),
-    blockOff,
-    takeOff,
-    landingCount: flight.landingCount - earlierFlight.landingCount,
-    goAroundCount: flight.goAroundCount - earlierFlight.goAroundCount,
-    distanceNm: Math.max(0, flight.distanceNm - earlierFlight.distanceNm),
+/** Applies to `stored` the removals and additions that lead from `previous` to `next`. */
+function mergeList<Item>(
+  stored: Item[],
+  previous: Item[],
+  next: Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const [previousKeys, nextKeys] = [new Set(previous.map(getKey)), new Set(next.map(getKey))];
+  return [
+    ...stored.filter((item) => nextKeys.has(getKey(item)) || !previousKeys.has(getKey(item))),
+    ...next.filter((item) => !previousKeys.has(getKey(item))),
+  ];
+}
+
+/** Three-way merge: `storedFlight` was written from `previous`, and keeps every field in which it differs from it. */
+export function mergeDetection(storedFlight: Flight, previous: DetectedFlight, next: DetectedFlight): Flight {
+  const uneditedFields = detectedFlightSchema
+    .keyof()
+    .options.filter((name) => isDeepEqual(storedFlight[name], previous[name]))
+    .map((name) => [name, next[name]]);
+  const mergeNumber = (name: 'distanceNm' | 'landingCount' | 'goAroundCount'): number =>
+    Math.max(0, storedFlight[name] + next[name] - previous[name]);
+  const events = mergeList(
+    storedFlight.events,
+    previous.events,
+    next.events,
+    ({ type, time }: RunwayEvent) => `${type} ${time}`,
+  );
+  return clearResolvedReasons({
+    ...storedFlight,
+    viaIdents: isDeepEqual(events, storedFlight.events) ? storedFlight.viaIdents : getViaIdents(events),
+    distanceNm: mergeNumber('distanceNm'),
+    landingCount: mergeNumber('landingCount'),
+    goAroundCount: mergeNumber('goAroundCount'),
     events,
-  };
-  const uneditedFlight = createFlight({ ...part, id: 'part', tailNumber: '' });
-  return { ...part, reviewReasons: getPartReviewReasons(uneditedFlight, START_REASONS) };
+    reviewReasons: [
+      ...new Set(mergeList(storedFlight.reviewReasons, previous.reviewReasons, next.reviewReasons, String)),
+    ],
+    ...(Object.fromEntries(uneditedFields) as Partial<DetectedFlight>),
+  });
 }

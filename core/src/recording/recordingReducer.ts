@@ -1,105 +1,198 @@
-import { LEG_TIMEOUT_MS, reduceClockTick, reduceFix } from '@chockmark/core/detection/detector';
-import type { DetectorState } from '@chockmark/core/detection/detectorState';
-import { endDetection } from '@chockmark/core/detection/endDetection';
-import { getLastObservationMs } from '@chockmark/core/detection/gaps';
-import { applyManualEvent, type ManualEventType } from '@chockmark/core/detection/manualEvents';
-import type { DetectionContext, DetectorEvent, DetectorResult } from '@chockmark/core/detection/transition';
+/** The one reducer behind the app's recorder, `npm run replay` and the import of a track file. */
+import {
+  endDetection,
+  reduceClockTick,
+  reduceFix,
+  wasLastSeenAtRest,
+} from '@chockmark/core/detection/detector';
+import { recordStandstill } from '@chockmark/core/detection/motion';
+import { recordTap } from '@chockmark/core/detection/taps';
+import {
+  type Fact,
+  type FactOf,
+  findLastFact,
+  findLastMotionFact,
+  replaceFact,
+  type TapType,
+} from '@chockmark/core/detection/timeline';
+import {
+  addFact,
+  createTransition,
+  type DetectionContext,
+  type Transition,
+} from '@chockmark/core/detection/transition';
 import type { GpsFix } from '@chockmark/core/geo/fix';
+import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
-import { getEventTimeMs } from './legTimers';
-import type { PromptEvent } from './promptEvents';
-import type { RecordingState } from './recordingState';
+import { isStopDue, MAX_IDLE_FIX_INTERVAL_MS } from './automaticStop';
+import { admitFix, calibrateClock, getSystemTimeMs, getTimelineTimeMs, listPendingFixes } from './fixClock';
+import { getLegs } from './legs';
+import { listPromptEventBodies, type PromptEvent } from './promptEvents';
+import { isTrackPointDue } from './recordedTrack';
+import type { RecordingCore } from './recordingCore';
 
-export interface RecordingResult {
-  recording: RecordingState;
+export type RecordingAction =
+  /** One delivery of the location source. */
+  | { type: 'fixes'; fixes: readonly GpsFix[] }
+  | { type: 'tick' }
+  | { type: 'tap'; tapType: TapType }
+  | { type: 'undo-tap' }
+  /** The pilot has finished the shutdown checklist. */
+  | { type: 'shutdown' }
+  | { type: 'end' };
+
+export type RecordingInput = RecordingAction & { systemTimeMs: number };
+
+export interface RecordingContext extends DetectionContext {
+  /** The timestamp of the last fix before this process started. The time since then has certainly passed. */
+  restoredFixTimestamp?: number;
+}
+
+export interface RecordingResult<Recording extends RecordingCore = RecordingCore> {
+  recording: Recording;
   events: PromptEvent[];
+  /** To be appended to the track, in timeline time. */
+  trackPoints: TrackPoint[];
 }
 
-export type RecordingInput =
-  | { type: 'fix'; fix: GpsFix }
-  | { type: 'tick'; timeMs: number }
-  | { type: 'manual-event'; eventType: ManualEventType; timeMs: number };
-
-function convertEvent(event: DetectorEvent, { leg, airborne }: DetectorState): PromptEvent[] {
-  const { timeMs } = event;
-  switch (event.type) {
-    case 'phase-offered':
-      return event.phase === 'ground' ? [] : [{ type: event.type, phase: event.phase, timeMs }];
-    case 'lift-off':
-      return [{ ...event, firstTakeOffMs: getEventTimeMs(leg.events[0]) }];
-    case 'take-off-retracted':
-      return [{ type: event.type, isFirstTakeOff: !event.flight, timeMs }];
-    case 'full-stop':
-      return airborne ? [] : [event];
-    case 'leg-closed':
-      return [{ type: 'block-on', timeMs }];
-    case 'leg-reopened':
-      return [{ type: 'block-on-retracted', timeMs }];
-    case 'stop-requested':
-      return [];
-    default:
-      return [event];
-  }
-}
-
-function applyDetectorResult(
-  recording: RecordingState,
-  { state: detector, events }: DetectorResult,
-): RecordingState {
-  if (detector === recording.detector) return recording;
-  const next = { ...recording, detector };
-  for (const event of events) {
-    if (event.type === 'leg-reopened') next.reopenedMs = detector.motion.movement?.startMs ?? event.timeMs;
-    if (event.type === 'stop-requested') next.stopReason = event.reason;
-    if (event.type !== 'leg-closed') continue;
-    const { legNumber, flight } = event;
-    next.unloggedLegs = [...next.unloggedLegs, { legNumber, flight, reopenedMs: next.reopenedMs }];
-  }
-  return next;
-}
-
-function runDetector(state: DetectorState, input: RecordingInput, context: DetectionContext): DetectorResult {
-  if (input.type === 'fix') return reduceFix(state, input.fix, context);
-  if (input.type === 'tick') return reduceClockTick(state, input.timeMs, context);
-  return applyManualEvent(state, input.eventType, input.timeMs, context);
-}
-
-export function isRecordingExpired({ startMs, detector }: RecordingState, nowMs: number): boolean {
-  return nowMs - Math.max(startMs, getLastObservationMs(detector) ?? startMs) > LEG_TIMEOUT_MS;
-}
-
-/** Returns `recording` itself if nothing changed. A recording with a `stopReason` accepts no further input. */
-export function reduceRecording(
-  recording: RecordingState,
-  input: RecordingInput,
-  context: DetectionContext,
-): RecordingResult {
-  if (recording.stopReason) return { recording, events: [] };
-  const timeMs = input.type === 'fix' ? input.fix.timestamp : input.timeMs;
-  if (isRecordingExpired(recording, timeMs))
-    return { recording: { ...recording, stopReason: 'expired' }, events: [] };
-  const result = runDetector(recording.detector, input, context);
-  const events = result.events.flatMap((event) => convertEvent(event, result.state));
-  if (result.state.leg.number !== recording.detector.leg.number)
-    events.unshift({ type: 'block-off', isFirstLeg: false, timeMs });
-  return { recording: applyDetectorResult(recording, result), events };
-}
-
-/** Returns whether ending `recording` leaves a leg without a take-off, which the pilot keeps or discards. */
-export function hasUnflownLeg(recording: RecordingState, nowMs: number, context: DetectionContext): boolean {
-  return endDetection(recording.detector, nowMs, context).unflownFlight !== null;
-}
-
-/** Closes the last leg, so that `unloggedLegs` holds everything that remains to be logged. */
-export function endRecording(
-  recording: RecordingState,
+/** Runs one transition of the detector, and adds the prompt events that follow from it. */
+function applyTransition(
+  result: RecordingResult,
   nowMs: number,
-  keepsUnflownLeg: boolean,
   context: DetectionContext,
-): RecordingState {
-  const { unflownFlight, ...result } = endDetection(recording.detector, nowMs, context);
-  const endedRecording = applyDetectorResult(recording, result);
-  if (!unflownFlight || !keepsUnflownLeg) return endedRecording;
-  const unflownLeg = { legNumber: result.state.leg.number, flight: unflownFlight, reopenedMs: null };
-  return { ...endedRecording, unloggedLegs: [...endedRecording.unloggedLegs, unflownLeg] };
+  applyChanges: (transition: Transition) => void,
+): void {
+  const { recording } = result;
+  const previousLegs = getLegs(recording);
+  const transition = createTransition(
+    recording.detector,
+    previousLegs.currentLeg.flightState,
+    nowMs,
+    context,
+  );
+  applyChanges(transition);
+  recording.detector = transition.state;
+  if (getLegs(recording) === previousLegs && transition.events.length === 0) return;
+  for (const event of listPromptEventBodies(previousLegs, recording, transition.events))
+    result.events.push({ ...event, timeMs: getSystemTimeMs(recording.clock, nowMs) });
+}
+
+function applyAdmittedFix(result: RecordingResult, fix: GpsFix, context: DetectionContext): void {
+  const { recording } = result;
+  applyTransition(result, fix.timestamp, context, (transition) => reduceFix(transition, fix));
+  if (!isTrackPointDue(recording, fix)) return;
+  recording.lastTrackPointMs = fix.timestamp;
+  result.trackPoints.push(fix);
+}
+
+function applyFix(result: RecordingResult, deliveredFix: GpsFix, context: RecordingContext): void {
+  const { recording } = result;
+  const { lastFix, fixOffsetMs } = recording.clock;
+  const { clock, fixes } = admitFix(recording.clock, deliveredFix);
+  recording.clock = clock;
+  const [firstFix, newestFix] = [fixes[0], fixes.at(-1)];
+  if (!firstFix || !newestFix) return;
+
+  const timeMs = firstFix.timestamp;
+  if (clock.fixOffsetMs !== fixOffsetMs) {
+    const fact: Fact = { type: 'clock-change', timeMs, offsetMs: clock.fixOffsetMs };
+    applyTransition(result, timeMs, context, (transition) => addFact(transition, fact));
+  }
+  const isIntervalCertain =
+    lastFix !== null &&
+    (timeMs - (lastFix.timestamp + fixOffsetMs) <= MAX_IDLE_FIX_INTERVAL_MS ||
+      lastFix.timestamp === context.restoredFixTimestamp);
+  if (!isIntervalCertain) recording.idleStartMs = timeMs;
+  for (const fix of fixes) applyAdmittedFix(result, fix, context);
+  recording.isStopped = isStopDue(recording.detector, recording.idleStartMs, newestFix);
+}
+
+function applyCalibration({ recording, events }: RecordingResult, systemTimeMs: number): void {
+  const previousOffsetMs = recording.clock.systemOffsetMs;
+  recording.clock = calibrateClock(recording.clock, systemTimeMs);
+  const changeMs = (recording.clock.systemOffsetMs ?? 0) - (previousOffsetMs ?? 0);
+  if (changeMs === 0) return;
+  if (previousOffsetMs !== null) {
+    events.push({ type: 'clock-changed', shiftMs: -changeMs, timeMs: systemTimeMs });
+    return;
+  }
+  // The system clock was wrong from the start, and so were the times tapped before the first fixes.
+  const timeline = recording.detector.timeline.map((fact) =>
+    fact.type === 'tap' ? { ...fact, timeMs: fact.timeMs + changeMs } : fact,
+  );
+  recording.detector = { ...recording.detector, timeline };
+}
+
+function applyFixes(
+  result: RecordingResult,
+  fixes: readonly GpsFix[],
+  systemTimeMs: number,
+  context: RecordingContext,
+): void {
+  const { recording } = result;
+  const { lastFix } = recording.clock;
+  for (const fix of fixes) applyFix(result, fix, context);
+  if (recording.clock.lastFix !== lastFix) applyCalibration(result, systemTimeMs);
+}
+
+/** Returns the newest tap, until the fixes have observed a runway event after it. */
+export function findUndoableTap(timeline: readonly Fact[]): FactOf<'tap'> | null {
+  const tap = findLastFact(timeline, 'tap');
+  if (!tap) return null;
+  return timeline.slice(timeline.indexOf(tap)).some((fact) => fact.type === 'runway' && fact.isObserved)
+    ? null
+    : tap;
+}
+
+function undoTap({ state }: Transition): void {
+  const tap = findUndoableTap(state.timeline);
+  if (!tap) return;
+  state.timeline = state.timeline.filter(
+    (fact) => fact !== tap && !(fact.type === 'gap' && fact.endMs === tap.timeMs && !fact.mayHideLanding),
+  );
+}
+
+function recordShutdown(transition: Transition): void {
+  const { state, flightState } = transition;
+  if ((flightState !== 'taxiIn' && flightState !== 'closed') || !wasLastSeenAtRest(transition)) return;
+  recordStandstill(transition);
+  const standstill = findLastMotionFact(state.timeline);
+  if (standstill?.type === 'standstill')
+    state.timeline = replaceFact(state.timeline, standstill, { ...standstill, isFinal: true });
+  // Further taxiing is a new movement, however short the pause.
+  state.motion = { ...state.motion, movement: null };
+}
+
+/** Leaves `previous` unchanged. After a tick that changed nothing, the result holds `previous` itself. */
+export function reduceRecording<Recording extends RecordingCore>(
+  previous: Recording,
+  input: RecordingInput,
+  context: RecordingContext,
+): RecordingResult<Recording> {
+  const result: RecordingResult<Recording> = { recording: { ...previous }, events: [], trackPoints: [] };
+  const nowMs = getTimelineTimeMs(previous.clock, input.systemTimeMs);
+  if (previous.isStopped && input.type !== 'end') return { ...result, recording: previous };
+  switch (input.type) {
+    case 'fixes':
+      applyFixes(result, input.fixes, input.systemTimeMs, context);
+      break;
+    case 'tick':
+      applyTransition(result, nowMs, context, reduceClockTick);
+      if (result.events.length === 0) result.recording = previous;
+      break;
+    case 'tap':
+      applyTransition(result, nowMs, context, (transition) => recordTap(transition, input.tapType));
+      break;
+    case 'undo-tap':
+      applyTransition(result, nowMs, context, undoTap);
+      break;
+    case 'shutdown':
+      applyTransition(result, nowMs, context, recordShutdown);
+      result.events = result.events.map((event) => (event.type === 'block-on' ? { ...event, isShutdownDue: false } : event));
+      break;
+    case 'end':
+      for (const fix of listPendingFixes(previous.clock, nowMs)) applyAdmittedFix(result, fix, context);
+      applyTransition(result, nowMs, context, endDetection);
+  }
+  return result;
 }

@@ -1,6 +1,5 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
-import type { DetectorState } from '@chockmark/core/detection/detectorState';
-import { formatTimer, type TimerBounds } from '@chockmark/core/recording/legTimers';
+import { formatTimer, getDistanceFlownNm, type GetTimerBounds } from '@chockmark/core/recording/legTimers';
 import type { RecordingState } from '@chockmark/core/recording/recordingState';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -21,9 +20,9 @@ export function useRecordingValue<Value>(selectValue: (recording: RecordingState
 }
 
 /** Returns the elapsed time as `1:04`, or null without a recording and on a hidden screen. It re-renders once per minute. */
-export function useTimerText(getBounds: (detector: DetectorState) => TimerBounds): string | null {
+export function useTimerText(getBounds: GetTimerBounds): string | null {
   const isVisible = useIsScreenVisible();
-  const bounds = useRecordingValue(({ detector }) => (isVisible ? getBounds(detector) : null));
+  const bounds = useRecordingValue((recording) => (isVisible ? getBounds(recording) : null));
   return useClockValue((nowMs) => bounds && formatTimer(bounds, nowMs));
 }
 
@@ -39,11 +38,9 @@ export function useActiveAircraft(): Aircraft | null {
 
 /** Returns the distance since the leg's first take-off. Null before it, and while `isVisible` is false. */
 export function useDistanceFlownNm(isVisible: boolean): number | null {
-  return useRecordingValue(({ detector: { leg } }) =>
-    isVisible && leg.events.length > 0 ? leg.distanceNm : null,
-  );
+  return useRecordingValue((recording) => (isVisible ? getDistanceFlownNm(recording) : null));
 }
 
 export function usePhaseLabel(): string | null {
-  return useRecordingValue(({ detector }) => getPhaseLabel(detector));
+  return useRecordingValue(getPhaseLabel);
 }

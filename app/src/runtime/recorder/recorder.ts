@@ -1,56 +1,69 @@
 import type { CockpitState } from '@chockmark/core/cockpit/cockpitState';
-import { getLastObservationMs } from '@chockmark/core/detection/gaps';
-import type { ManualEventType } from '@chockmark/core/detection/manualEvents';
-import type { DetectionContext } from '@chockmark/core/detection/transition';
+import type { TapType } from '@chockmark/core/detection/timeline';
 import { InputError } from '@chockmark/core/errors';
 import type { GpsFix } from '@chockmark/core/geo/fix';
-import { FutureFixFilter } from '@chockmark/core/recording/futureFixFilter';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { postponeStop } from '@chockmark/core/recording/automaticStop';
+import { getLegs } from '@chockmark/core/recording/legs';
 import type { PromptEvent } from '@chockmark/core/recording/promptEvents';
 import {
-  endRecording,
-  hasUnflownLeg,
-  isRecordingExpired,
+  type RecordingAction,
+  type RecordingContext,
+  type RecordingResult,
   reduceRecording,
-  type RecordingInput,
 } from '@chockmark/core/recording/recordingReducer';
-import { createRecordingState, type RecordingState } from '@chockmark/core/recording/recordingState';
+import {
+  createRecordingState,
+  isOnRoadAfterFlight,
+  type RecordingState,
+} from '@chockmark/core/recording/recordingState';
+import { UnrecordedFlightObserver } from '@chockmark/core/recording/unrecordedFlight';
 import { Mutex } from 'async-mutex';
 
 import type { BaseRuntime } from '@/runtime/baseRuntime';
 import { selectAircraft } from '@/storage/aircraftRepository';
-import type { FlightReference } from '@/storage/flightRepository';
 import { logServiceFailure } from '@/utils/errors';
 import { memoizeSuccess } from '@/utils/memoizeSuccess';
 import { loadDetectionContext } from './detectionContext';
-import { RecordingNotifier } from './recordingNotifier';
+import { RecordingNotices } from './recordingNotices';
 import { RecordingPersistence } from './recordingPersistence';
 import { createRecordingStore, updateRecording } from './recordingStore';
 import { TrackRecorder } from './trackRecorder';
 
 export type PromptReducer = (recording: RecordingState, event: PromptEvent) => Partial<CockpitState>;
 
+/** Ending the recording now would leave a flight without a landing, or a leg without a take-off. */
+export type EndQuestion = 'airborne' | 'unflown';
+
 /** Runs the recording. It needs no view, because a headless background start mounts none. */
 export class Recorder {
   readonly store = createRecordingStore();
   /** Resolves once a stored recording is in `store`. It does not wait for the airfield table. */
   readonly waitUntilRestored = memoizeSuccess(() => this.restoreRecording());
-  private readonly notifier: RecordingNotifier;
   private readonly track: TrackRecorder;
   private readonly persistence: RecordingPersistence;
   /** Keeps starting, detector inputs and ending in order. */
   private readonly mutex = new Mutex();
-  private readonly futureFixFilter = new FutureFixFilter();
-  private cleanups: (() => void)[] = [];
+  private readonly notices: RecordingNotices;
+  private readonly unrecordedFlight = new UnrecordedFlightObserver();
+  private restoredFixTimestamp: number | undefined;
+  private unsubscribeFromTicks: (() => void) | null = null;
   private promptReducer: PromptReducer = () => ({});
 
   constructor(private readonly runtime: BaseRuntime) {
     this.track = new TrackRecorder(runtime.services.fileStore);
     this.persistence = new RecordingPersistence(runtime, this.store, this.track);
-    this.notifier = new RecordingNotifier(runtime);
+    this.notices = new RecordingNotices(runtime.services);
     runtime.location.setRecorderListener((fixes) => this.processFixes(fixes));
+    runtime.services.notifications.subscribeToActions(({ action }) => {
+      if (action === 'end-flight')
+        this.endRecordingOnGround().catch((error: unknown) =>
+          logServiceFailure('Ending the recording', error),
+        );
+    });
   }
 
-  /** Does nothing during a recording. */
+  /** Continues from the fixes that a screen has received, if they show a flight. Does nothing during a recording. */
   async startRecording(aircraftId: string): Promise<void> {
     const { database, services, location } = this.runtime;
     await this.waitUntilRestored();
@@ -58,30 +71,48 @@ export class Recorder {
       if (this.store.getState().recording) return;
       const aircraft = selectAircraft(database.store.getState(), aircraftId);
       if (!aircraft) throw new InputError('This aircraft has been deleted.');
-      await this.persistence.insertRecording(
-        createRecordingState(services.createId(), aircraft, this.getNowMs()),
-      );
-      this.connectRecording();
+      const flight = this.unrecordedFlight.findFlight(this.getNowMs());
+      const recording = {
+        ...createRecordingState(services.createId(), aircraft, this.getNowMs()),
+        ...flight?.recording,
+      };
+      await this.persistence.insertRecording(recording);
+      this.unrecordedFlight.discardFixes();
+      this.store.setState({ hasUnrecordedFlight: false });
+      if (flight) {
+        this.applyResult({ ...flight, recording });
+        await this.persistence.saveRecording();
+      }
+      this.subscribeToTicks();
       await location.setRecording(true);
     });
   }
 
-  /** Returns whether the last leg has no take-off, so that `endRecording` needs the pilot's decision. */
-  async hasUnflownLeg(): Promise<boolean> {
+  /** Returns what the pilot must decide before `endRecording`, or null. */
+  findEndQuestion(): Promise<EndQuestion | null> {
+    return this.accessRecording(async (recording, context) => {
+      const { flight } = getLegs(this.reduceAction(recording, { type: 'end' }, context).recording).currentLeg;
+      if (flight.events.length === 0) return 'unflown';
+      return getLegs(recording).currentLeg.flightState === 'airborne' && flight.landing === null
+        ? 'airborne'
+        : null;
+    });
+  }
+
+  /** Returns the flights that the recording has logged, oldest first. */
+  async endRecording({ keepsUnflownLeg = false } = {}): Promise<Flight[]> {
     return (
-      (await this.accessRecording(async (recording, context) =>
-        hasUnflownLeg(recording, this.getNowMs(), context),
-      )) ?? false
+      (await this.accessRecording((_recording, context) => this.finishRecording(context, keepsUnflownLeg))) ??
+      []
     );
   }
 
-  /** Returns the last flight of the recording, or null if it logged none. */
-  endRecording({ keepsUnflownLeg = false } = {}): Promise<FlightReference | null> {
-    return this.accessRecording((_recording, context) => this.finishRecording(context, keepsUnflownLeg));
+  recordTap(tapType: TapType): Promise<void> {
+    return this.processAction({ type: 'tap', tapType });
   }
 
-  recordManualEvent(eventType: ManualEventType): Promise<void> {
-    return this.processInputs([{ type: 'manual-event', eventType, timeMs: this.getNowMs() }]);
+  undoTap(): Promise<void> {
+    return this.processAction({ type: 'undo-tap' });
   }
 
   /** `promptReducer` runs for each prompt event, and its changes are stored together with that event's cause. */
@@ -91,21 +122,24 @@ export class Recorder {
 
   /** Makes the block-on final if the aircraft is at rest after a landing. Otherwise it does nothing. */
   recordShutdown(): Promise<void> {
-    updateRecording(this.store, (recording) => ({
-      ...recording,
-      detector: { ...recording.detector, reopenDeadlineMs: null },
-    }));
-    return this.persistence.saveRecording();
-  }
-
-  private getNowMs(): number {
-    return this.runtime.services.clock.getNowMs();
+    return this.processAction({ type: 'shutdown' });
   }
 
   /** Updates `store` synchronously, so that a tap never waits for storage. */
   updateCockpit(getChanges: (recording: RecordingState) => Partial<CockpitState>): Promise<void> {
-    updateRecording(this.store, (recording) => ({ ...recording, ...getChanges(recording) }));
+    updateRecording(this.store, (recording) => ({
+      ...postponeStop(recording, this.getNowMs()),
+      ...getChanges(recording),
+    }));
     return this.persistence.saveRecording();
+  }
+
+  dismissAutomaticStop(): void {
+    this.store.setState({ automaticStop: null });
+  }
+
+  private getNowMs(): number {
+    return this.runtime.services.clock.getNowMs();
   }
 
   private async restoreRecording(): Promise<void> {
@@ -113,82 +147,97 @@ export class Recorder {
     const { recording } = this.store.getState();
     // Notifications and the location task outlive the process that started them.
     // A restored recording keeps its notifications, because Android restarts a headless runtime every few seconds.
-    if (!recording) void this.notifier.cancelAllNotifications();
-    if (recording && (recording.stopReason || isRecordingExpired(recording, this.getNowMs())))
-      return this.processTick();
-    if (recording) this.connectRecording();
+    if (!recording) void this.notices.cancelAllNotifications();
+    this.restoredFixTimestamp = recording?.clock.lastFix?.timestamp;
+    if (recording) this.subscribeToTicks();
     void this.runtime.location.setRecording(recording !== null);
   }
 
-  private connectRecording(): void {
-    this.cleanups = [
-      this.runtime.services.clock.subscribeToTicks(() => {
-        if (!this.mutex.isLocked()) this.processTick();
-      }),
-    ];
+  private subscribeToTicks(): void {
+    this.unsubscribeFromTicks = this.runtime.services.clock.subscribeToTicks(() => {
+      if (this.mutex.isLocked()) return;
+      this.processAction({ type: 'tick' }).catch((error: unknown) => logServiceFailure('Processing a clock tick', error));
+    });
   }
 
   /** Returns null without a recording. */
   private accessRecording<Result>(
-    operation: (recording: RecordingState, context: DetectionContext) => Promise<Result>,
+    operation: (recording: RecordingState, context: RecordingContext) => Promise<Result>,
   ): Promise<Result | null> {
     return this.mutex.runExclusive(async () => {
+      const context = await loadDetectionContext(this.runtime);
       const { recording } = this.store.getState();
-      return recording && operation(recording, await loadDetectionContext(this.runtime));
+      return (
+        recording && operation(recording, { ...context, restoredFixTimestamp: this.restoredFixTimestamp })
+      );
     });
   }
 
   private async processFixes(fixes: readonly GpsFix[]): Promise<void> {
     await this.waitUntilRestored();
-    const { recording } = this.store.getState();
-    if (!recording) return;
-    const sortedFixes = fixes.slice().sort((first, second) => first.timestamp - second.timestamp);
-    const referenceMs = Math.max(this.getNowMs(), getLastObservationMs(recording.detector) ?? 0);
-    const acceptedFixes = this.futureFixFilter.filterFixes(sortedFixes, referenceMs);
-    this.track.addFixes(acceptedFixes);
-    await this.processInputs(acceptedFixes.map((fix) => ({ type: 'fix', fix })));
+    if (this.store.getState().recording) return this.processAction({ type: 'fixes', fixes });
+    const context = await loadDetectionContext(this.runtime);
+    if (this.store.getState().recording) return;
+    this.unrecordedFlight.addFixes(fixes, this.getNowMs(), context);
+    const hasUnrecordedFlight = this.unrecordedFlight.findFlight(this.getNowMs()) !== null;
+    if (hasUnrecordedFlight !== this.store.getState().hasUnrecordedFlight)
+      this.store.setState({ hasUnrecordedFlight });
   }
 
-  private processTick(): void {
-    this.processInputs([{ type: 'tick', timeMs: this.getNowMs() }]).catch((error: unknown) =>
-      logServiceFailure('Processing a clock tick', error),
+  private reduceAction(
+    recording: RecordingState,
+    action: RecordingAction,
+    context: RecordingContext,
+  ): RecordingResult<RecordingState> {
+    return reduceRecording(recording, { ...action, systemTimeMs: this.getNowMs() }, context);
+  }
+
+  private applyResult({ recording, events, trackPoints }: RecordingResult<RecordingState>): void {
+    let next = events.reduce(
+      (state, event) => ({ ...state, ...this.promptReducer(state, event) }),
+      recording,
     );
+    const legCount = getLegs(next).flownLegs.length;
+    if (isOnRoadAfterFlight(next) && legCount > next.roadNoticeLegCount) {
+      next = { ...next, roadNoticeLegCount: legCount };
+      this.notices.showRoadNotice();
+    }
+    if (next.roadNoticeLegCount > 0 && events.some(({ type }) => type === 'lift-off'))
+      this.notices.dismissRoadNotice();
+    this.track.addPoints(trackPoints);
+    this.notices.updateWatchdog(next);
+    updateRecording(this.store, () => next);
   }
 
-  private async processInputs(inputs: readonly RecordingInput[]): Promise<void> {
-    const isSaveDue = await this.accessRecording(async (previousRecording, context) => {
-      updateRecording(this.store, (recording) =>
-        inputs.reduce((previous, input) => {
-          const result = reduceRecording(previous, input, context);
-          return result.events.reduce(
-            (next, event) => ({ ...next, ...this.promptReducer(next, event) }),
-            result.recording,
-          );
-        }, recording),
-      );
-      const { recording } = this.store.getState();
-      if (!recording?.stopReason)
-        return recording !== null && this.persistence.isSaveDue(previousRecording, recording);
-      await this.finishRecording(context, false);
-      return false;
+  private async processAction(action: RecordingAction): Promise<void> {
+    const isSaveDue = await this.accessRecording(async (recording, context) => {
+      const result = this.reduceAction(recording, action, context);
+      this.applyResult(result);
+      if (result.recording.isStopped) await this.finishRecording(context, false);
+      const isEvent = result.events.length > 0 || (action.type !== 'fixes' && action.type !== 'tick');
+      return isEvent || this.persistence.isCheckpointDue(recording, result.recording);
     });
     // Outside the mutex, so that a slow write does not delay the next checklist.
     if (isSaveDue) await this.persistence.saveRecording();
   }
 
-  private async finishRecording(
-    context: DetectionContext,
-    keepsUnflownLeg: boolean,
-  ): Promise<FlightReference | null> {
-    const flight = await this.persistence.removeRecording((recording) =>
-      endRecording(recording, this.getNowMs(), keepsUnflownLeg, context),
+  /** The notification with this action may outlive the stop for which it was shown. */
+  private async endRecordingOnGround(): Promise<void> {
+    await this.waitUntilRestored();
+    if ((await this.findEndQuestion()) !== 'airborne') await this.endRecording();
+  }
+
+  private async finishRecording(context: RecordingContext, keepsUnflownLeg: boolean): Promise<Flight[]> {
+    const flights = await this.persistence.removeRecording(
+      (recording) => this.reduceAction(recording, { type: 'end' }, context).recording,
+      keepsUnflownLeg,
     );
-    this.cleanups.splice(0).forEach((cleanup) => cleanup());
+    this.unsubscribeFromTicks?.();
     const { automaticStop } = this.store.getState();
-    await this.notifier.cancelAllNotifications();
-    if (automaticStop) await this.notifier.showAutomaticStop(automaticStop);
+    await this.notices.cancelAllNotifications();
+    if (automaticStop) await this.notices.showAutomaticStop(automaticStop);
     // Last, because the system may suspend a background app as soon as its location task stops.
     await this.runtime.location.setRecording(false);
-    return flight;
+    return flights;
   }
 }

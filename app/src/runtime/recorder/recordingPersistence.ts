@@ -1,31 +1,25 @@
-import {
-  type LoggedLeg,
-  type RecordingState,
-  recordingStateSchema,
-} from '@chockmark/core/recording/recordingState';
-import { addDays } from '@chockmark/core/time/calendarDate';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { finalizeLoggedLeg, listUnloggedLegs } from '@chockmark/core/recording/legReconciliation';
+import { getLegs } from '@chockmark/core/recording/legs';
+import { type RecordingState, recordingStateSchema } from '@chockmark/core/recording/recordingState';
 
 import { DOCUMENT_NAMES } from '@/constants/storageKeys';
 import type { BaseRuntime } from '@/runtime/baseRuntime';
 import { getChecklistsDocument } from '@/storage/aircraftRepository';
-import type { DatabaseReader, Transaction } from '@/storage/database';
-import { findFlight, type FlightReference, readFlights } from '@/storage/flightRepository';
+import type { Transaction } from '@/storage/database';
 import type { DocumentDefinition } from '@/storage/recordCodec';
-import { updateSettings } from '@/storage/settingsRepository';
+import { selectSettings, updateSettings } from '@/storage/settingsRepository';
 import { logServiceFailure } from '@/utils/errors';
-import { writeLegFlight } from './flightWriter';
+import {
+  type FlightWriteContext,
+  hasPilotEndedLeg,
+  readLoggedFlights,
+  writeLeg,
+  writeLegs,
+} from './flightWriter';
 import { selectRecordingAircraft } from './recordingSelectors';
 import { type RecordingStore, updateRecording } from './recordingStore';
 import type { TrackRecorder } from './trackRecorder';
-
-/** Returns `loggedLeg` with the flight that ends with its landing, which has another id after a merge or split. */
-async function relocateLoggedLeg(reader: DatabaseReader, loggedLeg: LoggedLeg): Promise<LoggedLeg> {
-  const { date, landing } = loggedLeg.flight;
-  if (landing === null) return loggedLeg;
-  const flights = await readFlights(reader, { firstDate: addDays(date, -1), lastDate: addDays(date, 1) });
-  const match = flights.find((flight) => flight.landing === landing && flight.events.length > 0);
-  return match ? { ...loggedLeg, entry: { id: match.id, date: match.date } } : loggedLeg;
-}
 
 /** A force-quit loses the fixes of at most this interval, a dropout that detection tolerates. */
 export const CHECKPOINT_INTERVAL_MS = 15_000;
@@ -35,16 +29,6 @@ export const recordingDocument: DocumentDefinition<RecordingState> = {
   name: DOCUMENT_NAMES.recording,
   schema: recordingStateSchema,
 };
-
-function hasEvent(previous: RecordingState, { progress, detector, unloggedLegs }: RecordingState): boolean {
-  return (
-    progress !== previous.progress ||
-    unloggedLegs.length > previous.unloggedLegs.length ||
-    detector.flightState !== previous.detector.flightState ||
-    detector.leg.events !== previous.detector.leg.events ||
-    detector.lastManualEventMs !== previous.detector.lastManualEventMs
-  );
-}
 
 /** Moves the recording between `store` and the database. Each transaction reads the recording when its turn comes. */
 export class RecordingPersistence {
@@ -72,13 +56,12 @@ export class RecordingPersistence {
     await this.activateRecording(recording);
   }
 
-  /** An event is saved at once. Between events, fixes are saved once per `CHECKPOINT_INTERVAL_MS`. */
-  isSaveDue(previousRecording: RecordingState, recording: RecordingState): boolean {
-    if (recording.detector === previousRecording.detector && recording.unloggedLegs.length === 0)
-      return false;
-    if (hasEvent(previousRecording, recording)) return true;
+  /** Between events, fixes are saved and a failed write of a flight is retried once per `CHECKPOINT_INTERVAL_MS`. */
+  isCheckpointDue(previousRecording: RecordingState, recording: RecordingState): boolean {
     // The absolute value keeps checkpoints coming after the system clock is set back.
-    return Math.abs(this.runtime.services.clock.getNowMs() - this.lastSaveMs) >= CHECKPOINT_INTERVAL_MS;
+    if (Math.abs(this.runtime.services.clock.getNowMs() - this.lastSaveMs) < CHECKPOINT_INTERVAL_MS)
+      return false;
+    return recording !== previousRecording || listUnloggedLegs(recording).length > 0;
   }
 
   /** Stores the recording together with the flights of its closed legs. Never rejects. */
@@ -90,29 +73,35 @@ export class RecordingPersistence {
       );
     } catch (flightError) {
       logServiceFailure('Writing the flight', flightError);
-      // The closed legs stay in the stored recording, and the next save logs them.
+      // The timeline keeps the closed legs, and the next save logs them.
       await this.runTransaction((transaction, recording) =>
         transaction.writeRecords(recordingDocument, [recording]),
       ).catch((recordingError: unknown) => logServiceFailure('Writing the recording', recordingError));
     }
   }
 
-  /** Logs the legs of `getEndedRecording`, removes the recording, and returns its last flight. A failure changes nothing. */
-  removeRecording(
+  /** Logs the legs of `getEndedRecording`, removes the recording, and returns its flights. A failure changes nothing. */
+  async removeRecording(
     getEndedRecording: (recording: RecordingState) => RecordingState,
-  ): Promise<FlightReference | null> {
-    return this.runTransaction(async (transaction, recording) => {
-      const loggedLeg = await this.writeFlights(transaction, getEndedRecording(recording));
-      const flight = loggedLeg && (await findFlight(transaction, loggedLeg.entry));
-      const reference = flight && { id: flight.id, date: flight.date };
+    keepsUnflownLeg: boolean,
+  ): Promise<Flight[]> {
+    const result = await this.runTransaction(async (transaction, recording) => {
+      const context = this.createWriteContext(transaction, recording);
+      const isLegEnded = await hasPilotEndedLeg(transaction, recording);
+      let endedRecording = await writeLegs(
+        context,
+        getEndedRecording(isLegEnded ? finalizeLoggedLeg(recording) : recording),
+      );
+      const { currentLeg } = getLegs(endedRecording);
+      if (keepsUnflownLeg && currentLeg.flight.events.length === 0)
+        endedRecording = await writeLeg(context, endedRecording, currentLeg);
+      const flights = await readLoggedFlights(transaction, endedRecording);
       await transaction.writeRecords(recordingDocument, []);
       transaction.addCleanup(() => this.track.removeRecordings(this.store.getState().recording?.id));
-      this.store.setState({
-        recording: null,
-        automaticStop: recording.stopReason && { reason: recording.stopReason, flight: reference },
-      });
-      return reference;
+      this.store.setState({ recording: null, automaticStop: recording.isStopped ? { flights } : null });
+      return flights;
     });
+    return result ?? [];
   }
 
   private async activateRecording(recording: RecordingState): Promise<void> {
@@ -135,28 +124,32 @@ export class RecordingPersistence {
 
   private async writeRecordingAndFlights(transaction: Transaction, recording: RecordingState): Promise<void> {
     await this.track.flushPointsIfDue(recording.id);
-    if (recording.unloggedLegs.length === 0) return transaction.writeRecords(recordingDocument, [recording]);
-    const loggedLeg = await this.writeFlights(transaction, recording);
-    await transaction.writeRecords(recordingDocument, [{ ...recording, loggedLeg, unloggedLegs: [] }]);
+    const isLegEnded = await hasPilotEndedLeg(transaction, recording);
+    const endLeg = (state: RecordingState): RecordingState => (isLegEnded ? finalizeLoggedLeg(state) : state);
+    const loggedRecording = await writeLegs(
+      this.createWriteContext(transaction, recording),
+      endLeg(recording),
+    );
+    await transaction.writeRecords(recordingDocument, [loggedRecording]);
+    if (loggedRecording === recording) return;
+    // Fixes may have advanced the recording in the meantime.
+    const { loggedFlights, lastLoggedLeg } = loggedRecording;
     updateRecording(this.store, (currentRecording) => ({
-      ...currentRecording,
-      loggedLeg,
-      unloggedLegs: currentRecording.unloggedLegs.slice(recording.unloggedLegs.length),
+      ...endLeg(currentRecording),
+      loggedFlights,
+      lastLoggedLeg,
     }));
   }
 
-  private async writeFlights(transaction: Transaction, recording: RecordingState): Promise<LoggedLeg | null> {
-    let loggedLeg = recording.loggedLeg && (await relocateLoggedLeg(transaction, recording.loggedLeg));
-    if (recording.unloggedLegs.length === 0) return loggedLeg;
+  private createWriteContext(transaction: Transaction, recording: RecordingState): FlightWriteContext {
     const { services, database } = this.runtime;
-    const aircraft = selectRecordingAircraft(database.store.getState(), recording);
-    const context = {
+    const state = database.store.getState();
+    return {
       services,
       transaction,
-      aircraft,
-      trackPoints: await this.track.readPoints(recording.id),
+      aircraft: selectRecordingAircraft(state, recording),
+      usualFunction: selectSettings(state).usualFunction,
+      readTrackPoints: () => this.track.readPoints(recording.id),
     };
-    for (const leg of recording.unloggedLegs) loggedLeg = await writeLegFlight(context, leg, loggedLeg);
-    return loggedLeg;
   }
 }

@@ -1,24 +1,28 @@
-import type { AutomaticStopReason, RecordingState } from '@chockmark/core/recording/recordingState';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import type { RecordingState } from '@chockmark/core/recording/recordingState';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FlightReference } from '@/storage/flightRepository';
-
 export interface AutomaticStop {
-  reason: AutomaticStopReason;
-  /** The last flight of the recording, or null if it logged none. */
-  flight: FlightReference | null;
+  /** What the recording has logged, oldest first. */
+  flights: readonly Flight[];
 }
 
 export interface RecordingStoreState {
   recording: RecordingState | null;
-  /** Non-null if the previous recording ended without "End flight". */
+  /** Non-null if the previous recording ended without "End flight", until the pilot dismisses the notice. */
   automaticStop: AutomaticStop | null;
+  /** True while there is no recording, and the fixes that a screen has received show a flight. */
+  hasUnrecordedFlight: boolean;
 }
 
 export type RecordingStore = StoreApi<RecordingStoreState>;
 
 export function createRecordingStore(): RecordingStore {
-  return createStore<RecordingStoreState>(() => ({ recording: null, automaticStop: null }));
+  return createStore<RecordingStoreState>(() => ({
+    recording: null,
+    automaticStop: null,
+    hasUnrecordedFlight: false,
+  }));
 }
 
 /** Does nothing without a recording, or if `getNextRecording` returns its argument. */

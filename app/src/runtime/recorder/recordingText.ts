@@ -1,5 +1,6 @@
-import type { DetectorState, FlightPhase, FlightState } from '@chockmark/core/detection/detectorState';
-import type { AutomaticStopReason } from '@chockmark/core/recording/recordingState';
+import type { FlightPhase, FlightState } from '@chockmark/core/detection/detectorState';
+import type { RecordingCore } from '@chockmark/core/recording/recordingCore';
+import { getFlightState } from '@chockmark/core/recording/recordingState';
 
 import type { AutomaticStop } from './recordingStore';
 
@@ -14,23 +15,32 @@ const AIRBORNE_LABELS: Record<FlightPhase, string> = {
   ground: 'Take-off',
   afterTakeoff: 'Airborne',
   cruise: 'Cruise',
+  descent: 'Descent',
   approach: 'Approach',
-};
-
-const STOP_CAUSES: Record<AutomaticStopReason, string> = {
-  parked: 'The aircraft has been parked for two hours.',
-  'left-by-road': 'You have left the airfield.',
-  expired: 'The flight was left open without GPS.',
+  final: 'Final',
 };
 
 export const AUTOMATIC_STOP_TITLE = 'Recording stopped';
 
-export function getPhaseLabel({ flightState, phase }: DetectorState): string {
-  return flightState === 'airborne' ? AIRBORNE_LABELS[phase] : GROUND_LABELS[flightState];
+export const ROAD_NOTICE = {
+  title: 'Still recording',
+  message: 'Your flight is in the log. End the flight unless you will fly again.',
+};
+
+export function getPhaseLabel(recording: RecordingCore): string {
+  const flightState = getFlightState(recording);
+  const { airborne, phase } = recording.detector;
+  // Without `airborne`, the take-off was tapped.
+  return flightState === 'airborne'
+    ? AIRBORNE_LABELS[airborne ? phase : 'afterTakeoff']
+    : GROUND_LABELS[flightState];
 }
 
-export function describeAutomaticStop({ reason, flight }: AutomaticStop): string {
-  if (!flight) return `${STOP_CAUSES[reason]} No flight was logged.`;
-  const advice = reason === 'expired' ? ' Please check its times.' : '';
-  return `${STOP_CAUSES[reason]} Your flight is in the log.${advice}`;
+export function describeAutomaticStop({ flights }: AutomaticStop): string {
+  const cause = 'The aircraft has not moved for three hours.';
+  if (flights.length === 0) return `${cause} No flight was logged.`;
+  const advice = flights.some(({ unobservedInterval }) => unobservedInterval)
+    ? ' Please check the times.'
+    : '';
+  return `${cause} ${flights.length === 1 ? 'Your flight is' : 'Your flights are'} in the log.${advice}`;
 }

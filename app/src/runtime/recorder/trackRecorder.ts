@@ -1,4 +1,3 @@
-import { type GpsFix, isFixAccurate } from '@chockmark/core/geo/fix';
 import { decodeTrackPoints, encodeTrackPoints, type TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
 import type { FileStore } from '@/services/fileStore';
@@ -6,35 +5,27 @@ import { logServiceFailure } from '@/utils/errors';
 
 /** Separate from the flights' tracks, because a recording is untrimmed and must not be backed up or exported. */
 const RECORDING_DIRECTORY = 'recordings';
-const POINT_INTERVAL_MS = 5000;
 /** Every third checkpoint appends, which keeps both kinds of write together below one per 10 s. */
-const MIN_APPEND_POINT_COUNT = 8;
+const MIN_APPEND_DURATION_MS = 35_000;
 
 function getRecordingPath(recordingId: string): string {
   return `${RECORDING_DIRECTORY}/${recordingId}.track`;
 }
 
-/** Thins the fixes of a recording and appends them to a file. No method rejects, because a flight needs no track. */
+/** Appends the track points of a recording to a file. No method rejects, because a flight needs no track. */
 export class TrackRecorder {
   private unwrittenPoints: TrackPoint[] = [];
-  private lastIntervalIndex = -Infinity;
 
   constructor(private readonly fileStore: FileStore) {}
 
-  /** Keeps the first accurate fix of each interval, so the result does not depend on batch boundaries. */
-  addFixes(fixes: readonly GpsFix[]): void {
-    for (const fix of fixes) {
-      const intervalIndex = Math.floor(fix.timestamp / POINT_INTERVAL_MS);
-      if (!(intervalIndex > this.lastIntervalIndex && isFixAccurate(fix))) continue;
-      this.lastIntervalIndex = intervalIndex;
-      this.unwrittenPoints.push(fix);
-    }
+  addPoints(points: readonly TrackPoint[]): void {
+    this.unwrittenPoints = this.unwrittenPoints.concat(points);
   }
 
   /** After a failure, the points stay in memory for the next call. Calls must not overlap. */
   async flushPointsIfDue(recordingId: string): Promise<void> {
     const points = this.unwrittenPoints.slice();
-    if (points.length < MIN_APPEND_POINT_COUNT) return;
+    if ((points.at(-1)?.timestamp ?? 0) - (points[0]?.timestamp ?? 0) < MIN_APPEND_DURATION_MS) return;
     try {
       await this.fileStore.appendFile(getRecordingPath(recordingId), encodeTrackPoints(points));
       this.unwrittenPoints.splice(0, points.length);
@@ -55,7 +46,6 @@ export class TrackRecorder {
 
   discardUnwrittenPoints(): void {
     this.unwrittenPoints = [];
-    this.lastIntervalIndex = -Infinity;
   }
 
   /** Removes the file of every recording except `activeRecordingId`. */

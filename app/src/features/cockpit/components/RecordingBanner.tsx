@@ -1,3 +1,5 @@
+import { getLegs } from '@chockmark/core/recording/legs';
+import { getFlightState, isOnRoadAfterFlight } from '@chockmark/core/recording/recordingState';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -5,19 +7,22 @@ import { useGpsQuality } from '@/features/cockpit/hooks/useGpsQuality';
 import { LocationAccessBanner } from '@/features/nav/components/LocationAccessBanner';
 import { useLocationState } from '@/runtime/hooks/useLocation';
 import { useRecordingValue } from '@/runtime/hooks/useRecording';
+import { ROAD_NOTICE } from '@/runtime/recorder/recordingText';
 
 /** Shows what limits the recording. Before taxi, it also confirms that nothing does. */
 export function RecordingBanner(): ReactElement | null {
   const access = useLocationState((state) => state.access);
   const mode = useLocationState((state) => state.mode);
   const { quality } = useGpsQuality();
-  const flightState = useRecordingValue(({ detector }) => detector.flightState);
+  const flightState = useRecordingValue(getFlightState);
+  const isOnRoad = useRecordingValue(isOnRoadAfterFlight);
   const isLegLogged = useRecordingValue(
-    ({ detector, loggedLeg }) => loggedLeg?.legNumber === detector.leg.number,
+    (recording) => recording.loggedFlights.length > getLegs(recording).currentLeg.index,
   );
 
   if (access === 'undetermined') return null;
   if (access !== 'granted') return <LocationAccessBanner reason="Tap to log each time." />;
+  if (isOnRoad) return <Banner icon="car" {...ROAD_NOTICE} />;
   if (flightState === 'closed' && isLegLogged)
     return (
       <Banner tone="success" title="Flight logged" message="End the flight, or go on to the next leg." />

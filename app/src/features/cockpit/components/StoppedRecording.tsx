@@ -1,19 +1,36 @@
-import type { ReactElement } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { type ReactElement, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { ContentColumn } from '@/components/screen/ContentColumn';
 import { useStore } from 'zustand';
 
 import { AppButton } from '@/components/AppButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
+import { useOpenRecordedFlights } from '@/features/cockpit/hooks/useEndRecording';
 import { useStartRecording } from '@/features/cockpit/hooks/useStartRecording';
-import { useAppNavigation } from '@/routes/routes';
 import { useDatabaseState } from '@/runtime/hooks/useDatabase';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { AUTOMATIC_STOP_TITLE, describeAutomaticStop } from '@/runtime/recorder/recordingText';
 import { selectLastUsedAircraft } from '@/storage/aircraftRepository';
 
+/** Reports an automatic stop on every other screen, until the pilot dismisses it or starts a recording. */
+export function StopNotice(): ReactElement | null {
+  const { recorder } = useRuntime();
+  const stop = useStore(recorder.store, (state) => state.automaticStop);
+  const routeName = use(NavigationRouteContext)?.name;
+  if (!stop || routeName === undefined || routeName === 'Flight') return null;
+  return (
+    <ContentColumn style={styles.notice}>
+      <Banner tone="warning" title={AUTOMATIC_STOP_TITLE} message={describeAutomaticStop(stop)} onDismiss={() => recorder.dismissAutomaticStop()} />
+    </ContentColumn>
+  );
+}
+
 /** The flight view without a recording, usually because the recording has stopped by itself. */
 export function StoppedRecording(): ReactElement {
-  const navigation = useAppNavigation();
+  const openFlights = useOpenRecordedFlights();
   const startRecording = useStartRecording();
   const stop = useStore(useRuntime().recorder.store, (state) => state.automaticStop);
   const aircraft = useDatabaseState(selectLastUsedAircraft);
@@ -24,11 +41,8 @@ export function StoppedRecording(): ReactElement {
         title={stop ? AUTOMATIC_STOP_TITLE : 'No flight in progress'}
         message={stop ? describeAutomaticStop(stop) : 'Start a flight to run checklists and record times.'}
       >
-        {stop?.flight && (
-          <AppButton
-            label="Show entry"
-            onPress={() => navigation.replace('FlightEditor', { flight: stop.flight })}
-          />
+        {stop && stop.flights.length > 0 && (
+          <AppButton label="Show day sheet" onPress={() => openFlights(stop.flights)} />
         )}
         {aircraft && (
           <AppButton
@@ -41,3 +55,5 @@ export function StoppedRecording(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingBottom: 8 } });

@@ -1,12 +1,19 @@
+import type { FlightState } from '@chockmark/core/detection/detectorState';
+import type { Flight } from '@chockmark/core/logbook/flight';
+import { getFlightState } from '@chockmark/core/recording/recordingState';
+import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
+import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useState } from 'react';
 
 import { useAppNavigation } from '@/routes/routes';
+import { useRecordingValue } from '@/runtime/hooks/useRecording';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
+import type { EndQuestion } from '@/runtime/recorder/recorder';
 import { useAsyncAction } from '@/utils/useAsyncAction';
 
 export interface EndRecordingFlow {
   /** What the pilot must answer before the recording ends. */
-  question: 'airborne' | 'unflown' | null;
+  question: EndQuestion | null;
   isEnding: boolean;
   errorMessage: string | null;
   /** Ends the recording, or sets `question`. */
@@ -15,31 +22,46 @@ export interface EndRecordingFlow {
   cancelEnd: () => void;
 }
 
-/** After the recording has ended, its last flight replaces the flight view. */
+/** Returns a function that replaces the screen with the day sheet of `flights`, or leaves it if there are none. */
+export function useOpenRecordedFlights(): (flights: readonly Flight[]) => void {
+  const navigation = useAppNavigation();
+  const timeReference = useSetting('timeReference');
+  return (flights) => {
+    const dates = flights.map((flight) => getDisplayedDate(flight, timeReference)).sort();
+    const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+    if (!firstDate || !lastDate) navigation.goBack();
+    else navigation.replace('DaySheet', { firstDate, lastDate });
+  };
+}
+
+/** After the recording has ended, its flights replace the flight view. */
 export function useEndRecording(): EndRecordingFlow {
   const { recorder } = useRuntime();
   const navigation = useAppNavigation();
-  const [question, setQuestion] = useState<EndRecordingFlow['question']>(null);
+  const openFlights = useOpenRecordedFlights();
+  const flightState = useRecordingValue(getFlightState);
+  const [dialog, setDialog] = useState<{ question: EndQuestion; flightState: FlightState | null } | null>(
+    null,
+  );
+  // A take-off or landing outdates the question.
+  if (dialog && (dialog.flightState === 'airborne') !== (flightState === 'airborne')) setDialog(null);
 
-  const findQuestion = async (): Promise<EndRecordingFlow['question']> => {
-    if (await recorder.hasUnflownLeg()) return 'unflown';
-    return recorder.store.getState().recording?.detector.airborne ? 'airborne' : null;
-  };
-  const action = useAsyncAction(async (answer?: { keepsUnflownLeg: boolean }) => {
-    const openQuestion = answer ? null : await findQuestion();
-    setQuestion(openQuestion);
-    if (openQuestion) return;
-    const flight = await recorder.endRecording(answer);
-    if (flight) navigation.replace('FlightEditor', { flight });
-    else navigation.goBack();
-  });
+  const action = useAsyncAction(
+    async (answeredQuestion?: EndQuestion, options?: { keepsUnflownLeg: boolean }) => {
+      const question = await recorder.findEndQuestion();
+      const isUnanswered = question !== null && question !== answeredQuestion;
+      setDialog(isUnanswered ? { question, flightState } : null);
+      if (isUnanswered) return;
+      openFlights(await recorder.endRecording(options));
+    },
+  );
 
   return {
-    question,
+    question: dialog?.question ?? null,
     isEnding: action.isRunning,
     errorMessage: action.errorMessage,
     requestEnd: () => action.runAction(),
-    confirmEnd: (options = { keepsUnflownLeg: false }) => action.runAction(options),
-    cancelEnd: () => setQuestion(null),
+    confirmEnd: (options) => action.runAction(dialog?.question, options),
+    cancelEnd: () => setDialog(null),
   };
 }
