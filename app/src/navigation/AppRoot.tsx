@@ -11,13 +11,14 @@ import { ErrorScreen } from '@/components/screen/ErrorScreen';
 import { type ScreenSlots, ScreenSlotsContext } from '@/components/screen/screenSlots';
 import { TouchGuard } from '@/components/TouchGuard';
 import { RecordingBar } from '@/features/cockpit/components/RecordingBar';
+import { StopNotice } from '@/features/cockpit/components/StoppedRecording';
 import { EmergencyButton } from '@/features/emergency/components/EmergencyButton';
 import { EmergencyOverlay } from '@/features/emergency/components/EmergencyOverlay';
 import { useEmergencyStore } from '@/runtime/emergencyStore';
 import { RootNavigator } from './RootNavigator';
 import { useStartup } from './useStartup';
 
-const SCREEN_SLOTS: ScreenSlots = { EmergencyButton, RecordingBar };
+const SCREEN_SLOTS: ScreenSlots = { EmergencyButton, RecordingBar, StopNotice };
 
 /** Holds the screens and their dialogs, which keep their state while the emergency overlay covers them. */
 function ScreenLayer({ children }: { children: ReactElement }): ReactElement {

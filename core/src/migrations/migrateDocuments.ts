@@ -1,5 +1,6 @@
 import { convertCockpitState } from './convertCockpitState';
 import { correctTemplateChecklists } from './correctTemplateChecklists';
+import { migrateRecordingTimeline } from './migrateRecordingTimeline';
 import type { MigrationStep, StoredDocuments } from './migrationStep';
 import { refineChecklistPhases } from './refineChecklistPhases';
 
@@ -11,6 +12,7 @@ const MIGRATION_STEPS: readonly MigrationStep[] = [
   correctTemplateChecklists,
   convertCockpitState,
   refineChecklistPhases,
+  migrateRecordingTimeline,
 ];
 
 function applyStep(documents: StoredDocuments, step: MigrationStep): StoredDocuments {

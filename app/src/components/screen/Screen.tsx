@@ -60,7 +60,7 @@ function FocusedOnly({ children }: PropsWithChildren): ReactNode {
 /** The frame of a tab or stack screen. A stack screen gets a back button. */
 export function Screen({ title, subtitle, footer, addButton, children }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { RecordingBar } = use(ScreenSlotsContext);
+  const { RecordingBar, StopNotice } = use(ScreenSlotsContext);
   const navigation = use(NavigationContext);
   const tabBarHeight = use(BottomTabBarHeightContext);
   const insets = useSafeAreaInsets();
@@ -89,6 +89,7 @@ export function Screen({ title, subtitle, footer, addButton, children }: ScreenP
         onBack={tabBarHeight === undefined ? navigation?.goBack : undefined}
       />
       <StorageBanner />
+      <StopNotice />
       <View style={styles.body}>
         {typeof children === 'function' ? (
           children(contentInsets)

@@ -12,6 +12,7 @@ import { LiveValuesProvider, useGpsStatus, useLiveValues } from '@/features/nav/
 import { LocationAccessBanner } from '@/features/nav/components/LocationAccessBanner';
 import { NearestAirfieldCard } from '@/features/nav/components/NearestAirfieldCard';
 import { NextAirfieldList } from '@/features/nav/components/NextAirfieldList';
+import { UnrecordedFlightBanner } from '@/features/nav/components/UnrecordedFlightBanner';
 import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
 import { useOpenMovingMap } from '@/features/nav/hooks/useOpenMovingMap';
 import { useIsScreenVisible } from '@/runtime/hooks/useIsScreenVisible';
@@ -66,6 +67,7 @@ export function NavPanelScreen(): ReactElement {
         <LocationAccessBanner reason="Your position gives the nearest airfield, speed and track. It never leaves the phone." />
         <Instruments />
         <AccuracyBanner />
+        <UnrecordedFlightBanner />
         <AppButton
           variant="secondary"
           icon="map-outline"
