@@ -31,6 +31,8 @@ export interface Scenario {
 }
 
 const TAXI_SPEED_KT = 10;
+/** Leads to an apron beside the runway instead of back to its start. */
+const PARKING_TURN_DEG = 150;
 const CIRCUIT_HEIGHT_FT = 1000;
 const FINAL_HEIGHT_FT = 500;
 const DECISION_HEIGHT_FT = 150;
@@ -62,11 +64,11 @@ export class FlightBuilder extends TrackBuilder {
   /** Taxis from the parking position, or back after a landing, and holds short of the runway. */
   taxiToRunway(holdDurationS = 30): this {
     this.blockOffMs ??= this.current.timeMs;
-    return this.taxiFor(60).stopFor(holdDurationS);
+    return this.taxiFor(60, this.runwayCourseDeg + 180).stopFor(holdDurationS);
   }
 
   taxiToParking(parkedDurationS = 150): this {
-    this.taxiFor(60);
+    this.taxiFor(60, this.runwayCourseDeg + PARKING_TURN_DEG);
     this.blockOnMs = this.current.timeMs;
     return this.stopFor(parkedDurationS);
   }
@@ -156,8 +158,8 @@ export class FlightBuilder extends TrackBuilder {
     return this;
   }
 
-  private taxiFor(durationS: number): this {
-    return this.moveFor(4, { speedKt: TAXI_SPEED_KT, courseDeg: this.runwayCourseDeg + 180 })
+  private taxiFor(durationS: number, courseDeg: number): this {
+    return this.moveFor(4, { speedKt: TAXI_SPEED_KT, courseDeg })
       .moveFor(durationS)
       .moveFor(4, { speedKt: 0 });
   }

@@ -1,3 +1,4 @@
+import type { Position } from '@chockmark/core/geo/position';
 import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
 
 import { FlightBuilder, type FlightOptions, type Scenario, type ScenarioAirfield } from './flightBuilder';
@@ -6,12 +7,35 @@ import type { TrackBuilder } from './trackBuilder';
 
 export type ScenarioOptions = Partial<FlightOptions> & Pick<FlightOptions, 'startTimeMs'>;
 
-/** Returns a flight that has stood for 20 s, taxied and climbed to 500 ft, by default from Augsburg (EDMA). */
+/** Returns an aircraft that has stood for 20 s, by default at Augsburg (EDMA). */
+export function createParkedAircraft(options: ScenarioOptions): FlightBuilder {
+  return new FlightBuilder({ ...options, departure: options.departure ?? EDMA }).stopFor(20);
+}
+
+/** Returns a flight that has taxied and climbed to 500 ft. */
 export function createDeparture(options: ScenarioOptions): FlightBuilder {
-  return new FlightBuilder({ ...options, departure: options.departure ?? EDMA })
-    .stopFor(20)
-    .taxiToRunway()
-    .flyTakeOff();
+  return createParkedAircraft(options).taxiToRunway().flyTakeOff();
+}
+
+/** Appends a leg to `destination`, or two circuits without one, and parks for `parkedDurationS`. */
+export function flyLeg(
+  flight: FlightBuilder,
+  destination: ScenarioAirfield | null,
+  parkedDurationS?: number,
+): FlightBuilder {
+  flight.taxiToRunway().flyTakeOff();
+  if (destination) flight.flyTo(destination);
+  else flight.flyCircuit().flyTouchAndGo().flyCircuit();
+  return flight.flyFullStop().taxiToParking(parkedDurationS);
+}
+
+/** Appends a level drive without a final stop. */
+export function driveTo<Builder extends TrackBuilder>(
+  track: Builder,
+  destination: Position,
+  speedKt: number,
+): Builder {
+  return track.moveFor(10, { speedKt }).moveTo(destination);
 }
 
 /** One landing, by default at Landshut (EDML) after about 30 minutes. Ends 150 s after block-on. */

@@ -1,13 +1,11 @@
 import { getDestination } from '@chockmark/core/geo/position';
+import { getLegs } from '@chockmark/core/recording/legs';
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { AIRCRAFT_PERFORMANCE } from '@chockmark/test/scenarios/aircraftPerformance';
-import { getEventTypes, getTimeErrorS } from '@chockmark/test/scenarios/detectionResults';
+import { getEventTypes, getTimeErrorS, startReplay } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
-
-import { createDetectorState } from './detectorState';
-import { getCurrentFlight } from './leg';
-import { reduceFixes, replayFixes } from './replayFixes';
 
 const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
 const context = createScenarioContext({ EDMA, EDMQ });
@@ -75,8 +73,8 @@ describe('landings', () => {
     });
   });
 
-  it('counts touch-and-goes by speed, for review, when the receiver reports no altitude', () => {
-    const fixes = createCircuitScenario({ startTimeMs }).fixes.map((fix) => ({ ...fix, altitudeM: null }));
+  it.each([null, 0])('counts touch-and-goes by speed, for review, when every altitude is %s', (altitudeM) => {
+    const fixes = createCircuitScenario({ startTimeMs }).fixes.map((fix) => ({ ...fix, altitudeM }));
 
     expect(detectFlight(fixes)).toMatchObject({ landingCount: 3, reviewReasons: ['doubtful-event'] });
   });
@@ -108,10 +106,14 @@ describe('go-arounds', () => {
   it.each([10, 200, 450])(
     'counts a descent to %d ft and a climb without slowing as one go-around',
     (heightFt) => {
-      const { state } = reduceFixes(createDetectorState(), flyLowApproach(heightFt, 1).fixes, context);
+      const { recording } = startReplay(flyLowApproach(heightFt, 1).fixes, context);
 
-      expect(getCurrentFlight(state)).toMatchObject({ goAroundCount: 1, landingCount: 0, reviewReasons: [] });
-      expect(state.phase).toBe('approach');
+      expect(getLegs(recording).currentLeg.flight).toMatchObject({
+        goAroundCount: 1,
+        landingCount: 0,
+        reviewReasons: [],
+      });
+      expect(recording.detector.phase).toBe('approach');
     },
   );
 
@@ -131,9 +133,9 @@ describe('manoeuvres and faults that are no runway event', () => {
   const getAltitudeFt = (heightFt) => EDMA.elevationFt + heightFt;
 
   function expectOnlyTakeOff(fixes) {
-    const { state } = reduceFixes(createDetectorState(), fixes, context);
-    expect(state.flightState).toBe('airborne');
-    expect(getEventTypes(state.leg)).toEqual(['take-off']);
+    const { recording } = startReplay(fixes, context);
+    expect(getLegs(recording).currentLeg.flightState).toBe('airborne');
+    expect(getEventTypes(getLegs(recording).currentLeg.flight)).toEqual(['take-off']);
   }
 
   it.each([-1, 0, null])('ignores 15 s of speed %s at 2,000 ft above an airfield', (speedMps) => {

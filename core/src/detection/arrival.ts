@@ -6,7 +6,13 @@ import { type AirfieldCandidate, getAirfieldProximity } from './airfieldProximit
 import type { Sample } from './detectorState';
 import { getSpeedBeforeKt } from './lowPass';
 import { getRunwayOffset } from './runwayAxis';
-import { type AltitudeSample, getAltitudesFt, getMedianSpeedKt, getRecentSamples, getVerticalSpeedsFpm } from './sampleHistory';
+import {
+  type AltitudeSample,
+  getAltitudesFt,
+  getMedianSpeedKt,
+  getRecentSamples,
+  getVerticalSpeedsFpm,
+} from './sampleHistory';
 import type { Transition } from './transition';
 
 /** `offCourseDeg` is the unsigned angle between the aircraft's course and the bearing to the airfield. */
@@ -83,7 +89,10 @@ function isClimbing(samples: readonly Sample[]): boolean {
   return (getVerticalSpeedsFpm(samples, DOWNWIND_LEVEL_DURATION_MS)?.[1] ?? 0) > MAX_DOWNWIND_CLIMB_FPM;
 }
 
-function isOnDownwind({ state: { runwayAxis, samples } }: Transition, { sample, courseDeg, heightFt }: Situation): boolean {
+function isOnDownwind(
+  { state: { runwayAxis, samples } }: Transition,
+  { sample, courseDeg, heightFt }: Situation,
+): boolean {
   if (!runwayAxis || heightFt > MAX_CIRCUIT_HEIGHT_FT) return false;
   const { aheadNm, lateralNm } = getRunwayOffset(runwayAxis, sample);
   return (
@@ -100,12 +109,18 @@ export function isOnFinal({ airfields, descentFpm }: Situation): boolean {
     descentFpm > 0 &&
     airfields.some(
       ({ heightFt, distanceNm, radiusNm, offCourseDeg }) =>
-        heightFt <= MAX_FINAL_HEIGHT_FT && distanceNm <= Math.max(CIRCUIT_RADIUS_NM, radiusNm) && offCourseDeg <= MAX_FINAL_ANGLE_DEG,
+        heightFt <= MAX_FINAL_HEIGHT_FT &&
+        distanceNm <= Math.max(CIRCUIT_RADIUS_NM, radiusNm) &&
+        offCourseDeg <= MAX_FINAL_ANGLE_DEG,
     )
   );
 }
 
-function isStraightIn({ settings }: Transition, { speedKt }: AltitudeSample, { distanceNm, heightFt, offCourseDeg }: SightedAirfield): boolean {
+function isStraightIn(
+  { settings }: Transition,
+  { speedKt }: AltitudeSample,
+  { distanceNm, heightFt, offCourseDeg }: SightedAirfield,
+): boolean {
   return (
     offCourseDeg <= MAX_STRAIGHT_IN_ANGLE_DEG &&
     distanceNm <= Math.min(settings.approachDistanceNm, (speedKt * STRAIGHT_IN_LEAD_MS) / MS_PER_HOUR) &&
@@ -115,7 +130,10 @@ function isStraightIn({ settings }: Transition, { speedKt }: AltitudeSample, { d
 }
 
 /** Returns the airfield at which the aircraft will probably land within a few minutes. */
-export function findArrivalAirfield(transition: Transition, situation: Situation): SightedAirfield | undefined {
+export function findArrivalAirfield(
+  transition: Transition,
+  situation: Situation,
+): SightedAirfield | undefined {
   const { state, settings } = transition;
   const { sample, descentFpm, airfields } = situation;
   if (isOnDownwind(transition, situation)) return airfields[0];
@@ -124,14 +142,21 @@ export function findArrivalAirfield(transition: Transition, situation: Situation
     const isAligned = isStraightIn(transition, sample, airfield);
     const isJoined = airfield.heightFt <= MAX_JOINED_HEIGHT_FT;
     if (!isAligned && !(isJoined && airfield.distanceNm <= CIRCUIT_RADIUS_NM)) return false;
-    const hasDescended = Math.max(...getAltitudesFt(state.samples)) - sample.altitudeFt >= MIN_JOINING_DESCENT_FT;
+    const hasDescended =
+      Math.max(...getAltitudesFt(state.samples)) - sample.altitudeFt >= MIN_JOINING_DESCENT_FT;
     if (descentRatio >= 1 && (hasDescended || (isAligned && isJoined))) return true;
 
-    const hasSlowed = getSpeedBeforeKt(state.samples, sample) <= getMedianSpeedKt(state.samples) * MAX_ARRIVAL_SPEED_RATIO;
+    const hasSlowed =
+      getSpeedBeforeKt(state.samples, sample) <= getMedianSpeedKt(state.samples) * MAX_ARRIVAL_SPEED_RATIO;
     if (airfield.heightFt <= MAX_BASE_HEIGHT_FT && descentRatio >= BASE_DESCENT_RATIO)
       return hasDescended || hasSlowed || state.runwayAxis !== null;
     // A circuit that is joined level, after an earlier descent.
-    return hasSlowed && !state.runwayAxis && airfield.distanceNm <= MAX_DOWNWIND_OFFSET_NM && !isClimbing(state.samples);
+    return (
+      hasSlowed &&
+      !state.runwayAxis &&
+      airfield.distanceNm <= MAX_DOWNWIND_OFFSET_NM &&
+      !isClimbing(state.samples)
+    );
   });
 }
 
@@ -139,6 +164,8 @@ export function findArrivalAirfield(transition: Transition, situation: Situation
 export function findCircuitAhead({ airfields }: Situation): SightedAirfield | undefined {
   return airfields.find(
     ({ distanceNm, heightFt, offCourseDeg }) =>
-      heightFt <= MAX_CIRCUIT_HEIGHT_FT && distanceNm <= MAX_CIRCUIT_DISTANCE_NM && offCourseDeg <= MAX_FINAL_ANGLE_DEG,
+      heightFt <= MAX_CIRCUIT_HEIGHT_FT &&
+      distanceNm <= MAX_CIRCUIT_DISTANCE_NM &&
+      offCourseDeg <= MAX_FINAL_ANGLE_DEG,
   );
 }

@@ -1,8 +1,7 @@
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { EDMA } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
-
-import { replayFixes } from './replayFixes';
 
 const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
 const context = createScenarioContext({ EDMA });
@@ -17,11 +16,12 @@ function detectMiddleEvent(fixes) {
 function flyLowPass({ heightFt, levelDurationS, speedLossPercent }) {
   const flight = createDeparture({ startTimeMs }).flyCircuit();
   const altitudeFt = EDMA.elevationFt + heightFt;
-  const speedKt = flight.current.speedKt * (1 - speedLossPercent / 100);
+  const { speedKt } = flight.current;
   return flight
     .moveFor((flight.current.altitudeFt - altitudeFt) / 9, { altitudeFt })
-    .moveFor(1, { speedKt })
+    .moveFor(1, { speedKt: speedKt * (1 - speedLossPercent / 100) })
     .moveFor(levelDurationS - 1)
+    .setMotion({ speedKt })
     .climbTo(500)
     .flyCircuit()
     .flyFullStop()

@@ -61,7 +61,8 @@ function getLevelDurationS(pass: LowPass): number {
 function getTouchdownScore(pass: LowPass, settings: DetectionSettings): number {
   const levelWeight = (getLevelDurationS(pass) - NEUTRAL_LEVEL_DURATION_S) * LEVEL_WEIGHT_PERCENT_PER_S;
   const limitedWeight = Math.max(-MAX_LEVEL_WEIGHT_PERCENT, Math.min(MAX_LEVEL_WEIGHT_PERCENT, levelWeight));
-  const dipPercent = pass.speedLossPercent * (1 - SPEED_GAIN_WEIGHT) + pass.speedGainPercent * SPEED_GAIN_WEIGHT;
+  const dipPercent =
+    pass.speedLossPercent * (1 - SPEED_GAIN_WEIGHT) + pass.speedGainPercent * SPEED_GAIN_WEIGHT;
   return dipPercent + limitedWeight - settings.touchAndGoSpeedLossPercent;
 }
 

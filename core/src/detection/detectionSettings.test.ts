@@ -8,7 +8,7 @@ import {
   DEFAULT_DETECTION_SETTINGS,
   resolveDetectionSettings,
 } from './detectionSettings';
-import { replayFixes } from './replayFixes';
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
 
 describe('resolveDetectionSettings', () => {
   it('ignores unknown names, fixed thresholds and non-finite values', () => {

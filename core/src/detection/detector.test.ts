@@ -1,18 +1,16 @@
 import { getDestination } from '@chockmark/core/geo/position';
 import { detectedFlightSchema } from '@chockmark/core/logbook/flight';
+import { recordingCoreSchema } from '@chockmark/core/recording/recordingCore';
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { AIRCRAFT_PERFORMANCE } from '@chockmark/test/scenarios/aircraftPerformance';
 import { degradeFixes } from '@chockmark/test/scenarios/degradeFixes';
-import { getEventTypes, getTimeErrorS } from '@chockmark/test/scenarios/detectionResults';
+import { getEventTypes, getTimeErrorS, startReplay } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
 import fc from 'fast-check';
 
-import { reduceClockTick, reduceFix } from './detector';
-import { createDetectorState, detectorStateSchema } from './detectorState';
-import { endDetection } from './endDetection';
-import { applyManualEvent, MANUAL_EVENT_TYPES } from './manualEvents';
-import { collectFlights, reduceFixes, replayFixes } from './replayFixes';
+import { TAP_TYPES } from './timeline';
 
 // Every generated flight crosses midnight.
 const startTimeMs = Date.parse('2026-07-29T23:55:00Z');
@@ -68,7 +66,7 @@ function freezeDeeply(value) {
   return value;
 }
 
-describe('reduceFix on generated flights', () => {
+describe('detection on generated flights', () => {
   it('logs every event at its time, for any aircraft, wind, airfield and receiver', () => {
     fc.assert(
       fc.property(flightParameters, (parameters) => {
@@ -91,29 +89,31 @@ describe('reduceFix on generated flights', () => {
     );
   });
 
-  it('emits the same events for single fixes, shuffled batches with duplicates, and a restored state', () => {
+  it('emits the same events for single fixes, batches with duplicates, and a restored state', () => {
     fc.assert(
       fc.property(flightParameters, fc.integer({ min: 1, max: 90 }), (parameters, batchSize) => {
         const { context, fixes } = generateFlight(parameters);
-        let state = createDetectorState();
-        const events = [];
+        const replay = startReplay([], context);
         for (let index = 0; index < fixes.length; index += batchSize) {
-          const batch = fixes.slice(Math.max(0, index - 2), index + batchSize).reverse();
-          const result = reduceFixes(state, batch, context);
-          state = detectorStateSchema.parse(JSON.parse(JSON.stringify(result.state)));
-          events.push(...result.events);
+          const batch = fixes.slice(Math.max(0, index - 2), index + batchSize);
+          replay.applyAction({ type: 'fixes', fixes: batch }, batch.at(-1).timestamp);
+          replay.recording = recordingCoreSchema.parse(JSON.parse(JSON.stringify(replay.recording)));
         }
+        const expected = startReplay(fixes, context);
 
-        expect({ state, events }).toEqual(reduceFixes(createDetectorState(), fixes, context));
+        expect([replay.recording.detector, replay.events]).toEqual([
+          expected.recording.detector,
+          expected.events,
+        ]);
       }),
       { numRuns: 10 },
     );
   });
 
-  it('keeps its input unchanged and its entries valid under gaps, faulty values, taps and clock ticks', () => {
+  it('keeps its input unchanged and its flights valid under gaps, faulty values, taps and clock ticks', () => {
     const disturbance = fc.oneof(
       fc.record({ gapS: fc.integer({ min: 5, max: 1500 }) }),
-      fc.record({ tap: fc.constantFrom(...MANUAL_EVENT_TYPES) }),
+      fc.record({ tap: fc.constantFrom(...TAP_TYPES) }),
       fc.record({
         field: fc.constantFrom('lat', 'lon', 'altitudeM', 'speedMps', 'hAccM'),
         value: fc.constantFrom(NaN, Infinity, -1, 0, 80, 1e9),
@@ -126,24 +126,18 @@ describe('reduceFix on generated flights', () => {
         const disturbancesByIndex = new Map(
           entries.map(([permille, entry]) => [Math.floor((permille * fixes.length) / 1000), entry]),
         );
-        let state = createDetectorState();
+        const replay = startReplay([], context);
         let gapEndMs = 0;
-        const events = [];
-        const applyResult = (result) => {
-          state = freezeDeeply(result.state);
-          events.push(...result.events);
-        };
         fixes.forEach((fix, index) => {
           const { gapS, tap, field, value } = disturbancesByIndex.get(index) ?? {};
           if (gapS) gapEndMs = fix.timestamp + gapS * 1000;
-          if (tap) applyResult(applyManualEvent(state, tap, fix.timestamp, context));
-          if (fix.timestamp < gapEndMs) applyResult(reduceClockTick(state, fix.timestamp, context));
-          else applyResult(reduceFix(state, field ? { ...fix, [field]: value } : fix, context));
+          if (tap) replay.applyAction({ type: 'tap', tapType: tap }, fix.timestamp);
+          if (fix.timestamp >= gapEndMs) replay.addFix(field ? { ...fix, [field]: value } : fix);
+          freezeDeeply(replay.recording);
         });
-        applyResult(endDetection(state, fixes.at(-1).timestamp, context));
 
-        expect(detectorStateSchema.parse(state)).toEqual(state);
-        for (const flight of collectFlights(events)) {
+        expect(recordingCoreSchema.parse(replay.recording)).toEqual(replay.recording);
+        for (const { flight } of replay.endRecording()) {
           expect(detectedFlightSchema.parse(flight)).toEqual(flight);
           expect(flight.events[0].type).toBe('take-off');
           expectOrderedTimes(flight);
@@ -159,10 +153,10 @@ describe('the detector state', () => {
 
   it('stays under 15 kB after 30 circuits', () => {
     const { fixes } = createCircuitScenario({ startTimeMs, touchAndGoCount: 29 });
-    const { state } = reduceFixes(createDetectorState(), degradeFixes(fixes, { seed: 1 }), context);
+    const { recording } = startReplay(degradeFixes(fixes, { seed: 1 }), context);
 
-    expect(state.leg.events).toHaveLength(31);
-    expect(JSON.stringify(state).length).toBeLessThan(15_000);
+    expect(recording.detector.timeline.filter(({ type }) => type === 'runway')).toHaveLength(31);
+    expect(JSON.stringify(recording).length).toBeLessThan(15_000);
   });
 
   it('holds no more samples for a 10 Hz receiver than for a 1 Hz one', () => {
@@ -170,7 +164,7 @@ describe('the detector state', () => {
     const fastFixes = fixes.flatMap((fix) =>
       Array.from({ length: 10 }, (_, index) => ({ ...fix, timestamp: fix.timestamp + index * 100 })),
     );
-    const getSampleCount = (input) => reduceFixes(createDetectorState(), input, context).state.samples.length;
+    const getSampleCount = (input) => startReplay(input, context).recording.detector.samples.length;
 
     expect(getSampleCount(fastFixes)).toBe(getSampleCount(fixes));
   });

@@ -90,7 +90,8 @@ export function isPlausibleFlight(evidence: FlightEvidence): boolean {
 export function isTouchdownObserved({ origin, hasSlowed }: FlightEvidence, rollOut: RollOut): boolean {
   if (origin !== 'flight-gap' && origin !== 'departure-gap') return true;
   return rollOut.proximity === 'runway'
-    ? rollOut.finalDescentFt >= MIN_SHORT_FINAL_DESCENT_FT || (rollOut.location.position?.elevationFt === null && !hasSlowed)
+    ? rollOut.finalDescentFt >= MIN_SHORT_FINAL_DESCENT_FT ||
+        (rollOut.location.position?.elevationFt === null && !hasSlowed)
     : hasFinalDescent(rollOut);
 }
 
@@ -115,9 +116,7 @@ export function isCompletedFlight(evidence: FlightEvidence, rollOut: RollOut): b
     (origin === 'runway' && maxHeightFt - heightFt >= MAX_HILL_HEIGHT_FT);
   if (evidence.hasAircraftClimb && !isTerrainFollowing(evidence)) return isOnRunway || hasDescended;
   // No road leads from a runway to a runway, or down a glide path, without a junction or a bend.
-  const isNonStop =
-    origin === 'runway' &&
-    !hasSlowed && distanceNm >= MIN_FLIGHT_DISTANCE_NM;
+  const isNonStop = origin === 'runway' && !hasSlowed && distanceNm >= MIN_FLIGHT_DISTANCE_NM;
   if (isNonStop && (isOnRunway || (hasFinalDescent(rollOut) && !evidence.hasFollowedTerrain))) return true;
   const minHeightFt = origin === 'elsewhere' ? LONG_CLIMB_GAIN_FT : MIN_FLIGHT_HEIGHT_FT;
   return isOnRunway && hasFinalDescent(rollOut) && maxHeightFt >= minHeightFt;

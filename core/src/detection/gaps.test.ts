@@ -1,13 +1,16 @@
+import { getDestination } from '@chockmark/core/geo/position';
+import { getLegs } from '@chockmark/core/recording/legs';
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { MS_PER_DAY } from '@chockmark/core/time/units';
-import { getEventTypes, getOfferedPhases } from '@chockmark/test/scenarios/detectionResults';
+import { getEventTypes, getOfferedPhases, startReplay } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA, EDML } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
-import { createCircuitScenario, createDeparture } from '@chockmark/test/scenarios/scenarios';
-
-import { reduceClockTick, reduceFix } from './detector';
-import { createDetectorState } from './detectorState';
-import { endDetection } from './endDetection';
-import { collectFlights, reduceFixes, replayFixes } from './replayFixes';
+import {
+  createCircuitScenario,
+  createDeparture,
+  createParkedAircraft,
+  driveOverHills,
+} from '@chockmark/test/scenarios/scenarios';
 
 const getInstant = (clockTime) => new Date(`2026-05-02T${clockTime}Z`).toISOString();
 const getTimeMs = (clockTime) => Date.parse(getInstant(clockTime));
@@ -20,8 +23,8 @@ const { fixes } = createDeparture({ startTimeMs: getTimeMs('10:00') })
 
 const getFixes = (start, end) =>
   fixes.filter(({ timestamp }) => timestamp >= getTimeMs(start) && timestamp <= getTimeMs(end));
-const getStateAt = (clockTime) =>
-  reduceFixes(createDetectorState(), getFixes('10:00', clockTime), context).state;
+const startReplayUntil = (clockTime) => startReplay(getFixes('10:00', clockTime), context);
+const endRecording = (replay, timeMs) => replay.endRecording(timeMs).map(({ flight }) => flight);
 
 describe('recording gaps', () => {
   it.each(['11:05', '11:10'])(
@@ -73,7 +76,7 @@ describe('recording gaps', () => {
           reviewReasons: ['block-off-unobserved', 'take-off-unobserved', 'airfield-unobserved'],
         },
       ]);
-      expect(getOfferedPhases(result)).toEqual(['cruise', 'approach', 'ground']);
+      expect(getOfferedPhases(result)).toEqual(['cruise', 'descent', 'approach', 'final']);
     },
   );
 
@@ -102,7 +105,7 @@ describe('recording gaps', () => {
     expect(flights[0].distanceNm).toBeCloseTo(44, 0);
   });
 
-  it('in the circuit mark the entry for review, because they can hide a touch-and-go', () => {
+  it('in the circuit mark the flight for review, because they can hide a touch-and-go', () => {
     const circuits = createCircuitScenario({ startTimeMs: getTimeMs('10:00'), touchAndGoCount: 1 });
     const remainingFixes = circuits.fixes.filter(
       ({ timestamp }) => Math.abs(timestamp - circuits.events[1].timeMs) > 100_000,
@@ -113,73 +116,112 @@ describe('recording gaps', () => {
     ]);
   });
 
+  it('that begin on the runway of a touch-and-go mark the flight too', () => {
+    const circuits = createCircuitScenario({ startTimeMs: getTimeMs('10:00'), touchAndGoCount: 5 });
+    const gapStartMs = circuits.events[1].timeMs + 3000;
+    const remainingFixes = circuits.fixes.filter(
+      ({ timestamp }) => timestamp < gapStartMs || timestamp > gapStartMs + 1_200_000,
+    );
+
+    expect(replayFixes(remainingFixes, context).flights).toMatchObject([
+      { reviewReasons: ['recording-gap'] },
+    ]);
+  });
+
+  it('that end on short final keep the flight and its landing time', () => {
+    expect(
+      replayFixes([...getFixes('10:00', '10:01'), ...getFixes('10:28:47', '10:35')], context).flights,
+    ).toMatchObject([{ depIdent: 'EDMA', arrIdent: 'EDML', reviewReasons: ['take-off-unobserved'] }]);
+  });
+
+  it('that end in a car take neither a time nor a position from the drive', () => {
+    const car = createParkedAircraft({
+      startTimeMs: getTimeMs('11:00'),
+      departure: { ...EDML, ...getDestination(EDML, 180, 5) },
+    });
+    driveOverHills(car, { hillHeightFt: 400, gradientPercent: 5, slopeCount: 4 })
+      .moveFor(15, { speedKt: 0 })
+      .stopFor(200);
+    const [{ flight, trackPoints }] = startReplay(
+      [...getFixes('10:00', '10:20'), ...car.fixes.slice(50)],
+      context,
+    ).endRecording();
+
+    expect(flight).toMatchObject({ landing: null, blockOn: null, arrPosition: null, landingCount: 1 });
+    expect(trackPoints.at(-1).timestamp).toBe(getTimeMs('10:20'));
+  });
+
   it('include fixes less accurate than 50 m, which complete no landing', () => {
     const inaccurateFixes = getFixes('10:28:01', '10:35').map((fix) => ({ ...fix, hAccM: 51 }));
-    const { state, events } = reduceFixes(getStateAt('10:28'), inaccurateFixes, context);
 
-    expect(events).toEqual([]);
-    expect(state).toMatchObject({ flightState: 'airborne', lastFixTimeMs: getTimeMs('10:35') });
+    expect(
+      getEventTypes(startReplay([...getFixes('10:00', '10:28'), ...inaccurateFixes], context)),
+    ).not.toContain('full-stop');
   });
 
   it('do not count towards the duration of a landing', () => {
-    const { state } = reduceFixes(getStateAt('10:29:16'), getFixes('10:29:50', '10:29:50'), context);
+    const replay = startReplay(
+      [...getFixes('10:00', '10:29:16'), ...getFixes('10:29:50', '10:29:50')],
+      context,
+    );
 
-    expect(state.flightState).toBe('airborne');
+    expect(getEventTypes(replay)).not.toContain('full-stop');
   });
 });
 
-describe('ending a flight', () => {
-  it('while airborne invents no landing', () => {
-    const { events, unflownFlight } = endDetection(getStateAt('10:20'), getTimeMs('10:20:01'), context);
-
-    expect(collectFlights(events)).toMatchObject([{ landing: null, blockOn: null, landingCount: 0 }]);
-    expect(unflownFlight).toBeNull();
+describe('ending a recording', () => {
+  it.each([
+    [
+      'while airborne invents no landing',
+      '10:20',
+      '10:20:01',
+      { landing: null, blockOn: null, landingCount: 0 },
+    ],
+    [
+      'during the landing roll counts the landing',
+      '10:29:10',
+      '10:29:10',
+      { arrIdent: 'EDML', landingCount: 1 },
+    ],
+    [
+      'during the taxi to parking is the block-on',
+      '10:30',
+      '10:30:01',
+      { blockOn: getInstant('10:30:01'), reviewReasons: [] },
+    ],
+    [
+      'after GPS was lost during that taxi is not',
+      '10:30',
+      '10:35',
+      { blockOn: null, reviewReasons: ['block-on-unobserved'] },
+    ],
+    [
+      'keeps a take-off after which GPS was lost at once',
+      '10:02:30',
+      '11:00',
+      { depIdent: 'EDMA', landing: null, landingCount: 1 },
+    ],
+  ])('%s', (_, lastFixTime, endTime, expectedFlight) => {
+    expect(endRecording(startReplayUntil(lastFixTime), getTimeMs(endTime))).toMatchObject([expectedFlight]);
   });
 
-  it('during the taxi to parking uses the time of the tap as block-on', () => {
-    const { events } = endDetection(getStateAt('10:30'), getTimeMs('10:30:01'), context);
+  it('without a take-off leaves a leg to keep or discard', () => {
+    const replay = startReplayUntil('10:01:50');
 
-    expect(collectFlights(events)).toMatchObject([{ blockOn: getInstant('10:30:01'), reviewReasons: [] }]);
-  });
-
-  it('during the landing roll counts the landing', () => {
-    const { events } = endDetection(getStateAt('10:29:10'), getTimeMs('10:29:10'), context);
-
-    expect(collectFlights(events)).toMatchObject([{ arrIdent: 'EDML', landingCount: 1 }]);
-  });
-
-  it('without a take-off returns the leg to keep or discard', () => {
-    const { events, unflownFlight } = endDetection(getStateAt('10:01:50'), getTimeMs('10:01:50'), context);
-
-    expect(events).toEqual([]);
-    expect(unflownFlight).toMatchObject({
+    expect(replay.endRecording()).toEqual([]);
+    expect(getLegs(replay.recording).currentLeg.flight).toMatchObject({
       blockOff: getInstant('10:00:22'),
       blockOn: getInstant('10:01:26'),
     });
   });
 
-  it('keeps a take-off after which GPS was lost at once', () => {
-    const { events } = endDetection(getStateAt('10:02:30'), getTimeMs('11:00'), context);
+  it.each([0, 10])('days later, after %d further fixes, leaves the end unobserved', (fixCount) => {
+    const replay = startReplayUntil('10:20');
+    for (const fix of fixes.slice(0, fixCount))
+      replay.addFix({ ...fix, timestamp: fix.timestamp + 3 * MS_PER_DAY });
 
-    expect(collectFlights(events)).toMatchObject([{ depIdent: 'EDMA', landing: null, landingCount: 1 }]);
-  });
-
-  const laterMs = getTimeMs('10:20') + 3 * MS_PER_DAY;
-  it.each([
-    ['"End flight"', (state) => endDetection(state, laterMs, context)],
-    ['a clock tick', (state) => reduceClockTick(state, laterMs, context)],
-    ['a fix', (state) => reduceFix(state, { ...fixes[0], timestamp: laterMs }, context)],
-  ])('days later through %s leaves the end unobserved', (_, resumeDetection) => {
-    const result = resumeDetection(getStateAt('10:20'));
-
-    expect(collectFlights(result.events)).toMatchObject([
-      {
-        arrIdent: null,
-        landing: null,
-        blockOn: null,
-        unobservedInterval: { start: getInstant('10:20'), end: null },
-      },
+    expect(endRecording(replay, getTimeMs('10:00:10') + 3 * MS_PER_DAY)).toMatchObject([
+      { arrIdent: null, landing: null, blockOn: null, unobservedInterval: { start: getInstant('10:20') } },
     ]);
-    expect(getEventTypes(endDetection(result.state, laterMs, context))).toEqual([]);
   });
 });

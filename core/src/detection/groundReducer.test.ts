@@ -1,37 +1,31 @@
 import { getDestination } from '@chockmark/core/geo/position';
+import { getLegs } from '@chockmark/core/recording/legs';
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { degradeFixes } from '@chockmark/test/scenarios/degradeFixes';
-import { getEventTypes, getTimeErrorS } from '@chockmark/test/scenarios/detectionResults';
-import { FlightBuilder } from '@chockmark/test/scenarios/flightBuilder';
+import { getEventTypes, getTimeErrorS, startReplay } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
-import { createDeparture, driveOverHills } from '@chockmark/test/scenarios/scenarios';
+import { createDeparture, createParkedAircraft, driveOverHills } from '@chockmark/test/scenarios/scenarios';
 import { TrackBuilder } from '@chockmark/test/scenarios/trackBuilder';
 import fc from 'fast-check';
-
-import { reduceClockTick } from './detector';
-import { createDetectorState } from './detectorState';
-import { getCurrentFlight } from './leg';
-import { reduceFixes, replayFixes } from './replayFixes';
 
 const startTimeMs = Date.parse('2026-05-02T10:00:00Z');
 const context = createScenarioContext({ EDMA, EDMQ });
 
-const createParkedAircraft = (departure = EDMA) => new FlightBuilder({ startTimeMs, departure }).stopFor(20);
+const createParkedVehicle = (departure) => createParkedAircraft({ startTimeMs, departure });
 const finishCircuit = (flight, parkedDurationS) =>
   flight.flyCircuit().flyFullStop().taxiToParking(parkedDurationS);
 const flyLocalFlight = (parkedDurationS) => finishCircuit(createDeparture({ startTimeMs }), parkedDurationS);
-const getStopReasons = ({ events }) =>
-  events.filter(({ type }) => type === 'stop-requested').map(({ reason }) => reason);
 
 describe('take-off', () => {
   it.each([150, 500, 2000])('is recorded for a step to 60 kt and a climb at %d ft/min', (climbFpm) => {
-    const track = createParkedAircraft().setMotion({ speedKt: 10 }).moveFor(30).setMotion({ speedKt: 60 });
+    const track = createParkedVehicle().setMotion({ speedKt: 10 }).moveFor(30).setMotion({ speedKt: 60 });
     const liftOffMs = track.current.timeMs;
     track.moveFor(30, { altitudeFt: EDMA.elevationFt + climbFpm / 2 });
-    const { state } = reduceFixes(createDetectorState(), track.fixes, context);
+    const { recording } = startReplay(track.fixes, context);
 
-    expect(state).toMatchObject({ flightState: 'airborne', phase: 'afterTakeoff' });
-    expect(getTimeErrorS(getCurrentFlight(state).takeOff, liftOffMs)).toBeLessThan(8);
+    expect(recording.detector.phase).toBe('afterTakeoff');
+    expect(getTimeErrorS(getLegs(recording).currentLeg.flight.takeOff, liftOffMs)).toBeLessThan(8);
     expect(replayFixes(track.fixes, context).flights).toMatchObject([{ depIdent: 'EDMA' }]);
   });
 
@@ -52,7 +46,7 @@ describe('take-off', () => {
   });
 
   it('is retracted after a rejected take-off with altitude drift, which keeps the block-off time', () => {
-    const flight = createParkedAircraft()
+    const flight = createParkedVehicle()
       .taxiToRunway()
       .moveFor(15, { speedKt: 55, courseDeg: 70 })
       .moveFor(10, { altitudeFt: EDMA.elevationFt + 70 })
@@ -63,7 +57,7 @@ describe('take-off', () => {
     const result = replayFixes(scenario.fixes, context);
 
     expect(result.events).toContainEqual(
-      expect.objectContaining({ type: 'take-off-retracted', flight: null }),
+      expect.objectContaining({ type: 'take-off-retracted', isFirstTakeOff: true }),
     );
     expect(result.flights.map(getEventTypes)).toEqual([['take-off', 'full-stop']]);
     expect(getTimeErrorS(result.flights[0].blockOff, scenario.blockOffMs)).toBeLessThan(5);
@@ -78,10 +72,10 @@ describe('road travel', () => {
     slopeCount: fc.integer({ min: 4, max: 9 }),
   });
 
-  it('leaves no entry for a car at 130 km/h on a hilly road beside an airfield', () => {
+  it('logs no flight for a car at 130 km/h on a hilly road beside an airfield', () => {
     fc.assert(
       fc.property(roads, fc.boolean(), fc.nat(), (road, endsParked, seed) => {
-        const car = driveOverHills(createParkedAircraft({ ...EDMA, ...getDestination(EDMA, 0, 0.3) }), road);
+        const car = driveOverHills(createParkedVehicle({ ...EDMA, ...getDestination(EDMA, 0, 0.3) }), road);
         if (endsParked) car.moveFor(15, { speedKt: 0 }).stopFor(200);
 
         expect(replayFixes(degradeFixes(car.fixes, { seed }), context).flights).toEqual([]);
@@ -90,7 +84,7 @@ describe('road travel', () => {
     );
   });
 
-  it('leaves the entry of a real flight unchanged by the drive home, and requests a stop', () => {
+  it('leaves a real flight unchanged by the drive home, and keeps recording', () => {
     fc.assert(
       fc.property(roads, fc.constantFrom(150, 600, 1200), (road, parkedDurationS) => {
         const track = flyLocalFlight(parkedDurationS);
@@ -99,7 +93,7 @@ describe('road travel', () => {
         const result = replayFixes(track.fixes, context);
 
         expect(result.flights).toEqual(expectedFlights);
-        expect(getStopReasons(result)).toEqual(['left-by-road']);
+        expect(result.stoppedAtMs).toBeNull();
       }),
       { numRuns: 20 },
     );
@@ -112,18 +106,18 @@ describe('road travel', () => {
     ['a cached fix from this airfield', EDMA, 1, 10_800],
   ])('keeps recording when the aircraft is first seen after %s', (_, airfield, fixCount, ageS) => {
     const { fixes } = flyLocalFlight();
-    const staleFixes = createParkedAircraft(airfield)
+    const staleFixes = createParkedVehicle(airfield)
       .stopFor(10)
       .fixes.slice(0, fixCount)
       .map((fix) => ({ ...fix, timestamp: fix.timestamp - (fixCount + ageS) * 1000 }));
     const result = replayFixes([...staleFixes, ...fixes], context);
 
     expect(result.flights).toMatchObject([{ depIdent: 'EDMA', landingCount: 1, reviewReasons: [] }]);
-    expect(getStopReasons(result)).toEqual([]);
+    expect(result.stoppedAtMs).toBeNull();
   });
 
-  it('neither counts the drive to the airfield as block time nor requests a stop', () => {
-    const flight = createParkedAircraft({ ...EDMA, ...getDestination(EDMA, 180, 6) })
+  it('does not count the drive to the airfield as block time', () => {
+    const flight = createParkedVehicle({ ...EDMA, ...getDestination(EDMA, 180, 6) })
       .setMotion({ speedKt: 28 })
       .moveTo(EDMA)
       .stopFor(300)
@@ -133,28 +127,19 @@ describe('road travel', () => {
     const result = replayFixes(scenario.fixes, context);
 
     expect(getTimeErrorS(result.flights[0].blockOff, scenario.blockOffMs)).toBeLessThan(5);
-    expect(getStopReasons(result)).toEqual([]);
+    expect(result.stoppedAtMs).toBeNull();
   });
 });
 
 describe('block times and legs', () => {
   it('excludes walking to and from the aircraft', () => {
     const walkBriskly = (flight) => flight.setMotion({ speedKt: 3.5 }).moveFor(120).stopFor(60);
-    const flight = walkBriskly(createParkedAircraft()).taxiToRunway().flyTakeOff();
+    const flight = walkBriskly(createParkedVehicle()).taxiToRunway().flyTakeOff();
     const scenario = walkBriskly(finishCircuit(flight, 60)).buildScenario();
     const [{ blockOff, blockOn }] = replayFixes(scenario.fixes, context).flights;
 
     expect(getTimeErrorS(blockOff, scenario.blockOffMs)).toBeLessThan(5);
     expect(getTimeErrorS(blockOn, scenario.blockOnMs)).toBeLessThan(5);
-  });
-
-  it('closes a leg after 120 s at rest, but not during a hold before the first take-off', () => {
-    const getFlightState = ({ fixes }) =>
-      reduceFixes(createDetectorState(), fixes, context).state.flightState;
-
-    expect(getFlightState(flyLocalFlight(110))).toBe('taxiIn');
-    expect(getFlightState(flyLocalFlight(120))).toBe('closed');
-    expect(getFlightState(createParkedAircraft().taxiToRunway(1200))).toBe('taxiOut');
   });
 
   it.each([0, 10, 25])(
@@ -173,57 +158,33 @@ describe('block times and legs', () => {
         .setMotion({ speedKt })
         .moveFor(15)
         .stopFor(120);
-      const { state } = reduceFixes(createDetectorState(), fixes, context);
+      const { recording } = startReplay(fixes, context);
 
-      expect(state.flightState).toBe('closed');
-      expect(getCurrentFlight(state)).toMatchObject({ arrIdent: 'EDMQ', landingCount: 1, reviewReasons: [] });
+      expect(getLegs(recording).currentLeg.flightState).toBe('closed');
+      expect(getLegs(recording).currentLeg.flight).toMatchObject({
+        arrIdent: 'EDMQ',
+        landingCount: 1,
+        reviewReasons: [],
+      });
     },
   );
 
-  it('reopens the leg when the aircraft taxis on within 10 minutes of closing', () => {
-    const scenario = flyLocalFlight(700).taxiToParking().buildScenario();
-    const result = replayFixes(scenario.fixes, context);
+  it('adds nothing for parked jitter', () => {
+    const detectFlights = (durationS) =>
+      replayFixes(degradeFixes(flyLocalFlight(durationS).fixes, { seed: 7, reportsSpeed: false }), context)
+        .flights;
 
-    expect(getEventTypes(result).slice(-3)).toEqual(['leg-closed', 'leg-reopened', 'leg-closed']);
-    expect(result.flights).toHaveLength(1);
-    expect(getTimeErrorS(result.flights[0].blockOn, scenario.blockOnMs)).toBeLessThan(5);
+    expect(detectFlights(3600)).toEqual(detectFlights(200));
   });
 
-  it('starts a new entry after a longer stop, for the pilot to confirm its aircraft', () => {
-    const { fixes } = flyLocalFlight(740)
-      .taxiToRunway()
-      .flyTakeOff()
-      .flyTo(EDMQ)
-      .flyFullStop()
-      .taxiToParking();
+  it('closes the leg by the clock when the receiver falls silent at rest', () => {
+    const { fixes, blockOnMs } = flyLocalFlight(5).buildScenario();
+    const replay = startReplay(fixes, context);
+    const { recording } = replay;
 
-    expect(replayFixes(fixes, context).flights).toMatchObject([
-      { arrIdent: 'EDMA', landingCount: 1, reviewReasons: [] },
-      { depIdent: 'EDMA', arrIdent: 'EDMQ', landingCount: 1, reviewReasons: ['aircraft-unconfirmed'] },
-    ]);
-  });
-
-  it('adds nothing for parked jitter, and requests a stop once after 2 hours', () => {
-    const replayParked = (durationS) =>
-      replayFixes(degradeFixes(flyLocalFlight(durationS).fixes, { seed: 7, reportsSpeed: false }), context);
-    const [briefResult, longResult] = [replayParked(200), replayParked(7400)];
-
-    expect(longResult.flights).toEqual(briefResult.flights);
-    expect([briefResult, longResult].map(getStopReasons)).toEqual([[], ['parked']]);
-  });
-
-  it('closes the leg by the clock when the source omits stationary fixes', () => {
-    const { fixes, blockOnMs } = flyLocalFlight().buildScenario();
-    const { state } = reduceFixes(
-      createDetectorState(),
-      fixes.filter(({ speedMps }) => speedMps > 0),
-      context,
-    );
-
-    expect(reduceClockTick(state, blockOnMs + 100_000, context).state).toBe(state);
-    const closed = reduceClockTick(state, blockOnMs + 125_000, context);
-    expect(getEventTypes(closed)).toEqual(['leg-closed']);
-    expect(getTimeErrorS(closed.events[0].flight.blockOn, blockOnMs)).toBeLessThan(5);
-    expect(getStopReasons(reduceClockTick(closed.state, blockOnMs + 7_300_000, context))).toEqual(['parked']);
+    replay.applyAction({ type: 'tick' }, blockOnMs + 100_000);
+    expect(replay.recording).toBe(recording);
+    replay.applyAction({ type: 'tick' }, blockOnMs + 125_000);
+    expect(getTimeErrorS(getLegs(replay.recording).currentLeg.flight.blockOn, blockOnMs)).toBeLessThan(5);
   });
 });

@@ -101,8 +101,14 @@ function detectTaxiBack({ state, events, flightState }: Transition, sample: Samp
   if (aheadNm > 0 || aheadNm < -MAX_TOUCHDOWN_DISTANCE_NM || lateralNm > MAX_HOLDING_POINT_OFFSET_NM) return;
   // An aircraft that passes on its way to the apron neither holds nor lines up.
   const previous = getRecentSamples(state.samples, MIN_HOLD_DURATION_MS)[0] ?? sample;
-  const isHolding = hasHeldFor(state.samples, MIN_HOLD_DURATION_MS, ({ speedKt }) => speedKt <= MIN_MOVING_SPEED_KT);
-  const isLiningUp = aheadNm - getRunwayOffset(state.runwayAxis, previous).aheadNm > MIN_LINE_UP_DISTANCE_NM && lateralNm <= MAX_LINE_UP_OFFSET_NM;
+  const isHolding = hasHeldFor(
+    state.samples,
+    MIN_HOLD_DURATION_MS,
+    ({ speedKt }) => speedKt <= MIN_MOVING_SPEED_KT,
+  );
+  const isLiningUp =
+    aheadNm - getRunwayOffset(state.runwayAxis, previous).aheadNm > MIN_LINE_UP_DISTANCE_NM &&
+    lateralNm <= MAX_LINE_UP_OFFSET_NM;
   if (!isHolding && !isLiningUp) return;
   state.hasTaxiedBack = true;
   events.push({ type: 'taxi-back' });

@@ -142,7 +142,9 @@ function isLiftOffConfirmed({ state }: Transition, liftOff: LiftOff, sample: Sam
   const heightFt = (sample.altitudeFt ?? NaN) - (liftOff.groundAltitudeFt ?? NaN);
   if (liftOff.origin !== 'runway') return isAircraftClimb('runway', heightFt, elapsedMs);
   if (elapsedMs < MAX_FAST_ROLL_DURATION_MS) return false;
-  const lacksAltitude = getAltitudeRangeFt(getRecentSamples(state.samples, STEADY_CLIMB_DURATION_MS)) <= MAX_STALE_ALTITUDE_CHANGE_FT;
+  const lacksAltitude =
+    getAltitudeRangeFt(getRecentSamples(state.samples, STEADY_CLIMB_DURATION_MS)) <=
+    MAX_STALE_ALTITUDE_CHANGE_FT;
   return lacksAltitude || sample.speedKt > MAX_ROAD_SPEED_KT || Math.abs(heightFt) >= MIN_FLIGHT_HEIGHT_FT;
 }
 
@@ -168,7 +170,11 @@ export function detectLiftOff(transition: Transition, sample: Sample): LiftOff |
   const { state, settings } = transition;
   const durationMs = settings.takeOffDurationS * MS_PER_SECOND;
   const isSlow = ({ speedKt }: Sample): boolean => speedKt < settings.landingSpeedKt;
-  if (state.pendingLiftOff && hasHeldFor(state.samples, durationMs, isSlow) && !isClimbingSteadily(state.samples))
+  if (
+    state.pendingLiftOff &&
+    hasHeldFor(state.samples, durationMs, isSlow) &&
+    !isClimbingSteadily(state.samples)
+  )
     state.pendingLiftOff = null;
   if (sample.speedKt <= MAX_STOPPING_SPEED_KT) return null;
   const hasTakeOffSpeed = hasHeldFor(
@@ -178,7 +184,8 @@ export function detectLiftOff(transition: Transition, sample: Sample): LiftOff |
   );
   const climbOut = hasAltitude(sample) ? detectClimbOut(transition, hasTakeOffSpeed) : null;
   // Away from a runway, a slow climb or one that follows a drive is probably a hill.
-  if (climbOut && (climbOut.origin === 'runway' || (hasTakeOffSpeed && state.roadTravel === 'none'))) return climbOut;
+  if (climbOut && (climbOut.origin === 'runway' || (hasTakeOffSpeed && state.roadTravel === 'none')))
+    return climbOut;
   state.pendingLiftOff ??= climbOut;
   if (state.pendingLiftOff)
     return isLiftOffConfirmed(transition, state.pendingLiftOff, sample) ? state.pendingLiftOff : null;

@@ -25,7 +25,10 @@ export function isTaxiing({ state: { samples }, settings }: Transition): boolean
   if (!hasHeldFor(samples, durationMs, ({ speedKt }) => speedKt > settings.taxiSpeedKt)) return false;
   const recent = getRecentSamples(samples, durationMs);
   const speedKt = getMedianSpeedKt(recent);
-  return speedKt >= MIN_VEHICLE_SPEED_KT && (speedKt > MAX_TAXI_SPEED_KT || getAltitudeRangeFt(recent) <= MAX_TAXI_ALTITUDE_RANGE_FT);
+  return (
+    speedKt >= MIN_VEHICLE_SPEED_KT &&
+    (speedKt > MAX_TAXI_SPEED_KT || getAltitudeRangeFt(recent) <= MAX_TAXI_ALTITUDE_RANGE_FT)
+  );
 }
 
 /** Returns the motion state after `sample`, which is already the newest element of the history. */
@@ -52,8 +55,9 @@ export function getNextMotion(transition: Transition, sample: Sample, gapStartMs
 
 export function isParked({ state, nowMs, settings }: Transition): boolean {
   const { movement, stopMs, isStopObserved } = state.motion;
-  // After a gap, a movement is not yet known to be a walk.
-  if (!isStopObserved && movement) return false;
+  // After a gap, the first sample may lack a speed, and a movement is not yet known to be a walk.
+  const isFirstSample = (state.samples.at(-2)?.timeMs ?? 0) <= (stopMs ?? 0);
+  if (!isStopObserved && (isFirstSample || movement)) return false;
   return nowMs - (stopMs ?? nowMs) >= settings.blockOnDurationS * MS_PER_SECOND;
 }
 

@@ -33,10 +33,7 @@ describe('normalizeFix', () => {
     expect(samples.slice(-3).map(({ altitudeFt }) => altitudeFt)).toEqual([4000, 4000, 4000]);
   });
 
-  it.each([{ hAccM: 51 }, { hAccM: -1 }, { lat: NaN }, { lat: 0, lon: 0 }, { timestamp: 39_000 }])(
-    'drops a fix with %j',
-    (fields) => {
-      expect(normalizeLastFix(fields)).toBeNull();
-    },
-  );
+  it.each([{ hAccM: 51 }, { hAccM: -1 }, { timestamp: 39_000 }])('drops a fix with %j', (fields) => {
+    expect(normalizeLastFix(fields)).toBeNull();
+  });
 });

@@ -66,8 +66,14 @@ function getAltitudeFt(samples: readonly Sample[], { altitudeM, vAccM, timestamp
 }
 
 function deriveSpeedKt(samples: readonly Sample[], previous: Sample, point: TimedPoint): number {
-  const baselineStart = findLastSample(samples, ({ timeMs }) => point.timeMs - timeMs >= FLYING_SPEED_BASELINE_MS);
-  const flyingSpeedKt = baselineStart && point.timeMs - baselineStart.timeMs <= MAX_CONTINUOUS_INTERVAL_MS ? getMeanSpeedKt(baselineStart, point) : 0;
+  const baselineStart = findLastSample(
+    samples,
+    ({ timeMs }) => point.timeMs - timeMs >= FLYING_SPEED_BASELINE_MS,
+  );
+  const flyingSpeedKt =
+    baselineStart && point.timeMs - baselineStart.timeMs <= MAX_CONTINUOUS_INTERVAL_MS
+      ? getMeanSpeedKt(baselineStart, point)
+      : 0;
   if (flyingSpeedKt >= MIN_FLYING_SPEED_KT) return flyingSpeedKt;
 
   const isDense = point.timeMs - previous.timeMs <= SPEED_MEDIAN_DURATION_MS;

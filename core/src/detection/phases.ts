@@ -62,7 +62,10 @@ function isApproachAbandoned(
   );
 }
 
-function createApproach({ lat, lon, distanceNm }: AirfieldCandidate, offeredMs: number): AirborneState['approach'] {
+function createApproach(
+  { lat, lon, distanceNm }: AirfieldCandidate,
+  offeredMs: number,
+): AirborneState['approach'] {
   return { lat, lon, distanceNm, offeredMs };
 }
 

@@ -1,10 +1,10 @@
 import { getDistanceNm } from '@chockmark/core/geo/position';
 
-import { getAirfieldProximity, MIN_AIR_WORK_HEIGHT_FT } from './airfieldProximity';
+import { getAirfieldProximity, isOnAirfield, MIN_AIR_WORK_HEIGHT_FT } from './airfieldProximity';
 import type { DetectorState, Sample } from './detectorState';
 import { MAX_ROAD_SPEED_KT } from './flightEvidence';
 import type { Gap } from './gaps';
-import { isParked, MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT } from './motion';
+import { isParked, MAX_STOPPING_SPEED_KT } from './motion';
 import { hasAltitude, hasHeldFor, isLookupDue } from './sampleHistory';
 import { MIN_PARKING_DURATION_MS } from './timeline';
 import { addFact, type Transition } from './transition';
@@ -21,7 +21,8 @@ const MAX_PARKING_OFFSET_NM = 0.035;
 
 /** Returns true if the current movement began where the aircraft is not, so that it is probably that of a car. */
 export function isAwayFromAircraft({ groundOrigin, parkingPosition, roadTravel }: DetectorState): boolean {
-  if (groundOrigin && parkingPosition) return getDistanceNm(groundOrigin, parkingPosition) > MAX_PARKING_OFFSET_NM;
+  if (groundOrigin && parkingPosition)
+    return getDistanceNm(groundOrigin, parkingPosition) > MAX_PARKING_OFFSET_NM;
   return roadTravel !== 'none' && !groundOrigin?.isAirfield;
 }
 
@@ -49,17 +50,22 @@ function hasLeftOrigin(transition: Transition, sample: Sample, isAtRest: boolean
   return !mayBeAirborne && (isFar || proximity === 'elsewhere' || !groundOrigin.isAirfield);
 }
 
+/** The drive has ended within the gap, so a movement here is taxiing. */
+function hasReappearedOnOtherAirfield(transition: Transition, sample: Sample): boolean {
+  const { groundOrigin } = transition.state;
+  if (!groundOrigin) return false;
+  const maxDistanceNm = groundOrigin.isAirfield ? MAX_AIRFIELD_EXTENT_NM : MAX_STRIP_EXTENT_NM;
+  return getDistanceNm(groundOrigin, sample) > maxDistanceNm && isOnAirfield(getAirfieldProximity(transition, sample));
+}
+
 /** Recognises that the phone travels on the ground outside an airfield, until it comes to rest. */
 export function updateRoadTravel(transition: Transition, sample: Sample, gap: Gap | null): void {
   const { state, settings } = transition;
-  const mayHaveBoarded = gap !== null && gap.durationMs >= MIN_PARKING_DURATION_MS;
-  const isAtRest =
-    isParked(transition) ||
-    (mayHaveBoarded &&
-      sample.speedKt <= MAX_TAXI_SPEED_KT &&
-      getAirfieldProximity(transition, sample).proximity === 'runway');
+  if (gap && hasReappearedOnOtherAirfield(transition, sample)) recordRoadTravel(transition);
+  const isAtRest = isParked(transition);
   if (hasLeftOrigin(transition, sample, isAtRest)) recordRoadTravel(transition);
   if (state.roadTravel === 'ongoing') {
+    const mayHaveBoarded = gap !== null && gap.durationMs >= MIN_PARKING_DURATION_MS;
     if (!isAtRest && !mayHaveBoarded) return;
     state.roadTravel = 'ended';
   }

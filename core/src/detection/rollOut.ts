@@ -135,7 +135,9 @@ function isRunwayLanding({ state, settings }: Transition, rollOut: RollOut): boo
 /** Covers unlisted strips and airfields with a missing or wrong elevation. */
 function isLandingElsewhere(rollOut: RollOut, nowMs: number): boolean {
   const isLow = hasFinalDescent(rollOut) && (rollOut.heightFt ?? 0) < MIN_AIR_WORK_HEIGHT_FT;
-  const highDurationMs = rollOut.hasTaxied ? HIGH_CONFIRMATION_DURATION_MS : MOTIONLESS_CONFIRMATION_DURATION_MS;
+  const highDurationMs = rollOut.hasTaxied
+    ? HIGH_CONFIRMATION_DURATION_MS
+    : MOTIONLESS_CONFIRMATION_DURATION_MS;
   const durationMs = isLow ? LOW_CONFIRMATION_DURATION_MS : highDurationMs;
   return rollOut.minSpeedKt <= MAX_STOPPING_SPEED_KT && nowMs - rollOut.detectedMs >= durationMs;
 }

@@ -5,7 +5,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/
 import { getAirfieldProximity, isOnAirfield } from './airfieldProximity';
 import type { Sample } from './detectorState';
 import { MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT } from './motion';
-import { findLastSample, getMeanSpeedKt, hasAltitude, roundToFraction } from './sampleHistory';
+import { findLastSample, getMeanSpeedKt, getRecentSamples, hasAltitude, roundToFraction } from './sampleHistory';
 import type { Transition } from './transition';
 
 const MAX_GROUND_SPEED_KT = 600;
@@ -13,6 +13,8 @@ const MAX_GROUND_SPEED_KT = 600;
 const MAX_ACCELERATION_KT_PER_S = 20;
 /** 150 m: the error of two fixes at the accuracy limit, or of a timestamp that is 2 s off in cruise. */
 const POSITION_TOLERANCE_NM = 0.08;
+/** A receiver can report no speed until the aircraft has reached its climb speed. */
+const SPEED_TOLERANCE_KT = 80;
 /** 2 m. */
 const MAX_FROZEN_DISPLACEMENT_NM = 0.001;
 /** A receiver repeats a position for a second or two when it has no new one. */
@@ -34,14 +36,16 @@ export function isReachable(from: TimedPosition, to: TimedPosition, speedKt = MA
   );
 }
 
-function getMaxMeanSpeedKt({ state }: Transition, previous: Sample, sample: Sample): number {
-  // The first sample may lack a speed although it was taken in flight.
-  if (state.airborne || state.samples.length === 1 || previous.speedKt > MAX_TAXI_SPEED_KT)
-    return MAX_GROUND_SPEED_KT;
+function isPlausibleSuccessor({ state }: Transition, previous: Sample, sample: Sample): boolean {
+  // The first sample after a gap may lack a speed although it was taken in flight.
+  if (state.airborne || getRecentSamples(state.samples, 1).length === 1) return isReachable(previous, sample);
   // A glitch is erratic, so any of its positions may happen to fit a take-off.
-  if (state.outliers) return MAX_TAXI_SPEED_KT;
+  if (state.outliers) return isReachable(previous, sample, Math.max(previous.speedKt, MAX_TAXI_SPEED_KT));
   const gainKt = (MAX_ACCELERATION_KT_PER_S * (sample.timeMs - previous.timeMs)) / MS_PER_SECOND;
-  return Math.min(MAX_GROUND_SPEED_KT, previous.speedKt + gainKt / 2);
+  return (
+    sample.speedKt <= previous.speedKt + gainKt + SPEED_TOLERANCE_KT &&
+    isReachable(previous, sample, Math.min(MAX_GROUND_SPEED_KT, previous.speedKt + gainKt / 2))
+  );
 }
 
 /** Returns true if the aircraft was low enough at `previous` to have stopped since. */
@@ -82,13 +86,13 @@ export function screenSample(transition: Transition, sample: Sample): Sample | n
     outliers !== null &&
     isReachable(outliers.last, sample) &&
     getDistanceNm(outliers.last, sample) < getDistanceNm(previous, sample);
-  const maxSpeedKt = getMaxMeanSpeedKt(transition, previous, sample);
+  const isPlausible = isPlausibleSuccessor(transition, previous, sample);
   state.outliers = null;
   if (continuesOutliers) {
     const outlier = { ...sample, speedKt: roundToFraction(getMeanSpeedKt(outliers.first, sample), 10) };
     if (sample.timeMs - outliers.first.timeMs >= getOutlierTimeoutMs(transition, previous, outlier))
       return outlier;
-  } else if (isReachable(previous, sample, maxSpeedKt)) {
+  } else if (isPlausible) {
     return sample;
   }
   state.outliers = { first: continuesOutliers ? outliers.first : sample, last: sample };

@@ -12,6 +12,8 @@ import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 const MIN_BREAK_DURATION_MS = 30 * MS_PER_MINUTE;
 /** Getting from a car into a taxiing aircraft takes longer than this, and a stop at the gate does not. */
 const MIN_BOARDING_DURATION_MS = 5 * MS_PER_MINUTE;
+/** Lining up and the take-off roll alone take this long. */
+const MIN_TAXI_OUT_DURATION_MS = MS_PER_MINUTE;
 
 export interface BlockOff {
   timeMs: number | null;
@@ -52,7 +54,7 @@ export function findBlockOn(facts: readonly Fact[]): BlockOn | null {
 }
 
 /** `facts` precede a leg's first take-off. Returns null until the aircraft taxis. */
-export function findBlockOff(facts: readonly Fact[]): BlockOff | null {
+export function findBlockOff(facts: readonly Fact[], takeOffMs = Infinity): BlockOff | null {
   let detected: BlockOff | null = null;
   let tapped: BlockOff | null = null;
   let minBreakMs = MIN_BREAK_DURATION_MS;
@@ -70,5 +72,10 @@ export function findBlockOff(facts: readonly Fact[]): BlockOff | null {
       if (durationMs >= minBreakMs && !mayHideTakeOff) [detected, minBreakMs] = [null, MIN_BREAK_DURATION_MS];
     }
   }
-  return tapped ?? detected;
+  // The taxi to the holding point lies in a gap, or before a jump of the clock that looks like a break.
+  const startMs = detected?.timeMs ?? -Infinity;
+  const isLineUp =
+    takeOffMs - startMs < MIN_TAXI_OUT_DURATION_MS &&
+    facts.some(({ type, timeMs }) => (type === 'gap' || type === 'movement') && timeMs < startMs);
+  return tapped ?? (isLineUp ? { timeMs: null } : detected);
 }

@@ -113,7 +113,8 @@ function findTrueIntervalMs(lastFix: GpsFix, run: readonly GpsFix[]): number | n
   if (statedMs < 0) return isAdjacent || run.length >= MAX_REPEATED_FIX_COUNT ? estimatedMs : null;
 
   const minSpeedKt = Math.min(speedKt, lastSpeedKt);
-  const isSameMovement = minSpeedKt >= MIN_MOVING_SPEED_KT && Math.max(speedKt, lastSpeedKt) <= minSpeedKt * MAX_SPEED_RATIO;
+  const isSameMovement =
+    minSpeedKt >= MIN_MOVING_SPEED_KT && Math.max(speedKt, lastSpeedKt) <= minSpeedKt * MAX_SPEED_RATIO;
   return statedMs >= MIN_FORWARD_JUMP_MS && isAdjacent && isSameMovement ? estimatedMs : statedMs;
 }
 
@@ -124,7 +125,10 @@ export interface Admission {
 }
 
 function acceptFix({ clock, fixes }: Admission, fix: GpsFix): void {
-  clock.lastFix = fix.speedMps || !clock.lastFix ? fix : { ...fix, speedMps: getSpeedBetweenKt(clock.lastFix, fix) * MPS_PER_KT };
+  clock.lastFix =
+    fix.speedMps || !clock.lastFix
+      ? fix
+      : { ...fix, speedMps: getSpeedBetweenKt(clock.lastFix, fix) * MPS_PER_KT };
   clock.pendingFixes = [];
   fixes.push({ ...fix, timestamp: fix.timestamp + clock.fixOffsetMs });
 }

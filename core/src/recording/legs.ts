@@ -39,7 +39,7 @@ function getFlightState({ events, blockOff, blockOn }: LegFacts): FlightState {
 }
 
 function createLeg(timeline: readonly Fact[], index: number, parts: Omit<LegFacts, 'blockOff'>): Leg {
-  const facts = { ...parts, blockOff: findBlockOff(parts.departureFacts) };
+  const facts = { ...parts, blockOff: findBlockOff(parts.departureFacts, parts.events[0]?.timeMs) };
   const { events, blockOff, blockOn } = facts;
   const lastEvent = events.at(-1);
   const startMs = blockOff?.timeMs ?? (events[0] ?? timeline.at(-1))?.timeMs ?? 0;

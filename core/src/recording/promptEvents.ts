@@ -1,5 +1,5 @@
-import { isAwayFromAircraft } from '@chockmark/core/detection/roadTravel';
 import type { FlightPhase } from '@chockmark/core/detection/detectorState';
+import { isAwayFromAircraft } from '@chockmark/core/detection/roadTravel';
 import type { DetectorEvent } from '@chockmark/core/detection/transition';
 
 import { getLegs, type Legs } from './legs';
@@ -66,9 +66,13 @@ function listLegEvents(previous: Legs, recording: RecordingCore): PromptEventBod
   const eventCountChange = countRunwayEvents(next) - countRunwayEvents(previous);
   if (to === 'airborne') {
     events.push(createLiftOffEvent(recording, false));
-    if (eventCountChange <= 0) events.push({ type: 'phase-offered', phase: phase === 'ground' ? 'cruise' : phase });
+    if (eventCountChange <= 0)
+      events.push({ type: 'phase-offered', phase: phase === 'ground' ? 'cruise' : phase });
   } else if (from === 'airborne' && eventCountChange < 0) {
-    events.push({ type: 'take-off-retracted', isFirstTakeOff: next.flownLegs.length < previous.flownLegs.length });
+    events.push({
+      type: 'take-off-retracted',
+      isFirstTakeOff: next.flownLegs.length < previous.flownLegs.length,
+    });
   } else if (from === 'airborne' && roadTravel !== 'ongoing') {
     events.push({ type: 'full-stop' });
   }
@@ -77,13 +81,19 @@ function listLegEvents(previous: Legs, recording: RecordingCore): PromptEventBod
 }
 
 /** Returns the prompts of one transition of the detector, which has led from `previousLegs` to `recording`. */
-export function listPromptEventBodies(previousLegs: Legs, recording: RecordingCore, detectorEvents: readonly DetectorEvent[]): PromptEventBody[] {
+export function listPromptEventBodies(
+  previousLegs: Legs,
+  recording: RecordingCore,
+  detectorEvents: readonly DetectorEvent[],
+): PromptEventBody[] {
   const isAirborne = getLegs(recording).currentLeg.flightState === 'airborne';
   return [
     ...listLegEvents(previousLegs, recording),
     ...detectorEvents
       // After a tapped landing, the detector goes on following the flight.
       .filter(({ type }) => isAirborne || type === 'taxi-back')
-      .map((event) => (event.type === 'runway-contact' ? createLiftOffEvent(recording, !event.hasStopped) : event)),
+      .map((event) =>
+        event.type === 'runway-contact' ? createLiftOffEvent(recording, !event.hasStopped) : event,
+      ),
   ];
 }

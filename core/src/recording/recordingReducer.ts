@@ -188,7 +188,9 @@ export function reduceRecording<Recording extends RecordingCore>(
       break;
     case 'shutdown':
       applyTransition(result, nowMs, context, recordShutdown);
-      result.events = result.events.map((event) => (event.type === 'block-on' ? { ...event, isShutdownDue: false } : event));
+      result.events = result.events.map((event) =>
+        event.type === 'block-on' ? { ...event, isShutdownDue: false } : event,
+      );
       break;
     case 'end':
       for (const fix of listPendingFixes(previous.clock, nowMs)) applyAdmittedFix(result, fix, context);

@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { getLegs } from './legs';
 import { createRecordingCore, type RecordingCore, recordingCoreSchema } from './recordingCore';
 
-
 /** Everything from "Start flight" to the end of recording, which can span several legs. */
 export const recordingStateSchema = recordingCoreSchema.extend({
   id: z.string().min(1),

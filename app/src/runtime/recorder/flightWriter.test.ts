@@ -31,7 +31,7 @@ function addMinute(instant) {
   return new Date(Date.parse(instant) + 60_000).toISOString();
 }
 
-it('extends the flight of a reopened leg and replaces its track', async () => {
+it('extends the flight of a leg that continues after a hold and replaces its track', async () => {
   const { harness, storedFlight, continueFlight } = await logCircuit();
   const flights = await continueFlight(flyAgain);
   expect(flights).toMatchObject([{ id: storedFlight.id, takeOff: storedFlight.takeOff, landingCount: 2 }]);
@@ -67,7 +67,7 @@ it('logs further flying separately after the pilot has edited the arrival', asyn
   expect(times).toEqual([...new Set(times)].sort());
 });
 
-it('keeps the stored track of a reopened leg if the recording file is lost', async () => {
+it('keeps the stored track of a leg that continues after a hold if the recording file is lost', async () => {
   const { harness, storedFlight, continueFlight } = await logCircuit();
   const { services } = harness;
   const earlierPoints = await readTrack(services, storedFlight.trackPath);
@@ -112,7 +112,7 @@ it('continues the second part of a split flight, with its own route, distance an
   expect(flights[1].distanceNm).toBeGreaterThan(second.distanceNm + 15);
   const points = await readTrack(harness.services, flights[1].trackPath);
   expect(points.slice(0, earlierPoints.length)).toEqual(earlierPoints);
-  expect(await harness.recorder.endRecording()).toMatchObject({ id: second.id });
+  expect(await harness.recorder.endRecording()).toMatchObject([{ id: second.id }]);
 });
 
 it('ends the recording at the flight into which its last leg was merged', async () => {
@@ -122,7 +122,7 @@ it('ends the recording at the flight into which its last leg was merged', async 
   expect(await continueFlight(flyAgain)).toMatchObject([
     { id: storedFlight.id, blockOff: storedFlight.blockOff, landingCount: 3, reviewReasons: [] },
   ]);
-  expect(await harness.recorder.endRecording()).toMatchObject({ id: storedFlight.id });
+  expect(await harness.recorder.endRecording()).toMatchObject([{ id: storedFlight.id }]);
 });
 
 it('asks for the departure of further flying from an unlisted airfield that the pilot has named', async () => {
@@ -131,6 +131,27 @@ it('asks for the departure of further flying from an unlisted airfield that the 
   await harness.changeFlight(storedFlight, { arrName: 'South Farm', reviewReasons: [] });
   expect(await continueFlight(flyTo(EDMA))).toMatchObject([
     { arrName: 'South Farm', reviewReasons: [] },
-    { depIdent: null, arrIdent: 'EDMA', reviewReasons: ['unlisted-airfield'] },
+    { depIdent: null, arrIdent: 'EDMA', reviewReasons: ['unlisted-airfield', 'aircraft-unconfirmed'] },
   ]);
+});
+
+it('asks to confirm the aircraft once per recording', async () => {
+  const { continueFlight } = await logCircuit();
+  const flights = await continueFlight((flight) => flyAgain(flyAgain(flight.stopFor(400)).stopFor(400)));
+  expect(flights.map(({ reviewReasons }) => reviewReasons)).toEqual([[], ['aircraft-unconfirmed'], []]);
+});
+
+it('corrects the flight after an undone block-on, and removes it once its take-off is undone', async () => {
+  const harness = await startTestRecording();
+  const recordTap = async (tapType) => {
+    await harness.advanceTime(600_000);
+    await harness.recorder.recordTap(tapType);
+  };
+  for (const tapType of ['take-off', 'landing', 'block-on']) await recordTap(tapType);
+  await harness.recorder.undoTap();
+  await recordTap('block-on');
+  expect(await harness.readLoggedFlights()).toMatchObject([{ blockOn: '2026-05-02T09:40:00.000Z' }]);
+
+  for (let count = 0; count < 3; count++) await harness.recorder.undoTap();
+  expect(await harness.readLoggedFlights()).toEqual([]);
 });

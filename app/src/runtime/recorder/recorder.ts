@@ -91,7 +91,7 @@ export class Recorder {
   /** Returns what the pilot must decide before `endRecording`, or null. */
   findEndQuestion(): Promise<EndQuestion | null> {
     return this.accessRecording(async (recording, context) => {
-      const { flight } = getLegs(this.reduceAction(recording, { type: 'end' }, context).recording).currentLeg;
+      const { flight } = getLegs(this.getEndedRecording(recording, context)).currentLeg;
       if (flight.events.length === 0) return 'unflown';
       return getLegs(recording).currentLeg.flightState === 'airborne' && flight.landing === null
         ? 'airborne'
@@ -156,7 +156,9 @@ export class Recorder {
   private subscribeToTicks(): void {
     this.unsubscribeFromTicks = this.runtime.services.clock.subscribeToTicks(() => {
       if (this.mutex.isLocked()) return;
-      this.processAction({ type: 'tick' }).catch((error: unknown) => logServiceFailure('Processing a clock tick', error));
+      this.processAction({ type: 'tick' }).catch((error: unknown) =>
+        logServiceFailure('Processing a clock tick', error),
+      );
     });
   }
 
@@ -184,12 +186,8 @@ export class Recorder {
       this.store.setState({ hasUnrecordedFlight });
   }
 
-  private reduceAction(
-    recording: RecordingState,
-    action: RecordingAction,
-    context: RecordingContext,
-  ): RecordingResult<RecordingState> {
-    return reduceRecording(recording, { ...action, systemTimeMs: this.getNowMs() }, context);
+  private getEndedRecording(recording: RecordingState, context: RecordingContext): RecordingState {
+    return reduceRecording(recording, { type: 'end', systemTimeMs: this.getNowMs() }, context).recording;
   }
 
   private applyResult({ recording, events, trackPoints }: RecordingResult<RecordingState>): void {
@@ -210,8 +208,9 @@ export class Recorder {
   }
 
   private async processAction(action: RecordingAction): Promise<void> {
+    const input = { ...action, systemTimeMs: this.getNowMs() };
     const isSaveDue = await this.accessRecording(async (recording, context) => {
-      const result = this.reduceAction(recording, action, context);
+      const result = reduceRecording(recording, input, context);
       this.applyResult(result);
       if (result.recording.isStopped) await this.finishRecording(context, false);
       const isEvent = result.events.length > 0 || (action.type !== 'fixes' && action.type !== 'tick');
@@ -229,7 +228,7 @@ export class Recorder {
 
   private async finishRecording(context: RecordingContext, keepsUnflownLeg: boolean): Promise<Flight[]> {
     const flights = await this.persistence.removeRecording(
-      (recording) => this.reduceAction(recording, { type: 'end' }, context).recording,
+      (recording) => this.getEndedRecording(recording, context),
       keepsUnflownLeg,
     );
     this.unsubscribeFromTicks?.();

@@ -75,7 +75,12 @@ export function ManualTimeButtons(): ReactElement | null {
   if (tapTypes.length === 0 && !lastTap) return null;
   const sizeProps = { maxFontScale: MAX_CONTROL_FONT_SCALE, style: cockpitStyles.button };
   return (
-    <TouchDelayView resetKey={tapTypes.join()} role="group" aria-label="Log times by hand" style={cockpitStyles.buttonRow}>
+    <TouchDelayView
+      resetKey={tapTypes.join()}
+      role="group"
+      aria-label="Log times by hand"
+      style={cockpitStyles.buttonRow}
+    >
       {lastTap && (
         <AppButton
           {...sizeProps}

@@ -1,12 +1,12 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/Banner';
-import { ContentColumn } from '@/components/screen/ContentColumn';
 import { useStore } from 'zustand';
 
 import { AppButton } from '@/components/AppButton';
+import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { ContentColumn } from '@/components/screen/ContentColumn';
 import { Screen } from '@/components/screen/Screen';
 import { useOpenRecordedFlights } from '@/features/cockpit/hooks/useEndRecording';
 import { useStartRecording } from '@/features/cockpit/hooks/useStartRecording';
@@ -23,7 +23,12 @@ export function StopNotice(): ReactElement | null {
   if (!stop || routeName === undefined || routeName === 'Flight') return null;
   return (
     <ContentColumn style={styles.notice}>
-      <Banner tone="warning" title={AUTOMATIC_STOP_TITLE} message={describeAutomaticStop(stop)} onDismiss={() => recorder.dismissAutomaticStop()} />
+      <Banner
+        tone="warning"
+        title={AUTOMATIC_STOP_TITLE}
+        message={describeAutomaticStop(stop)}
+        onDismiss={() => recorder.dismissAutomaticStop()}
+      />
     </ContentColumn>
   );
 }

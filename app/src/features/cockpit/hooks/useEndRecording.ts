@@ -1,11 +1,11 @@
 import type { FlightState } from '@chockmark/core/detection/detectorState';
+import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getFlightState } from '@chockmark/core/recording/recordingState';
-import { getDisplayedDate } from '@chockmark/core/logbook/displayedTimes';
-import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useState } from 'react';
 
 import { useAppNavigation } from '@/routes/routes';
+import { useSetting } from '@/runtime/hooks/useDatabase';
 import { useRecordingValue } from '@/runtime/hooks/useRecording';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import type { EndQuestion } from '@/runtime/recorder/recorder';
@@ -37,7 +37,6 @@ export function useOpenRecordedFlights(): (flights: readonly Flight[]) => void {
 /** After the recording has ended, its flights replace the flight view. */
 export function useEndRecording(): EndRecordingFlow {
   const { recorder } = useRuntime();
-  const navigation = useAppNavigation();
   const openFlights = useOpenRecordedFlights();
   const flightState = useRecordingValue(getFlightState);
   const [dialog, setDialog] = useState<{ question: EndQuestion; flightState: FlightState | null } | null>(
