@@ -16,7 +16,7 @@ import {
   useCockpitMetrics,
 } from '@/theme/useCockpitMetrics';
 
-/** Takes the place of the Check button, and returns to the checklist `title` with its checkmarks. */
+/** Replaces the Check button, and returns to the checklist `title` with its checkmarks. */
 export function ContinueButton({ title }: { title: string }): ReactElement {
   const styles = useStyles();
   const { scale } = useCockpitMetrics();
