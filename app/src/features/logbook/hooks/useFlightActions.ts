@@ -21,9 +21,8 @@ import type { FlightEditor } from './useFlightEditor';
 
 /** Returns the track as a file such as `2027-01-03-D-EFGH-EDMA-EDNY.gpx`. */
 function createGpxFile(flight: Flight, displayedDate: string, points: readonly TrackPoint[]): OutgoingFile {
-  const nameParts =
-    [displayedDate, flight.tailNumber, flight.depIdent, flight.arrIdent].join(' ').match(/[a-z0-9]+/gi) ?? [];
   const trackName = `${displayedDate} ${flight.tailNumber} ${formatRouteEnds(flight)}`;
+  const nameParts = trackName.match(/[\p{L}\d]+/gu) ?? [];
   return createTextFile(`${nameParts.join('-')}.gpx`, GPX_MIME_TYPE, writeGpx(trackName, points));
 }
 
