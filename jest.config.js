@@ -6,7 +6,17 @@ const [babelTransformer, babelOptions] = expoPreset.transform[scriptPattern];
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/app/src/$1' };
 
-const esmPackages = ['entities', 'unpdf', 'flatbush', 'flatqueue', 'geoflatbush'];
+const pdfkitPackages = [
+  '@noble',
+  'brotli',
+  'dfa',
+  'fontkit',
+  'linebreak',
+  'png-js',
+  'restructure',
+  'unicode-',
+];
+const esmPackages = ['entities', 'flatbush', 'flatqueue', 'geoflatbush', 'unpdf', ...pdfkitPackages];
 const reactNativePackages = [
   'react-native',
   '@react-native',

@@ -48,19 +48,27 @@ export function assignPhases(checklists: readonly UnassignedChecklist[]): Import
         mayBeEmergency: false,
         items,
       };
-    const hasLeftGroup = normalIndices.has(index) && recognizePhase(groupTitle) === 'emergency';
+    const hasLeftGroup =
+      (normalIndices.has(index) || isBriefing(title)) && recognizePhase(groupTitle) === 'emergency';
     let { phase, isPhaseRecognized } = proposePhase(
       title,
       hasLeftGroup ? '' : groupTitle,
       previousNormalPhase,
     );
     const nextPhase = titlePhases.slice(index + 1).find((other) => other !== null && other !== 'reference');
+    const startsGroup =
+      groupTitle !== '' && recognizePhase(checklists[index - 1]?.groupTitle ?? '') === 'emergency';
     const followsEmergency = previousPhase === 'emergency';
     const hasDistressStep = !isBriefing(title) && hasStep(items, DISTRESS_PATTERN);
     if (titlePhases[index] === null && phase !== 'emergency') {
       if (hasDistressStep) [phase, isPhaseRecognized] = ['emergency', false];
       else if (!isPhaseRecognized && isReferenceTable(items)) phase = 'reference';
-      else if (!isPhaseRecognized && followsEmergency && (nextPhase ?? 'emergency') === 'emergency')
+      else if (
+        !isPhaseRecognized &&
+        followsEmergency &&
+        !startsGroup &&
+        (nextPhase ?? 'emergency') === 'emergency'
+      )
         phase = 'emergency';
       else isPhaseRecognized ||= previousPhase === phase && nextPhase === phase;
     }
@@ -71,7 +79,8 @@ export function assignPhases(checklists: readonly UnassignedChecklist[]): Import
         (AIRBORNE_PHASES.includes(phase) && hasStep(items, SHUTDOWN_STEP_PATTERN)) ||
         (isPhaseRecognized
           ? followsEmergency &&
-            (nextPhase === 'emergency' || (titlePhases[index] !== null && !isPhaseName(title)))
+            ((nextPhase ?? 'emergency') === 'emergency' ||
+              (titlePhases[index] !== null && !isPhaseName(title)))
           : followsEmergency || nextPhase === 'emergency'));
     if (phase !== 'reference') previousPhase = phase;
     if (isNormal) previousNormalPhase = phase;

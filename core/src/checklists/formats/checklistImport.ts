@@ -88,6 +88,7 @@ export function formatLineLocation({ pageNumber, lineNumber }: SkippedLine): str
 /** Applies `CHECKLIST_LIMITS` to `checklist` and proposes phases. Throws an InputError if no checklist remains. */
 export function completeImport(file: ParsedFile, defaultTitle: string): ChecklistImport {
   const checklists: UnassignedChecklist[] = [];
+  const contentKeys = new Set<string>();
   const skippedLines = [...file.skippedLines];
   for (const parsedChecklist of file.checklists) {
     const { lineNumber, groupTitle, phase } = parsedChecklist;
@@ -97,6 +98,13 @@ export function completeImport(file: ParsedFile, defaultTitle: string): Checklis
       skippedLines.push({ lineNumber, text: title, reason: 'A title without items of its own' });
       continue;
     }
+    // A sheet that is cut or folded into cards prints a checklist several times.
+    const contentKey = JSON.stringify([title, items]);
+    if (file.pageNumbers && contentKeys.has(contentKey)) {
+      skippedLines.push({ lineNumber, text: title, reason: 'A second copy of this checklist' });
+      continue;
+    }
+    contentKeys.add(contentKey);
     assertChecklistLimits({ ...parsedChecklist, title });
     checklists.push({ title, groupTitle, phase, items });
     if (checklists.length > maxChecklistCount) {
@@ -105,7 +113,9 @@ export function completeImport(file: ParsedFile, defaultTitle: string): Checklis
   }
   if (checklists.length === 0) {
     throw new InputError(
-      'No checklist was found. Write a title, then one item per line, such as “Fuel selector - BOTH”.',
+      file.pageNumbers
+        ? 'No checklist was found in this PDF. Copy the text of the checklists and paste it here.'
+        : 'No checklist was found. Write a title, then one item per line, such as “Fuel selector - BOTH”.',
     );
   }
   const hasStatedPhases = checklists.every(({ phase }) => phase !== undefined);
@@ -129,18 +139,12 @@ function sortSkippedLines(
     );
 }
 
-/** Returns the items within the length limits, and appends the others to `skippedLines`. */
+/** Returns the items that can be imported, and appends the others to `skippedLines`. */
 function collectItems(checklist: ParsedChecklist, skippedLines: SkippedLine[]): ItemContent[] {
   const items: ItemContent[] = [];
   for (const item of checklist.items) {
     const { lineNumber, kind, challenge, response } = item;
-    // An export, which states the phase, is read back as it was written.
-    const isIncomplete = challenge === '' && checklist.phase === undefined;
-    const reason = checklist.isFrontMatter
-      ? 'Outside any checklist'
-      : isIncomplete
-        ? 'The challenge or text is missing'
-        : findLengthViolation(challenge, response);
+    const reason = findOmissionReason(item, checklist);
     if (reason === null) items.push(copyItemContent(item));
     else
       skippedLines.push({
@@ -152,7 +156,10 @@ function collectItems(checklist: ParsedChecklist, skippedLines: SkippedLine[]): 
   return items;
 }
 
-function findLengthViolation(challenge: string, response: string): string | null {
+function findOmissionReason({ challenge, response }: ItemContent, checklist: ParsedChecklist): string | null {
+  if (checklist.isFrontMatter) return 'Outside any checklist';
+  // An export, which states the phase, is read back as it was written.
+  if (challenge === '' && checklist.phase === undefined) return 'The challenge or text is missing';
   if (challenge.length > maxChallengeLength) return `Longer than ${maxChallengeLength} characters`;
   if (response.length > maxResponseLength)
     return `The response is longer than ${maxResponseLength} characters`;
@@ -166,8 +173,6 @@ function assertChecklistLimits({ lineNumber, title, items }: ParsedChecklist): v
     );
   }
   if (items.length > maxItemCount) {
-    throw new InputError(
-      `“${title}” on line ${lineNumber} has ${items.length} items. The limit is ${maxItemCount} per checklist.`,
-    );
+    throw new InputError(`“${title}” has ${items.length} items. The limit is ${maxItemCount} per checklist.`);
   }
 }

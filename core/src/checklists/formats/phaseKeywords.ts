@@ -36,7 +36,7 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'reference',
     [
-      '(air|v ?)?speeds|limitations|limits|frequencies|(stall|exceed|glide|maneuvering) speed$|(light|gun) signals|power settings|weight (and )?balance|(aircraft|performance) data|specifications',
+      '(air|v ?)?speeds|limitations|limits|frequencies|(stall|exceed|glide|maneuvering) speed$|(light|gun) signals|power settings|weight (and )?balance|(aircraft|performance) (data|profiles|tables?)|^reference|specifications',
       '\\w*geschwindigkeiten|betriebsgrenzen|frequenzen|technische daten',
       'vitesses|frequences|performances|caracteristiques',
       'velocidades|limitaciones|frecuencias|snelheden|hastigheter|predkosci',
@@ -65,14 +65,14 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'go-around',
     [
-      'go ?around|(bau?lked|aborted|rejected) landing|missed approach|overshoot',
+      '(?<!^(normal )?landing (and )?)go ?around|(bau?lked|aborted|rejected) landing|missed approach|overshoot',
       'durchstart\\w*|remise des? gaz|motor y al aire|frustrad[ao]|riattaccata|arremetida|doorstart',
     ],
   ],
   [
     'after-landing',
     [
-      '(after|post) ?landing|runway vacated|clear( of)?( the)? runway|taxi (in|to parking)',
+      '(after|post) ?landing|runway vacated|clear( of)?( the)? runway|taxi (in|to (parking|ramp|apron|stand))',
       'nach (der )?landung',
       'apres (l )?atterrissage|piste degagee',
       '(despues del?|tras( el)?) aterriza(je|r)|pista libre',
@@ -114,7 +114,7 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'before-take-off',
     [
-      '(pre)?take ?offs?|t o|run ?up|lin(e|ing) ?up|(power|ground|engine|magneto) (checks?|test)|vital actions|hold(ing)? (point|short)|departure|runway entry',
+      '(pre)?take ?offs?|t o|run ?up|lin(e|ing) ?up|(power|ground|engine|magneto) (checks?|test)|vital actions|hold(ing)? (point|short)|(short|soft) field|departure|runway entry',
       'vor (dem )?start|abflug|startcheck|rollhalt|standlauf|abbremsen|(motor|triebwerks?|magnet)(test|check|probe\\w*)|probelauf',
       'decollage|depart|essais? moteur|point (fixe|d attente)|alignement',
       'despeg(ue|ar)|prueba del? motor|punto de espera',

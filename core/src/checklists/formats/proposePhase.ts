@@ -39,6 +39,9 @@ export function proposePhase(
   ) {
     return { phase: 'before-take-off', isPhaseRecognized: false };
   }
+  // The last part of a walkaround.
+  if (titlePhase === 'final' && previousPhase === 'preflight-walkaround')
+    return { phase: previousPhase, isPhaseRecognized: false };
   const phase = titlePhase ?? groupPhase;
   return { phase: phase ?? previousPhase ?? DEFAULT_PHASE, isPhaseRecognized: phase !== null };
 }

@@ -1,3 +1,4 @@
+import type { ChecklistPhase } from '@chockmark/core/checklists/checklist';
 import { createLinkItem, normalizeTitle } from '@chockmark/core/checklists/links';
 
 import type { ImportedChecklist, ImportedItem, ItemDoubt } from './checklistImport';
@@ -24,12 +25,7 @@ export function reviewItems(checklists: readonly ImportedChecklist[]): ImportedC
       const target =
         item.kind !== 'warning' && reference?.trim() && checklistsByKey.get(getReferenceKey(reference));
       if (target && target !== checklist) return createLinkItem(target.title, leadIn);
-      const doubt = findDoubt(
-        item,
-        checklist.items[itemIndex + 1],
-        checklist.phase === 'emergency',
-        hasResponses,
-      );
+      const doubt = findDoubt(item, checklist.items[itemIndex + 1], checklist.phase, hasResponses);
       return doubt ? { ...item, doubt } : item;
     });
     return { ...checklist, items };
@@ -46,7 +42,7 @@ function getReferenceKey(text: string): string {
 function findDoubt(
   { kind, challenge, response }: ImportedItem,
   next: ImportedItem | undefined,
-  isEmergency: boolean,
+  phase: ChecklistPhase,
   hasResponses: boolean,
 ): ItemDoubt | null {
   if (UNREADABLE_PATTERN.test(`${challenge} ${response}`)) return 'unreadable-text';
@@ -59,7 +55,9 @@ function findDoubt(
   )
     return null;
   const namesEmergency = recognizePhase(challenge) === 'emergency';
-  if (namesEmergency && !isEmergency) return 'possible-emergency-title';
+  // A table of speeds names the emergencies that they apply to.
+  if (phase === 'reference' && (next.response === '' || /\d/.test(next.response))) return null;
+  if (namesEmergency && phase !== 'emergency') return 'possible-emergency-title';
   return kind === 'check' &&
     hasResponses &&
     next.response !== '' &&

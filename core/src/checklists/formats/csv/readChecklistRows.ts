@@ -18,6 +18,7 @@ import { markTitles } from '@chockmark/core/checklists/formats/text/markTitles';
 import { parseCheck, parseNotice, type TextLine } from '@chockmark/core/checklists/formats/text/parseLine';
 import { normalizeColumnName } from '@chockmark/core/csv/csvColumns';
 import { type CsvRow, getCell } from '@chockmark/core/csv/csvRows';
+import { refinePhase } from '@chockmark/core/migrations/refineChecklistPhases';
 
 import type { ChecklistColumns } from './checklistColumns';
 
@@ -38,7 +39,7 @@ const KINDS_BY_NAME = new Map<string, ItemKind>([
 
 /** Reads data rows whose columns are known. */
 export function readChecklistRows(rows: readonly CsvRow[], columns: ChecklistColumns): ParsedFile {
-  const columnIndices = Object.values(columns);
+  const columnIndices = Object.values({ ...columns, group: null });
   const skippedLines = rows
     .filter((row) => columnIndices.every((columnIndex) => getCell(row, columnIndex) === ''))
     .map((row) => skipRow(row, 'Nothing in the challenge column'));
@@ -104,7 +105,9 @@ function groupByChecklistColumn(rows: readonly CsvRow[], columns: ChecklistColum
     if (!checklist) {
       // In other tables, "Cruise" beside "Engine fire" says when the emergency occurs.
       const isProposed = checklistNumber === '' && recognizePhase(`${group} ${title}`) === 'emergency';
-      const phase = isProposed ? undefined : parsePhase(phaseText);
+      const statedPhase = isProposed ? undefined : parsePhase(phaseText);
+      // An export of version 1 has no column for stars, and none of the optional phases.
+      const phase = statedPhase && columns.star === null ? refinePhase(title, statedPhase) : statedPhase;
       const groupTitle = [group, phase ? '' : phaseText].filter(Boolean).join(', ');
       checklist = { lineNumber: row.lineNumber, title, groupTitle, phase, items: [] };
       checklistsByKey.set(key, checklist);

@@ -33,6 +33,10 @@ describe.each([
   ],
   ['no response column', 'Checklist,Item\nTaxi,Brakes - TEST\nTaxi,RPM: 1000\nEngine fire,Fuel .... OFF'],
   ['no header', 'Taxi,\nBrakes,TEST\nRPM,1000\n,\nEngine fire,\nFuel,OFF'],
+  [
+    'no header, and group and checklist columns',
+    'Ground,Taxi,Brakes,TEST\nGround,Taxi,RPM,1000\nRed,Engine fire,Fuel,OFF',
+  ],
   ['no header and a checklist column', 'Taxi,Brakes,TEST\nTaxi,RPM,1000\nEngine fire,Fuel,OFF'],
 ])('a table with %s', (_, csv) => {
   it.each([',', ';', '\t', '|'])(
@@ -113,6 +117,22 @@ describe('readChecklistTable', () => {
   it('reads a table inside a Markdown code fence', async () => {
     const { checklists } = await readChecklistText('```csv\nItem,Action\nFuel,ON\n```');
     expect(checklists[0].items).toEqual([createItem('Fuel', 'ON')]);
+  });
+
+  it('adds rows without a number to the checklist of their title, in an export of version 1', async () => {
+    const rows = [
+      'Checklist number,Checklist,Phase,Kind,Challenge,Response',
+      '1,Taxi,before-taxi,check,Brakes,TEST',
+      ',,,,Compass,TURNING',
+      ',Descent,,,ATIS,NOTED',
+      '2,Descent,before-landing,check,QNH,SET',
+      ',Taxi,Before taxi,,Lights,ON',
+    ];
+    const { checklists } = await readCsv(rows.join('\n'));
+    expect(checklists.map(({ phase, items }) => [phase, ...items.map((item) => item.challenge)])).toEqual([
+      ['before-taxi', 'Brakes', 'Compass', 'Lights'],
+      ['descent', 'ATIS', 'QNH'],
+    ]);
   });
 
   it('does not give an emergency the phase in which it occurs', async () => {

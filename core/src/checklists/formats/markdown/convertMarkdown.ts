@@ -14,6 +14,7 @@ interface Block {
 }
 
 const FRONT_MATTER_PATTERN = /^---\n(?:[a-z_-]+:.*\n(?:[ -] .*\n)*)+---$/m;
+const PROPERTIES_PATTERN = /^\*\*(?:owner|author|aircraft|source|version|applies to|last updated)[\w ]*:/i;
 const MIN_SENTENCE_WORD_COUNT = 6;
 
 /** Returns the content of a Markdown document as the lines of a plain text checklist. */
@@ -92,7 +93,10 @@ function convertListItem({ token, lineNumber, children: [first, ...others] }: Bl
     return [
       { lineNumber, text: `${marker} ${challenge}\t${nestedText.slice(findListMarker(nestedText).length)}` },
     ];
-  return [...splitLines(first, `${marker} ${text}`), ...lines];
+  // A bold response is complete, so the lines below it are a remark.
+  const [, itemText = text, remark] = /^(.+\*\*)\n(.+)$/s.exec(text) ?? [];
+  const remarkLines = remark ? [createNote(lineNumber + 1, remark)] : [];
+  return [...splitLines(first, `${marker} ${itemText}`), ...remarkLines, ...lines];
 }
 
 /** Cells after the challenge and the response are remarks. */
@@ -106,13 +110,18 @@ function convertTableRow(lineNumber: number, cells: string[]): SourceLine[] {
 }
 
 function convertToNote(block: Block): SourceLine[] {
-  const text = joinLines(getText(block)).replace(/^\[!(\w+)\]/, (_, label: string) =>
+  return [createNote(block.lineNumber, getText(block))];
+}
+
+function createNote(lineNumber: number, rawText: string): SourceLine {
+  const text = joinLines(rawText).replace(/^\[!(\w+)\]/, (_, label: string) =>
     /^(?:warning|caution)$/i.test(label) ? 'WARNING:' : 'NOTE:',
   );
-  return [{ lineNumber: block.lineNumber, text: parseNotice(text) ? text : `NOTE: ${text}` }];
+  return { lineNumber, text: parseNotice(text) ? text : `NOTE: ${text}` };
 }
 
 function isProse(text: string): boolean {
+  if (PROPERTIES_PATTERN.test(text)) return true;
   const lines = text.split('\n').map(joinLines);
   const hasItems =
     hasLongLeader(text) ||

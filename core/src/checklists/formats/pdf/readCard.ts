@@ -7,11 +7,13 @@ import {
 } from '@chockmark/core/checklists/formats/card/cardMetrics';
 import type { ParsedChecklist, ParsedFile } from '@chockmark/core/checklists/formats/checklistImport';
 import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
+import { getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { appendText } from '@chockmark/core/checklists/formats/text/joinWrappedLines';
+import { expandLigatures } from '@chockmark/core/checklists/formats/text/parseLine';
 import { PHASE_LABELS } from '@chockmark/core/checklists/phaseLabels';
 import { groupItems } from '@chockmark/core/groupItems';
 
-import { groupRows, joinTexts, type Row } from './layout/rows';
+import { groupRows, type Row } from './layout/rows';
 import { getExtent, type PdfPage } from './pdfPage';
 
 /** The text of one title bar or item, by colour. */
@@ -21,10 +23,10 @@ const ITEM_PITCH_EM = (CARD_METRICS.lineHeight + CARD_METRICS.itemPadding) / CAR
 
 /** Cards of version 1 have bold black responses instead of a colour per role, and are read like any other PDF. */
 export function isKneeboardCard(pages: readonly PdfPage[]): boolean {
-  return pages.every(
-    ({ phrases }) =>
-      joinTexts(phrases.slice(-3)).includes('with Chockmark') &&
-      !phrases.some(({ style }) => style.font.isBold && style.color === CARD_TEXT_COLORS.challenge),
+  const phrases = pages.flatMap((page) => page.phrases);
+  return (
+    phrases.some(({ text }) => text.endsWith('with Chockmark.')) &&
+    !phrases.some(({ style }) => style.font.isBold && style.color === CARD_TEXT_COLORS.challenge)
   );
 }
 
@@ -55,7 +57,13 @@ export function readCard(pages: readonly PdfPage[]): ParsedFile {
 
 function readEntries({ phrases }: PdfPage): CardEntry[] {
   const { left, right } = getExtent(phrases);
-  const columns = groupItems(phrases, (phrase) => phrase.left < (left + right) / 2);
+  // The header and the footer are set in other sizes than the checklists.
+  const bodySize = getQuantile(
+    phrases.map(({ style }) => style.size),
+    0.5,
+  );
+  const bodyPhrases = phrases.filter(({ style }) => Math.abs(style.size / bodySize - 1) < 0.05);
+  const columns = groupItems(bodyPhrases, (phrase) => phrase.left < (left + right) / 2);
   return [true, false].flatMap((isLeftColumn) => {
     const entries: CardEntry[] = [];
     let previousRow: Row | undefined;
@@ -64,12 +72,10 @@ function readEntries({ phrases }: PdfPage): CardEntry[] {
         entries.push(new Map());
       const entry = entries.at(-1);
       for (const [color, text] of getTextsByColor(row))
-        entry?.set(color, appendText(entry.get(color) ?? '', text.trim()));
+        entry?.set(color, appendText(entry.get(color) ?? '', expandLigatures(text.trim())));
       previousRow = row;
     }
-    // The page header precedes the first title bar.
-    const titleIndex = entries.findIndex((entry) => entry.has(CARD_TEXT_COLORS.title));
-    return titleIndex === -1 ? [] : entries.slice(titleIndex);
+    return entries;
   });
 }
 

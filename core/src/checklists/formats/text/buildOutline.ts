@@ -2,11 +2,13 @@ import { CHECKLIST_LIMITS, type ChecklistPhase } from '@chockmark/core/checklist
 import type { ParsedChecklist } from '@chockmark/core/checklists/formats/checklistImport';
 import {
   isAircraftPart,
+  isPhaseName,
   recognizeCategory,
   recognizePhase,
 } from '@chockmark/core/checklists/formats/proposePhase';
 import { findMode } from '@chockmark/core/checklists/formats/statistics';
 import { normalizeTitle } from '@chockmark/core/checklists/links';
+import { InputError } from '@chockmark/core/errors';
 
 import { getMarkerNumber, isNextNumber, type TextLine } from './parseLine';
 import { isBriefing, isCircumstance, isCondition, removeContinuationLabel } from './wording';
@@ -21,11 +23,14 @@ interface Section {
   /** The title interrupts a numbered list. */
   isWithinNumbering: boolean;
   hasTitleStyle: boolean;
+  followsBlankLine: boolean;
   isHeading?: boolean;
   items: TextLine[];
   parent?: Section;
   children: Section[];
 }
+
+const MAX_TITLE_COUNT = 1000;
 
 /**
  * Divides `lines` into checklists at their titles. A title is returned as a checklist without items if it
@@ -33,12 +38,11 @@ interface Section {
  */
 export function buildOutline(lines: readonly TextLine[]): ParsedChecklist[] {
   const sections = splitSections(lines);
-  nestSections(sections);
-  const namedSections = sections.filter(
-    ({ phase, parent, items, isCategory }) =>
-      phase !== null && !isCategory && items.length > 0 && (phase === 'emergency' || phase !== parent?.phase),
-  );
-  const mainLevel = findMode(namedSections, ({ level }) => level)?.level;
+  if (sections.length > MAX_TITLE_COUNT)
+    throw new InputError(`There are too many titles to import. The limit is ${MAX_TITLE_COUNT}.`);
+  const namedSections = sections.filter(({ phase, isCategory }) => phase !== null && !isCategory);
+  const mainLevel = findMainLevel(namedSections);
+  nestSections(sections, mainLevel);
   const checklists: ParsedChecklist[] = [];
   const checklistsByTitle = new Map<string, ParsedChecklist>();
   let checklist: ParsedChecklist | undefined;
@@ -60,7 +64,7 @@ export function buildOutline(lines: readonly TextLine[]): ParsedChecklist[] {
       const groupTitle = findGroup(section)?.title ?? '';
       checklist = {
         lineNumber,
-        title: qualifyTitle(section),
+        title: qualifyTitle(section, mainLevel),
         groupTitle,
         items: [],
         isFrontMatter: isFrontMatter(section, namedSections[0], mainLevel),
@@ -71,6 +75,19 @@ export function buildOutline(lines: readonly TextLine[]): ParsedChecklist[] {
     for (const item of items) checklist.items.push(item);
   }
   return checklists;
+}
+
+/** Returns the level at which the phase changes most often. Subtitles repeat the phase of their title. */
+function findMainLevel(namedSections: readonly Section[]): number | undefined {
+  const phaseStarts = namedSections.filter(({ phase, level, items }, index) => {
+    const previous = namedSections[index - 1];
+    return (
+      !previous ||
+      phase !== previous.phase ||
+      (phase === 'emergency' && items.length > 0 && level <= previous.level)
+    );
+  });
+  return findMode(phaseStarts, ({ level }) => level)?.level;
 }
 
 function findContinuedChecklist(
@@ -104,6 +121,7 @@ function splitSections(lines: readonly TextLine[]): Section[] {
         phase: recognizePhase(title),
         isCategory: recognizeCategory(title) !== null,
         isWithinNumbering: false,
+        followsBlankLine: line.followsBlankLine,
         hasTitleStyle: line.hasTitleStyle ?? false,
         items: [],
         children: [],
@@ -117,17 +135,21 @@ function splitSections(lines: readonly TextLine[]): Section[] {
 }
 
 /** Sets `parent` and `children`. */
-function nestSections(sections: readonly Section[]): void {
+function nestSections(sections: readonly Section[], mainLevel: number | undefined): void {
   sections.forEach((section, index) => {
     let parent = sections[index - 1];
-    while (parent && !canContain(parent, section)) parent = parent.parent;
+    while (parent && !canContain(parent, section, mainLevel)) parent = parent.parent;
     section.parent = parent;
     parent?.children.push(section);
   });
 }
 
-function canContain(parent: Section, section: Section): boolean {
+function canContain(parent: Section, section: Section, mainLevel: number | undefined): boolean {
   if (section.isCategory) return !parent.isCategory && parent.phase === null && parent.level < section.level;
+  // A checklist may have a more striking title than the others, such as a red one.
+  const isChecklist = !parent.isCategory && parent.items.filter(({ response }) => response !== '').length > 1;
+  if (isChecklist && section.hasTitleStyle && section.level === mainLevel) return false;
+  if (isSubtitle(parent, section)) return true;
   if (parent.level !== section.level) return parent.level < section.level;
   // A group may be styled like its checklists.
   if ((parent.children[0] ?? section).level !== parent.level) return false;
@@ -135,7 +157,20 @@ function canContain(parent: Section, section: Section): boolean {
   const isRelated =
     (section.phase ?? parent.phase) === parent.phase ||
     (parent.phase === 'emergency' && isCircumstance(section.title));
-  return isRelated && parent.phase !== null && parent.items.length === 0 && section.items.length > 0;
+  return isRelated && parent.phase !== null && parent.items.length === 0;
+}
+
+/** An emphasised line directly below a known title, such as `FLY THE AIRCRAFT`, does not replace that title. */
+function isSubtitle(parent: Section, section: Section): boolean {
+  const isFirstLine =
+    parent.items.length === 0 && (parent.children[0] ?? section) === section && !section.followsBlankLine;
+  return (
+    isFirstLine &&
+    parent.phase !== null &&
+    !parent.isCategory &&
+    section.phase === null &&
+    !isCircumstance(section.title)
+  );
 }
 
 /** Returns whether `section` subdivides the checklist above it instead of starting one. */
@@ -145,39 +180,54 @@ function isHeading(section: Section, mainLevel: number | undefined): boolean {
   if (isCondition(title)) return true;
   // Some documents number all checklists in one sequence.
   if (section.isWithinNumbering && !(isMain && phase !== null && !section.isCategory)) return true;
+  if (items.length + children.length === 0 && level > (mainLevel ?? level)) return true;
   if (!parent || parent.isCategory || section.isCategory) return false;
   const isInChecklist =
     Boolean(parent.isHeading ?? parent.children[0]?.isHeading) ||
     parent.items.some(({ kind, response }) => kind === 'check' && (response !== '' || parent.phase !== null));
-  if (isInChecklist && !isMain && items.length + children.length === 0) return true;
-  if (isBriefing(parent.title) && level > parent.level && (!isMain || parent.items.length === 0)) return true;
-  if (parent.phase === 'emergency') {
-    if (isMain && phase === 'emergency') return false;
-    const groupsEmergencies = parent.children.some((child) => child.phase === 'emergency');
-    if (!isInChecklist) return !groupsEmergencies && !isCircumstance(title);
-    return (
-      phase !== null || isCircumstance(title) || !(section.hasTitleStyle || (isMain && groupsEmergencies))
-    );
-  }
-  if (phase === 'emergency' || (phase === 'reference' && parent.phase !== phase)) return false;
   if (parent.phase === null)
     return phase === null && !isMain && (isInChecklist || parent.level === mainLevel);
-  if (parent.phase === 'reference' && !isMain) return true;
-  if (level === mainLevel) return false;
+  if (isSubtitle(parent, section)) return true;
+  if (isBriefing(parent.title) && level > parent.level && level !== mainLevel) return true;
+  if (parent.phase === 'emergency') {
+    if (isMain && phase === 'emergency') return false;
+    const groupsEmergencies =
+      (isMain || parent.level < (mainLevel ?? 0)) &&
+      parent.children.some((child) => child.phase === 'emergency');
+    if (isInChecklist)
+      return phase !== null || isCircumstance(title) || !(section.hasTitleStyle || groupsEmergencies);
+    return phase !== 'emergency' && !groupsEmergencies && !isCircumstance(title);
+  }
+  if (level === mainLevel || phase === 'emergency' || (phase === 'reference' && parent.phase !== phase))
+    return false;
+  if (parent.phase === 'reference') return true;
   // The parts of a walkaround follow each other, whereas the variants of a take-off are alternatives.
   if (parent.phase === 'preflight-walkaround')
     return isAircraftPart(title) || !isMain || (phase === null && parent.items.length === 0);
-  if (phase !== null && phase !== parent.phase) return false;
+  if (phase !== null && phase !== parent.phase && (isMain || isPhaseName(title))) return false;
   if (isInChecklist) return !isMain;
-  return parent.children.length === 1 || parent.children.every((child) => child.phase === null);
+  return parent.children.length === 1 || parent.children.every((child) => child.phase !== parent.phase);
 }
 
 /** "During start" below "Fires", or "Normal" below "Take-off", would mean nothing in a list of checklists. */
-function qualifyTitle({ title, phase, parent }: Section): string {
-  if (!parent?.phase || parent.isCategory || parent.isHeading || phase === 'emergency') return title;
-  const isGroup = parent.items.every(({ response }) => response === '');
+function qualifyTitle({ title, phase, parent }: Section, mainLevel: number | undefined): string {
+  if (!parent?.phase || parent.isCategory || parent.isHeading || parent.children[0]?.isHeading) return title;
+  const isGroup = parent.items.filter(({ response }) => response !== '').length <= 1;
+  const isVague =
+    parent.phase === 'emergency'
+      ? phase !== 'emergency' && isCircumstance(title)
+      : phase === null || isAircraftPart(title);
+  const repeatsKeyword = (): boolean =>
+    parent.title
+      .split(' ')
+      .some(
+        (word) =>
+          normalizeTitle(title).includes(normalizeTitle(word).replace(/s$/, '')) &&
+          recognizePhase(word) !== null,
+      );
   const needsParent =
-    parent.phase === 'emergency' ? isCircumstance(title) : phase === null || isAircraftPart(title);
+    isVague ||
+    (parent.level === mainLevel && phase === parent.phase && (phase === 'emergency' || !repeatsKeyword()));
   const qualifiedTitle = `${parent.title}: ${title}`;
   return isGroup && needsParent && qualifiedTitle.length <= CHECKLIST_LIMITS.maxTitleLength
     ? qualifiedTitle

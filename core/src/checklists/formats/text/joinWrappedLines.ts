@@ -3,11 +3,8 @@ import { isPhaseName } from '@chockmark/core/checklists/formats/proposePhase';
 import { isNextNumber, isUpperCase, type TextLine } from './parseLine';
 import { endsWithLeader, MAX_LINE_LENGTH } from './scanLines';
 import { collapseWhitespace, hasLongLeader } from './splitChallenge';
-import { isCondition, isInstruction } from './wording';
+import { hasOpenEnding, isCondition, isInstruction, startsInLowerCase } from './wording';
 
-/** Omits "on" and "in", which end many responses. */
-const OPEN_ENDING_PATTERN =
-  /(?:[,&/]|[A-Za-z]-|\b(?:and|AND|or|OR|for|FOR|to|TO|of|OF|the|THE|with|WITH|und|oder|et|ET|ou|OU|de|DE|y))$/;
 const MIN_WRAPPED_LINE_LENGTH = 35;
 const MIN_PROSE_LENGTH = 70;
 
@@ -23,15 +20,6 @@ export function joinWrappedLines(lines: readonly TextLine[]): TextLine[] {
     else joinedLines.push(line);
   }
   return joinedLines;
-}
-
-/** Returns whether `text` stops in mid-phrase. */
-export function hasOpenEnding(text: string): boolean {
-  return OPEN_ENDING_PATTERN.test(text.trimEnd().slice(-6)) || text.lastIndexOf('(') > text.lastIndexOf(')');
-}
-
-export function startsInLowerCase(text: string): boolean {
-  return /^[a-zà-ÿ]/.test(text);
 }
 
 export function appendText(text: string, continuation: string): string {

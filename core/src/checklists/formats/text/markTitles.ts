@@ -15,7 +15,7 @@ import {
   TITLE_LEVELS,
 } from './parseLine';
 import { collapseWhitespace, hasLongLeader } from './splitChallenge';
-import { isInstruction } from './wording';
+import { isInstruction, MAX_TITLE_WORD_COUNT, startsInLowerCase } from './wording';
 
 interface LineContext {
   previous: TextLine | undefined;
@@ -91,7 +91,7 @@ function learnTitleForm(
 }
 
 function isTitle(line: TextLine, context: LineContext): boolean {
-  if (!canBeTitle(line)) return false;
+  if (!canBeTitle(line) || isSentence(line, context)) return false;
   if (context.hasTitleForm) return true;
   if (line.response !== '') return isCompoundTitle(line, context);
   return line.marker === '' ? isPlainTitle(line, context) : isNumberedTitle(line, context);
@@ -107,6 +107,20 @@ function canBeTitle({ kind, titleLevel, challenge, response, marker, text }: Tex
     isShort &&
     !hasBullet &&
     !hasLongLeader(text)
+  );
+}
+
+/** A remark or the rest of a wrapped line may contain the name of a phase. */
+function isSentence({ challenge, text }: TextLine, { next, startsParagraph }: LineContext): boolean {
+  if (LEAD_IN_PATTERN.test(text.trim())) return false;
+  const startsMidSentence =
+    /^(?:[(a-z]|\d+ ?(?:K|MPH|RPM))/.test(challenge) &&
+    !startsParagraph &&
+    !startsInLowerCase(next.challenge);
+  return (
+    startsMidSentence ||
+    removeParentheses(challenge).split(' ').length > MAX_TITLE_WORD_COUNT ||
+    (isInstruction(challenge) && !isUpperCase(challenge))
   );
 }
 
@@ -171,11 +185,12 @@ function convertToTitle(line: TextLine, { next, startsParagraph, hasTitleForm }:
   const title = line.response === '' ? line.challenge : text;
   // Capitals alone, as in `LAND AS SOON AS POSSIBLE`, must not divide a checklist in two.
   const isEmphasis =
-    !hasTitleForm &&
-    !startsParagraph &&
-    !startsList(line, next) &&
-    !isSectionName(title) &&
-    recognizePhase(title) === null;
+    isInstruction(title) ||
+    (!hasTitleForm &&
+      !startsParagraph &&
+      !startsList(line, next) &&
+      !isSectionName(title) &&
+      recognizePhase(title) === null);
   const caseLevel = isUpperCase(removeParentheses(title)) ? TITLE_LEVELS.upperCase : TITLE_LEVELS.plain;
   const titleLevel = isEmphasis || LEAD_IN_PATTERN.test(text) ? TITLE_LEVELS.leadIn : caseLevel;
   return { ...line, challenge: title, response: '', titleLevel };

@@ -30,7 +30,7 @@ const MARKER_PATTERNS = [
   /\[[ xX✓]?\]|\( ?\)|_{1,3}(?=\s)/,
   // The private use range holds the Wingdings and Symbol bullets of text copied from Word or a PDF.
   /[•◦‣⁃■-◿☐-☒✓✔✅❏-❒➢➤\uF000-\uF0FF]\uFE0F?(?!•)/,
-  /(?:--|[-–—*+·>o])(?=\s)|[-*](?=[A-Za-z])/,
+  /(?:--|[-–—*+·o])(?=\s)|>(?=\s+[^\s\d])|[-*](?=[A-Za-z])/,
   /\(?\d{1,3}(?:\.\d{1,2})*(?:[. ]?\)|\.(?![\d.]))/,
   /^\d{1,2}(?:\.\d{1,2})*(?:(?=\t| {2})| ?[-–:](?= \D))/,
   /\(?[a-zA-Z]\)|[a-z]\.(?=\s)/,
@@ -40,6 +40,8 @@ const MARKER_PATTERN = new RegExp(`^(?:(?:${MARKER_PATTERNS.map(({ source }) => 
 const BARE_MARKER_PATTERN = /^(?:\d{1,3}(?:\.\d{1,2})*|[A-H]\.) (?=\D)/;
 /** The characters that Office exports for the ligatures of Calibri. */
 const OFFICE_LIGATURES: Readonly<Record<string, string>> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', Ō: 'ft' };
+/** A glyph without a character yields its index, which is some rare letter. */
+const UNMAPPED_DASH_PATTERN = / [\u0180-\u024F] /g;
 const LETTER_SPACED_PATTERN = /^ *(?:[A-ZÀ-Þ/&-] {1,3}){3,}[A-ZÀ-Þ]:? *$/;
 const CAPITALS_RESPONSE_PATTERN = /^(.*?[a-zß-ÿ]\)?) ((?:[A-ZÀ-Þ]{2}|\d+ ?[A-Z°%]).*)$/;
 const NOTICE_PATTERN =
@@ -129,12 +131,18 @@ export function findBareMarker(text: string): string {
 
 /** Replaces typographic spaces and ligatures, and removes letter spacing and invisible characters. */
 export function normalizeCharacters(text: string): string {
-  return text
+  return expandLigatures(text)
     .replace(/[\f\u00AD\u200B\uFEFF]/g, '')
     .replace(/[^\S\t]/g, ' ')
-    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'))
-    .replace(/[ƟƩƫ]|(?<=[a-z])Ō/g, (ligature) => OFFICE_LIGATURES[ligature] ?? ligature)
+    .replace(UNMAPPED_DASH_PATTERN, ' – ')
     .replace(LETTER_SPACED_PATTERN, (letters) => letters.replace(/(\S) /g, '$1'));
+}
+
+export function expandLigatures(text: string): string {
+  return text.replace(
+    /[ﬀ-ﬆƟƩƫ]|(?<=[a-z])Ō/g,
+    (ligature) => OFFICE_LIGATURES[ligature] ?? ligature.normalize('NFKC'),
+  );
 }
 
 function parseTitleMarkup(text: string): { content: string; titleLevel: number | null } {

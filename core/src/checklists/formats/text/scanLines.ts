@@ -23,7 +23,7 @@ const RULE_PATTERN = /^[-–—=_*~#+|:.\s\u2500-\u257F]+$/;
 const UNDERLINE_PATTERN = /^[-=_~─═]{3,}$/;
 const PAGE_NUMBER_PATTERN =
   /^(?:[-–] )?(?:(?:page|seite|p[aá]gina|p\.) ?)?\d{1,3}(?:(?:[-–/]| (?:\/|of|von|sur|de) )\d{1,3})?(?: [-–])?$/i;
-const PAGE_TURN_PATTERN = /^\(?continued\b.{0,20}$/i;
+const PAGE_TURN_PATTERN = /^\(?continue[ds]\b.{0,20}$/i;
 const REVISION_PATTERN =
   /^(?:\d+-\d+ )?(?:revision|rev\.?|original issue|date of issue|version|updated|printed|exported|stand|[eé]dition)[ :-]+\d/i;
 const END_MARK_PATTERN = /^(?:end(?: of (?:the )?(?:checklist|procedure))?|ende|fin)$/i;

@@ -17,7 +17,7 @@ const SEPARATOR_PATTERNS = [
   new RegExp(
     `(?:${DOT} ?){2,}|[…⋯‥]${DOT}*|—|→|[-=]>| [=|] |:(?!\\d)|(?<!\\d):|(?<!\\d) [-–−] | [-–−] (?!\\d)`,
   ),
-  / [-–−>·] | {2}| [-–](?=[A-Za-z])|[-–] (?=[A-Z\d])|(?<=[a-z]{3})[-–](?=[A-Z]{2}[^a-z]*$)/,
+  / [-–−·] | > (?!\d)| {2}| [-–](?=[A-Za-z])|[-–] (?=[A-Z\d])|(?<=[a-z]{3})[-–](?=[A-Z]{2}[^a-z]*$)/,
 ];
 
 /** What remains of a combined separator, as in `Fuel: .... BOTH` and `Fuel    - BOTH`. A minus sign stays. */

@@ -1,10 +1,7 @@
 import { readChecklistText } from '@chockmark/core/checklists/formats/readChecklists';
 import { getTemplates } from '@chockmark/core/checklists/templates';
+import { readOutline } from '@chockmark/test/checklists/outline';
 
-const formatItem = ({ kind, challenge, response }) =>
-  kind === 'check' ? `${challenge}=${response}` : `${kind}:${challenge}`;
-const readOutline = async (text) =>
-  (await readChecklistText(text)).checklists.map(({ title, items }) => [title, ...items.map(formatItem)]);
 const readPhases = async (text) => (await readChecklistText(text)).checklists.map(({ phase }) => phase);
 
 describe('items', () => {
@@ -80,6 +77,12 @@ describe('items', () => {
     ['Cowl ﬂaps - OPEN', 'Cowl flaps=OPEN'],
     ['Landing light', 'Landing light='],
     ['ATIS', 'ATIS='],
+    ['Throttle ..... .5 inch', 'Throttle=.5 inch'],
+    ['1 stage of flap - SET', '1 stage of flap=SET'],
+    ['Plan on 8:1', 'Plan on 8:1='],
+    ['Oil temperature > 50', 'Oil temperature > 50='],
+    ['> 500 ft - FLAPS UP', '> 500 ft=FLAPS UP'],
+    ['Shed all load that is\nunneeded ......', 'Shed all load that is unneeded='],
     ['QNH ____', 'QNH='],
     ['WARNING LIGHTS - TEST', 'WARNING LIGHTS=TEST'],
     ['Note the time', 'Note the time='],
@@ -100,7 +103,7 @@ describe('items', () => {
     ]);
   });
 
-  it('rejoins lines that were wrapped at the edge of a narrow column', async () => {
+  it('rejoins wrapped lines that start in lower case', async () => {
     const text =
       'Walkaround\nTyres and brakes : CHECK wear and\npressure\nFuel level in both tanks : CHECK\nvisually\nBeacon, Strobes, Taxi and Landing\nlights : TEST';
     expect(await readOutline(text)).toEqual([
@@ -158,6 +161,35 @@ describe('titles', () => {
       'a page break in a numbered list',
       'FIRE\n1. Fuel - OFF\n3-6\nSECTION 3 EMERGENCY PROCEDURES\n2. Heat - OFF',
       [['FIRE', 'Fuel=OFF', 'heading:SECTION 3 EMERGENCY PROCEDURES', 'Heat=OFF']],
+    ],
+    ['letter spacing', 'C A B I N  F I R E\nVents - SHUT', [['CABIN FIRE', 'Vents=SHUT']]],
+    [
+      'a leader without a response',
+      'DITCHING\nPick a ship ......\nBrief the crew\nDoors ...... ajar',
+      [['DITCHING', 'Pick a ship=', 'Brief the crew=', 'Doors=ajar']],
+    ],
+    [
+      'responses in capitals',
+      'Wing fire\nStrobes OFF\nPitot heat OFF\nEngine SHUTDOWN',
+      [['Wing fire', 'Strobes=OFF', 'Pitot heat=OFF', 'Engine=SHUTDOWN']],
+    ],
+    [
+      'a step after a page break',
+      'ICING\n1. Turn back.\n\n2. Find warmer air.\nSPIN\n1. Power - IDLE',
+      [
+        ['ICING', 'Turn back.=', 'Find warmer air.='],
+        ['SPIN', 'Power=IDLE'],
+      ],
+    ],
+    [
+      'unknown titles between leaders',
+      'Taxi\nBrakes .... test\nClimb\nFlaps .... up\nPhoto run\nWindow .... open\nFire – on the ground\nFuel .... off',
+      [
+        ['Taxi', 'Brakes=test'],
+        ['Climb', 'Flaps=up'],
+        ['Photo run', 'Window=open'],
+        ['Fire – on the ground', 'Fuel=off'],
+      ],
     ],
     ['no title', 'Fuel - ON\nTrim - SET', [['Imported checklist', 'Fuel=ON', 'Trim=SET']]],
     [

@@ -1,13 +1,18 @@
-/* Openings that show a line's role, in English, German, French, Spanish and Italian. */
+/* Words that show a line's role, in English, German, French, Spanish and Italian. */
 
 const CONDITION_PATTERN =
   /^\W*(?:if|when|once|otherwise|unless|wenn|falls|sobald|si|s['’]il|lorsque|d[eè]s (?:que|l['’]\w+)|cuando|una vez|une fois|en cas d\w?|se(?! p[or]))\b/i;
 const CIRCUMSTANCE_PATTERN =
-  /^(?:during|on|in|after|immediately|beim?|im|am|nach|w[aä]hrend|au|en|apr[eè]s|durante|despu[eé]s)\b/i;
+  /^(?:during|on|in|after|immediately|beim?|im|am|nach|w[aä]hrend|au|en|avant|before|vor|apr[eè]s|durante|despu[eé]s)\b/i;
 const INSTRUCTION_PATTERN =
-  /^(?:land|do not|don['’]t|never|avoid|prepare|continue|proceed|refer|see|go to|expect|maintain|perform|execute|sofort|nicht|siehe|weiter|atterrir|ne pas|(?:se )?pr[eé]parer|appliquez|voir|aterrice)\b|\b(?:as soon as|asap|nearest|d[eè]s que possible|plus proche|so bald wie|lo antes posible)\b/i;
+  /^(?:land|do not|don['’]t|never|avoid|prepare|continue|proceed|refer|see|go to|expect|maintain|perform|execute|request|repeat|obtain|end of|ready for|pr[eê]t au|effectuer|sofort|nicht|siehe|weiter|atterrir|ne pas|(?:se )?pr[eé]parer|appliquez|voir|aterrice)\b|\b(?:as soon as|asap|nearest|d[eè]s que possible|plus proche|so bald wie|lo antes posible)\b|.\b(?:completed?|abgeschlossen|beendet|termin[eé]e?s?|completad[ao])\W*$/i;
 const CONTINUATION_PATTERN =
   /\s*(?:\((?:continued|cont['’]?d?\.?|fortsetzung|forts\.|suite|continuaci[oó]n|segue)\)|[-–,]? (?:continued|cont['’]?d\.?|cont\.|fortsetzung|suite))$/i;
+/** Omits "on" and "in", which end many responses. */
+const OPEN_ENDING_PATTERN =
+  /(?:[,&/]|[A-Za-z]-|\b(?:and|AND|or|OR|for|FOR|to|TO|of|OF|the|THE|with|WITH|und|oder|et|ET|ou|OU|de|DE|y))$/;
+
+export const MAX_TITLE_WORD_COUNT = 11;
 
 /** `If the fire continues` */
 export function isCondition(text: string): boolean {
@@ -27,6 +32,15 @@ export function isInstruction(text: string): boolean {
 /** A briefing rehearses emergencies without being one. */
 export function isBriefing(title: string): boolean {
   return /brief|einweisung/i.test(title);
+}
+
+/** Returns whether `text` stops in mid-phrase. */
+export function hasOpenEnding(text: string): boolean {
+  return OPEN_ENDING_PATTERN.test(text.trimEnd().slice(-6)) || text.lastIndexOf('(') > text.lastIndexOf(')');
+}
+
+export function startsInLowerCase(text: string): boolean {
+  return /^[a-zà-ÿ]/.test(text);
 }
 
 /** Returns `Taxi` for `Taxi (continued)`. */

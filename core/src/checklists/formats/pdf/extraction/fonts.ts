@@ -13,9 +13,10 @@ export interface Glyph {
   isSpace: boolean;
 }
 
-/** macOS maps the ligatures of Office's default font to arbitrary characters. No letter has their widths. */
-const LIGATURES_BY_FONT_AND_WIDTH: Readonly<Record<string, Readonly<Record<number, string>>>> = {
+/** macOS maps Office's ligatures and bullets to arbitrary characters. No letter of the font has their widths. */
+const TEXTS_BY_FONT_AND_WIDTH: Readonly<Record<string, Readonly<Record<number, string>>>> = {
   Calibri: { 557: 'ti', 616: 'ft', 634: 'tt' },
+  Symbol: { 460: '•' },
   CalibriBold: { 585: 'ti', 636: 'ft', 656: 'tt' },
 };
 
@@ -46,5 +47,5 @@ export async function loadFonts(
 
 export function getGlyphText({ unicode, width }: Glyph, font: Font): string {
   if (font.isPictorial && unicode !== ' ') return '▪';
-  return LIGATURES_BY_FONT_AND_WIDTH[font.name]?.[Math.round(width)] ?? unicode;
+  return TEXTS_BY_FONT_AND_WIDTH[font.name]?.[Math.round(width)] ?? unicode;
 }

@@ -49,7 +49,7 @@ const INVISIBLE_MODE = 3;
 const DIAGONAL_ORIENTATION = UPRIGHT_MATRICES.length;
 const MIN_TURNED_PHRASE_COUNT = 20;
 
-/** Replays the drawing `operators` of `page`, and returns its content once per orientation that has text. */
+/** Replays the drawing `operators` of `page`, and returns its content once per orientation of its text. */
 export async function interpretPage(page: PDFPageProxy, operators: PDFOperatorList): Promise<PdfPage[]> {
   const { charactersByOrientation, shapes } = replayOperators(
     page,
@@ -60,7 +60,7 @@ export async function interpretPage(page: PDFPageProxy, operators: PDFOperatorLi
   const maxPhraseCount = Math.max(...phrasesByOrientation.map((phrases) => phrases.length));
   if (maxPhraseCount > PDF_LIMITS.maxPhraseCountPerPage) throw createComplexityError();
   return phrasesByOrientation.flatMap((phrases, orientation) => {
-    if (phrases.length === 0) return [];
+    if (phrases.length === 0 && (orientation > 0 || maxPhraseCount > 0)) return [];
     const matrix = UPRIGHT_MATRICES[orientation];
     return {
       pageNumber: page.pageNumber,

@@ -7,10 +7,11 @@ import {
   type TextStyle,
 } from '@chockmark/core/checklists/formats/pdf/pdfPage';
 import { findMode } from '@chockmark/core/checklists/formats/statistics';
-import { findListMarker } from '@chockmark/core/checklists/formats/text/parseLine';
+import { findBareMarker, findListMarker } from '@chockmark/core/checklists/formats/text/parseLine';
+import { findCountedLines } from '@chockmark/core/checklists/formats/text/scanLines';
 import { groupItems } from '@chockmark/core/groupItems';
 
-import { type Cell, groupRows, isMarkerCell, type Row, splitCells } from './rows';
+import { type Cell, groupRows, isMarkerCell, joinTexts, type Row, splitCells } from './rows';
 
 /** A row within one column. Its extent excludes a marker that has a cell of its own. */
 export interface PdfLine extends Extent, Decoration {
@@ -20,7 +21,7 @@ export interface PdfLine extends Extent, Decoration {
   markerLeft: number;
   hasLeader: boolean;
   baseline: number;
-  /** The style of most of the first cell. */
+  /** The style of most of the challenge. */
   style: TextStyle;
 }
 
@@ -32,6 +33,7 @@ interface Decoration {
   followsBorder: boolean;
 }
 
+const FIGURE_PATTERN = /^[\d.]*\d$/;
 const MIN_TAB_STOP_USE_COUNT = 3;
 const MAX_RULE_HEIGHT_PT = 2.5;
 
@@ -39,17 +41,25 @@ const MAX_RULE_HEIGHT_PT = 2.5;
 export function buildLines(phrases: readonly Phrase[], pageShapes: readonly Shape[]): PdfLine[] {
   const rows = groupRows(phrases);
   const tabStops = findTabStops(rows);
+  const isItemNumber = createNumberingTest(rows);
   const lines: PdfLine[] = [];
-  for (const { phrases: rowPhrases, baseline } of rows) {
-    const { marker, markerLeft, textPhrases } = splitMarker(rowPhrases);
+  for (const row of rows) {
+    const { phrases: rowPhrases, baseline } = row;
+    const { marker, markerLeft, textPhrases } = splitMarker(rowPhrases, isItemNumber(row));
     const [firstCell, ...otherCells] = splitCells(textPhrases, tabStops).filter(({ text }) =>
-      /[\dA-Za-zÀ-῿぀-퟿\uFFFD]/.test(text),
+      /[\dA-Za-z¼-῿぀-퟿\uFFFD]/.test(text),
     );
     if (!firstCell) continue;
-    const style = getMainStyle(firstCell.runs);
+    // A bold response may be longer than its challenge.
+    const separatorIndex = firstCell.runs.findIndex(({ text }) => /[-–—:] ?$/.test(text));
+    const style = getMainStyle(
+      separatorIndex === -1 ? firstCell.runs : firstCell.runs.slice(0, separatorIndex + 1),
+    );
     const previousBaseline = lines.at(-1)?.baseline ?? baseline - 2 * style.size;
     const decoration = findDecoration(pageShapes, firstCell, baseline, previousBaseline, style.size);
-    const inlineMarker = findListMarker(firstCell.text);
+    const inlineMarker =
+      findListMarker(firstCell.text) ||
+      (marker === '' && isItemNumber(row) ? findBareMarker(firstCell.text) : '');
     if (inlineMarker !== firstCell.text) firstCell.text = firstCell.text.slice(inlineMarker.length);
     lines.push({
       ...decoration,
@@ -79,7 +89,21 @@ export function getMainStyle(runs: readonly TextRun[]): TextStyle {
   return mainRun.style;
 }
 
-function splitMarker(phrases: readonly Phrase[]): {
+/** Returns a test that tells the number of an item from a figure, such as the 65 of `65 Best glide`. */
+function createNumberingTest(rows: readonly Row[]): (row: Row) => boolean {
+  const figureRows = rows
+    .filter(({ phrases }) => /^\d/.test(phrases[0]?.text ?? ''))
+    .map((row) => ({ row, text: joinTexts(row.phrases) }));
+  const countedRows = new Set([...findCountedLines(figureRows)].map(({ row }) => row));
+  return (row) =>
+    countedRows.has(row) ||
+    (countedRows.size > figureRows.length / 2 && FIGURE_PATTERN.test(row.phrases[0]?.text ?? ''));
+}
+
+function splitMarker(
+  phrases: readonly Phrase[],
+  isNumbered = true,
+): {
   marker: string;
   markerLeft: number;
   textPhrases: readonly Phrase[];
@@ -90,6 +114,7 @@ function splitMarker(phrases: readonly Phrase[]): {
     second &&
     !first.isLeader &&
     isMarkerCell(first) &&
+    (isNumbered || !FIGURE_PATTERN.test(first.text)) &&
     /[A-Za-z]/.test(second.text) &&
     second.left - first.right < 4 * first.style.size;
   return {

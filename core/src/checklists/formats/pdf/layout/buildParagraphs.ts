@@ -5,17 +5,14 @@ import {
   type TextStyle,
 } from '@chockmark/core/checklists/formats/pdf/pdfPage';
 import { getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
-import {
-  appendText,
-  hasOpenEnding,
-  startsInLowerCase,
-} from '@chockmark/core/checklists/formats/text/joinWrappedLines';
+import { appendText } from '@chockmark/core/checklists/formats/text/joinWrappedLines';
 import { normalizeCharacters, parseNotice } from '@chockmark/core/checklists/formats/text/parseLine';
 import {
   type ChallengeAndResponse,
   collapseWhitespace,
   splitChallenge,
 } from '@chockmark/core/checklists/formats/text/splitChallenge';
+import { hasOpenEnding, startsInLowerCase } from '@chockmark/core/checklists/formats/text/wording';
 
 import { getMainStyle, type PdfLine } from './buildLines';
 import type { Cell } from './rows';
@@ -27,6 +24,8 @@ export interface Paragraph extends ChallengeAndResponse {
   text: string;
   /** A leader or a gap separates the response, not punctuation. */
   isTabular: boolean;
+  /** The text of a table column to the right of the responses. */
+  remark?: string;
 }
 
 export interface ColumnMetrics extends Extent {
@@ -34,6 +33,17 @@ export interface ColumnMetrics extends Extent {
   itemPitch: number;
   /** Borders separate the items, so lines without one between them share a table cell. */
   isRuled: boolean;
+  /** Where a column of remarks starts, or Infinity. */
+  remarkLeft: number;
+}
+
+/** Signs that a line continues the one above. */
+interface WrapCues {
+  /** It is closer than items are, or in the same ruled cell. */
+  isTight: boolean;
+  /** It is indented below a list marker. */
+  isHanging: boolean;
+  startsMidSentence: boolean;
 }
 
 const ALIGNMENT_TOLERANCE_EM = 0.4;
@@ -50,8 +60,21 @@ export function measureColumn(lines: readonly PdfLine[]): ColumnMetrics {
       (items.length > 2 ? items : laterLines).map(({ pitch }) => pitch),
       0.4,
     ),
+    remarkLeft: findRemarkLeft(lines),
     isRuled: getFraction(items, ({ line }) => line.followsBorder) > 0.75,
   };
+}
+
+/** Remarks are third cells that are aligned with each other, and beyond the start of every response. */
+function findRemarkLeft(lines: readonly PdfLine[]): number {
+  const thirdCells = lines.flatMap(({ cells }) => cells[2] ?? []);
+  const { left } = getExtent(thirdCells);
+  const isColumn =
+    thirdCells.length > 1 &&
+    getFraction(thirdCells, (cell) => cell.left - left < 1 && /[a-z]{4}/.test(cell.text)) > 0.6;
+  return isColumn && getFraction(lines, ({ cells }) => (cells[1]?.left ?? 0) > left - 1) < 0.1
+    ? left
+    : Infinity;
 }
 
 /** Joins the lines of a column that belong to one wrapped item. */
@@ -60,15 +83,15 @@ export function buildParagraphs(lines: readonly PdfLine[], column: ColumnMetrics
   lines.forEach((line, lineIndex) => {
     const paragraph = paragraphs.at(-1);
     if (paragraph && isContinuation(paragraph, line, lines[lineIndex + 1], column)) {
-      paragraphs[paragraphs.length - 1] = createParagraph([...paragraph.lines, line]);
+      paragraphs[paragraphs.length - 1] = createParagraph([...paragraph.lines, line], column);
     } else {
-      paragraphs.push(createParagraph([line]));
+      paragraphs.push(createParagraph([line], column));
     }
   });
   return paragraphs;
 }
 
-export function createParagraph(lines: Paragraph['lines']): Paragraph {
+function createParagraph(lines: Paragraph['lines'], { remarkLeft }: ColumnMetrics): Paragraph {
   const responseCells = findResponseCells(lines);
   const joinCells = (cells: readonly Cell[]): string =>
     cells.map(({ text }) => collapseWhitespace(normalizeCharacters(text))).reduce(appendText, '');
@@ -84,9 +107,10 @@ export function createParagraph(lines: Paragraph['lines']): Paragraph {
       ...(split?.challenge ? split : { challenge, response: '' }),
     };
   }
-  const response = joinCells(responseCells);
+  const response = joinCells(responseCells.filter(({ left }) => left < remarkLeft));
+  const remark = joinCells(responseCells.filter(({ left }) => left >= remarkLeft));
   const split = splitChallenge(`${challenge}\t${response}`);
-  return { lines, text: `${challenge} ${response}`, isTabular: true, challenge, response, ...split };
+  return { lines, text: `${challenge} ${response}`, isTabular: true, challenge, response, remark, ...split };
 }
 
 /** Returns the cells that follow a leader or lie to the right of the challenge. */
@@ -127,7 +151,8 @@ function isContinuation(
   // A cell of one line is centred vertically beside a cell of two.
   if (isInterleaved(last, line)) return true;
   if (next && isInterleaved(line, next)) return false;
-  if (pitch > Math.max(1.5 * size, 1.1 * column.itemPitch) || parseNotice(line.cells[0].text)) return false;
+  if (pitch > Math.max(1.5 * size, 1.1 * column.itemPitch)) return false;
+  if (!startsInLowerCase(line.cells[0].text) && parseNotice(line.cells[0].text)) return false;
   if ((line.followsBorder && !last.isUnderlined) || line.backgroundColor !== last.backgroundColor)
     return false;
   const isTight = column.isRuled || pitch < 0.88 * column.itemPitch;
@@ -135,43 +160,56 @@ function isContinuation(
   if (isResponseOnly) return isTight && line.cells.length > 1 && hasSameType(first.style, getEndStyle(line));
   if (line.marker !== '') return false;
 
-  const [{ text }] = line.cells;
-  const startsMidSentence = startsInLowerCase(text) && !startsInLowerCase(paragraph.text);
-  const isHanging = first.marker !== '' && line.left > first.markerLeft + ALIGNMENT_TOLERANCE_EM * size;
-  if (paragraph.isTabular) {
-    if (line.cells.length > 1)
-      return (
-        !line.hasLeader &&
-        (startsMidSentence || column.isRuled) &&
-        hasSameType(line.style, first.style) &&
-        isFull(last, line, column)
-      );
-    if (line.hasLeader) return line.markerLeft < line.left;
-    if (isBelowResponse(paragraph, line)) return hasSameType(line.style, getEndStyle(last));
-    const hasCue =
-      startsMidSentence ||
-      isTight ||
-      isHanging ||
-      hasOpenEnding(last.hasLeader ? paragraph.text : paragraph.challenge);
-    return (
-      hasCue &&
-      hasSameType(line.style, last.hasLeader ? getEndStyle(last) : first.style) &&
-      (column.isRuled || isFull(last, line, column))
-    );
-  }
+  const cues: WrapCues = {
+    isTight,
+    isHanging: first.marker !== '' && line.left > first.markerLeft + ALIGNMENT_TOLERANCE_EM * size,
+    startsMidSentence: startsInLowerCase(line.cells[0].text) && !startsInLowerCase(paragraph.text),
+  };
+  // A leader at the start of a line leads to the response of the line above.
+  if (line.hasLeader && line.cells.length === 1 && line.markerLeft < line.left) return true;
+  return (paragraph.isTabular ? continuesCells : continuesText)(paragraph, last, line, column, cues);
+}
+
+function continuesCells(
+  paragraph: Paragraph,
+  last: PdfLine,
+  line: PdfLine,
+  column: ColumnMetrics,
+  cues: WrapCues,
+): boolean {
+  if (line.hasLeader) return false;
+  if (isBelowResponse(paragraph, line)) return hasSameType(line.style, getEndStyle(last));
+  if (!hasSameType(line.style, last.hasLeader ? getEndStyle(last) : paragraph.lines[0].style)) return false;
+  const isOpen = hasOpenEnding(last.hasLeader ? paragraph.text : paragraph.challenge);
+  const isLineFull = isFull(last, line, column);
+  if (line.cells.length > 1)
+    return cues.startsMidSentence || isOpen
+      ? cues.isTight || cues.isHanging || isLineFull
+      : column.isRuled && isLineFull;
+  return (
+    column.isRuled ||
+    [cues.isTight, cues.isHanging, cues.startsMidSentence, isOpen, isLineFull].filter(Boolean).length > 1
+  );
+}
+
+function continuesText(
+  paragraph: Paragraph,
+  last: PdfLine,
+  line: PdfLine,
+  column: ColumnMetrics,
+  { isTight, isHanging, startsMidSentence }: WrapCues,
+): boolean {
+  const [{ text }, responseCell] = line.cells;
   if (last.hasLeader)
     return (
-      line.cells.length === 1 &&
-      (line.left > first.left + 2 * size ||
-        line.markerLeft < line.left ||
-        (startsMidSentence && !line.hasLeader))
+      !responseCell && (line.left > last.left + 2 * line.style.size || (startsMidSentence && !line.hasLeader))
     );
-  if (line.hasLeader && line.cells.length === 1 && line.markerLeft < line.left) return true;
   if (!hasSameType(line.style, getEndStyle(last)) && !/[-–—:]$/.test(paragraph.text)) return false;
   const isOpen = hasOpenEnding(paragraph.text);
-  const hasOwnResponse = line.cells.length > 1 || Boolean(splitChallenge(text)?.response);
+  const hasOwnResponse = Boolean(responseCell ?? splitChallenge(text)?.response);
   if (paragraph.response !== '' && hasOwnResponse && !startsMidSentence && !isOpen) return false;
-  if (startsMidSentence && (isOpen || isTight || isHanging || hasOwnResponse)) return true;
+  if (startsMidSentence && (isOpen || isTight || isHanging || (hasOwnResponse && paragraph.response === '')))
+    return true;
   return (
     (startsMidSentence || isOpen || isTight || isHanging || text.startsWith('(')) &&
     isFull(last, line, column)
@@ -190,7 +228,9 @@ function isBelowResponse({ lines }: Paragraph, line: PdfLine): boolean {
   const { size } = line.style;
   const isRightAligned =
     Math.abs(line.right - response.right) < size && line.left > lines[0].left + 1.5 * size;
-  return isRightAligned || line.left > response.left - ALIGNMENT_TOLERANCE_EM * size;
+  return (
+    (isRightAligned && line.cells.length === 1) || line.left > response.left - ALIGNMENT_TOLERANCE_EM * size
+  );
 }
 
 /** Returns whether the first word of `line` would not have fitted at the end of the text above it. */

@@ -83,7 +83,9 @@ export function describeStyles(paragraphs: readonly PlacedParagraph[]): StyledPa
         5 * (sizeRatio - 1),
       ),
       isStep:
-        paragraph.isTabular || (!isBodyTabular && paragraph.response !== '') || /^\W$/.test(line.marker),
+        paragraph.isTabular ||
+        (!isBodyTabular && paragraph.response !== '') ||
+        (sizeRatio < 1.15 && /^\W$/.test(line.marker)),
       isSubdued: (font.isItalic && !font.isBold && !bodyStyle?.font.isItalic) || sizeRatio < 0.88,
       followsGap: previous?.column !== column || pitch > 1.25 * column.itemPitch,
     };

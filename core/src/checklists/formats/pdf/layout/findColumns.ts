@@ -1,6 +1,10 @@
 import { getExtent, type Phrase } from '@chockmark/core/checklists/formats/pdf/pdfPage';
-import { isPhaseName, recognizeCategory } from '@chockmark/core/checklists/formats/proposePhase';
-import { findMode, getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
+import {
+  isPhaseName,
+  recognizeCategory,
+  recognizePhase,
+} from '@chockmark/core/checklists/formats/proposePhase';
+import { getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { groupItems } from '@chockmark/core/groupItems';
 
 import { groupRows, isMarkerCell, joinTexts, type Row, splitCells } from './rows';
@@ -15,6 +19,8 @@ interface Gutter {
 const MIN_ALIGNED_ROW_COUNT = 3;
 /** How far a column's items may be indented against its titles. */
 const MAX_INDENT_EM = 4;
+const MIN_RESPONSE_FRACTION = 0.35;
+const MAX_RESPONSE_LENGTH = 18;
 const MAX_CANDIDATE_COUNT = 40;
 const INLINE_SEPARATOR_PATTERN = /\S ?(?:[–—:]| -|- ) ?\S/;
 const LIST_MARKER_PATTERN = /^(?:\d{1,2}[.)](?!\d)|[•▪■-◿☐-☒\uF000-\uF0FF])/;
@@ -111,19 +117,28 @@ function areIndependent(leftRows: readonly Row[], rightRows: readonly Row[], x: 
     phrases.at(-1)?.isLeader === true || phrases.every(isMarkerCell);
   if (getFraction(leftRows, isLeftOpen) > 0.4) return false;
 
-  const isLeftComplete = getFraction(leftRows, hasResponse) >= 0.35;
-  const isRightList = getFraction(edgeRows, isListItem) >= 0.5;
-  if (
-    isRightList ||
-    (isLeftComplete && getFraction(edgeRows, hasResponse) >= 0.35 && edgeRows.length >= rightRows.length / 5)
-  )
-    return true;
+  if (edgeRows.filter(isListItem).length >= Math.max(MIN_ALIGNED_ROW_COUNT, edgeRows.length / 2)) return true;
   const leftBaselines = new Set(leftRows.map(({ baseline }) => baseline));
   const pairedRows = edgeRows.filter(({ baseline }) => leftBaselines.has(baseline));
-  if (isDrawnSeparately(leftRows, edgeRows)) {
-    if (isLeftComplete || pairedRows.length < 0.8 * edgeRows.length) return true;
+  if (getFraction(leftRows, hasResponse) >= MIN_RESPONSE_FRACTION) {
+    const isRightComplete =
+      getFraction(edgeRows, (row) => isListItem(row) || hasResponse(row)) >= MIN_RESPONSE_FRACTION;
+    // A column of remarks fills few of the rows.
+    if (edgeRows.length >= rightRows.length / 5 && (isRightComplete || hasTitle(rightRows))) return true;
+    if (isDrawnSeparately(leftRows, edgeRows)) return true;
+  } else if (pairedRows.length < 0.8 * edgeRows.length && isDrawnSeparately(leftRows, edgeRows)) {
+    const isSelfContained = ({ phrases: [first, second] }: Row): boolean =>
+      first !== undefined &&
+      (first.text.length > MAX_RESPONSE_LENGTH || second?.streamIndex === first.streamIndex + 1);
+    if (hasTitle(edgeRows) || getFraction(edgeRows, isSelfContained) >= MIN_RESPONSE_FRACTION) return true;
   }
-  return hasTitle(pairedRows);
+  // Lists without responses are aligned with their titles. A title further right belongs to the next column.
+  const getLeft = ({ phrases }: Row): number => phrases[0]?.left ?? x;
+  const itemLeft = getQuantile(rightRows.map(getLeft), 0.25);
+  return hasTitle(
+    pairedRows.filter((row) => getLeft(row) < itemLeft + row.size / 2),
+    isPhaseName,
+  );
 }
 
 function hasResponse({ phrases }: Row): boolean {
@@ -148,13 +163,19 @@ function isDrawnSeparately(leftRows: readonly Row[], rightRows: readonly Row[]):
 }
 
 /** A response may read `TAKE-OFF`, but has the style of the other responses. */
-function hasTitle(rows: readonly Row[]): boolean {
+function hasTitle(
+  rows: readonly Row[],
+  isKnownTitle = (text: string): boolean => recognizePhase(text) !== null,
+): boolean {
   const phrases = rows.flatMap((row) => row.phrases[0] ?? []);
-  const getStyleKey = ({ style }: Phrase): string =>
-    `${style.font.id} ${style.color} ${Math.round(style.size)}`;
-  const commonPhrase = findMode(phrases, getStyleKey);
-  return phrases.some(
-    (phrase) => commonPhrase && getStyleKey(phrase) !== getStyleKey(commonPhrase) && isPhaseName(phrase.text),
+  const phrasesByStyle = groupItems(
+    phrases,
+    ({ style }) => `${style.font.id} ${style.color} ${Math.round(style.size)}`,
+  );
+  return [...phrasesByStyle.values()].some(
+    (group) =>
+      group.length < phrases.length / 3 &&
+      getFraction(group, ({ text }) => text.length > 3 && isKnownTitle(text)) >= 0.4,
   );
 }
 

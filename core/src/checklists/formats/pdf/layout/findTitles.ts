@@ -12,7 +12,11 @@ import {
   removeParentheses,
   type TextLine,
 } from '@chockmark/core/checklists/formats/text/parseLine';
-import { isCondition, isInstruction } from '@chockmark/core/checklists/formats/text/wording';
+import {
+  isCondition,
+  isInstruction,
+  MAX_TITLE_WORD_COUNT,
+} from '@chockmark/core/checklists/formats/text/wording';
 import { groupItems } from '@chockmark/core/groupItems';
 
 import type { StyledParagraph } from './describeStyles';
@@ -29,9 +33,10 @@ interface StyleUsage {
   isDedicated: boolean;
 }
 
-/** The level of the style that most checklist titles have. More prominent titles get a lower one. */
-const MAIN_TITLE_LEVEL = 100;
-const MAX_TITLE_WORD_COUNT = 11;
+/** The level of the style that most checklist titles have. Any styled title outranks those of plain text. */
+const MAIN_TITLE_LEVEL = -100;
+const MIN_TABULAR_TITLE_COUNT = 4;
+const HIGH_PROMINENCE = 2;
 const MIN_PROMINENCE = 0.45;
 /** Documents that are formatted by hand vary this much between titles of one rank. */
 const PROMINENCE_TOLERANCE = 0.55;
@@ -59,7 +64,12 @@ export function findTitles(paragraphs: readonly StyledParagraph[]): Map<StyledPa
     const levelOffset =
       Math.abs(excess) < PROMINENCE_TOLERANCE ? Number(!hasTitleStyle) : -Math.round(2 * excess);
     for (const candidate of usage.candidates) {
-      if (isDedicated || hasTitlePosition(candidate, nextParagraphs.get(candidate), usage === mainUsage)) {
+      const isEvident = prominence >= HIGH_PROMINENCE && !candidate.isStep && isPhaseName(candidate.text);
+      if (
+        isDedicated ||
+        isEvident ||
+        hasTitlePosition(candidate, nextParagraphs.get(candidate), usage === mainUsage)
+      ) {
         titles.set(candidate, { titleLevel: MAIN_TITLE_LEVEL + levelOffset, hasTitleStyle });
       }
     }
@@ -78,9 +88,7 @@ function measureUsage(
   if (prominence < MIN_PROMINENCE) return null;
   // A title bar may also hold a count or a remark, but a table of such rows is no series of titles.
   const possibleTitles = paragraphs.filter(
-    (paragraph) =>
-      canBeTitle(paragraph) &&
-      !(paragraph.isTabular && nextParagraphs.get(paragraph)?.styleKey === paragraph.styleKey),
+    (paragraph) => canBeTitle(paragraph) && !isTableRow(paragraph, nextParagraphs.get(paragraph)),
   );
   const plainTitles = possibleTitles.filter(({ isTabular }) => !isTabular);
   const namedTitles = new Set(possibleTitles.filter((paragraph) => isKnownTitle(getTitleText(paragraph))));
@@ -91,8 +99,9 @@ function measureUsage(
   const isDedicated =
     stepFraction < 0.25 &&
     (namedTitles.size >= 0.3 * paragraphs.length ||
-      (prominence >= 2 && plainTitles.length >= 0.7 * paragraphs.length));
-  const candidates = isDedicated && namedTitles.size >= 3 ? possibleTitles : plainTitles;
+      (prominence >= HIGH_PROMINENCE && plainTitles.length >= 0.7 * paragraphs.length));
+  const candidates =
+    isDedicated && namedTitles.size >= MIN_TABULAR_TITLE_COUNT ? possibleTitles : plainTitles;
   if (candidates.length === 0) return null;
   return {
     prominence,
@@ -100,6 +109,10 @@ function measureUsage(
     namedCount: candidates.filter((candidate) => namedTitles.has(candidate)).length,
     isDedicated,
   };
+}
+
+function isTableRow(paragraph: StyledParagraph, next: StyledParagraph | undefined): boolean {
+  return paragraph.isTabular && next?.isTabular === true && next.styleKey === paragraph.styleKey;
 }
 
 function isKnownTitle(text: string): boolean {
@@ -117,7 +130,7 @@ function canBeTitle(paragraph: StyledParagraph): boolean {
   const [{ hasLeader, marker }] = paragraph.lines;
   if (marker !== '' && paragraph.response !== '' && paragraph.prominence < 1.5) return false;
   const isSentence =
-    /^[a-zà-ÿ(]|[a-z]{3}[.,]$/.test(text) ||
+    /^[a-zà-ÿ(]|[a-zA-Z]{4}[.,]$/.test(text) ||
     removeParentheses(text).split(' ').length > MAX_TITLE_WORD_COUNT ||
     isInstruction(text);
   return (

@@ -1,9 +1,13 @@
 import { CHECKLIST_LIMITS, type ItemContent } from '@chockmark/core/checklists/checklist';
 import type { ParsedFile, SkippedLine } from '@chockmark/core/checklists/formats/checklistImport';
 import type { PdfPage } from '@chockmark/core/checklists/formats/pdf/pdfPage';
-import { mentionsEmergencies, recognizeCategory } from '@chockmark/core/checklists/formats/proposePhase';
+import {
+  isPhaseName,
+  mentionsEmergencies,
+  recognizeCategory,
+} from '@chockmark/core/checklists/formats/proposePhase';
 import { buildOutline } from '@chockmark/core/checklists/formats/text/buildOutline';
-import { appendText, startsInLowerCase } from '@chockmark/core/checklists/formats/text/joinWrappedLines';
+import { appendText } from '@chockmark/core/checklists/formats/text/joinWrappedLines';
 import { markTitles } from '@chockmark/core/checklists/formats/text/markTitles';
 import {
   parseNotice,
@@ -11,9 +15,10 @@ import {
   type TextLine,
 } from '@chockmark/core/checklists/formats/text/parseLine';
 import { findSkipReason, SKIP_REASONS } from '@chockmark/core/checklists/formats/text/scanLines';
-import { isCondition } from '@chockmark/core/checklists/formats/text/wording';
+import { isCondition, startsInLowerCase } from '@chockmark/core/checklists/formats/text/wording';
 import { normalizeTitle } from '@chockmark/core/checklists/links';
 import { groupItems } from '@chockmark/core/groupItems';
+import type { ReportProgress } from '@chockmark/core/progress';
 
 import { buildLines } from './buildLines';
 import { buildParagraphs, hasSameType, measureColumn } from './buildParagraphs';
@@ -26,18 +31,26 @@ import { joinTexts } from './rows';
 const MIN_CONTENTS_ENTRY_COUNT = 3;
 
 /** Reads checklists from the position and type of the text on `pages`. */
-export function readLayout(pages: readonly PdfPage[]): ParsedFile {
+export async function readLayout(
+  pages: readonly PdfPage[],
+  reportProgress?: ReportProgress,
+): Promise<ParsedFile> {
   const skippedLines: SkippedLine[] = [];
   const skipText = (pageNumber: number, text: string, reason: string): void =>
     void skippedLines.push({ lineNumber: 0, pageNumber, text, reason });
   for (const { pageNumber, phrases, isDecoration } of pages) {
+    if (phrases.length === 0) skipText(pageNumber, 'The whole page', 'Empty, or a picture without text');
     if (isDecoration) skipText(pageNumber, joinTexts(phrases), 'Printed sideways');
   }
   const bodies = removeMargins(pages.filter(({ isDecoration }) => !isDecoration));
   for (const { pageNumber, headerTexts, footerTexts } of bodies) {
     for (const text of [...headerTexts, ...footerTexts]) skipText(pageNumber, text, SKIP_REASONS.margin);
   }
-  const allParagraphs = bodies.flatMap(readParagraphs);
+  const allParagraphs: PlacedParagraph[] = [];
+  for (const [bodyIndex, body] of bodies.entries()) {
+    allParagraphs.push(...readParagraphs(body));
+    await reportProgress?.((bodyIndex + 1) / bodies.length);
+  }
   const contentsEntries = findContentsEntries(allParagraphs);
   const paragraphs = describeStyles(
     allParagraphs.filter((paragraph) => {
@@ -49,8 +62,13 @@ export function readLayout(pages: readonly PdfPage[]): ParsedFile {
 
   const titles = findTitles(paragraphs);
   const lines = splitAtCapitals(convertToTextLines(paragraphs, titles, skippedLines));
-  // A document in a single type has to be read like plain text.
-  const checklists = buildOutline(titles.size > 1 ? lines : markTitles(lines));
+  // A document whose titles have the type of its items has to be read like plain text.
+  const titleCount = lines.filter(({ hasTitleStyle }) => hasTitleStyle).length;
+  const plainTitleCount = lines.filter(
+    ({ titleLevel, marker, response, text }) =>
+      titleLevel === null && marker + response === '' && isPhaseName(text),
+  ).length;
+  const checklists = buildOutline(titleCount > Math.max(1, plainTitleCount) ? lines : markTitles(lines));
   const pageNumbers = paragraphs.map(({ pageNumber }) => pageNumber);
   const emergencyHeaders = new Map(
     bodies.map(({ pageNumber, headerTexts }) => [pageNumber, headerTexts.find(mentionsEmergencies)]),
@@ -111,6 +129,8 @@ function convertToTextLines(
       followsBlankLine: followsGap,
       titleLevel: null,
     };
+    const appendNote = (challenge: string): void =>
+      void lines.push({ ...layout, marker: '', kind: 'note', challenge, response: '' });
     const rank = titles.get(paragraph);
     const previous = lines.at(-1);
     const startsColumn = paragraphs[index - 1]?.column !== paragraph.column;
@@ -123,10 +143,9 @@ function convertToTextLines(
       previous.challenge = appendText(previous.challenge, getTitleText(paragraph));
     } else if (rank) {
       lines.push({ ...layout, ...rank, kind: 'heading', challenge: getTitleText(paragraph), response: '' });
-      if (!isTabular) return;
-      if (/^\d+$/.test(response))
+      if (isTabular && /^\d+$/.test(response))
         skippedLines.push({ lineNumber: index + 1, text: response, reason: 'A number beside a title' });
-      else lines.push({ ...layout, marker: '', kind: 'note', challenge: response, response: '' });
+      else if (isTabular) appendNote(response);
     } else if (
       previous?.titleLevel === null &&
       !isTabular &&
@@ -138,6 +157,7 @@ function convertToTextLines(
     } else {
       lines.push({ ...layout, ...classifyItem(paragraph) });
     }
+    if (paragraph.remark) appendNote(paragraph.remark);
   });
   return lines;
 }
@@ -148,7 +168,7 @@ function continuesTitle(
   { lines: [line], text, isTabular }: StyledParagraph,
 ): boolean {
   const upperLine = previous?.lines.at(-1);
-  if (!upperLine || isTabular || line.marker !== '' || !hasSameType(upperLine.style, line.style))
+  if (!upperLine || isTabular || /\w/.test(line.marker) || !hasSameType(upperLine.style, line.style))
     return false;
   const isAdjacent =
     line.baseline - upperLine.baseline < 1.6 * line.style.size &&
@@ -168,10 +188,12 @@ function classifyItem({
   response,
   isTabular,
   isSubdued,
-  lines: [{ marker, hasLeader }],
+  lines: [{ marker, hasLeader, cells }],
 }: StyledParagraph): ItemContent {
   const notice = parseNotice(isTabular ? `${challenge}\t${response}` : text);
   if (notice) return notice;
+  if (cells.filter((cell) => /^\d/.test(cell.text)).length > 2)
+    return { kind: 'note', challenge: text, response: '' };
   if (!isTabular && !hasLeader && marker === '') {
     if (response === '' && (/(?::|--)$/.test(text) || (isCondition(text) && !/[,.]/.test(text))))
       return { kind: 'heading', challenge, response };

@@ -13,6 +13,8 @@ export interface PageBody extends PdfPage {
 }
 
 const MAX_MARGIN_ROW_COUNT = 4;
+/** The rest of a running header may name the chapter. */
+const MIN_RECURRING_FRACTION = 0.3;
 const MIN_MARGIN_GAP_EM = 1.7;
 
 /** Separates running headers, footers and page numbers from the body of each page. */
@@ -37,7 +39,7 @@ export function removeMargins(pages: readonly PdfPage[]): PageBody[] {
       const text = joinTexts(row.phrases);
       const isLabel = isPageNumber(text) || row.phrases.some((phrase) => isRevisionLabel(phrase.text));
       const recurringFraction = joinTexts(row.phrases.filter(isRecurring)).length / text.length;
-      if (!isLabel && (recurringFraction < 0.4 || mayBeContent(row, text))) break;
+      if (!isLabel && (recurringFraction < MIN_RECURRING_FRACTION || mayBeContent(row, text))) break;
       // Checks recur too, but no gap sets them apart from the next row.
       const gap = Math.abs((rows[index + 1]?.baseline ?? Infinity) - row.baseline);
       const isDetached = gap > MIN_MARGIN_GAP_EM * row.size && gap > 1.2 * getRowPitch(rows);

@@ -21,7 +21,7 @@ export interface Cell extends Extent {
 
 /** An item number, a bullet or a checkbox. */
 const MARKER_CELL_PATTERN =
-  /^(?:\(?\d{1,3}(?:\.\d{1,2})*[a-z]?[.)]?|\(?[A-Za-z][.)]|[a-z]|[^A-Za-z\d]{1,3})$/;
+  /^(?:\(?\d{1,3}(?:\.\d{1,2})*[a-z]?[.)]?|\(?[A-Za-z][.)]|[a-z]|[^A-Za-z\d¼-ÿ<>≤≥]{1,3})$/;
 const BASELINE_TOLERANCE_EM = 0.33;
 
 export function groupRows(phrases: readonly Phrase[]): Row[] {

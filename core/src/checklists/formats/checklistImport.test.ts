@@ -1,0 +1,49 @@
+import { readChecklistText } from './readChecklists';
+
+/** Reads `Title: item; item` sections, and gives a title without items one check. */
+async function readSections(...sections) {
+  const markdown = sections.map((section) => {
+    const [title, items = 'Trim - SET'] = section.split(': ');
+    return `# ${title}\n- ${items.replaceAll('; ', '\n- ')}`;
+  });
+  return (await readChecklistText(markdown.join('\n'))).checklists;
+}
+
+describe('phase proposals', () => {
+  it.each([
+    [['Cabin fire', 'Bird', 'Ditching'], 'emergency', false, false],
+    [['Cruise', 'Plan B: Radio - MAYDAY', 'Descent'], 'emergency', false, false],
+    [['Cabin fire', 'Hangar', 'Taxi'], 'before-start', false, true],
+    [['Cabin fire', 'Landing', 'Ditching'], 'before-landing', true, true],
+    [['Cruise', 'Field landing: Master - OFF', 'Shutdown'], 'before-landing', true, true],
+    [['Taxi', 'Departure briefing: Below 500 ft - forced landing', 'Climb'], 'before-take-off', true, false],
+    [['Preflight', 'Left wing', 'Taxi'], 'preflight-walkaround', true, false],
+    [['Taxi', 'Numbers: Vx - 60; Vy - 74; Va - 99; Fuel - 40 gal', 'Climb'], 'reference', false, false],
+  ])('gives the second of %j the phase %s', async (sections, phase, isPhaseRecognized, mayBeEmergency) => {
+    expect((await readSections(...sections))[1]).toMatchObject({ phase, isPhaseRecognized, mayBeEmergency });
+  });
+});
+
+describe('item review', () => {
+  it.each([
+    ['Cruise', 'Wing fire', 'possible-emergency-title'],
+    ['Engine fire', 'Wing fire', 'possible-title'],
+    ['Cruise', 'Before landing', 'possible-title'],
+    ['Cruise', 'Posi5on - NOTE', 'unreadable-text'],
+    ['Cruise', 'Look for a forced landing field.', undefined],
+  ])('in %s, gives %j the doubt %s', async (title, line, expectedDoubt) => {
+    const [{ items }] = await readSections(`${title}: Fuel - ON; ${line}; Trim - SET`);
+    expect(items.map(({ doubt }) => doubt)).toEqual([undefined, expectedDoubt, undefined]);
+  });
+
+  it('turns a reference into a link only if the file has that checklist', async () => {
+    const [{ items }] = await readSections(
+      'Engine fire: If it burns on, continue with the FORCED LANDING checklist.; Continue with caution',
+      'Forced landing',
+    );
+    expect(items).toEqual([
+      { kind: 'link', challenge: 'If it burns on, continue with', response: 'Forced landing' },
+      { kind: 'check', challenge: 'Continue with caution', response: '' },
+    ]);
+  });
+});

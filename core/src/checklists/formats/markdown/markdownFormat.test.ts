@@ -1,0 +1,62 @@
+import { readOutline } from '@chockmark/test/checklists/outline';
+
+describe('markdownFormat', () => {
+  it.each([
+    [
+      'front matter and comments',
+      '---\ntitle: Club\n---\n<!-- A5 -->\n# Taxi\n- [ ] Brakes -- **TEST**',
+      [['Taxi', 'Brakes=TEST']],
+    ],
+    [
+      'a link and entities',
+      `## [Spin](https://example.org/${'a'.repeat(200)})\n* Power &amp; flaps: _IDLE_`,
+      [['Spin', 'Power & flaps=IDLE']],
+    ],
+    [
+      'quotes and alerts',
+      '# Fire\n> Stay calm\n\n> [!CAUTION]\n> Hot\n\n1. Fuel - OFF',
+      [['Fire', 'note:Stay calm', 'warning:Hot', 'Fuel=OFF']],
+    ],
+    [
+      'nested responses',
+      '# Climb\n- Speed\n  - 74\n- Lights\n- Gauges\n  - Oil\n  - Fuel',
+      [['Climb', 'Speed=74', 'Lights=', 'Gauges=', 'Oil=', 'Fuel=']],
+    ],
+    [
+      'an introduction and remarks',
+      '## Ditching\n\nMake the approach along the swell if you can.\n\n- Power ... **SET**\n  for a slow descent\n- Doors ... OPEN\n\n  BEFORE LANDING',
+      [
+        [
+          'Ditching',
+          'note:Make the approach along the swell if you can.',
+          'Power=SET',
+          'note:for a slow descent',
+          'Doors=OPEN',
+          'note:BEFORE LANDING',
+        ],
+      ],
+    ],
+    [
+      'phase names within an emergency',
+      '## Engine failure\n### Glide first\n- Speed - 70\n### Approach\n- Fuel - OFF\n### Landing\n- Master - OFF',
+      [
+        [
+          'Engine failure',
+          'heading:Glide first',
+          'Speed=70',
+          'heading:Approach',
+          'Fuel=OFF',
+          'heading:Landing',
+          'Master=OFF',
+        ],
+      ],
+    ],
+    [
+      'a table with numbers and remarks',
+      '# Taxi\n| No. | Item | Action | Notes |\n|---|---|---|---|\n| 1 | Brakes | TEST | Both sides |',
+      [['Taxi', 'Brakes=TEST', 'note:Both sides']],
+    ],
+  ])('reads %s', async (_, markdown, expectedOutline) => {
+    expect(await readOutline(markdown)).toEqual(expectedOutline);
+  });
+});
