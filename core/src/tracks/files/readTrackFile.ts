@@ -152,7 +152,8 @@ export async function readTrackFile(
     : normalizeFixes(selectTimedFixes(track.fixes));
   if (altitudeDatum === 'ellipsoidal') {
     for (const fix of fixes) {
-      if (fix.altitudeM !== null) fix.altitudeM = convertEllipsoidalToMsl(fix, fix.altitudeM);
+      // Android reports a missing altitude as 0, which detection must still recognise.
+      if (fix.altitudeM) fix.altitudeM = convertEllipsoidalToMsl(fix, fix.altitudeM);
     }
   }
   return { ...track, fixes };

@@ -14,9 +14,9 @@ import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuar
 import { Screen } from '@/components/screen/Screen';
 import { showSnackbar } from '@/components/screen/snackbarStore';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { PassengerCard } from '@/features/logbook/components/currency/PassengerSections';
 import { LegTable } from '@/features/logbook/components/day/LegTable';
 import { MeterCard } from '@/features/logbook/components/day/MeterCard';
+import { PassengerCard } from '@/features/logbook/components/day/PassengerCard';
 import { SetFunctionSheet } from '@/features/logbook/components/SetFunctionSheet';
 import { type MeterDraft, useMeterForm } from '@/features/logbook/hooks/useMeterForm';
 import { createDaySheet, DAY_SHEET_VIEWS, formatDaySheet } from '@/features/logbook/services/daySheet';

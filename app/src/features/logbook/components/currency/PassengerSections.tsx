@@ -1,9 +1,5 @@
-import {
-  type RecencyRules,
-  type RecencyStatus,
-  SUMMARY_HISTORY_DAYS,
-} from '@chockmark/core/logbook/recency/recency';
-import { describeRecencyStatus, summarizeRecency } from '@chockmark/core/logbook/recency/recencyText';
+import type { RecencyRules, RecencyStatus } from '@chockmark/core/logbook/recency/recency';
+import { describeRecencyStatus } from '@chockmark/core/logbook/recency/recencyText';
 import { formatCount } from '@chockmark/core/text/formatValues';
 import { formatDate } from '@chockmark/core/time/calendarDate';
 import type { ReactElement } from 'react';
@@ -92,25 +88,6 @@ export function PassengerSections(): ReactElement | null {
         </Section>
       )}
     </>
-  );
-}
-
-/** The most restrictive result by day, as a row that opens the full one. */
-export function PassengerCard(): ReactElement | null {
-  const navigation = useAppNavigation();
-  const recency = useRecency(SUMMARY_HISTORY_DAYS);
-  if (!recency) return null;
-  const { text, detail, isMet } = summarizeRecency(recency);
-  return (
-    <RowGroup>
-      <ListRow
-        icon={isMet ? 'account-multiple-check' : 'account-multiple-remove'}
-        tone={isMet ? 'success' : 'warning'}
-        title={text}
-        description={detail}
-        onPress={() => navigation.navigate('Currency')}
-      />
-    </RowGroup>
   );
 }
 

@@ -11,6 +11,8 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { getLast90Days } from '@/components/dates/dateRanges';
 import { useToday } from '@/components/dates/useToday';
+import { ListRow } from '@/components/rows/ListRow';
+import { RowGroup } from '@/components/rows/RowGroup';
 import { TotalsCards } from '@/components/TotalsCards';
 import { Footnote } from '@/features/logbook/components/Footnote';
 import { RecencySummary } from '@/features/logbook/components/RecencySummary';
@@ -32,12 +34,23 @@ function describeMissingTimes({ missingFlightTimeCount, missingBlockTimeCount }:
 
 /** `totals` are those of the whole log, starting totals included. */
 export function LogSummary({ totals }: { totals: Totals }): ReactElement {
+  const navigation = useAppNavigation();
   const missingTimesText = describeMissingTimes(totals);
   return (
     <>
       <TotalsCards totals={totals} />
       {missingTimesText !== '' && <Footnote text={missingTimesText} />}
-      {totals.entryCount > 0 && <RecentCard logTotals={totals} />}
+      {totals.entryCount > 0 ? (
+        <RecentCard logTotals={totals} />
+      ) : (
+        <RowGroup>
+          <ListRow
+            icon="calendar-check-outline"
+            title="Currency and totals"
+            onPress={() => navigation.navigate('Currency')}
+          />
+        </RowGroup>
+      )}
     </>
   );
 }

@@ -56,7 +56,7 @@ export function ChartCanvas({ accessibleName, height, children }: ChartCanvasPro
 
 const LINE_STYLES = {
   main: { color: 'accent', strokeWidth: 3 },
-  background: { color: 'controlOutline', strokeWidth: 1.5, opacity: 0.45 },
+  background: { color: 'controlOutline', strokeWidth: 1.5, opacity: 0.6 },
   dashed: { color: 'mutedText', strokeWidth: 1.5, strokeDasharray: '4 5' },
   runway: { color: 'text', strokeWidth: 8 },
 } satisfies Record<string, { color: ColorName } & Record<string, string | number>>;
