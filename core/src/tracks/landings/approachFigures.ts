@@ -19,6 +19,9 @@ const DOWNWIND = {
   minDurationMs: 15_000,
   maxAgeMs: 5 * MS_PER_MINUTE,
   minHeightFt: 200,
+  maxHeightFt: 2000,
+  /** A track has more points near the ground, which would otherwise outweigh the higher ones. */
+  minSpacingMs: 4500,
 };
 
 export interface FinalFigures {
@@ -85,13 +88,14 @@ export function measureCircuitHeightFt(
   for (const sample of samples.filter(({ timestamp }) => timestamp >= startMs)) {
     const courseErrorDeg = Math.abs(getAngleDifferenceDeg(finalCourseDeg + 180, sample.courseDeg));
     if (courseErrorDeg > DOWNWIND.maxCourseErrorDeg || sample.heightFt < DOWNWIND.minHeightFt) leg = [];
-    else leg.push(sample);
+    else if (sample.timestamp - (leg.at(-1)?.timestamp ?? 0) >= DOWNWIND.minSpacingMs) leg.push(sample);
     if (sample.timestamp - (leg[0] ?? sample).timestamp >= DOWNWIND.minDurationMs) lastDownwind = leg;
   }
-  return getQuantile(
+  const downwindHeightFt = getQuantile(
     lastDownwind.map(({ heightFt }) => heightFt),
     0.75,
   );
+  return downwindHeightFt !== null && downwindHeightFt <= DOWNWIND.maxHeightFt ? downwindHeightFt : null;
 }
 
 /** Returns the heights over the last `PROFILE_LENGTH_NM`, from the end back to the first gap or altitude jump. */
