@@ -21,6 +21,7 @@ const MIN_ALIGNED_ROW_COUNT = 3;
 const MAX_INDENT_EM = 4;
 const MIN_RESPONSE_FRACTION = 0.35;
 const MAX_RESPONSE_LENGTH = 18;
+const MIN_PROSE_LENGTH = 45;
 const MAX_CANDIDATE_COUNT = 40;
 const INLINE_SEPARATOR_PATTERN = /\S ?(?:[–—:]| -|- ) ?\S/;
 const LIST_MARKER_PATTERN = /^(?:\d{1,2}[.)](?!\d)|[•▪■-◿☐-☒\uF000-\uF0FF])/;
@@ -118,6 +119,9 @@ function areIndependent(leftRows: readonly Row[], rightRows: readonly Row[], x: 
   if (getFraction(leftRows, isLeftOpen) > 0.4) return false;
 
   if (edgeRows.filter(isListItem).length >= Math.max(MIN_ALIGNED_ROW_COUNT, edgeRows.length / 2)) return true;
+  const isProse = ({ phrases }: Row): boolean => (phrases[0]?.text.length ?? 0) > MIN_PROSE_LENGTH;
+  if (Math.min(getFraction(leftRows, isProse), getFraction(edgeRows, isProse)) >= 0.25 && hasTitle(rightRows))
+    return true;
   const leftBaselines = new Set(leftRows.map(({ baseline }) => baseline));
   const pairedRows = edgeRows.filter(({ baseline }) => leftBaselines.has(baseline));
   if (getFraction(leftRows, hasResponse) >= MIN_RESPONSE_FRACTION) {

@@ -71,7 +71,7 @@ function mayBeContent(row: Row, text: string): boolean {
 function getRowPitch(rows: readonly Row[]): number {
   return getQuantile(
     rows.slice(1).map((row, index) => Math.abs(row.baseline - (rows[index]?.baseline ?? 0))),
-    0.5,
+    0.4,
   );
 }
 
