@@ -1,4 +1,5 @@
 import { getAircraftFields } from '@chockmark/core/aircraft/aircraftForm';
+import { selectNewFlights } from '@chockmark/core/logbook/formats/importPlan';
 import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
 import { createPickedFile } from '@chockmark/test/fakes/fakeFileExchange';
 import { createManualClock, DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
@@ -12,7 +13,11 @@ import {
   saveFlight,
   splitStoredFlight,
 } from '@/features/logbook/services/flightOperations';
-import { applyLogbookImport, previewLogbookImport } from '@/features/logbook/services/importLogbook';
+import {
+  applyLogbookImport,
+  openLogbookFile,
+  previewLogbookImport,
+} from '@/features/logbook/services/importLogbook';
 import { recordingDocument } from '@/runtime/recorder/recordingPersistence';
 import { createRuntime } from '@/runtime/runtime';
 import { selectMonthlyTotals } from '@/storage/flightRepository';
@@ -117,8 +122,16 @@ async function restoreOtherLog(runtime) {
 
 async function importLogbook(runtime) {
   const csv = 'Date,Tail number,Block time,Landings\n2024-01-05,N18CB,1:10,2\n2026-10-01,D-EABC,0:45,1';
-  const plan = await previewLogbookImport(runtime, createPickedFile('logbook.csv', csv));
-  await applyLogbookImport(runtime.database, plan, { isInStartingTotals: true });
+  const { plan } = await previewLogbookImport(
+    runtime,
+    await openLogbookFile(createPickedFile('logbook.csv', csv)),
+    {},
+  );
+  await applyLogbookImport(runtime.database, {
+    ...plan,
+    newFlights: selectNewFlights(plan),
+    isInStartingTotals: true,
+  });
 }
 
 const CLOSING_OPERATIONS = [

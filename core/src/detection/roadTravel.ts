@@ -55,7 +55,10 @@ function hasReappearedOnOtherAirfield(transition: Transition, sample: Sample): b
   const { groundOrigin } = transition.state;
   if (!groundOrigin) return false;
   const maxDistanceNm = groundOrigin.isAirfield ? MAX_AIRFIELD_EXTENT_NM : MAX_STRIP_EXTENT_NM;
-  return getDistanceNm(groundOrigin, sample) > maxDistanceNm && isOnAirfield(getAirfieldProximity(transition, sample));
+  return (
+    getDistanceNm(groundOrigin, sample) > maxDistanceNm &&
+    isOnAirfield(getAirfieldProximity(transition, sample))
+  );
 }
 
 /** Recognises that the phone travels on the ground outside an airfield, until it comes to rest. */

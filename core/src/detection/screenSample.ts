@@ -5,7 +5,13 @@ import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/
 import { getAirfieldProximity, isOnAirfield } from './airfieldProximity';
 import type { Sample } from './detectorState';
 import { MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT } from './motion';
-import { findLastSample, getMeanSpeedKt, getRecentSamples, hasAltitude, roundToFraction } from './sampleHistory';
+import {
+  findLastSample,
+  getMeanSpeedKt,
+  getRecentSamples,
+  hasAltitude,
+  roundToFraction,
+} from './sampleHistory';
 import type { Transition } from './transition';
 
 const MAX_GROUND_SPEED_KT = 600;

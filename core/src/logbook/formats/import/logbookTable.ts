@@ -47,7 +47,7 @@ export interface LogbookTable {
   endsWithLineBreak: boolean;
 }
 
-function createHeaderPredicate(minKnownColumnCount: number): HeaderPredicate {
+function createHeaderPredicate(minKnownColumnCount: number, isDateOptional = true): HeaderPredicate {
   return (columns, cells) => {
     // Excludes data rows before the costlier name look-up.
     if (columns.size < 2 || cells.filter((cell) => /^\s*\d/.test(cell)).length > columns.size / 4)
@@ -61,7 +61,9 @@ function createHeaderPredicate(minKnownColumnCount: number): HeaderPredicate {
     const clockTimeCount = countColumns('clockTime');
     return (
       columnKinds.length >= minKnownColumnCount &&
-      (countColumns('date') > 0 ? clockTimeCount + countColumns('duration') > 0 : clockTimeCount > 1)
+      (countColumns('date') > 0
+        ? clockTimeCount + countColumns('duration') > 0
+        : isDateOptional && clockTimeCount > 1)
     );
   };
 }
@@ -75,13 +77,13 @@ const isFlightRow: HeaderPredicate = (_, cells) =>
 
 /** Returns whether the start of a file has the header of a logbook. It never throws. */
 export function isLogbookFile(leadingBytes: Uint8Array): boolean {
-  const isHeader = createHeaderPredicate(3);
+  const text = normalizeLineEndings(new TextDecoder().decode(leadingBytes));
+  // A checklist row such as "Engine start, Take-off, Landing" names clock times too, but no date follows it.
+  const isHeader = createHeaderPredicate(3, text.split(/[,;\t\n"]/).some(isDateCell));
   return (
     describeBinaryFile(leadingBytes) === null &&
-    detectDelimiter(
-      normalizeLineEndings(new TextDecoder().decode(leadingBytes)),
-      (columns, cells) => isHeader(columns, cells) && !isTrackHeader(columns, cells),
-    ) !== null
+    detectDelimiter(text, (columns, cells) => isHeader(columns, cells) && !isTrackHeader(columns, cells)) !==
+      null
   );
 }
 

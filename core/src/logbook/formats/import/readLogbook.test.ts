@@ -1,3 +1,5 @@
+import { writeChecklistCsv } from '@chockmark/core/checklists/formats/csv/writeChecklistCsv';
+import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 import { InputError } from '@chockmark/core/errors';
 import { flightSchema } from '@chockmark/core/logbook/flight';
 import { getBlockMinutes, getFlightMinutes } from '@chockmark/core/logbook/flightTimes';
@@ -251,4 +253,9 @@ describe('date order', () => {
   it('rejects a file with both orders', async () => {
     await expect(readDates(['13/02/2026', '02/13/2026'])).rejects.toThrow('mixes two date orders');
   });
+});
+
+it('does not recognise an exported checklist CSV as a logbook', () => {
+  const csv = writeChecklistCsv(getTemplateOrDefault(undefined).checklists);
+  expect(isLogbookFile(new TextEncoder().encode(csv))).toBe(false);
 });
