@@ -88,9 +88,14 @@ test('the day sheet takes answers and a meter reading, and copies and sends both
 
 test('a track file gives an entry once, and its landings can be reviewed', async ({ page }) => {
   const { fixes } = createGoAroundScenario({ startTimeMs: Date.UTC(2026, 3, 20, 9) });
-  await launchLog(page, { aircraft: [createTestAircraft(), createTestAircraft({ tailNumber: 'D-EFGH' })] });
+  await launchLog(page, {
+    aircraft: [createTestAircraft(), createTestAircraft({ tailNumber: 'D-EFGH' })],
+    flights: [createTestFlight({ date: '2026-04-20', depIdent: 'EDMA', manualBlockMinutes: 15 })],
+  });
   await pressButton(page, 'Add from track files');
   await chooseFile(getButton(page, 'Choose files'), 'flight.gpx', writeGpx('', fixes));
+  await expect(page.getByRole('checkbox')).toContainText('Completes your entry');
+  await pressButton(page, 'The track is of another flight');
   await pressButton(page, /^Aircraft/);
   await chooseOption(page, /^D-EFGH/);
   await getButton(page, 'Import 1 flight').dblclick();

@@ -49,7 +49,7 @@ function completeEvents(stored: Flight, tracked: Flight): RunwayEvent[] {
 /** Fills the gaps of `stored` from `tracked`, the same flight as a track file shows it. No stated value changes. */
 export function completeFlight(stored: Flight, tracked: Flight): CompletedFlight {
   const events = completeEvents(stored, tracked);
-  const flight = { ...stored, events };
+  const flight = { ...stored, events, editedByHand: true };
   const addedValues: string[] = [];
 
   for (const field of CLOCK_TIME_FIELDS) {
@@ -92,6 +92,9 @@ export function completeFlight(stored: Flight, tracked: Flight): CompletedFlight
   }
 
   const takesTrack = stored.trackPath === null || (hasRecordingGap(stored) && !hasRecordingGap(tracked));
-  if (takesTrack) addedValues.push('track');
+  if (takesTrack) {
+    flight.distanceNm = Math.max(stored.distanceNm, tracked.distanceNm);
+    addedValues.push('track');
+  }
   return { flight: clearResolvedReasons(flight), addedValues, takesTrack };
 }

@@ -33,6 +33,8 @@ export interface TrackImportItem extends TrackedLeg {
   addedValues: string[];
   /** May differ from a count that the pilot stated. */
   trackedLandingCount: number;
+  /** A match without clock times is a guess. These replace the item if the pilot rejects it. */
+  alternativeItems?: TrackImportItem[];
 }
 
 /** Of the files that show one flight, keeps the one with the fewest open questions. Returns the legs chronologically. */
@@ -127,15 +129,14 @@ export function planTrackImport(
     };
   }
 
+  function planGroup(stored: Flight | undefined, group: readonly TrackedLeg[]): TrackImportItem[] {
+    if (!stored) return group.map(planAddition);
+    const isOnlyMatch = group.every(({ flight }) => matches.get(flight)?.length === 1);
+    const alternativeItems = getStartTime(stored) === null ? group.map(planAddition) : undefined;
+    return [{ ...planCompletion(stored, group, isOnlyMatch), alternativeItems }];
+  }
+
   return [...groupItems(legs, ({ flight }) => matches.get(flight)?.[0])]
-    .flatMap(([stored, group]) =>
-      stored
-        ? planCompletion(
-            stored,
-            group,
-            group.every(({ flight }) => matches.get(flight)?.length === 1),
-          )
-        : group.map(planAddition),
-    )
+    .flatMap(([stored, group]) => planGroup(stored, group))
     .sort((first, second) => compareFlightsNewestFirst(second.flight, first.flight));
 }

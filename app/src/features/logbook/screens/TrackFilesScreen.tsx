@@ -80,6 +80,7 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
   const sharedFiles = route.params?.files;
   const readSharedFiles = useEffectEvent(readAction.runAction);
   useEffect(() => {
+    // A link or a browser reload supplies the parameter as text.
     if (Array.isArray(sharedFiles)) readSharedFiles(sharedFiles);
   }, [sharedFiles]);
 
@@ -101,6 +102,16 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
     setChosenItems((items) =>
       items.includes(item) ? items.filter((chosen) => chosen !== item) : [...items, item],
     );
+  const rejectMatch = (item: TrackImportItem): void => {
+    const { alternativeItems = [] } = item;
+    setPreview(
+      preview && {
+        ...preview,
+        items: preview.items.flatMap((listed) => (listed === item ? alternativeItems : listed)),
+      },
+    );
+    setChosenItems([...chosenItems.filter((chosen) => chosen !== item), ...alternativeItems]);
+  };
 
   const errorMessage = readAction.errorMessage ?? importAction.errorMessage;
   const runningAction = importAction.isRunning ? importAction : readAction;
@@ -165,6 +176,7 @@ export function TrackFilesScreen({ navigation, route }: StackScreenProps<'TrackI
                   item={assignAircraft(item, assignment)}
                   isChosen={chosenItems.includes(item)}
                   onToggle={() => toggleItem(item)}
+                  onRejectMatch={() => rejectMatch(item)}
                 />
               )}
               ListHeaderComponent={header || null}

@@ -6,6 +6,7 @@ import type { TrackImportItem } from '@chockmark/core/tracks/import/trackImportP
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppButton } from '@/components/AppButton';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -34,9 +35,15 @@ interface TrackPreviewRowProps {
   item: TrackImportItem;
   isChosen: boolean;
   onToggle: () => void;
+  onRejectMatch: () => void;
 }
 
-export function TrackPreviewRow({ item, isChosen, onToggle }: TrackPreviewRowProps): ReactElement {
+export function TrackPreviewRow({
+  item,
+  isChosen,
+  onToggle,
+  onRejectMatch,
+}: TrackPreviewRowProps): ReactElement {
   const timeReference = useSetting('timeReference');
   const durationFormat = useSetting('durationFormat');
   const { flight, outcome, stored, addedValues, trackedLandingCount } = item;
@@ -88,6 +95,9 @@ export function TrackPreviewRow({ item, isChosen, onToggle }: TrackPreviewRowPro
           {notes.length > 0 && <AppText variant="caption">{notes.join(' ')}</AppText>}
         </View>
       </Touchable>
+      {item.alternativeItems && (
+        <AppButton variant="text" label="The track is of another flight" onPress={onRejectMatch} />
+      )}
     </Card>
   );
 }
