@@ -30,6 +30,8 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: mockDefineTask }));
 jest.mock('expo-notifications', () => ({
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  setNotificationCategoryAsync: jest.fn(),
   AndroidImportance: {},
   scheduleNotificationAsync: mockScheduleNotification,
   setNotificationChannelAsync: jest.fn(),

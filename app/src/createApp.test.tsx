@@ -33,6 +33,8 @@ const PARAMS_BY_ROUTE = {
   ChecklistImport: { aircraftId: AIRCRAFT.id, source: 'text' },
   ChecklistLibrary: { aircraftId: AIRCRAFT.id },
   FlightEditor: { flight: { id: FLIGHTS[0].id, date: FLIGHTS[0].date } },
+  DaySheet: { firstDate: FLIGHTS[0].date, lastDate: FLIGHTS[0].date },
+  Landings: { flight: { id: FLIGHTS[0].id, date: FLIGHTS[0].date } },
   SendLog: { flights: null },
 };
 

@@ -212,7 +212,9 @@ describe('persistence', () => {
     services.appVisibility.setVisible(false);
     await services.location.replayFixes(CROSS_COUNTRY.fixes.slice(0, CRUISE_FIX_INDEX), 30);
     await new RecorderHarness(services).recorder.waitUntilRestored();
-    expect([...services.notifications.displayed.values()]).toMatchObject([{ title: expect.stringContaining('Cruise') }]);
+    expect([...services.notifications.displayed.values()]).toMatchObject([
+      { title: expect.stringContaining('Cruise') },
+    ]);
   });
 
   it('restores the recording and restarts recording without loading the airfield table', async () => {
