@@ -2,7 +2,7 @@ import type { ChecklistPhase, ItemContent } from '@chockmark/core/checklists/che
 import { foldText } from '@chockmark/core/text/foldText';
 
 import type { ImportedChecklist, ImportedItem } from './checklistImport';
-import { isPhaseName, proposePhase, recognizePhase } from './proposePhase';
+import { isPhaseName, type PhaseProposal, proposePhase, recognizePhase } from './proposePhase';
 import { getFraction } from './statistics';
 import { isBriefing } from './text/wording';
 
@@ -14,6 +14,14 @@ export interface UnassignedChecklist {
   items: ImportedItem[];
 }
 
+interface ChecklistContext {
+  /** The phases of the nearest checklists that have a known one, reference tables aside. */
+  previousPhase: ChecklistPhase | null;
+  nextPhase: ChecklistPhase | null;
+  followsEmergencyGroup: boolean;
+}
+
+const EMERGENCY_GUESS: PhaseProposal = { phase: 'emergency', isPhaseRecognized: false };
 const DISTRESS_PATTERN =
   /\b(?:mayday|7[67]00|evacu\w+|ditch\w*|(?:forced|emergency) landing|notlandung|atterrissage (?:force|d.urgence)|land (?:as soon|asap|immediately|at (?:the )?nearest)|atterrir des que)\b/;
 /** Steps that stop the engine or the electrics, which no normal checklist has in flight. */
@@ -38,54 +46,71 @@ export function assignPhases(checklists: readonly UnassignedChecklist[]): Import
   let previousPhase: ChecklistPhase | null = null;
   let previousNormalPhase: ChecklistPhase | null = null;
   return checklists.map((checklist, index) => {
-    const { title, groupTitle, items } = checklist;
-    if (checklist.phase)
-      return {
-        title,
-        groupTitle,
-        phase: checklist.phase,
-        isPhaseRecognized: true,
-        mayBeEmergency: false,
-        items,
-      };
+    const { title, groupTitle, phase } = checklist;
+    if (phase) return { ...checklist, phase, isPhaseRecognized: true, mayBeEmergency: false };
+    const context: ChecklistContext = {
+      previousPhase,
+      nextPhase:
+        titlePhases.slice(index + 1).find((other) => other !== null && other !== 'reference') ?? null,
+      followsEmergencyGroup: recognizePhase(checklists[index - 1]?.groupTitle ?? '') === 'emergency',
+    };
     const hasLeftGroup =
       (normalIndices.has(index) || isBriefing(title)) && recognizePhase(groupTitle) === 'emergency';
-    let { phase, isPhaseRecognized } = proposePhase(
-      title,
-      hasLeftGroup ? '' : groupTitle,
-      previousNormalPhase,
+    const proposal = refineProposal(
+      proposePhase(title, hasLeftGroup ? '' : groupTitle, previousNormalPhase),
+      checklist,
+      context,
     );
-    const nextPhase = titlePhases.slice(index + 1).find((other) => other !== null && other !== 'reference');
-    const startsGroup =
-      groupTitle !== '' && recognizePhase(checklists[index - 1]?.groupTitle ?? '') === 'emergency';
-    const followsEmergency = previousPhase === 'emergency';
-    const hasDistressStep = !isBriefing(title) && hasStep(items, DISTRESS_PATTERN);
-    if (titlePhases[index] === null && phase !== 'emergency') {
-      if (hasDistressStep) [phase, isPhaseRecognized] = ['emergency', false];
-      else if (!isPhaseRecognized && isReferenceTable(items)) phase = 'reference';
-      else if (
-        !isPhaseRecognized &&
-        followsEmergency &&
-        !startsGroup &&
-        (nextPhase ?? 'emergency') === 'emergency'
-      )
-        phase = 'emergency';
-      else isPhaseRecognized ||= previousPhase === phase && nextPhase === phase;
-    }
-    const isNormal = phase !== 'emergency' && phase !== 'reference';
-    const mayBeEmergency =
-      isNormal &&
-      (hasDistressStep ||
-        (AIRBORNE_PHASES.includes(phase) && hasStep(items, SHUTDOWN_STEP_PATTERN)) ||
-        (isPhaseRecognized
-          ? followsEmergency &&
-            ((nextPhase ?? 'emergency') === 'emergency' ||
-              (titlePhases[index] !== null && !isPhaseName(title)))
-          : followsEmergency || nextPhase === 'emergency'));
-    if (phase !== 'reference') previousPhase = phase;
-    if (isNormal) previousNormalPhase = phase;
-    return { title, groupTitle, phase, isPhaseRecognized, mayBeEmergency, items };
+    const isNormal = proposal.phase !== 'emergency' && proposal.phase !== 'reference';
+    if (proposal.phase !== 'reference') previousPhase = proposal.phase;
+    if (isNormal) previousNormalPhase = proposal.phase;
+    return {
+      ...checklist,
+      ...proposal,
+      mayBeEmergency: isNormal && suggestsEmergency(proposal, checklist, context),
+    };
   });
+}
+
+function refineProposal(
+  proposal: PhaseProposal,
+  checklist: UnassignedChecklist,
+  context: ChecklistContext,
+): PhaseProposal {
+  const { phase } = proposal;
+  const { previousPhase, nextPhase } = context;
+  if (previousPhase === 'emergency' && stopsEngineInFlight(checklist, phase)) return EMERGENCY_GUESS;
+  if (phase === 'emergency' || recognizePhase(checklist.title) !== null) return proposal;
+  if (hasDistressStep(checklist)) return EMERGENCY_GUESS;
+  if (proposal.isPhaseRecognized) return proposal;
+  if (isReferenceTable(checklist.items)) return { phase: 'reference', isPhaseRecognized: false };
+  const startsGroup = context.followsEmergencyGroup && checklist.groupTitle !== '';
+  if (isAmongEmergencies(context) && !startsGroup) return EMERGENCY_GUESS;
+  return { phase, isPhaseRecognized: previousPhase === phase && nextPhase === phase };
+}
+
+function suggestsEmergency(
+  { phase, isPhaseRecognized }: PhaseProposal,
+  checklist: UnassignedChecklist,
+  context: ChecklistContext,
+): boolean {
+  if (hasDistressStep(checklist) || stopsEngineInFlight(checklist, phase) || isAmongEmergencies(context))
+    return true;
+  if (context.previousPhase !== 'emergency') return !isPhaseRecognized && context.nextPhase === 'emergency';
+  // After the emergencies, the normal checklists start on the ground and with a plain title.
+  return AIRBORNE_PHASES.includes(phase) || !isPhaseName(checklist.title);
+}
+
+function isAmongEmergencies({ previousPhase, nextPhase }: ChecklistContext): boolean {
+  return previousPhase === 'emergency' && (nextPhase ?? 'emergency') === 'emergency';
+}
+
+function hasDistressStep({ title, items }: UnassignedChecklist): boolean {
+  return !isBriefing(title) && hasStep(items, DISTRESS_PATTERN);
+}
+
+function stopsEngineInFlight({ items }: UnassignedChecklist, phase: ChecklistPhase): boolean {
+  return AIRBORNE_PHASES.includes(phase) && hasStep(items, SHUTDOWN_STEP_PATTERN);
 }
 
 /** Returns the indices within each sequence of titles that name several normal phases and no emergency. */
@@ -101,7 +126,9 @@ function findNormalRuns(
       return;
     }
     const namedIndices = runIndices.filter((runIndex) => isPhaseName(checklists[runIndex]?.title ?? ''));
-    if (new Set(namedIndices.map((runIndex) => titlePhases[runIndex])).size >= MIN_NORMAL_RUN_LENGTH) {
+    const phases = new Set(namedIndices.map((runIndex) => titlePhases[runIndex]));
+    // The stages of a forced landing name several phases too, but no take-off.
+    if (phases.size >= MIN_NORMAL_RUN_LENGTH && phases.has('before-take-off')) {
       runIndices.forEach((runIndex) => indices.add(runIndex));
     }
     runIndices = [];

@@ -47,18 +47,18 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     [
       ...EMERGENCY_CATEGORY_KEYWORDS,
       'fires?|smoke|fumes|fail(ures?|s|ed)?|malfunctions?|faults?|inop(erative)?|loss|lost|runaway|over(speed|heat(ing)?|load)|blocked|blockage',
-      'jam(med)?|stuck|unsafe|unreliable|erroneous|leak(age)?|strike|vibrations?|(will|does|did|can) ?not|(won|doesn) t|not (extend|retract|lock|charg|down)\\w*',
+      'jam(med)?|stuck|unsafe|unreliable|erroneous|leak(age)?|strike|stoppage|starvation|damage|hypoxia|unusual attitudes?|into (imc|cloud)|no radio|(co|alternator|generator) (alarm|warning)|vibrations?|(will|does|did|can) ?not|(won|doesn) t|not (extend|retract|lock|charg|down)\\w*',
       'forced|precautionary|ditching|(gear up|wheels up|belly|power off|no power|dead ?stick|off (field|airport)|water) landing|flat( \\w+)? t[iy]re|(without|w o)( \\w+)? (power|control|engine)',
       'engine out|efato|oei|single engine (approach|landing|go around)|feather(ing)?|rough(ness)?|glide$|flame ?out|partial power|(manual|alternate)( landing)? gear',
       'restart(ing)?|relight|(air|hung) ?start|(start|shut ?down) in flight|in ?flight (engine )?(start|shut ?down)',
       'inadvertent|unintentional|icing|carb(urett?or)? ice|spins?|spiral|upset|(stall|attitude) recovery|evacuation|monoxide|mayday|parachute|caps deploy\\w*|brs|bail ?out|de(compression|pressuri[sz]ation)',
-      '(door|canopy) (open(ing)?|unl\\w+)|(open|unlatched)( cabin)? (door|canopy)|(cable|rope) break',
-      '(low|high) (oil|fuel|volts?|voltage|vacuum|cht|egt|cylinder|coolant)|(pressure|temp(erature)?|volts|voltage) (low|high)|(over|under) ?voltage|discharge|excessive|illuminate[sd]|annunciators?$',
-      '(reject(ed)?|abort(ed)?)( during| on)? take ?off|take ?off abort|rto|(start|roll)abbruch',
+      '(door|canopy) (open(ing|s)?|unl\\w+)|(open|unlatched)( cabin)? (door|canopy)|(cable|rope) break',
+      '(low|high) (oil|fuel|volts?|voltage|vacuum|cht|egt|cylinder|coolant|rpm)|(pressure|temp(erature)?|volts|voltage) (low|high|drop)|(over|under) ?voltage|discharge|excessive|illuminate[sd]|annunciators?$',
+      '(reject(ed)?|abort(ed)?|abandoned)( during| on)? take ?off|take ?off abort|rto|(start|roll)abbruch',
       'not(land|wasser|abstieg|sink|aus|abwurf)\\w*|\\w*(brand|brande|ausfall|storung(en)?|verlust|versagen|defekt|abfall|vereisung|trudeln)|feuer|rauch\\w*|(sicherheits|wasser|aussen|bauch)\\w*landung|wieder(anlassen|start)',
-      'rettungs(system|gerat)\\w*|klemmt|blockiert|rauh?er|seilriss|anlassen im fluge?|zu (hoch|niedrig)',
-      'pannes?|feux?$|feu|incendie|fumees?|amerrissage|atterrissage (force|en campagne|de precaution|sans moteur)|givrage|vrilles?|redemarrage|defauts?|defaillance|anomalie|perte|baisse|surchauffe|interruption|acceleration arret|decollage interrompu',
-      'fall[ao]s?|fuego|incendio|humo|amerizaje|amaraje|forz[ao][sdt]o|engelamiento|hielo|barrena|perdida|(parada del? motor|arranque) en vuelo|reencendido|sin (motor|potencia)|despegue abortado',
+      'rettungs(system|gerat)\\w*|klemmt|blockiert|rauh?er|seilriss|fallschirm|vogelschlag|steilspirale|setzt aus|(haube|tur) offen|anlassen im fluge?|zu (hoch|niedrig)',
+      'pannes?|feux?$|feu|incendie|fumees?|amerrissage|atterrissage (force|en campagne|de precaution|sans moteur)|givrage|vrilles?|redemarrage|defauts?|defaillance|anomalie|perte|baisse|surchauffe|(porte|verriere) ouverte|huile (faible|elevee)|interruption|acceleration arret|decollage interrompu',
+      'fall[ao]s?|fuego|incendio|humo|amerizaje|amaraje|forz[ao][sdt]o|engelamiento|hielo|baja presion|puerta abierta|barrena|perdida|(parada del? motor|arranque) en vuelo|reencendido|sin (motor|potencia)|despegue abortado',
       'avaria|piantata|fuoco|fumo|ammaraggio|falha|fogo|fumaca|pane|\\w*storing|noodlanding|nodland\\w+|\\w*(bortfall|svikt)|motor(stopp|storning|fel)|\\w*brann|awari[ae]|pozar|korkociag\\w*|porucha|vysazeni',
     ],
   ],
@@ -83,7 +83,7 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     'shutdown',
     [
       'shut(ting)? ?down|securing|secure|parking|(post|after) ?flight|engine (stop|off)|stopping|tie ?down|mooring|leaving',
-      'abstellen|parken|nach (dem )?flug',
+      'abstell(en|check)|parken|verlassen|nach (dem )?flug',
       'arret|stationnement|apres (le )?vol',
       'parada|apagado|estacionamiento|post ?vuelo',
       'spegnimento|arresto|parcheggio|corte|afzetten|parkering|avstangning|kupering|wylaczenie|vypnuti',
@@ -93,7 +93,7 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     'after-take-off',
     [
       '(after|post) ?(take ?off|t o|departure)|climb(out|ing)?',
-      'nach (dem )?(start|abheben|abflug)|steigflug',
+      'nach (dem )?(start|abheben|abflug)|steigflug(check)?',
       'apres (le )?decollage|montee',
       '(despues del?|tras( el)?) despeg(ue|ar)|ascenso',
       'dopo (il )?decollo|salita|apos (a )?decolagem|subida|klim|stigning|po (starcie|vzletu)|wznoszenie',
@@ -103,9 +103,9 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'before-landing',
     [
-      '(pre)?landings?|ldg|approach|arrival|downwind|re ?join|bumf\\w+|c?gumps?',
-      'landung|landen|landecheck|\\w*anflug',
-      'atterrissage|approche|arrivee|vent arriere',
+      '(pre)?landings?|ldg|approach|arrival|downwind|re ?join|circuit$|traffic pattern|base leg|bumf\\w+|c?gumps?',
+      'landung|landen|lande(check|vorbereitung)|platzrunde|\\w*anflug',
+      'atterrissage|approche|arrivee|vent arriere|tour de piste|etape de base',
       'aterriza(je|r)|aproximacion|viento en cola',
       'atterraggio|avvicinamento|sottovento|pouso|aterragem|aproximacao|nadering|landning|inn?flyg?ning|ladowanie?m?|podejscie|pristanim?',
     ],
@@ -115,7 +115,7 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     'before-take-off',
     [
       '(pre)?take ?offs?|t o|run ?up|lin(e|ing) ?up|(power|ground|engine|magneto) (checks?|test)|vital actions|hold(ing)? (point|short)|(short|soft) field|departure|runway entry',
-      'vor (dem )?start|abflug|startcheck|rollhalt|standlauf|abbremsen|(motor|triebwerks?|magnet)(test|check|probe\\w*)|probelauf',
+      'vor (dem )?start|abflug|start(check|vorbereitung)|rollhalt|standlauf|abbremsen|(motor|triebwerks?|magnet)(test|check|probe\\w*)|probelauf',
       'decollage|depart|essais? moteur|point (fixe|d attente)|alignement',
       'despeg(ue|ar)|prueba del? motor|punto de espera',
       'decollo|prova motore|decolagem|descolagem|voor de start|\\w*uppkorning|motorprove|for avgang|fore start|przed startem|proba silnika|vzlet(em)?',
@@ -125,7 +125,7 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     'before-taxi',
     [
       '(after|post) ?(engine )?start(ing| ?up)?|taxi(ing)?|taxying|warm ?up',
-      'nach (dem )?(anlassen|motorstart|triebwerkstart)|rollen|warmlauf(en)?',
+      'nach (dem )?(anlassen|motorstart|triebwerkstart)|roll(en|check)|warmlauf(en)?',
       'apres (la |le )?(mise en (route|marche)|demarrage)|roulage',
       '(despues del?|tras)( la| el)? (arranque|arrancar|puesta en marcha)|rodaje',
       'dopo (l |la )?(avviamento|messa in moto)|rullaggio|apos (a )?partida|na (het )?starten|taxien|e[ft]ter (motor|opp)start|ta(x|ks)n?ing|kolowanie?m?|pojizdeni',
@@ -135,7 +135,7 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     'before-start',
     [
       '(pre)?start(ing| ?up)?|cockpit preparation|power up|(passenger|pax) brief(ing)?',
-      'anlassen|motorstart|triebwerkstart',
+      'anlass(en|check)|motorstart|triebwerkstart|einsteigen',
       'mise en (route|marche)|demarrage',
       'arranque|arrancar|puesta en marcha|encendido',
       'avviamento|messa in moto|partida|acionamento|starten|oppstart|uruch[ao]mi[ae]nie?m?|rozruch|spusteni',
@@ -144,14 +144,14 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'cruise',
     [
-      'cruis(e|ing)|en ?route|level off|freda|hasell',
+      'cruis(e|ing)|en ?route|level off|freda|hasell|(pre|before) ?man(eu|oeu)v\\w+',
       'reiseflug|croisiere|crucero|crociera|cruzeiro|kruisvlucht|planflykt|przelot',
     ],
   ],
   [
     'preflight-walkaround',
     [
-      'pre ?flight|before flight|walk ?a?round|exterior|external|outside|daily (inspection|check)',
+      'pre ?flight|before flight|walk ?a?round|exterior|external|outside|daily (inspection|check)|check a$',
       'vorflug\\w*|aussen(check|kontrolle)|rundgang|vor (dem )?flug|tagliche (kontrolle|\\w*prufung)',
       'pre ?vol|exterieure?|visite journaliere',
       'pre ?vuelo',

@@ -37,6 +37,8 @@ const KINDS_BY_NAME = new Map<string, ItemKind>([
   ['link', 'link'],
 ]);
 
+export const CATEGORY_PATTERN = /^(?:normal|abnormal|emergency)$/i;
+
 /** Reads data rows whose columns are known. */
 export function readChecklistRows(rows: readonly CsvRow[], columns: ChecklistColumns): ParsedFile {
   const columnIndices = Object.values({ ...columns, group: null });
@@ -125,7 +127,7 @@ function getLabel(row: CsvRow, columnIndex: number | null): string {
 /** Some spreadsheets use a column named `Type` for the category and not for the kind of item. */
 function readCategory(row: CsvRow, columns: ChecklistColumns): string {
   const text = getCell(row, columns.kind);
-  return /^(?:normal|abnormal|emergency)$/i.test(text) ? text : '';
+  return CATEGORY_PATTERN.test(text) ? text : '';
 }
 
 function parsePhase(text: string): ChecklistPhase | undefined {

@@ -7,7 +7,13 @@ import { type CsvRow, getCell, readCsvRows } from '@chockmark/core/csv/csvRows';
 import { InputError } from '@chockmark/core/errors';
 
 import { type ChecklistColumns, resolveColumns } from './checklistColumns';
-import { findTextColumns, followsBlankRow, getFilledCells, readChecklistRows } from './readChecklistRows';
+import {
+  CATEGORY_PATTERN,
+  findTextColumns,
+  followsBlankRow,
+  getFilledCells,
+  readChecklistRows,
+} from './readChecklistRows';
 
 const COLUMN_ORDER = ['checklist', 'challenge', 'response', 'note'];
 /** The columns above, an item number and a checkbox. */
@@ -53,7 +59,10 @@ function inferColumns(rows: readonly CsvRow[]): ChecklistColumns | null {
       cell === '' || cell === getCell(rows[rowIndex - 1] ?? { ...row, cells: [] }, textIndices[1] ?? null)
     );
   };
-  const hasGroups = textIndices.length > 3 && rows.filter(repeatsTitle).length >= rows.length / 3;
+  const hasGroups =
+    textIndices.length > 3 &&
+    (rows.filter(repeatsTitle).length >= rows.length / 3 ||
+      rows.some((row) => CATEGORY_PATTERN.test(getCell(row, textIndices[0] ?? null))));
   const columnNames = hasGroups ? ['group', ...COLUMN_ORDER] : COLUMN_ORDER;
   if (textIndices.length < 3 || textIndices.length > columnNames.length) return null;
   const columns = resolveColumns(
@@ -65,7 +74,9 @@ function inferColumns(rows: readonly CsvRow[]): ChecklistColumns | null {
   const isAligned = rows.some(
     (row) => getCell(row, columns.challenge) === '' && getCell(row, columns.response) !== '',
   );
-  return !isAligned && (titles.length <= itemRows.length / 2 || titles.every(isPhaseName)) ? columns : null;
+  return !isAligned && (hasGroups || titles.length <= itemRows.length / 2 || titles.every(isPhaseName))
+    ? columns
+    : null;
 }
 
 function convertToSourceLines(rows: readonly CsvRow[]): SourceLine[] {

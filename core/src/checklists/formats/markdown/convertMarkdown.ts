@@ -13,9 +13,9 @@ interface Block {
   children: Block[];
 }
 
-const FRONT_MATTER_PATTERN = /^---\n(?:[a-z_-]+:.*\n(?:[ -] .*\n)*)+---$/m;
+const FRONT_MATTER_PATTERN = /^---\n(?:[a-z_-]+:.*\n(?:[ -] .*\n)*)+---$/im;
 const PROPERTIES_PATTERN = /^\*\*(?:owner|author|aircraft|source|version|applies to|last updated)[\w ]*:/i;
-const MIN_SENTENCE_WORD_COUNT = 6;
+const MIN_LINE_WORD_COUNT = 6;
 
 /** Returns the content of a Markdown document as the lines of a plain text checklist. */
 export function convertMarkdown(markdown: string): SourceLine[] {
@@ -130,7 +130,7 @@ function isProse(text: string): boolean {
   return (
     !hasItems &&
     /[.!]\**$/.test(text) &&
-    text.split(' ').length >= MIN_SENTENCE_WORD_COUNT * lines.length &&
+    text.split(' ').length > MIN_LINE_WORD_COUNT * (lines.length - 1) &&
     !isInstruction(text)
   );
 }

@@ -55,7 +55,7 @@ export function buildOutline(lines: readonly TextLine[]): ParsedChecklist[] {
         : findContinuedChecklist(baseTitle, checklist, checklistsByTitle);
     if (continuedChecklist) {
       checklist = continuedChecklist;
-    } else if (checklist && isHeading(section, mainLevel)) {
+    } else if (checklist && (isHeading(section, mainLevel) || interruptsEmergency(section, checklist))) {
       section.isHeading = true;
       // An emphasised line that has nothing below it is a step.
       const kind = items.length + section.children.length > 0 ? 'heading' : 'check';
@@ -88,6 +88,10 @@ function findMainLevel(namedSections: readonly Section[]): number | undefined {
     );
   });
   return findMode(phaseStarts, ({ level }) => level)?.level;
+}
+
+function interruptsEmergency({ isWithinNumbering, phase }: Section, { title }: ParsedChecklist): boolean {
+  return isWithinNumbering && phase !== 'emergency' && recognizePhase(title) === 'emergency';
 }
 
 function findContinuedChecklist(
@@ -191,6 +195,11 @@ function isHeading(section: Section, mainLevel: number | undefined): boolean {
   if (isBriefing(parent.title) && level > parent.level && level !== mainLevel) return true;
   if (parent.phase === 'emergency') {
     if (isMain && phase === 'emergency') return false;
+    // "Glide" beside "Final" is a stage of one procedure.
+    const hasStages = parent.children.some(
+      (child) => child.phase !== 'emergency' && !isCircumstance(child.title) && isPhaseName(child.title),
+    );
+    if (hasStages && parent.level === mainLevel && !isMain) return true;
     const groupsEmergencies =
       (isMain || parent.level < (mainLevel ?? 0)) &&
       parent.children.some((child) => child.phase === 'emergency');

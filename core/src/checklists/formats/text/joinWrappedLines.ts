@@ -1,7 +1,7 @@
 import { isPhaseName } from '@chockmark/core/checklists/formats/proposePhase';
 
 import { isNextNumber, isUpperCase, type TextLine } from './parseLine';
-import { endsWithLeader, MAX_LINE_LENGTH } from './scanLines';
+import { endsWithLeader, isFigureResponse, MAX_LINE_LENGTH } from './scanLines';
 import { collapseWhitespace, hasLongLeader } from './splitChallenge';
 import { hasOpenEnding, isCondition, isInstruction, startsInLowerCase } from './wording';
 
@@ -64,9 +64,8 @@ function extendCheck(check: TextLine, line: TextLine, next?: TextLine): TextLine
       ? { ...check, response: appendText(check.response, text) }
       : null;
   }
-  // Many leaders have no response, so only a figure is taken for one.
-  if (endsWithLeader(check))
-    return line.response === '' && /^\d/.test(text) ? { ...check, response: text } : null;
+  if (line.response === '' && isFigureResponse(check, text)) return { ...check, response: text };
+  if (endsWithLeader(check)) return null;
   // In a list without responses, a lower-case line is more often a new item than a continuation.
   const completesCheck =
     startsMidSentence(check, line) &&

@@ -67,14 +67,14 @@ function learnTitleForm(
   const knownTitles = lines.filter(
     (line) => line.titleLevel !== null || (!isItem(line) && canBeTitle(line) && isPhaseName(line.challenge)),
   );
+  const hasUpperCaseTitles = getFraction(knownTitles, ({ challenge }) => isUpperCase(challenge)) > 0.5;
   const laterTitles = knownTitles.slice(1);
   const isMarkedOtherwise =
-    laterTitles.length === 0 ||
+    (laterTitles.length === 0 && !hasUpperCaseTitles) ||
     getFraction(
       laterTitles,
       (line) => line.titleLevel !== null || (hasParagraphs && line.followsBlankLine),
     ) >= 0.5;
-  const hasUpperCaseTitles = getFraction(knownTitles, ({ challenge }) => isUpperCase(challenge)) > 0.5;
   return (line, next) => {
     const text = collapseWhitespace(line.text);
     if (line.marker !== '' || isInstruction(text) || ACTION_PATTERN.test(text) || /^[a-z(]|[.!]$/.test(text))
@@ -119,6 +119,7 @@ function isSentence({ challenge, text }: TextLine, { next, startsParagraph }: Li
     !startsInLowerCase(next.challenge);
   return (
     startsMidSentence ||
+    / [a-z]{4,}\.$/.test(challenge) ||
     removeParentheses(challenge).split(' ').length > MAX_TITLE_WORD_COUNT ||
     (isInstruction(challenge) && !isUpperCase(challenge))
   );
@@ -136,7 +137,13 @@ function isPlainTitle(line: TextLine, context: LineContext): boolean {
   if (startsList(line, next) || LEAD_IN_PATTERN.test(line.text.trim()) || isProminent(text, context))
     return true;
   const isCapitalized = isTitleCase(text) || isUpperCase(removeParentheses(text));
-  return next.response !== '' && isCapitalized && !ACTION_PATTERN.test(text) && recognizePhase(text) !== null;
+  return (
+    next.response !== '' &&
+    isCapitalized &&
+    !ACTION_PATTERN.test(text) &&
+    !/,.* and /.test(text) &&
+    recognizePhase(text) !== null
+  );
 }
 
 /** Tells `2. Before taxi` from a numbered item that has no response. */

@@ -42,7 +42,7 @@ const BARE_MARKER_PATTERN = /^(?:\d{1,3}(?:\.\d{1,2})*|[A-H]\.) (?=\D)/;
 const OFFICE_LIGATURES: Readonly<Record<string, string>> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', Ō: 'ft' };
 /** A glyph without a character yields its index, which is some rare letter. */
 const UNMAPPED_DASH_PATTERN = / [\u0180-\u024F] /g;
-const LETTER_SPACED_PATTERN = /^ *(?:[A-ZÀ-Þ/&-] {1,3}){3,}[A-ZÀ-Þ]:? *$/;
+const LETTER_SPACED_PATTERN = /^ *(?:[A-ZÀ-Þ/&-] {1,3}){3,}[A-ZÀ-Þ]:? *$/i;
 const CAPITALS_RESPONSE_PATTERN = /^(.*?[a-zß-ÿ]\)?) ((?:[A-ZÀ-Þ]{2}|\d+ ?[A-Z°%]).*)$/;
 const NOTICE_PATTERN =
   /^(?:(notes?|nb|n\.b\.|hinweis|anmerkung|remarque|nota)|warning|caution|danger|warnung|achtung|vorsicht|attention|avertissement|advertencia|precauci[oó]n|atenci[oó]n)(\s*[:!—\t]|\s*[-–]+(?=\s|$)|\s*$|\s+)/i;

@@ -48,7 +48,7 @@ export function scanLines(sourceLines: readonly SourceLine[]): ScannedText {
     } else if (RULE_PATTERN.test(text)) {
       skipLine('A dividing line');
       followsBlankLine = true;
-    } else if (isPageNumber(text) && !(previous && endsWithLeader(previous))) {
+    } else if (isPageNumber(text) && !(previous && isFigureResponse(previous, text))) {
       skipLine('A page number');
     } else if (hasAdjacentItems(text)) {
       skipLine('Two items side by side. Choose the PDF itself instead of pasting its text');
@@ -80,7 +80,14 @@ export function findCountedLines<Line extends { text: string }>(lines: readonly 
   );
 }
 
-/** Returns whether `line` ends in a dot leader, so that its response may be on the next line. */
+/** Returns whether `text` is the response of `line` above it. Many leaders have none, so only a figure counts. */
+export function isFigureResponse(line: TextLine, text: string): boolean {
+  if (endsWithLeader(line)) return /^\d/.test(text);
+  return (
+    line.kind === 'check' && line.response === '' && /^\d+$/.test(text) && /:\s*$|speed/i.test(line.text)
+  );
+}
+
 export function endsWithLeader(line: TextLine): boolean {
   // Underscores are a blank to fill in: `QNH ____`.
   return (

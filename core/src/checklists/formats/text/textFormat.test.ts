@@ -191,6 +191,11 @@ describe('titles', () => {
         ['Fire – on the ground', 'Fuel=off'],
       ],
     ],
+    [
+      'phase names in a numbered emergency',
+      'Ditching\n1. Vests - ON\nApproach\n2. Flaps - 30\nLanding\n3. Doors - OPEN',
+      [['Ditching', 'Vests=ON', 'heading:Approach', 'Flaps=30', 'heading:Landing', 'Doors=OPEN']],
+    ],
     ['no title', 'Fuel - ON\nTrim - SET', [['Imported checklist', 'Fuel=ON', 'Trim=SET']]],
     [
       'no responses',
