@@ -32,6 +32,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: mockDefineTask }));
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   setNotificationCategoryAsync: jest.fn(),
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   AndroidImportance: {},
   scheduleNotificationAsync: mockScheduleNotification,
   setNotificationChannelAsync: jest.fn(),
