@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
-import { ControlScaleContext } from '@/theme/useCockpitMetrics';
+import { ControlScaleContext, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 import { useIsCompactWidth } from '@/theme/useWindowLayout';
 import { AppButton } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
@@ -20,11 +20,15 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
+const ALARM_COLORS = { background: 'reminder', foreground: 'onReminder' } as const;
+
 /** True where banners take their room from a checklist. */
 export const IsDenseBannerContext = createContext(false);
 
 export interface BannerProps {
   tone?: Tone;
+  /** Fills the banner with the reminder colour. */
+  isAlarm?: boolean;
   icon?: IconName;
   title?: string;
   message?: string;
@@ -35,22 +39,24 @@ export interface BannerProps {
 /** Not Paper's `Banner`, which gives its actions a row of their own and animates the content below it. */
 export function Banner({
   tone = 'info',
+  isAlarm = false,
   icon = DEFAULT_ICONS[tone],
   title,
   message,
   action,
   onDismiss,
 }: BannerProps): ReactElement {
-  const { background, foreground } = TONE_COLORS[tone];
+  const { background, foreground } = isAlarm ? ALARM_COLORS : TONE_COLORS[tone];
   const backgroundColor = useColors()[background];
   const isDense = use(IsDenseBannerContext);
   const maxFontScale = isDense ? MAX_BAR_FONT_SCALE : undefined;
   const scale = use(ControlScaleContext);
-  const hasIcon = !useIsCompactWidth(maxFontScale);
+  const { isShort } = useCockpitMetrics();
+  const hasIcon = !useIsCompactWidth(maxFontScale) && !(isDense && isShort);
   return (
     <TouchDelayView
       resetKey={title}
-      role={tone === 'error' ? 'alert' : 'status'}
+      role={isAlarm || tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, hasIcon && styles.iconPadding, { backgroundColor }]}
     >
@@ -59,7 +65,7 @@ export function Banner({
         <View style={[styles.texts, isDense && styles.denseTexts]}>
           {title ? (
             <AppText
-              variant="detailStrong"
+              variant={isAlarm ? 'bodyStrong' : 'detailStrong'}
               scale={scale}
               maxFontSizeMultiplier={maxFontScale}
               color={foreground}
@@ -68,12 +74,24 @@ export function Banner({
             </AppText>
           ) : null}
           {message ? (
-            <AppText variant="detail" scale={scale} maxFontSizeMultiplier={maxFontScale}>
+            <AppText
+              variant="detail"
+              color={isAlarm ? foreground : 'text'}
+              scale={scale}
+              maxFontSizeMultiplier={maxFontScale}
+            >
               {message}
             </AppText>
           ) : null}
         </View>
-        {action && <AppButton variant="text" {...action} maxFontScale={maxFontScale} style={styles.action} />}
+        {action && (
+          <AppButton
+            variant={isAlarm ? 'outlined' : 'text'}
+            {...action}
+            maxFontScale={maxFontScale}
+            style={styles.action}
+          />
+        )}
       </View>
       {onDismiss && <AppIconButton icon="close" accessibleName="Dismiss" onPress={onDismiss} />}
     </TouchDelayView>

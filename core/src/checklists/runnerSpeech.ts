@@ -1,5 +1,5 @@
 import type { ChecklistItem, ItemContent } from './checklist';
-import { type ChecklistStatus, findLeadInIndex, type RunnerView } from './runnerView';
+import { type ChecklistStatus, listLeadInItems, type RunnerView } from './runnerView';
 
 export interface Utterance {
   text: string;
@@ -64,24 +64,18 @@ export function listTitleUtterances(
   return createPhrase(title, language, { suffix: isSuffixed ? 'checklist' : '' });
 }
 
-/** Returns `step`, preceded by the headings and warnings above it. */
-export function listStepUtterances(
-  status: ChecklistStatus,
-  step: ChecklistItem,
-  language: string,
-): Utterance[] {
-  const { items } = status.checklist;
-  return items
-    .slice(findLeadInIndex(status, step), items.indexOf(step) + 1)
-    .flatMap((item) => createItemPhrase(item, language));
+/** Returns `step`, preceded by the headings and warnings above it unless it is being recalled. */
+export function listStepUtterances(view: RunnerView, step: ChecklistItem, language: string): Utterance[] {
+  const leadIn = view.isRecalled ? [] : listLeadInItems(view, step);
+  return [...leadIn, step].flatMap((item) => createItemPhrase(item, language));
 }
 
 /** Returns the warnings below the last step, and the end. Only a checked list is called complete. */
 export function listEndUtterances(status: ChecklistStatus, language: string): Utterance[] {
-  const { items, title } = status.checklist;
+  const { title } = status.checklist;
   const affixes = status.uncheckedItems.length === 0 ? { suffix: 'complete' } : { prefix: 'End of' };
   return [
-    ...items.slice(findLeadInIndex(status, null)).flatMap((item) => createItemPhrase(item, language)),
+    ...listLeadInItems(status, null).flatMap((item) => createItemPhrase(item, language)),
     ...(status.steps.at(-1)?.kind === 'link' ? [] : createPhrase(title, language, affixes)),
   ];
 }

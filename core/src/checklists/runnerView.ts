@@ -63,10 +63,16 @@ export function isChecklistFinished(
   return getChecklistStatus(state, context, checklist).pendingSteps.length === 0;
 }
 
-/** Returns the index of the first of the headings, notes and warnings above `step`, or above the end if it is null. */
-export function findLeadInIndex({ checklist, steps }: ChecklistStatus, step: ChecklistItem | null): number {
+/** Returns the headings, notes and warnings directly above `step`, or below the last step if it is null. */
+export function listLeadInItems(
+  { checklist: { items }, steps }: ChecklistStatus,
+  step: ChecklistItem | null,
+): ChecklistItem[] {
   const previousStep = step ? steps[steps.indexOf(step) - 1] : steps.at(-1);
-  return previousStep ? checklist.items.indexOf(previousStep) + 1 : 0;
+  return items.slice(
+    previousStep ? items.indexOf(previousStep) + 1 : 0,
+    step ? items.indexOf(step) : undefined,
+  );
 }
 
 /** Returns the items that "All done" checks. */

@@ -1,5 +1,4 @@
 import { formatProgress, getRunnerView } from '@chockmark/core/checklists/runnerView';
-import { OFFERED_PHASES } from '@chockmark/core/recording/promptEvents';
 import { CLUB_CHECKLISTS, createTestChecklist } from '@chockmark/test/checklists/clubChecklists';
 import fc from 'fast-check';
 
@@ -8,6 +7,7 @@ import { listLastCallItems, makeDueLastCall } from './finalApproach';
 import { applyPromptEvent, applyRunnerAction, isShutdownChecked } from './promptRules';
 
 const STEP_MS = 20_000;
+const OFFERED_PHASES = ['afterTakeoff', 'cruise', 'descent', 'approach', 'final'];
 const ACTION_TYPES = ['advance', 'all-done', 'undo', 'read', 'next'];
 const CLUB = { checklists: CLUB_CHECKLISTS, checkmarksEnabled: true };
 const PLAIN = { ...CLUB, checkmarksEnabled: false };
@@ -25,7 +25,10 @@ function applyStep(state, step, timeMs, context) {
     return { ...state, progress: applyRunnerAction(state.progress, action, context, timeMs) };
   }
   const event = OFFERED_PHASES.includes(step) ? { type: 'phase-offered', phase: step } : { type: step };
-  return { ...state, ...applyPromptEvent(state, { ...event, timeMs, shiftMs: 1000 }, context) };
+  return {
+    ...state,
+    ...applyPromptEvent(state, { ...event, timeMs, shiftMs: 1000, isShutdownDue: true }, context),
+  };
 }
 
 function runSteps(script, context = CLUB) {
@@ -62,7 +65,7 @@ it.each([
   [`${CHECKED_APPROACH}, approach-abandoned, approach`, 'Approach: 0 of 2'],
   ['Final, approach', 'Approach: 0 of 2'],
   ['Approach, read, read, Cruise, approach', 'Approach: 0 of 2'],
-  ['descent, read, cruise, descent', 'Descent: 0 of 2'],
+  ['descent, all-done, cruise, descent', 'Descent: 0 of 2'],
   ['Speeds, descent', 'Descent: 0 of 2'],
   ['all-done, all-done, full-stop, taxi-back', 'Run-up: 0 of 1'],
   ['full-stop, block-on', 'Shutdown: 0 of 2'],

@@ -39,8 +39,14 @@ function applyPhaseOffer(
   switch (phase) {
     case 'afterTakeoff':
       return offerPhase(progress, context, 'after-take-off', timeMs);
-    case 'cruise':
-      return offerPhase(resetOffer(progress, 'descent'), context, 'cruise', timeMs);
+    case 'cruise': {
+      // A descent that ends in cruise was only a change of level, so the next one needs its checklist again.
+      const isLevelChange = progress.offeredPhases.at(-1) === 'descent';
+      const clearedProgress = isLevelChange
+        ? omitUnfinishedReport(clearPhases(progress, context, ['descent', 'descent'], 'cruise'))
+        : progress;
+      return offerPhase(clearedProgress, context, 'cruise', timeMs);
+    }
     case 'descent':
       return offerPhase(progress, context, 'descent', timeMs);
     case 'approach': {
@@ -122,7 +128,7 @@ function getNextProgress(
       return offerPhase(progress, context, 'before-take-off', timeMs);
     case 'block-on':
       // A long hold looks like a block-on.
-      return isPreparingTakeOff(progress, context)
+      return !event.isShutdownDue || isPreparingTakeOff(progress, context)
         ? progress
         : offerPhase({ ...progress, prompt: null }, context, 'shutdown', timeMs);
     case 'block-on-retracted': {

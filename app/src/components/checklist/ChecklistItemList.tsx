@@ -1,5 +1,5 @@
 import type { ChecklistItem } from '@chockmark/core/checklists/checklist';
-import { findLeadInIndex, type RunnerView } from '@chockmark/core/checklists/runnerView';
+import { listLeadInItems, type RunnerView } from '@chockmark/core/checklists/runnerView';
 import {
   memo,
   type PropsWithChildren,
@@ -94,7 +94,10 @@ function OpenChecklist({
   const startIndex = Math.max(0, batchIndex - 1) * ROW_BATCH_SIZE;
   const endIndex = (Math.max(batchIndex, Math.floor(itemIndex / ROW_BATCH_SIZE)) + 2) * ROW_BATCH_SIZE;
   useLayoutEffect(
-    () => scroller.setTarget(currentItem && { leadInIndex: findLeadInIndex(view, currentItem), itemIndex }),
+    () =>
+      scroller.setTarget(
+        currentItem && { leadInIndex: itemIndex - listLeadInItems(view, currentItem).length, itemIndex },
+      ),
     [scroller, view, currentItem, itemIndex],
   );
   const handlePress = useCallback(

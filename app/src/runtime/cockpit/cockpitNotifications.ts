@@ -2,9 +2,9 @@ import type { ChecklistItem } from '@chockmark/core/checklists/checklist';
 import type { RunnerAction } from '@chockmark/core/checklists/runner';
 import { formatItem } from '@chockmark/core/checklists/runnerSpeech';
 import {
-  findLeadInIndex,
   formatProgress,
   listAllDoneItems,
+  listLeadInItems,
   type RunnerView,
 } from '@chockmark/core/checklists/runnerView';
 import type { ChecklistPrompt } from '@chockmark/core/cockpit/cockpitState';
@@ -44,11 +44,10 @@ export function createChecklistNotification(
   view: RunnerView,
   newPrompt: ChecklistPrompt | null,
 ): LocalNotification | null {
-  const { title, phase, items } = view.checklist;
+  const { title, phase } = view.checklist;
   if (view.pendingSteps.length === 0 || phase === 'reference') return null;
   const lines = listNextSteps(view).flatMap((step) => [
-    ...items
-      .slice(findLeadInIndex(view, step), items.indexOf(step))
+    ...listLeadInItems(view, step)
       .filter(({ kind }) => kind === 'warning')
       .map((warning) => `Warning: ${formatItem(warning)}`),
     formatItem(step),

@@ -22,6 +22,8 @@ import { createThemedStyles } from '@/theme/theme';
 import { getTextSize, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 import { CONTROL_TEXT_PROPS } from './cockpitMetrics';
 
+const MAX_SINGLE_LINE_TITLE_LENGTH = 16;
+
 function AllDoneButton({ session }: SessionProps): ReactElement | null {
   const hasCheckmarks = useStore(session.store, ({ view }) => view?.hasCheckmarks);
   const hasItems = useStore(session.store, ({ view }) => view !== null && listAllDoneItems(view).length > 0);
@@ -84,6 +86,7 @@ export function ChecklistCard({ checklist, checklists, menuButton }: ChecklistCa
   const styles = useStyles();
   const { session } = useRuntime().cockpit;
   const { scale, isShort } = useCockpitMetrics();
+  const titleSize = (isShort ? 18 : 21) * (checklist.title.length > MAX_SINGLE_LINE_TITLE_LENGTH ? 0.75 : 1);
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <Card isFlush role="region" aria-label={checklist.title} style={styles.card}>
@@ -98,7 +101,7 @@ export function ChecklistCard({ checklist, checklists, menuButton }: ChecklistCa
               variant="title"
               {...CONTROL_TEXT_PROPS}
               numberOfLines={2}
-              style={[styles.title, getTextSize(isShort ? 18 : 21, scale)]}
+              style={[styles.title, getTextSize(titleSize, scale)]}
             >
               {checklist.title}
             </AppText>

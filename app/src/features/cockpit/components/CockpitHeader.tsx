@@ -13,9 +13,6 @@ import { useAppNavigation } from '@/routes/routes';
 import { usePhaseLabel } from '@/runtime/hooks/useRecording';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { getTextSize, useCockpitMetrics } from '@/theme/useCockpitMetrics';
-import { useScaledWidth } from '@/theme/useWindowLayout';
-import { useCockpitArrangement } from './CockpitLayout';
-import { CONTROL_TEXT_PROPS } from './cockpitMetrics';
 
 const GPS_APPEARANCES = {
   good: { tone: 'info', description: 'GPS' },
@@ -41,9 +38,6 @@ function StatusBadge(): ReactElement {
   );
 }
 
-/** In a narrower window, the badge moves below the tail number. */
-const MIN_SINGLE_ROW_WIDTH = 385;
-
 interface CockpitHeaderProps {
   tailNumber: string;
   onEndFlight: () => void;
@@ -53,18 +47,17 @@ export function CockpitHeader({ tailNumber, onEndFlight }: CockpitHeaderProps): 
   const navigation = useAppNavigation();
   const openMovingMap = useOpenMovingMap();
   const { scale } = useCockpitMetrics();
-  const isStacked = useCockpitArrangement() === 'stacked';
-  const hasSingleRow = useScaledWidth() >= MIN_SINGLE_ROW_WIDTH && isStacked;
   return (
     <View style={[styles.header, { height: 52 * scale }]}>
       <AppIconButton icon="chevron-down" accessibleName="Leave flight view" onPress={navigation.goBack} />
-      <View style={[styles.status, hasSingleRow && styles.singleRow]}>
+      <View style={styles.status}>
         <AppText
           role="heading"
           aria-level={1}
           variant="title"
-          {...CONTROL_TEXT_PROPS}
-          style={[styles.title, getTextSize(hasSingleRow ? 20 : 18, scale)]}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={[styles.title, getTextSize(19, scale)]}
         >
           {tailNumber}
         </AppText>
@@ -113,8 +106,16 @@ export function CockpitMenuButton({ tailNumber, onEndFlight }: CockpitHeaderProp
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginLeft: -12 },
-  status: { flex: 1, alignItems: 'flex-start', marginHorizontal: -4 },
-  singleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+  // The header is high enough for the badge to wrap below the tail number.
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 4,
+    marginHorizontal: -4,
+  },
   title: { flexShrink: 1 },
   endButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
   menuButton: { marginLeft: -6, marginRight: -4 },

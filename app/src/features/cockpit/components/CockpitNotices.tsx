@@ -25,10 +25,10 @@ function useLastCallNotice(context: RunnerContext): BannerProps | null {
   const { checklistId, itemId } = starredItem;
   const checkItem = (): void => session.dispatchAction({ type: 'toggle', checklistId, itemId });
   return {
-    tone: 'warning',
+    isAlarm: true,
     icon: 'star',
     ...describeLastCall(starredItem, context.checkmarksEnabled),
-    action: context.checkmarksEnabled ? { label: 'Checked', onPress: checkItem } : undefined,
+    action: context.checkmarksEnabled ? { label: 'Confirm', onPress: checkItem } : undefined,
   };
 }
 
@@ -83,7 +83,7 @@ export function CockpitNotices({ context }: { context: RunnerContext }): ReactEl
     usePromptNotice(),
     useNotificationAccessNotice(access === 'granted' && isBeforeTaxi === true),
   ].filter((notice) => notice !== null);
-  const maxCount = isShort ? 1 : 2;
+  const maxCount = isShort || notices[0]?.isAlarm ? 1 : 2;
   return (
     <>
       {notices.slice(0, maxCount).map((notice) => (
