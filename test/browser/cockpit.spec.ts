@@ -34,14 +34,21 @@ test('Check stays in place, acts once on a double tap, and becomes Next; All don
   expect(await getButton(page, 'Next, Final').boundingBox()).toEqual(expectedBox);
 });
 
-test('quick taps on different rows all count, and the list follows the keys', async ({ page }) => {
+test('quick taps on different rows all count, and the list follows the keys, also from Nav', async ({
+  page,
+}) => {
   await launchFlight(page);
   const rows = page.getByRole('checkbox');
   await rows.first().click({ trial: true });
   const boxes = await Promise.all([0, 1, 2].map((index) => rows.nth(index).boundingBox()));
   for (const { y, height } of boxes) await page.touchscreen.tap(200, y + height / 2);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
-  for (let index = 0; index < 8; index++) await page.keyboard.press('PageDown');
+  await pressButton(page, /^Nearest airfield/);
+  for (let index = 0; index < 7; index++) await page.keyboard.press('PageDown');
+  await pressButton(page, 'Back');
+  await expect(getChecklist(page, 'Walkaround')).toContainText('10 of');
+  await page.keyboard.press('PageDown');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(11);
   await expect(getCurrentItem(page)).toBeInViewport({ ratio: 1 });
 });
 

@@ -15,6 +15,7 @@ import type { VibrationKind } from '@/services/haptics';
 import type { NotificationActionEvent } from '@/services/notificationScheduler';
 import { ChecklistSession } from './checklistSession';
 import {
+  CHECKLIST_NOTIFICATION_ID,
   createChecklistNotification,
   createLastCallNotification,
   getRunnerAction,
@@ -60,7 +61,7 @@ export class Cockpit {
     const { database, services } = runtime;
     this.session = new ChecklistSession(runtime, voice);
     this.tank = new TankReminder(runtime, recorder, voice);
-    this.notifications = new NotificationSet(services.notifications);
+    this.notifications = new NotificationSet(services.notifications, [CHECKLIST_NOTIFICATION_ID]);
     recorder.setPromptReducer((recording, event) =>
       applyPromptEvent(recording, event, this.getContext(recording)),
     );

@@ -23,6 +23,8 @@ import { describeLastCall, describeUncheckedItems, SPEECH_FAILURE_TEXT } from '.
 /** An iOS banner has room for this many lines. */
 const LISTED_STEP_COUNT = 3;
 
+export const CHECKLIST_NOTIFICATION_ID = 'checklist-prompt';
+
 export const SPEECH_FAILURE_NOTIFICATION: LocalNotification = {
   id: 'speech-failure',
   title: SPEECH_FAILURE_TEXT.title,
@@ -53,7 +55,7 @@ export function createChecklistNotification(
     formatItem(step),
   ]);
   return {
-    id: 'checklist-prompt',
+    id: CHECKLIST_NOTIFICATION_ID,
     title: [title, formatProgress(view)].filter(Boolean).join(' · '),
     body: [...lines, describeUncheckedItems(newPrompt)].filter(Boolean).join('\n'),
     timeMs: null,
@@ -105,9 +107,15 @@ function logFailure(error: unknown): void {
 
 /** Keeps the system's notifications equal to a list, and submits only the differences. */
 export class NotificationSet {
-  private submitted = new Map<string, LocalNotification>();
+  private submitted: Map<string, LocalNotification | null>;
 
-  constructor(private readonly scheduler: NotificationScheduler) {}
+  /** An earlier process may have left notifications with `inheritedIds` on display. */
+  constructor(
+    private readonly scheduler: NotificationScheduler,
+    inheritedIds: readonly string[] = [],
+  ) {
+    this.submitted = new Map(inheritedIds.map((id) => [id, null]));
+  }
 
   setNotifications(notifications: readonly LocalNotification[]): void {
     const previousById = this.submitted;

@@ -1,5 +1,7 @@
 import { type KeyEvent, useKeyEventListener } from 'expo-key-event';
+import { type ReactElement, useEffect, useId } from 'react';
 import { Platform } from 'react-native';
+import { create } from 'zustand';
 
 import type { SessionProps } from './useChecklistSession';
 
@@ -7,11 +9,9 @@ import type { SessionProps } from './useChecklistSession';
 const FORWARD_KEYS = ['PageDown', 'ArrowDown', 'ArrowRight', 'Space'];
 const BACKWARD_KEYS = ['PageUp', 'ArrowUp', 'ArrowLeft'];
 
-/**
- * Lets a clicker or keyboard drive `session`. Mount it only while no text field can have the focus,
- * and only one at a time, because the native module has a single listener view.
- */
-export function ChecklistKeys({ session }: SessionProps): null {
+const useMountedIds = create<readonly string[]>(() => []);
+
+function KeyListener({ session }: SessionProps): null {
   const { startListening, stopListening } = useKeyEventListener(handleKey, {
     captureModifiers: true,
     preventReload: true,
@@ -29,4 +29,17 @@ export function ChecklistKeys({ session }: SessionProps): null {
   }
 
   return null;
+}
+
+/**
+ * Lets a clicker or keyboard drive `session`. Mount it only while no text field can have the focus.
+ * Only the latest instance listens, because unmounting any listener stops the native module.
+ */
+export function ChecklistKeys({ session }: SessionProps): ReactElement | null {
+  const instanceId = useId();
+  useEffect(() => {
+    useMountedIds.setState((ids) => [...ids, instanceId], true);
+    return () => useMountedIds.setState((ids) => ids.filter((id) => id !== instanceId), true);
+  }, [instanceId]);
+  return useMountedIds((ids) => ids.at(-1) === instanceId) ? <KeyListener session={session} /> : null;
 }
