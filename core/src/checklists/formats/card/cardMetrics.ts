@@ -72,13 +72,16 @@ const {
   lineHeight,
 } = CARD_METRICS;
 
-/** With the bottom margin, absorbs estimation errors and font differences between iOS and Android. */
-const RESERVE_HEIGHT_PT = lineHeight;
-export const COLUMN_HEIGHT_PT =
-  CARD_PAGE_SIZE.height - 2 * pageMargin - headerHeight - footerHeight - RESERVE_HEIGHT_PT;
+/** The layout must also fit at this scale: WebKit prints that much larger, and a fallback font can be wider. */
+const MAX_PRINT_SCALE = 1.07;
+/** The unused height is the bottom margin. */
+export const COLUMN_HEIGHT_PT = Math.floor(
+  CARD_PAGE_SIZE.height / MAX_PRINT_SCALE - pageMargin - headerHeight - footerHeight - lineHeight / 2,
+);
 export const MIN_LEADER_WIDTH_PT = 8;
 const TEXT_WIDTH_PT =
-  (CARD_PAGE_SIZE.width - 2 * pageMargin - columnGap) / 2 - 2 * (blockBorder + horizontalPadding);
+  (CARD_PAGE_SIZE.width / MAX_PRINT_SCALE - 2 * pageMargin - columnGap) / 2 -
+  2 * (blockBorder + horizontalPadding);
 const BOLD_FONT_SIZE_PT = fontSize * 1.06;
 
 /** Returns the height of a checklist's frame and title bar, including the gap above it. */

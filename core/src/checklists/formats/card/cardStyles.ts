@@ -11,7 +11,7 @@ export const CARD_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
   font: ${metrics.fontSize}pt/${metrics.lineHeight}pt Helvetica, Arial, Roboto, sans-serif;
-  color: #444; overflow-wrap: anywhere;
+  color: #444; overflow-wrap: anywhere; font-variant-ligatures: none;
   -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none;
 }
 .page { --accent: #14284b; --tint: #dde4ef; padding: ${metrics.pageMargin}pt ${metrics.pageMargin}pt 0; }
