@@ -1,5 +1,8 @@
+import { isBackupFile } from '@chockmark/core/backup/backupFormat';
 import { InputError } from '@chockmark/core/errors';
 import { isLogbookFile } from '@chockmark/core/logbook/formats/import/logbookTable';
+import { formatCount } from '@chockmark/core/text/formatValues';
+import { isTrackFile } from '@chockmark/core/tracks/files/readTrackFile';
 import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 
@@ -9,28 +12,27 @@ import { useRuntime } from '@/runtime/hooks/useRuntime';
 import type { PickedFile } from '@/services/fileExchange';
 
 const LEADING_BYTE_COUNT = 64 * 1024;
+const UNREADABLE_MESSAGE = 'That file could not be opened. Save it on the phone, then import it from there.';
 
 type ImportRoute = {
   [Name in keyof StackRoutes]: [name: Name, params: StackRoutes[Name]];
 }[keyof StackRoutes];
 
-/** The checklist import comes last, because it accepts any text and names the type of any other file. */
-async function selectRoute(file: PickedFile): Promise<ImportRoute> {
-  const leadingBytes = await file.readBytes(0, LEADING_BYTE_COUNT);
-  if (isLogbookFile(leadingBytes)) return ['LogbookImport', { file }];
-  return ['ChecklistImport', { source: 'text', file }];
-}
-
+/** Only the track import takes several files, and it reports those that are no tracks. */
 async function routeFiles(incomingFiles: Promise<PickedFile[]>): Promise<ImportRoute> {
-  const message = 'That file could not be opened. Save it on the phone, then import it from there.';
   const files = await incomingFiles.catch((cause: unknown) => {
-    throw new InputError(message, { cause });
+    throw new InputError(UNREADABLE_MESSAGE, { cause });
   });
   const [file] = files;
-  if (!file) throw new InputError(message);
-  const route = await selectRoute(file);
-  if (files.length > 1) showSnackbar(`Only ${file.name} was opened. Share the other files one by one.`);
-  return route;
+  if (!file) throw new InputError(UNREADABLE_MESSAGE);
+  const leadingBytes = await file.readBytes(0, LEADING_BYTE_COUNT);
+  if (isTrackFile(leadingBytes)) return ['TrackImport', { files }];
+  if (files.length > 1)
+    showSnackbar(`${formatCount(files.length - 1, 'other file')} not opened. Share one at a time.`);
+  if (isBackupFile(leadingBytes)) return ['Backup', { file }];
+  if (isLogbookFile(leadingBytes)) return ['LogbookImport', { file }];
+  // It accepts any text, and names the type of any other file.
+  return ['ChecklistImport', { source: 'text', file }];
 }
 
 /**
