@@ -9,6 +9,7 @@ import type { ContentInsets } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { useAircraftSummary } from '@/features/aircraft/hooks/useAircraftSummary';
 import { useAircraftIdsWithChecklists } from '@/features/checklists/hooks/useChecklistSources';
+import { ExpiryNotice } from '@/features/logbook/components/currency/ExpiryNotice';
 import { useAircraft, useAircraftList } from '@/runtime/hooks/useDatabase';
 import { CARD_GAP } from '@/theme/layout';
 import { AircraftHeroCard } from './AircraftHeroCard';
@@ -44,6 +45,7 @@ export function AircraftList({ heroAircraft, contentInsets }: AircraftListProps)
 
   const header = (
     <View style={styles.stack}>
+      <ExpiryNotice />
       <AircraftHeroCard aircraft={heroAircraft} summary={getSummary(heroAircraft)} />
       {aircraftList.length > 1 && <Section title="Other aircraft" />}
       {isSearchable && (

@@ -6,6 +6,7 @@ import { AppButton } from '@/components/AppButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { AircraftList } from '@/features/aircraft/components/AircraftList';
+import { ExpiryNotice } from '@/features/logbook/components/currency/ExpiryNotice';
 import { useAppNavigation } from '@/routes/routes';
 import { useDatabaseState, useLogTotals, useSetting } from '@/runtime/hooks/useDatabase';
 import { useActiveAircraftId } from '@/runtime/hooks/useRecording';
@@ -33,6 +34,7 @@ export function AircraftListScreen(): ReactElement {
   if (!heroAircraft) {
     return (
       <Screen title="Aircraft" subtitle={subtitle}>
+        <ExpiryNotice />
         <EmptyState
           icon="airplane"
           title="Add your first aircraft"

@@ -109,7 +109,7 @@ export function AircraftOptions({
           name="isMeterLoggedTotal"
           icon="book-clock-outline"
           title="Log the meter time"
-          description="It becomes the total time of each entry"
+          description="It becomes the block time of your entries"
         />
       )}
     </RowGroup>
