@@ -133,7 +133,7 @@ test('stores a star, a speed and a link, which follows a rename', async ({ page 
   await selectOption(page, 'item 1', 'Show a speed');
   await page.getByRole('radio', { name: /^Best glide/ }).click();
   await pressButton(page, 'Add item');
-  await selectOption(page, 'item 2', 'Link to a checklist');
+  await selectOption(page, 'item 2', 'Change to link');
   await page.getByRole('radio', { name: 'Glide' }).click();
   await pressButton(page, 'Save');
   await pressButton(page, /^Glide/);

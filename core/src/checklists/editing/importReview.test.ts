@@ -3,6 +3,7 @@ import { InputError } from '@chockmark/core/errors';
 import fc from 'fast-check';
 
 import {
+  answerEmergencyQuestion,
   changeItem,
   countDoubts,
   createImportReview,
@@ -51,7 +52,18 @@ it('requires an answer for each possible emergency in a selected normal checklis
 });
 
 it.each([
-  ['cruise', 'Descent:', undefined, ['Descent', expect.stringMatching(/^(descent|before-landing)$/)]],
+  ['Short field', true, 'emergency'],
+  ['Short field', false, 'shutdown?'],
+  ['Parking', false, 'shutdown'],
+])('gives %p, after the emergency answer %p, the phase %s', (title, isEmergency, expectedPhase) => {
+  const review = createImportReview([{ ...createContent(title, 'shutdown'), mayBeEmergency: true }]);
+  expect(summarizeReview(answerEmergencyQuestion(review, '0', isEmergency))).toEqual([
+    [title, expectedPhase],
+  ]);
+});
+
+it.each([
+  ['cruise', 'Descent:', undefined, ['Descent', 'descent']],
   ['cruise', 'Oxygen', undefined, ['Oxygen', 'cruise?']],
   ['cruise', 'Gear stuck', 'possible-emergency-title', ['Gear stuck', 'emergency']],
   ['emergency', 'Before landing', undefined, ['Before landing', 'emergency?']],

@@ -131,6 +131,20 @@ export function setChecklistPhase(
   );
 }
 
+/** "No" confirms the proposed phase only if the title names it. */
+export function answerEmergencyQuestion(
+  review: ImportReview,
+  checklistId: string,
+  isEmergency: boolean,
+): ImportReview {
+  if (isEmergency) return setChecklistPhase(review, checklistId, 'emergency');
+  return review.map((checklist) =>
+    checklist.id === checklistId
+      ? { ...checklist, phaseDoubt: recognizePhase(checklist.title) === checklist.phase ? null : 'guess' }
+      : checklist,
+  );
+}
+
 export function renameChecklist(review: ImportReview, checklistId: string, text: string): ImportReview {
   const title = parseTitle(text);
   const target = review.find(({ id }) => id === checklistId);

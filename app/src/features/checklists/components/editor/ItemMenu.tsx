@@ -101,10 +101,10 @@ export function ItemMenu({
     actions.push({ icon: 'plus', title: 'Add item above', onPress: () => draft.addItem(index) });
   }
   actions.push(...createKindActions(item.kind, (kind) => draft.updateItem(itemId, { kind })));
-  if (linkTargets.length > 0) {
+  if (linkTargets.length > 0 && item.kind !== 'link') {
     actions.push({
       icon: ITEM_KIND_APPEARANCES.link.menuIcon,
-      title: 'Link to a checklist',
+      title: 'Change to link',
       onPress: () => onChange({ itemId, sheet: 'link' }),
     });
   }

@@ -1,10 +1,9 @@
-import type { ChecklistPhase } from '@chockmark/core/checklists/checklist';
 import {
   type ImportReview,
   joinChecklist,
   type ReviewChecklist,
   selectChecklists,
-  setChecklistPhase,
+  answerEmergencyQuestion,
 } from '@chockmark/core/checklists/editing/importReview';
 import { PHASE_LABELS } from '@chockmark/core/checklists/phaseLabels';
 import { formatCount } from '@chockmark/core/text/formatValues';
@@ -149,14 +148,14 @@ export function ReviewChecklistActions({
 }
 
 export function EmergencyQuestion({ checklist, editReview }: ChecklistProps): ReactElement {
-  const setPhase = (phase: ChecklistPhase): void =>
-    editReview((review) => setChecklistPhase(review, checklist.id, phase));
+  const submitAnswer = (isEmergency: boolean): void =>
+    editReview((review) => answerEmergencyQuestion(review, checklist.id, isEmergency));
   return (
     <QuestionBox
       accessibleName={checklist.title}
       answers={[
-        { label: 'Yes, an emergency', onPress: () => setPhase('emergency') },
-        { label: 'No, normal', onPress: () => setPhase(checklist.phase) },
+        { label: 'Yes, an emergency', onPress: () => submitAnswer(true) },
+        { label: 'No, normal', onPress: () => submitAnswer(false) },
       ]}
     >
       <AppText variant="detailStrong" color="warningText" style={styles.questionText}>
@@ -167,7 +166,7 @@ export function EmergencyQuestion({ checklist, editReview }: ChecklistProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center' },
+  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', alignContent: 'center' },
   indented: { paddingLeft: GUTTER },
   checkbox: {
     width: MIN_TOUCH_SIZE + 4,

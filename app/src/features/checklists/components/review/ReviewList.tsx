@@ -1,11 +1,12 @@
 import { isAnswerRequired } from '@chockmark/core/checklists/editing/importReview';
 import { formatCount } from '@chockmark/core/text/formatValues';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { AppButton } from '@/components/AppButton';
+import { AppList } from '@/components/AppList';
 import type { ContentInsets } from '@/components/screen/Screen';
 import type { ImportReviewDraft } from '@/features/checklists/hooks/useImportReview';
 import { CARD_GAP, RADII } from '@/theme/layout';
@@ -87,7 +88,7 @@ export function ReviewList({
   };
   return (
     <>
-      <FlashList
+      <AppList
         ref={listRef}
         data={rows}
         keyExtractor={({ key }) => key}
@@ -101,7 +102,6 @@ export function ReviewList({
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         contentContainerStyle={contentInsets}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {dialogRequest && <ReviewDialog key={dialogRequest.type} request={dialogRequest} {...actions} />}
     </>

@@ -166,7 +166,7 @@ export function ReviewStep({
     <>
       <Screen
         title="Review import"
-        subtitle={`${sourceName} · ${formatCount(review.length, 'checklist')}`}
+        subtitle={`${sourceName} · ${formatCount(review.length, 'checklist').replace(' ', '\u00a0')}`}
         footer={footer}
       >
         {(contentInsets) => (
