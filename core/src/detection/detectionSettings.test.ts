@@ -1,3 +1,4 @@
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { EDMA } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
 import { createCircuitScenario } from '@chockmark/test/scenarios/scenarios';
@@ -8,7 +9,6 @@ import {
   DEFAULT_DETECTION_SETTINGS,
   resolveDetectionSettings,
 } from './detectionSettings';
-import { replayFixes } from '@chockmark/core/recording/replayFixes';
 
 describe('resolveDetectionSettings', () => {
   it('ignores unknown names, fixed thresholds and non-finite values', () => {
