@@ -1,5 +1,6 @@
 import { isLandingEvent } from '@chockmark/core/logbook/logbookDetailsValues';
 import { getFlightTotals, sumTotals } from '@chockmark/core/logbook/totals';
+import { getLegs } from '@chockmark/core/recording/legs';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { startFakeBackend } from '@chockmark/dev/backend/startFakeBackend';
 import { createManualClock } from '@chockmark/test/fakes/manualClock';
@@ -26,11 +27,17 @@ const SEED_DATA = {
     (blockOff) => createRecordedFlight(blockOff, ['touch-and-go', 'full-stop', 'take-off']).flight,
   ),
 };
-const ENTRY_REMOVAL_PATTERN = /^tap (Delete|Merge|Undo)/;
-const RUN_END_PATTERN = /^tap (End flight|Discard|Keep)$/;
+const FLIGHT_REMOVAL_PATTERN = /^tap (Delete|Merge|Undo)/;
+const RECORDING_END_PATTERN = /^tap (End flight|Discard|Keep)$/;
 
 function listLandingTimes({ events }) {
   return events.filter(isLandingEvent).flatMap(({ time }) => time ?? []);
+}
+
+/** Omits tapped landings, which the pilot can undo. */
+function listRecordedLandingTimes({ detector }) {
+  const timeline = detector.timeline.filter(({ type }) => type !== 'tap');
+  return getLegs({ detector: { timeline } }).flownLegs.flatMap(({ flight }) => listLandingTimes(flight));
 }
 
 /** Returns what the next launch would read. */
@@ -50,22 +57,22 @@ async function readStoredState(page: Page) {
 function createStateChecker(page: Page) {
   const unloggedLandingTimes = new Set<string>();
   let previous = { recording: undefined, flights: [] };
-  return async (action: string, mayEndRun = RUN_END_PATTERN.test(action)) => {
+  return async (action: string, mayEndRecording = RECORDING_END_PATTERN.test(action)) => {
     await settlePage(page);
     expect(await page.getByText(/Something went wrong|That did not work/).count(), 'error messages').toBe(0);
     const { recording, flights, totals } = await readStoredState(page);
     const ids = flights.map(({ id }) => id);
     expect(ids).toEqual([...new Set(ids)]);
     expect(totals).toEqual(sumTotals(flights.map(getFlightTotals)));
-    if (!ENTRY_REMOVAL_PATTERN.test(action))
+    if (!FLIGHT_REMOVAL_PATTERN.test(action))
       expect(
         previous.flights.filter(({ id }) => !ids.includes(id)),
-        'lost entries',
+        'lost flights',
       ).toEqual([]);
-    if (previous.recording && !mayEndRun) expect(recording?.id, 'running flight').toBe(previous.recording.id);
+    if (previous.recording && !mayEndRecording) expect(recording?.id, 'running flight').toBe(previous.recording.id);
 
-    const knownTimes = previous.recording ? listLandingTimes(previous.recording.detector.leg) : [];
-    for (const time of recording ? listLandingTimes(recording.detector.leg) : []) {
+    const knownTimes = previous.recording ? listRecordedLandingTimes(previous.recording) : [];
+    for (const time of recording ? listRecordedLandingTimes(recording) : []) {
       if (!knownTimes.includes(time)) unloggedLandingTimes.add(time);
     }
     for (const time of flights.flatMap(listLandingTimes)) unloggedLandingTimes.delete(time);
@@ -89,16 +96,18 @@ async function runRandomActions(page: Page, seed: number) {
     await pressButton(page, 'Start flight');
     await settlePage(page);
     await callSimulator(page, 'advance', 8 * MS_PER_MINUTE);
-    expect(listLandingTimes((await checkState('start')).detector.leg)).toHaveLength(1);
+    expect(listRecordedLandingTimes(await checkState('start'))).toHaveLength(1);
 
     for (const [runAction, choice] of generateActions(seed, ACTION_COUNT)) {
       actionLog.push(await runAction(page, choice));
       await checkState(actionLog.at(-1));
     }
 
-    // A run that is still open expires, which logs its landings.
+    // A recording that is still open stops at the first fixes on the ground, which logs its landings.
     await callSimulator(page, 'skipTime', MS_PER_DAY);
     await reloadApp(page, 0);
+    await callSimulator(page, 'setSwitches', { isGpsLost: false, isAccuracyPoor: false, locationAccess: 'granted', isAppVisible: true });
+    await callSimulator(page, 'advance', MS_PER_MINUTE);
     await expect.poll(() => checkState('expire', true)).toBeUndefined();
   } finally {
     const path = test.info().outputPath('actions.txt');

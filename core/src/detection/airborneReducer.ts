@@ -7,6 +7,7 @@ import type { AirborneState, RollOut, Sample } from './detectorState';
 import {
   addAltitudeMinimum,
   addHeightEvidence,
+  exceedsRoadSpeed,
   isCertainFlight,
   isCompletedFlight,
   isPlausibleFlight,
@@ -19,7 +20,7 @@ import { trackLowPass } from './lowPass';
 import { MAX_STOPPING_SPEED_KT } from './motion';
 import { offerAfterTakeOffIfDue, restartCircuit, updatePhase } from './phases';
 import { recordRoadTravel } from './roadTravel';
-import { findFinalRollOut, hasFinalDescent, trackRollOut } from './rollOut';
+import { findFinalRollOut, hasDescendedToGround, trackRollOut } from './rollOut';
 import { addRunwayFact, createEvidence, discardFlight, recordFullStop, recordTakeOff } from './runwayEvents';
 import { hasAltitude, hasClimbed, hasHeldFor, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
 import { findLastFact, SAME_EVENT_TOLERANCE_MS } from './timeline';
@@ -125,7 +126,7 @@ function completeRollOut(transition: Transition, { evidence }: AirborneState, ro
     ...rollOut,
     timeMs: touchdownMs ?? rollOut.detectedMs,
     isObserved: touchdownMs !== null,
-    needsReview: touchdownMs !== null && !isOnAirfield(rollOut) && !hasFinalDescent(rollOut),
+    needsReview: touchdownMs !== null && !isOnAirfield(rollOut) && !hasDescendedToGround(rollOut),
   });
 }
 
@@ -184,6 +185,7 @@ export function reduceAirborneSample(
   }
   overruleTappedLanding(transition, sample);
   updateEvidence(airborne, previous, sample);
+  if (airborne.evidence && exceedsRoadSpeed(airborne.evidence, state.odometerNm, sample.timeMs)) airborne.evidence = null;
   updateGroundContact(transition, airborne, sample);
   if (!state.airborne) return;
   const contact =

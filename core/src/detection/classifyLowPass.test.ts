@@ -13,7 +13,7 @@ function detectMiddleEvent(fixes) {
   return events[1];
 }
 
-function flyLowPass({ heightFt, levelDurationS, speedLossPercent }) {
+function flyLowPass({ heightFt, levelDurationS, speedLossPercent, regainsSpeed = true }) {
   const flight = createDeparture({ startTimeMs }).flyCircuit();
   const altitudeFt = EDMA.elevationFt + heightFt;
   const { speedKt } = flight.current;
@@ -21,7 +21,7 @@ function flyLowPass({ heightFt, levelDurationS, speedLossPercent }) {
     .moveFor((flight.current.altitudeFt - altitudeFt) / 9, { altitudeFt })
     .moveFor(1, { speedKt: speedKt * (1 - speedLossPercent / 100) })
     .moveFor(levelDurationS - 1)
-    .setMotion({ speedKt })
+    .setMotion(regainsSpeed ? { speedKt } : {})
     .climbTo(500)
     .flyCircuit()
     .flyFullStop()
@@ -41,6 +41,12 @@ describe('a low pass over the runway', () => {
       expect(detectMiddleEvent(flyLowPass(pass)).type).toBe(type);
     },
   );
+
+  it('that climbs away without regaining the lost speed is a go-around', () => {
+    const fixes = flyLowPass({ heightFt: 0, levelDurationS: 10, speedLossPercent: 17, regainsSpeed: false });
+
+    expect(detectMiddleEvent(fixes).type).toBe('go-around');
+  });
 
   it('whose speed minimum falls into a dropout is a touch-and-go for review', () => {
     const { fixes, events } = createCircuitScenario({ startTimeMs, touchAndGoCount: 1 });

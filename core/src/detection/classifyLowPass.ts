@@ -29,7 +29,7 @@ const SPEED_GAIN_WEIGHT = 1 / 3;
 /** A score this close to the threshold is marked for review. */
 const REVIEW_MARGIN_PERCENT = 4;
 /** The speed minimum of a touch-and-go can fall entirely into a longer interval between samples. */
-const MAX_RELIABLE_INTERVAL_MS = 9000;
+const MAX_RELIABLE_INTERVAL_MS = 12_000;
 /** The flare alone, before any ground roll, costs this much speed. */
 const MIN_DROPOUT_SPEED_LOSS_PERCENT = 9;
 /** Recorded touch-and-goes are within 41 ft of the runway's measured altitude. */

@@ -12,7 +12,7 @@ import { offerAfterTakeOffIfDue } from './phases';
 import { leaveFlight } from './runwayEvents';
 import { appendSample, MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
 import { isReachable, screenSample } from './screenSample';
-import { findLastMotionFact, LEG_TIMEOUT_MS } from './timeline';
+import { findLastMotionFact, LEG_TIMEOUT_MS, replaceFact } from './timeline';
 import { addFact, getOdometerNm, type Transition } from './transition';
 
 /** A tick this long after the last sample follows a suspension of the app or a jump of the system clock. */
@@ -65,7 +65,7 @@ export function reduceFix(transition: Transition, fix: GpsFix): void {
 }
 
 /** Returns true if the last observation is a sample on the ground and outside a moving vehicle. */
-export function wasLastSeenAtRest({ state }: Transition): boolean {
+function wasLastSeenAtRest({ state }: Transition): boolean {
   const sample = state.samples.at(-1);
   if (state.airborne || sample?.timeMs !== getLastObservationMs(state)) return false;
   return sample.speedKt <= MIN_MOVING_SPEED_KT || state.motion.movement?.isVehicle !== true;
@@ -79,6 +79,18 @@ export function reduceClockTick(transition: Transition): void {
   // The receiver falls silent when the aircraft is pushed into a hangar.
   if (flightState === 'taxiIn' && isParked(transition) && wasLastSeenAtRest(transition))
     recordStandstill(transition);
+}
+
+/** Makes the current standstill final, if the aircraft is at rest after a landing. */
+export function recordShutdown(transition: Transition): void {
+  const { state, flightState } = transition;
+  if ((flightState !== 'taxiIn' && flightState !== 'closed') || !wasLastSeenAtRest(transition)) return;
+  recordStandstill(transition);
+  const standstill = findLastMotionFact(state.timeline);
+  if (standstill?.type === 'standstill')
+    state.timeline = replaceFact(state.timeline, standstill, { ...standstill, isFinal: true });
+  // Further taxiing is a new movement, however short the pause.
+  state.motion = { ...state.motion, movement: null };
 }
 
 /** Completes the timeline at "End flight", which may be days after the last fix. */

@@ -27,12 +27,14 @@ describe('flight or road travel', () => {
     expect(replayFixes(fixes, context).flights).toEqual([]);
   });
 
-  it('logs a flight to an unlisted strip that climbs briskly, but only to 400 ft', () => {
+  it('logs a slow flight to an unlisted strip that climbs briskly, but only to 400 ft', () => {
     const { fixes } = createParkedVehicle()
       .taxiToRunway()
       .moveFor(18, { speedKt: 55, courseDeg: 70 })
       .moveFor(40, { altitudeFt: getAltitudeFt(400), speedKt: 65 })
-      .moveFor(300)
+      .moveFor(100, { speedKt: 25 })
+      .moveFor(100)
+      .moveFor(100, { speedKt: 65 })
       .moveFor(28, { altitudeFt: getAltitudeFt(150) })
       .flyFullStop()
       .taxiToParking();

@@ -2,12 +2,15 @@
  * A car on a motorway gradient climbs as fast as a trainer, so the start of a climb cannot tell them apart.
  * A flight therefore collects evidence until it is certain or the movement ends.
  */
+import { MS_PER_HOUR } from '@chockmark/core/time/units';
+
 import type { FlightEvidence, RollOut } from './detectorState';
 import { MAX_STOPPING_SPEED_KT } from './motion';
 import { hasFinalDescent } from './rollOut';
 
 /** 148 km/h. */
 export const MAX_ROAD_SPEED_KT = 80;
+const MAX_FAST_ROAD_DISTANCE_NM = 10;
 /** Roads rarely rise this far above their starting point without a stop. */
 const MAX_HILL_HEIGHT_FT = 1000;
 /** Recorded take-offs gain at least 390 ft in 60 s and 702 ft in 120 s; cars at most 332 ft and 459 ft. */
@@ -27,6 +30,13 @@ const MIN_FLIGHT_DURATION_MS = 45_000;
 
 export function isCertainFlight(speedKt: number, heightFt: number): boolean {
   return speedKt > MAX_ROAD_SPEED_KT && heightFt >= MAX_HILL_HEIGHT_FT;
+}
+
+/** Returns true if the vehicle has kept more than road speed from a runway for longer than any traffic allows. */
+export function exceedsRoadSpeed({ origin, hasSlowed, startMs, startOdometerNm }: FlightEvidence, odometerNm: number, nowMs: number): boolean {
+  const distanceNm = odometerNm - startOdometerNm;
+  const meanSpeedKt = (distanceNm * MS_PER_HOUR) / (nowMs - startMs);
+  return origin === 'runway' && !hasSlowed && distanceNm >= MAX_FAST_ROAD_DISTANCE_NM && meanSpeedKt > MAX_ROAD_SPEED_KT;
 }
 
 /** Returns true if no car gets to `heightFt` within `durationMs` of such an `origin`. */
@@ -106,7 +116,7 @@ export function isCompletedFlight(evidence: FlightEvidence, rollOut: RollOut): b
   }
   if (rollOut.touchdownMs === null) return isOnRunway || isPlausibleFlight(evidence);
   if (origin === 'departure-gap' && isOnRunway && !hasSlowed) return true;
-  if (origin === 'unobserved') return isOnRunway && hasFinalDescent(rollOut);
+  if (origin === 'unobserved') return isOnRunway && hasFinalDescent(rollOut) && rollOut.touchdownMs > evidence.startMs;
   if (rollOut.touchdownMs - evidence.startMs < MIN_FLIGHT_DURATION_MS) return false;
 
   // In a strong headwind the final can be too shallow to show, unlike the descent from cruise.

@@ -3,6 +3,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
 
 import { getAirfieldProximity, MIN_AIR_WORK_HEIGHT_FT } from './airfieldProximity';
 import type { DetectorState, Sample } from './detectorState';
+import { MAX_TAXI_SPEED_KT } from './motion';
 import { getMeanSpeedKt, MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
 import { findLastFact, findLastMotionFact, replaceFact } from './timeline';
 import { addFact, getOdometerNm, type Transition } from './transition';
@@ -46,6 +47,7 @@ export function findGap(state: DetectorState, sample: Sample): Gap | null {
   const lastObservationMs = Math.min(getLastObservationMs(state) ?? startMs, sample.timeMs);
   const isStop =
     !state.airborne &&
+    sample.speedKt <= MAX_TAXI_SPEED_KT &&
     previous?.timeMs === lastObservationMs &&
     getDistanceNm(previous, sample) <= MAX_STATIONARY_DISPLACEMENT_NM;
   return isStop ? null : { startMs, durationMs, lastObservationMs, previous };

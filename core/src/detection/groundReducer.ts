@@ -15,6 +15,8 @@ import { addFact, type Transition } from './transition';
 
 /** A car averages less than this along the straight line between two points. */
 const MIN_MEAN_FLIGHT_SPEED_KT = 50;
+/** Over a longer time, the mean speed of a real stop and a further flight can be as high. */
+const MAX_RECEIVER_FAULT_DURATION_MS = 20 * MS_PER_MINUTE;
 const MIN_CIRCUIT_DURATION_MS = 3 * MS_PER_MINUTE;
 /** Within this time at take-off speed, the fixes would have shown the lift-off of a tapped take-off. */
 const LIFT_OFF_TIMEOUT_MS = MS_PER_MINUTE;
@@ -59,6 +61,7 @@ function discardDisprovedStop(transition: Transition, sample: Sample): boolean {
   const stop = findLastFact(state.timeline, 'runway');
   if (!stop?.position || (stop.isObserved && !stop.needsReview)) return false;
   const { timeMs, odometerNm, position } = stop;
+  if (sample.timeMs - timeMs > MAX_RECEIVER_FAULT_DURATION_MS) return false;
   if (getMeanSpeedKt({ ...position, timeMs, altitudeFt: null }, sample) < MIN_MEAN_FLIGHT_SPEED_KT)
     return false;
   const stopIndex = state.timeline.indexOf(stop);

@@ -153,7 +153,8 @@ function detectFlightInProgress(transition: Transition, sample: Sample): LiftOff
   const isStartObserved = state.motion.movement?.isStartObserved === true;
   if (isStartObserved && sample.speedKt <= MAX_ROAD_SPEED_KT) return null;
   const mayHaveTakenOff = !isStartObserved && state.roadTravel !== 'ongoing';
-  if (mayHaveTakenOff && flightState === 'taxiOut' && state.groundOrigin?.isAirfield)
+  const wasDeparting = flightState === 'taxiOut' && state.groundOrigin?.isAirfield === true;
+  if (mayHaveTakenOff && wasDeparting && findLastFact(state.timeline, 'gap'))
     return createUnobservedLiftOff(transition, sample, 'departure-gap');
 
   const { proximity, heightFt } = getAirfieldProximity(transition, sample);

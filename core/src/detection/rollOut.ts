@@ -50,6 +50,10 @@ export function hasFinalDescent({ finalDescentFt }: RollOut): boolean {
   return finalDescentFt >= MIN_FINAL_DESCENT_FT;
 }
 
+export function hasDescendedToGround(rollOut: RollOut): boolean {
+  return hasFinalDescent(rollOut) && (rollOut.heightFt ?? 0) < MIN_AIR_WORK_HEIGHT_FT;
+}
+
 function isSlowAndLevel({ state: { samples }, settings }: Transition): boolean {
   const durationMs = settings.landingDurationS * MS_PER_SECOND;
   if (!hasHeldFor(samples, durationMs, ({ speedKt }) => speedKt < settings.landingSpeedKt)) return false;
@@ -134,11 +138,10 @@ function isRunwayLanding({ state, settings }: Transition, rollOut: RollOut): boo
 
 /** Covers unlisted strips and airfields with a missing or wrong elevation. */
 function isLandingElsewhere(rollOut: RollOut, nowMs: number): boolean {
-  const isLow = hasFinalDescent(rollOut) && (rollOut.heightFt ?? 0) < MIN_AIR_WORK_HEIGHT_FT;
   const highDurationMs = rollOut.hasTaxied
     ? HIGH_CONFIRMATION_DURATION_MS
     : MOTIONLESS_CONFIRMATION_DURATION_MS;
-  const durationMs = isLow ? LOW_CONFIRMATION_DURATION_MS : highDurationMs;
+  const durationMs = hasDescendedToGround(rollOut) ? LOW_CONFIRMATION_DURATION_MS : highDurationMs;
   return rollOut.minSpeedKt <= MAX_STOPPING_SPEED_KT && nowMs - rollOut.detectedMs >= durationMs;
 }
 

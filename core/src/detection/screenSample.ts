@@ -2,11 +2,12 @@
 import { getDistanceNm, type Position } from '@chockmark/core/geo/position';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
 
-import { getAirfieldProximity, isOnAirfield } from './airfieldProximity';
+import { getAirfieldProximity, isOnAirfield, RUNWAY_HEIGHT_TOLERANCE_FT } from './airfieldProximity';
 import type { Sample } from './detectorState';
 import { MAX_STOPPING_SPEED_KT, MAX_TAXI_SPEED_KT } from './motion';
 import {
   findLastSample,
+  getAltitudeRangeFt,
   getMeanSpeedKt,
   getRecentSamples,
   hasAltitude,
@@ -42,11 +43,18 @@ export function isReachable(from: TimedPosition, to: TimedPosition, speedKt = MA
   );
 }
 
+/** Returns false if the newest sample is the first after a gap, whose speed may be missing or a long-term mean. */
+function hasMeasuredSpeed(samples: readonly Sample[]): boolean {
+  return getRecentSamples(samples, 1).length > 1;
+}
+
 function isPlausibleSuccessor({ state }: Transition, previous: Sample, sample: Sample): boolean {
-  // The first sample after a gap may lack a speed although it was taken in flight.
-  if (state.airborne || getRecentSamples(state.samples, 1).length === 1) return isReachable(previous, sample);
+  if (state.airborne || !hasMeasuredSpeed(state.samples)) return isReachable(previous, sample);
   // A glitch is erratic, so any of its positions may happen to fit a take-off.
-  if (state.outliers) return isReachable(previous, sample, Math.max(previous.speedKt, MAX_TAXI_SPEED_KT));
+  if (state.outliers) {
+    const isLevel = getAltitudeRangeFt([previous, sample]) <= RUNWAY_HEIGHT_TOLERANCE_FT;
+    return isLevel && isReachable(previous, sample, Math.max(previous.speedKt, MAX_TAXI_SPEED_KT));
+  }
   const gainKt = (MAX_ACCELERATION_KT_PER_S * (sample.timeMs - previous.timeMs)) / MS_PER_SECOND;
   return (
     sample.speedKt <= previous.speedKt + gainKt + SPEED_TOLERANCE_KT &&
@@ -62,7 +70,7 @@ function wasOnAirfield(transition: Transition, previous: Sample): boolean {
 
 function isFrozen(transition: Transition, previous: Sample, sample: Sample): boolean {
   const { state, settings } = transition;
-  if (previous.speedKt <= settings.landingSpeedKt) return false;
+  if (previous.speedKt <= settings.landingSpeedKt || !hasMeasuredSpeed(state.samples)) return false;
   if (getDistanceNm(previous, sample) > MAX_FROZEN_DISPLACEMENT_NM) return false;
   if (sample.timeMs - previous.timeMs <= MAX_REPETITION_DURATION_MS) return true;
   return state.airborne !== null && !wasOnAirfield(transition, previous);
@@ -91,7 +99,7 @@ export function screenSample(transition: Transition, sample: Sample): Sample | n
   const continuesOutliers =
     outliers !== null &&
     isReachable(outliers.last, sample) &&
-    getDistanceNm(outliers.last, sample) < getDistanceNm(previous, sample);
+    getDistanceNm(outliers.last, sample) <= getDistanceNm(previous, sample);
   const isPlausible = isPlausibleSuccessor(transition, previous, sample);
   state.outliers = null;
   if (continuesOutliers) {

@@ -4,7 +4,7 @@ import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { getAirfieldProximity } from './airfieldProximity';
 import type { FlightState } from './detectorState';
 import { getCurrentSample, getLastObservationMs } from './gaps';
-import { type EventLocation, type TapType, UNOBSERVED_LOCATION } from './timeline';
+import { type EventLocation, type Fact, type FactOf, findLastFact, LEG_TIMEOUT_MS, SAME_EVENT_TOLERANCE_MS, type TapType, UNOBSERVED_LOCATION } from './timeline';
 import { addFact, getOdometerNm, type Transition } from './transition';
 
 /** The taps that make sense in each state, the most probable first. */
@@ -41,13 +41,47 @@ export function recordTap(transition: Transition, tapType: TapType): void {
   if (!EXPECTED_TAPS[flightState].includes(tapType)) return;
   const odometerNm = getOdometerNm(transition, nowMs);
   const location = locateTap(transition, tapType);
-  if (tapType === 'take-off') {
-    const timeMs = getLastObservationMs(state) ?? nowMs;
-    if (nowMs - timeMs > MAX_TAXI_BACK_DURATION_MS)
-      addFact(transition, { type: 'gap', timeMs, endMs: nowMs, odometerNm, mayHideLanding: false });
-    // No fix may follow to trigger a delayed offer.
-    transition.events.push({ type: 'phase-offered', phase: 'afterTakeoff' });
-  }
+  const timeMs = getLastObservationMs(state) ?? nowMs;
+  if (nowMs - timeMs > (tapType === 'take-off' ? MAX_TAXI_BACK_DURATION_MS : LEG_TIMEOUT_MS))
+    addFact(transition, { type: 'gap', timeMs, endMs: nowMs, odometerNm, mayHideLanding: false });
+  // No fix may follow to trigger a delayed offer.
+  if (tapType === 'take-off') transition.events.push({ type: 'phase-offered', phase: 'afterTakeoff' });
   if (tapType === 'landing' && state.airborne) state.airborne.evidence = null;
   addFact(transition, { type: 'tap', tapType, timeMs: nowMs, odometerNm, ...location });
+}
+
+/** Returns the newest tap, until the fixes have observed a runway event after it. */
+export function findUndoableTap(timeline: readonly Fact[]): FactOf<'tap'> | null {
+  const tap = findLastFact(timeline, 'tap');
+  if (!tap) return null;
+  return timeline.slice(timeline.indexOf(tap)).some((fact) => fact.type === 'runway' && fact.isObserved)
+    ? null
+    : tap;
+}
+
+/** Returns `timeline` with `replacements` instead of `tap`, and without the gap that `recordTap` added before it. */
+function replaceTap(timeline: readonly Fact[], tap: Fact, ...replacements: Fact[]): Fact[] {
+  return timeline.flatMap((fact) => {
+    if (fact === tap) return replacements;
+    return fact.type === 'gap' && fact.endMs === tap.timeMs && !fact.mayHideLanding ? [] : fact;
+  });
+}
+
+export function undoTap({ state }: Transition): void {
+  const tap = findUndoableTap(state.timeline);
+  if (tap) state.timeline = replaceTap(state.timeline, tap);
+}
+
+/**
+ * Adds `changeMs` to the taps that were made on a wrong system clock. If that clock `hasJumped`, they are the
+ * taps whose time is impossible. Otherwise it was wrong from the start.
+ */
+export function correctTapTimes({ state, nowMs }: Transition, changeMs: number, hasJumped: boolean): void {
+  let earliestMs = -Infinity;
+  for (const fact of state.timeline) {
+    const isImpossible = Math.max(earliestMs - fact.timeMs, fact.timeMs - nowMs) > SAME_EVENT_TOLERANCE_MS;
+    if (fact.type === 'tap' && (isImpossible || !hasJumped))
+      state.timeline = replaceTap(state.timeline, fact, { ...fact, timeMs: fact.timeMs + changeMs });
+    else earliestMs = fact.timeMs;
+  }
 }

@@ -2,6 +2,7 @@
  * Maps the timestamps of fixes and the system clock to the continuous time of the timeline. Either can be
  * wrong or jump: Android stamps a fix with GPS time, and iOS with the system clock.
  */
+import { MAX_TAXI_SPEED_KT } from '@chockmark/core/detection/motion';
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import { getDistanceNm } from '@chockmark/core/geo/position';
 import { MPS_PER_KT } from '@chockmark/core/geo/units';
@@ -149,7 +150,10 @@ function addFix(admission: Admission, fix: GpsFix): void {
   if (trueIntervalMs === null) return;
   const [firstFix = fix, ...laterFixes] = clock.pendingFixes;
   clock.fixOffsetMs += clock.lastFix.timestamp + trueIntervalMs - firstFix.timestamp;
-  acceptFix(admission, firstFix);
+  // Without a speed, the first fix after a gap would look like a rest.
+  const speedKt = getSpeedBetweenKt(firstFix, fix);
+  const lacksSpeed = !firstFix.speedMps && speedKt > MAX_TAXI_SPEED_KT;
+  acceptFix(admission, lacksSpeed ? { ...firstFix, speedMps: speedKt * MPS_PER_KT } : firstFix);
   for (const laterFix of laterFixes) addFix(admission, laterFix);
 }
 

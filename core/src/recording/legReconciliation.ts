@@ -1,5 +1,5 @@
 /** Reconciles the derived legs with their stored flights, which the pilot may have edited since. */
-import { replaceFact } from '@chockmark/core/detection/timeline';
+import { findLastFact, replaceFact } from '@chockmark/core/detection/timeline';
 import { clearResolvedReasons } from '@chockmark/core/logbook/editing/review';
 import {
   type DetectedFlight,
@@ -10,6 +10,7 @@ import {
 import { getViaIdents } from '@chockmark/core/logbook/viaIdents';
 import isDeepEqual from 'fast-deep-equal';
 
+import { buildEventSequence } from './eventSequence';
 import { getLegs, type Leg } from './legs';
 import type { RecordingState } from './recordingState';
 
@@ -37,12 +38,11 @@ export function hasLoggedLegFlownOn(recording: RecordingState): boolean {
 /** Makes the logged block-on final, so that further flying is another leg. */
 export function finalizeLoggedLeg(recording: RecordingState): RecordingState {
   const { detector, loggedFlights, lastLoggedLeg } = recording;
-  const leg = getLegs(recording).flownLegs[loggedFlights.length - 1];
-  if (!leg || !lastLoggedLeg?.blockOn) return recording;
-  const blockOnMs = Date.parse(lastLoggedLeg.blockOn) + leg.timeOffsetMs;
-  const standstill = detector.timeline
-    .filter((fact) => fact.type === 'standstill')
-    .find(({ endMs }) => endMs >= blockOnMs);
+  const eventCount = getLegs(recording)
+    .flownLegs.slice(0, loggedFlights.length - 1)
+    .reduce((count, { flight }) => count + flight.events.length, lastLoggedLeg?.events.length ?? 0);
+  const landing = buildEventSequence(detector.timeline).events[eventCount - 1];
+  const standstill = findLastFact(landing?.laterFacts ?? [], 'standstill');
   if (!standstill) return recording;
   const timeline = replaceFact(detector.timeline, standstill, { ...standstill, isFinal: true });
   return { ...recording, detector: { ...detector, timeline } };

@@ -20,6 +20,8 @@ export interface Leg {
   flight: DetectedFlight;
   /** Timeline time minus the times in `flight`, which follow the fixes' clock at the start of the leg. */
   timeOffsetMs: number;
+  /** Earlier track points belong to another leg or to road travel. */
+  trackStartMs: number;
   /** In flight, the odometer minus the distance flown. Otherwise null. */
   baseOdometerNm: number | null;
   /** True once further taxiing would start the next leg. */
@@ -48,11 +50,13 @@ function createLeg(timeline: readonly Fact[], index: number, parts: Omit<LegFact
   const timeOffsetMs = clockChanges.filter(({ timeMs }) => timeMs <= startMs).at(-1)?.offsetMs ?? 0;
   const hasClockChange = clockChanges.some(({ timeMs }) => timeMs > startMs && timeMs <= endMs);
   const flightState = getFlightState(facts);
+  const lastFact = parts.departureFacts.at(-1);
   return {
     index,
     flightState,
     flight: createLegFlight(facts, { startMs, timeOffsetMs, hasClockChange }),
     timeOffsetMs,
+    trackStartMs: blockOff?.timeMs ?? (lastFact && 'endMs' in lastFact ? lastFact.endMs : (lastFact?.timeMs ?? 0)),
     baseOdometerNm:
       lastEvent && flightState === 'airborne' ? lastEvent.odometerNm - getFlownDistanceNm(events) : null,
     isFinal: blockOn !== null && blockOn.nextLegIndex !== null,

@@ -5,6 +5,7 @@ import { type GpsFix, isFixAccurate } from '@chockmark/core/geo/fix';
 import type { DetectedFlight } from '@chockmark/core/logbook/flight';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
+import type { Leg } from './legs';
 import type { RecordingCore } from './recordingCore';
 
 const POINT_INTERVAL_MS = 5000;
@@ -29,24 +30,17 @@ export function isTrackPointDue({ detector, lastTrackPointMs }: RecordingCore, f
   );
 }
 
-/** Converts `points` from timeline time to the clock of a leg with `timeOffsetMs`. */
-export function shiftTrack(points: readonly TrackPoint[], timeOffsetMs: number): readonly TrackPoint[] {
-  return timeOffsetMs === 0
-    ? points
-    : points.map((point) => ({ ...point, timestamp: point.timestamp - timeOffsetMs }));
+/** Returns the recording's `points` from the start of `leg` on, converted from timeline time to its clock. */
+export function selectLegTrack(points: readonly TrackPoint[], { trackStartMs, timeOffsetMs }: Leg): TrackPoint[] {
+  return points
+    .filter(({ timestamp }) => timestamp >= trackStartMs)
+    .map((point) => ({ ...point, timestamp: point.timestamp - timeOffsetMs }));
 }
 
-/** Returns the `points` within the block times of `flight`, or else within its other known times. */
+/** Returns the `points` up to the block-on of `flight`, or else up to its last known time. */
 export function trimTrack(points: readonly TrackPoint[], flight: DetectedFlight): TrackPoint[] {
-  const { blockOff, blockOn, events, unobservedInterval } = flight;
-  const knownTimes = [blockOff, blockOn, ...events.map(({ time }) => time)];
-  const parseTimes = (times: (string | null | undefined)[]): number[] =>
-    times.flatMap((time) => (time ? Date.parse(time) : []));
-  // A recording that began in flight has no earlier points.
-  const startMs =
-    (blockOff ?? events[0]?.time ?? unobservedInterval)
-      ? Math.min(...parseTimes([...knownTimes, unobservedInterval?.end]))
-      : -Infinity;
-  const endMs = Math.max(...parseTimes([...knownTimes, unobservedInterval?.start]));
-  return points.filter(({ timestamp }) => timestamp >= startMs && timestamp <= endMs);
+  const { blockOn, events, unobservedInterval } = flight;
+  const times = [blockOn ?? unobservedInterval?.start, ...events.map(({ time }) => time)];
+  const endMs = Math.max(...times.flatMap((time) => (time ? Date.parse(time) : [])));
+  return points.filter(({ timestamp }) => timestamp <= endMs);
 }

@@ -1,3 +1,4 @@
+import { findUndoableTap } from '@chockmark/core/detection/taps';
 import { TAP_TYPES } from '@chockmark/core/detection/timeline';
 import { detectedFlightSchema, needsReview } from '@chockmark/core/logbook/flight';
 import { MS_PER_HOUR } from '@chockmark/core/time/units';
@@ -10,7 +11,7 @@ import fc from 'fast-check';
 
 import { getLegs } from './legs';
 import { createRecordingCore, recordingCoreSchema } from './recordingCore';
-import { findUndoableTap, reduceRecording } from './recordingReducer';
+import { reduceRecording } from './recordingReducer';
 
 const startTimeMs = Date.parse('2026-07-29T22:30:00Z');
 const RUN_COUNT = Number(process.env.GENERATED_DAY_COUNT ?? 40);

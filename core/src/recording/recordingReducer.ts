@@ -3,18 +3,10 @@ import {
   endDetection,
   reduceClockTick,
   reduceFix,
-  wasLastSeenAtRest,
+  recordShutdown,
 } from '@chockmark/core/detection/detector';
-import { recordStandstill } from '@chockmark/core/detection/motion';
-import { recordTap } from '@chockmark/core/detection/taps';
-import {
-  type Fact,
-  type FactOf,
-  findLastFact,
-  findLastMotionFact,
-  replaceFact,
-  type TapType,
-} from '@chockmark/core/detection/timeline';
+import { correctTapTimes, recordTap, undoTap } from '@chockmark/core/detection/taps';
+import type { Fact, TapType } from '@chockmark/core/detection/timeline';
 import {
   addFact,
   createTransition,
@@ -107,20 +99,16 @@ function applyFix(result: RecordingResult, deliveredFix: GpsFix, context: Record
   recording.isStopped = isStopDue(recording.detector, recording.idleStartMs, newestFix);
 }
 
-function applyCalibration({ recording, events }: RecordingResult, systemTimeMs: number): void {
+function applyCalibration(result: RecordingResult, systemTimeMs: number, context: DetectionContext): void {
+  const { recording, events } = result;
   const previousOffsetMs = recording.clock.systemOffsetMs;
   recording.clock = calibrateClock(recording.clock, systemTimeMs);
   const changeMs = (recording.clock.systemOffsetMs ?? 0) - (previousOffsetMs ?? 0);
   if (changeMs === 0) return;
-  if (previousOffsetMs !== null) {
-    events.push({ type: 'clock-changed', shiftMs: -changeMs, timeMs: systemTimeMs });
-    return;
-  }
-  // The system clock was wrong from the start, and so were the times tapped before the first fixes.
-  const timeline = recording.detector.timeline.map((fact) =>
-    fact.type === 'tap' ? { ...fact, timeMs: fact.timeMs + changeMs } : fact,
-  );
-  recording.detector = { ...recording.detector, timeline };
+  const hasJumped = previousOffsetMs !== null;
+  if (hasJumped) events.push({ type: 'clock-changed', shiftMs: -changeMs, timeMs: systemTimeMs });
+  const nowMs = getTimelineTimeMs(recording.clock, systemTimeMs);
+  applyTransition(result, nowMs, context, (transition) => correctTapTimes(transition, changeMs, hasJumped));
 }
 
 function applyFixes(
@@ -132,35 +120,7 @@ function applyFixes(
   const { recording } = result;
   const { lastFix } = recording.clock;
   for (const fix of fixes) applyFix(result, fix, context);
-  if (recording.clock.lastFix !== lastFix) applyCalibration(result, systemTimeMs);
-}
-
-/** Returns the newest tap, until the fixes have observed a runway event after it. */
-export function findUndoableTap(timeline: readonly Fact[]): FactOf<'tap'> | null {
-  const tap = findLastFact(timeline, 'tap');
-  if (!tap) return null;
-  return timeline.slice(timeline.indexOf(tap)).some((fact) => fact.type === 'runway' && fact.isObserved)
-    ? null
-    : tap;
-}
-
-function undoTap({ state }: Transition): void {
-  const tap = findUndoableTap(state.timeline);
-  if (!tap) return;
-  state.timeline = state.timeline.filter(
-    (fact) => fact !== tap && !(fact.type === 'gap' && fact.endMs === tap.timeMs && !fact.mayHideLanding),
-  );
-}
-
-function recordShutdown(transition: Transition): void {
-  const { state, flightState } = transition;
-  if ((flightState !== 'taxiIn' && flightState !== 'closed') || !wasLastSeenAtRest(transition)) return;
-  recordStandstill(transition);
-  const standstill = findLastMotionFact(state.timeline);
-  if (standstill?.type === 'standstill')
-    state.timeline = replaceFact(state.timeline, standstill, { ...standstill, isFinal: true });
-  // Further taxiing is a new movement, however short the pause.
-  state.motion = { ...state.motion, movement: null };
+  if (recording.clock.lastFix !== lastFix) applyCalibration(result, systemTimeMs, context);
 }
 
 /** Leaves `previous` unchanged. After a tick that changed nothing, the result holds `previous` itself. */

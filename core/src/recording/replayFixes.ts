@@ -6,7 +6,7 @@ import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
 import { getLegs } from './legs';
 import type { PromptEvent } from './promptEvents';
-import { shiftTrack, trimTrack } from './recordedTrack';
+import { selectLegTrack, trimTrack } from './recordedTrack';
 import { createRecordingCore } from './recordingCore';
 import { type RecordingAction, reduceRecording } from './recordingReducer';
 
@@ -57,9 +57,7 @@ export class Replay {
 
   endRecording(systemTimeMs = this.systemTimeMs): TrackedFlight[] {
     this.applyAction({ type: 'end' }, systemTimeMs);
-    return getLegs(this.recording).flownLegs.map(({ flight, timeOffsetMs }) => ({
-      flight,
-      trackPoints: trimTrack(shiftTrack(this.trackPoints, timeOffsetMs), flight),
+    return getLegs(this.recording).flownLegs.map((leg) => ({ flight: leg.flight, trackPoints: trimTrack(selectLegTrack(this.trackPoints, leg), leg.flight),
     }));
   }
 }

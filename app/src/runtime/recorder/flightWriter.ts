@@ -12,7 +12,7 @@ import {
   mergeDetection,
 } from '@chockmark/core/recording/legReconciliation';
 import { getLegs, type Leg } from '@chockmark/core/recording/legs';
-import { shiftTrack, trimTrack } from '@chockmark/core/recording/recordedTrack';
+import { selectLegTrack, trimTrack } from '@chockmark/core/recording/recordedTrack';
 import type { RecordingState } from '@chockmark/core/recording/recordingState';
 import type { Settings } from '@chockmark/core/settings/settings';
 import { addDays } from '@chockmark/core/time/calendarDate';
@@ -79,7 +79,7 @@ async function replaceTrackFile(
 /** A flight that the pilot merged with that of an earlier recording has points from before this recording. */
 async function collectTrack(context: FlightWriteContext, flight: Flight, leg: Leg): Promise<TrackPoint[]> {
   const storedPoints = (await readTrack(context.services, flight.trackPath).catch(() => null)) ?? [];
-  const points = shiftTrack(await context.readTrackPoints(), leg.timeOffsetMs);
+  const points = selectLegTrack(await context.readTrackPoints(), leg);
   const recordingStartMs = points[0]?.timestamp ?? Infinity;
   return trimTrack(
     [...storedPoints.filter(({ timestamp }) => timestamp < recordingStartMs), ...points],

@@ -1,5 +1,5 @@
-import type { RecordingState } from '@chockmark/core/recording/recordingState';
-import { getFlightState } from '@chockmark/core/recording/recordingState';
+import { isAwayFromAircraft } from '@chockmark/core/detection/roadTravel';
+import { getFlightState, type RecordingState } from '@chockmark/core/recording/recordingState';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
 import type { AppServices } from '@/services/appServices';
@@ -26,13 +26,13 @@ export class RecordingNotices {
 
   constructor(private readonly services: Pick<AppServices, 'clock' | 'notifications'>) {}
 
-  /** Keeps a notification scheduled ahead while the aircraft moves. It fires once this process no longer runs. */
+  /** Keeps a notification scheduled ahead from the taxi to the landing. It fires once this process no longer runs. */
   updateWatchdog(recording: RecordingState): void {
     const flightState = getFlightState(recording);
     const { clock, detector } = recording;
-    const isDeparting = flightState === 'taxiOut' && detector.groundOrigin?.isAirfield === true;
+    const isDeparting = flightState === 'taxiOut' && !isAwayFromAircraft(detector);
     const isNeeded =
-      clock.lastFix !== null && (isDeparting || flightState === 'airborne' || flightState === 'taxiIn');
+      clock.lastFix !== null && (isDeparting || flightState === 'airborne');
     const nowMs = this.services.clock.getNowMs();
     const ageMs = Math.abs(nowMs - (this.watchdogRenewalMs ?? Infinity));
     if (isNeeded && ageMs < WATCHDOG_RENEWAL_INTERVAL_MS) return;

@@ -1,7 +1,6 @@
-import { EXPECTED_TAPS } from '@chockmark/core/detection/taps';
+import { EXPECTED_TAPS, findUndoableTap } from '@chockmark/core/detection/taps';
 import type { TapType } from '@chockmark/core/detection/timeline';
 import { getSystemTimeMs } from '@chockmark/core/recording/fixClock';
-import { findUndoableTap } from '@chockmark/core/recording/recordingReducer';
 import { getFlightState, type RecordingState } from '@chockmark/core/recording/recordingState';
 import { formatClockTime } from '@chockmark/core/time/clockTime';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';

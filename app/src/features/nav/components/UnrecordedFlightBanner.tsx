@@ -17,9 +17,10 @@ export function UnrecordedFlightBanner(): ReactElement | null {
     <Banner
       tone="warning"
       icon="airplane"
-      title="This flight is not being logged"
+      title="Not recording"
+      message={`Log this flight in ${aircraft.tailNumber}?`}
       action={{
-        label: `Record in ${aircraft.tailNumber}`,
+        label: 'Record',
         onPress: () => void recorder.startRecording(aircraft.id).catch(showFailure),
       }}
     />
