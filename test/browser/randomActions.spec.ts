@@ -69,7 +69,8 @@ function createStateChecker(page: Page) {
         previous.flights.filter(({ id }) => !ids.includes(id)),
         'lost flights',
       ).toEqual([]);
-    if (previous.recording && !mayEndRecording) expect(recording?.id, 'running flight').toBe(previous.recording.id);
+    if (previous.recording && !mayEndRecording)
+      expect(recording?.id, 'running flight').toBe(previous.recording.id);
 
     const knownTimes = previous.recording ? listRecordedLandingTimes(previous.recording) : [];
     for (const time of recording ? listRecordedLandingTimes(recording) : []) {
@@ -106,7 +107,12 @@ async function runRandomActions(page: Page, seed: number) {
     // A recording that is still open stops at the first fixes on the ground, which logs its landings.
     await callSimulator(page, 'skipTime', MS_PER_DAY);
     await reloadApp(page, 0);
-    await callSimulator(page, 'setSwitches', { isGpsLost: false, isAccuracyPoor: false, locationAccess: 'granted', isAppVisible: true });
+    await callSimulator(page, 'setSwitches', {
+      isGpsLost: false,
+      isAccuracyPoor: false,
+      locationAccess: 'granted',
+      isAppVisible: true,
+    });
     await callSimulator(page, 'advance', MS_PER_MINUTE);
     await expect.poll(() => checkState('expire', true)).toBeUndefined();
   } finally {

@@ -1,10 +1,24 @@
 import { getDestination } from '@chockmark/core/geo/position';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
-import { createCrossCountryScenario, createParkedAircraft, driveTo, flyLeg } from '@chockmark/test/scenarios/scenarios';
+import {
+  createCrossCountryScenario,
+  createParkedAircraft,
+  driveTo,
+  flyLeg,
+} from '@chockmark/test/scenarios/scenarios';
 import { createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
-import { expect, getButton, getHeading, launchApp, openTab, pressButton, relaunchApp, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getHeading,
+  launchApp,
+  openTab,
+  pressButton,
+  relaunchApp,
+  test,
+} from './support/app';
 import { advanceTo, launchFlight, readStoredFlights, SCENARIO_OPTIONS } from './support/flight';
 import { callSimulator } from './support/simulator';
 
@@ -28,7 +42,9 @@ test('without location access, taps log the flight, and a slip can be undone', a
   ]);
 });
 
-test('a take-off closes the End flight dialog, and a short dropout offers no Landing button', async ({ page }) => {
+test('a take-off closes the End flight dialog, and a short dropout offers no Landing button', async ({
+  page,
+}) => {
   await launchFlight(page, { scenario: CROSS_COUNTRY });
   await advanceTo(page, TAKE_OFF_MS - 30_000);
   await pressButton(page, 'End flight');
@@ -58,7 +74,9 @@ test('a fuel stop gives two flights, and recording continues on the drive home',
   await expect(page.getByText(/EDMQ → EDMA/)).toBeVisible();
 });
 
-test('a recording left open for days stops at the first fixes on the ground, and every tab says so', async ({ page }) => {
+test('a recording left open for days stops at the first fixes on the ground, and every tab says so', async ({
+  page,
+}) => {
   await launchFlight(page, { scenario: CROSS_COUNTRY });
   await advanceTo(page, TAKE_OFF_MS + 5 * MS_PER_MINUTE);
   await callSimulator(page, 'skipTime', 3 * MS_PER_DAY);

@@ -1,7 +1,7 @@
 /** The fixture holds the storage that release a7dac52 left at moments of the day below, and of one with tapped times. */
+import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { createManualClock, DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
 import { SCENARIO_CONTEXT } from '@chockmark/test/scenarios/detectionResults';
-import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { EDMA, EDMQ } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createParkedAircraft, flyLeg } from '@chockmark/test/scenarios/scenarios';
 import { createDiskServices } from '@chockmark/test/storage/testRuntime';
@@ -13,9 +13,21 @@ import { RecorderHarness } from './recorderHarness';
 const FIXTURES = JSON.parse(gunzipSync(readFileSync(require.resolve('./recordings-v1.json.gz'))).toString());
 
 // Circuits, a hold of 5 minutes, a flight to EDMQ, a stop of 15 minutes, and the flight back.
-const DAY = flyLeg(flyLeg(flyLeg(createParkedAircraft({ startTimeMs: DEFAULT_START_TIME_MS }), null, 300), EDMQ, 900), EDMA);
+const DAY = flyLeg(
+  flyLeg(flyLeg(createParkedAircraft({ startTimeMs: DEFAULT_START_TIME_MS }), null, 300), EDMQ, 900),
+  EDMA,
+);
 
-function summarizeFlight({ depIdent, arrIdent, blockOff, takeOff, landing, blockOn, landingCount, distanceNm }) {
+function summarizeFlight({
+  depIdent,
+  arrIdent,
+  blockOff,
+  takeOff,
+  landing,
+  blockOn,
+  landingCount,
+  distanceNm,
+}) {
   const minutes = [blockOff, takeOff, landing, blockOn].map((time) => time?.slice(11, 16));
   return [depIdent, arrIdent, ...minutes, landingCount, Math.round(distanceNm)];
 }
@@ -30,7 +42,10 @@ async function openFixture(name) {
 
 async function finishDay(name) {
   const harness = await openFixture(name);
-  await harness.services.location.replayFixes(DAY.fixes.filter(({ timestamp }) => timestamp > FIXTURES[name].nowMs), 60);
+  await harness.services.location.replayFixes(
+    DAY.fixes.filter(({ timestamp }) => timestamp > FIXTURES[name].nowMs),
+    60,
+  );
   await harness.recorder.endRecording();
   return harness.readLoggedFlights();
 }
@@ -66,7 +81,12 @@ describe('a recording of format version 1', () => {
 
   it('keeps a landing that a gap has hidden blank', async () => {
     expect(await finishDay('after a gap')).toMatchObject([
-      { arrIdent: 'EDMQ', landing: null, landingCount: 3, reviewReasons: ['landing-unobserved', 'block-on-unobserved'] },
+      {
+        arrIdent: 'EDMQ',
+        landing: null,
+        landingCount: 3,
+        reviewReasons: ['landing-unobserved', 'block-on-unobserved'],
+      },
       { depIdent: 'EDMQ', landingCount: 1 },
     ]);
   });
@@ -78,6 +98,8 @@ describe('a recording of format version 1', () => {
       await harness.recorder.recordTap(tapType);
     }
 
-    expect((await harness.recorder.endRecording()).map(summarizeFlight)).toEqual([[null, null, '09:00', '09:10', '09:20', '09:30', 1, 0]]);
+    expect((await harness.recorder.endRecording()).map(summarizeFlight)).toEqual([
+      [null, null, '09:00', '09:10', '09:20', '09:30', 1, 0],
+    ]);
   });
 });

@@ -185,7 +185,8 @@ export function reduceAirborneSample(
   }
   overruleTappedLanding(transition, sample);
   updateEvidence(airborne, previous, sample);
-  if (airborne.evidence && exceedsRoadSpeed(airborne.evidence, state.odometerNm, sample.timeMs)) airborne.evidence = null;
+  if (airborne.evidence && exceedsRoadSpeed(airborne.evidence, state.odometerNm, sample.timeMs))
+    airborne.evidence = null;
   updateGroundContact(transition, airborne, sample);
   if (!state.airborne) return;
   const contact =

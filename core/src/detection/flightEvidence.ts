@@ -33,10 +33,19 @@ export function isCertainFlight(speedKt: number, heightFt: number): boolean {
 }
 
 /** Returns true if the vehicle has kept more than road speed from a runway for longer than any traffic allows. */
-export function exceedsRoadSpeed({ origin, hasSlowed, startMs, startOdometerNm }: FlightEvidence, odometerNm: number, nowMs: number): boolean {
+export function exceedsRoadSpeed(
+  { origin, hasSlowed, startMs, startOdometerNm }: FlightEvidence,
+  odometerNm: number,
+  nowMs: number,
+): boolean {
   const distanceNm = odometerNm - startOdometerNm;
   const meanSpeedKt = (distanceNm * MS_PER_HOUR) / (nowMs - startMs);
-  return origin === 'runway' && !hasSlowed && distanceNm >= MAX_FAST_ROAD_DISTANCE_NM && meanSpeedKt > MAX_ROAD_SPEED_KT;
+  return (
+    origin === 'runway' &&
+    !hasSlowed &&
+    distanceNm >= MAX_FAST_ROAD_DISTANCE_NM &&
+    meanSpeedKt > MAX_ROAD_SPEED_KT
+  );
 }
 
 /** Returns true if no car gets to `heightFt` within `durationMs` of such an `origin`. */
@@ -116,7 +125,8 @@ export function isCompletedFlight(evidence: FlightEvidence, rollOut: RollOut): b
   }
   if (rollOut.touchdownMs === null) return isOnRunway || isPlausibleFlight(evidence);
   if (origin === 'departure-gap' && isOnRunway && !hasSlowed) return true;
-  if (origin === 'unobserved') return isOnRunway && hasFinalDescent(rollOut) && rollOut.touchdownMs > evidence.startMs;
+  if (origin === 'unobserved')
+    return isOnRunway && hasFinalDescent(rollOut) && rollOut.touchdownMs > evidence.startMs;
   if (rollOut.touchdownMs - evidence.startMs < MIN_FLIGHT_DURATION_MS) return false;
 
   // In a strong headwind the final can be too shallow to show, unlike the descent from cruise.

@@ -78,7 +78,7 @@ function isFrozen(transition: Transition, previous: Sample, sample: Sample): boo
 
 function getOutlierTimeoutMs(transition: Transition, previous: Sample, outlier: Sample): number {
   if (!transition.state.airborne)
-    return outlier.speedKt > MAX_STOPPING_SPEED_KT && previous.speedKt <= MAX_TAXI_SPEED_KT
+    return outlier.speedKt > MAX_STOPPING_SPEED_KT && !transition.state.motion.movement?.isVehicle
       ? GLITCH_TIMEOUT_MS
       : CONSISTENT_OUTLIER_TIMEOUT_MS;
   const isConsistent =

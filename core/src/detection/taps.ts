@@ -4,7 +4,16 @@ import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import { getAirfieldProximity } from './airfieldProximity';
 import type { FlightState } from './detectorState';
 import { getCurrentSample, getLastObservationMs } from './gaps';
-import { type EventLocation, type Fact, type FactOf, findLastFact, LEG_TIMEOUT_MS, SAME_EVENT_TOLERANCE_MS, type TapType, UNOBSERVED_LOCATION } from './timeline';
+import {
+  type EventLocation,
+  type Fact,
+  type FactOf,
+  findLastFact,
+  LEG_TIMEOUT_MS,
+  SAME_EVENT_TOLERANCE_MS,
+  type TapType,
+  UNOBSERVED_LOCATION,
+} from './timeline';
 import { addFact, getOdometerNm, type Transition } from './transition';
 
 /** The taps that make sense in each state, the most probable first. */

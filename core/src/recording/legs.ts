@@ -56,7 +56,8 @@ function createLeg(timeline: readonly Fact[], index: number, parts: Omit<LegFact
     flightState,
     flight: createLegFlight(facts, { startMs, timeOffsetMs, hasClockChange }),
     timeOffsetMs,
-    trackStartMs: blockOff?.timeMs ?? (lastFact && 'endMs' in lastFact ? lastFact.endMs : (lastFact?.timeMs ?? 0)),
+    trackStartMs:
+      blockOff?.timeMs ?? (lastFact && 'endMs' in lastFact ? lastFact.endMs : (lastFact?.timeMs ?? 0)),
     baseOdometerNm:
       lastEvent && flightState === 'airborne' ? lastEvent.odometerNm - getFlownDistanceNm(events) : null,
     isFinal: blockOn !== null && blockOn.nextLegIndex !== null,

@@ -31,7 +31,10 @@ export function isTrackPointDue({ detector, lastTrackPointMs }: RecordingCore, f
 }
 
 /** Returns the recording's `points` from the start of `leg` on, converted from timeline time to its clock. */
-export function selectLegTrack(points: readonly TrackPoint[], { trackStartMs, timeOffsetMs }: Leg): TrackPoint[] {
+export function selectLegTrack(
+  points: readonly TrackPoint[],
+  { trackStartMs, timeOffsetMs }: Leg,
+): TrackPoint[] {
   return points
     .filter(({ timestamp }) => timestamp >= trackStartMs)
     .map((point) => ({ ...point, timestamp: point.timestamp - timeOffsetMs }));

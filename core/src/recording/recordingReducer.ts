@@ -1,10 +1,5 @@
 /** The one reducer behind the app's recorder, `npm run replay` and the import of a track file. */
-import {
-  endDetection,
-  reduceClockTick,
-  reduceFix,
-  recordShutdown,
-} from '@chockmark/core/detection/detector';
+import { endDetection, reduceClockTick, reduceFix, recordShutdown } from '@chockmark/core/detection/detector';
 import { correctTapTimes, recordTap, undoTap } from '@chockmark/core/detection/taps';
 import type { Fact, TapType } from '@chockmark/core/detection/timeline';
 import {

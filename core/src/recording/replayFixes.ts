@@ -57,7 +57,9 @@ export class Replay {
 
   endRecording(systemTimeMs = this.systemTimeMs): TrackedFlight[] {
     this.applyAction({ type: 'end' }, systemTimeMs);
-    return getLegs(this.recording).flownLegs.map((leg) => ({ flight: leg.flight, trackPoints: trimTrack(selectLegTrack(this.trackPoints, leg), leg.flight),
+    return getLegs(this.recording).flownLegs.map((leg) => ({
+      flight: leg.flight,
+      trackPoints: trimTrack(selectLegTrack(this.trackPoints, leg), leg.flight),
     }));
   }
 }

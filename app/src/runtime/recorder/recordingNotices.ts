@@ -31,8 +31,7 @@ export class RecordingNotices {
     const flightState = getFlightState(recording);
     const { clock, detector } = recording;
     const isDeparting = flightState === 'taxiOut' && !isAwayFromAircraft(detector);
-    const isNeeded =
-      clock.lastFix !== null && (isDeparting || flightState === 'airborne');
+    const isNeeded = clock.lastFix !== null && (isDeparting || flightState === 'airborne');
     const nowMs = this.services.clock.getNowMs();
     const ageMs = Math.abs(nowMs - (this.watchdogRenewalMs ?? Infinity));
     if (isNeeded && ageMs < WATCHDOG_RENEWAL_INTERVAL_MS) return;
