@@ -149,6 +149,6 @@ function isReferenceTable(items: readonly ItemContent[]): boolean {
     getFraction(
       items,
       ({ challenge, response }) => /^\d/.test(response) || /^V[a-zA-Z]{1,3}\b/.test(challenge),
-    ) >= 0.75
+    ) >= 0.6
   );
 }
