@@ -14,7 +14,7 @@ const MIN_REGULAR_HEIGHT = 640;
 /** Enlarges the buttons, badges and banners below it. */
 export const ControlScaleContext = createContext(1);
 
-export interface CockpitMetrics {
+interface CockpitMetrics {
   /** 1 on a phone. On a tablet, checklist text and controls grow by this factor. */
   scale: number;
   /** True on a small phone, in landscape and in a split screen. */

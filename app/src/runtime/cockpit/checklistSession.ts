@@ -37,7 +37,7 @@ export interface SessionState {
 }
 
 /** Scrolls the list by one page, and returns false if it was at that end already. */
-export type ScrollPage = (direction: 'up' | 'down') => boolean;
+type ScrollPage = (direction: 'up' | 'down') => boolean;
 
 /** True for a plain list: it has no current item, and Check pages through it. */
 export function isPaging({ view, readingStatus }: SessionState): boolean {
@@ -155,9 +155,10 @@ export class ChecklistSession {
     if (readingStatus === 'paused' && !isOpened) return;
     const isContinued = readingStatus === 'reading' && view.checklist.phase === previousView?.checklist.phase;
     // A launch repeats nothing that is finished, and nothing at all if it is one of Android's frequent headless ones.
-    const isNews =
+    const isAnnouncementDue =
       previousView !== null || (getSpokenItem(view) && this.runtime.services.appVisibility.isVisible());
-    const isAutomatic = this.getSettings().readAloudEnabled && view.checklist.phase !== 'reference' && isNews;
+    const isAutomatic =
+      this.getSettings().readAloudEnabled && view.checklist.phase !== 'reference' && isAnnouncementDue;
     if (!isContinued && !isAutomatic) return this.stopReading('idle');
     this.readView(
       view,

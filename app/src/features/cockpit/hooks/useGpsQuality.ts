@@ -4,7 +4,7 @@ import { useIsScreenVisible } from '@/runtime/hooks/useIsScreenVisible';
 import { useCurrentFix } from '@/runtime/hooks/useLocation';
 
 /** `unknown` applies while the screen is hidden and therefore follows no fixes. */
-export type GpsQuality = 'good' | 'poor' | 'none' | 'unknown';
+type GpsQuality = 'good' | 'poor' | 'none' | 'unknown';
 
 /** Re-renders on every fix while the screen is visible, so only small components use it. */
 export function useGpsQuality(): { quality: GpsQuality; fix: GpsFix | null } {
