@@ -92,7 +92,8 @@ test('a track file gives an entry once, and its landings can be reviewed', async
     aircraft: [createTestAircraft(), createTestAircraft({ tailNumber: 'D-EFGH' })],
     flights: [createTestFlight({ date: '2026-04-20', depIdent: 'EDMA', manualBlockMinutes: 15 })],
   });
-  await pressButton(page, 'Add from track files');
+  await pressButton(page, 'Send, export or import');
+  await pressButton(page, /^Track files/);
   await chooseFile(getButton(page, 'Choose files'), 'flight.gpx', writeGpx('', fixes));
   await expect(page.getByRole('checkbox')).toContainText('Completes your entry');
   await pressButton(page, 'The track is of another flight');
