@@ -9,10 +9,12 @@ export function useAirfieldIndex(): AirfieldIndex | null {
   const { airfields, database } = useRuntime();
   const subscribeToIndex = useCallback(
     (listener: () => void) => {
-      const timer = setTimeout(() => {
-        airfields
-          .loadIndex()
-          .then(listener, (error: unknown) => logServiceFailure('Loading the airfield table', error));
+      let timer = setTimeout(() => {
+        // The render gets a task of its own, because the recorder resumes when the table has loaded too.
+        airfields.loadIndex().then(
+          () => (timer = setTimeout(listener)),
+          (error: unknown) => logServiceFailure('Loading the airfield table', error),
+        );
       });
       const unsubscribe = database.store.subscribe(listener);
       return () => {
