@@ -115,8 +115,8 @@ test('check 6: a climb from the approach is a go-around and no landing', async (
   await expect(firstItem).not.toBeChecked();
   await pressButton(page, 'End flight');
   await pressButton(page.getByRole('dialog'), 'End flight');
-  await expect(getField(page, 'Go-arounds')).toHaveValue('1');
-  await expectStats(page, { Landings: '0' });
+  await expect(getHeading(page, /^EDMA →/)).toBeVisible();
+  expect(await readStoredFlights(page)).toMatchObject([{ goAroundCount: 1, landingCount: 0 }]);
 });
 
 test('check 7: a flight closes after 120 s stationary and increases the totals', async ({ page }) => {

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import type { StackRoutes, TabRoutes } from '@/routes/routes';
 import { openTab, pressButton } from './app';
 
-export type RouteName = keyof TabRoutes | Exclude<keyof StackRoutes, 'Tabs'>;
+/** `Landings` needs a stored track, so afterFlight.spec.ts opens it. */
+export type RouteName = keyof TabRoutes | Exclude<keyof StackRoutes, 'Tabs' | 'Landings'>;
 
 /**
  * The tab and the buttons that lead to each route in an app with an aircraft and a flight.

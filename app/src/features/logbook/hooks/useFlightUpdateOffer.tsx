@@ -1,5 +1,6 @@
 import type { Aircraft } from '@chockmark/core/aircraft/aircraft';
 import { AIRCRAFT_CLASS_DEFINITIONS } from '@chockmark/core/aircraft/aircraftClasses';
+import { formatIdent } from '@chockmark/core/airfields/airfieldName';
 import {
   createAircraftCorrection,
   createIdentCorrection,
@@ -82,7 +83,9 @@ export function useFlightUpdateOffer(): FlightUpdateOffer {
     offerAircraftUpdate: (previous, aircraft) =>
       offerCorrection(createAircraftCorrection(previous, aircraft), describeSnapshotChanges),
     offerIdentUpdate: (previousIdent, ident) =>
-      offerCorrection(createIdentCorrection(previousIdent, ident), () => [`${previousIdent} → ${ident}`]),
+      offerCorrection(createIdentCorrection(previousIdent, ident), () => [
+        `${formatIdent(previousIdent)} → ${formatIdent(ident)}`,
+      ]),
     updateDialog: offer && (
       <ModalPanel
         presentation="dialog"
