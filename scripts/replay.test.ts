@@ -28,8 +28,11 @@ describe('the replay command', () => {
     expect(status).toBe(0);
     expect(JSON.parse(stdout)).toMatchObject({
       file: trackPath,
+      stoppedAt: null,
       flights: [{ depIdent: 'EDMA', arrIdent: 'EDML', landingCount: 1, needsReview: false }],
-      phaseChanges: ['afterTakeoff', 'cruise', 'approach', 'ground'].map((phase) => ({ phase })),
+      phaseChanges: ['afterTakeoff', 'cruise', 'descent', 'approach', 'final', 'ground'].map((phase) => ({
+        phase,
+      })),
     });
   });
 

@@ -34,7 +34,7 @@ function readIosMeasurements(coords: LocationObjectCoords): Measurements {
 function readAndroidMeasurements(coords: LocationObjectCoords): Measurements {
   const vAccM = readPositive(coords.altitudeAccuracy);
   return {
-    altitudeM: coords.altitude === 0 ? null : coords.altitude,
+    altitudeM: coords.altitude === 0 && vAccM === null ? null : coords.altitude,
     speedMps: coords.speed,
     courseDegTrue: coords.heading === 0 && coords.speed === 0 ? null : coords.heading,
     hAccM: readPositive(coords.accuracy),

@@ -24,11 +24,9 @@ function findLastMovementMs(timeline: readonly Fact[], restStartMs: number): num
   let movementEndMs = restStartMs;
   let isRoadTravel = false;
   for (const fact of timeline.slice().reverse()) {
-    if (fact.type === 'clock-change') continue;
-    if (fact.type === 'tap' || fact.type === 'runway')
-      return fact.type === 'runway' && !fact.isObserved
-        ? findLastMovementMs(timeline.slice(0, timeline.indexOf(fact)), movementEndMs)
-        : Math.max(movementEndMs, fact.timeMs);
+    // An unobserved landing lies in the gap before it.
+    if (fact.type === 'clock-change' || (fact.type === 'runway' && !fact.isObserved)) continue;
+    if (fact.type === 'tap' || fact.type === 'runway') return Math.max(movementEndMs, fact.timeMs);
     if (fact.type === 'gap' && !isRoadTravel)
       return Math.max(movementEndMs, fact.timeMs + Math.min(getFactDurationMs(fact), LEG_TIMEOUT_MS));
     if (fact.type === 'road' ? !hasFlown : fact.type === 'movement' && !isRoadTravel) break;

@@ -40,10 +40,11 @@ export function selectLegTrack(
     .map((point) => ({ ...point, timestamp: point.timestamp - timeOffsetMs }));
 }
 
-/** Returns the `points` up to the block-on of `flight`, or else up to its last known time. */
+/** Returns the `points` within the block times of `flight`. Without a block-on, they end at its last known time. */
 export function trimTrack(points: readonly TrackPoint[], flight: DetectedFlight): TrackPoint[] {
-  const { blockOn, events, unobservedInterval } = flight;
+  const { blockOff, blockOn, events, unobservedInterval } = flight;
   const times = [blockOn ?? unobservedInterval?.start, ...events.map(({ time }) => time)];
   const endMs = Math.max(...times.flatMap((time) => (time ? Date.parse(time) : [])));
-  return points.filter(({ timestamp }) => timestamp <= endMs);
+  const startMs = blockOff ? Date.parse(blockOff) : -Infinity;
+  return points.filter(({ timestamp }) => timestamp >= startMs && timestamp <= endMs);
 }

@@ -78,7 +78,8 @@ const goBack: Action = async (page) => {
 
 export const reloadApp: Action = async (page) => {
   await page.reload();
-  await expect(getButton(page, 'Emergency')).toBeVisible();
+  // An open emergency is restored, and has no Emergency button.
+  await expect(getButton(page, /^(Emergency|Back)$/).first()).toBeVisible();
   return 'reload';
 };
 
