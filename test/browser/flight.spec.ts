@@ -1,7 +1,7 @@
 import { createCrossCountryScenario } from '@chockmark/test/scenarios/scenarios';
 
 import { expect, getButton, getGroup, getHeading, openTab, pressButton, test } from './support/app';
-import { advanceTo, launchFlight, SCENARIO_OPTIONS } from './support/flight';
+import { advanceTo, launchFlight, readStoredFlights, SCENARIO_OPTIONS } from './support/flight';
 import { callSimulator } from './support/simulator';
 
 test('an automatic switch reports unchecked items, moves no control and leaves an emergency alone', async ({

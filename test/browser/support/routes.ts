@@ -21,7 +21,7 @@ const ROUTE_PATHS: Record<RouteName, [tab: keyof TabRoutes, ...buttonNames: (str
   Log: ['Log'],
   FlightEditor: ['Log', 'Add entry'],
   Currency: ['Log', /[Pp]assenger/],
-  DaySheet: ['Log', /^Day sheet/],
+  DaySheet: ['Log', 'Day sheet for 30 Apr 2026'],
   TrackImport: ['Log', 'Send, export or import', /^Track files/],
   SendLog: ['Log', 'Send, export or import', /^Send/],
   LogbookImport: ['Log', 'Send, export or import', /^Import/],
