@@ -104,7 +104,7 @@ async function runRandomActions(page: Page, seed: number) {
       await checkState(actionLog.at(-1));
     }
 
-    // A recording that is still open stops at the first fixes on the ground, which logs its landings.
+    // A recording that is still open stops after two minutes at rest, which logs its landings.
     await callSimulator(page, 'skipTime', MS_PER_DAY);
     await reloadApp(page, 0);
     await callSimulator(page, 'setSwitches', {
@@ -113,7 +113,7 @@ async function runRandomActions(page: Page, seed: number) {
       locationAccess: 'granted',
       isAppVisible: true,
     });
-    await callSimulator(page, 'advance', MS_PER_MINUTE);
+    await callSimulator(page, 'advance', 3 * MS_PER_MINUTE);
     await expect.poll(() => checkState('expire', true)).toBeUndefined();
   } finally {
     const path = test.info().outputPath('actions.txt');
