@@ -2,7 +2,12 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
-const APPLICATION_ID = 'app.chockmark';
+const APPLICATION_ID = process.env.APPLICATION_ID || 'app.chockmark';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER))
+  throw new RangeError(`BUILD_NUMBER must be an integer in 1..999999999, got ${BUILD_NUMBER}`);
+const IS_FREE_APPLE_ID = process.env.FREE_APPLE_ID === '1';
+
 const BRAND_COLOR = '#0077CC';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
@@ -29,6 +34,7 @@ const INCOMING_MIME_TYPES = [
   'application/gpx+xml',
   'application/gpx',
   'application/vnd.google-earth.kml+xml',
+  'application/vnd.google-earth.kmz',
   'application/xml',
   'text/xml',
   'application/octet-stream',
@@ -38,6 +44,7 @@ const INCOMING_MIME_TYPES = [
 const IMPORTED_TYPES = [
   { identifier: 'com.topografix.gpx', extension: 'gpx', parent: 'public.xml' },
   { identifier: 'com.google.earth.kml', extension: 'kml', parent: 'public.xml' },
+  { identifier: 'com.google.earth.kmz', extension: 'kmz', parent: 'public.zip-archive' },
   { identifier: 'net.daringfireball.markdown', extension: 'md', parent: 'public.plain-text' },
   { identifier: 'com.garmin.ace', extension: 'ace', parent: 'public.data' },
 ];
@@ -54,10 +61,11 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // Lets a tank reminder through a Focus such as Do Not Disturb.
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // Lets a tank reminder through a Focus such as Do Not Disturb. A free Apple ID cannot sign it.
+    entitlements: IS_FREE_APPLE_ID ? {} : { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       // AsyncStorage excludes itself from device backups by default, and it holds the flight log.
       RCTAsyncStorageExcludeFromBackup: false,
@@ -86,6 +94,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: true,
     intentFilters: [
       {
@@ -115,8 +124,12 @@ const config: ExpoConfig = {
     './plugins/withMinimalCapabilities.ts',
     // A limit, not an allocation. It holds 20,000 flights twice, as a restore requires, many times over.
     ['./plugins/withAsyncStorageSize.ts', { maxSizeMb: 256 }],
+    './plugins/withBackupRules.ts',
     './plugins/withKeyboardConfigChanges.ts',
     ['./plugins/withPackageQueries.ts', { packageNames: MOVING_MAP_PACKAGES }],
+    './plugins/withReleaseSigning.ts',
+    // iOS 27 terminates an app without the scene life cycle at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-location',
       {
@@ -124,7 +137,9 @@ const config: ExpoConfig = {
           'Chockmark uses your position to bring up the right checklist, show the nearest airfield, and log your times and landings.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links CoreMotion, so App Store Connect requires a text.
+        motionUsagePermission:
+          'Chockmark detects take-offs and landings from your position, and works without your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: false,
         isAndroidForegroundServiceEnabled: true,

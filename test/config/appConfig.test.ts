@@ -1,21 +1,41 @@
 import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
+
+let projectDirectory;
 let ios;
 let android;
 
+function runExpo(commandArguments, variables) {
+  return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
+    cwd: projectDirectory,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...variables },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
+function readPrebuiltFile(filePath) {
+  return readFileSync(path.join(projectDirectory, filePath), 'utf8').replace(/\s+/g, ' ');
+}
+
+// Works on a copy, because prebuild writes into the project.
 beforeAll(() => {
-  const output = execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    {
-      cwd: path.join(__dirname, '../../app'),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      encoding: 'utf8',
-    },
+  projectDirectory = mkdtempSync(path.join(tmpdir(), 'chockmark-prebuild-'));
+  for (const name of ['app.config.ts', 'assets', 'package.json', 'plugins'])
+    cpSync(path.join(ROOT_DIRECTORY, 'app', name), path.join(projectDirectory, name), { recursive: true });
+  symlinkSync(
+    path.join(ROOT_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction',
   );
-  ({ ios, android } = JSON.parse(output)._internal.modResults);
+  ({ ios, android } = JSON.parse(runExpo(['config', '--type', 'introspect', '--json']))._internal.modResults);
 }, 120_000);
+
+afterAll(() => rmSync(projectDirectory, { recursive: true, force: true }));
 
 describe('iOS', () => {
   it('explains exactly the permissions that the app uses', () => {
@@ -23,6 +43,7 @@ describe('iOS', () => {
     expect(Object.fromEntries(descriptions)).toEqual({
       NSCameraUsageDescription: expect.stringContaining('your aircraft'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('times and landings'),
+      NSMotionUsageDescription: expect.stringContaining('works without'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('your aircraft'),
     });
   });
@@ -109,6 +130,61 @@ describe('Android', () => {
     const packages = android.manifest.manifest.queries.flatMap((query) => query.package ?? []);
     expect(packages.map(({ $ }) => $['android:name'])).toEqual(
       expect.arrayContaining(['com.ds.avare', 'de.akaflieg_freiburg.enroute']),
+    );
+  });
+});
+
+describe('prebuilt projects', () => {
+  const variables = {
+    APPLICATION_ID: 'org.example.log',
+    BUILD_NUMBER: '42',
+    FREE_APPLE_ID: '1',
+    ANDROID_KEYSTORE_PASSWORD: 'test-keystore-password',
+  };
+  beforeAll(() => void runExpo(['prebuild', '--no-install'], variables), 120_000);
+
+  it('adopt the scene life cycle', () => {
+    expect(readPrebuiltFile('ios/Chockmark/Info.plist')).toMatch(
+      /UIApplicationSceneManifest.*ExpoAppSceneDelegate/,
+    );
+    const appDelegate = readPrebuiltFile('ios/Chockmark/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('UIWindow(frame:');
+  });
+
+  it('take the application id and the build number from the environment', () => {
+    expect(readPrebuiltFile('ios/Chockmark/Info.plist')).toContain(
+      '<key>CFBundleVersion</key> <string>42</string>',
+    );
+    expect(readPrebuiltFile('ios/Chockmark.xcodeproj/project.pbxproj')).toContain('org.example.log');
+    expect(readPrebuiltFile('android/app/build.gradle')).toMatch(
+      /applicationId .org\.example\.log.*versionCode 42 /,
+    );
+  });
+
+  it('have no entitlement for a free Apple ID', () => {
+    expect(readPrebuiltFile('ios/Chockmark/Chockmark.entitlements')).not.toContain('<key>');
+  });
+
+  it('sign an Android release with a key from the environment, and store no password', () => {
+    const script = readPrebuiltFile('android/app/build.gradle');
+    expect(script.match(/signingConfigs\.\w+/g).at(-1)).toBe('signingConfigs.release');
+    expect(script).toContain("storePassword = System.getenv('ANDROID_KEYSTORE_PASSWORD')");
+    expect(script).not.toContain(variables.ANDROID_KEYSTORE_PASSWORD);
+  });
+
+  it("limit Android's cloud backup to the database, and transfer the files between phones", () => {
+    const manifest = readPrebuiltFile('android/app/src/main/AndroidManifest.xml');
+    const readRules = (attributeName) =>
+      readPrebuiltFile(
+        `android/app/src/main/res/${manifest.match(`android:${attributeName}="@(.*?)"`)[1]}.xml`,
+      );
+    const database = '<include domain="database" path="."/>';
+    expect(readRules('dataExtractionRules')).toContain(
+      `<cloud-backup> ${database} </cloud-backup> <device-transfer> ${database} <include domain="file" path="."/>`,
+    );
+    expect(readRules('fullBackupContent')).toContain(
+      `${database} <include domain="file" path="." requireFlags="deviceToDeviceTransfer"/> </full-backup-content>`,
     );
   });
 });
