@@ -10,6 +10,12 @@ export const BACKUP_LIMITS = {
   recordsSize: { max: 128 * BYTES_PER_MEGABYTE, label: 'size of the records', format: formatMegabytes },
   entryCount: { max: 65_000, label: 'number of parts', format: String },
   recordCount: { max: 200_000, label: 'number of records', format: String },
+  /** A recorded flight has about 50 values. */
+  valueCount: { max: 5_000_000, label: 'number of values', format: String },
+  /** The largest record is the history, with one value per record version. */
+  recordValueCount: { max: 260_000, label: 'number of values in one record', format: String },
+  /** Each merge of a flight adds 3 levels. */
+  nestingDepth: { max: 500, label: 'depth of nesting', format: String },
   /** Each month of flights and each aircraft's checklists is one storage document. */
   documentCount: { max: 2000, label: 'number of months and aircraft', format: String },
 } as const;

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 
 import { createCorruptBackupError, createForeignFileError } from './backupErrors';
 import { backupIndexSchema, backupVersionSchema, INDEX_ENTRY_NAME } from './backupFormat';
+import { createJsonValidator } from './jsonLimits';
 import { readZipEntry } from './zip/readZipEntry';
 import { assertEntrySizes, type ByteSource, readZipDirectory, type ZipEntry } from './zip/zipDirectory';
 
@@ -14,8 +15,13 @@ export interface BackupIndex {
   entriesByName: ReadonlyMap<string, ZipEntry>;
 }
 
-export async function readJsonEntry(source: ByteSource, entry: ZipEntry): Promise<unknown> {
+export async function readJsonEntry(
+  source: ByteSource,
+  entry: ZipEntry,
+  validateJson = createJsonValidator(),
+): Promise<unknown> {
   const bytes = await readZipEntry(source, entry);
+  validateJson(bytes);
   try {
     return JSON.parse(new TextDecoder().decode(bytes));
   } catch {
