@@ -5,31 +5,11 @@ import { formatDate } from '@chockmark/core/time/calendarDate';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
-import { ListRow, type RowLabelProps } from '@/components/rows/ListRow';
-import { RowGroup } from '@/components/rows/RowGroup';
 import { Screen } from '@/components/screen/Screen';
-import { Section } from '@/components/Section';
 import { APP_VERSION } from '@/constants/appVersion';
+import { InfoSections, type RowsBySection } from '@/features/settings/components/InfoSections';
 
-const ROWS_BY_SECTION: Record<string, RowLabelProps[]> = {
-  'What leaves the phone': [
-    {
-      icon: 'share-variant-outline',
-      title: 'Checklists that you share',
-      description: 'The server keeps their titles, phases and items. Anyone with the code can read them.',
-    },
-    {
-      icon: 'email-outline',
-      title: 'Log entries that you send',
-      description: 'The server passes the mail on, and stores neither the address nor the entries.',
-    },
-    {
-      icon: 'shield-check-outline',
-      title: 'Nothing else',
-      description:
-        'There are no accounts, analytics or adverts. Files that you export go where you send them, and your phone’s own backup includes Chockmark’s data.',
-    },
-  ],
+const ROWS_BY_SECTION: RowsBySection = {
   'Data and credits': [
     {
       icon: 'airport',
@@ -59,15 +39,7 @@ export function AboutScreen(): ReactElement {
         title="You are the pilot in command"
         message="Chockmark does not replace the flight manual, your primary navigation or an official logbook."
       />
-      {Object.entries(ROWS_BY_SECTION).map(([title, rows]) => (
-        <Section key={title} title={title}>
-          <RowGroup>
-            {rows.map((row) => (
-              <ListRow key={row.title} {...row} />
-            ))}
-          </RowGroup>
-        </Section>
-      ))}
+      <InfoSections rowsBySection={ROWS_BY_SECTION} />
     </Screen>
   );
 }

@@ -42,8 +42,8 @@ const PAGES: readonly { icon: IconName; title: string; rows: RowLabelProps[] }[]
       },
       {
         icon: 'shield-check-outline',
-        title: 'Your track stays on the phone',
-        description: 'You need no account, and no signal in the air.',
+        title: 'Chockmark uploads no track',
+        description: 'It needs no account or signal. Your phone’s own backup may include tracks.',
       },
     ],
   },
