@@ -63,3 +63,11 @@ it('removes nothing if a month cannot be read', async () => {
     key.includes('flights/') ? Promise.reject(new Error('I/O error')) : getItem(key);
   expect(await runSweep(runtime)).toEqual([]);
 });
+
+it.each([
+  ['an empty store', async () => new Map()],
+  ['a store that was set up again', async () => (await createDiskImage({ aircraft: [aircraft] })).entries],
+])('removes nothing on %s', async (_name, createEntries) => {
+  const disk = { ...(await createDisk()), entries: await createEntries() };
+  expect(await runSweep(await launchTestRuntime(disk))).toEqual([]);
+});

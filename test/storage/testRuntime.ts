@@ -16,13 +16,14 @@ import { createSeededStore, type SeedData } from './seedDatabase';
 export interface DiskImage {
   entries: ReadonlyMap<string, string>;
   files: ReadonlyMap<string, Uint8Array>;
+  replicaFiles?: ReadonlyMap<string, Uint8Array>;
 }
 
 export interface TestRuntime extends BaseRuntime {
   services: FakeServices;
 }
 
-export const EMPTY_DISK: DiskImage = { entries: new Map(), files: new Map() };
+export const EMPTY_DISK: DiskImage = { entries: new Map(), files: new Map(), replicaFiles: new Map() };
 
 export async function createDiskImage(
   seedData: SeedData,
@@ -31,8 +32,12 @@ export async function createDiskImage(
   return { entries: (await createSeededStore(seedData)).entries, files };
 }
 
-export function copyDiskImage({ keyValueStore, fileStore }: FakeServices): DiskImage {
-  return { entries: new Map(keyValueStore.entries), files: new Map(fileStore.files) };
+export function copyDiskImage({ keyValueStore, fileStore, replicaStore }: FakeServices): DiskImage {
+  return {
+    entries: new Map(keyValueStore.entries),
+    files: new Map(fileStore.files),
+    replicaFiles: new Map(replicaStore.files),
+  };
 }
 
 /** Returns services on a copy of `disk`. */
@@ -40,6 +45,7 @@ export function createDiskServices(disk: DiskImage, overrides?: Partial<FakeServ
   const services = createFakeServices(overrides);
   disk.entries.forEach((value, key) => services.keyValueStore.entries.set(key, value));
   disk.files.forEach((bytes, path) => services.fileStore.files.set(path, bytes));
+  disk.replicaFiles?.forEach((bytes, path) => services.replicaStore.files.set(path, bytes));
   return services;
 }
 

@@ -3,6 +3,9 @@ export const MANIFEST_KEY = 'chockmark:manifest';
 /** The open emergency. It is no document, so that it neither waits for a transaction nor enters a backup. */
 export const EMERGENCY_KEY = 'chockmark:emergency';
 
+/** Present from a recovery until the pilot dismisses its notice. */
+export const RECOVERY_KEY = 'chockmark:recovery';
+
 /** A document's keys are `chockmark:document:<name>:<revision>:<chunk index>`. */
 export const DOCUMENT_KEY_PREFIX = 'chockmark:document:';
 
@@ -13,6 +16,7 @@ export const DOCUMENT_NAMES = {
   recording: 'run',
   outbox: 'outbox',
   backupHistory: 'history',
+  backupReminder: 'backup-reminder',
 } as const;
 
 /** Followed by an aircraft id. */
@@ -23,3 +27,4 @@ export const FLIGHTS_DOCUMENT_PREFIX = 'flights/';
 
 export const PHOTO_DIRECTORY = 'photos';
 export const TRACK_DIRECTORY = 'tracks';
+export const REPLICA_DIRECTORY = 'replica';

@@ -16,7 +16,7 @@ export interface BaseRuntime {
 }
 
 export function createBaseRuntime(services: AppServices): BaseRuntime {
-  const database = createDatabase(services.keyValueStore, services.clock);
+  const database = createDatabase(services.keyValueStore, services.clock, services.replicaStore);
   return {
     services,
     database,

@@ -37,6 +37,8 @@ export interface AppServices {
   location: LocationSource;
   notifications: NotificationScheduler;
   photoPicker: PhotoPicker;
+  /** Holds the copy from which the database recovers if `keyValueStore` loses its data. */
+  replicaStore: FileStore;
   speech: SpeechSynthesizer;
   wakeLock: ScreenWakeLock;
 }

@@ -45,3 +45,14 @@ export function createSystemClock(): Clock {
     },
   };
 }
+
+export function waitForDuration(clock: Clock, durationMs: number): Promise<void> {
+  const endMs = clock.getNowMs() + durationMs;
+  return new Promise((resolve) => {
+    const unsubscribe = clock.subscribeToTicks(() => {
+      if (clock.getNowMs() < endMs) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}

@@ -40,6 +40,7 @@ export function createDeviceServices(backendUrl: string | undefined): DeviceServ
     location: createExpoLocationSource(),
     notifications: createExpoNotificationScheduler(clock),
     photoPicker: expoPhotoPicker,
+    replicaStore: expoFileStore,
     speech: createExpoSpeechSynthesizer(),
     wakeLock: createExpoScreenWakeLock(),
   };

@@ -2,11 +2,10 @@ import { InputError } from '@chockmark/core/errors';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '@/services/appServices';
 import type { Clock } from '@/services/clock';
 import { logServiceFailure } from '@/utils/errors';
 import { memoizeSuccess } from '@/utils/memoizeSuccess';
-import { type DocumentChange, type DocumentChanges, DocumentStore } from './documentStore';
+import type { DocumentChange, DocumentChanges, DocumentStore } from './documentStore';
 import {
   addUnreadableLines,
   type DocumentContent,
@@ -52,6 +51,8 @@ export interface DatabaseState {
   /** Counts the transactions since launch that changed a document with a summary. */
   summaryChangeCount: number;
   hasUnsavedChanges: boolean;
+  /** True from a recovery out of the replica until `dismissRecoveryNotice`. */
+  hasRecoveryNotice: boolean;
 }
 
 interface ChangeSet {
@@ -78,8 +79,8 @@ export class Database implements DatabaseReader {
     summaries: {},
     summaryChangeCount: 0,
     hasUnsavedChanges: false,
+    hasRecoveryNotice: false,
   }));
-  private readonly documentStore: DocumentStore;
   private readonly mutex = new Mutex();
   private readonly activeReads = new Map<string, Promise<DocumentContent>>();
   /** Overrides the manifest's summaries, which still count records that have become unreadable. */
@@ -88,12 +89,10 @@ export class Database implements DatabaseReader {
   private cancelRetry: (() => void) | null = null;
 
   constructor(
-    keyValueStore: KeyValueStore,
+    private readonly documentStore: DocumentStore,
     private readonly clock: Clock,
     private readonly planMigration: (documentStore: DocumentStore) => Promise<DocumentChanges>,
-  ) {
-    this.documentStore = new DocumentStore(keyValueStore);
-  }
+  ) {}
 
   /**
    * Reads and transactions wait for this. A migration whose write fails stays among the unsaved
@@ -103,7 +102,10 @@ export class Database implements DatabaseReader {
     await this.documentStore.loadManifest();
     this.unsaved = { changes: new Map(await this.planMigration(this.documentStore)), cleanups: [] };
     await this.storeUnsavedChanges();
-    this.store.setState({ summaries: this.getSummaries() });
+    this.store.setState({
+      summaries: this.getSummaries(),
+      hasRecoveryNotice: this.documentStore.hasRecoveryNotice(),
+    });
   });
 
   async readContent<Item>(document: DocumentDefinition<Item>): Promise<DocumentContent<Item>> {
@@ -148,6 +150,19 @@ export class Database implements DatabaseReader {
 
   async retryUnsavedChanges(): Promise<void> {
     await this.mutex.runExclusive(() => this.storeUnsavedChanges());
+  }
+
+  async synchronizeReplica(): Promise<void> {
+    await this.loadManifest();
+    await this.mutex.runExclusive(async () => {
+      // Until an unsaved migration is stored, the committed documents have an older format.
+      if (this.unsaved.changes.size === 0) await this.documentStore.synchronizeReplica();
+    });
+  }
+
+  async dismissRecoveryNotice(): Promise<void> {
+    this.store.setState({ hasRecoveryNotice: false });
+    await this.documentStore.clearRecoveryNotice();
   }
 
   private async storeUnsavedChanges(): Promise<void> {

@@ -1,8 +1,10 @@
 import { FORMAT_VERSION } from '@chockmark/core/migrations/migrateDocuments';
 
-import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY } from '@/constants/storageKeys';
+import { DOCUMENT_KEY_PREFIX, MANIFEST_KEY, RECOVERY_KEY } from '@/constants/storageKeys';
 import type { KeyValueStore } from '@/services/appServices';
+import { type DocumentReplica, isReplicated, type ReplicaUpdate } from './documentReplica';
 import {
+  addReplicaEntries,
   getChunkKey,
   getChunkKeys,
   type Manifest,
@@ -37,14 +39,19 @@ function splitIntoChunks(text: string): string[] {
 
 /**
  * Stores named texts with atomic multi-document commits: new values go under new keys, then one
- * manifest write switches to them. The caller serialises calls to `commitChanges`.
+ * manifest write switches to them. The caller serialises `commitChanges` and `synchronizeReplica`.
  */
 export class DocumentStore {
   private manifest = rebuildManifest([]);
   /** False while the stored manifest is absent or may differ from `manifest`. */
   private isManifestStored = false;
+  private recoverableNames: ReadonlySet<string> = new Set();
+  private isRecoveryMarked = false;
 
-  constructor(private readonly keyValueStore: KeyValueStore) {}
+  constructor(
+    private readonly keyValueStore: KeyValueStore,
+    private readonly replica: DocumentReplica | null,
+  ) {}
 
   async loadManifest(): Promise<void> {
     const [manifestText, keys] = await Promise.all([
@@ -53,6 +60,9 @@ export class DocumentStore {
     ]);
     const storedManifest = manifestText === null ? null : parseManifest(manifestText);
     this.manifest = storedManifest ? repairManifest(storedManifest, keys) : rebuildManifest(keys);
+    if (!storedManifest && this.replica)
+      this.manifest = addReplicaEntries(this.manifest, await this.replica.readIndex());
+    await this.detectRecovery(new Set(keys));
     this.isManifestStored = this.manifest === storedManifest;
     if (!this.isManifestStored) return;
 
@@ -72,12 +82,28 @@ export class DocumentStore {
     return this.manifest.documents;
   }
 
-  /** Returns null if the manifest lists no document `name`. A listed key that is missing reads as empty text. */
+  /** True if the keys of the document `name` were missing at launch, and the replica has it. */
+  isRecoverable(name: string): boolean {
+    return this.recoverableNames.has(name);
+  }
+
+  /** The notice outlives the process, because a headless launch may have made the recovery. */
+  hasRecoveryNotice(): boolean {
+    return this.isRecoveryMarked;
+  }
+
+  async clearRecoveryNotice(): Promise<void> {
+    this.isRecoveryMarked = false;
+    await this.removeKeys([RECOVERY_KEY]);
+  }
+
+  /** Returns null if the manifest lists no document `name`. A missing key without a replica reads as empty text. */
   async readText(name: string): Promise<string | null> {
     const entry = this.manifest.documents[name];
     if (!entry) return null;
     const chunks = await Promise.all(getChunkKeys(name, entry).map((key) => this.keyValueStore.getItem(key)));
-    return chunks.join('');
+    const replicaText = chunks.includes(null) ? await this.replica?.readText(name) : null;
+    return replicaText ?? chunks.join('');
   }
 
   /** Stamps `FORMAT_VERSION`, so the first commit to an older store must include its migration. */
@@ -86,6 +112,45 @@ export class DocumentStore {
     // Without a stored manifest, the next launch would rebuild one from the keys of an interrupted commit.
     if (!this.isManifestStored) await this.writeManifest(this.manifest);
     if (!(await this.overwriteSingleKey(changes))) await this.writeRevision(changes);
+    const replicatedChanges = [...changes].filter(([name]) => isReplicated(name));
+    void this.replica?.applyUpdates(
+      new Map(replicatedChanges.map(([name, { text }]) => [name, this.createReplicaUpdate(name, text)])),
+    );
+  }
+
+  /** Copies the commits that the replica missed, because the process died or the disk was full. */
+  async synchronizeReplica(): Promise<void> {
+    if (!this.replica) return;
+    const { documents } = await this.replica.readIndex();
+    const updates = new Map<string, ReplicaUpdate>();
+    for (const name of Object.keys({ ...documents, ...this.manifest.documents }).filter(isReplicated)) {
+      const entry = this.manifest.documents[name];
+      const hasSameRevision = entry?.revision === documents[name]?.revision;
+      // A document with a summary never changes within a revision, but a power cut may have truncated its last copy.
+      if (hasSameRevision && entry?.summary && entry.revision < this.manifest.revision) continue;
+      const text = await this.readText(name);
+      if (!hasSameRevision || text !== (await this.replica.readText(name)))
+        updates.set(name, this.createReplicaUpdate(name, text));
+    }
+    void this.replica.applyUpdates(updates);
+  }
+
+  private createReplicaUpdate(name: string, text: string | null): ReplicaUpdate {
+    const entry = this.manifest.documents[name];
+    return entry && text !== null ? { text, revision: entry.revision } : null;
+  }
+
+  /** Opens the replica only if keys are missing, so that it costs an ordinary launch nothing. */
+  private async detectRecovery(storedKeys: ReadonlySet<string>): Promise<void> {
+    const missingNames = Object.entries(this.manifest.documents)
+      .filter(([name, entry]) => !getChunkKeys(name, entry).every((key) => storedKeys.has(key)))
+      .map(([name]) => name);
+    const replicaIndex = missingNames.length > 0 ? await this.replica?.readIndex() : null;
+    this.recoverableNames = new Set(missingNames.filter((name) => replicaIndex?.documents[name]));
+    this.isRecoveryMarked = this.recoverableNames.size > 0 || storedKeys.has(RECOVERY_KEY);
+    // On a full disk the recovery is not stored either, and the next launch repeats both.
+    if (this.recoverableNames.size > 0)
+      await this.keyValueStore.setItem(RECOVERY_KEY, '1').catch(() => undefined);
   }
 
   /** A change to one existing key is atomic by itself, which makes an in-flight checkpoint a single write. */

@@ -2,6 +2,7 @@ import { MS_PER_DAY, MS_PER_SECOND } from '@chockmark/core/time/units';
 
 import { DOCUMENT_NAMES } from '@/constants/storageKeys';
 import type { AppServices } from '@/services/appServices';
+import { waitForDuration } from '@/services/clock';
 import { logServiceFailure } from '@/utils/errors';
 import { createProgressReporter } from '@/utils/progressReporter';
 import { selectAircraftList } from './aircraftRepository';
@@ -18,24 +19,18 @@ const FILE_SWEEP_TIME_KEY = 'chockmark:file-sweep-time';
 
 type SweepServices = Pick<AppServices, 'clock' | 'fileStore' | 'keyValueStore'>;
 
-/** An undo does not outlive the process, so none is pending while no entry or aircraft has changed since launch. */
+/**
+ * An empty log may be the result of a lost database, whose files are all that remains. An undo does not
+ * outlive the process, so none is pending while no flight or aircraft has changed since launch.
+ */
 function isSweepAllowed(state: DatabaseState, launchState: DatabaseState): boolean {
   return (
+    Object.keys(state.summaries).length > 0 &&
+    !state.hasRecoveryNotice &&
     state.summaryChangeCount === launchState.summaryChangeCount &&
     selectAircraftList(state) === selectAircraftList(launchState) &&
     !state.contents[DOCUMENT_NAMES.recording]?.records.length
   );
-}
-
-function waitForDuration(clock: SweepServices['clock'], durationMs: number): Promise<void> {
-  const endMs = clock.getNowMs() + durationMs;
-  return new Promise((resolve) => {
-    const unsubscribe = clock.subscribeToTicks(() => {
-      if (clock.getNowMs() < endMs) return;
-      unsubscribe();
-      resolve();
-    });
-  });
 }
 
 async function sweepFiles(

@@ -3,6 +3,7 @@ import { FORMAT_VERSION } from '@chockmark/core/migrations/migrateDocuments';
 import { z } from 'zod';
 
 import { DOCUMENT_KEY_PREFIX } from '@/constants/storageKeys';
+import type { ReplicaIndex } from './documentReplica';
 import { parseRecord } from './recordCodec';
 
 const manifestEntrySchema = z.object({
@@ -28,13 +29,16 @@ export function getChunkKeys(name: string, { revision, chunkCount }: ManifestEnt
   return Array.from({ length: chunkCount }, (_, chunkIndex) => getChunkKey(name, revision, chunkIndex));
 }
 
-/** Returns null if `text` is corrupt. Throws if a newer app version wrote it. */
-export function parseManifest(text: string): Manifest | null {
-  const manifest = parseRecord(text, manifestSchema);
-  const formatVersion = (manifest ?? parseRecord(text, versionSchema))?.formatVersion ?? FORMAT_VERSION;
+function assertSupportedVersion(formatVersion: number): void {
   if (formatVersion > FORMAT_VERSION) {
     throw new InputError('Your data was saved by a newer version of Chockmark. Update the app to open it.');
   }
+}
+
+/** Returns null if `text` is corrupt. Throws if a newer app version wrote it. */
+export function parseManifest(text: string): Manifest | null {
+  const manifest = parseRecord(text, manifestSchema);
+  assertSupportedVersion((manifest ?? parseRecord(text, versionSchema))?.formatVersion ?? FORMAT_VERSION);
   return manifest;
 }
 
@@ -82,5 +86,18 @@ export function repairManifest(manifest: Manifest, keys: readonly string[]): Man
     ...manifest,
     revision: Math.max(manifest.revision, rebuilt.revision),
     documents: { ...manifest.documents, ...Object.fromEntries(recoveredEntries) },
+  };
+}
+
+/** Lists the documents that only the replica has. Their keys are missing, so they are read from the replica. */
+export function addReplicaEntries(manifest: Manifest, replicaIndex: ReplicaIndex): Manifest {
+  assertSupportedVersion(replicaIndex.formatVersion);
+  const entries = Object.entries(replicaIndex.documents).map(
+    ([name, { revision }]) => [name, { revision, chunkCount: 1 }] as const,
+  );
+  return {
+    formatVersion: Math.min(manifest.formatVersion, replicaIndex.formatVersion),
+    revision: Math.max(manifest.revision, ...entries.map(([, { revision }]) => revision)),
+    documents: { ...Object.fromEntries(entries), ...manifest.documents },
   };
 }

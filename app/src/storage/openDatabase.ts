@@ -3,14 +3,19 @@ import { z } from 'zod';
 
 import { FLIGHTS_DOCUMENT_PREFIX } from '@/constants/storageKeys';
 import type { KeyValueStore } from '@/services/appServices';
-import type { Clock } from '@/services/clock';
+import { type Clock, waitForDuration } from '@/services/clock';
+import type { FileStore } from '@/services/fileStore';
+import { logServiceFailure } from '@/utils/errors';
 import { aircraftDocument } from './aircraftRepository';
 import { userAirfieldsDocument } from './airfieldRepository';
 import { Database } from './database';
-import type { DocumentChange, DocumentChanges, DocumentStore } from './documentStore';
+import { DocumentReplica } from './documentReplica';
+import { type DocumentChange, type DocumentChanges, DocumentStore } from './documentStore';
 import { getFlightsDocument } from './flightRepository';
 import { type DocumentContent, parseDocument, serializeDocument } from './recordCodec';
 import { settingsDocument } from './settingsRepository';
+
+const REPLICA_CHECK_DELAY_MS = 5000;
 
 /** Accepts the records of any document in any format version. */
 const UNTYPED_DOCUMENT = { name: 'untyped', schema: z.unknown() };
@@ -21,12 +26,13 @@ function createChange(name: string, text: string | null): DocumentChange {
   return { text, summary: document.getSummary?.(parseDocument(document, text).records) };
 }
 
-/** Returns the changes that bring the store to `FORMAT_VERSION` and give every month its totals. */
+/** Returns the changes that bring the store to `FORMAT_VERSION`, recover lost documents and give every month its totals. */
 async function planMigration(documentStore: DocumentStore): Promise<DocumentChanges> {
   const formatVersion = documentStore.getFormatVersion();
   const contents = new Map<string, DocumentContent>();
   for (const [name, { summary }] of Object.entries(documentStore.getEntries())) {
-    if (formatVersion < FORMAT_VERSION || (name.startsWith(FLIGHTS_DOCUMENT_PREFIX) && !summary))
+    const lacksTotals = name.startsWith(FLIGHTS_DOCUMENT_PREFIX) && !summary;
+    if (formatVersion < FORMAT_VERSION || lacksTotals || documentStore.isRecoverable(name))
       contents.set(name, parseDocument(UNTYPED_DOCUMENT, (await documentStore.readText(name)) ?? ''));
   }
   const documents = migrateDocuments(
@@ -44,8 +50,14 @@ async function planMigration(documentStore: DocumentStore): Promise<DocumentChan
   );
 }
 
-export function createDatabase(keyValueStore: KeyValueStore, clock: Clock): Database {
-  return new Database(keyValueStore, clock, planMigration);
+/** Without a `replicaStore`, the database keeps no replica. */
+export function createDatabase(
+  keyValueStore: KeyValueStore,
+  clock: Clock,
+  replicaStore?: FileStore,
+): Database {
+  const replica = replicaStore ? new DocumentReplica(replicaStore) : null;
+  return new Database(new DocumentStore(keyValueStore, replica), clock, planMigration);
 }
 
 /** Reads the small documents whose selectors are synchronous. Reads no flights unless the store needs a migration. */
@@ -55,4 +67,12 @@ export async function openDatabase(database: Database): Promise<void> {
     database.readRecords(aircraftDocument),
     database.readRecords(userAirfieldsDocument),
   ]);
+}
+
+/** Brings the replica up to date once the launch is over. Never rejects. */
+export async function scheduleReplicaCheck(database: Database, clock: Clock): Promise<void> {
+  await waitForDuration(clock, REPLICA_CHECK_DELAY_MS);
+  await database
+    .synchronizeReplica()
+    .catch((error: unknown) => logServiceFailure('synchronizeReplica', error));
 }
