@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { DOCUMENT_NAMES } from '@/constants/storageKeys';
+import type { Transaction } from './database';
+import type { DocumentDefinition } from './recordCodec';
+import { updateRecords } from './records';
+
+const REMINDER_FLIGHT_COUNT = 20;
+
+/** The number of flights in the log at the last backup, and at the last dismissal of the reminder. */
+const backupReminderSchema = z.object({ backedUpCount: z.int(), dismissedCount: z.int() });
+type BackupReminderState = z.infer<typeof backupReminderSchema>;
+
+export const INITIAL_BACKUP_REMINDER: BackupReminderState = { backedUpCount: 0, dismissedCount: 0 };
+
+/** Holds at most one record. It describes this phone, so it is no setting and enters no backup. */
+export const backupReminderDocument: DocumentDefinition<BackupReminderState> = {
+  name: DOCUMENT_NAMES.backupReminder,
+  schema: backupReminderSchema,
+};
+
+export function isBackupDue(
+  { backedUpCount, dismissedCount }: BackupReminderState,
+  flightCount: number,
+): boolean {
+  return flightCount - Math.max(backedUpCount, dismissedCount) >= REMINDER_FLIGHT_COUNT;
+}
+
+export function updateBackupReminder(
+  transaction: Transaction,
+  getChanges: (state: BackupReminderState) => Partial<BackupReminderState>,
+): Promise<void> {
+  return updateRecords(transaction, backupReminderDocument, ([state = INITIAL_BACKUP_REMINDER]) => [
+    { ...state, ...getChanges(state) },
+  ]);
+}
