@@ -34,6 +34,7 @@ export function createBrowserServices(device: SimulatedDevice): AppServices {
     if (getSwitches().isStorageFailing) throw new Error('Write rejected, because isStorageFailing is true');
   }
 
+  const fileStore = createIndexedDbFileStore(assertStorageWritable);
   return {
     ...device.services,
     backend: createHttpBackendClient({
@@ -47,7 +48,7 @@ export function createBrowserServices(device: SimulatedDevice): AppServices {
     connectivity: combineMonitors([createNetInfoConnectivityMonitor(), device.services.connectivity]),
     createId: randomUUID,
     fileExchange: createBrowserFileExchange((document) => device.printedDocuments.push(document)),
-    fileStore: createIndexedDbFileStore(assertStorageWritable),
+    fileStore,
     keyValueStore: {
       ...AsyncStorage,
       async setItem(key, value) {
@@ -60,5 +61,6 @@ export function createBrowserServices(device: SimulatedDevice): AppServices {
       pickPhoto: async (source) =>
         getSwitches().hasPhotoAccess ? expoPhotoPicker.pickPhoto(source) : { status: 'denied' },
     },
+    replicaStore: fileStore,
   };
 }

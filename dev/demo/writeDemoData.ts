@@ -3,6 +3,7 @@ import { getTemplateOrDefault } from '@chockmark/core/checklists/templates';
 
 import type { AppServices } from '@/services/appServices';
 import { aircraftDocument, getChecklistsDocument } from '@/storage/aircraftRepository';
+import { updateBackupReminder } from '@/storage/backupReminderRepository';
 import type { Transaction } from '@/storage/database';
 import { changeFlights, readFlights } from '@/storage/flightRepository';
 import { createDatabase } from '@/storage/openDatabase';
@@ -41,6 +42,9 @@ async function addMissingFlights(
     added.push({ ...flight, trackPath });
   }
   await changeFlights(transaction, { added });
+  await updateBackupReminder(transaction, ({ backedUpCount }) => ({
+    backedUpCount: backedUpCount + added.length,
+  }));
 }
 
 /** Adds the demo aircraft and flights that are not stored yet. A running app must be restarted afterwards. */

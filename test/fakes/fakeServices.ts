@@ -39,6 +39,7 @@ export interface FakeServices extends AppServices {
   location: ReplayLocationSource;
   notifications: RecordingNotifications;
   photoPicker: FakePhotoPicker;
+  replicaStore: MemoryFileStore;
   speech: RecordingSpeech;
   wakeLock: RecordingWakeLock;
 }
@@ -64,6 +65,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     location: createReplayLocationSource(clock, appVisibility),
     notifications: createRecordingNotifications(clock, appVisibility),
     photoPicker: createFakePhotoPicker(),
+    replicaStore: createMemoryFileStore(),
     speech: createRecordingSpeech(clock),
     wakeLock: createRecordingWakeLock(),
     ...overrides,

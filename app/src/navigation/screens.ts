@@ -23,6 +23,7 @@ import { SendLogScreen } from '@/features/mail/screens/SendLogScreen';
 import { MovingMapSettingsScreen } from '@/features/nav/screens/MovingMapSettingsScreen';
 import { NavPanelScreen } from '@/features/nav/screens/NavPanelScreen';
 import { AboutScreen } from '@/features/settings/screens/AboutScreen';
+import { PrivacyScreen } from '@/features/settings/screens/PrivacyScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { StartingTotalsScreen } from '@/features/settings/screens/StartingTotalsScreen';
 import type { StackRoutes, StackScreenProps, TabRoutes } from '@/routes/routes';
@@ -54,6 +55,7 @@ export const STACK_SCREENS: {
   MovingMapSettings: MovingMapSettingsScreen,
   NavPanel: NavPanelScreen,
   Outbox: OutboxScreen,
+  Privacy: PrivacyScreen,
   SendLog: SendLogScreen,
   StartingTotals: StartingTotalsScreen,
   TimerSettings: TimerSettingsScreen,

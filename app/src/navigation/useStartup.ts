@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { ICON_FONT_ASSETS } from '@/components/AppIcon';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { scheduleFileSweep } from '@/storage/fileSweep';
+import { scheduleReplicaCheck } from '@/storage/openDatabase';
 import { FONT_ASSETS } from '@/theme/typography';
 
 interface Startup {
@@ -25,6 +26,7 @@ export function useStartup(): Startup {
     waitUntilReady().then(
       () => {
         setOutcome({ failure: null });
+        void scheduleReplicaCheck(database, services.clock);
         void scheduleFileSweep(database, services);
       },
       (error: unknown) => setOutcome({ failure: { error } }),

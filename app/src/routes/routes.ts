@@ -30,6 +30,7 @@ export type StackRoutes = {
   MovingMapSettings: undefined;
   NavPanel: undefined;
   Outbox: undefined;
+  Privacy: undefined;
   SendLog: { flights: { id: string; date: string }[] | null; initialRange?: DateRange };
   StartingTotals: undefined;
   TimerSettings: undefined;

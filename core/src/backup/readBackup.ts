@@ -9,7 +9,8 @@ import { z } from 'zod';
 import type { BackupData } from './backupData';
 import { createCorruptBackupError } from './backupErrors';
 import { BACKUP_RECORD_SCHEMAS, isBackupFilePath, RECORDS_ENTRY_PATTERN } from './backupFormat';
-import { assertWithinLimit, createLimitCounter } from './backupLimits';
+import { assertWithinLimit } from './backupLimits';
+import { createJsonValidator } from './jsonLimits';
 import { parseEntryValue, readBackupIndex, readJsonEntry } from './readBackupIndex';
 import { readZipEntry } from './zip/readZipEntry';
 import type { ByteSource, ZipEntry } from './zip/zipDirectory';
@@ -38,13 +39,16 @@ async function readDocuments(
     'recordsSize',
     entries.reduce((sum, [, { size }]) => sum + size, 0),
   );
-  const addRecordCount = createLimitCounter('recordCount');
+  const validateJson = createJsonValidator();
   const documents = new Map<string, unknown[]>();
   for (const [name, entry] of entries) {
     const documentName = RECORDS_ENTRY_PATTERN.exec(name)?.[1];
     if (!documentName) throw createCorruptBackupError(`${name} does not belong in a backup`);
-    const values = parseEntryValue(name, await readJsonEntry(source, entry), z.array(z.unknown()));
-    addRecordCount(values.length);
+    const values = parseEntryValue(
+      name,
+      await readJsonEntry(source, entry, validateJson),
+      z.array(z.unknown()),
+    );
     documents.set(documentName, values);
     await completeStep();
   }

@@ -7,6 +7,7 @@ import { getMonth } from '@chockmark/core/time/calendarDate';
 import type { BackupData } from './backupData';
 import { INDEX_ENTRY_NAME, isBackupFilePath } from './backupFormat';
 import { createLimitCounter } from './backupLimits';
+import { createJsonValidator } from './jsonLimits';
 import { createZipWriter } from './zip/zipWriter';
 
 export interface BackupContent {
@@ -63,13 +64,12 @@ export async function writeBackup(
   };
 
   const addDocumentCount = createLimitCounter('documentCount');
-  const addRecordCount = createLimitCounter('recordCount');
+  const validateJson = createJsonValidator();
   const addRecordsSize = createLimitCounter('recordsSize');
   for (const [name, getRecords] of recordsEntries) {
-    const records = getRecords();
-    const bytes = encodeJson(records);
+    const bytes = encodeJson(getRecords());
     addDocumentCount(1);
-    addRecordCount(records.length);
+    validateJson(bytes);
     addRecordsSize(bytes.length);
     await addEntry(name, bytes);
   }

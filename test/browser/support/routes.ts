@@ -33,6 +33,7 @@ const ROUTE_PATHS: Record<RouteName, [tab: keyof TabRoutes, ...buttonNames: (str
   UserAirfields: ['Settings', 'My airfields'],
   Outbox: ['Settings', 'Outbox'],
   Backup: ['Settings', 'Back up and restore'],
+  Privacy: ['Settings', 'Privacy'],
   About: ['Settings', /^About/],
   Flight: ['Aircraft', /^(Start|Open) flight/],
   NavPanel: ['Aircraft', /^(Start|Open) flight/, /^Nearest airfield/],

@@ -23,10 +23,11 @@ function formatUnreadableRecords({ contents }: DatabaseState): string {
     .join('');
 }
 
-/** Reports a failed write, or else stored records that cannot be read. `isFlush` omits the padding. */
+/** Reports a failed write, else a recovery, else stored records that cannot be read. `isFlush` omits the padding. */
 export function StorageBanner({ isFlush = false }: { isFlush?: boolean }): ReactElement | null {
   const { database, services } = useRuntime();
   const hasUnsavedChanges = useDatabaseState((state) => state.hasUnsavedChanges);
+  const hasRecoveryNotice = useDatabaseState((state) => state.hasRecoveryNotice);
   const unreadableCount = useDatabaseState(countUnreadableRecords);
   const dismissedCount = useDismissedRecordCount();
   const exportAction = useAsyncAction(() =>
@@ -34,13 +35,20 @@ export function StorageBanner({ isFlush = false }: { isFlush?: boolean }): React
       createTextFile('damaged-records.txt', 'text/plain', formatUnreadableRecords(database.store.getState())),
     ),
   );
-  if (!hasUnsavedChanges && unreadableCount <= dismissedCount) return null;
+  if (!hasUnsavedChanges && !hasRecoveryNotice && unreadableCount <= dismissedCount) return null;
   const banner = hasUnsavedChanges ? (
     <Banner
       tone="error"
       title="Not saved yet"
       message="Keep Chockmark open and free some storage. It keeps trying."
       action={{ label: 'Retry', onPress: () => void database.retryUnsavedChanges() }}
+    />
+  ) : hasRecoveryNotice ? (
+    <Banner
+      tone="warning"
+      title="Your data was recovered"
+      message="The phone lost it, so Chockmark used its own copy. Check your latest flight."
+      onDismiss={() => void database.dismissRecoveryNotice()}
     />
   ) : (
     <Banner

@@ -12,6 +12,7 @@ import type { BaseRuntime } from '@/runtime/baseRuntime';
 import { recordingDocument } from '@/runtime/recorder/recordingPersistence';
 import type { PickedFile } from '@/services/fileExchange';
 import type { FileStore } from '@/services/fileStore';
+import { updateBackupReminder } from '@/storage/backupReminderRepository';
 import { type Transaction, WRITE_FAILURE_MESSAGE } from '@/storage/database';
 import { createSnapshot, readAllRecords } from '@/storage/snapshot';
 import {
@@ -95,6 +96,10 @@ export async function restoreBackup(
     }
     await writeRestoredRecords(transaction, plan, scaleProgress(reportProgress, 0.8, 1));
     await writeHistory(transaction, comparison.mergedHistory);
+    const addedCount = plan.result.flights.length - comparison.local.flights.length;
+    await updateBackupReminder(transaction, ({ backedUpCount }) => ({
+      backedUpCount: backedUpCount + addedCount,
+    }));
     transaction.addCleanup(() => removeFiles(fileStore, replacedPaths));
   };
   try {

@@ -5,6 +5,7 @@ import { type ReportProgress, scaleProgress } from '@chockmark/core/progress';
 import { getDateAt } from '@chockmark/core/time/calendarDate';
 
 import type { BaseRuntime } from '@/runtime/baseRuntime';
+import { updateBackupReminder } from '@/storage/backupReminderRepository';
 import { createSnapshot } from '@/storage/snapshot';
 import { createNeededFilePredicate, listStoredFiles } from '@/storage/storedFiles';
 import { logServiceFailure } from '@/utils/errors';
@@ -36,4 +37,7 @@ export async function shareBackup(
     mimeType: BACKUP_MIME_TYPE,
     writeContent: (writeChunk) => writeBackup(content, writeChunk, scaleProgress(reportProgress, 0.2, 1)),
   });
+  await database.runTransaction((transaction) =>
+    updateBackupReminder(transaction, () => ({ backedUpCount: data.flights.length })),
+  );
 }

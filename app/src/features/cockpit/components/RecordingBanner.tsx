@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { useGpsQuality } from '@/features/cockpit/hooks/useGpsQuality';
 import { LocationAccessBanner } from '@/features/nav/components/LocationAccessBanner';
+import { useDatabaseState } from '@/runtime/hooks/useDatabase';
 import { useLocationState } from '@/runtime/hooks/useLocation';
 import { useRecordingValue } from '@/runtime/hooks/useRecording';
 import { ROAD_NOTICE } from '@/runtime/recorder/recordingText';
@@ -16,6 +17,7 @@ export function RecordingBanner(): ReactElement | null {
   const { quality } = useGpsQuality();
   const flightState = useRecordingValue(getFlightState);
   const isOnRoad = useRecordingValue(isOnRoadAfterFlight);
+  const hasUnsavedChanges = useDatabaseState((state) => state.hasUnsavedChanges);
   const isLegLogged = useRecordingValue(
     (recording) => recording.loggedFlights.length > getLegs(recording).currentLeg.index,
   );
@@ -23,7 +25,7 @@ export function RecordingBanner(): ReactElement | null {
   if (access === 'undetermined') return null;
   if (access !== 'granted') return <LocationAccessBanner reason="Tap to log each time." />;
   if (isOnRoad) return <Banner icon="car" {...ROAD_NOTICE} />;
-  if (flightState === 'closed' && isLegLogged)
+  if (flightState === 'closed' && isLegLogged && !hasUnsavedChanges)
     return (
       <Banner tone="success" title="Flight logged" message="End the flight, or go on to the next leg." />
     );

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { TotalsCards } from '@/components/TotalsCards';
 import { Footnote } from '@/features/logbook/components/Footnote';
+import { BackupReminder } from '@/features/logbook/components/list/BackupReminder';
 import { LogList } from '@/features/logbook/components/list/LogList';
 import { LogSummary } from '@/features/logbook/components/list/LogSummary';
 import { LogToolbar } from '@/features/logbook/components/list/LogToolbar';
@@ -44,6 +45,7 @@ export function FlightLogScreen(): ReactElement {
   const header = (
     <View style={styles.header}>
       <OutboxBanner />
+      {!isFiltered && <BackupReminder />}
       {!isFiltered && <LogSummary totals={totals} />}
       {hasEntries && (
         <LogToolbar

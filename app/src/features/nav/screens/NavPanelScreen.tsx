@@ -64,7 +64,7 @@ export function NavPanelScreen(): ReactElement {
   return (
     <LiveValuesProvider airfieldCount={LISTED_AIRFIELD_COUNT} isVisible={useIsScreenVisible()}>
       <Screen title="Nav" subtitle={<AccuracyValue />}>
-        <LocationAccessBanner reason="Your position gives the nearest airfield, speed and track. It never leaves the phone." />
+        <LocationAccessBanner reason="Your position gives the nearest airfield, speed and track. Chockmark does not upload it." />
         <Instruments />
         <AccuracyBanner />
         <UnrecordedFlightBanner />

@@ -14,6 +14,7 @@ import { DeleteAircraftDialog } from '@/features/aircraft/components/DeleteAircr
 import { useAircraftForm } from '@/features/aircraft/hooks/useAircraftForm';
 import { useFlightUpdateOffer } from '@/features/logbook/hooks/useFlightUpdateOffer';
 import { useAppNavigation } from '@/routes/routes';
+import { useRuntime } from '@/runtime/hooks/useRuntime';
 import { AircraftOptions } from './AircraftOptions';
 import { ChecklistSourceField } from './ChecklistSourceField';
 import { PhotoField } from './PhotoField';
@@ -28,6 +29,7 @@ interface AircraftEditorProps {
 
 export function AircraftEditor({ aircraft, hasPendingImport }: AircraftEditorProps): ReactElement {
   const navigation = useAppNavigation();
+  const { database } = useRuntime();
   const form = useAircraftForm(aircraft, hasPendingImport);
   const { control, photo, source, isDirty, selectSource, saveAction } = form;
   const { discardDialog, disableGuard } = useUnsavedChangesGuard(isDirty);
@@ -39,7 +41,8 @@ export function AircraftEditor({ aircraft, hasPendingImport }: AircraftEditorPro
   };
   const handleSaved = async (savedAircraft: Aircraft): Promise<void> => {
     const { id: aircraftId, tailNumber } = savedAircraft;
-    showSnackbar(`${tailNumber} ${aircraft ? 'saved' : 'added'}`);
+    if (!database.store.getState().hasUnsavedChanges)
+      showSnackbar(`${tailNumber} ${aircraft ? 'saved' : 'added'}`);
     disableGuard();
     await offerAircraftUpdate(aircraft, savedAircraft).catch(showFailure);
     if (source === 'file') navigation.replace('ChecklistImport', { aircraftId, source: 'text' });
