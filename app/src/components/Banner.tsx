@@ -49,9 +49,10 @@ export function Banner({
   const { background, foreground } = isAlarm ? ALARM_COLORS : TONE_COLORS[tone];
   const backgroundColor = useColors()[background];
   const isDense = use(IsDenseBannerContext);
-  const maxFontScale = isDense ? MAX_BAR_FONT_SCALE : undefined;
   const scale = use(ControlScaleContext);
   const { isShort } = useCockpitMetrics();
+  const denseFontScale = isShort ? 1 : MAX_BAR_FONT_SCALE;
+  const maxFontScale = isDense ? denseFontScale : undefined;
   const hasIcon = !useIsCompactWidth(maxFontScale) && !(isDense && isShort);
   return (
     <TouchDelayView

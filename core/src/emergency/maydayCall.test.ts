@@ -56,7 +56,7 @@ it.each([
 });
 
 it('names the type and the scenario, or prompts for the latter', () => {
-  expect(describeDistress({ type: 'PA-28' }, 'Engine fire')).toBe('PA-28, engine fire');
+  expect(describeDistress({ type: 'PA-28' }, 'Engine Fire')).toBe('PA-28, engine fire');
   expect(describeDistress({ type: '' }, 'EFATO')).toBe('EFATO');
   expect(describeDistress(null, null)).toBe('(what is wrong)');
 });

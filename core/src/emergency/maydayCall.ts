@@ -72,6 +72,6 @@ export function describeDistress(
   aircraft: Pick<Aircraft, 'type'> | null,
   scenarioTitle: string | null,
 ): string {
-  const scenario = scenarioTitle?.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
+  const scenario = scenarioTitle?.replace(/\b[A-Z](?=[a-z])/g, (letter) => letter.toLowerCase());
   return [aircraft?.type, scenario ?? '(what is wrong)'].filter(Boolean).join(', ');
 }

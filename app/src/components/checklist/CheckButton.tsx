@@ -16,7 +16,7 @@ import { countHiddenItems, type SessionProps } from './useChecklistSession';
 
 interface ButtonContent {
   label: 'Check' | 'Next item' | 'More' | 'Next' | 'Done';
-  icon: IconName;
+  icon?: IconName;
   /** Title of the checklist that a press opens. */
   targetTitle?: string;
 }
@@ -26,9 +26,7 @@ function getButtonContent(state: SessionState): ButtonContent {
   const item = isPaging(state) ? null : view?.currentItem;
   if (isPaging(state) && countHiddenItems(state) > 0) return { label: 'More', icon: 'chevron-double-down' };
   if (item?.kind === 'check')
-    return view?.hasCheckmarks
-      ? { label: 'Check', icon: 'check-bold' }
-      : { label: 'Next item', icon: 'chevron-down' };
+    return view?.hasCheckmarks ? { label: 'Check', icon: 'check-bold' } : { label: 'Next item' };
   const targetTitle = item ? item.response : view?.nextChecklist?.title;
   return targetTitle
     ? { label: 'Next', icon: 'arrow-right', targetTitle }
@@ -64,11 +62,12 @@ export function CheckButton({ session, hasKeys = true }: CheckButtonProps): Reac
       style={[styles.button, isDone && styles.done, { height: checkButtonHeight }]}
     >
       <View style={styles.labelRow}>
-        <AppIcon name={icon} size={28 * scale} color={color} />
+        {icon && <AppIcon name={icon} size={28 * scale} color={color} />}
         <AppText
           variant="bodyStrong"
           color={color}
           {...TEXT_PROPS}
+          maxFontSizeMultiplier={1}
           style={[styles.label, getTextSize(isShort ? 22 : 26, scale)]}
         >
           {label}

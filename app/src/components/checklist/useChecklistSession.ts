@@ -18,8 +18,11 @@ export function useChecklistSession(input: SessionInput): ChecklistSession {
   return session;
 }
 
+/** Counts the checks below the viewport, as the progress does, or the other items if no check is there. */
 export function countHiddenItems({ view, firstHiddenIndex }: SessionState): number {
-  return view && firstHiddenIndex !== null ? Math.max(0, view.checklist.items.length - firstHiddenIndex) : 0;
+  if (!view || firstHiddenIndex === null) return 0;
+  const hiddenItems = view.checklist.items.slice(firstHiddenIndex);
+  return hiddenItems.filter(({ kind }) => kind === 'check').length || hiddenItems.length;
 }
 
 /** Returns `2 of 9 · 3 more below`, or as much of it as applies. */

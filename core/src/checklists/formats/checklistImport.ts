@@ -7,6 +7,7 @@ import {
 } from '@chockmark/core/checklists/checklist';
 import { InputError } from '@chockmark/core/errors';
 
+import { separateAlternativeProcedures } from './alternativeProcedures';
 import { assignPhases, type UnassignedChecklist } from './assignPhases';
 import { reviewItems } from './reviewItems';
 
@@ -121,7 +122,9 @@ export function completeImport(file: ParsedFile, defaultTitle: string): Checklis
   const hasStatedPhases = checklists.every(({ phase }) => phase !== undefined);
   const assignedChecklists = assignPhases(checklists);
   return {
-    checklists: hasStatedPhases ? assignedChecklists : reviewItems(assignedChecklists),
+    checklists: hasStatedPhases
+      ? assignedChecklists
+      : separateAlternativeProcedures(reviewItems(assignedChecklists)),
     skippedLines: sortSkippedLines(skippedLines, file.pageNumbers),
     hasStatedPhases,
   };

@@ -20,7 +20,10 @@ const PHASE_APPEARANCES: Record<ChecklistPhase, Omit<RowLabelProps, 'title'>> = 
   'go-around': { icon: 'arrow-u-up-left', description: 'Comes up by itself after a go-around' },
   'after-landing': { icon: 'flag-checkered', description: 'Comes up by itself after a landing' },
   shutdown: { icon: 'power', description: 'Comes up by itself on block' },
-  reference: { icon: 'book-open-variant', description: 'Speeds and tables. Never comes up by itself' },
+  reference: {
+    icon: 'book-open-variant',
+    description: 'Tables and occasional procedures. Never comes up by itself',
+  },
   emergency: { icon: 'alert', description: 'Opens from the Emergency button' },
 };
 

@@ -7,7 +7,7 @@ import { useContentPadding } from '@/components/screen/ContentColumn';
 import { useInstrumentLayout } from '@/features/nav/hooks/useInstrumentLayout';
 import { GUTTER } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/theme';
-import { COCKPIT_GAP, useCockpitMetrics } from '@/theme/useCockpitMetrics';
+import { COCKPIT_GAP, ControlScaleContext, useCockpitMetrics } from '@/theme/useCockpitMetrics';
 import { useHardwareBack } from '@/utils/useHardwareBack';
 import { EmergencyControls } from './EmergencyControls';
 import { EmergencyHeader, type EmergencyHeaderProps } from './EmergencyHeader';
@@ -44,13 +44,16 @@ export function EmergencyFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLandscape } = useInstrumentLayout();
+  const { scale } = useCockpitMetrics();
   const { padding, sideWidth } = useFrameWidths();
   const strip = <EmergencyStrip aircraft={aircraft} />;
   useHardwareBack(headerProps.onBack);
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <View style={[styles.header, { paddingTop: insets.top, paddingHorizontal: padding }]}>
-        <EmergencyHeader {...headerProps} />
+        <ControlScaleContext value={scale}>
+          <EmergencyHeader {...headerProps} />
+        </ControlScaleContext>
       </View>
       <View style={[styles.body, isLandscape && styles.columns, { paddingHorizontal: padding }]}>
         {!isLandscape && strip}

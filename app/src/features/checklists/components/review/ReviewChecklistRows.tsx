@@ -92,7 +92,8 @@ export function ReviewChecklistRow({
   openDialog,
 }: ChecklistProps & ExpansionProps & { hasCheckbox: boolean }): ReactElement {
   const { title, phase, phaseDoubt, isSelected } = checklist;
-  const summary = formatCheckCount([checklist]) + (phaseDoubt ? ' · phase is a guess' : '');
+  const doubtText = phase === 'reference' ? 'will not come up by itself' : 'phase is a guess';
+  const summary = formatCheckCount([checklist]) + (phaseDoubt ? ` · ${doubtText}` : '');
   return (
     <View style={[styles.row, !hasCheckbox && styles.indented]}>
       {hasCheckbox && <SelectionBox title={title} checklists={[checklist]} editReview={editReview} />}

@@ -1,4 +1,5 @@
-import { CHECKLIST_PHASES } from '@chockmark/core/checklists/checklist';
+import { findGearItemsToStar, starGearItems } from '@chockmark/core/checklists/editing/gearStars';
+import { sortIntoFlightOrder } from '@chockmark/core/checklists/editing/importOrder';
 import { countDoubts, type IncomingChecklist } from '@chockmark/core/checklists/editing/importReview';
 import {
   type ChecklistImportMode,
@@ -18,6 +19,7 @@ import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { ChoiceRow } from '@/components/rows/ChoiceRow';
 import type { RowLabelProps } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
+import { SwitchRow } from '@/components/rows/SwitchRow';
 import { Screen } from '@/components/screen/Screen';
 import { offerUndo } from '@/components/screen/snackbarStore';
 import { Section } from '@/components/Section';
@@ -74,22 +76,22 @@ export function ReviewStep({
   const { discardDialog, disableGuard } = useUnsavedChangesGuard(undoEdit !== null, onBack);
   const [selectedMode, setSelectedMode] = useState<ChecklistImportMode | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { selected, doubts, effects } = useMemo(() => {
+  const [isGearStarred, setIsGearStarred] = useState(!hasStatedPhases);
+  const { selected, doubts, effects, gearItems } = useMemo(() => {
     const selected = review.filter(({ isSelected }) => isSelected);
     const effects = {
       replace: getImportEffect(library ?? [], selected, 'replace'),
       add: getImportEffect(library ?? [], selected, 'add'),
     };
-    return { selected, doubts: countDoubts(review), effects };
+    return { selected, doubts: countDoubts(review), effects, gearItems: findGearItemsToStar(selected) };
   }, [review, library]);
   const mode = selectedMode ?? proposeImportMode(selected);
   const { removedOwn } = effects[mode];
   const countText = formatCount(selected.length, 'checklist');
 
   const importAction = useAsyncAction(async (aircraftId: string) => {
-    const ordered = hasStatedPhases
-      ? selected
-      : CHECKLIST_PHASES.flatMap((phase) => selected.filter((checklist) => checklist.phase === phase));
+    const contents = isGearStarred ? starGearItems(selected) : selected;
+    const ordered = hasStatedPhases ? contents : sortIntoFlightOrder(contents);
     const change = await importChecklists(runtime, aircraftId, ordered, mode);
     offerUndo(`${countText} imported`, () => undoLibraryChange(runtime.database, aircraftId, change));
     disableGuard();
@@ -134,6 +136,17 @@ export function ReviewStep({
   );
   const listFooter = (
     <View style={styles.stack}>
+      {gearItems[0] && (
+        <RowGroup>
+          <SwitchRow
+            icon="star"
+            title="Star the gear"
+            description={`A last call on final if “${gearItems[0].challenge}” is not checked`}
+            value={isGearStarred}
+            onChange={setIsGearStarred}
+          />
+        </RowGroup>
+      )}
       {library && library.length > 0 && (
         <ImportModeField library={library} effects={effects} mode={mode} onSelect={setSelectedMode} />
       )}
