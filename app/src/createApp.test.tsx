@@ -6,6 +6,7 @@ import { BackHandler, Linking } from 'react-native';
 
 import { createApp } from './createApp';
 import { STACK_SCREENS, TAB_SCREENS } from './navigation/screens';
+import '@chockmark/test/setup/viewMocks';
 
 // Components read the platform when their modules load.
 jest.mock('react-native', () => {
@@ -13,17 +14,6 @@ jest.mock('react-native', () => {
   reactNative.Platform.OS = 'android';
   return reactNative;
 });
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-// FlashList renders no row before it has measured itself, and its own Jest setup does not load.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
-}));
 
 const AIRCRAFT = createTestAircraft({ lowWing: true });
 const FLIGHTS = createSampleLog(2, '2026-04-30');

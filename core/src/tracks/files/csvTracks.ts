@@ -9,6 +9,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/
 import Papa from 'papaparse';
 
 import {
+  appendFix,
   parseMeasurement,
   parsePosition,
   parseUtcOffsetMs,
@@ -168,7 +169,7 @@ export async function readCsvTrack(
     fix.timestamp = parseTime(...lastRow.timeTexts);
     for (const { field, unitFactor, index } of measurements)
       fix[field] = parseMeasurement(cells[index], unitFactor);
-    fixes.push(fix);
+    appendFix(fixes, fix);
   }
 
   let incompleteLine = '';

@@ -1,3 +1,4 @@
+import { InputError } from '@chockmark/core/errors';
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import type { ReportProgress } from '@chockmark/core/progress';
 import { parseDecimal } from '@chockmark/core/time/parseNumber';
@@ -9,6 +10,9 @@ export interface TrackFile {
   /** The registration that the file states. */
   tailNumber: string | null;
 }
+
+/** More than 13 hours at 10 fixes per second. */
+export const MAX_TRACK_FIX_COUNT = 500_000;
 
 const CHUNK_BYTE_COUNT = 65_536;
 const INSTANT_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)([.,]\d+)?\s*(.*)$/;
@@ -64,4 +68,9 @@ export function parsePosition(latText?: string, lonText?: string, altitudeText?:
     hAccM: null,
     vAccM: null,
   };
+}
+
+export function appendFix(fixes: GpsFix[], fix: GpsFix): void {
+  if (fixes.push(fix) > MAX_TRACK_FIX_COUNT)
+    throw new InputError(`This track has too many positions. The limit is ${MAX_TRACK_FIX_COUNT}.`);
 }

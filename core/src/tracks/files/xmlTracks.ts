@@ -5,6 +5,7 @@ import type { ReportProgress } from '@chockmark/core/progress';
 import { Parser } from 'htmlparser2';
 
 import {
+  appendFix,
   parseInstantMs,
   parseMeasurement,
   parsePosition,
@@ -14,6 +15,7 @@ import {
 
 /** Real files nest about 10 deep. The parser's cost per element grows with the depth. */
 const MAX_ELEMENT_DEPTH = 100;
+const MAX_ATTRIBUTE_COUNT = 100;
 
 /** Element names are in lower case and have no namespace prefix. */
 interface XmlVisitor {
@@ -29,9 +31,17 @@ interface XmlVisitor {
 function visitXml(bytes: Uint8Array, visitor: XmlVisitor, reportProgress?: ReportProgress): Promise<void> {
   const openNames: string[] = [];
   let text = '';
+  let attributeCount = 0;
   const parser = new Parser(
     {
+      onattribute() {
+        if (++attributeCount > MAX_ATTRIBUTE_COUNT)
+          throw new InputError(
+            `This file is damaged: an element has more than ${MAX_ATTRIBUTE_COUNT} attributes.`,
+          );
+      },
       onopentag(qualifiedName, attributes) {
+        attributeCount = 0;
         const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
         if (openNames.push(name) > MAX_ELEMENT_DEPTH)
           throw new InputError(
@@ -68,7 +78,7 @@ export async function readGpx(bytes: Uint8Array, reportProgress?: ReportProgress
       else if (name === 'speed') fix.speedMps = parseMeasurement(text);
       else if (name === 'course') fix.courseDegTrue = parseMeasurement(text);
       else if (name === 'trkpt') {
-        fixes.push(fix);
+        appendFix(fixes, fix);
         fix = null;
       }
     },
@@ -106,10 +116,10 @@ export async function readKml(bytes: Uint8Array, reportProgress?: ReportProgress
       if (name === 'value') values.push(text);
       else if (name === 'when' && parentName === 'track') trackTimestamps.push(parseInstantMs(text));
       else if (name === 'when') placemark.timestamp = parseInstantMs(text);
-      else if (name === 'coord') trackFixes.push(parseKmlPosition(text));
+      else if (name === 'coord') appendFix(trackFixes, parseKmlPosition(text));
       else if (name === 'coordinates' && parentName === 'point') placemark.fix = parseKmlPosition(text);
       else if (name === 'placemark')
-        placemarkFixes.push({ ...placemark.fix, timestamp: placemark.timestamp });
+        appendFix(placemarkFixes, { ...placemark.fix, timestamp: placemark.timestamp });
       // Unequal counts in one track must not shift the times of the next.
       else if (name === 'track') trackTimestamps.length = trackFixes.length;
     },

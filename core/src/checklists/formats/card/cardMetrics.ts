@@ -72,7 +72,7 @@ const {
   lineHeight,
 } = CARD_METRICS;
 
-/** The layout must also fit at this scale: WebKit prints that much larger, and a fallback font can be wider. */
+/** The layout must also fit at this scale, because a fallback font can be larger. */
 const MAX_PRINT_SCALE = 1.07;
 /** The unused height is the bottom margin. */
 export const COLUMN_HEIGHT_PT = Math.floor(

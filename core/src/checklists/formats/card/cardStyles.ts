@@ -1,14 +1,19 @@
 import {
   CARD_METRICS as metrics,
+  CARD_PAGE_SIZE,
   CARD_TEXT_COLORS as colors,
   COLUMN_HEIGHT_PT,
   MIN_LEADER_WIDTH_PT,
 } from './cardMetrics';
 
-/** Nothing has a fixed height or hides overflow, so an underestimated column grows and loses no item. */
+/**
+ * Nothing has a fixed height or hides overflow, so an underestimated column grows and loses no item.
+ * The minimum width makes an engine that prints larger, such as WebKit, shrink the page to fit.
+ */
 export const CARD_STYLES = `
 @page { size: A5 portrait; margin: 0; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
+html { min-width: ${CARD_PAGE_SIZE.width - 1}pt; }
 body {
   font: ${metrics.fontSize}pt/${metrics.lineHeight}pt Helvetica, Arial, Roboto, sans-serif;
   color: #444; overflow-wrap: anywhere; font-variant-ligatures: none;

@@ -12,9 +12,11 @@ export const MIN_ROW_LINE_COUNT = 2;
 /** Height that remains for flight rows after the title, the table head, the totals and the footer. */
 export const ROW_AREA_HEIGHT_MM = 139;
 
+/** The minimum width makes an engine that prints larger, such as WebKit, shrink the page to fit. */
 export const PRINT_STYLES = `
 @page { size: A4 landscape; margin: ${LOGBOOK_PAGE_SIZE.margin}pt; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+html { min-width: ${LOGBOOK_PAGE_SIZE.width - 2 * LOGBOOK_PAGE_SIZE.margin - 1}pt; -webkit-text-size-adjust: none; }
 body { margin: 0 0.5mm; color: #000; font: ${FONT_SIZE_MM}mm/${LINE_HEIGHT_MM}mm Helvetica, Arial, Roboto, sans-serif; }
 section + section { page-break-before: always; }
 header, footer { display: flex; justify-content: space-between; gap: 10mm; }

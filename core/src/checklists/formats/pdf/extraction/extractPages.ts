@@ -1,15 +1,21 @@
-import './hermesPolyfills';
-
 import type { PdfPage } from '@chockmark/core/checklists/formats/pdf/pdfPage';
 import { InputError } from '@chockmark/core/errors';
 import type { ReportProgress } from '@chockmark/core/progress';
-import { getDocument, type PDFDocumentLoadingTask, VerbosityLevel } from 'unpdf/pdfjs';
+import {
+  getDocument,
+  type PDFDocumentLoadingTask,
+  type PDFOperatorList,
+  type PDFPageProxy,
+  PDFWorker,
+  VerbosityLevel,
+} from 'unpdf/pdfjs';
 
 import { interpretPage } from './interpretPage';
 import { assertInflatedSize, createComplexityError, EXCERPT_ADVICE, PDF_LIMITS } from './pdfLimits';
+import './hermesPolyfills';
 
 /** Opens `bytes` for text extraction: no image is decoded, and no font is installed or fetched. */
-export function openPdf(bytes: Uint8Array): PDFDocumentLoadingTask {
+export function openPdf(bytes: Uint8Array, worker?: PDFWorker): PDFDocumentLoadingTask {
   return getDocument({
     // PDF.js detaches the buffer that it is given.
     data: new Uint8Array(bytes),
@@ -19,13 +25,15 @@ export function openPdf(bytes: Uint8Array): PDFDocumentLoadingTask {
     useSystemFonts: false,
     useWasm: false,
     verbosity: VerbosityLevel.ERRORS,
+    worker,
   });
 }
 
 /** Returns the text and shapes of all pages. Throws an InputError if the file is locked, corrupt or over a limit. */
 export async function extractPages(bytes: Uint8Array, reportProgress?: ReportProgress): Promise<PdfPage[]> {
   assertInflatedSize(bytes);
-  const loadingTask = openPdf(bytes);
+  const worker = PDFWorker.create({ verbosity: VerbosityLevel.ERRORS });
+  const loadingTask = openPdf(bytes, worker);
   try {
     const pdf = await loadingTask.promise.catch(throwInputError);
     if (pdf.numPages > PDF_LIMITS.maxPageCount) {
@@ -37,7 +45,7 @@ export async function extractPages(bytes: Uint8Array, reportProgress?: ReportPro
     let operatorCount = 0;
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
       const page = await pdf.getPage(pageNumber).catch(throwInputError);
-      const operators = await page.getOperatorList().catch(throwInputError);
+      const operators = await readOperators(page, worker);
       operatorCount += operators.fnArray.length;
       if (operatorCount > PDF_LIMITS.maxOperatorCount) throw createComplexityError();
       pages.push(...(await interpretPage(page, operators)));
@@ -47,7 +55,25 @@ export async function extractPages(bytes: Uint8Array, reportProgress?: ReportPro
     return pages;
   } finally {
     await loadingTask.destroy();
+    worker.destroy();
   }
+}
+
+/** Counts the operators as `worker` posts them, because nested forms can multiply them without end. */
+function readOperators(page: PDFPageProxy, { port }: PDFWorker): Promise<PDFOperatorList> {
+  return new Promise((resolve, reject) => {
+    let operatorCount = 0;
+    const countOperators = ({ data }: { data: { chunk?: Partial<PDFOperatorList> } }): void => {
+      operatorCount += data.chunk?.fnArray?.length ?? 0;
+      if (operatorCount > PDF_LIMITS.maxOperatorCountPerPage) reject(createComplexityError());
+    };
+    port.addEventListener('message', countOperators);
+    page
+      .getOperatorList()
+      .catch(throwInputError)
+      .finally(() => port.removeEventListener('message', countOperators))
+      .then(resolve, reject);
+  });
 }
 
 function throwInputError(cause: { name?: string }): never {

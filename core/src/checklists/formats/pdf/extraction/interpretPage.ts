@@ -90,6 +90,7 @@ function replayOperators(
   const shapes: Shape[] = [];
   const savedStates: GraphicsState[] = [];
   let state = { ...pageState };
+  let characterCount = 0;
   const applyMatrix = (matrix: Matrix | null): void => {
     if (matrix) state.matrix = multiplyMatrices(state.matrix, matrix);
   };
@@ -133,6 +134,8 @@ function replayOperators(
       case OPS.nextLine:
         return startLine(state.lineMatrix, 0, -state.leading);
       case OPS.showText:
+        characterCount += operands[0].length;
+        if (characterCount > PDF_LIMITS.maxCharacterCountPerPage) throw createComplexityError();
         return appendCharacters(charactersByOrientation, operands[0], state);
       case OPS.constructPath:
         if (fnArray[index - 1] === OPS.clip || fnArray[index - 1] === OPS.eoClip) applyClip(operands, state);

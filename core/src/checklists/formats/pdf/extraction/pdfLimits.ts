@@ -7,7 +7,10 @@ export const PDF_LIMITS = {
   maxPageCount: 100,
   /** Of all compressed streams except images, which are never decoded. */
   maxInflatedByteCount: 50 * BYTES_PER_MEGABYTE,
+  maxStreamByteCount: 10 * BYTES_PER_MEGABYTE,
   maxOperatorCount: 2_000_000,
+  maxOperatorCountPerPage: 100_000,
+  maxCharacterCountPerPage: 200_000,
   maxPhraseCountPerPage: 3000,
   /** Further shapes belong to an illustration, and are ignored. */
   maxShapeCountPerPage: 5000,
@@ -24,7 +27,7 @@ export function createComplexityError(): InputError {
   return new InputError(`This PDF holds too much text or drawing to read. ${EXCERPT_ADVICE}`);
 }
 
-/** Throws an InputError if `bytes` inflates beyond the limit. PDF.js has no such limit and cannot be interrupted. */
+/** Throws an InputError if `bytes` inflates beyond the limit. PDF.js has no such limit. */
 export function assertInflatedSize(bytes: Uint8Array): void {
   let remainingByteCount: number = PDF_LIMITS.maxInflatedByteCount;
   let previousIndex = 0;
@@ -38,11 +41,13 @@ export function assertInflatedSize(bytes: Uint8Array): void {
     if (/(?:\/(?:Flate|LZW|RunLength)Decode\s*){2}/.test(dictionary)) throw createComplexityError();
     if (!isEndKeyword && !/\/Subtype\s*\/Image/.test(dictionary)) {
       const lineBreakLength = bytes[dataIndex] === 0x0d ? 2 : 1;
-      remainingByteCount -= countInflatedBytes(
+      const maxByteCount = Math.min(remainingByteCount, PDF_LIMITS.maxStreamByteCount);
+      const byteCount = countInflatedBytes(
         bytes.subarray(dataIndex + lineBreakLength, endIndex),
-        remainingByteCount,
+        maxByteCount,
       );
-      if (remainingByteCount < 0) throw createComplexityError();
+      if (byteCount > maxByteCount) throw createComplexityError();
+      remainingByteCount -= byteCount;
     }
     [previousIndex, keywordIndex] = [keywordIndex, endIndex];
   }
