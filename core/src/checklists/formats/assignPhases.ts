@@ -19,6 +19,8 @@ interface ChecklistContext {
   previousPhase: ChecklistPhase | null;
   nextPhase: ChecklistPhase | null;
   followsEmergencyGroup: boolean;
+  /** A shutdown or an emergency precedes the checklist, and no plain phase title has resumed the flight since. */
+  isOutsideFlightOrder: boolean;
 }
 
 const EMERGENCY_GUESS: PhaseProposal = { phase: 'emergency', isPhaseRecognized: false };
@@ -26,7 +28,7 @@ const DISTRESS_PATTERN =
   /\b(?:mayday|7[67]00|evacu\w+|ditch\w*|(?:forced|emergency) landing|notlandung|atterrissage (?:force|d.urgence)|land (?:as soon|asap|immediately|at (?:the )?nearest)|atterrir des que)\b/;
 /** Steps that stop the engine or the electrics, which no normal checklist has in flight. */
 const SHUTDOWN_STEP_PATTERN =
-  /^(?:master(?: switch)?|mag(?:neto)?s|ignition(?: switch)?|mixture|fuel(?: selector| valve| cock| shut-?off)*|hauptschalter|zundung|magnete|(?:brand|benzin)hahn|(?:robinet )?essence) (?:off|(?:idle )?cut.?off|closed?|aus|zu|ferme|coupes?)$/;
+  /^(?:(?:master|battery)(?: switch)?|batterie|mag(?:neto)?s|ignition(?: switch)?|mixture|fuel(?: selector| valve| cock| shut-?off)*|hauptschalter|zundung|magnete|(?:brand|benzin|kraftstoff)hahn|(?:robinet )?essence) (?:off|(?:idle )?cut.?off|ico|closed?|aus|zu|fermee?|coupee?s?|etouffoir)$/;
 const AIRBORNE_PHASES: readonly ChecklistPhase[] = [
   'after-take-off',
   'cruise',
@@ -45,6 +47,7 @@ export function assignPhases(checklists: readonly UnassignedChecklist[]): Import
   const normalIndices = findNormalRuns(checklists, titlePhases);
   let previousPhase: ChecklistPhase | null = null;
   let previousNormalPhase: ChecklistPhase | null = null;
+  let isOutsideFlightOrder = false;
   return checklists.map((checklist, index) => {
     const { title, groupTitle, phase } = checklist;
     if (phase) return { ...checklist, phase, isPhaseRecognized: true, mayBeEmergency: false };
@@ -52,10 +55,13 @@ export function assignPhases(checklists: readonly UnassignedChecklist[]): Import
       previousPhase,
       nextPhase:
         titlePhases.slice(index + 1).find((other) => other !== null && other !== 'reference') ?? null,
-      followsEmergencyGroup: recognizePhase(checklists[index - 1]?.groupTitle ?? '') === 'emergency',
+      followsEmergencyGroup: isInEmergencyGroup(checklists[index - 1]),
+      isOutsideFlightOrder,
     };
+    // Some manuals start their abnormal procedures with the go-around.
+    const isLeadingGoAround = titlePhases[index] === 'go-around' && previousPhase !== 'emergency';
     const hasLeftGroup =
-      (normalIndices.has(index) || isBriefing(title)) && recognizePhase(groupTitle) === 'emergency';
+      (normalIndices.has(index) || isBriefing(title) || isLeadingGoAround) && isInEmergencyGroup(checklist);
     const proposal = refineProposal(
       proposePhase(title, hasLeftGroup ? '' : groupTitle, previousNormalPhase),
       checklist,
@@ -64,6 +70,8 @@ export function assignPhases(checklists: readonly UnassignedChecklist[]): Import
     const isNormal = proposal.phase !== 'emergency' && proposal.phase !== 'reference';
     if (proposal.phase !== 'reference') previousPhase = proposal.phase;
     if (isNormal) previousNormalPhase = proposal.phase;
+    if (proposal.phase === 'shutdown' || proposal.phase === 'emergency') isOutsideFlightOrder = true;
+    else if (isNormal && isPhaseName(title)) isOutsideFlightOrder = false;
     return {
       ...checklist,
       ...proposal,
@@ -79,7 +87,7 @@ function refineProposal(
 ): PhaseProposal {
   const { phase } = proposal;
   const { previousPhase, nextPhase } = context;
-  if (previousPhase === 'emergency' && stopsEngineInFlight(checklist, phase)) return EMERGENCY_GUESS;
+  if (context.isOutsideFlightOrder && stopsEngineInFlight(checklist, phase)) return EMERGENCY_GUESS;
   if (phase === 'emergency' || recognizePhase(checklist.title) !== null) return proposal;
   if (hasDistressStep(checklist)) return EMERGENCY_GUESS;
   if (proposal.isPhaseRecognized) return proposal;
@@ -96,9 +104,15 @@ function suggestsEmergency(
 ): boolean {
   if (hasDistressStep(checklist) || stopsEngineInFlight(checklist, phase) || isAmongEmergencies(context))
     return true;
+  const hasPlainTitle = isPhaseName(checklist.title) || isBriefing(checklist.title) || phase === 'go-around';
+  if (context.isOutsideFlightOrder && AIRBORNE_PHASES.includes(phase) && !hasPlainTitle) return true;
   if (context.previousPhase !== 'emergency') return !isPhaseRecognized && context.nextPhase === 'emergency';
   // After the emergencies, the normal checklists start on the ground and with a plain title.
   return AIRBORNE_PHASES.includes(phase) || !isPhaseName(checklist.title);
+}
+
+function isInEmergencyGroup(checklist: UnassignedChecklist | undefined): boolean {
+  return recognizePhase(checklist?.groupTitle ?? '') === 'emergency';
 }
 
 function isAmongEmergencies({ previousPhase, nextPhase }: ChecklistContext): boolean {
@@ -113,27 +127,25 @@ function stopsEngineInFlight({ items }: UnassignedChecklist, phase: ChecklistPha
   return AIRBORNE_PHASES.includes(phase) && hasStep(items, SHUTDOWN_STEP_PATTERN);
 }
 
-/** Returns the indices within each sequence of titles that name several normal phases and no emergency. */
+/** Returns the indices within each sequence of titles in an emergency group that name several normal phases and no emergency. */
 function findNormalRuns(
   checklists: readonly UnassignedChecklist[],
   titlePhases: readonly (ChecklistPhase | null)[],
 ): Set<number> {
-  const indices = new Set<number>();
-  let runIndices: number[] = [];
-  [...titlePhases, 'emergency'].forEach((phase, index) => {
-    if (phase !== 'emergency') {
-      if (runIndices.length > 0 || (phase !== null && phase !== 'reference')) runIndices.push(index);
-      return;
-    }
+  const runs: number[][] = [];
+  let currentRun: number[] | undefined;
+  titlePhases.forEach((phase, index) => {
+    if (phase === 'emergency' || !isInEmergencyGroup(checklists[index])) currentRun = undefined;
+    else if (currentRun) currentRun.push(index);
+    else if (phase !== null && phase !== 'reference') runs.push((currentRun = [index]));
+  });
+  const normalRuns = runs.filter((runIndices) => {
     const namedIndices = runIndices.filter((runIndex) => isPhaseName(checklists[runIndex]?.title ?? ''));
     const phases = new Set(namedIndices.map((runIndex) => titlePhases[runIndex]));
     // The stages of a forced landing name several phases too, but no take-off.
-    if (phases.size >= MIN_NORMAL_RUN_LENGTH && phases.has('before-take-off')) {
-      runIndices.forEach((runIndex) => indices.add(runIndex));
-    }
-    runIndices = [];
+    return phases.size >= MIN_NORMAL_RUN_LENGTH && phases.has('before-take-off');
   });
-  return indices;
+  return new Set(normalRuns.flat());
 }
 
 function hasStep(items: readonly ItemContent[], pattern: RegExp): boolean {

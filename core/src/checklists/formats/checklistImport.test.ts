@@ -47,3 +47,33 @@ describe('item review', () => {
     ]);
   });
 });
+
+describe('an unknown emergency whose title has a phase word', () => {
+  const normalText = ['Taxi', 'Before take-off', 'Cruise', 'Shutdown']
+    .map((title) => `## ${title}\nTrim - SET`)
+    .join('\n');
+  const laterText =
+    '## Landing in trees\nFlaps - FULL\n## Landing in crops\nFlaps - FULL\n## Cabin fire\nVents - SHUT';
+
+  it('is an emergency at the start of an emergency group', async () => {
+    const { checklists } = await readChecklistText(
+      `# Normal procedures\n${normalText}\n# Emergency drills\n${laterText}`,
+    );
+    expect(checklists.slice(4).map(({ phase }) => phase)).toEqual(['emergency', 'emergency', 'emergency']);
+  });
+
+  it('is asked about after the shutdown', async () => {
+    const { checklists } = await readChecklistText(`${normalText}\n${laterText}`);
+    expect(checklists.filter(({ mayBeEmergency }) => mayBeEmergency).map(({ title }) => title)).toEqual([
+      'Landing in trees',
+      'Landing in crops',
+    ]);
+  });
+
+  it('starts a checklist in a table without blank rows', async () => {
+    const { checklists } = await readChecklistText(
+      'Item;Action\nTaxi;\nBrakes;Test\nGyros;Check\nCruise;\nTrim;Set\nPower;Set\nLanding in trees;\nFlaps;Full\nBattery;Off',
+    );
+    expect(checklists[2]).toMatchObject({ title: 'Landing in trees', mayBeEmergency: true });
+  });
+});

@@ -9,8 +9,8 @@ import type { ChecklistPhase } from '@chockmark/core/checklists/checklist';
 /** Words for the emergency category as a whole. */
 export const EMERGENCY_CATEGORY_KEYWORDS = [
   'emergenc(y|ies)|emerg?|abnormals?|non normal|memory items',
-  'notverfahren|notfall(verfahren|checklisten?|e)?|abnormalen?',
-  'urgences?|secours|anormale?s?',
+  'not(falle?|lagen?|(fall)?(verfahren|(check)?listen?|prozeduren|massnahmen))|abnormalen?',
+  'urgences?|secours|procedures? de detresse|anormale?s?',
   'emergencias?',
   'emergenz[ae]|noodprocedures|nod(checklista|sjekkliste|prosedyrer|procedurer|atgarder)|awaryjn\\w+|nouzov\\w+',
 ];
@@ -47,17 +47,24 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     [
       ...EMERGENCY_CATEGORY_KEYWORDS,
       'fires?|smoke|fumes|fail(ures?|s|ed)?|malfunctions?|faults?|inop(erative)?|loss|lost|runaway|over(speed|heat(ing)?|load)|blocked|blockage',
-      'jam(med)?|stuck|unsafe|unreliable|erroneous|leak(age)?|strike|stoppage|starvation|damage|hypoxia|unusual attitudes?|into (imc|cloud)|no radio|(co|alternator|generator) (alarm|warning)|vibrations?|(will|does|did|can) ?not|(won|doesn) t|not (extend|retract|lock|charg|down)\\w*',
+      'jam(med)?|stuck|unsafe|unreliable|erroneous|leak(age)?|strike|stoppage|starvation|damage|hypoxia|unusual attitudes?|into (imc|cloud)|no radio|(co|alternator|generator|starter|door) (alarm|warning)|(warning|caution) (light|message)|vibrations?|(will|does|did|can) ?not|(won|doesn) t|not (extend|retract|lock|charg|down)\\w*',
       'forced|precautionary|ditching|(gear up|wheels up|belly|power off|no power|dead ?stick|off (field|airport)|water) landing|flat( \\w+)? t[iy]re|(without|w o)( \\w+)? (power|control|engine)',
+      '(crash |out)landing|landing (with( the)? (gear|wheels) up|on water)|defective|broken|cracked|problems?|trouble\\w*|irregular\\w*|surg(e|ing)|oscillating|uncommanded|asymmetric|split flaps?|insufficient',
+      'exhaustion|imbalance|incapacitation|disorientation|egress|nordo|pfl|wind ?shear|windmilling|gliding$|engine (quits|stops)|starter engaged|(airframe|structural) ice|ice encounter|co (in|level|contamination)|(caps|rescue system) activation',
       'engine out|efato|oei|single engine (approach|landing|go around)|feather(ing)?|rough(ness)?|glide$|flame ?out|partial power|(manual|alternate)( landing)? gear',
       'restart(ing)?|relight|(air|hung) ?start|(start|shut ?down) in flight|in ?flight (engine )?(start|shut ?down)',
       'inadvertent|unintentional|icing|carb(urett?or)? ice|spins?|spiral|upset|(stall|attitude) recovery|evacuation|monoxide|mayday|parachute|caps deploy\\w*|brs|bail ?out|de(compression|pressuri[sz]ation)',
-      '(door|canopy) (open(ing|s)?|unl\\w+)|(open|unlatched)( cabin)? (door|canopy)|(cable|rope) break',
-      '(low|high) (oil|fuel|volts?|voltage|vacuum|cht|egt|cylinder|coolant|rpm)|(pressure|temp(erature)?|volts|voltage) (low|high|drop)|(over|under) ?voltage|discharge|excessive|illuminate[sd]|annunciators?$',
-      '(reject(ed)?|abort(ed)?|abandoned)( during| on)? take ?off|take ?off abort|rto|(start|roll)abbruch',
-      'not(land|wasser|abstieg|sink|aus|abwurf)\\w*|\\w*(brand|brande|ausfall|storung(en)?|verlust|versagen|defekt|abfall|vereisung|trudeln)|feuer|rauch\\w*|(sicherheits|wasser|aussen|bauch)\\w*landung|wieder(anlassen|start)',
-      'rettungs(system|gerat)\\w*|klemmt|blockiert|rauh?er|seilriss|fallschirm|vogelschlag|steilspirale|setzt aus|(haube|tur) offen|anlassen im fluge?|zu (hoch|niedrig)',
-      'pannes?|feux?$|feu|incendie|fumees?|amerrissage|atterrissage (force|en campagne|de precaution|sans moteur)|givrage|vrilles?|redemarrage|defauts?|defaillance|anomalie|perte|baisse|surchauffe|(porte|verriere) ouverte|huile (faible|elevee)|interruption|acceleration arret|decollage interrompu',
+      '(doors?|canopy) (open(ing|s)?|unl\\w+|ajar)|(open|unl\\w+)( cabin)? (doors?|canopy)|(cable|rope) break',
+      '(low|high) (oil|fuel|volts?|voltage|vacuum|cht|egt|cylinder|coolant|rpm)|(pres(s|sure)?|temp(erature)?|volts|voltage|fuel|level) (too )?(low|high|drop)|(no|zero|drop in) (oil|fuel) pressure|(over|under) ?voltage|discharge|excessive|illuminate[sd]|annunciators?$',
+      '(reject(ed)?|abort(ed)?|abandoned)( during| on)? take ?off|take ?off (abort|rejection)|rto|\\w*abbruch|startunterbrechung',
+      'not(land|wasser|abstieg|sink|aus|abwurf|betatig)\\w*|\\w*(brande?|feuer|ausfalle?|stoe?rung(en)?|verlust|versagen|defekt(e[mnrs]?)?|abfall|vereisung\\w*|trudelns?|stillstand|probleme?|aussetzer|panne|fehler)|\\w+(schaden|mangel)|rauch\\w*',
+      '(sicherheits|wasser|aussen|bauch)\\w*landung|vorsorgliche landung|landung auf( dem)? wasser|ohne (motor|triebwerk|hohen)\\w*|mit (stehendem|abgestelltem|plattem|eingefahrenem)|wieder(anlassen|start)|neustart|gleitflug',
+      'fehlfunktion|eisansatz|einflug in (wolken|imc)|unbeabsichtigt\\w*|(uber|unter)spannung|uber(hitzung|drehzahl)|kohlenmonoxid|co warnung|evakuierung|vibrationen|spiralsturz|leuchtet|fahrt nicht|offene (haube|tur)',
+      '(niedrige|hohe|kein)[rs]? \\w*(druck|temperatur|spannung)|\\w*(druck|temperatur|spannung) (hoch|niedrig)',
+      '\\w*rettungs(system|gerat)\\w*|klemmt|blockiert|rauh?(er|laufend\\w*)?|unrund(er)?|seilriss|fallschirm|vogelschlag|steilspirale|setzt aus|(haube|tur) offen|(anlassen|abstellen|offnen)( \\w+){0,2} im fluge?|zu (hoch|niedrig)',
+      'pannes?|feux?$|feu|incendies?|fumees?|amerrissage|atterrissages? (forces?|en campagne|de precaution|de fortune|sans moteur|train rentre)|givrage|vrilles?|redemarrage|defauts?|defaillance|anomalie|perte|baisse|surchauffe|(porte|verriere) ouverte|huile (faible|elevee)|interruption|acceleration arret|arret decollage|decollage (interrompu|avorte)',
+      '(arret|ouverture|demarrage)( \\w+){0,3} en vol|remise en (route|marche)|rallumage|rates moteur|irregulier|(mauvais |dys)fonctionnement|creve|ivv|virage engage|monoxyde|intempesti(f|ve)|involontaire',
+      'chute de|basse pression|huile basse|trop (elevee?|faible|basse)|blocage|deroulement de trim|emballement|survitesse|(?<!bord de )fuite|sortie manuelle|alarme|voyant( \\w+){1,3} allume|entree en imc',
       'fall[ao]s?|fuego|incendio|humo|amerizaje|amaraje|forz[ao][sdt]o|engelamiento|hielo|baja presion|puerta abierta|barrena|perdida|(parada del? motor|arranque) en vuelo|reencendido|sin (motor|potencia)|despegue abortado',
       'avaria|piantata|fuoco|fumo|ammaraggio|falha|fogo|fumaca|pane|\\w*storing|noodlanding|nodland\\w+|\\w*(bortfall|svikt)|motor(stopp|storning|fel)|\\w*brann|awari[ae]|pozar|korkociag\\w*|porucha|vysazeni',
     ],
@@ -65,16 +72,16 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'go-around',
     [
-      '(?<!^(normal )?landing (and )?)go ?around|(bau?lked|aborted|rejected) landing|missed approach|overshoot',
-      'durchstart\\w*|remise des? gaz|motor y al aire|frustrad[ao]|riattaccata|arremetida|doorstart',
+      '(?<!^(normal )?landing (and )?)go ?around|(bau?lked|aborted|rejected) landing|missed approach|overshoot|wave off',
+      'durchstart\\w*|fehlanflug|remise des? gaz|(approche|atterrissage) (interrompue?|manquee?)|motor y al aire|frustrad[ao]|riattaccata|arremetida|doorstart',
     ],
   ],
   [
     'after-landing',
     [
-      '(after|post) ?landing|runway vacated|clear( of)?( the)? runway|taxi (in|to (parking|ramp|apron|stand))',
-      'nach (der )?landung',
-      'apres (l )?atterrissage|piste degagee',
+      '(after|post) ?landing|runway (vacated|cleared)|vacating|(clear( of)?|leaving|exiting)( the)? (runway|active)|taxi (in|back|to (parking|ramp|apron|stand))',
+      'nach (der )?landung|(nach )?verlassen der (piste|\\w*bahn)|(piste|\\w*bahn) verlassen|abrollen',
+      'apres (l )?atterrissage|piste (degagee|liberee)',
       '(despues del?|tras( el)?) aterriza(je|r)|pista libre',
       'dopo (l )?atterraggio|apos (o )?pouso|na (de )?landing|e[ft]ter land(n?ing)|po (ladowaniu|pristani)',
     ],
@@ -82,8 +89,8 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'shutdown',
     [
-      'shut(ting)? ?down|securing|secure|parking|(post|after) ?flight|engine (stop|off)|stopping|tie ?down|mooring|leaving',
-      'abstell(en|check)|parken|verlassen|nach (dem )?flug',
+      '(shut(ting)?|close|run) ?down|securing|secure|parking|(post|after) ?flight|engine (stop|(shut )?off)|stopping|tie ?down|mooring|leaving',
+      'abstell(en|check)|(motor|triebwerk) (aus|abschalten)|flugzeug sichern|park(en|position)|verlassen|nach (dem )?flug',
       'arret|stationnement|apres (le )?vol',
       'parada|apagado|estacionamiento|post ?vuelo',
       'spegnimento|arresto|parcheggio|corte|afzetten|parkering|avstangning|kupering|wylaczenie|vypnuti',
@@ -92,31 +99,34 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'after-take-off',
     [
-      '(after|post) ?(take ?off|t o|departure)|climb(out|ing)?',
+      '(after|post) ?(take ?off|t o|departure)|(?<!top of )climb(out|ing)?',
       'nach (dem )?(start|abheben|abflug)|steigflug(check)?',
       'apres (le )?decollage|montee',
       '(despues del?|tras( el)?) despeg(ue|ar)|ascenso',
       'dopo (il )?decollo|salita|apos (a )?decolagem|subida|klim|stigning|po (starcie|vzletu)|wznoszenie',
     ],
   ],
-  ['final', ['(short |on )?finals?$|final approach|endanflug|endteil|finale']],
+  ['final', ['(short |on )?final$|finals|final approach|endanflug|endteil|finale']],
   [
     'before-landing',
     [
-      '(pre)?landings?|ldg|approach|arrival|downwind|re ?join|circuit$|traffic pattern|base leg|bumf\\w+|c?gumps?',
-      'landung|landen|lande(check|vorbereitung)|platzrunde|\\w*anflug',
-      'atterrissage|approche|arrivee|vent arriere|tour de piste|etape de base',
+      '(pre)?landings?|ldg|approach|arrival|downwind|re ?join|joining|circuit( checks?)?$|traffic pattern|base leg|bumf\\w+|c?gumps?',
+      '\\w*landung|landen|lande(check|vorbereitung)|platzrunde|\\w*anflug(check)?',
+      'atterrissage|approche|arrivee|integration|vent arriere|tour de piste|etape de base',
       'aterriza(je|r)|aproximacion|viento en cola',
       'atterraggio|avvicinamento|sottovento|pouso|aterragem|aproximacao|nadering|landning|inn?flyg?ning|ladowanie?m?|podejscie|pristanim?',
     ],
   ],
-  ['descent', ['descent|let ?down|sinkflug|descente|descenso|discesa|descida|daling|znizanie|klesani']],
+  [
+    'descent',
+    ['descen[dt]|let ?down|sinkflug(check)?|descente|descenso|discesa|descida|daling|znizanie|klesani'],
+  ],
   [
     'before-take-off',
     [
-      '(pre)?take ?offs?|t o|run ?up|lin(e|ing) ?up|(power|ground|engine|magneto) (checks?|test)|vital actions|hold(ing)? (point|short)|(short|soft) field|departure|runway entry',
-      'vor (dem )?start|abflug|start(check|vorbereitung)|rollhalt|standlauf|abbremsen|(motor|triebwerks?|magnet)(test|check|probe\\w*)|probelauf',
-      'decollage|depart|essais? moteur|point (fixe|d attente)|alignement',
+      '(pre)?take ?offs?|t o|run ?up|lin(e|ing) ?up|(power|ground|engine|magneto) (checks?|test)|vital actions|hold(ing)? (point|short)|(short|soft) field|departure|runway (entry|items)|(entering|on)( the)? runway',
+      'vor (dem )?start|abflug(check|briefing)?|start(check|vorbereitung|lauf|briefing)|(normal(er )?|kurz)start|rollhalt\\w*|haltepunkt|aufrollen|standlauf|abbrems(en|ung)|(motor|triebwerks?|magnet)(test|check|probe\\w*)|probelauf',
+      'decollage|depart|essais? moteur|point (fixe|d attente)|aligne(ment)?|actions vitales|achever',
       'despeg(ue|ar)|prueba del? motor|punto de espera',
       'decollo|prova motore|decolagem|descolagem|voor de start|\\w*uppkorning|motorprove|for avgang|fore start|przed startem|proba silnika|vzlet(em)?',
     ],
@@ -125,8 +135,8 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
     'before-taxi',
     [
       '(after|post) ?(engine )?start(ing| ?up)?|taxi(ing)?|taxying|warm ?up',
-      'nach (dem )?(anlassen|motorstart|triebwerkstart)|roll(en|check)|warmlauf(en)?',
-      'apres (la |le )?(mise en (route|marche)|demarrage)|roulage',
+      'nach (dem )?(anlassen|motorstart|triebwerks?start|starten des)|roll(en|check|kontrolle)|warmlauf(en)?',
+      'apres (la |le )?(mise en (route|marche)|demarrage)|roulage|chauffe',
       '(despues del?|tras)( la| el)? (arranque|arrancar|puesta en marcha)|rodaje',
       'dopo (l |la )?(avviamento|messa in moto)|rullaggio|apos (a )?partida|na (het )?starten|taxien|e[ft]ter (motor|opp)start|ta(x|ks)n?ing|kolowanie?m?|pojizdeni',
     ],
@@ -134,9 +144,9 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'before-start',
     [
-      '(pre)?start(ing| ?up)?|cockpit preparation|power up|(passenger|pax) brief(ing)?',
-      'anlass(en|check)|motorstart|triebwerkstart|einsteigen',
-      'mise en (route|marche)|demarrage',
+      '(pre)?start(ing| ?up)?|cockpit prep(aration)?|power up|(passenger|pax) brief(ing)?',
+      'anlass(en|check)|(motor|triebwerks?|kalt|warm)start|einsteigen',
+      'mise en (route|marche)|demarrage|installation a bord',
       'arranque|arrancar|puesta en marcha|encendido',
       'avviamento|messa in moto|partida|acionamento|starten|oppstart|uruch[ao]mi[ae]nie?m?|rozruch|spusteni',
     ],
@@ -144,16 +154,16 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
   [
     'cruise',
     [
-      'cruis(e|ing)|en ?route|level off|freda|hasell|(pre|before) ?man(eu|oeu)v\\w+',
-      'reiseflug|croisiere|crucero|crociera|cruzeiro|kruisvlucht|planflykt|przelot',
+      'cruis(e|ing)|en ?route|level off|top of climb|freda|hasell|(pre|before) ?man(eu|oeu)v\\w+',
+      'reiseflug(check)?|horizontalflug|croisiere|palier|point tournant|crucero|crociera|cruzeiro|kruisvlucht|planflykt|przelot',
     ],
   ],
   [
     'preflight-walkaround',
     [
-      'pre ?flight|before flight|walk ?a?round|exterior|external|outside|daily (inspection|check)|check a$',
-      'vorflug\\w*|aussen(check|kontrolle)|rundgang|vor (dem )?flug|tagliche (kontrolle|\\w*prufung)',
-      'pre ?vol|exterieure?|visite journaliere',
+      'pre ?flight|before flight|walk ?a?round|exterior|externals?|outside|(daily|transit) (inspection|check)|check a$|^a check',
+      'vorflug\\w*|(aussen|tages|sicht)(check|kontrolle|prufung)|rundgang|vor (dem )?flug|tagliche (kontrolle|\\w*prufung)',
+      'pre ?vol|exterieure?|visite (journaliere|interieure)|tour (de l )?avion',
       'pre ?vuelo',
       'pre ?vol?o|esterni|daglig (tillsyn|inspeksjon|ettersyn)|przeglad|predletova',
     ],
@@ -162,8 +172,8 @@ export const PHASE_KEYWORDS: readonly (readonly [ChecklistPhase, readonly string
 
 /** Words that accompany a keyword in a title and say nothing else. */
 export const FILLER_KEYWORDS = [
-  'check ?lists?|checks?|procedures?|operations?|operating|inspection|normal|before|pre|during|in|on|after|and|the|engines?|flight|(short|soft) field|airplane|aircraft|section|poh|left|right|port|starboard|rear|side|area|\\d+[a-z]?',
-  'checklisten?|verfahren|vor|dem|der|des|im|und|flug|motors?|(link|recht)e[rs]?',
+  'check ?lists?|checks?|procedures?|drills?|operations?|operating|inspection|normal|before|pre|during|in|on|after|and|the|engines?|flight|(short|soft) field|airplane|aircraft|section|poh|left|right|port|starboard|rear|side|area|\\d+[a-z]?',
+  'checklisten?|verfahren|vor|dem|der|des|im|und|flug|motors?|triebwerks?|(link|recht)e[rs]?',
   'avant|visite|moteur|le|la|l|d|du|en|et|vol|gauche|droite?',
   'antes|del?|el|y|lista|procedimientos|inspeccion|vuelo|izquierda|derecha',
 ];

@@ -34,7 +34,13 @@ describe('recognizePhase', () => {
       'emergency',
       'Engine failure after take-off|Fire during start|Forced landing|In-flight engine shutdown|Landing with a flat main tire|Triebwerksausfall nach dem Start|Notlandung|Panne moteur au décollage|Fallo de motor',
     ],
-    [null, 'Notes|Emergency equipment|Fire extinguisher|Normal and emergency checklists'],
+    [
+      'emergency',
+      'Landing with gear up|Landing on water|Oil pressure too low|Landung ohne Motorleistung|Anlassen des Triebwerks im Flug|Motorstillstand nach dem Abheben|Beenden des Trudelns|Arrêt moteur en vol|Remise en route en vol|Atterrissage de fortune',
+    ],
+    ['after-landing', 'Leaving the runway|Nach Verlassen der Piste|Piste libérée'],
+    ['go-around', 'Fehlanflug|Atterrissage interrompu'],
+    [null, 'Bord de fuite|Notes|Emergency equipment|Fire extinguisher|Normal and emergency checklists'],
   ])('returns %s', (expectedPhase, titles) => {
     expect(titles.split('|').filter((title) => recognizePhase(title) !== expectedPhase)).toEqual([]);
   });

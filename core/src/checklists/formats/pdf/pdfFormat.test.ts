@@ -128,6 +128,21 @@ describe('layouts', () => {
     ]);
   });
 
+  it('reads numbered section titles that are alone at the top of their pages', async () => {
+    const titles = ['Taxi', 'Photos', 'Engine Shutdown'];
+    const bytes = createPdf((pdf) =>
+      titles.forEach((title, index) => {
+        pdf
+          .addPage()
+          .font('Helvetica-Bold')
+          .text(`4.8.${index + 1}`, 40, 40)
+          .text(title, 90, 40);
+        pdf.font('Helvetica').text(`${title} lever ...... SET\n${title} switch ...... OFF`, 40, 70);
+      }),
+    );
+    expect((await readPdf(bytes)).checklists.map(({ title }) => title)).toEqual(titles);
+  });
+
   it('reports a page that has no text', async () => {
     const { skippedLines } = await readPdf(createTablePdf('#Taxi\nBrakes|TEST', ''));
     expect(skippedLines).toMatchObject([{ pageNumber: 2, reason: expect.stringContaining('picture') }]);

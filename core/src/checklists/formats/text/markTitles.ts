@@ -68,6 +68,11 @@ function learnTitleForm(
     (line) => line.titleLevel !== null || (!isItem(line) && canBeTitle(line) && isPhaseName(line.challenge)),
   );
   const hasUpperCaseTitles = getFraction(knownTitles, ({ challenge }) => isUpperCase(challenge)) > 0.5;
+  // The rows of a table do not wrap. If most rows without a response are known titles, so are the others.
+  const bareLines = lines.filter((line) => !isItem(line) && canBeTitle(line));
+  const areBareLinesTitles =
+    getFraction(lines, ({ text }) => text.trim().includes('\t')) > 0.6 &&
+    getFraction(bareLines, ({ challenge }) => recognizePhase(challenge) !== null) >= 0.7;
   const laterTitles = knownTitles.slice(1);
   const isMarkedOtherwise =
     (laterTitles.length === 0 && !hasUpperCaseTitles) ||
@@ -81,7 +86,8 @@ function learnTitleForm(
       return false;
     const hasContrast =
       isUpperCase(removeParentheses(text)) === hasUpperCaseTitles &&
-      (hasLongLeader(next.text) || (line.response === '' && hasUpperCaseContrast(text, next)));
+      (hasLongLeader(next.text) ||
+        (line.response === '' && (hasUpperCaseContrast(text, next) || (areBareLinesTitles && isItem(next)))));
     if (line.response !== '')
       return (
         hasContrast && !COMPLETION_PATTERN.test(line.response) && recognizePhase(line.challenge) !== null

@@ -6,6 +6,7 @@ import {
   type TextRun,
   type TextStyle,
 } from '@chockmark/core/checklists/formats/pdf/pdfPage';
+import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
 import { findMode } from '@chockmark/core/checklists/formats/statistics';
 import { findBareMarker, findListMarker } from '@chockmark/core/checklists/formats/text/parseLine';
 import { findCountedLines } from '@chockmark/core/checklists/formats/text/scanLines';
@@ -34,6 +35,7 @@ interface Decoration {
 }
 
 const FIGURE_PATTERN = /^[\d.]*\d$/;
+const SECTION_NUMBER_PATTERN = /^\d\.\d\d?(\.\d\d?)*(?: |$)/;
 const MIN_TAB_STOP_USE_COUNT = 3;
 const MAX_RULE_HEIGHT_PT = 2.5;
 
@@ -97,7 +99,14 @@ function createNumberingTest(rows: readonly Row[]): (row: Row) => boolean {
   const countedRows = new Set([...findCountedLines(figureRows)].map(({ row }) => row));
   return (row) =>
     countedRows.has(row) ||
+    hasSectionNumber(row) ||
     (countedRows.size > figureRows.length / 2 && FIGURE_PATTERN.test(row.phrases[0]?.text ?? ''));
+}
+
+/** `4.8.5` is never a figure, and `4.8` is none in front of a known title. */
+function hasSectionNumber({ phrases }: Row): boolean {
+  const match = SECTION_NUMBER_PATTERN.exec(phrases[0]?.text ?? '');
+  return match !== null && (match[1] !== undefined || recognizePhase(joinTexts(phrases)) !== null);
 }
 
 function splitMarker(

@@ -4,7 +4,7 @@ import { getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { isPageNumber, isRevisionLabel } from '@chockmark/core/checklists/formats/text/scanLines';
 import { groupItems } from '@chockmark/core/groupItems';
 
-import { groupRows, joinTexts, type Row } from './rows';
+import { groupRows, isMarkerCell, joinTexts, type Row } from './rows';
 
 export interface PageBody extends PdfPage {
   /** The text of the running header, row by row. */
@@ -38,7 +38,10 @@ export function removeMargins(pages: readonly PdfPage[]): PageBody[] {
     for (const [index, row] of rows.slice(0, MAX_MARGIN_ROW_COUNT).entries()) {
       const text = joinTexts(row.phrases);
       const isLabel = isPageNumber(text) || row.phrases.some((phrase) => isRevisionLabel(phrase.text));
-      const recurringFraction = joinTexts(row.phrases.filter(isRecurring)).length / text.length;
+      const recurringPhrases = row.phrases.filter(isRecurring);
+      const recurringFraction = joinTexts(recurringPhrases).length / text.length;
+      // Of numbered titles at the top of several pages, only the number recurs.
+      if (!isLabel && recurringFraction < 1 && recurringPhrases.every(isMarkerCell)) break;
       if (!isLabel && (recurringFraction < MIN_RECURRING_FRACTION || mayBeContent(row, text))) break;
       // Checks recur too, but no gap sets them apart from the next row.
       const gap = Math.abs((rows[index + 1]?.baseline ?? Infinity) - row.baseline);
