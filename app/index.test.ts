@@ -91,8 +91,10 @@ function startProcess(appState) {
   jest.requireActual('./index');
 }
 
-function killProcess() {
+function killProcess(downtimeMs) {
+  const restartMs = Date.now() + downtimeMs;
   jest.clearAllTimers();
+  jest.setSystemTime(restartMs);
   mockDevice.notifications.removeListeners();
 }
 
@@ -198,8 +200,7 @@ it.each(['ios', 'android'])(
     await pressNotificationButton(/Switch tank/, 'Switched');
     expect(findDisplayed(/Switch tank|Recording has stopped/)).toBeUndefined();
 
-    killProcess();
-    jest.setSystemTime(Date.now() + 3 * MS_PER_MINUTE);
+    killProcess(3 * MS_PER_MINUTE);
     expect(findDisplayed(/Recording has stopped/)).toBeDefined();
     startProcess('background');
     await deliverFixesUntil(fixes, () => findDisplayed(/BEFORE LANDING/));
