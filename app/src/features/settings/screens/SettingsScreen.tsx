@@ -33,6 +33,7 @@ export function SettingsScreen(): ReactElement {
       <CockpitSettings />
       <FlightLogSettings />
       <RowGroup>
+        <ListRow icon="shield-check-outline" title="Privacy" onPress={() => navigation.navigate('Privacy')} />
         <ListRow
           icon="information-outline"
           title="About Chockmark"
