@@ -11,7 +11,7 @@ const DEFAULT_MAX_SHORT_YEAR = 2059;
 const MAX_DATE_LENGTH = 40;
 
 const WEEKDAY_PATTERN =
-  /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|[a-z]+(?:tag|di)|mittwoch|dimanche|[dm][io]|fr|s[ao])\b/;
+  /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|[a-z]+(?:tag|di)|mittwoch|dimanche|[dm][io]|fr|s[ao]|lun|mer|jeu|ven|sam|dim|mar(?=\W+\w+\W+\w+\W+\d))\b/;
 /** German and French names, without accents. */
 const TRANSLATED_MONTH_NAMES = [
   'januar februar marz april mai juni juli august september oktober november dezember',

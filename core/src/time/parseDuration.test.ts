@@ -60,3 +60,7 @@ describe('parseTotalDuration', () => {
     expect(parseTotalDuration(text)).toBeNull();
   });
 });
+
+it('parses minutes without hours', () => {
+  expect(['45 min', '90m', '1h 5m'].map(parseDuration)).toEqual([45, 90, 65]);
+});

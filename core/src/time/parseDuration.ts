@@ -15,7 +15,7 @@ export function parseDuration(text: string): number | null {
   const decimalHours = DECIMAL_HOURS_PATTERN.exec(trimmedText)?.[1];
   if (decimalHours) return Math.round(Number(decimalHours.replace(',', '.')) * MINUTES_PER_HOUR);
   const match = HOURS_MINUTES_PATTERN.exec(trimmedText) ?? MINUTES_PATTERN.exec(trimmedText);
-  return match ? Number(match[1]) * MINUTES_PER_HOUR + Number(match[2]) : null;
+  return match ? Number(match[1] ?? 0) * MINUTES_PER_HOUR + Number(match[2]) : null;
 }
 
 /** Parses a career total such as `1312:45`. Returns null for `1,312`, which is either 1312 or 1.312 hours. */

@@ -2,6 +2,7 @@ import { normalizeTailNumber } from '@chockmark/core/aircraft/aircraft';
 import { groupItems } from '@chockmark/core/groupItems';
 import type { Flight } from '@chockmark/core/logbook/flight';
 import { getEndTime, getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { mayBeMergedLeg } from '@chockmark/core/logbook/formats/duplicates';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
 /** Rounded clock times can make two consecutive flights overlap by this much at each end. */
@@ -25,6 +26,11 @@ function getIntervals(flights: readonly Flight[], isCandidate: boolean): FlightI
   });
 }
 
+/** False for a flight that version 1 imported, which stored no source keys. */
+export function isImported({ sourceKeys }: Flight): boolean {
+  return sourceKeys.length > 0;
+}
+
 function getContainedIds({ id, mergedIds }: Flight): string[] {
   return [id, ...mergedIds];
 }
@@ -39,10 +45,18 @@ export function findOverlappingFlights(
   // Identical rows share a source key, so only the keys that a merge added identify a flight.
   const existingKeys = new Set(existingFlights.flatMap(({ sourceKeys }) => sourceKeys));
   const mergedKeys = new Set(existingFlights.flatMap(({ sourceKeys }) => sourceKeys.slice(1)));
+  const existingByDate = groupItems(existingFlights, ({ date }) => date);
+  const sharesUnkeyedLeg = (flight: Flight): boolean =>
+    (existingByDate.get(flight.date) ?? []).some(
+      (existing) =>
+        isImported(existing) !== isImported(flight) &&
+        (mayBeMergedLeg(flight, existing) || mayBeMergedLeg(existing, flight)),
+    );
   const overlapping = new Set(
     candidates.filter(
       (flight) =>
         getContainedIds(flight).some((id) => existingIds.has(id)) ||
+        sharesUnkeyedLeg(flight) ||
         flight.sourceKeys.some((key, index) => (index === 0 ? mergedKeys : existingKeys).has(key)),
     ),
   );

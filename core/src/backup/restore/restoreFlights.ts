@@ -1,13 +1,14 @@
 import { getFlightFingerprint } from '@chockmark/core/backup/history';
 import type { Flight } from '@chockmark/core/logbook/flight';
-import { matchFlights } from '@chockmark/core/logbook/formats/duplicates';
+import { getStartTime } from '@chockmark/core/logbook/flightTimes';
+import { createLikelyDuplicateFinder, matchFlights } from '@chockmark/core/logbook/formats/duplicates';
 import { type ReportProgress, forEachInBatches } from '@chockmark/core/progress';
 import isEqual from 'fast-deep-equal';
 
 import { describeFlight, listChangedValues } from './differenceText';
 import { describeFlightValues } from './flightValues';
 import { filterLocalOnly, getId, matchRecords, type MergeCounts } from './matchRecords';
-import { findOverlappingFlights } from './overlappingFlights';
+import { findOverlappingFlights, isImported } from './overlappingFlights';
 import {
   type Ancestry,
   type ChangedValue,
@@ -51,6 +52,10 @@ function decideVersion(
   const { local, backup } = versions;
   const isSameRecord = local.id === backup.id;
   const hasSameOrigin = isSameRecord || local.sourceKeys.some((key) => backup.sourceKeys.includes(key));
+  // The import that stored a source key also read more of the row.
+  const areImportsOfOneRow = [local, backup].every(
+    ({ editedByHand, events }) => !editedByHand && events.length === 0,
+  );
   const hasOwnValues = {
     // An edited local version may lack a value because the pilot cleared it.
     local: (isSameRecord && local.editedByHand) || changedValues.some((value) => value.local !== ''),
@@ -60,8 +65,26 @@ function decideVersion(
     (isSameRecord ? preferDescendant(ancestry, mapVersions(versions, getFlightFingerprint)) : null) ??
     (hasSameOrigin ? preferEdited(mapVersions(versions, ({ editedByHand }) => editedByHand)) : null) ??
     preferEdited(hasOwnValues) ??
+    (areImportsOfOneRow ? preferEdited(mapVersions(versions, isImported)) : null) ??
     CONFLICT
   );
+}
+
+/** Pairs imported flights with similar ones that have no source key, because they were typed or edited in version 1. */
+function matchSimilarFlights({ local, backup }: Versions<readonly Flight[]>): Map<Flight, Flight> {
+  const backupByLocal = new Map<Flight, Flight>();
+  for (const isLocalImported of [true, false]) {
+    const selectFlights = (flights: readonly Flight[], hasSourceKey: boolean): Flight[] =>
+      flights.filter((flight) => flight.mergedIds.length === 0 && isImported(flight) === hasSourceKey);
+    const findSimilarFlight = createLikelyDuplicateFinder(selectFlights(local, isLocalImported));
+    for (const flight of selectFlights(backup, !isLocalImported)) {
+      const match = findSimilarFlight(flight);
+      // `findOverlappingFlights` compares two flights that both have clock times.
+      if (match && !(getStartTime(match) && getStartTime(flight)) && !backupByLocal.has(match))
+        backupByLocal.set(match, flight);
+    }
+  }
+  return new Map([...backupByLocal].map(([localFlight, backupFlight]) => [backupFlight, localFlight]));
 }
 
 /** Matches flights by id, and then as an import does, which finds those that were typed or imported again. */
@@ -76,7 +99,12 @@ export async function compareFlights(
     filterLocalOnly(localFlights, idMatches),
     reportProgress,
   );
-  const matches = new Map([...idMatches, ...contentMatches]);
+  const exactMatches = new Map([...idMatches, ...contentMatches]);
+  const similarMatches = matchSimilarFlights({
+    local: filterLocalOnly(localFlights, exactMatches),
+    backup: backupFlights.filter((flight) => !exactMatches.has(flight)),
+  });
+  const matches = new Map([...exactMatches, ...similarMatches]);
   const localOnly = filterLocalOnly(localFlights, matches);
   const localOnlyById = new Map(localOnly.map((flight) => [flight.id, flight]));
   const hasUnknownEdits = (flight: Flight): boolean =>

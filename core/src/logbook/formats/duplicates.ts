@@ -6,6 +6,7 @@ import { getPilotLandingCount } from '@chockmark/core/logbook/logbookDetailsValu
 import type { ReportProgress } from '@chockmark/core/progress';
 import { addDays } from '@chockmark/core/time/calendarDate';
 
+import { LOCAL_FLIGHT_PATTERN } from './import/readRoute';
 import { getArrivalText, getDepartureText } from './writers/columns';
 
 const MINUTES_PER_TENTH_OF_HOUR = 6;
@@ -36,7 +37,10 @@ function getSummaryKey(flight: Flight, resolutionMinutes = 1): string {
     flight.date,
     normalizeTailNumber(flight.tailNumber),
     getDepartureText(flight),
-    getArrivalText(flight),
+    getArrivalText(flight).replace(
+      LOCAL_FLIGHT_PATTERN,
+      () => getDepartureText(flight) || getArrivalText(flight),
+    ),
     minutes && Math.round(minutes / resolutionMinutes) * resolutionMinutes,
     getPilotLandingCount(flight),
   ]
@@ -173,6 +177,19 @@ function isSimilar(first: Flight, second: Flight): boolean {
   );
 }
 
+/** True if `leg` may be a part of `merged`, whose parts neither clock times nor source keys identify. */
+export function mayBeMergedLeg(leg: Flight, merged: Flight): boolean {
+  const idents = [null, merged.depIdent, ...merged.viaIdents, merged.arrIdent];
+  return (
+    merged.mergedIds.length >= Math.max(1, merged.sourceKeys.length) &&
+    (getStartTime(leg) === null || getStartTime(merged) === null) &&
+    leg.date === merged.date &&
+    normalizeTailNumber(leg.tailNumber) === normalizeTailNumber(merged.tailNumber) &&
+    (getLoggedMinutes(leg) ?? 0) <= (getLoggedMinutes(merged) ?? Infinity) &&
+    (idents.includes(leg.depIdent) || idents.includes(leg.arrIdent))
+  );
+}
+
 /** Bounds the comparisons per row in a log with an unrealistic number of flights on one date. */
 const MAX_CANDIDATE_COUNT = 100;
 
@@ -189,7 +206,8 @@ export function createLikelyDuplicateFinder(
     );
     const match =
       candidates.find((candidate) => isOverlapping(flight, candidate)) ??
-      candidates.find((candidate) => !claimedFlights.has(candidate) && isSimilar(flight, candidate));
+      candidates.find((candidate) => !claimedFlights.has(candidate) && isSimilar(flight, candidate)) ??
+      candidates.find((candidate) => mayBeMergedLeg(flight, candidate));
     if (match) claimedFlights.add(match);
     return match;
   };

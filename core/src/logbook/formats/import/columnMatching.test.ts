@@ -1,5 +1,5 @@
 import { getFlightTotals } from '@chockmark/core/logbook/totals';
-import { readLogbookText } from '@chockmark/test/logbook/importCsv';
+import { planCsvImport, readLogbookText } from '@chockmark/test/logbook/importCsv';
 
 const EXPECTED_FLIGHT = { date: '2026-05-17', tailNumber: 'D-EABC', depIdent: 'EDMA', arrIdent: 'EDML' };
 const EXPECTED_TOTALS = { blockMinutes: 54, landingCount: 3 };
@@ -184,5 +184,59 @@ describe('duration unit', () => {
       durationUnit: 'hoursDotMinutes',
     });
     expect(totals.blockMinutes).toBe(90);
+  });
+});
+
+describe('home-made spreadsheets', () => {
+  it.each([
+    [
+      'hours and minutes in two columns',
+      'Datum;Flugzeit;;Landungen\n;Std.;Min.;\n03.05.2025;0;45;1\n04.05.2025;1;10;2',
+      115,
+      3,
+    ],
+    [
+      'a name merged across hours and minutes',
+      'Date,Total time,,Ldg\n2025-05-03,0,45,1\n2025-05-04,1,10,2',
+      115,
+      3,
+    ],
+    [
+      'minutes, and take-offs as the only count',
+      'Datum;Minuten;Starts\n03.05.2025;45;1\n04.05.2025;70;5',
+      115,
+      6,
+    ],
+    [
+      'a short running total',
+      'Date,Hours,Total hours\n2025-05-03,1.2,11.2\n2025-05-04,2.3,13.5\n2025-05-05,0.5,14',
+      240,
+      0,
+    ],
+    [
+      'Hobbs readings and touch-and-goes',
+      'Date,Instructor,Hobbs start,Hobbs end,Touch and go,Full stop\n2025-05-03,Bob,1234.5,1235.7,7,1',
+      72,
+      8,
+    ],
+    [
+      'French weekdays and names',
+      'Date;HDV;Atterros\nsam. 3 mai 2025;0h45;1\nmar. 6 mai 2025;1h10;2',
+      115,
+      3,
+    ],
+  ])('adds up a table with %s', async (_name, csv, blockMinutes, landingCount) => {
+    expect((await planCsvImport(csv)).totals).toMatchObject({ blockMinutes, landingCount });
+  });
+
+  it('repeats the cell above a ditto mark, and the date of the previous leg', async () => {
+    const { newFlights } = await planCsvImport(
+      'Datum;Maschine;Von;Nach;Blockzeit\n03.05.2025;D-EABC;EDMA;EDML;0:45\n〃;〃;EDML;EDMS;0:30\n;;EDMS;EDMA;0:50',
+    );
+    expect(newFlights.map(({ date, tailNumber }) => `${date} ${tailNumber}`)).toEqual([
+      '2025-05-03 D-EABC',
+      '2025-05-03 D-EABC',
+      '2025-05-03 ',
+    ]);
   });
 });

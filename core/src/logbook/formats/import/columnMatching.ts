@@ -42,7 +42,7 @@ const MIN_DOT_MINUTES_SAMPLE_COUNT = 12;
 const MAX_COMPARED_ROW_COUNT = 200;
 
 export function isNamedInMinutes({ name }: TableColumn): boolean {
-  return /(?:\b|_)min(?:s|ute[ns])?\b|minutes$/i.test(name);
+  return /(?:\b|_)min(?:s|ute[ns])?\b|minute[ns]$|(?:^| )m[mn]$/i.test(name);
 }
 
 function selectColumns(table: LogbookTable, targets: readonly ColumnTarget[], kind: CellKind): TableColumn[] {

@@ -6,13 +6,13 @@ import { type CellKind, type Target, TARGET_DEFINITIONS, TARGETS } from './targe
 
 /** English, German and French spellings by canonical term. The empty term lists the ignored words. */
 const SPELLINGS: Record<string, string> = {
-  '': 'of the as and de du des d la le et und der utc z zulu gmt local lt lokal locale hh mm hhmm h dec decimal min mins minutes minuten',
-  time: 'times duration hours hour hrs hr zeit dauer stunden std temps duree heure heures uhrzeit',
+  '': 'of the as and de du des d la le et und der davon dont utc z zulu gmt local lt lokal locale hh mm hhmm h dec decimal min mins minutes minuten',
+  time: 'times duration hours hour hrs hr zeit dauer stunden std temps duree heure heures uhrzeit hdv',
   count: 'number no nr num nb nbr nombre anzahl anz',
   total: 'tot totals totale gesamt all',
   flight: 'flt flying flown flug vol',
   aircraft: 'ac acft plane airplane aeroplane flugzeug luftfahrzeug lfz avion aeronef appareil',
-  registration: 'reg regn rego kennzeichen kennung immatriculation immat callsign',
+  registration: 'reg regn rego kennzeichen kennz kennung immatriculation immat callsign',
   type: 'typ muster',
   model: 'modell modele',
   place: 'airport airfield aerodrome ad af apt icao location ort flugplatz platz lieu terrain aeroport',
@@ -20,13 +20,13 @@ const SPELLINGS: Record<string, string> = {
   arrival: 'arr arrive arrived arrivee ankunft',
   takeoff: 'takeoffs tko tkof starts decollage decollages',
   landing:
-    'landings ldg ldgs lndg lndgs lnd land lands landung landungen atterrissage atterrissages att atterr',
+    'landings ldg ldgs lndg lndgs lnd land lands landung landungen atterrissage atterrissages att atterr atterro atterros',
   day: 'tag jour',
   night: 'nite ngt nacht nuit nachtflug',
   block: 'blocks bloc blk chocks brakes',
   pic: 'p1 cdb captain command commander kommandant',
   copilot: 'sic p2 copi copilote kopilot cop fo',
-  dual: 'dc put doppelsteuer',
+  dual: 'dc put doppelsteuer schulung schulzeit ausbildung double',
   received: 'rcvd recd rec recv',
   instructor: 'cfi fi lehrer fluglehrer instructeur',
   instrument: 'inst instr instruments',
@@ -35,10 +35,15 @@ const SPELLINGS: Record<string, string> = {
   approach: 'approaches app apps appr apch iap anfluge approche approches',
   name: 'names nom',
   end: 'stop finish ende fin',
+  'day landing': 'taglandung taglandungen',
+  'night landing': 'nachtlandung nachtlandungen',
+  'night time': 'nachtzeit nachtflugzeit',
+  'departure place': 'abflugplatz startflugplatz startflughafen abflughafen',
+  'arrival place': 'zielplatz zielflugplatz landeflugplatz zielflughafen',
   'tail count': 'tailnumber tailno',
   'total time': 'gesamtzeit gesamtflugzeit',
   'block time': 'blockzeit',
-  'flight time': 'flugzeit flugdauer flugstunden',
+  'flight time': 'flugzeit flugdauer flugstunden flugminuten',
   'aircraft type': 'flugzeugtyp flugzeugmuster',
 };
 
@@ -46,11 +51,11 @@ const SPELLINGS: Record<string, string> = {
 const PHRASES: readonly (readonly [RegExp, string])[] = [
   [/\(s\)|\b(?:in|en) (?:minute[ns]|hours|stunden|heures|utc)\b/g, ''],
   [/\ba\/c\b/, 'aircraft'],
-  [/\bt\/o\b|\btake.offs?\b/, 'takeoff'],
+  [/\bt\/os?\b|\btake.offs?\b/, 'takeoff'],
   [/\bx.c\b|\b(?:x|cross).?(?:country|ctry|cnty)/, 'xc'],
   [/\bco.pilote?\b|second.in.command|first officer/, 'copilot'],
   [/(?:pilot.)?\bin.command|commandant de bord|verantwortlicher pilot/, 'pic'],
-  [/double.commandes?|\bp\/ut\b|\bpu\/t\b/, 'dual'],
+  [/double.commandes?|\bp\/ut\b|\bpu\/t\b|\bp2\/(?:put|dual)\b|\bdual(?:\/| or )p2\b/, 'dual'],
   [/single.engine|\bmonomoteur/, 'se'],
   [/multi.?engine|\bmultimoteur/, 'me'],
   [/full.?stops?/, 'fs'],
@@ -69,7 +74,8 @@ const NAMES: Partial<Record<Target, string>> = {
   landing: 'on, touchdown, wheels on, flight end, landezeit, ankunftszeit',
   engineStart: 'engine on, motor an',
   engineStop: 'engine off, motor aus, shutdown',
-  blockMinutes: 'total flight, total, block, total block, time, logged, tt, hobbs',
+  blockMinutes:
+    'total flight, total, block, total block, time, logged, tt, hobbs, minutes, minuten, min, mins',
   flightMinutes: 'airborne, air time, flight time',
   picMinutes: 'pic',
   dualMinutes: 'dual received, dual, instruction received, student',
@@ -117,11 +123,11 @@ const NAMES: Partial<Record<Target, string>> = {
   tailNumber: 'registration, tail, aircraft id, ident, identification, call sign, n number, aircraft',
   aircraftType: 'type, type code, icao type, model, make model, make model variant, aircraft',
   departure:
-    'departure, origin, adep, route flight from, von, startort, abflugort, startplatz, start, provenance',
+    'departure, origin, adep, route flight from, von, startort, abflugort, startplatz, start, provenance, origine, de',
   arrival:
-    'arrival, destination, dest, des, ades, route flight to, nach, landeort, zielort, ankunftsort, landeplatz, ziel, landing',
+    'arrival, destination, dest, des, ades, route flight to, nach, landeort, zielort, ankunftsort, landeplatz, ziel, landing, vers, a',
   route: 'flight route, from to, strecke, flugstrecke, trajet, itineraire',
-  picName: 'pic, pilot, pilote, flugzeugfuhrer',
+  picName: 'pic, pilot, pilote, flugzeugfuhrer, fuhrer',
   instructorName: 'instructor',
   otherPersonName:
     'copilot, student, passenger, passengers, pax, crew, safety pilot, begleiter, passagier, passager, passagers, eleve',

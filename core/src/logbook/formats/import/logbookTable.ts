@@ -150,7 +150,28 @@ function createColumns({ names, rows }: TableLayout): TableColumn[] {
     return { name, shortName: names[index]?.shortName ?? '', samples: [] };
   });
   collectSamples(columns, rows);
-  return columns;
+  return columns.map((column, index) => nameMinutesColumn(column, columns[index - 1]));
+}
+
+/** True if `column` has the name of a duration, and only whole numbers. */
+export function hasWholeHours({ name, shortName, samples }: TableColumn): boolean {
+  return (
+    samples.every((text) => /^\d+$/.test(text)) &&
+    [name, shortName]
+      .flatMap(findNameMatches)
+      .some(({ target }) => TARGET_DEFINITIONS[target].kind === 'duration')
+  );
+}
+
+/** The name of a duration may be merged across one column for its hours and one for its minutes. */
+function nameMinutesColumn(column: TableColumn, previous: TableColumn | undefined): TableColumn {
+  const holdsMinutes =
+    previous &&
+    column.shortName === '' &&
+    column.samples.length > 0 &&
+    column.samples.every((text) => /^[0-5]?\d$/.test(text)) &&
+    hasWholeHours(previous);
+  return holdsMinutes ? { ...column, name: `${previous.name} (min)`, shortName: 'min' } : column;
 }
 
 function collectSamples(columns: readonly TableColumn[], rows: readonly CsvRow[]): void {

@@ -14,8 +14,15 @@ import {
 } from './cellValues';
 import { findNameMatches, TARGETS_BY_PRIORITY } from './columnNames';
 import { isDateCell } from './dateCells';
-import type { LogbookTable, TableColumn } from './logbookTable';
-import { type CellKind, type ColumnTarget, type Target, TARGET_DEFINITIONS, TARGETS } from './targets';
+import { hasWholeHours, type LogbookTable, type TableColumn } from './logbookTable';
+import {
+  type CellKind,
+  type ColumnTarget,
+  getCellKind,
+  type Target,
+  TARGET_DEFINITIONS,
+  TARGETS,
+} from './targets';
 
 type CellPredicate = (text: string) => boolean;
 
@@ -62,8 +69,17 @@ const DIVIDED_TARGETS: readonly Target[] = [
   'nightDualMinutes',
 ];
 
-/** Real durations or counts rise or fall strictly over this many rows in fewer than 1 of 20,000 tables. */
+/** Real durations or counts rise or fall this steadily over this many rows in about 1 of 10,000 tables. */
 const MIN_CUMULATIVE_SAMPLE_COUNT = 8;
+const MIN_CUMULATIVE_STEP_FRACTION = 0.9;
+
+const LANDING_TARGETS: readonly Target[] = [
+  'landingCount',
+  'dayLandingCount',
+  'nightLandingCount',
+  'dayFullStopCount',
+  'dayTouchAndGoCount',
+];
 
 interface Candidate extends TableColumn {
   target: ColumnTarget | undefined;
@@ -78,10 +94,22 @@ function isRowCounter({ samples }: TableColumn): boolean {
 }
 
 /** Recognises a running total, which must not be added up again. */
-function isCumulative({ samples }: TableColumn): boolean {
-  const values = samples.map((text) => parseDurationCell(text, 'hours') ?? NaN);
-  const signs = new Set(values.slice(1).map((value, index) => Math.sign(value - (values[index] ?? NaN))));
-  return values.length >= MIN_CUMULATIVE_SAMPLE_COUNT && signs.size === 1 && (signs.has(1) || signs.has(-1));
+function isCumulative(column: TableColumn, columns: readonly TableColumn[]): boolean {
+  const parseSamples = ({ samples }: TableColumn): number[] =>
+    samples.map((text) => parseDurationCell(text, 'hours') ?? NaN);
+  const values = parseSamples(column);
+  const steps = values.slice(1).map((value, index) => value - (values[index] ?? NaN));
+  if (values.length >= MIN_CUMULATIVE_SAMPLE_COUNT) {
+    return [1, -1].some(
+      (sign) =>
+        steps.filter((step) => Math.sign(step) === sign).length >=
+        MIN_CUMULATIVE_STEP_FRACTION * steps.length,
+    );
+  }
+  // In a short table, each step must be the value in the column to the left.
+  const previous = columns[columns.indexOf(column) - 1];
+  const addends = previous && /tot|gesamt|sum|cumul/i.test(column.name) ? parseSamples(previous) : [];
+  return steps.length > 1 && steps.every((step, index) => step === addends[index + 1]);
 }
 
 function findColumn(columns: readonly Candidate[], target: Target): Candidate | undefined {
@@ -107,13 +135,34 @@ function assignByName(
   }
 }
 
-function assignByValues(columns: readonly Candidate[]): void {
+/** Beside known names, only a tail number is distinctive enough. */
+function assignByValues(columns: readonly Candidate[], hasKnownHeader: boolean): void {
   for (const [target, isMatch] of VALUE_PREDICATES) {
+    if (hasKnownHeader && target !== 'tailNumber') continue;
     const column = columns.find(
       (candidate) => !candidate.target && !isRowCounter(candidate) && hasMajority(candidate, isMatch),
     );
     if (column && !findColumn(columns, target)) column.target = target;
   }
+}
+
+/** True for the minutes of a duration whose whole hours are in the `previous` column. The two are added. */
+function isMinutesPart({ shortName }: TableColumn, previous: TableColumn | undefined): boolean {
+  return (
+    previous !== undefined && /^m(?:in(?:s|ute[ns])?|m|n)\.?$/i.test(shortName) && hasWholeHours(previous)
+  );
+}
+
+/** A table without a column of landings may count them as full stops and touch-and-goes, or as take-offs. */
+function assignImpliedLandings(columns: readonly Candidate[]): void {
+  if (LANDING_TARGETS.some((target) => findColumn(columns, target)?.samples.length)) return;
+  const fullStops = findColumn(columns, 'manualFullStopCount');
+  const takeOffs = findColumn(columns, 'manualTakeOffCount');
+  const touchAndGoes = columns.find(({ name, target }) => !target && /^touch|^t ?[&/+] ?g/i.test(name));
+  if (fullStops) {
+    fullStops.target = 'dayFullStopCount';
+    if (touchAndGoes) touchAndGoes.target = 'dayTouchAndGoCount';
+  } else if (takeOffs && !findColumn(columns, 'landingCount')) takeOffs.target = 'landingCount';
 }
 
 /** Corrects the targets whose meaning depends on the other columns. */
@@ -152,21 +201,24 @@ export function proposeTargets(table: LogbookTable): ColumnTarget[] {
       fallbackTarget: fallbackTargets.get(key),
     };
   });
-  const columns = allColumns.filter(({ fallbackTarget }) => !fallbackTarget);
+  const columns = allColumns.filter(
+    (column, index) => !column.fallbackTarget && !isMinutesPart(column, allColumns[index - 1]),
+  );
   const hasValuesOfKind = (column: TableColumn, kind: CellKind): boolean =>
     hasMajority(column, KIND_PREDICATES[kind]);
   assignByName(
     columns,
     'name',
     (column, kind) =>
-      hasValuesOfKind(column, kind) && !((kind === 'duration' || kind === 'count') && isCumulative(column)),
+      hasValuesOfKind(column, kind) &&
+      !((kind === 'duration' || kind === 'count') && isCumulative(column, columns)),
   );
   const cumulativeColumns = columns.filter(
-    (column) => !column.target && !table.preset && isCumulative(column),
+    (column) => !column.target && !table.preset && isCumulative(column, columns),
   );
   for (const column of cumulativeColumns) column.target = 'extra';
   assignByName(columns, 'shortName', hasValuesOfKind);
-  if (!table.hasKnownHeader) assignByValues(columns);
+  if (!table.preset) assignByValues(columns, table.hasKnownHeader);
   // An empty column states that nothing was logged, and unreadable values must be reported.
   assignByName(
     columns,
@@ -174,10 +226,17 @@ export function proposeTargets(table: LogbookTable): ColumnTarget[] {
     (column, kind) =>
       (column.samples.length === 0 && kind !== 'clockTime') || kind === 'date' || kind === 'count',
   );
-  if (!table.preset) resolveDependentTargets(columns);
+  if (!table.preset) {
+    resolveDependentTargets(columns);
+    assignImpliedLandings(columns);
+  }
   const dateColumn = findColumn(columns, 'date') ?? columns.find((column) => hasMajority(column, isDateCell));
   if (dateColumn) dateColumn.target ??= 'date';
-  return allColumns.map(({ target, fallbackTarget }) => fallbackTarget ?? target ?? 'extra');
+  return allColumns.map((column, index) => {
+    const previous = allColumns[index - 1];
+    const isAdded = isMinutesPart(column, previous) && getCellKind(previous?.target) === 'duration';
+    return column.fallbackTarget ?? (isAdded ? previous : column)?.target ?? 'extra';
+  });
 }
 
 /** Returns every target, starting with those whose kind fits the values of `column`. */

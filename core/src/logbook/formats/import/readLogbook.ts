@@ -48,7 +48,14 @@ export interface ReadContext {
 }
 
 const DEFAULT_FLIGHT = createFlight({ id: 'imported', date: '2000-01-01', tailNumber: '' });
-const DITTO_PATTERN = /^(?:|["〃„”]|''|dit?to|idem)$/i;
+const DITTO_PATTERN = /^(?:-?["〃„”]-?|''|dit?to|dto\.?|idem)$/i;
+
+function resolveDittoMarks({ lineNumber, cells }: CsvRow, previous: CsvRow | undefined): CsvRow {
+  return {
+    lineNumber,
+    cells: cells.map((cell, index) => (DITTO_PATTERN.test(cell.trim()) && previous?.cells[index]) || cell),
+  };
+}
 
 /** Some pilots repeat simulator time as total time, and others leave the total empty. Returns null for a flight. */
 function readSessionMinutes(row: RowReader, aircraft: StatedAircraft, times: FlightTimes): number | null {
@@ -164,6 +171,7 @@ export async function readLogbook(
   const getZoneOffsetMinutes = matching.timeReference.value === 'local' ? getUtcOffsetMinutes : null;
   const truncatedRow = findTruncatedRow(table);
   const file: LogbookFile = { rows: [], skippedRows: [] };
+  let resolvedRow: CsvRow | undefined;
 
   function readDate(csvRow: CsvRow, row: RowReader): string {
     const text = getDateText(csvRow);
@@ -171,8 +179,8 @@ export async function readLogbook(
     if (
       table.preset === null &&
       previousDate &&
-      DITTO_PATTERN.test(text) &&
-      row.getText('tailNumber') &&
+      text === '' &&
+      (row.getText('tailNumber') || row.getText('arrival')) &&
       (row.getText('departure') || row.getText('route'))
     ) {
       row.warnings.push('The date is taken from the row above.');
@@ -200,9 +208,14 @@ export async function readLogbook(
     const hasExcessCells = cells.length > table.columns.length;
     const alignedRow = hasExcessCells ? joinExcessCells(csvRow, matching) : csvRow;
     if (!alignedRow) throw createMisalignmentError();
-    const row = createRowReader(alignedRow);
+    resolvedRow = table.preset ? alignedRow : resolveDittoMarks(alignedRow, resolvedRow);
+    const row = createRowReader(resolvedRow);
     const aircraft = readAircraft(row);
-    const flight = readFlight(row, aircraft, readTimes(row, readDate(csvRow, row), getZoneOffsetMinutes));
+    const flight = readFlight(
+      row,
+      aircraft,
+      readTimes(row, readDate(resolvedRow, row), getZoneOffsetMinutes),
+    );
     if (hasExcessCells && row.hasUnreadableCell) throw createMisalignmentError();
     if (hasExcessCells || csvRow === truncatedRow)
       row.warnings.push(`${describeCellCount()} Check its values.`);

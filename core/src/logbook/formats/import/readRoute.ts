@@ -6,7 +6,7 @@ import type { RowReader } from './rowReader';
 
 type Route = Pick<Flight, 'depIdent' | 'depName' | 'arrIdent' | 'arrName' | 'viaIdents'>;
 
-const LOCAL_FLIGHT_PATTERN = /^(?:local|lcl|lokal)$/i;
+export const LOCAL_FLIGHT_PATTERN = /^(?:local|lcl|lokal)$/i;
 /** Words of a route that name no location. */
 const ROUTE_FILLER_PATTERN = /^(?:local|lcl|lokal|dct|direct|to|via)$/i;
 /** Matches a database code such as `FR-0329`, whose hyphen is no separator. */

@@ -6,7 +6,7 @@ import { DEFAULT_MAX_ROLLOVER_MINUTES, resolveClockTimes } from '@chockmark/core
 import { DATE_ORDERS, parseDate } from '@chockmark/core/time/parseDate';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_MINUTE } from '@chockmark/core/time/units';
 
-import { parseClockTimeCell, parseUtcOffsetCell } from './cellValues';
+import { parseClockTimeCell, parseMeterCell, parseUtcOffsetCell } from './cellValues';
 import type { RowReader } from './rowReader';
 import type { Target } from './targets';
 
@@ -138,7 +138,15 @@ function deriveTotalMinutes(row: RowReader): number | null {
   const partitionSums = PARTITIONS.map((targets) =>
     targets.reduce((sum, target) => sum + getMinutes(target), 0),
   );
-  return Math.max(functionMinutes, ...partitionSums) || null;
+  return Math.max(functionMinutes, ...partitionSums) || readHobbsMinutes(row);
+}
+
+function readHobbsMinutes(row: RowReader): number | null {
+  const [start, end] = (['hobbsStart', 'hobbsEnd'] as const).map((target) =>
+    row.getValue(target, parseMeterCell, 'a number'),
+  );
+  const minutes = start && end ? Math.round((end - start) * MINUTES_PER_HOUR) : 0;
+  return minutes > 0 && minutes <= MINUTES_PER_DAY ? minutes : null;
 }
 
 /**
