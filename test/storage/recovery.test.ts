@@ -1,6 +1,6 @@
 import { getFlightState } from '@chockmark/core/recording/recordingState';
-import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
 import { flushPromises } from '@chockmark/test/fakes/flushPromises';
+import { DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/manualClock';
 import { createTestFlight } from '@chockmark/test/logbook/testFlights';
 import { createCircuitScenario } from '@chockmark/test/scenarios/scenarios';
 
@@ -143,7 +143,7 @@ it.each([/\.jsonl$/, /index/])(
       if (!disk.replicaFiles.has(path) && pathPattern.test(path))
         replicaFiles.set(path, bytes.subarray(0, 9));
     }
-    expect(await readDiskData(wipeDatabase({ replicaFiles }))).toEqual(data);
+    expect(await readDiskData(wipeDatabase({ ...disk, replicaFiles }))).toEqual(data);
   },
 );
 
