@@ -15,15 +15,16 @@ import { updateSettings } from '@/storage/settingsRepository';
 import { createSnapshot } from '@/storage/snapshot';
 import { readTrack } from '@/storage/trackRepository';
 import storageFixture from './fixtures/storage-v1.json';
-import { copyDiskImage, createDiskServices, launchTestRuntime, restoreFile } from './testRuntime';
+import {
+  copyDiskImage,
+  createDiskServices,
+  launchTestRuntime,
+  parseDiskFixture,
+  restoreFile,
+} from './testRuntime';
 import { VERSION_1_RECORDS } from './version1Records';
 
-const fixtureDisk = {
-  entries: new Map(Object.entries(storageFixture.entries)),
-  files: new Map(
-    Object.entries(storageFixture.files).map(([filePath, text]) => [filePath, Buffer.from(text)]),
-  ),
-};
+const fixtureDisk = parseDiskFixture(storageFixture);
 
 async function expectVersion1Data(disk) {
   const { database, services } = await launchTestRuntime(disk);

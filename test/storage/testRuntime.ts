@@ -32,6 +32,22 @@ export async function createDiskImage(
   return { entries: (await createSeededStore(seedData)).entries, files };
 }
 
+type TextsByName = Record<string, string>;
+
+export function parseDiskFixture(fixture: {
+  entries: TextsByName;
+  files: TextsByName;
+  replicaFiles?: TextsByName;
+}): DiskImage {
+  const encodeFiles = (texts: TextsByName = {}): DiskImage['files'] =>
+    new Map(Object.entries(texts).map(([path, text]) => [path, Buffer.from(text)]));
+  return {
+    entries: new Map(Object.entries(fixture.entries)),
+    files: encodeFiles(fixture.files),
+    replicaFiles: encodeFiles(fixture.replicaFiles),
+  };
+}
+
 export function copyDiskImage({ keyValueStore, fileStore, replicaStore }: FakeServices): DiskImage {
   return {
     entries: new Map(keyValueStore.entries),

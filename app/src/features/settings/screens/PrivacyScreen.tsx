@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { Screen } from '@/components/screen/Screen';
 import { InfoSections, type RowsBySection } from '@/features/settings/components/InfoSections';
 
-/** States the same facts as docs/privacy.md. */
+/** Summarises docs/privacy.md. */
 const ROWS_BY_SECTION: RowsBySection = {
   'On the phone': [
     {
