@@ -1,3 +1,6 @@
+// Must be evaluated before PDF.js.
+import './hermesPolyfills';
+
 import type { PdfPage } from '@chockmark/core/checklists/formats/pdf/pdfPage';
 import { InputError } from '@chockmark/core/errors';
 import type { ReportProgress } from '@chockmark/core/progress';
@@ -12,7 +15,6 @@ import {
 
 import { interpretPage } from './interpretPage';
 import { assertInflatedSize, createComplexityError, EXCERPT_ADVICE, PDF_LIMITS } from './pdfLimits';
-import './hermesPolyfills';
 
 /** Opens `bytes` for text extraction: no image is decoded, and no font is installed or fetched. */
 export function openPdf(bytes: Uint8Array, worker?: PDFWorker): PDFDocumentLoadingTask {
