@@ -40,10 +40,10 @@ function applyPhaseOffer(
     case 'afterTakeoff':
       return offerPhase(progress, context, 'after-take-off', timeMs);
     case 'cruise': {
-      // A descent that ends in cruise was only a change of level, so the next one needs its checklist again.
+      // A descent that ends in a climb to cruise was no arrival, so the next one needs its checklists again.
       const isLevelChange = progress.offeredPhases.at(-1) === 'descent';
       const clearedProgress = isLevelChange
-        ? omitUnfinishedReport(clearPhases(progress, context, ['descent', 'descent'], 'cruise'))
+        ? omitUnfinishedReport(clearPhases(progress, context, ['descent', 'final'], 'cruise'))
         : progress;
       return offerPhase(clearedProgress, context, 'cruise', timeMs);
     }
@@ -103,6 +103,10 @@ function getNextProgress(
         ? offerPhase(resetOffer(clearedProgress, 'before-taxi'), context, 'before-taxi', timeMs)
         : clearedProgress;
     }
+    case 'block-off-retracted':
+      return progress.isSelectedByPilot
+        ? progress
+        : { ...progress, standby: { unfinished: null }, prompt: null };
     case 'lift-off':
       return clearPhases(progress, context, ['after-take-off', 'shutdown'], 'after-take-off');
     case 'take-off-retracted':

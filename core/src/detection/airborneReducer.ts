@@ -10,6 +10,7 @@ import {
   exceedsRoadSpeed,
   isCertainFlight,
   isCompletedFlight,
+  isNonStopFlight,
   isPlausibleFlight,
   isRoadStop,
   isTouchdownObserved,
@@ -18,11 +19,18 @@ import type { Gap } from './gaps';
 import { createUnobservedLiftOff } from './liftOff';
 import { trackLowPass } from './lowPass';
 import { MAX_STOPPING_SPEED_KT } from './motion';
-import { offerAfterTakeOffIfDue, restartCircuit, updatePhase } from './phases';
+import { abandonApproachAfterGap, offerAfterTakeOffIfDue, restartCircuit, updatePhase } from './phases';
 import { recordRoadTravel } from './roadTravel';
 import { findFinalRollOut, hasDescendedToGround, trackRollOut } from './rollOut';
 import { addRunwayFact, createEvidence, discardFlight, recordFullStop, recordTakeOff } from './runwayEvents';
-import { hasAltitude, hasClimbed, hasHeldFor, MAX_CONTINUOUS_INTERVAL_MS } from './sampleHistory';
+import {
+  getAltitudeRangeFt,
+  getSamplesBetween,
+  hasAltitude,
+  hasClimbed,
+  hasHeldFor,
+  MAX_SAMPLE_INTERVAL_MS,
+} from './sampleHistory';
 import { findLastFact, SAME_EVENT_TOLERANCE_MS } from './timeline';
 import { getOdometerNm, type Transition } from './transition';
 
@@ -32,6 +40,8 @@ const AIRBORNE_LEVEL_RATIO = 0.2;
 const MIN_VEHICLE_CHANGE_DURATION_MS = 5 * MS_PER_MINUTE;
 /** A later climb is unrelated to the low pass. */
 const GO_AROUND_CLIMB_TIMEOUT_MS = 3 * MS_PER_MINUTE;
+/** No aircraft averages this vertical speed from a lift-off to the following landing. */
+const MAX_MEAN_VERTICAL_SPEED_FPM = 2000;
 
 function observeTime(
   transition: Transition,
@@ -105,7 +115,7 @@ function confirmGoAround(transition: Transition, airborne: AirborneState): void 
 function updateEvidence(airborne: AirborneState, previous: Sample, sample: Sample): void {
   const { evidence, groundAltitudeFt } = airborne;
   const intervalMs = sample.timeMs - previous.timeMs;
-  if (!evidence || groundAltitudeFt === null || intervalMs > MAX_CONTINUOUS_INTERVAL_MS) return;
+  if (!evidence || groundAltitudeFt === null || intervalMs > MAX_SAMPLE_INTERVAL_MS) return;
   if (!hasAltitude(previous) || !hasAltitude(sample) || sample.speedKt <= MAX_STOPPING_SPEED_KT) return;
   // The lower of two samples ignores a single outlier.
   const heightFt = Math.min(previous.altitudeFt, sample.altitudeFt) - groundAltitudeFt;
@@ -113,10 +123,24 @@ function updateEvidence(airborne: AirborneState, previous: Sample, sample: Sampl
   airborne.evidence = isCertain ? null : addHeightEvidence(evidence, heightFt, intervalMs);
 }
 
-/** Ends the airborne state with a full stop, unless the movement was ground travel. */
+/** Returns true if the altitude has risen and fallen since `takeOffMs` as only that of a faulty receiver can. */
+function isAltitudeGlitch({ state }: Transition, takeOffMs: number, rollOut: RollOut): boolean {
+  const durationMs = (rollOut.touchdownMs ?? rollOut.detectedMs) - takeOffMs;
+  const rangeFt = getAltitudeRangeFt(getSamplesBetween(state.samples, takeOffMs, Infinity));
+  return 2 * rangeFt * MS_PER_MINUTE > MAX_MEAN_VERTICAL_SPEED_FPM * durationMs;
+}
+
+/** Ends the airborne state with a full stop, unless the movement was ground travel or a receiver fault. */
 function completeRollOut(transition: Transition, { evidence }: AirborneState, rollOut: RollOut): void {
+  const takeOff = findLastFact(transition.state.timeline, 'runway');
+  if (
+    takeOff?.eventType === 'take-off' &&
+    takeOff.isObserved &&
+    isAltitudeGlitch(transition, takeOff.timeMs, rollOut)
+  )
+    return discardFlight(transition, takeOff.timeMs);
   if (evidence && !isCompletedFlight(evidence, rollOut)) {
-    discardFlight(transition, evidence);
+    discardFlight(transition, evidence.startMs);
     // A rejected take-off ends on the runway.
     if (rollOut.proximity !== 'runway' || evidence.origin !== 'runway') recordRoadTravel(transition);
     return;
@@ -131,12 +155,17 @@ function completeRollOut(transition: Transition, { evidence }: AirborneState, ro
 }
 
 function updateGroundContact(transition: Transition, airborne: AirborneState, sample: Sample): void {
+  const previousRollOut = airborne.pendingRollOut;
   const rollOut = trackRollOut(transition, airborne, sample);
   const { evidence, pendingRollOut } = airborne;
   if (rollOut) return completeRollOut(transition, airborne, rollOut);
-  if (!evidence || !pendingRollOut) return;
-  if (isRoadStop(evidence, pendingRollOut)) completeRollOut(transition, airborne, pendingRollOut);
-  else if (pendingRollOut.proximity === 'elsewhere') airborne.evidence = { ...evidence, hasSlowed: true };
+  if (!evidence) return;
+  if (pendingRollOut && isRoadStop(evidence, pendingRollOut))
+    return completeRollOut(transition, airborne, pendingRollOut);
+  // A possible landing roll counts against the flight only if the vehicle accelerates again.
+  const mayBeLanding = pendingRollOut !== null && isNonStopFlight(evidence, pendingRollOut);
+  if ((pendingRollOut ?? previousRollOut)?.proximity === 'elsewhere' && !mayBeLanding)
+    airborne.evidence = { ...evidence, hasSlowed: true };
 }
 
 /** Decides what the newest sample leaves open, because no further one follows. A flight in progress remains. */
@@ -146,7 +175,7 @@ export function endFlight(transition: Transition, airborne: AirborneState): void
   if (rollOut) {
     completeRollOut(transition, airborne, rollOut);
   } else if (airborne.evidence && !isPlausibleFlight(airborne.evidence)) {
-    discardFlight(transition, airborne.evidence);
+    discardFlight(transition, airborne.evidence.startMs);
     recordRoadTravel(transition);
   }
 }
@@ -179,6 +208,7 @@ export function reduceAirborneSample(
   const { state } = transition;
   const previous = state.samples.at(-2) ?? sample;
   if (gap) {
+    abandonApproachAfterGap(transition, airborne, sample);
     airborne.extremum = null;
     airborne.pendingRollOut = sample.speedKt <= MAX_STOPPING_SPEED_KT ? airborne.pendingRollOut : null;
     if (gap.durationMs >= MIN_VEHICLE_CHANGE_DURATION_MS) restartEvidence(transition, airborne, sample);

@@ -1,6 +1,6 @@
 /** Recognises from the flight path that the pilot is about to land. */
 import { getAngleDifferenceDeg, getTrueBearingDeg } from '@chockmark/core/geo/position';
-import { MS_PER_HOUR, MS_PER_SECOND } from '@chockmark/core/time/units';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
 
 import { type AirfieldCandidate, getAirfieldProximity } from './airfieldProximity';
 import type { Sample } from './detectorState';
@@ -8,9 +8,11 @@ import { getSpeedBeforeKt } from './lowPass';
 import { getRunwayOffset } from './runwayAxis';
 import {
   type AltitudeSample,
+  findLastSample,
   getAltitudesFt,
   getMedianSpeedKt,
   getRecentSamples,
+  getSamplesBetween,
   getVerticalSpeedsFpm,
 } from './sampleHistory';
 import type { Transition } from './transition';
@@ -56,6 +58,8 @@ const MAX_GLIDE_PATH_FT_PER_NM = 640;
 /** Below circuit height, a descent at this share of the approach rate is enough. */
 const MAX_BASE_HEIGHT_FT = 750;
 const BASE_DESCENT_RATIO = 0.5;
+/** A base leg loses this height within a minute. An arrival at low level climbs to the circuit without it. */
+const MIN_BASE_DESCENT_FT = 200;
 /** The height is looked up every 50 ft or so, which centres the offer on 500 ft. */
 const MAX_FINAL_HEIGHT_FT = 550;
 const MAX_FINAL_ANGLE_DEG = 45;
@@ -114,6 +118,18 @@ export function isOnFinal({ airfields, descentFpm }: Situation): boolean {
         offCourseDeg <= MAX_FINAL_ANGLE_DEG,
     )
   );
+}
+
+/** Returns true if the aircraft descended to the altitude `lowestFt` on base or final. */
+export function hasDescendedOnBase(
+  samples: readonly Sample[],
+  { sample, heightFt }: Situation,
+  lowestFt: number,
+): boolean {
+  const lowest = findLastSample(samples, ({ altitudeFt }) => (altitudeFt ?? Infinity) <= lowestFt);
+  if (!lowest || heightFt - (sample.altitudeFt - lowestFt) > MAX_BASE_HEIGHT_FT) return false;
+  const descent = getSamplesBetween(samples, lowest.timeMs - MS_PER_MINUTE, lowest.timeMs);
+  return Math.max(...getAltitudesFt(descent)) - lowestFt >= MIN_BASE_DESCENT_FT;
 }
 
 function isStraightIn(

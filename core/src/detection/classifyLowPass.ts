@@ -17,6 +17,8 @@ export interface PassClassification {
 
 /** Less is a level-off, turbulence or an altitude jump, and no approach. */
 const MIN_SUSTAINED_DESCENT_FT = 150;
+/** An aircraft that gains height below this share of its approach speed is rolling up a mountain runway. */
+const MIN_CLIMB_SPEED_RATIO = 0.5;
 /** A pass that is not at runway height needs a full final descent, to differ from a dip in low-level cruise. */
 const MIN_FULL_DESCENT_FT = 280;
 /** Go-arounds typically stay level for less than this time, and touch-and-goes for more. */
@@ -117,7 +119,15 @@ function classifyAtOtherHeight(
   // A neighbour's elevation is a rough estimate, but it excludes air work.
   const maxHeightFt = hasElevation(airfieldProximity) ? settings.goAroundHeightFt : MIN_AIR_WORK_HEIGHT_FT;
   const mayBeOnGround = airfieldProximity.proximity === 'runway' ? heightFt < maxHeightFt : isLow;
-  if (mayBeOnGround && hasGroundRoll(pass)) return { type: getLandingType(pass), needsReview: true };
+  // A height below the runway is as uninformative as a missing one.
+  const isHeightUnknown = !hasElevation(airfieldProximity) || heightFt < 0;
+  const hasTouchdown =
+    airfieldProximity.proximity === 'runway' &&
+    isHeightUnknown &&
+    getLevelDurationS(pass) <= MAX_GROUND_ROLL_DURATION_S &&
+    getTouchdownScore(pass, settings) >= REVIEW_MARGIN_PERCENT;
+  if (mayBeOnGround && (hasGroundRoll(pass) || (isLow && hasTouchdown)))
+    return { type: getLandingType(pass), needsReview: true };
 
   const airfield = airfieldProximity.candidates[0];
   if (!isLow || !airfield || !isApproachTo(airfield, pass, Math.abs(heightFt))) return null;
@@ -132,6 +142,7 @@ export function classifyLowPass(
   settings: DetectionSettings,
 ): PassClassification | null {
   if (pass.sustainedDescentFt < MIN_SUSTAINED_DESCENT_FT) return null;
+  if (pass.exit.speedKt < pass.entry.speedKt * MIN_CLIMB_SPEED_RATIO) return null;
   return hasElevation(airfieldProximity) && isOnAirfield(airfieldProximity)
     ? classifyAtRunwayHeight(pass, airfieldProximity, settings)
     : classifyAtOtherHeight(pass, airfieldProximity, settings);

@@ -24,6 +24,8 @@ export const MIN_FLIGHT_HEIGHT_FT = 250;
 const MIN_LOW_FLIGHT_HEIGHT_FT = 150;
 /** The last seconds of a final approach lose this height, which exceeds the altitude noise. */
 const MIN_SHORT_FINAL_DESCENT_FT = 30;
+/** Height lost in the last minute of an approach. A car at 100 km/h loses less on a gradient of 6 %. */
+const MIN_GLIDE_PATH_DESCENT_FT = 330;
 /** The tightest circuit is longer, and takes longer. */
 const MIN_FLIGHT_DISTANCE_NM = 2.5;
 const MIN_FLIGHT_DURATION_MS = 45_000;
@@ -114,6 +116,17 @@ export function isTouchdownObserved({ origin, hasSlowed }: FlightEvidence, rollO
     : hasFinalDescent(rollOut);
 }
 
+/** No road leads from a runway to a runway, or between a runway and a glide path, without a junction or a bend. */
+export function isNonStopFlight(evidence: FlightEvidence, rollOut: RollOut): boolean {
+  const { origin, hasSlowed, hasFollowedTerrain, startOdometerNm } = evidence;
+  if (hasSlowed || rollOut.odometerNm - startOdometerNm < MIN_FLIGHT_DISTANCE_NM) return false;
+  const isOnRunway = rollOut.proximity === 'runway';
+  const hasGlidePath = rollOut.finalDescentFt >= MIN_GLIDE_PATH_DESCENT_FT && !hasFollowedTerrain;
+  return origin === 'runway'
+    ? isOnRunway || hasGlidePath
+    : origin === 'elsewhere' && isOnRunway && hasGlidePath;
+}
+
 /** Judges a movement that has ended in `rollOut`. */
 export function isCompletedFlight(evidence: FlightEvidence, rollOut: RollOut): boolean {
   const { origin, heightFt, maxHeightFt, hasSlowed } = evidence;
@@ -135,9 +148,7 @@ export function isCompletedFlight(evidence: FlightEvidence, rollOut: RollOut): b
     rollOut.heightFt === null ||
     (origin === 'runway' && maxHeightFt - heightFt >= MAX_HILL_HEIGHT_FT);
   if (evidence.hasAircraftClimb && !isTerrainFollowing(evidence)) return isOnRunway || hasDescended;
-  // No road leads from a runway to a runway, or down a glide path, without a junction or a bend.
-  const isNonStop = origin === 'runway' && !hasSlowed && distanceNm >= MIN_FLIGHT_DISTANCE_NM;
-  if (isNonStop && (isOnRunway || (hasFinalDescent(rollOut) && !evidence.hasFollowedTerrain))) return true;
+  if (isNonStopFlight(evidence, rollOut)) return true;
   const minHeightFt = origin === 'elsewhere' ? LONG_CLIMB_GAIN_FT : MIN_FLIGHT_HEIGHT_FT;
   return isOnRunway && hasFinalDescent(rollOut) && maxHeightFt >= minHeightFt;
 }

@@ -4,6 +4,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '@chockmark/core/time/units';
 import { getAirfieldProximity, MIN_AIR_WORK_HEIGHT_FT } from './airfieldProximity';
 import type { DetectorState, Sample } from './detectorState';
 import { MAX_TAXI_SPEED_KT } from './motion';
+import { isAwayFromAircraft } from './roadTravel';
 import { getMeanSpeedKt, MAX_SAMPLE_INTERVAL_MS } from './sampleHistory';
 import { findLastFact, findLastMotionFact, replaceFact } from './timeline';
 import { addFact, getOdometerNm, type Transition } from './transition';
@@ -75,11 +76,13 @@ export function recordGap(transition: Transition, gap: Gap, sample: Sample): voi
     state.timeline = replaceFact(state.timeline, lastFact, ...replacements);
   }
   const timeMs = gap.lastObservationMs;
+  const isInCar = transition.flightState === 'taxiOut' && isAwayFromAircraft(state);
   addFact(transition, {
     type: 'gap',
     timeMs,
     endMs: sample.timeMs,
     odometerNm: getOdometerNm(transition, timeMs),
-    mayHideLanding: sample.timeMs - timeMs > MAX_SAMPLE_INTERVAL_MS && !isCruiseGap(transition, gap, sample),
+    mayHideLanding:
+      sample.timeMs - timeMs > MAX_SAMPLE_INTERVAL_MS && !isInCar && !isCruiseGap(transition, gap, sample),
   });
 }

@@ -1,3 +1,4 @@
+import type { Airfield } from '@chockmark/core/airfields/airfield';
 import { getDistanceNm } from '@chockmark/core/geo/position';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
@@ -20,8 +21,13 @@ const MAX_RECEIVER_FAULT_DURATION_MS = 20 * MS_PER_MINUTE;
 const MIN_CIRCUIT_DURATION_MS = 3 * MS_PER_MINUTE;
 /** Within this time at take-off speed, the fixes would have shown the lift-off of a tapped take-off. */
 const LIFT_OFF_TIMEOUT_MS = MS_PER_MINUTE;
-/** Holding points lie within 90 m of the centre line, and up to this far before the touchdown point. */
-const MAX_HOLDING_POINT_OFFSET_NM = 0.05;
+/** Holding points lie 30 to 40 m from the centre line of a small runway, and 75 to 90 m from that of another. */
+const MAX_HOLDING_POINT_OFFSET_NM: Record<Airfield['size'], number> = {
+  small: 0.03,
+  medium: 0.05,
+  large: 0.06,
+};
+/** A holding point lies up to this far before the touchdown point. */
 const MAX_TOUCHDOWN_DISTANCE_NM = 0.6;
 const MIN_HOLD_DURATION_MS = 4000;
 /** 5 m in the runway's direction, within 20 m of its centre line. */
@@ -98,10 +104,12 @@ function updateTakeOff(transition: Transition, sample: Sample, gap: Gap | null):
   else recordTakeOff(transition, locateLiftOff(transition, liftOff, sample));
 }
 
-function detectTaxiBack({ state, events, flightState }: Transition, sample: Sample): void {
+function detectTaxiBack(transition: Transition, sample: Sample): void {
+  const { state, events, flightState, findNearestAirfields } = transition;
   if (!state.runwayAxis || state.hasTaxiedBack || flightState !== 'taxiIn') return;
   const { aheadNm, lateralNm } = getRunwayOffset(state.runwayAxis, sample);
-  if (aheadNm > 0 || aheadNm < -MAX_TOUCHDOWN_DISTANCE_NM || lateralNm > MAX_HOLDING_POINT_OFFSET_NM) return;
+  if (aheadNm > 0 || aheadNm < -MAX_TOUCHDOWN_DISTANCE_NM || lateralNm > MAX_HOLDING_POINT_OFFSET_NM.large)
+    return;
   // An aircraft that passes on its way to the apron neither holds nor lines up.
   const previous = getRecentSamples(state.samples, MIN_HOLD_DURATION_MS)[0] ?? sample;
   const isHolding = hasHeldFor(
@@ -113,6 +121,8 @@ function detectTaxiBack({ state, events, flightState }: Transition, sample: Samp
     aheadNm - getRunwayOffset(state.runwayAxis, previous).aheadNm > MIN_LINE_UP_DISTANCE_NM &&
     lateralNm <= MAX_LINE_UP_OFFSET_NM;
   if (!isHolding && !isLiningUp) return;
+  const size = findNearestAirfields(sample, 1, MAX_AIRFIELD_EXTENT_NM)[0]?.airfield.size ?? 'small';
+  if (lateralNm > MAX_HOLDING_POINT_OFFSET_NM[size]) return;
   state.hasTaxiedBack = true;
   events.push({ type: 'taxi-back' });
 }

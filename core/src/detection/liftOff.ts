@@ -184,10 +184,10 @@ export function detectLiftOff(transition: Transition, sample: Sample): LiftOff |
     ({ speedKt }) => speedKt > settings.takeOffSpeedKt,
   );
   const climbOut = hasAltitude(sample) ? detectClimbOut(transition, hasTakeOffSpeed) : null;
-  // Away from a runway, a slow climb or one that follows a drive is probably a hill.
-  if (climbOut && (climbOut.origin === 'runway' || (hasTakeOffSpeed && state.roadTravel === 'none')))
-    return climbOut;
+  if (climbOut?.origin === 'runway') return climbOut;
   state.pendingLiftOff ??= climbOut;
+  // Away from a runway, a slow climb or one that follows a drive is probably a hill.
+  if (climbOut && hasTakeOffSpeed && state.roadTravel === 'none') return state.pendingLiftOff;
   if (state.pendingLiftOff)
     return isLiftOffConfirmed(transition, state.pendingLiftOff, sample) ? state.pendingLiftOff : null;
   if (!hasTakeOffSpeed || !isLookupDue(state.samples)) return null;

@@ -10,7 +10,7 @@ export const MIN_MOVING_SPEED_KT = 2;
 /** An aircraft this slow is on the ground, unless the headwind almost equals its stall speed. */
 export const MAX_STOPPING_SPEED_KT = 8;
 /** A brisk walk is 3.5 kt. Every taxi sustains this speed at some point. */
-const MIN_VEHICLE_SPEED_KT = 4.2;
+export const MIN_VEHICLE_SPEED_KT = 4.2;
 /** Anything faster is a take-off roll, a landing roll or a car. */
 export const MAX_TAXI_SPEED_KT = 22;
 /** While a receiver converges on its first solution, position and altitude both drift, by more than any slope. */

@@ -5,15 +5,18 @@ import type { AirfieldCandidate } from './airfieldProximity';
 import {
   findArrivalAirfield,
   findCircuitAhead,
+  hasDescendedOnBase,
   isOnFinal,
   MAX_CIRCUIT_DISTANCE_NM,
   MAX_CIRCUIT_HEIGHT_FT,
   measureSituation,
   type Situation,
 } from './arrival';
-import type { AirborneState } from './detectorState';
+import type { AirborneState, Sample } from './detectorState';
 import { isClimbingSteadily } from './liftOff';
+import { MAX_TAXI_SPEED_KT } from './motion';
 import { type AltitudeSample, getVerticalSpeedsFpm, hasClimbed, isLookupDue } from './sampleHistory';
+import { findLastFact } from './timeline';
 import { offerPhase, type Transition } from './transition';
 
 /** An older offer is repeated, because the pilot may have moved on to another checklist. */
@@ -45,9 +48,23 @@ export function offerAfterTakeOffIfDue(transition: Transition, airborne: Airborn
   offerPhase(transition, 'afterTakeoff');
 }
 
-/** Abandoning clears the pilot's checkmarks, so neither a climb to circuit height nor a wide circuit counts. */
-function isApproachAbandoned(
+/** Covers a go-around that is too high or too far from the runway to be logged as one. */
+function hasClimbedFromApproach(
   { state, settings }: Transition,
+  airborne: AirborneState,
+  situation: Situation,
+): boolean {
+  const { phaseAltitudeFt, pendingGoAround } = airborne;
+  if (phaseAltitudeFt === null || pendingGoAround) return false;
+  return (
+    hasClimbed(state.samples, phaseAltitudeFt, settings.goAroundClimbFt) &&
+    (state.phase === 'final' || hasDescendedOnBase(state.samples, situation, phaseAltitudeFt))
+  );
+}
+
+/** Leaving clears the pilot's checkmarks, so neither a climb to circuit height nor a wide circuit counts. */
+function hasLeftApproach(
+  { state }: Transition,
   airborne: AirborneState,
   { sample, heightFt }: Situation,
 ): boolean {
@@ -55,11 +72,25 @@ function isApproachAbandoned(
   if (!approach || phaseAltitudeFt === null || airborne.pendingGoAround) return false;
   const maxDistanceNm = Math.max(MAX_CIRCUIT_DISTANCE_NM, approach.distanceNm + JOINING_MARGIN_NM);
   if (getDistanceNm(approach, sample) > maxDistanceNm) return true;
-  if (state.phase === 'final') return hasClimbed(state.samples, phaseAltitudeFt, settings.goAroundClimbFt);
   return (
     heightFt > MAX_CIRCUIT_HEIGHT_FT &&
     hasClimbed(state.samples, phaseAltitudeFt, MIN_PHASE_ALTITUDE_CHANGE_FT)
   );
+}
+
+/** The gap that `sample` ends may hide a touch-and-go or go-around, which invalidates the checkmarks. */
+export function abandonApproachAfterGap(
+  transition: Transition,
+  airborne: AirborneState,
+  sample: Sample,
+): void {
+  const { state } = transition;
+  const mayHideLanding = findLastFact(state.timeline, 'gap')?.mayHideLanding;
+  if (!airborne.approach || !mayHideLanding || sample.speedKt <= MAX_TAXI_SPEED_KT) return;
+  airborne.approach = null;
+  airborne.phaseAltitudeFt = null;
+  state.phase = 'approach';
+  transition.events.push({ type: 'approach-abandoned' });
 }
 
 function createApproach(
@@ -73,9 +104,10 @@ function updateApproach(transition: Transition, airborne: AirborneState, situati
   const { state, nowMs } = transition;
   const { approach } = airborne;
   const { altitudeFt } = situation.sample;
-  if (approach && isApproachAbandoned(transition, airborne, situation)) {
+  const hasGoneAround = approach !== null && hasClimbedFromApproach(transition, airborne, situation);
+  if (approach && (hasGoneAround || hasLeftApproach(transition, airborne, situation))) {
     // The aircraft may have passed one airfield on its way to a neighbouring one.
-    const airfield = state.phase === 'final' ? undefined : findCircuitAhead(situation);
+    const airfield = hasGoneAround || state.phase === 'final' ? undefined : findCircuitAhead(situation);
     airborne.approach = airfield ? createApproach(airfield, approach.offeredMs) : null;
     airborne.phaseAltitudeFt = altitudeFt;
     state.phase = 'approach';

@@ -183,7 +183,13 @@ export function findFinalRollOut(
   const rollOut = measureRollOut(transition, sample);
   const approachSpeedKt = rollOut.approachSpeedKt ?? 0;
   const touchdownSpeedKt = approachSpeedKt * (1 - touchAndGoSpeedLossPercent / 100);
-  if (isOnAirfield(rollOut) && sample.speedKt < Math.max(landingSpeedKt, touchdownSpeedKt)) return rollOut;
+  const hasSlowed = sample.speedKt < Math.max(landingSpeedKt, touchdownSpeedKt);
+  const hasFlared =
+    rollOut.proximity === 'runway' &&
+    rollOut.heightFt !== null &&
+    hasFinalDescent(rollOut) &&
+    (rollOut.touchdownMs ?? Infinity) < sample.timeMs;
+  if (isOnAirfield(rollOut) && (hasSlowed || hasFlared)) return rollOut;
   const hasLostFlyingSpeed = hasFinalDescent(rollOut) && sample.speedKt < approachSpeedKt * STALL_SPEED_RATIO;
   const isOnGround = hasLostFlyingSpeed || sample.speedKt <= MAX_STOPPING_SPEED_KT;
   return isOnGround ? (airborne.pendingRollOut ?? rollOut) : null;

@@ -86,8 +86,8 @@ export function recordFullStop(transition: Transition, landing: RunwayObservatio
   addRunwayFact(transition, 'full-stop', landing);
 }
 
-/** Removes the runway events of a movement that has turned out to be no flight. */
-export function discardFlight(transition: Transition, { startMs }: FlightEvidence): void {
+/** Removes the runway events of a movement that began at `startMs` and has turned out to be no flight. */
+export function discardFlight(transition: Transition, startMs: number): void {
   const { state } = transition;
   state.timeline = state.timeline.filter(({ type, timeMs }) => type !== 'runway' || timeMs < startMs);
   leaveFlight(transition);

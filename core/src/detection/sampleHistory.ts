@@ -10,8 +10,10 @@ export type AltitudeSample = Sample & { altitudeFt: number };
 const MAX_SAMPLE_COUNT = 90;
 /** A longer interval between samples is a gap. Times are logged to the minute, so none is interpolated in it. */
 export const MAX_SAMPLE_INTERVAL_MS = 60_000;
-/** A longer interval does not count towards a duration, so an outage cannot satisfy one. */
+/** A longer interval is a dropout, or comes from a sparse logger. */
 export const MAX_CONTINUOUS_INTERVAL_MS = 15_000;
+/** What such an interval counts towards a duration, so that one alone completes neither a taxi nor a landing. */
+const DROPOUT_CREDIT_MS = 5000;
 /** An altitude spike has begun to decay after this time, whereas a climb continues. */
 const CLIMB_CHECK_DURATION_MS = 3500;
 const LOOKUP_INTERVAL_MS = 6000;
@@ -94,7 +96,7 @@ export function hasHeldFor(
     if (!sample || !isMatch(sample)) return false;
     const intervalMs = (samples[index + 1] ?? sample).timeMs - sample.timeMs;
     if (intervalMs > MAX_SAMPLE_INTERVAL_MS) return false;
-    if (intervalMs <= MAX_CONTINUOUS_INTERVAL_MS) observedMs += intervalMs;
+    observedMs += intervalMs <= MAX_CONTINUOUS_INTERVAL_MS ? intervalMs : DROPOUT_CREDIT_MS;
     if (observedMs >= durationMs) return true;
   }
   return false;

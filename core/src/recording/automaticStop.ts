@@ -1,8 +1,9 @@
 import type { DetectorState } from '@chockmark/core/detection/detectorState';
+import { MIN_VEHICLE_SPEED_KT } from '@chockmark/core/detection/motion';
 import { type Fact, getFactDurationMs, LEG_TIMEOUT_MS } from '@chockmark/core/detection/timeline';
 import type { GpsFix } from '@chockmark/core/geo/fix';
 import { getDistanceNm } from '@chockmark/core/geo/position';
-import { METERS_PER_NM } from '@chockmark/core/geo/units';
+import { METERS_PER_NM, MPS_PER_KT } from '@chockmark/core/geo/units';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@chockmark/core/time/units';
 
 import { getTimelineTimeMs } from './fixClock';
@@ -43,6 +44,7 @@ export function isStopDue(detector: DetectorState, idleStartMs: number, fix: Gps
   const deadlineMs = fix.timestamp - IDLE_TIMEOUT_MS;
   if (idleStartMs > deadlineMs || airborne || !lastSample || motion.stopMs === null) return false;
   const isAtRest =
+    (fix.speedMps ?? 0) < MIN_VEHICLE_SPEED_KT * MPS_PER_KT &&
     getDistanceNm(lastSample, fix) + Math.abs(fix.hAccM ?? 0) / METERS_PER_NM <= MAX_REST_RADIUS_NM &&
     fix.timestamp - motion.stopMs >= MIN_REST_DURATION_MS &&
     (motion.isStopObserved || motion.movement === null);

@@ -14,6 +14,8 @@ const MIN_BREAK_DURATION_MS = 30 * MS_PER_MINUTE;
 const MIN_BOARDING_DURATION_MS = 5 * MS_PER_MINUTE;
 /** Lining up and the take-off roll alone take this long. */
 const MIN_TAXI_OUT_DURATION_MS = MS_PER_MINUTE;
+/** One circuit, with lining up and vacating the runway. */
+const MIN_LOCAL_FLIGHT_DURATION_MS = 7 * MS_PER_MINUTE;
 
 export interface BlockOff {
   timeMs: number | null;
@@ -78,4 +80,18 @@ export function findBlockOff(facts: readonly Fact[], takeOffMs = Infinity): Bloc
     takeOffMs - startMs < MIN_TAXI_OUT_DURATION_MS &&
     facts.some(({ type, timeMs }) => (type === 'gap' || type === 'movement') && timeMs < startMs);
   return tapped ?? (isLineUp ? { timeMs: null } : detected);
+}
+
+/** Returns a gap in `facts` that began on the way to the runway, and is long enough to hide a whole flight. */
+export function findTaxiOutGap(facts: readonly Fact[]): FactOf<'gap'> | undefined {
+  let isTaxiing = false;
+  for (const fact of facts) {
+    if (fact.type === 'movement' || fact.type === 'road') isTaxiing = fact.type === 'movement';
+    if (fact.type !== 'gap' && fact.type !== 'standstill') continue;
+    const durationMs = getFactDurationMs(fact);
+    if (fact.type === 'gap' && fact.mayHideLanding && isTaxiing && durationMs >= MIN_LOCAL_FLIGHT_DURATION_MS)
+      return fact;
+    if (durationMs >= MIN_BREAK_DURATION_MS) isTaxiing = false;
+  }
+  return undefined;
 }

@@ -11,6 +11,8 @@ import type { SequenceEvent } from './eventSequence';
 export interface LegFacts {
   /** From the end of the previous leg to the first event. */
   departureFacts: readonly Fact[];
+  /** A gap among `departureFacts` that may hide a whole flight. */
+  taxiOutGap: Fact | undefined;
   blockOff: BlockOff | null;
   events: readonly SequenceEvent[];
   /** From the last event to the fact that ends the leg. */
@@ -47,7 +49,8 @@ function listHidingFacts({ departureFacts, blockOff, events, arrivalFacts, block
   return factLists.flatMap((facts) => findLastFact(facts, 'gap', 'end') ?? []);
 }
 
-function mayLackLandings({ events }: LegFacts): boolean {
+function mayLackLandings({ events, taxiOutGap }: LegFacts): boolean {
+  if (taxiOutGap && events[0]?.isObserved && !events[0].isTapped) return true;
   return events.some(({ type, isObserved, laterFacts }, index) => {
     if (!isObserved && index > 0 && index < events.length - 1) return true;
     const gaps = laterFacts.filter((fact) => fact.type === 'gap' && fact.mayHideLanding);
@@ -62,7 +65,7 @@ function getReviewReasons(
   flight: Omit<DetectedFlight, 'reviewReasons'>,
   hasClockChange: boolean,
 ): ReviewReason[] {
-  if (facts.events.length === 0) return [];
+  if (facts.events.length === 0) return facts.taxiOutGap ? ['recording-gap'] : [];
   const isClosed = facts.blockOn !== null;
   const conditions: Partial<Record<ReviewReason, boolean>> = {
     'block-off-unobserved': flight.blockOff === null,
@@ -99,7 +102,7 @@ export function createLegFlight(
   }));
   const departure = facts.events[0];
   const arrival = events.at(-1)?.type === 'full-stop' ? facts.events.at(-1) : undefined;
-  const hidingFacts = departure ? listHidingFacts(facts) : [];
+  const hidingFacts = departure ? listHidingFacts(facts) : [facts.taxiOutGap];
   const [firstGap, lastGap] = [hidingFacts[0], hidingFacts.at(-1)];
   const flight = {
     date: getDateAt(startMs - timeOffsetMs),

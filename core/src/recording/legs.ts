@@ -7,9 +7,9 @@ import {
   getFactDurationMs,
   MIN_PARKING_DURATION_MS,
 } from '@chockmark/core/detection/timeline';
-import type { DetectedFlight } from '@chockmark/core/logbook/flight';
+import { type DetectedFlight, needsReview } from '@chockmark/core/logbook/flight';
 
-import { type BlockOn, findBlockOff, findBlockOn } from './blockTimes';
+import { type BlockOn, findBlockOff, findBlockOn, findTaxiOutGap } from './blockTimes';
 import { buildEventSequence, type SequenceEvent } from './eventSequence';
 import { createLegFlight, getFlownDistanceNm, type LegFacts } from './legFlight';
 
@@ -40,11 +40,20 @@ function getFlightState({ events, blockOff, blockOn }: LegFacts): FlightState {
   return events.at(-1)?.type === 'full-stop' ? 'taxiIn' : 'airborne';
 }
 
-function createLeg(timeline: readonly Fact[], index: number, parts: Omit<LegFacts, 'blockOff'>): Leg {
-  const facts = { ...parts, blockOff: findBlockOff(parts.departureFacts, parts.events[0]?.timeMs) };
+function createLeg(
+  timeline: readonly Fact[],
+  index: number,
+  parts: Omit<LegFacts, 'blockOff' | 'taxiOutGap'>,
+): Leg {
+  const taxiOutGap = findTaxiOutGap(parts.departureFacts);
+  const facts = {
+    ...parts,
+    taxiOutGap,
+    blockOff: findBlockOff(parts.departureFacts, parts.events[0]?.timeMs),
+  };
   const { events, blockOff, blockOn } = facts;
   const lastEvent = events.at(-1);
-  const startMs = blockOff?.timeMs ?? (events[0] ?? timeline.at(-1))?.timeMs ?? 0;
+  const startMs = blockOff?.timeMs ?? (events[0] ?? taxiOutGap ?? timeline.at(-1))?.timeMs ?? 0;
   const endMs = blockOn ? (blockOn.timeMs ?? lastEvent?.timeMs ?? startMs) : Infinity;
   const clockChanges = timeline.filter((fact) => fact.type === 'clock-change');
   const timeOffsetMs = clockChanges.filter(({ timeMs }) => timeMs <= startMs).at(-1)?.offsetMs ?? 0;
@@ -85,7 +94,8 @@ function findUnflownLegEnd(facts: readonly Fact[]): BlockOn | null {
   if (facts.at(-1)?.type !== 'end') return null;
   const lastFact = findLastMotionFact(facts);
   return {
-    timeMs: lastFact?.type === 'standstill' && lastFact.isObserved ? lastFact.timeMs : null,
+    timeMs:
+      lastFact?.type === 'standstill' && lastFact.isObserved && findBlockOff(facts) ? lastFact.timeMs : null,
     nextLegIndex: null,
   };
 }
@@ -115,9 +125,11 @@ function buildLegs(timeline: readonly Fact[]): Legs {
     arrivalFacts: [],
     blockOn,
   });
+  const mayHaveFlown = blockOn !== null && needsReview(unflownLeg.flight);
   return {
     flownLegs,
-    currentLeg: unflownLeg.flightState === 'idle' ? (flownLegs.at(-1) ?? unflownLeg) : unflownLeg,
+    currentLeg:
+      unflownLeg.flightState === 'idle' && !mayHaveFlown ? (flownLegs.at(-1) ?? unflownLeg) : unflownLeg,
   };
 }
 

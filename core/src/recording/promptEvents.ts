@@ -11,6 +11,8 @@ export type OfferedPhase = Exclude<FlightPhase, 'ground'>;
 export type PromptEventBody =
   /** A leg begins. It repeats if the previous movement led to no take-off. */
   | { type: 'block-off'; isFirstLeg: boolean }
+  /** The movement that began a further leg was road travel, or ended in a long standstill. */
+  | { type: 'block-off-retracted' }
   /** Also when a landing is undone. `firstTakeOffMs` is the leg's first take-off, or null if unobserved. */
   | { type: 'lift-off'; isTouchAndGo: boolean; firstTakeOffMs: number | null }
   /** The latest lift-off was ground travel, a receiver fault or an undone tap. */
@@ -61,6 +63,7 @@ function listLegEvents(previous: Legs, recording: RecordingCore): PromptEventBod
     ? next.flownLegs.length > previous.flownLegs.length
     : to !== 'idle' && (from === 'idle' || indexChange > 0);
   if (hasLegStarted) events.push({ type: 'block-off', isFirstLeg: index === 0 });
+  if (from === 'taxiOut' && indexChange < 0) events.push({ type: 'block-off-retracted' });
   if (from === 'closed' && indexChange === 0) events.push({ type: 'block-on-retracted' });
 
   const eventCountChange = countRunwayEvents(next) - countRunwayEvents(previous);

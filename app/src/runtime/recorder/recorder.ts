@@ -91,16 +91,18 @@ export class Recorder {
   /** Returns what the pilot must decide before `endRecording`, or null. */
   findEndQuestion(): Promise<EndQuestion | null> {
     return this.accessRecording(async (recording, context) => {
-      const { flight } = getLegs(this.getEndedRecording(recording, context)).currentLeg;
-      if (flight.events.length === 0) return 'unflown';
-      return getLegs(recording).currentLeg.flightState === 'airborne' && flight.landing === null
-        ? 'airborne'
-        : null;
+      const { flownLegs, currentLeg } = getLegs(this.getEndedRecording(recording, context));
+      if (currentLeg.flight.events.length === 0) return 'unflown';
+      const { flightState, index } = getLegs(recording).currentLeg;
+      return flightState === 'airborne' && !flownLegs[index]?.flight.landing ? 'airborne' : null;
     });
   }
 
-  /** Returns the flights that the recording has logged, oldest first. */
-  async endRecording({ keepsUnflownLeg = false } = {}): Promise<Flight[]> {
+  /**
+   * Returns the flights that the recording has logged, oldest first. By default, a leg without a take-off is
+   * kept only if a gap may hide its flight.
+   */
+  async endRecording({ keepsUnflownLeg }: { keepsUnflownLeg?: boolean } = {}): Promise<Flight[]> {
     return (
       (await this.accessRecording((_recording, context) => this.finishRecording(context, keepsUnflownLeg))) ??
       []
@@ -212,7 +214,7 @@ export class Recorder {
     const isSaveDue = await this.accessRecording(async (recording, context) => {
       const result = reduceRecording(recording, input, context);
       this.applyResult(result);
-      if (result.recording.isStopped) await this.finishRecording(context, false);
+      if (result.recording.isStopped) await this.finishRecording(context);
       const isEvent = result.events.length > 0 || (action.type !== 'fixes' && action.type !== 'tick');
       return isEvent || this.persistence.isCheckpointDue(recording, result.recording);
     });
@@ -226,7 +228,7 @@ export class Recorder {
     if ((await this.findEndQuestion()) !== 'airborne') await this.endRecording();
   }
 
-  private async finishRecording(context: RecordingContext, keepsUnflownLeg: boolean): Promise<Flight[]> {
+  private async finishRecording(context: RecordingContext, keepsUnflownLeg?: boolean): Promise<Flight[]> {
     const flights = await this.persistence.removeRecording(
       (recording) => this.getEndedRecording(recording, context),
       keepsUnflownLeg,

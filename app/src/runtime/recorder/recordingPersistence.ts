@@ -1,4 +1,4 @@
-import type { Flight } from '@chockmark/core/logbook/flight';
+import { type Flight, needsReview } from '@chockmark/core/logbook/flight';
 import { finalizeLoggedLeg, listUnloggedLegs } from '@chockmark/core/recording/legReconciliation';
 import { getLegs } from '@chockmark/core/recording/legs';
 import { type RecordingState, recordingStateSchema } from '@chockmark/core/recording/recordingState';
@@ -83,7 +83,7 @@ export class RecordingPersistence {
   /** Logs the legs of `getEndedRecording`, removes the recording, and returns its flights. A failure changes nothing. */
   async removeRecording(
     getEndedRecording: (recording: RecordingState) => RecordingState,
-    keepsUnflownLeg: boolean,
+    keepsUnflownLeg?: boolean,
   ): Promise<Flight[]> {
     const result = await this.runTransaction(async (transaction, recording) => {
       const context = this.createWriteContext(transaction, recording);
@@ -93,7 +93,7 @@ export class RecordingPersistence {
         getEndedRecording(isLegEnded ? finalizeLoggedLeg(recording) : recording),
       );
       const { currentLeg } = getLegs(endedRecording);
-      if (keepsUnflownLeg && currentLeg.flight.events.length === 0)
+      if ((keepsUnflownLeg ?? needsReview(currentLeg.flight)) && currentLeg.flight.events.length === 0)
         endedRecording = await writeLeg(context, endedRecording, currentLeg);
       const flights = await readLoggedFlights(transaction, endedRecording);
       await transaction.writeRecords(recordingDocument, []);

@@ -30,7 +30,7 @@ export function EndRecordingDialog({
       title="No take-off recorded"
       onClose={cancelEnd}
       actions={[
-        { label: 'Discard', variant: 'destructive', onPress: () => confirmEnd() },
+        { label: 'Discard', variant: 'destructive', onPress: () => confirmEnd({ keepsUnflownLeg: false }) },
         { label: 'Keep', onPress: () => confirmEnd({ keepsUnflownLeg: true }) },
         { label: 'Continue flight', variant: 'text', onPress: cancelEnd },
       ]}
