@@ -25,8 +25,11 @@ export interface FakeBackend {
 }
 
 /** Serves the real API from memory on loopback, together with the control routes. Port 0 selects a free port. */
-export async function startFakeBackend(port: number, options: BackendOptions = {}): Promise<FakeBackend> {
-  const mailTransport = new RecordingTransport();
+export async function startFakeBackend(
+  port: number,
+  options: BackendOptions = {},
+  mailTransport = new RecordingTransport(),
+): Promise<FakeBackend> {
   const server = await createServer({ ...options, storage: createMemoryStorage(), mailTransport });
 
   server.get(MAILBOX_PATH, async (): Promise<MailboxResponse> => {

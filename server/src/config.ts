@@ -9,7 +9,7 @@ export interface ServerConfig {
   mailFrom: string;
   host: string;
   port: number;
-  trustedProxies: string[];
+  trustedProxies?: string[];
 }
 
 const proxySchema = z.union(
@@ -33,7 +33,7 @@ const environmentSchema = z.object({
     .string()
     .transform((list) => list.split(',').map((proxy) => proxy.trim()))
     .pipe(z.array(proxySchema))
-    .default([]),
+    .optional(),
 });
 
 /** Throws an error that names each missing or invalid variable. It omits the values, which may hold passwords. */

@@ -6,23 +6,24 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { ApiError } from './http/apiError';
 import { registerJsonParser } from './http/jsonParser';
 import { sendError } from './http/sendError';
+import { checkProxyTrust } from './limits/checkProxyTrust';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './limits/rateLimits';
 import { registerUploadLimit } from './limits/uploadLimit';
-import { createLoggerOptions, type LogStream } from './logging';
+import { createLoggerOptions, createWarningLogger, type LogStream } from './logging';
 import { registerMailRoute } from './mail/mailRoute';
 import type { MailTransport } from './mail/mailTransport';
 import type { ServerContext } from './serverContext';
 import { registerShareRoutes } from './shares/shareRoutes';
 import type { ServerStorage } from './storage/storage';
+import { IDLE_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from './timeouts';
 
-/** Allows a career's log to be uploaded at 150 kbit/s. */
-const REQUEST_TIMEOUT_MS = 5 * MS_PER_MINUTE;
+const HEALTH_PATH = '/health';
 const CLEANUP_INTERVAL_MS = MS_PER_MINUTE;
 
 export interface ServerOptions {
   storage: ServerStorage;
   mailTransport: MailTransport;
-  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` identifies the client. Default: none. */
+  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` identifies the client. Default: loopback. */
   trustedProxies?: string[];
   rateLimits?: Partial<RateLimits>;
   /** Receives the log as JSON lines. Default: no log. */
@@ -31,17 +32,19 @@ export interface ServerOptions {
 
 /** Returns the HTTP API, not yet listening. The caller remains the owner of `storage` and `mailTransport`. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
-  const { storage, mailTransport, trustedProxies = [], logStream } = options;
+  const { storage, mailTransport, trustedProxies = ['loopback'], logStream } = options;
   const server = Fastify({
     logger: logStream ? createLoggerOptions(logStream) : false,
     // Request logs would hold IP addresses and share codes.
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: trustedProxies.length > 0 && trustedProxies,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: trustedProxies,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    connectionTimeout: IDLE_TIMEOUT_MS,
     frameworkErrors: sendError,
   });
   const rateLimits = { ...DEFAULT_RATE_LIMITS, ...options.rateLimits };
-  const context: ServerContext = { storage, mailTransport, rateLimits, logger: server.log };
+  const logWarning = createWarningLogger(server.log);
+  const context: ServerContext = { storage, mailTransport, rateLimits, logger: server.log, logWarning };
 
   registerJsonParser(server);
   server.setErrorHandler(sendError);
@@ -54,11 +57,15 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     allowedHeaders: ['Content-Type', IDEMPOTENCY_KEY_HEADER],
     exposedHeaders: 'Retry-After',
   });
+  server.addHook('onRequest', async (request) => {
+    // Health checks usually bypass the proxy.
+    if (request.url !== HEALTH_PATH) checkProxyTrust(request, logWarning);
+  });
 
   const uploadHooks = await registerUploadLimit(server, context);
   registerShareRoutes(server, context, uploadHooks);
   registerMailRoute(server, context, uploadHooks);
-  server.get('/health', async () => {
+  server.get(HEALTH_PATH, async () => {
     await storage.checkConnection();
     return { status: 'ok' };
   });

@@ -1,8 +1,10 @@
-import type { FastifyServerOptions } from 'fastify';
+import { MS_PER_HOUR } from '@chockmark/core/time/units';
+import type { FastifyBaseLogger, FastifyServerOptions } from 'fastify';
 import { isNativeError } from 'node:util/types';
 
 /** Properties of Node, pg and nodemailer errors that hold identifiers, never input. */
 const LOGGED_ERROR_PROPERTIES = ['code', 'originalCode', 'syscall', 'command', 'responseCode'];
+const WARNING_INTERVAL_MS = MS_PER_HOUR;
 
 export interface LogStream {
   write(line: string): void;
@@ -17,6 +19,19 @@ interface SerializedError {
 
 export function createLoggerOptions(stream: LogStream): FastifyServerOptions['logger'] {
   return { stream, serializers: { err: serializeError, req: ({ method }) => ({ method }) } };
+}
+
+/** Logs each distinct `message` at most once an hour. Messages are retained, so they must come from a fixed set. */
+export type LogWarning = (message: string) => void;
+
+export function createWarningLogger(logger: FastifyBaseLogger): LogWarning {
+  const nextLogTimesMs = new Map<string, number>();
+  return (message) => {
+    const nowMs = performance.now();
+    if (nowMs < (nextLogTimesMs.get(message) ?? 0)) return;
+    nextLogTimesMs.set(message, nowMs + WARNING_INTERVAL_MS);
+    logger.warn(message);
+  };
 }
 
 /** Omits the message, because SMTP replies quote the recipient and database errors quote values. */

@@ -1,15 +1,12 @@
 import { getErrorMessage } from '@chockmark/core/errors';
-import { MS_PER_SECOND } from '@chockmark/core/time/units';
 import closeWithGrace from 'close-with-grace';
 import { existsSync } from 'node:fs';
 
 import { readConfig } from './config';
-import { SEND_TIMEOUT_MS } from './mail/idempotentDelivery';
 import { startServer } from './startServer';
+import { SHUTDOWN_TIMEOUT_MS } from './timeouts';
 
 const ENV_FILE_PATH = '.env';
-/** Lets a delivery in progress finish and be recorded. */
-const SHUTDOWN_TIMEOUT_MS = SEND_TIMEOUT_MS + 10 * MS_PER_SECOND;
 
 async function main(): Promise<void> {
   if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { RateLimits } from './limits/rateLimits';
+import type { LogWarning } from './logging';
 import type { MailTransport } from './mail/mailTransport';
 import type { ServerStorage } from './storage/storage';
 
@@ -10,4 +11,5 @@ export interface ServerContext {
   mailTransport: MailTransport;
   rateLimits: RateLimits;
   logger: FastifyBaseLogger;
+  logWarning: LogWarning;
 }

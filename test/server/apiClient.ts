@@ -11,7 +11,7 @@ type RequestOptions = Omit<RequestInit, 'headers'> & { headers?: Record<string, 
 
 let clientCount = 0;
 
-/** An HTTP client that validates nothing. Behind a trusted loopback proxy, each instance has its own rate limits. */
+/** An HTTP client that validates nothing. It acts as a loopback proxy, so each instance has its own rate limits. */
 export class ApiClient {
   constructor(
     private readonly baseUrl: string,

@@ -19,10 +19,7 @@ let shareCode: string;
 
 beforeEach(async () => {
   log = '';
-  backend = await startRealBackend({
-    trustedProxies: ['loopback'],
-    logStream: { write: (line) => (log += line) },
-  });
+  backend = await startRealBackend({ logStream: { write: (line) => (log += line) } });
   const client = new ApiClient(backend.url, CLIENT_ADDRESS);
   shareCode = String((await client.postShare(SAMPLE_CHECKLIST)).body.code);
   for (const path of [shareCode, UNKNOWN_CODE, `${shareCode}/unknown`, `${shareCode}%`])

@@ -44,7 +44,7 @@ function startDatabaseOutage() {
 
 /** Posts a mail, and runs `action` while the server awaits the SMTP listener's reply. */
 async function postMailDuring(client: ApiClient, action: () => unknown) {
-  const pausedDelivery = smtpListener.pauseNextDelivery();
+  const pausedDelivery = smtpListener.deliveryBarrier.pauseNextDelivery();
   const response = client.postMail(createMailRequest(), 'key');
   const resumeDelivery = await pausedDelivery;
   await action();

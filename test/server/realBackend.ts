@@ -22,12 +22,12 @@ export interface RealBackend extends TestBackend {
   smtpListener: SmtpListener;
 }
 
-/** Starts the production server with its own database and SMTP listener, on free loopback ports. */
-export async function startRealBackend({
-  trustedProxies = [],
-  ...options
-}: BackendOptions = {}): Promise<RealBackend> {
-  const database = await createTemporaryDatabase();
+/** Starts the production server and an SMTP listener on free loopback ports. Stopping it drops the database. */
+export async function startRealBackend(
+  { trustedProxies, ...options }: BackendOptions = {},
+  existingDatabase?: TemporaryDatabase,
+): Promise<RealBackend> {
+  const database = existingDatabase ?? (await createTemporaryDatabase());
   const smtpListener = new SmtpListener();
   const config: ServerConfig = {
     databaseUrl: database.url,
@@ -52,6 +52,7 @@ export async function startRealBackend({
     async setFailureMode(failureMode) {
       smtpListener.rejection = SMTP_REJECTIONS[failureMode];
     },
+    pauseNextDelivery: () => smtpListener.deliveryBarrier.pauseNextDelivery(),
     async stop() {
       // A browser keeps preconnected sockets open, which a graceful close would wait for.
       server.server.closeAllConnections();

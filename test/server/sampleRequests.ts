@@ -12,6 +12,10 @@ export const SAMPLE_CHECKLIST = {
   items: [{ challenge: 'Fuel', response: 'Fullest tank' }],
 } satisfies Share;
 
+export function createUniqueShare(): Share {
+  return { ...SAMPLE_CHECKLIST, title: randomUUID() };
+}
+
 export function createLogCsv(rowCount: number, remarks = 'Föhn, "bumpy"\nover the ridge ✈'): string {
   const row = [
     '2026-10-17',

@@ -25,25 +25,22 @@ it('fixes the sender, and keeps headers and SMTP commands in the summary as text
 });
 
 it.each([
-  ['CONNECT', 554, 'No service', 503, 'mail_unavailable'],
-  ['AUTH', 535, '5.7.8 Authentication failed', 503, 'mail_unavailable'],
-  ['MAIL FROM', 550, 'Sender not allowed', 503, 'mail_unavailable'],
-  ['RCPT TO', 450, '4.2.0 Greylisted', 503, 'mail_unavailable'],
-  ['RCPT TO', 530, 'Log in first', 503, 'mail_unavailable'],
-  ['RCPT TO', 554, '5.7.1 Client host rejected: Access denied', 503, 'mail_unavailable'],
-  ['RCPT TO', 550, 'relay not permitted', 503, 'mail_unavailable'],
-  ['RCPT TO', 550, '5.1.0 Sender address rejected', 503, 'mail_unavailable'],
-  ['RCPT TO', 550, '5.1.1 User unknown in relay recipient table', 422, 'recipient_rejected'],
-  ['RCPT TO', 552, '5.2.2 Mailbox full', 422, 'recipient_rejected'],
-  ['RCPT TO', 553, 'Mailbox name not allowed', 422, 'recipient_rejected'],
-  ['DATA', 451, 'Local error', 503, 'mail_unavailable'],
-  ['DATA', 550, '5.4.5 Daily sending quota exceeded', 503, 'mail_unavailable'],
-  ['DATA', 552, 'Message too large', 413, 'too_large'],
-  ['DATA', 554, '5.7.1 Rejected as spam', 422, 'message_rejected'],
-] as const)('maps the %s reply "%i %s" to %i %s', async (stage, responseCode, text, status, code) => {
+  ['CONNECT', 554, 'No service', 503, 'mail_unavailable', 'cannot be sent'],
+  ['AUTH', 535, '5.7.8 Authentication failed', 503, 'mail_unavailable', 'cannot be sent'],
+  ['MAIL FROM', 550, 'Sender not allowed', 503, 'mail_unavailable', 'cannot be sent'],
+  ['RCPT TO', 554, '5.7.1 Relay access denied', 503, 'mail_unavailable', 'cannot be sent'],
+  ['RCPT TO', 450, '4.2.0 Greylisted', 503, 'mail_deferred', 'cannot receive mail right now'],
+  ['RCPT TO', 452, '4.2.2 Over quota', 503, 'mail_deferred', 'mailbox is full'],
+  ['RCPT TO', 450, '4.1.2 Domain not found', 422, 'recipient_rejected', 'Check its spelling'],
+  ['RCPT TO', 554, '5.7.1 Recipient address rejected', 422, 'recipient_rejected', 'refused this address'],
+  ['DATA', 552, '5.2.2 Mailbox full', 422, 'recipient_rejected', 'mailbox is full'],
+  ['DATA', 552, 'Message too large', 413, 'too_large', 'too large'],
+  ['DATA', 554, '5.7.1 Rejected as spam', 422, 'message_rejected', 'refused this message'],
+] as const)('maps the %s reply "%i %s" to %i %s', async (stage, responseCode, text, status, code, reason) => {
   backend.smtpListener.rejection = { stage, responseCode, text };
   const response = await new ApiClient(backend.url).postMail(createMailRequest());
-  expect(response).toMatchObject({ status, body: { code, message: expect.not.stringContaining(text) } });
+  expect(response).toMatchObject({ status, body: { code, message: expect.stringContaining(reason) } });
+  expect(response.body.message).not.toContain(text);
 });
 
 it('answers 503 when the SMTP server has stopped', async () => {

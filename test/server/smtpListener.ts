@@ -2,6 +2,7 @@ import { TEST_SMTP_LOGIN } from '@chockmark/dev/testCredentials';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+import { DeliveryBarrier } from './deliveryBarrier';
 import { listenOnLoopback, LOOPBACK_HOST } from './loopback';
 
 export type SmtpStage = 'CONNECT' | 'AUTH' | 'MAIL FROM' | 'RCPT TO' | 'DATA';
@@ -10,6 +11,13 @@ export interface SmtpRejection {
   stage: SmtpStage;
   responseCode: number;
   text: string;
+}
+
+export interface SmtpTlsOptions {
+  key: string;
+  cert: string;
+  /** True for implicit TLS, false for STARTTLS. */
+  secure: boolean;
 }
 
 export interface SmtpDelivery {
@@ -21,26 +29,34 @@ export interface SmtpDelivery {
 export class SmtpListener {
   readonly deliveries: SmtpDelivery[] = [];
   rejection: SmtpRejection | null = null;
-  private onNextMessage: ((resume: () => void) => void) | null = null;
+  readonly deliveryBarrier = new DeliveryBarrier();
+  readonly logins: { isEncrypted: boolean }[] = [];
+  private readonly smtpServer: SMTPServer;
 
-  private readonly smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    onConnect: (_session, callback) => callback(this.createRejectionError('CONNECT')),
-    onAuth: ({ username, password }, _session, callback) => {
-      const isValid = username === TEST_SMTP_LOGIN.username && password === TEST_SMTP_LOGIN.password;
-      callback(this.createRejectionError('AUTH'), isValid ? { user: username } : undefined);
-    },
-    onMailFrom: (_address, _session, callback) => callback(this.createRejectionError('MAIL FROM')),
-    onRcptTo: (_address, _session, callback) => callback(this.createRejectionError('RCPT TO')),
-    onData: (stream, session, callback) => {
-      const envelopeRecipients = session.envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream)
-        .then((mail) => this.acceptDelivery({ envelopeRecipients, mail }))
-        .then(() => callback(), callback);
-    },
-  });
+  /** Without `tlsOptions`, the listener offers no TLS. */
+  constructor(tlsOptions?: SmtpTlsOptions) {
+    this.smtpServer = new SMTPServer({
+      ...(tlsOptions ?? { disabledCommands: ['STARTTLS'] }),
+      allowInsecureAuth: true,
+      disableReverseLookup: true,
+      onConnect: (_session, callback) => callback(this.createRejectionError('CONNECT')),
+      onAuth: ({ username, password }, session, callback) => {
+        this.logins.push({ isEncrypted: session.secure });
+        const isValid = username === TEST_SMTP_LOGIN.username && password === TEST_SMTP_LOGIN.password;
+        callback(this.createRejectionError('AUTH'), isValid ? { user: username } : undefined);
+      },
+      onMailFrom: (_address, _session, callback) => callback(this.createRejectionError('MAIL FROM')),
+      onRcptTo: (_address, _session, callback) => callback(this.createRejectionError('RCPT TO')),
+      onData: (stream, session, callback) => {
+        const envelopeRecipients = session.envelope.rcptTo.map(({ address }) => address);
+        simpleParser(stream)
+          .then((mail) => this.acceptDelivery({ envelopeRecipients, mail }))
+          .then(() => callback(), callback);
+      },
+    });
+    // A client that rejects the certificate resets the connection.
+    this.smtpServer.on('error', () => undefined);
+  }
 
   /** Starts listening, and returns the value for `SMTP_URL`. */
   async start(): Promise<string> {
@@ -52,16 +68,10 @@ export class SmtpListener {
     return new Promise((resolve) => this.smtpServer.close(() => resolve()));
   }
 
-  /** Resolves once the next message has been transferred, with a function that lets the server reply to it. */
-  pauseNextDelivery(): Promise<() => void> {
-    return new Promise((resolve) => (this.onNextMessage = resolve));
-  }
-
   private async acceptDelivery(delivery: SmtpDelivery): Promise<void> {
-    const { onNextMessage } = this;
-    this.onNextMessage = null;
-    if (onNextMessage) await new Promise<void>(onNextMessage);
-    const error = this.createRejectionError('DATA');
+    await this.deliveryBarrier.waitIfPaused();
+    // An outage that began during the pause also ends this session.
+    const error = this.createRejectionError('DATA') ?? this.createRejectionError('CONNECT');
     if (error) throw error;
     this.deliveries.push(delivery);
   }

@@ -7,5 +7,7 @@ export interface TestBackend {
   /** Oldest first. An attachment's content retains its byte order mark. */
   getReceivedMail(): Promise<MailMessage[]>;
   setFailureMode(failureMode: FailureMode): Promise<void>;
+  /** Resolves once the next mail awaits the mail server's reply, with the function that resumes it. */
+  pauseNextDelivery(): Promise<() => void>;
   stop(): Promise<void>;
 }

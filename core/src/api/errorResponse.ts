@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** A request that failed with 5xx can be repeated unchanged, and has consumed no rate limit. */
+/** A request that failed with 5xx can be repeated unchanged, and never contributes to a 429. */
 export const ERROR_STATUS_CODES = {
   invalid_request: 400,
   not_found: 404,
@@ -12,6 +12,8 @@ export const ERROR_STATUS_CODES = {
   internal_error: 500,
   database_unavailable: 503,
   mail_unavailable: 503,
+  /** Its message states only the reason, because the app retries by itself. */
+  mail_deferred: 503,
   mail_in_progress: 503,
   server_busy: 503,
 } as const;

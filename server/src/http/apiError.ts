@@ -22,14 +22,22 @@ export class ApiError extends Error {
   }
 }
 
-const MAIL_FAILURES: Record<MailFailure, { message: string; field?: string }> = {
-  recipient_rejected: { message: 'The mail server refused this address. Check its spelling.', field: 'to' },
-  too_large: {
-    message: 'The log is too large for the mail server. Send fewer flights at once.',
-    field: 'csv',
-  },
-  message_rejected: { message: 'The mail server refused this message.' },
-  mail_unavailable: { message: 'Mail cannot be sent right now. Try again later.' },
+const MAIL_ERRORS: Record<MailFailure, [code: ErrorCode, message: string, field?: string]> = {
+  recipient_rejected: [
+    'recipient_rejected',
+    'The mail server refused this address. Check its spelling.',
+    'to',
+  ],
+  mailbox_full: [
+    'recipient_rejected',
+    'The recipient’s mailbox is full. Send it again later, or use another address.',
+    'to',
+  ],
+  too_large: ['too_large', 'The log is too large for the mail server. Send fewer flights at once.', 'csv'],
+  message_rejected: ['message_rejected', 'The mail server refused this message.'],
+  recipient_deferred: ['mail_deferred', 'This address cannot receive mail right now.', 'to'],
+  mailbox_temporarily_full: ['mail_deferred', 'The recipient’s mailbox is full.', 'to'],
+  mail_unavailable: ['mail_unavailable', 'Mail cannot be sent right now. Try again later.'],
 };
 
 export function createFieldError(code: ErrorCode, field: string, reason: string): ApiError {
@@ -40,8 +48,8 @@ export function createFieldError(code: ErrorCode, field: string, reason: string)
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof MailTransportError) {
-    const { message, field } = MAIL_FAILURES[error.code];
-    return new ApiError(error.code, message, { field });
+    const [code, message, field] = MAIL_ERRORS[error.code];
+    return new ApiError(code, message, { field });
   }
   if (error instanceof StorageUnavailableError) {
     return new ApiError('database_unavailable', 'The server is not available right now. Try again later.');

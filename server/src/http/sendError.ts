@@ -1,13 +1,14 @@
 import type { ErrorResponse } from '@chockmark/core/api/errorResponse';
 import { MS_PER_SECOND } from '@chockmark/core/time/units';
+import { MailTransportError } from '@chockmark/server/mail/mailTransport';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError, createFieldError, toApiError } from './apiError';
 
-/** Answers any error with an `ErrorResponse`, and logs it if it is a 5xx. */
+/** Answers any error with an `ErrorResponse`, and logs defects and failures of the database or SMTP. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, statusCode, details } = convertFastifyError(error, request) ?? toApiError(error);
-  if (statusCode >= 500) {
+  if (error instanceof MailTransportError || (statusCode >= 500 && !(error instanceof ApiError))) {
     request.log.error({ err: error, route: request.routeOptions.url, statusCode }, 'Request failed');
   }
   if (details.retryAfterMs !== undefined) {

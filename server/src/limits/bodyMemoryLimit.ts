@@ -1,7 +1,7 @@
 import { MAIL_LIMITS } from '@chockmark/core/api/mail';
-import { ApiError } from '@chockmark/server/http/apiError';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import { createBusyError } from './rateLimitError';
 import { getClientNetwork } from './subjects';
 
 const MAX_RESERVED_BYTES_PER_CLIENT = 4 * MAIL_LIMITS.maxBodyBytes;
@@ -21,9 +21,7 @@ export function createBodyMemoryLimit(): (request: FastifyRequest, reply: Fastif
     const getReservedBytes = (): number => reservedBytesByClient.get(clientNetwork) ?? 0;
     const { bodyLimit } = request.routeOptions;
     const bodyBytes = Math.min(Number(request.headers['content-length'] ?? bodyLimit), bodyLimit);
-    if (getReservedBytes() + bodyBytes > MAX_RESERVED_BYTES_PER_CLIENT) {
-      throw new ApiError('server_busy', 'The server is busy. Try again later.');
-    }
+    if (getReservedBytes() + bodyBytes > MAX_RESERVED_BYTES_PER_CLIENT) throw createBusyError();
 
     reservedBytesByClient.set(clientNetwork, getReservedBytes() + bodyBytes);
     reply.raw.once('close', () => {

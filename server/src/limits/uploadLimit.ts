@@ -7,7 +7,7 @@ import { createBucket } from './rateLimiter';
 import { createRateLimitError } from './rateLimitError';
 import { getClientNetwork } from './subjects';
 
-export type UploadHooks = Pick<RouteShorthandOptions, 'onRequest' | 'onResponse'>;
+export type UploadHooks = Pick<RouteShorthandOptions, 'onRequest'>;
 
 /**
  * Returns route hooks that limit a client's requests, valid or not, before their bodies are read.
@@ -31,9 +31,6 @@ export async function registerUploadLimit(
       const result = await applyLimit(request);
       if (!result.isAllowed && result.isExceeded) throw createRateLimitError('uploadsPerClient', result.ttl);
       reserveBodyBytes(request, reply);
-    },
-    async onResponse(request, reply) {
-      if (reply.statusCode >= 500) await applyLimit(request, { refund: true });
     },
   };
 }

@@ -1,20 +1,18 @@
 import { MS_PER_DAY, MS_PER_SECOND } from '@chockmark/core/time/units';
 import { ApiError } from '@chockmark/server/http/apiError';
 import type { ServerContext } from '@chockmark/server/serverContext';
+import { REQUEST_LEASE_MS } from '@chockmark/server/timeouts';
 
-export const SEND_TIMEOUT_MS = 60 * MS_PER_SECOND;
-/** Exceeds the duration of any attempt, so a claim expires only if its instance crashed or lost the database. */
-const CLAIM_LEASE_MS = 3 * SEND_TIMEOUT_MS;
 const SENT_RETENTION_MS = MS_PER_DAY;
 const PENDING_RETRY_DELAY_MS = 5 * MS_PER_SECOND;
 
-/** Runs `deliver` unless any instance has completed or is running the delivery identified by `deliveryKey`. */
-export async function deliverOnce(
+/** Runs `deliverMail` unless any instance has completed or is running the delivery identified by `deliveryKey`. */
+export async function deliverMailOnce(
   { storage: { deliveries }, logger }: ServerContext,
   deliveryKey: string,
-  deliver: () => Promise<void>,
+  deliverMail: () => Promise<void>,
 ): Promise<void> {
-  const status = await deliveries.claimDelivery(deliveryKey, CLAIM_LEASE_MS);
+  const status = await deliveries.claimDelivery(deliveryKey, REQUEST_LEASE_MS);
   if (status === 'sent') return;
   if (status === 'pending') {
     // The conventional 409 would make the app mark the mail as failed, although its outcome is unknown.
@@ -27,7 +25,7 @@ export async function deliverOnce(
   const logFailure = (error: unknown): void =>
     logger.error({ err: error }, 'Cannot update the delivery record');
   try {
-    await deliver();
+    await deliverMail();
   } catch (error) {
     await deliveries.releaseDelivery(deliveryKey).catch(logFailure);
     throw error;

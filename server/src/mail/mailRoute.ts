@@ -13,9 +13,10 @@ import { runWithRateLimits } from '@chockmark/server/limits/rateLimiter';
 import { ALL_CLIENTS, getClientNetwork, normalizeMailbox } from '@chockmark/server/limits/subjects';
 import type { UploadHooks } from '@chockmark/server/limits/uploadLimit';
 import type { ServerContext } from '@chockmark/server/serverContext';
+import { SEND_TIMEOUT_MS } from '@chockmark/server/timeouts';
 import type { FastifyInstance } from 'fastify';
 
-import { deliverOnce, SEND_TIMEOUT_MS } from './idempotentDelivery';
+import { deliverMailOnce } from './idempotentDelivery';
 import type { MailMessage } from './mailTransport';
 
 export function registerMailRoute(
@@ -28,23 +29,26 @@ export function registerMailRoute(
     const headerValue = request.headers[IDEMPOTENCY_KEY_HEADER.toLowerCase()];
     const idempotencyKey = parseInput(idempotencyKeySchema, headerValue, IDEMPOTENCY_KEY_HEADER);
     const clientNetwork = getClientNetwork(request);
-    const deliver = (): Promise<void> => sendLog(context, mail, clientNetwork);
+    const deliverMail = (): Promise<void> => sendLog(context, mail, clientNetwork);
 
     if (idempotencyKey === undefined) {
-      await deliver();
+      await deliverMail();
     } else {
       // The hash covers the content, so a reused key never suppresses a different mail.
       const parts = ['delivery', idempotencyKey, mail.to, mail.summary, mail.csv];
-      await deliverOnce(context, computeKeyedHash(context.storage.hashKey, parts), deliver);
+      await deliverMailOnce(context, computeKeyedHash(context.storage.hashKey, parts), deliverMail);
     }
     return { status: 'sent' } satisfies MailResponse;
   });
 }
 
 function sendLog(context: ServerContext, mail: MailRequest, clientNetwork: string): Promise<void> {
+  const mailbox = normalizeMailbox(mail.to);
   const limits = [
     ['mailPerClient', clientNetwork],
-    ['mailPerRecipient', normalizeMailbox(mail.to)],
+    ['hourlyMailPerClient', clientNetwork],
+    ['mailPerClientAndRecipient', `${clientNetwork} ${mailbox}`],
+    ['mailPerRecipient', mailbox],
     ['mailOverall', ALL_CLIENTS],
   ] as const;
   return runWithRateLimits(context, limits, () =>

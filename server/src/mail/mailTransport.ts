@@ -10,8 +10,9 @@ export interface MailTransport {
   sendMail(message: MailMessage, signal: AbortSignal): Promise<void>;
 }
 
-/** Only `mail_unavailable` can succeed when the same message is sent again. */
-export type MailFailure = 'recipient_rejected' | 'message_rejected' | 'too_large' | 'mail_unavailable';
+type PermanentFailure = 'recipient_rejected' | 'mailbox_full' | 'message_rejected' | 'too_large';
+type TransientFailure = 'recipient_deferred' | 'mailbox_temporarily_full' | 'mail_unavailable';
+export type MailFailure = PermanentFailure | TransientFailure;
 
 export class MailTransportError extends Error {
   override name = 'MailTransportError';

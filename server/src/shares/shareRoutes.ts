@@ -22,12 +22,16 @@ export function registerShareRoutes(
   uploadHooks: UploadHooks,
 ): void {
   server.post(SHARES_PATH, { ...uploadHooks, bodyLimit: MAX_SHARE_BODY_BYTES }, async (request, reply) => {
-    const share = parseInput(selectShareSchema(request.body), request.body, 'body');
+    const { shares } = context.storage;
+    // Parsing puts the properties in the schema's order, so equal shares have equal JSON.
+    const contentJson = JSON.stringify(parseInput(selectShareSchema(request.body), request.body, 'body'));
     const limits = [
       ['sharesPerClient', getClientNetwork(request)],
       ['sharesOverall', ALL_CLIENTS],
     ] as const;
-    const code = await runWithRateLimits(context, limits, () => storeShare(context.storage.shares, share));
+    const code =
+      (await shares.findCode(contentJson)) ??
+      (await runWithRateLimits(context, limits, () => storeShare(shares, contentJson)));
     reply.code(201);
     return { code } satisfies CreateShareResponse;
   });

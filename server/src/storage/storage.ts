@@ -1,4 +1,4 @@
-/** A fixed-window counter. The window starts with the first counted event. */
+/** A fixed-window counter. The window starts with the first use of a token. */
 export interface RateLimitBucket {
   /** Keyed hash of the limit's name and subject. */
   key: string;
@@ -6,10 +6,17 @@ export interface RateLimitBucket {
   windowMs: number;
 }
 
+export interface TokenReservation {
+  /** `exhausted`: all tokens are consumed. `contended`: the remaining ones are reserved, and may be released. */
+  status: 'reserved' | 'contended' | 'exhausted';
+  remainingWindowMs: number;
+}
+
 export interface RateLimitRepository {
-  /** Atomically counts one event and returns null. A full bucket is unchanged, and returns its remaining milliseconds. */
-  consumeToken(bucket: RateLimitBucket): Promise<number | null>;
-  refundToken(bucket: RateLimitBucket): Promise<void>;
+  /** Atomically reserves one token. A bucket's reservations expire together, `leaseMs` after the latest one. */
+  reserveToken(bucket: RateLimitBucket, leaseMs: number): Promise<TokenReservation>;
+  /** Consumes or releases one reserved token. */
+  endReservation(bucket: RateLimitBucket, isConsumed: boolean): Promise<void>;
 }
 
 export interface ShareLookup {
@@ -19,8 +26,9 @@ export interface ShareLookup {
 }
 
 export interface ShareRepository {
-  /** Returns false, and changes nothing, if `code` exists. */
+  /** Returns false, and changes nothing, if `code` or `contentJson` is already stored. */
   insertShare(code: string, contentJson: string): Promise<boolean>;
+  findCode(contentJson: string): Promise<string | null>;
   /**
    * Reads a share, and consumes a token of `missBucket` if `code` is unknown. These are one operation, so that
    * a successful look-up costs one query and concurrent guesses cannot all precede the count.

@@ -1,6 +1,6 @@
 import { createShareResponseSchema } from '@chockmark/core/api/shares';
 import { ApiClient } from '@chockmark/test/server/apiClient';
-import { SAMPLE_CHECKLIST, UNKNOWN_CODE } from '@chockmark/test/server/sampleRequests';
+import { createUniqueShare, SAMPLE_CHECKLIST, UNKNOWN_CODE } from '@chockmark/test/server/sampleRequests';
 import type { TestBackend } from '@chockmark/test/server/testBackend';
 
 import { BACKENDS } from './backends';
@@ -21,6 +21,13 @@ describe.each(BACKENDS)('shares on $name', ({ startBackend }) => {
   it.each([
     ['a checklist without item kinds', SAMPLE_CHECKLIST],
     ['item kinds', withItemFields({ kind: 'warning' })],
+    [
+      'an exact phase, a star, a speed and a link',
+      {
+        ...withItemFields({ kind: 'note', isStarred: true, speedName: 'approach', isLink: true }),
+        exactPhase: 'final',
+      },
+    ],
     ['a checklist without items', withFields({ items: [] })],
     ['a whole aircraft', { checklists: [SAMPLE_CHECKLIST, withFields({ phase: 'emergency' })] }],
     ['a set of one checklist', { checklists: [SAMPLE_CHECKLIST] }],
@@ -44,6 +51,17 @@ describe.each(BACKENDS)('shares on $name', ({ startBackend }) => {
     const checklist = { ...withItemFields({ id: 'item-1' }), id: 'checklist-1', aircraftId: 'aircraft-1' };
     const { body } = await client.postShare({ tailNumber: 'D-ABCD', checklists: [checklist] });
     expect((await client.getShare(body.code)).body).toEqual({ checklists: [SAMPLE_CHECKLIST] });
+  });
+
+  it('returns one code for identical shares, also concurrent ones, and another after a change', async () => {
+    const share = createUniqueShare();
+    const reorderedShare = Object.fromEntries(Object.entries(share).reverse());
+    const variants = [share, share, share, reorderedShare, { ...share, id: 'dropped' }];
+    const responses = await Promise.all(variants.map((variant) => client.postShare(variant)));
+    const { code } = (await client.postShare(share)).body;
+    expect(responses).toMatchObject(variants.map(() => ({ status: 201, body: { code } })));
+    expect((await client.postShare({ ...share, phase: 'cruise' })).body.code).not.toBe(code);
+    expect((await client.getShare(code)).body).toEqual(share);
   });
 
   it('accepts a code in lower case with separators', async () => {

@@ -1,7 +1,7 @@
 import { MS_PER_HOUR } from '@chockmark/core/time/units';
 import { createMemoryStorage } from '@chockmark/dev/backend/memoryStorage';
 import { openPostgresStorage } from '@chockmark/server/storage/postgres/openPostgresStorage';
-import type { ServerStorage } from '@chockmark/server/storage/storage';
+import type { RateLimitBucket, ServerStorage } from '@chockmark/server/storage/storage';
 import { createTemporaryDatabase } from '@chockmark/test/server/temporaryDatabase';
 
 async function openTemporaryStorage() {
@@ -28,21 +28,32 @@ describe.each([
     expect(lookup).toEqual({ contentJson: '"first"', retryAfterMs: null });
   });
 
+  const reserveToken = async (bucket: RateLimitBucket, leaseMs = MS_PER_HOUR) =>
+    (await storage.rateLimits.reserveToken(bucket, leaseMs)).status;
+
   it('starts a new window when the previous one has expired', async () => {
     const bucket = { key: 'window', maxCount: 1, windowMs: MS_PER_HOUR };
-    expect(await storage.rateLimits.consumeToken({ ...bucket, windowMs: 0 })).toBeNull();
-    expect(await storage.rateLimits.consumeToken(bucket)).toBeNull();
+    for (const windowMs of [0, MS_PER_HOUR]) {
+      expect(await reserveToken({ ...bucket, windowMs })).toBe('reserved');
+      await storage.rateLimits.endReservation(bucket, true);
+    }
     await storage.deleteExpiredRecords();
-    expect(await storage.rateLimits.consumeToken(bucket)).toBeGreaterThan(0);
+    expect(await reserveToken(bucket)).toBe('exhausted');
   });
 
-  it('refunds no more tokens than were consumed', async () => {
-    const bucket = { key: 'refund', maxCount: 1, windowMs: MS_PER_HOUR };
-    await storage.rateLimits.consumeToken(bucket);
-    await storage.rateLimits.refundToken(bucket);
-    await storage.rateLimits.refundToken(bucket);
-    expect(await storage.rateLimits.consumeToken(bucket)).toBeNull();
-    expect(await storage.rateLimits.consumeToken(bucket)).toBeGreaterThan(0);
+  it('releases no more tokens than were reserved', async () => {
+    const bucket = { key: 'release', maxCount: 1, windowMs: MS_PER_HOUR };
+    await reserveToken(bucket);
+    await storage.rateLimits.endReservation(bucket, false);
+    await storage.rateLimits.endReservation(bucket, false);
+    expect(await reserveToken(bucket)).toBe('reserved');
+    expect(await reserveToken(bucket)).toBe('contended');
+  });
+
+  it('releases the expired reservation of a crashed instance', async () => {
+    const bucket = { key: 'lease', maxCount: 1, windowMs: MS_PER_HOUR };
+    await reserveToken(bucket, 0);
+    expect(await reserveToken(bucket)).toBe('reserved');
   });
 
   it('takes over the expired claim of a crashed instance, but not an active claim', async () => {

@@ -3,8 +3,8 @@ import { Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
 import { Pool } from 'pg';
 
 interface Tables {
-  shares: { code: string; content: string };
-  rate_limits: { key: string; event_count: number; expires_at: Date };
+  shares: { code: string; content: string; content_hash: Buffer | null };
+  rate_limits: { key: string; event_count: number; reserved_count: number; expires_at: Date };
   deliveries: { key: string; status: DeliveryStatus; expires_at: Date };
   hash_key: { secret: Buffer };
 }
@@ -21,11 +21,12 @@ export function createExpiryTime(durationMs: number): RawBuilder<Date> {
   return sql`now() + ${durationMs} * interval '1 millisecond'`;
 }
 
-export function createPool(databaseUrl: string): Pool {
+/** A `queryTimeoutMs` of 0 disables the timeout. */
+export function createPool(databaseUrl: string, queryTimeoutMs = QUERY_TIMEOUT_MS): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     // In pipeline mode pg closes the connection of a timed-out query. Otherwise the pool would keep reusing it.
     pipeline: true,
   });
@@ -44,5 +45,5 @@ export function createDatabase(pool: Pool): PostgresDatabase {
 
 /** Rejection handler for queries. Their input is validated, so a failure is never the client's fault. */
 export function throwUnavailableError(cause: unknown): never {
-  throw new StorageUnavailableError('PostgresDatabase query failed', { cause });
+  throw new StorageUnavailableError('Database query failed', { cause });
 }

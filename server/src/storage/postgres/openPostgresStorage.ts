@@ -11,17 +11,23 @@ import {
 } from './database';
 import { createDeliveryRepository } from './deliveryRepository';
 import { createSchema } from './migrations/001-createSchema';
+import { addTokenReservations } from './migrations/002-addTokenReservations';
+import { addShareHashes } from './migrations/003-addShareHashes';
 import { createRateLimitRepository } from './rateLimitRepository';
 import { createShareRepository } from './shareRepository';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-createSchema': { up: createSchema },
+  '002-addTokenReservations': { up: addTokenReservations },
+  '003-addShareHashes': { up: addShareHashes },
 };
 
 /** Applies pending migrations in one transaction. The migrator's lock serialises instances that start together. */
-async function migrateDatabase(database: PostgresDatabase): Promise<void> {
+async function migrateDatabase(databaseUrl: string): Promise<void> {
+  // Updating a large table, or waiting for the instance that does, takes longer than the query timeout.
+  const database = createDatabase(createPool(databaseUrl, 0));
   const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migrator.migrateToLatest().finally(() => database.destroy());
   if (error) throw error;
 }
 
@@ -34,7 +40,7 @@ export async function openPostgresStorage(databaseUrl: string): Promise<Postgres
   const pool = createPool(databaseUrl);
   const database = createDatabase(pool);
   try {
-    await migrateDatabase(database);
+    await migrateDatabase(databaseUrl);
     const { secret } = await database.selectFrom('hash_key').select('secret').executeTakeFirstOrThrow();
     return createStorage(database, pool, secret);
   } catch (cause) {

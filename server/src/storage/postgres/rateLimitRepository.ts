@@ -1,24 +1,28 @@
-import type { RateLimitRepository } from '@chockmark/server/storage/storage';
+import type { RateLimitRepository, TokenReservation } from '@chockmark/server/storage/storage';
 import { sql } from 'kysely';
 
 import { type PostgresDatabase, throwUnavailableError } from './database';
 
 export function createRateLimitRepository(database: PostgresDatabase): RateLimitRepository {
   return {
-    async consumeToken({ key, maxCount, windowMs }) {
-      const { retryAfterMs } = await database
-        .selectNoFrom(
-          sql<number | null>`check_rate_limit(${key}, ${maxCount}, ${windowMs}, true)`.as('retryAfterMs'),
+    reserveToken: ({ key, maxCount, windowMs }, leaseMs) =>
+      database
+        .selectFrom(
+          sql<TokenReservation>`reserve_token(${key}, ${maxCount}, ${windowMs}, ${leaseMs})`.as(
+            'reservation',
+          ),
         )
+        .selectAll()
         .executeTakeFirstOrThrow()
-        .catch(throwUnavailableError);
-      return retryAfterMs;
-    },
+        .catch(throwUnavailableError),
 
-    async refundToken({ key }) {
+    async endReservation({ key }, isConsumed) {
       await database
         .updateTable('rate_limits')
-        .set({ event_count: sql`greatest(event_count - 1, 0)` })
+        .set({
+          reserved_count: sql`greatest(reserved_count - 1, 0)`,
+          event_count: sql`event_count + ${Number(isConsumed)}`,
+        })
         .where('key', '=', key)
         .execute()
         .catch(throwUnavailableError);
