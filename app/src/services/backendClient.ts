@@ -2,17 +2,23 @@ import type { ChecklistContent } from '@chockmark/core/checklists/checklist';
 
 export interface BackendFailure {
   ok: false;
-  /** `refused` is a 4xx other than 404, and `server-error` a 5xx. `not-configured` means a build without a URL. */
+  /**
+   * `refused` is a 4xx and `server-error` a 5xx without a more specific cause. `deferred` means that a limit or
+   * the recipient delays a mail. `not-configured` means a build without a URL.
+   */
   cause:
     | 'not-found'
     | 'refused'
     | 'server-error'
+    | 'deferred'
     | 'timeout'
     | 'unreachable'
     | 'malformed-reply'
     | 'not-configured';
   /** The cause in the pilot's words. */
   message: string;
+  /** The response's `Retry-After`. */
+  retryAfterMs?: number;
 }
 
 export type BackendResult<Value> = { ok: true; value: Value } | BackendFailure;

@@ -9,9 +9,14 @@ const CHECKLIST = {
 const MAIL = { to: 'pilot@example.com', csv: 'Date\r\n', summary: '1 flight' };
 const PENDING_PROMISE = new Promise(() => undefined);
 
-function createResponse(status, body) {
-  const text = typeof body === 'string' ? body : JSON.stringify(body);
-  return { status, ok: status >= 200 && status < 300, text: async () => text };
+function createResponse(status, body, headers = {}) {
+  const text = typeof body === 'string' || body === PENDING_PROMISE ? body : JSON.stringify(body);
+  return {
+    status,
+    ok: status >= 200 && status < 300,
+    headers: new Map(Object.entries(headers)),
+    text: async () => text,
+  };
 }
 
 function createClient(response, baseUrl = 'https://api.test/') {
@@ -52,6 +57,8 @@ describe('shares', () => {
     [429, { code: 'rate_limited', message: 'Too many requests.' }, 'refused', 'Too many requests.'],
     [503, { code: 'database_unavailable', message: 'Unavailable.' }, 'server-error', 'Unavailable.'],
     [502, '<h1>Bad Gateway</h1>', 'server-error', 'Try again later'],
+    [408, '', 'timeout', 'took too long'],
+    [413, '<h1>Request Entity Too Large</h1>', 'refused', 'too much to send'],
     [200, '<h1>Log in to Wi-Fi</h1>', 'malformed-reply', 'Try again'],
     [200, { title: 'No items' }, 'malformed-reply', 'Try again'],
   ])('maps status %d with body %j to %s', async (status, body, cause, message) => {
@@ -65,11 +72,8 @@ describe('shares', () => {
 });
 
 describe('mail', () => {
-  it.each([
-    [200, { status: 'sent' }],
-    [204, ''],
-  ])('posts the mail with its idempotency key and accepts status %d', async (status, responseBody) => {
-    const { client, fetch } = createClient(createResponse(status, responseBody));
+  it('posts the mail with its idempotency key', async () => {
+    const { client, fetch } = createClient(createResponse(200, { status: 'sent' }));
     expect(await client.sendMail(MAIL, 'key-1')).toEqual({ ok: true, value: null });
     const [url, { headers, body }] = fetch.mock.calls[0];
     expect([url, headers['Idempotency-Key'], JSON.parse(body)]).toEqual([
@@ -79,8 +83,23 @@ describe('mail', () => {
     ]);
   });
 
-  it('does not take a Wi-Fi login page for a confirmation', async () => {
-    const { client } = createClient(createResponse(200, '<h1>Log in to Wi-Fi</h1>'));
+  it.each([
+    ['120', 120_000],
+    ['99999999', 86_400_000],
+    ['-5', undefined],
+    ['soon', undefined],
+  ])('reads Retry-After "%s" as %s ms', async (headerValue, expectedDelayMs) => {
+    const { client } = createClient(createResponse(503, '', { 'Retry-After': headerValue }));
+    expect((await client.sendMail(MAIL, 'key-1')).retryAfterMs).toBe(expectedDelayMs);
+  });
+
+  it.each([
+    [200, ''],
+    [204, ''],
+    [200, { status: 'ok' }],
+    [200, '<h1>Log in to Wi-Fi</h1>'],
+  ])('does not treat status %d with body %j as a confirmation', async (status, body) => {
+    const { client } = createClient(createResponse(status, body));
     expect(await client.sendMail(MAIL, 'key-1')).toMatchObject({ cause: 'malformed-reply' });
   });
 
@@ -96,8 +115,10 @@ describe('mail', () => {
 describe('transport failures', () => {
   it.each([
     ['stalled headers', PENDING_PROMISE, 100, 10_000],
-    ['a stalled body', { status: 200, ok: true, text: () => PENDING_PROMISE }, 100, 10_000],
-    ['a 4 MB upload', PENDING_PROMISE, 4e6, 90_000],
+    ['a stalled body', createResponse(200, PENDING_PROMISE), 100, 10_000],
+    ['a 400 kB download', createResponse(200, PENDING_PROMISE, { 'Content-Length': '400000' }), 100, 60_000],
+    ['a 381 kB upload', PENDING_PROMISE, 381_000, 57_000],
+    ['a 4 MB upload', PENDING_PROMISE, 4e6, 510_000],
   ])('times out and aborts %s', async (_name, response, csvLength, expectedTimeoutMs) => {
     const { client, fetch } = createClient(response);
     const result = client.sendMail({ ...MAIL, csv: 'x'.repeat(csvLength) }, 'key-1');

@@ -1,4 +1,4 @@
-import { IDEMPOTENCY_KEY_HEADER, MAIL_LIMITS, MAIL_PATH } from '@chockmark/core/api/mail';
+import { IDEMPOTENCY_KEY_HEADER, MAIL_LIMITS, MAIL_PATH, mailResponseSchema } from '@chockmark/core/api/mail';
 import { parseShareCode } from '@chockmark/core/api/shareCode';
 import {
   createShare,
@@ -8,16 +8,16 @@ import {
   SHARES_PATH,
   shareSchema,
 } from '@chockmark/core/api/shares';
-import { z } from 'zod';
+import { getTransferTimeoutMs } from '@chockmark/core/api/transferTimeout';
+import { MS_PER_DAY, MS_PER_SECOND } from '@chockmark/core/time/units';
+import type { z } from 'zod';
 
 import type { BackendClient, BackendResult } from './backendClient';
-import { createFailure, createStatusFailure } from './backendFailures';
+import { createFailure, createStatusFailure, TOO_LARGE_MESSAGE } from './backendFailures';
 
 const BASE_TIMEOUT_MS = 10_000;
-/** Each full multiple adds `BASE_TIMEOUT_MS`, so that a career's log uploads at 400 kbit/s. */
-const UPLOAD_BYTES_PER_TIMEOUT = 500_000;
-const TOO_LARGE_MESSAGE =
-  'This is too much to send at once. Send it in smaller parts, or share it as a file.';
+/** The server's longest rate limit window. */
+const MAX_RETRY_AFTER_MS = MS_PER_DAY;
 
 export interface HttpBackendOptions {
   /** Read at every request. */
@@ -32,13 +32,19 @@ interface BackendRequest<Value> {
   upload?: { content: object; maxByteCount: number; headers?: Record<string, string> };
 }
 
-/** Returns null for an empty `text`, and undefined if it is not JSON. */
+/** Returns undefined if `text` is not JSON. */
 function parseJsonBody(text: string): unknown {
   try {
-    return text === '' ? null : JSON.parse(text);
+    return JSON.parse(text);
   } catch {
     return undefined;
   }
+}
+
+/** Returns 0 if the header is missing or is not a non-negative integer. */
+function readIntegerHeader({ headers }: Response, name: string): number {
+  const value = headers.get(name) ?? '';
+  return /^\d+$/.test(value) ? Number(value) : 0;
 }
 
 async function readResponse<Value>(
@@ -46,23 +52,37 @@ async function readResponse<Value>(
   schema: z.ZodType<Value>,
 ): Promise<BackendResult<Value>> {
   const body = parseJsonBody(await response.text());
-  if (!response.ok) return createStatusFailure(response.status, body);
+  if (!response.ok) {
+    const retryAfterMs = Math.min(
+      readIntegerHeader(response, 'Retry-After') * MS_PER_SECOND,
+      MAX_RETRY_AFTER_MS,
+    );
+    return { ...createStatusFailure(response.status, body), ...(retryAfterMs > 0 && { retryAfterMs }) };
+  }
   const result = schema.safeParse(body);
   return result.success ? { ok: true, value: result.data } : createFailure('malformed-reply');
 }
 
-/** Resolves at `timeoutMs` even if `operation` ignores its signal while it reads a stalled body. */
+/** Resolves at `timeoutMs`, plus any extension, even if `operation` ignores its signal while it reads a stalled body. */
 function runWithTimeout<Value>(
   timeoutMs: number,
-  operation: (signal: AbortSignal) => Promise<BackendResult<Value>>,
+  operation: (
+    signal: AbortSignal,
+    extendTimeout: (durationMs: number) => void,
+  ) => Promise<BackendResult<Value>>,
 ): Promise<BackendResult<Value>> {
   return new Promise((resolve) => {
     const controller = new AbortController();
-    const timer = setTimeout(() => {
+    const abortOperation = (): void => {
       resolve(createFailure('timeout'));
       controller.abort();
+    };
+    let extensionMs = 0;
+    let timer = setTimeout(() => {
+      if (extensionMs > 0) timer = setTimeout(abortOperation, extensionMs);
+      else abortOperation();
     }, timeoutMs);
-    operation(controller.signal)
+    operation(controller.signal, (durationMs) => (extensionMs += durationMs))
       .finally(() => clearTimeout(timer))
       .then(resolve, () => resolve(createFailure('unreachable')));
   });
@@ -85,10 +105,12 @@ async function sendRequest<Value>(
     headers: { 'Content-Type': 'application/json', ...upload.headers },
     body,
   };
-  const timeoutMs = BASE_TIMEOUT_MS * (1 + Math.floor(byteCount / UPLOAD_BYTES_PER_TIMEOUT));
-  return runWithTimeout(timeoutMs, async (signal) =>
-    readResponse(await (options.fetch ?? fetch)(baseUrl + path, { ...init, signal }), responseSchema),
-  );
+  return runWithTimeout(BASE_TIMEOUT_MS + getTransferTimeoutMs(byteCount), async (signal, extendTimeout) => {
+    const response = await (options.fetch ?? fetch)(baseUrl + path, { ...init, signal });
+    const downloadByteCount = Math.min(readIntegerHeader(response, 'Content-Length'), MAX_SHARE_BODY_BYTES);
+    extendTimeout(getTransferTimeoutMs(downloadByteCount));
+    return readResponse(response, responseSchema);
+  });
 }
 
 export function createHttpBackendClient(options: HttpBackendOptions): BackendClient {
@@ -117,8 +139,8 @@ export function createHttpBackendClient(options: HttpBackendOptions): BackendCli
           maxByteCount: MAIL_LIMITS.maxBodyBytes,
           headers: { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey },
         },
-        // Any 2xx with a JSON or empty body means sent. A Wi-Fi login page has an HTML body.
-        responseSchema: z.json().transform(() => null),
+        // A 2xx without this body comes from a proxy or a captive portal.
+        responseSchema: mailResponseSchema.transform(() => null),
       }),
   };
 }

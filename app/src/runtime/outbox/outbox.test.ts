@@ -43,6 +43,7 @@ it.each([
   ['timeout', 'queued', 2],
   ['unreachable', 'queued', 2],
   ['server-error', 'queued', 2],
+  ['deferred', 'queued', 2],
   ['malformed-reply', 'queued', 2],
   ['refused', 'failed', 0],
   ['not-found', 'failed', 0],
@@ -80,6 +81,42 @@ it('retries at once on reconnect, on launch, and when the clock is set back', as
   expect(getRequestKeys(harness)).toHaveLength(3);
   await harness.advanceTime(-MAX_RETRY_DELAY_MS);
   expect(getRequestKeys(harness)).toHaveLength(4);
+});
+
+describe('after Retry-After', () => {
+  const RETRY_AFTER_MS = 4 * MAX_RETRY_DELAY_MS;
+
+  async function queueDeferredMail() {
+    const harness = await launchOutbox();
+    harness.services.backend.failure = {
+      ...createFailure('deferred', 'Daily limit.'),
+      retryAfterMs: RETRY_AFTER_MS,
+    };
+    const mailId = await queueMail(harness);
+    harness.services.backend.failure = null;
+    return { harness, mailId };
+  }
+
+  it('shows the reason and waits, also across a reconnect and a launch', async () => {
+    const { harness } = await queueDeferredMail();
+    await harness.setConnected(false);
+    await harness.setConnected(true);
+    await harness.relaunchApp();
+    await harness.advanceTime(RETRY_AFTER_MS - 1);
+    expect(harness.getMails()).toMatchObject([{ status: 'queued', failureMessage: 'Daily limit.' }]);
+    await harness.advanceTime(1);
+    expect(harness.getMails()).toMatchObject([{ status: 'sent' }]);
+  });
+
+  it.each([TO, 'club@example.com'])('attempts a resend to %s at once, and discards the delay', async (to) => {
+    const { harness, mailId } = await queueDeferredMail();
+    harness.services.backend.failure = createFailure('unreachable');
+    await harness.outbox.resendMail(mailId, to);
+    await flushPromises();
+    expect(getRequestKeys(harness)).toHaveLength(2);
+    await harness.advanceTime(MAX_RETRY_DELAY_MS);
+    expect(getRequestKeys(harness)).toHaveLength(3);
+  });
 });
 
 it('makes no attempt while offline, except on request', async () => {

@@ -12,7 +12,9 @@ import { memoizeSuccess } from '@/utils/memoizeSuccess';
 import {
   applyAttemptResult,
   createQueuedMail,
+  type Delay,
   getRetryDelayMs,
+  isDelayActive,
   type OutboxMail,
   requeueMail,
 } from './outboxMail';
@@ -62,7 +64,7 @@ export class Outbox {
   private readonly flushMutex = new Mutex();
   private readonly waitUntilLoaded = memoizeSuccess(() => this.loadMails());
   /** By mail id. They are not stored, so a launch retries at once. */
-  private readonly delays = new Map<string, { startMs: number; durationMs: number }>();
+  private readonly delays = new Map<string, Delay>();
   /** Idempotency keys that get one attempt despite a delay or an offline report, which can be stale. */
   private readonly forcedKeys = new Set<string>();
   private unsubscribeFromTicks: (() => void) | null = null;
@@ -145,7 +147,7 @@ export class Outbox {
   private findDueMail(): OutboxMail | undefined {
     const { isConnected } = this.store.getState();
     return this.getQueuedMails().find(
-      ({ id, idempotencyKey }) => this.forcedKeys.has(idempotencyKey) || (isConnected && !this.isDelayed(id)),
+      (mail) => this.forcedKeys.has(mail.idempotencyKey) || (isConnected && !this.isDelayed(mail)),
     );
   }
 
@@ -153,12 +155,9 @@ export class Outbox {
     this.delays.set(mailId, { startMs: this.runtime.services.clock.getNowMs(), durationMs });
   }
 
-  private isDelayed(mailId: string): boolean {
-    const delay = this.delays.get(mailId);
-    if (!delay) return false;
-    const elapsedMs = this.runtime.services.clock.getNowMs() - delay.startMs;
-    // A clock that was set back ends the delay instead of extending it.
-    return elapsedMs >= 0 && elapsedMs < delay.durationMs;
+  private isDelayed({ id, serverDelay }: OutboxMail): boolean {
+    const nowMs = this.runtime.services.clock.getNowMs();
+    return isDelayActive(this.delays.get(id), nowMs) || isDelayActive(serverDelay, nowMs);
   }
 
   private async attemptMail(mail: OutboxMail): Promise<void> {
