@@ -65,12 +65,11 @@ export class LocationController {
   private createDisplayFix(fix: GpsFix): GpsFix {
     const intervalMs = fix.timestamp - this.previousTimestamp;
     this.previousTimestamp = fix.timestamp;
-    const nowMs = this.services.clock.getNowMs();
-    const isClockWrong =
-      intervalMs > 0 &&
-      intervalMs <= MAX_LIVE_FIX_INTERVAL_MS &&
-      Math.abs(nowMs - fix.timestamp) > MS_PER_MINUTE;
-    return { ...this.estimateMotion(fix), timestamp: isClockWrong ? nowMs : fix.timestamp };
+    const isLive = intervalMs > 0 && intervalMs <= MAX_LIVE_FIX_INTERVAL_MS;
+    return {
+      ...this.estimateMotion(fix),
+      timestamp: isLive ? this.services.clock.getNowMs() : fix.timestamp,
+    };
   }
 
   private changeViewerCount(change: number): void {

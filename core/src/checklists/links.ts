@@ -2,7 +2,7 @@ import { foldText } from '@chockmark/core/text/foldText';
 
 import { type ChecklistContent, isEmergencyChecklist, type ItemContent } from './checklist';
 
-export const DEFAULT_LINK_TEXT = 'Continue with';
+const DEFAULT_LINK_TEXT = 'Continue with';
 
 export function createLinkItem(targetTitle: string, text = DEFAULT_LINK_TEXT): ItemContent {
   return { kind: 'link', challenge: text, response: targetTitle };

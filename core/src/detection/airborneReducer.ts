@@ -42,6 +42,8 @@ const MIN_VEHICLE_CHANGE_DURATION_MS = 5 * MS_PER_MINUTE;
 const GO_AROUND_CLIMB_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 /** No aircraft averages this vertical speed from a lift-off to the following landing. */
 const MAX_MEAN_VERTICAL_SPEED_FPM = 2000;
+/** A longer movement may be a circuit with a faulty altitude. */
+const MAX_GLITCH_DURATION_MS = 2 * MS_PER_MINUTE;
 
 function observeTime(
   transition: Transition,
@@ -126,6 +128,7 @@ function updateEvidence(airborne: AirborneState, previous: Sample, sample: Sampl
 /** Returns true if the altitude has risen and fallen since `takeOffMs` as only that of a faulty receiver can. */
 function isAltitudeGlitch({ state }: Transition, takeOffMs: number, rollOut: RollOut): boolean {
   const durationMs = (rollOut.touchdownMs ?? rollOut.detectedMs) - takeOffMs;
+  if (durationMs > MAX_GLITCH_DURATION_MS) return false;
   const rangeFt = getAltitudeRangeFt(getSamplesBetween(state.samples, takeOffMs, Infinity));
   return 2 * rangeFt * MS_PER_MINUTE > MAX_MEAN_VERTICAL_SPEED_FPM * durationMs;
 }

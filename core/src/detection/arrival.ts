@@ -18,16 +18,16 @@ import {
 import type { Transition } from './transition';
 
 /** `offCourseDeg` is the unsigned angle between the aircraft's course and the bearing to the airfield. */
-type SightedAirfield = AirfieldCandidate & { heightFt: number; offCourseDeg: number };
+type RelativeAirfield = AirfieldCandidate & { heightFt: number; offCourseDeg: number };
 
-export interface Situation {
+export interface FlightPath {
   sample: AltitudeSample;
   courseDeg: number;
   /** The mean rate of a descent that has lasted `approachDurationS`, or 0. */
   descentFpm: number;
   /** Above the nearest airfield that has an elevation. */
   heightFt: number;
-  airfields: SightedAirfield[];
+  airfields: RelativeAirfield[];
 }
 
 const COURSE_DURATION_MS = 8000;
@@ -64,7 +64,7 @@ const MIN_BASE_DESCENT_FT = 200;
 const MAX_FINAL_HEIGHT_FT = 550;
 const MAX_FINAL_ANGLE_DEG = 45;
 
-export function measureSituation(transition: Transition, sample: AltitudeSample): Situation {
+export function measureFlightPath(transition: Transition, sample: AltitudeSample): FlightPath {
   const { state, settings } = transition;
   const proximity = getAirfieldProximity(transition, sample);
   const heightFt = proximity.heightFt ?? sample.altitudeFt - (state.airborne?.groundAltitudeFt ?? 0);
@@ -95,7 +95,7 @@ function isClimbing(samples: readonly Sample[]): boolean {
 
 function isOnDownwind(
   { state: { runwayAxis, samples } }: Transition,
-  { sample, courseDeg, heightFt }: Situation,
+  { sample, courseDeg, heightFt }: FlightPath,
 ): boolean {
   if (!runwayAxis || heightFt > MAX_CIRCUIT_HEIGHT_FT) return false;
   const { aheadNm, lateralNm } = getRunwayOffset(runwayAxis, sample);
@@ -108,7 +108,7 @@ function isOnDownwind(
   );
 }
 
-export function isOnFinal({ airfields, descentFpm }: Situation): boolean {
+export function isOnFinal({ airfields, descentFpm }: FlightPath): boolean {
   return (
     descentFpm > 0 &&
     airfields.some(
@@ -123,7 +123,7 @@ export function isOnFinal({ airfields, descentFpm }: Situation): boolean {
 /** Returns true if the aircraft descended to the altitude `lowestFt` on base or final. */
 export function hasDescendedOnBase(
   samples: readonly Sample[],
-  { sample, heightFt }: Situation,
+  { sample, heightFt }: FlightPath,
   lowestFt: number,
 ): boolean {
   const lowest = findLastSample(samples, ({ altitudeFt }) => (altitudeFt ?? Infinity) <= lowestFt);
@@ -135,7 +135,7 @@ export function hasDescendedOnBase(
 function isStraightIn(
   { settings }: Transition,
   { speedKt }: AltitudeSample,
-  { distanceNm, heightFt, offCourseDeg }: SightedAirfield,
+  { distanceNm, heightFt, offCourseDeg }: RelativeAirfield,
 ): boolean {
   return (
     offCourseDeg <= MAX_STRAIGHT_IN_ANGLE_DEG &&
@@ -148,11 +148,11 @@ function isStraightIn(
 /** Returns the airfield at which the aircraft will probably land within a few minutes. */
 export function findArrivalAirfield(
   transition: Transition,
-  situation: Situation,
-): SightedAirfield | undefined {
+  flightPath: FlightPath,
+): RelativeAirfield | undefined {
   const { state, settings } = transition;
-  const { sample, descentFpm, airfields } = situation;
-  if (isOnDownwind(transition, situation)) return airfields[0];
+  const { sample, descentFpm, airfields } = flightPath;
+  if (isOnDownwind(transition, flightPath)) return airfields[0];
   const descentRatio = descentFpm / settings.approachDescentFpm;
   return airfields.find((airfield) => {
     const isAligned = isStraightIn(transition, sample, airfield);
@@ -177,7 +177,7 @@ export function findArrivalAirfield(
 }
 
 /** Returns an airfield whose circuit the aircraft is closing on. */
-export function findCircuitAhead({ airfields }: Situation): SightedAirfield | undefined {
+export function findCircuitAhead({ airfields }: FlightPath): RelativeAirfield | undefined {
   return airfields.find(
     ({ distanceNm, heightFt, offCourseDeg }) =>
       heightFt <= MAX_CIRCUIT_HEIGHT_FT &&

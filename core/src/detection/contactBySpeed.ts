@@ -33,7 +33,7 @@ const RECOVERY_MS = 20_000;
 const PROFILE_TIMEOUT_MS = 40_000;
 const SEARCH_DURATION_MS = 80_000;
 /** An earlier speed minimum belongs to the climb-out. */
-const MIN_CIRCUIT_DURATION_MS = 90_000;
+const CLIMB_OUT_DURATION_MS = 90_000;
 /** The smallest loss of a recorded touch-and-go. Without altitude there is no other evidence. */
 const MIN_SPEED_LOSS_PERCENT = 18;
 /** No approach changes its vertical speed by more than this from one interval to the next. */
@@ -79,7 +79,7 @@ export function detectContactBySpeed(
   const recent = getRecentSamples(samples, SEARCH_DURATION_MS);
   const slowest = recent.reduce((minimum, next) => (next.speedKt < minimum.speedKt ? next : minimum));
   const isCandidate =
-    slowest.timeMs - airborne.climbStartMs >= MIN_CIRCUIT_DURATION_MS &&
+    slowest.timeMs - airborne.climbStartMs >= CLIMB_OUT_DURATION_MS &&
     sample.timeMs - slowest.timeMs >= (hasPendingGoAround ? LIFT_OFF_MS : PROFILE_TIMEOUT_MS) &&
     sample.speedKt > Math.max(getMinFlyingSpeedKt(slowest), transition.settings.takeOffSpeedKt);
   if (!isCandidate) return null;

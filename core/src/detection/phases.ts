@@ -9,8 +9,8 @@ import {
   isOnFinal,
   MAX_CIRCUIT_DISTANCE_NM,
   MAX_CIRCUIT_HEIGHT_FT,
-  measureSituation,
-  type Situation,
+  measureFlightPath,
+  type FlightPath,
 } from './arrival';
 import type { AirborneState, Sample } from './detectorState';
 import { isClimbingSteadily } from './liftOff';
@@ -52,13 +52,13 @@ export function offerAfterTakeOffIfDue(transition: Transition, airborne: Airborn
 function hasClimbedFromApproach(
   { state, settings }: Transition,
   airborne: AirborneState,
-  situation: Situation,
+  flightPath: FlightPath,
 ): boolean {
   const { phaseAltitudeFt, pendingGoAround } = airborne;
   if (phaseAltitudeFt === null || pendingGoAround) return false;
   return (
     hasClimbed(state.samples, phaseAltitudeFt, settings.goAroundClimbFt) &&
-    (state.phase === 'final' || hasDescendedOnBase(state.samples, situation, phaseAltitudeFt))
+    (state.phase === 'final' || hasDescendedOnBase(state.samples, flightPath, phaseAltitudeFt))
   );
 }
 
@@ -66,7 +66,7 @@ function hasClimbedFromApproach(
 function hasLeftApproach(
   { state }: Transition,
   airborne: AirborneState,
-  { sample, heightFt }: Situation,
+  { sample, heightFt }: FlightPath,
 ): boolean {
   const { approach, phaseAltitudeFt } = airborne;
   if (!approach || phaseAltitudeFt === null || airborne.pendingGoAround) return false;
@@ -100,23 +100,23 @@ function createApproach(
   return { lat, lon, distanceNm, offeredMs };
 }
 
-function updateApproach(transition: Transition, airborne: AirborneState, situation: Situation): void {
+function updateApproach(transition: Transition, airborne: AirborneState, flightPath: FlightPath): void {
   const { state, nowMs } = transition;
   const { approach } = airborne;
-  const { altitudeFt } = situation.sample;
-  const hasGoneAround = approach !== null && hasClimbedFromApproach(transition, airborne, situation);
-  if (approach && (hasGoneAround || hasLeftApproach(transition, airborne, situation))) {
+  const { altitudeFt } = flightPath.sample;
+  const hasGoneAround = approach !== null && hasClimbedFromApproach(transition, airborne, flightPath);
+  if (approach && (hasGoneAround || hasLeftApproach(transition, airborne, flightPath))) {
     // The aircraft may have passed one airfield on its way to a neighbouring one.
-    const airfield = hasGoneAround || state.phase === 'final' ? undefined : findCircuitAhead(situation);
+    const airfield = hasGoneAround || state.phase === 'final' ? undefined : findCircuitAhead(flightPath);
     airborne.approach = airfield ? createApproach(airfield, approach.offeredMs) : null;
     airborne.phaseAltitudeFt = altitudeFt;
     state.phase = 'approach';
     if (!airfield) transition.events.push({ type: 'approach-abandoned' });
-  } else if (approach && state.phase === 'approach' && isOnFinal(situation)) {
+  } else if (approach && state.phase === 'approach' && isOnFinal(flightPath)) {
     airborne.phaseAltitudeFt = altitudeFt;
     offerPhase(transition, 'final');
   } else if (state.phase !== 'final' && nowMs - (approach?.offeredMs ?? -Infinity) >= OFFER_TIMEOUT_MS) {
-    const airfield = findArrivalAirfield(transition, situation);
+    const airfield = findArrivalAirfield(transition, flightPath);
     if (!airfield) return;
     airborne.approach = createApproach(airfield, nowMs);
     airborne.phaseAltitudeFt = altitudeFt;
@@ -127,22 +127,22 @@ function updateApproach(transition: Transition, airborne: AirborneState, situati
 function findEnRoutePhase(
   transition: Transition,
   airborne: AirborneState,
-  situation: Situation,
+  flightPath: FlightPath,
 ): 'afterTakeoff' | 'cruise' | 'descent' | null {
   const { state, settings } = transition;
-  const { altitudeFt } = situation.sample;
+  const { altitudeFt } = flightPath.sample;
   const changeFt = altitudeFt - (airborne.phaseAltitudeFt ?? altitudeFt);
   // The take-off was not observed.
   if (state.phase === 'ground') return isClimbingSteadily(state.samples) ? 'afterTakeoff' : 'cruise';
   if (state.phase === 'descent')
     return changeFt >= MIN_PHASE_ALTITUDE_CHANGE_FT && isLevel(transition) ? 'cruise' : null;
-  if (-changeFt >= MIN_PHASE_ALTITUDE_CHANGE_FT && situation.descentFpm >= settings.approachDescentFpm)
+  if (-changeFt >= MIN_PHASE_ALTITUDE_CHANGE_FT && flightPath.descentFpm >= settings.approachDescentFpm)
     return 'descent';
   if (state.phase === 'cruise') return null;
   const hasLeftCircuit =
     state.phase === 'afterTakeoff'
       ? altitudeFt - (airborne.groundAltitudeFt ?? 0) > settings.cruiseHeightFt
-      : situation.airfields.every(
+      : flightPath.airfields.every(
           ({ distanceNm, heightFt }) =>
             distanceNm > MAX_CIRCUIT_DISTANCE_NM || heightFt > MAX_CIRCUIT_HEIGHT_FT,
         );
@@ -153,14 +153,14 @@ function findEnRoutePhase(
 export function updatePhase(transition: Transition, airborne: AirborneState, sample: AltitudeSample): void {
   const { state } = transition;
   if (airborne.isAfterTakeOffPending || !isLookupDue(state.samples)) return;
-  const situation = measureSituation(transition, sample);
+  const flightPath = measureFlightPath(transition, sample);
   const selectAltitude = airborne.approach || state.phase === 'descent' ? Math.min : Math.max;
   airborne.phaseAltitudeFt = selectAltitude(airborne.phaseAltitudeFt ?? sample.altitudeFt, sample.altitudeFt);
-  airborne.heightFt = situation.heightFt;
+  airborne.heightFt = flightPath.heightFt;
   if (state.runwayAxis && getDistanceNm(state.runwayAxis, sample) > MAX_CIRCUIT_DISTANCE_NM)
     state.runwayAxis = null;
-  updateApproach(transition, airborne, situation);
-  const phase = airborne.approach ? null : findEnRoutePhase(transition, airborne, situation);
+  updateApproach(transition, airborne, flightPath);
+  const phase = airborne.approach ? null : findEnRoutePhase(transition, airborne, flightPath);
   if (!phase) return;
   airborne.phaseAltitudeFt = sample.altitudeFt;
   offerPhase(transition, phase);

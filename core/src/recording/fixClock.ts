@@ -57,7 +57,7 @@ const MAX_CONSECUTIVE_INTERVAL_MS = 8000;
 const POSITION_TOLERANCE_NM = 0.02;
 const ALTITUDE_TOLERANCE_M = 60;
 /** At a lower speed, a long interval can be a rest in which the source omitted its fixes. */
-const MIN_MOVING_SPEED_KT = 6;
+const MIN_TRAVEL_SPEED_KT = 6;
 /** The speeds at two consecutive fixes differ by less than this factor, timestamp jitter included. */
 const MAX_SPEED_RATIO = 1.6;
 const NOMINAL_INTERVAL_MS = 1000;
@@ -108,14 +108,14 @@ function findTrueIntervalMs(lastFix: GpsFix, run: readonly GpsFix[]): number | n
   const isAdjacent =
     distanceNm <= POSITION_TOLERANCE_NM + (speedKt * MAX_CONSECUTIVE_INTERVAL_MS) / MS_PER_HOUR &&
     !(Math.abs((first.altitudeM ?? NaN) - (lastFix.altitudeM ?? NaN)) > ALTITUDE_TOLERANCE_M);
-  const travelMs = (distanceNm * MS_PER_HOUR) / Math.max(speedKt, lastSpeedKt, MIN_MOVING_SPEED_KT);
+  const travelMs = (distanceNm * MS_PER_HOUR) / Math.max(speedKt, lastSpeedKt, MIN_TRAVEL_SPEED_KT);
   const estimatedMs = Math.max(1, Math.round(travelMs / NOMINAL_INTERVAL_MS)) * NOMINAL_INTERVAL_MS;
   const statedMs = first.timestamp - lastFix.timestamp;
   if (statedMs < 0) return isAdjacent || run.length >= MAX_REPEATED_FIX_COUNT ? estimatedMs : null;
 
   const minSpeedKt = Math.min(speedKt, lastSpeedKt);
   const isSameMovement =
-    minSpeedKt >= MIN_MOVING_SPEED_KT && Math.max(speedKt, lastSpeedKt) <= minSpeedKt * MAX_SPEED_RATIO;
+    minSpeedKt >= MIN_TRAVEL_SPEED_KT && Math.max(speedKt, lastSpeedKt) <= minSpeedKt * MAX_SPEED_RATIO;
   return statedMs >= MIN_FORWARD_JUMP_MS && isAdjacent && isSameMovement ? estimatedMs : statedMs;
 }
 

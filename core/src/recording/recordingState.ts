@@ -43,3 +43,8 @@ export function getFlightState(recording: RecordingCore): FlightState {
 export function isOnRoadAfterFlight(recording: RecordingCore): boolean {
   return recording.detector.roadTravel === 'ongoing' && getFlightState(recording) === 'closed';
 }
+
+/** Returns the age of the newest usable fix. Unlike `getSystemTimeMs`, it allows for a clock error under a minute. */
+export function getSampleAgeMs({ clock, detector }: RecordingCore, systemTimeMs: number): number {
+  return systemTimeMs + (clock.measuredOffsetMs ?? 0) - (detector.samples.at(-1)?.timeMs ?? -Infinity);
+}

@@ -18,6 +18,8 @@ import type { Voice } from './voice';
 
 /** A Check this soon after the voice has moved on answers the previous item. */
 const LATE_CHECK_TIMEOUT_MS = 700;
+/** A second Check within this time is a double press of a key, which no touch guard intercepts. */
+const DOUBLE_PRESS_TIMEOUT_MS = 250;
 
 export interface SessionInput {
   state: RunnerState;
@@ -62,6 +64,7 @@ export class ChecklistSession {
   private followedView: RunnerView | null = null;
   private cancelReading: (() => void) | null = null;
   private lastReadItem: (ItemReference & { timeMs: number }) | null = null;
+  private lastStepMs = -Infinity;
   private scrollPage: ScrollPage | null = null;
 
   constructor(
@@ -102,6 +105,9 @@ export class ChecklistSession {
   /** The Check button and its keys. */
   stepForward(): void {
     const { clock, haptics } = this.runtime.services;
+    const intervalMs = clock.getNowMs() - this.lastStepMs;
+    if (intervalMs > 0 && intervalMs < DOUBLE_PRESS_TIMEOUT_MS) return;
+    this.lastStepMs = clock.getNowMs();
     const { lastReadItem } = this;
     const state = this.store.getState();
     const delayMs = clock.getNowMs() - (lastReadItem?.timeMs ?? -Infinity);

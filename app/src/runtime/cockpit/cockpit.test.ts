@@ -251,3 +251,12 @@ describe('tank reminder', () => {
     expect([...notifications.pending.values(), ...listDisplayed()].filter(isTankReminder)).toEqual([]);
   });
 });
+
+it('checks one item for a double press of a key', async () => {
+  const { session, clock, getProgressText } = await startApproach();
+  for (const delayMs of [1000, 120]) {
+    clock.advanceTime(delayMs);
+    session.stepForward();
+  }
+  expect(getProgressText()).toBe('1 of 2');
+});

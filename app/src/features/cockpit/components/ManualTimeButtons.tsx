@@ -1,7 +1,11 @@
 import { EXPECTED_TAPS, findUndoableTap } from '@chockmark/core/detection/taps';
 import type { TapType } from '@chockmark/core/detection/timeline';
 import { getSystemTimeMs } from '@chockmark/core/recording/fixClock';
-import { getFlightState, type RecordingState } from '@chockmark/core/recording/recordingState';
+import {
+  getFlightState,
+  getSampleAgeMs,
+  type RecordingState,
+} from '@chockmark/core/recording/recordingState';
 import { formatClockTime } from '@chockmark/core/time/clockTime';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 import type { ReactElement } from 'react';
@@ -23,7 +27,7 @@ const BUTTONS: Record<TapType, Pick<AppButtonProps, 'label' | 'icon'>> = {
   'block-on': { label: 'On block', icon: 'timer-stop-outline' },
 };
 
-/** Detection bridges a shorter dropout, in which the buttons would only invite a slip. */
+/** Detection bridges a shorter dropout, in which the buttons would only risk an accidental tap. */
 const MIN_OUTAGE_DURATION_MS = 20_000;
 /** With working GPS, a tap that the fixes agree with stays on screen for this long. */
 const TAP_DISPLAY_DURATION_MS = 5 * MS_PER_MINUTE;
@@ -34,12 +38,7 @@ function useIsDetectionPaused(): boolean {
   const isLocationOff = useLocationState(({ access }) => access !== null && access !== 'granted');
   const hasOutage = useClockValue((nowMs) => {
     const { recording } = recorder.store.getState();
-    const sample = recording?.detector.samples.at(-1);
-    return (
-      !recording ||
-      !sample ||
-      nowMs - getSystemTimeMs(recording.clock, sample.timeMs) >= MIN_OUTAGE_DURATION_MS
-    );
+    return !recording || getSampleAgeMs(recording, nowMs) >= MIN_OUTAGE_DURATION_MS;
   });
   return isLocationOff || hasOutage;
 }
@@ -53,7 +52,7 @@ function selectLastTap(
   return tap && { tapType: tap.tapType, timeMs: getSystemTimeMs(clock, tap.timeMs), isDisputed };
 }
 
-/** Returns the last tap and its time while it can be undone and deserves the room. */
+/** Returns the last tap and its time while it can be undone and is recent, disputed or unverifiable. */
 function useUndoableTap(isDetectionPaused: boolean): { label: string; time: string } | null {
   const { clock } = useRuntime().services;
   const isLocal = useSetting('timeReference') === 'local';
