@@ -6,6 +6,7 @@ import { isTrackFile } from '@chockmark/core/tracks/files/readTrackFile';
 import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 
+import { closeOpenModals } from '@/components/modals/modalStack';
 import { showFailure, showSnackbar } from '@/components/screen/snackbarStore';
 import type { StackRoutes } from '@/routes/routes';
 import { useRuntime } from '@/runtime/hooks/useRuntime';
@@ -51,6 +52,7 @@ export function useIncomingFiles(navigation: NavigationContainerRef<StackRoutes>
     () =>
       fileExchange.subscribeToIncomingFiles((files) => {
         routeFiles(files).then((route) => {
+          closeOpenModals();
           pendingRoutesRef.current.push(route);
           openPendingRoutes();
         }, showFailure);

@@ -107,6 +107,7 @@ export function getRunnerView(state: RunnerState, context: RunnerContext): Runne
 /** Returns `2 of 9`, `5 of 9 read` or `Done`, and null if there is nothing to count. */
 export function formatProgress({
   steps,
+  pendingSteps,
   uncheckedItems,
   readIds,
   hasCheckmarks,
@@ -116,5 +117,7 @@ export function formatProgress({
   const readCount = uncheckedItems.filter(({ id }) => readIds.has(id)).length;
   if (readCount > 0 && checkedCount === 0) return `${readCount} of ${totalCount} read`;
   if (totalCount === 0 || !hasCheckmarks) return null;
-  return checkedCount === totalCount ? 'Done' : `${checkedCount} of ${totalCount}`;
+  return checkedCount === totalCount && pendingSteps.length === 0
+    ? 'Done'
+    : `${checkedCount} of ${totalCount}`;
 }

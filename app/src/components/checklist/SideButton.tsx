@@ -51,6 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 3,
     borderRadius: RADII.control,
     backgroundColor: colors.primaryContainer,
   },

@@ -46,7 +46,7 @@ export function ModalPanel({
   const styles = useStyles();
   const { EmergencyButton } = use(ScreenSlotsContext);
   const insets = useSafeAreaInsets();
-  const isCovered = useModalRegistration();
+  const isCovered = useModalRegistration(onClose);
   const isSheet = presentation === 'sheet';
   const heightStyle = hasOwnList ? styles.fill : styles.shrink;
   const { isKeyboardOpen, canShowBars } = useKeyboardLayout();

@@ -11,7 +11,7 @@ const REFERENCE_PATTERN =
   /^(.*\b(?:(?:continue|proceed|go) (?:with|to)|refer to|see|weiter mit|siehe|voir|passer à|continuer avec|continuar con))(?: the)?:? (.+)$/i;
 /** A glyph without a character, or a ligature that a corrupt character map turned into another character. */
 const UNREADABLE_PATTERN =
-  /[\0-\b\x0E-\x1F\uFFFD]|[a-zé][\d!#$%*;<>?@^][a-zé]{2}|\b[A-Z]?[a-z]{1,2}[A-Z][a-z]{4}/;
+  /[\0-\b\x0E-\x1F\uFFFD]|[ÂÃ][\xA1-\xBF]|[a-zé][\d!#$%*;<>?@^][a-zé]{2}|\b[A-Z]?[a-z]{1,2}[A-Z][a-z]{4}/;
 
 /** Turns references to other checklists into links, and marks the items that the pilot has to look at. */
 export function reviewItems(checklists: readonly ImportedChecklist[]): ImportedChecklist[] {

@@ -97,7 +97,7 @@ describe('getRecency', () => {
     ].map(createTestFlight);
     expect(getRecency(flights, 'easa', TODAY)).toMatchObject({
       classes: [{ day: { missingLandingCount: 3 } }],
-      uncountedFlightCount: 2,
+      uncountedFlights: { length: 2 },
     });
   });
 
@@ -186,7 +186,7 @@ describe('getRecency', () => {
     const session = createTestFlight({ landingCount: 3, details: { simulatorMinutes: 90 } });
     expect(getRecency([session, { ...session, aircraftClass: null }], 'faa', TODAY)).toMatchObject({
       classes: [],
-      uncountedFlightCount: 0,
+      uncountedFlights: [],
     });
   });
 

@@ -52,7 +52,7 @@ export interface Recency {
   /** The most recently flown class comes first. */
   classes: ClassRecency[];
   /** Flights in the window that count for no class, because their aircraft is unknown or unconfirmed. */
-  uncountedFlightCount: number;
+  uncountedFlights: Flight[];
   /** Flights in the window that count once the pilot confirms their landings, newest first. */
   unconfirmedFlights: Flight[];
 }
@@ -189,7 +189,7 @@ export function getRecency(flights: readonly Flight[], rules: RecencyRules, toda
   const recentFlights = pastFlights.filter(({ date }) => date >= startDate);
   return {
     classes: groupByAircraft(pastFlights, rules).flatMap((group) => evaluateGroup(group, rules, today)),
-    uncountedFlightCount: recentFlights.filter((flight) => !hasKnownAircraft(flight)).length,
+    uncountedFlights: recentFlights.filter((flight) => !hasKnownAircraft(flight)),
     unconfirmedFlights: recentFlights.filter(hasUnconfirmedLandings),
   };
 }

@@ -37,6 +37,14 @@ export interface TrackImportItem extends TrackedLeg {
   alternativeItems?: TrackImportItem[];
 }
 
+const ROUTE_END_FIELDS = ['depIdent', 'arrIdent'] as const;
+
+/** An unknown airfield differs from none. */
+function countDifferentRouteEnds(first: Flight, second: Flight): number {
+  return ROUTE_END_FIELDS.filter((field) => first[field] && second[field] && first[field] !== second[field])
+    .length;
+}
+
 /** Of the files that show one flight, keeps the one with the fewest open questions. Returns the legs chronologically. */
 function removeRepeatedLegs(legs: readonly TrackedLeg[]): TrackedLeg[] {
   const getNearbyFlights = indexByDate(legs.map(({ flight }) => flight));
@@ -45,7 +53,10 @@ function removeRepeatedLegs(legs: readonly TrackedLeg[]): TrackedLeg[] {
     .sort((first, second) => first.flight.reviewReasons.length - second.flight.reviewReasons.length)
     .filter(({ flight }) => {
       const isRepeated = getNearbyFlights(flight).some(
-        (nearby) => keptFlights.has(nearby) && isSimultaneous(nearby, flight),
+        (nearby) =>
+          keptFlights.has(nearby) &&
+          isSimultaneous(nearby, flight) &&
+          countDifferentRouteEnds(nearby, flight) < ROUTE_END_FIELDS.length,
       );
       return !isRepeated && keptFlights.add(flight);
     })
@@ -70,9 +81,7 @@ function hasSameExtent(stored: Flight, tracked: Flight): boolean {
     getStartTime(stored) === null
       ? [((getLoggedMinutes(stored) || NaN) - (getLoggedMinutes(tracked) ?? NaN)) / 2]
       : getClockDifferencesMinutes(stored, tracked);
-  const hasOtherAirfield = (['depIdent', 'arrIdent'] as const).some(
-    (field) => stored[field] && tracked[field] && stored[field] !== tracked[field],
-  );
+  const hasOtherAirfield = countDifferentRouteEnds(stored, tracked) > 0;
   return (
     !hasOtherAirfield && !errorsMinutes.some((minutes) => Math.abs(minutes) > TYPED_TIME_TOLERANCE_MINUTES)
   );

@@ -1,6 +1,6 @@
 import type { Checklist } from '@chockmark/core/checklists/checklist';
-import { getAdjacentChecklists } from '@chockmark/core/checklists/sequence';
-import type { ReactElement } from 'react';
+import { getAdjacentChecklists, isFlightPhase } from '@chockmark/core/checklists/sequence';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckButton } from '@/components/checklist/CheckButton';
@@ -50,13 +50,26 @@ function FlightCheckButton(): ReactElement {
   );
 }
 
+/** From a reference checklist, `previous` returns to the flight checklist that was open last. */
+function useAdjacentChecklists(checklists: readonly Checklist[]): ReturnType<typeof getAdjacentChecklists> {
+  const openChecklist = useOpenChecklist();
+  const [originId, setOriginId] = useState<string | null>(null);
+  if (openChecklist && isFlightPhase(openChecklist.phase)) {
+    if (originId !== openChecklist.id) setOriginId(openChecklist.id);
+  } else {
+    const origin = checklists.find(({ id }) => id === originId);
+    if (origin) return { ...getAdjacentChecklists(checklists, origin), previous: origin };
+  }
+  return getAdjacentChecklists(checklists, openChecklist);
+}
+
 interface CockpitControlsProps {
   checklists: readonly Checklist[];
   isLowWing: boolean;
 }
 
 export function CockpitControls({ checklists, isLowWing }: CockpitControlsProps): ReactElement {
-  const { previous, next } = getAdjacentChecklists(checklists, useOpenChecklist());
+  const { previous, next } = useAdjacentChecklists(checklists);
   const { scale } = useCockpitMetrics();
   return (
     <View style={styles.controls}>

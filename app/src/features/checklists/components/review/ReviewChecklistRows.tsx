@@ -16,6 +16,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Touchable } from '@/components/Touchable';
 import { GUTTER, MIN_TOUCH_SIZE } from '@/theme/layout';
+import { useIsLargeText } from '@/theme/useWindowLayout';
 import type { ReviewActions } from './ReviewDialog';
 import { QuestionBox } from './ReviewItemRow';
 
@@ -92,13 +93,18 @@ export function ReviewChecklistRow({
   openDialog,
 }: ChecklistProps & ExpansionProps & { hasCheckbox: boolean }): ReactElement {
   const { title, phase, phaseDoubt, isSelected } = checklist;
-  const doubtText = phase === 'reference' ? 'will not come up by itself' : 'phase is a guess';
+  const isLargeText = useIsLargeText();
+  const doubtText = phase === 'reference' ? 'only on request' : 'phase is a guess';
   const summary = formatCheckCount([checklist]) + (phaseDoubt ? ` · ${doubtText}` : '');
   return (
     <View style={[styles.row, !hasCheckbox && styles.indented]}>
       {hasCheckbox && <SelectionBox title={title} checklists={[checklist]} editReview={editReview} />}
       <View style={[styles.row, styles.checklistContent]}>
-        <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.checklistTexts}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={onToggle}
+          style={[styles.checklistTexts, isLargeText && styles.fullWidth]}
+        >
           <AppText variant="bodyStrong" color={isSelected ? 'text' : 'mutedText'}>
             {title}
           </AppText>
@@ -179,6 +185,7 @@ const styles = StyleSheet.create({
   groupTitle: { flexGrow: 1 },
   checklistContent: { flex: 1, flexWrap: 'wrap', columnGap: 8, paddingRight: GUTTER },
   checklistTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: 10 },
+  fullWidth: { flexBasis: '100%' },
   phase: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4 },
   action: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 6 },

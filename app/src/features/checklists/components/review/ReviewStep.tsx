@@ -78,20 +78,20 @@ export function ReviewStep({
   const [isConfirming, setIsConfirming] = useState(false);
   const [isGearStarred, setIsGearStarred] = useState(!hasStatedPhases);
   const { selected, doubts, effects, gearItems } = useMemo(() => {
-    const selected = review.filter(({ isSelected }) => isSelected);
+    const reviewed = review.filter(({ isSelected }) => isSelected);
+    const selected = isGearStarred ? starGearItems(reviewed) : reviewed;
     const effects = {
       replace: getImportEffect(library ?? [], selected, 'replace'),
       add: getImportEffect(library ?? [], selected, 'add'),
     };
-    return { selected, doubts: countDoubts(review), effects, gearItems: findGearItemsToStar(selected) };
-  }, [review, library]);
+    return { selected, doubts: countDoubts(review), effects, gearItems: findGearItemsToStar(reviewed) };
+  }, [review, library, isGearStarred]);
   const mode = selectedMode ?? proposeImportMode(selected);
   const { removedOwn } = effects[mode];
   const countText = formatCount(selected.length, 'checklist');
 
   const importAction = useAsyncAction(async (aircraftId: string) => {
-    const contents = isGearStarred ? starGearItems(selected) : selected;
-    const ordered = hasStatedPhases ? contents : sortIntoFlightOrder(contents);
+    const ordered = hasStatedPhases ? selected : sortIntoFlightOrder(selected);
     const change = await importChecklists(runtime, aircraftId, ordered, mode);
     offerUndo(`${countText} imported`, () => undoLibraryChange(runtime.database, aircraftId, change));
     disableGuard();

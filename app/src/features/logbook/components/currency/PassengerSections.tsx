@@ -1,3 +1,4 @@
+import type { Flight } from '@chockmark/core/logbook/flight';
 import type { RecencyRules, RecencyStatus } from '@chockmark/core/logbook/recency/recency';
 import { describeRecencyStatus } from '@chockmark/core/logbook/recency/recencyText';
 import { formatCount } from '@chockmark/core/text/formatValues';
@@ -41,7 +42,10 @@ export function PassengerSections(): ReactElement | null {
   const navigation = useAppNavigation();
   const recency = useRecency();
   if (!recency) return null;
-  const { classes, uncountedFlightCount, unconfirmedFlights } = recency;
+  const { classes, uncountedFlights, unconfirmedFlights } = recency;
+  const [uncountedFlight] = uncountedFlights;
+  const openFlight = (flight: Flight): void =>
+    navigation.navigate('FlightEditor', { flight: getFlightReference(flight) });
   return (
     <>
       {classes.length === 0 && (
@@ -63,11 +67,12 @@ export function PassengerSections(): ReactElement | null {
           </RowGroup>
         </Section>
       ))}
-      {uncountedFlightCount > 0 && (
+      {uncountedFlight && (
         <Banner
           tone="warning"
-          title={`${formatCount(uncountedFlightCount, 'flight')} not counted`}
+          title={`${formatCount(uncountedFlights.length, 'flight')} not counted`}
           message="Choose or confirm the aircraft in the log entry."
+          action={{ label: 'Open', onPress: () => openFlight(uncountedFlight) }}
         />
       )}
       {unconfirmedFlights.length > 0 && (
@@ -78,7 +83,7 @@ export function PassengerSections(): ReactElement | null {
                 key={flight.id}
                 title={formatRouteEnds(flight)}
                 description={joinTexts(formatDate(flight.date), describeFlight(flight))}
-                onPress={() => navigation.navigate('FlightEditor', { flight: getFlightReference(flight) })}
+                onPress={() => openFlight(flight)}
               />
             ))}
           </RowGroup>
