@@ -17,12 +17,10 @@ export interface Stat {
 
 interface StatCardsProps {
   stats: readonly Stat[];
-  /** Greys the values. */
-  isMuted?: boolean;
 }
 
 /** A row of equally wide cards. A card whose value does not fit grows or moves to the next line. */
-export function StatCards({ stats, isMuted = false }: StatCardsProps): ReactElement {
+export function StatCards({ stats }: StatCardsProps): ReactElement {
   // Less than 100 % in total, so that rounding cannot wrap the row.
   const minWidth = `${99.9 / stats.length}%` as const;
   const hasLongValue = stats.some(({ value }) => value.length > MAX_SHORT_VALUE_LENGTH);
@@ -41,7 +39,6 @@ export function StatCards({ stats, isMuted = false }: StatCardsProps): ReactElem
             </AppText>
             <AppText
               variant="figure"
-              color={isMuted ? 'mutedText' : 'text'}
               style={stats.length > 2 && (hasLongValue ? styles.longValue : styles.narrowValue)}
             >
               {value}

@@ -24,7 +24,6 @@ export const DAY_COLORS = {
   success: '#15803D',
   successContainer: '#F0FDF4',
   emergency: '#DC2626',
-  emergencyDark: '#B91C1C',
   emergencyHeader: '#DC2626',
   onEmergencyHeader: '#FFFFFF',
   errorContainer: '#FEF2F2',

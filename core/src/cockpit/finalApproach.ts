@@ -3,7 +3,7 @@ import type { ChecklistItem, ChecklistPhase } from '@chockmark/core/checklists/c
 import type { ItemReference, RunnerContext } from '@chockmark/core/checklists/runnerState';
 
 import type { ChecklistProgress } from './cockpitState';
-import { hasMarks, hasPendingSteps, listPhaseStatuses, offerPhase } from './phaseOffers';
+import { hasMarks, hasPendingSteps, listPhaseStatuses, offerChecklistPhase } from './phaseOffers';
 
 /** Plain lists take no marks, so they count as finished once the last one has been up for this long. */
 const PLAIN_LIST_DURATION_MS = 30_000;
@@ -86,7 +86,7 @@ export function offerDeferredFinal(
   nowMs: number,
 ): ChecklistProgress {
   return progress.isFinalDeferred && isBeforeLandingFinished(progress, context, nowMs)
-    ? offerPhase({ ...progress, isFinalDeferred: false }, context, 'final', nowMs)
+    ? offerChecklistPhase({ ...progress, isFinalDeferred: false }, context, 'final', nowMs)
     : progress;
 }
 
@@ -98,8 +98,8 @@ export function beginFinal(
 ): ChecklistProgress {
   if (progress.isFinalDeferred || progress.offeredPhases.includes('final')) return progress;
   const offeredProgress = isBeforeLandingFinished(progress, context, timeMs)
-    ? offerPhase(progress, context, 'final', timeMs)
-    : { ...offerPhase(progress, context, 'before-landing', timeMs), isFinalDeferred: true };
+    ? offerChecklistPhase(progress, context, 'final', timeMs)
+    : { ...offerChecklistPhase(progress, context, 'before-landing', timeMs), isFinalDeferred: true };
   const calledProgress = makeLastCall(offeredProgress, context, APPROACH_PHASES);
   return calledProgress.lastCallItems.length > 0
     ? calledProgress

@@ -113,7 +113,7 @@ function clearEarlyReadMarks(
 }
 
 /** Brings up the first unfinished checklist of `phase`. It never removes a checkmark. */
-export function offerPhase(
+export function offerChecklistPhase(
   progress: ChecklistProgress,
   context: RunnerContext,
   phase: ChecklistPhase,

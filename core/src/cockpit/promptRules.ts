@@ -14,7 +14,7 @@ import {
   hasCheckedItems,
   hasPendingSteps,
   listPhaseStatuses,
-  offerPhase,
+  offerChecklistPhase,
 } from './phaseOffers';
 
 /** Discards the report of what was left unchecked, for a checklist that turned out not to be due. */
@@ -38,19 +38,19 @@ function applyPhaseOffer(
 ): ChecklistProgress {
   switch (phase) {
     case 'afterTakeoff':
-      return offerPhase(progress, context, 'after-take-off', timeMs);
+      return offerChecklistPhase(progress, context, 'after-take-off', timeMs);
     case 'cruise': {
       // A descent that ends in a climb to cruise was no arrival, so the next one needs its checklists again.
       const isLevelChange = progress.offeredPhases.at(-1) === 'descent';
       const clearedProgress = isLevelChange
         ? omitUnfinishedReport(clearPhases(progress, context, ['descent', 'final'], 'cruise'))
         : progress;
-      return offerPhase(clearedProgress, context, 'cruise', timeMs);
+      return offerChecklistPhase(clearedProgress, context, 'cruise', timeMs);
     }
     case 'descent':
-      return offerPhase(progress, context, 'descent', timeMs);
+      return offerChecklistPhase(progress, context, 'descent', timeMs);
     case 'approach': {
-      const offeredProgress = offerPhase(progress, context, 'before-landing', timeMs);
+      const offeredProgress = offerChecklistPhase(progress, context, 'before-landing', timeMs);
       return progress.offeredPhases.includes('before-landing') || progress.offeredPhases.includes('final')
         ? offeredProgress
         : clearPhases(offeredProgress, context, ['go-around', 'go-around'], 'before-landing');
@@ -72,8 +72,11 @@ function applyGoAround(
     clearPhases(progress, context, ['after-take-off', isStarted ? 'final' : 'shutdown'], 'after-take-off'),
   );
   if (isStarted && !statuses.some(hasPendingSteps)) return clearedProgress;
-  if (statuses.length > 0) return offerPhase(clearedProgress, context, 'go-around', timeMs);
-  return resetOffer(offerPhase(clearedProgress, context, 'before-landing', timeMs), 'before-landing');
+  if (statuses.length > 0) return offerChecklistPhase(clearedProgress, context, 'go-around', timeMs);
+  return resetOffer(
+    offerChecklistPhase(clearedProgress, context, 'before-landing', timeMs),
+    'before-landing',
+  );
 }
 
 /** True if the pilot has opened or begun a checklist that precedes a take-off. */
@@ -100,7 +103,7 @@ function getNextProgress(
         clearPhases(progress, context, ['before-take-off', 'shutdown'], 'before-taxi'),
       );
       return clearedProgress.standby
-        ? offerPhase(resetOffer(clearedProgress, 'before-taxi'), context, 'before-taxi', timeMs)
+        ? offerChecklistPhase(resetOffer(clearedProgress, 'before-taxi'), context, 'before-taxi', timeMs)
         : clearedProgress;
     }
     case 'block-off-retracted':
@@ -126,15 +129,15 @@ function getNextProgress(
         ['preflight-walkaround', 'go-around'],
         'after-landing',
       );
-      return offerPhase(clearedProgress, context, 'after-landing', timeMs);
+      return offerChecklistPhase(clearedProgress, context, 'after-landing', timeMs);
     }
     case 'taxi-back':
-      return offerPhase(progress, context, 'before-take-off', timeMs);
+      return offerChecklistPhase(progress, context, 'before-take-off', timeMs);
     case 'block-on':
       // A long hold looks like a block-on.
       return !event.isShutdownDue || isPreparingTakeOff(progress, context)
         ? progress
-        : offerPhase({ ...progress, prompt: null }, context, 'shutdown', timeMs);
+        : offerChecklistPhase({ ...progress, prompt: null }, context, 'shutdown', timeMs);
     case 'block-on-retracted': {
       const standbyPhase = progress.offeredPhases.includes('before-take-off')
         ? 'before-take-off'

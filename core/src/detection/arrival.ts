@@ -20,7 +20,7 @@ import type { Transition } from './transition';
 /** `offCourseDeg` is the unsigned angle between the aircraft's course and the bearing to the airfield. */
 type RelativeAirfield = AirfieldCandidate & { heightFt: number; offCourseDeg: number };
 
-export interface FlightPath {
+export interface RecentPath {
   sample: AltitudeSample;
   courseDeg: number;
   /** The mean rate of a descent that has lasted `approachDurationS`, or 0. */
@@ -64,7 +64,7 @@ const MIN_BASE_DESCENT_FT = 200;
 const MAX_FINAL_HEIGHT_FT = 550;
 const MAX_FINAL_ANGLE_DEG = 45;
 
-export function measureFlightPath(transition: Transition, sample: AltitudeSample): FlightPath {
+export function measureFlightPath(transition: Transition, sample: AltitudeSample): RecentPath {
   const { state, settings } = transition;
   const proximity = getAirfieldProximity(transition, sample);
   const heightFt = proximity.heightFt ?? sample.altitudeFt - (state.airborne?.groundAltitudeFt ?? 0);
@@ -95,7 +95,7 @@ function isClimbing(samples: readonly Sample[]): boolean {
 
 function isOnDownwind(
   { state: { runwayAxis, samples } }: Transition,
-  { sample, courseDeg, heightFt }: FlightPath,
+  { sample, courseDeg, heightFt }: RecentPath,
 ): boolean {
   if (!runwayAxis || heightFt > MAX_CIRCUIT_HEIGHT_FT) return false;
   const { aheadNm, lateralNm } = getRunwayOffset(runwayAxis, sample);
@@ -108,7 +108,7 @@ function isOnDownwind(
   );
 }
 
-export function isOnFinal({ airfields, descentFpm }: FlightPath): boolean {
+export function isOnFinal({ airfields, descentFpm }: RecentPath): boolean {
   return (
     descentFpm > 0 &&
     airfields.some(
@@ -123,7 +123,7 @@ export function isOnFinal({ airfields, descentFpm }: FlightPath): boolean {
 /** Returns true if the aircraft descended to the altitude `lowestFt` on base or final. */
 export function hasDescendedOnBase(
   samples: readonly Sample[],
-  { sample, heightFt }: FlightPath,
+  { sample, heightFt }: RecentPath,
   lowestFt: number,
 ): boolean {
   const lowest = findLastSample(samples, ({ altitudeFt }) => (altitudeFt ?? Infinity) <= lowestFt);
@@ -148,11 +148,11 @@ function isStraightIn(
 /** Returns the airfield at which the aircraft will probably land within a few minutes. */
 export function findArrivalAirfield(
   transition: Transition,
-  flightPath: FlightPath,
+  recentPath: RecentPath,
 ): RelativeAirfield | undefined {
   const { state, settings } = transition;
-  const { sample, descentFpm, airfields } = flightPath;
-  if (isOnDownwind(transition, flightPath)) return airfields[0];
+  const { sample, descentFpm, airfields } = recentPath;
+  if (isOnDownwind(transition, recentPath)) return airfields[0];
   const descentRatio = descentFpm / settings.approachDescentFpm;
   return airfields.find((airfield) => {
     const isAligned = isStraightIn(transition, sample, airfield);
@@ -177,7 +177,7 @@ export function findArrivalAirfield(
 }
 
 /** Returns an airfield whose circuit the aircraft is closing on. */
-export function findCircuitAhead({ airfields }: FlightPath): RelativeAirfield | undefined {
+export function findCircuitAhead({ airfields }: RecentPath): RelativeAirfield | undefined {
   return airfields.find(
     ({ distanceNm, heightFt, offCourseDeg }) =>
       heightFt <= MAX_CIRCUIT_HEIGHT_FT &&

@@ -10,7 +10,7 @@ import {
   MAX_CIRCUIT_DISTANCE_NM,
   MAX_CIRCUIT_HEIGHT_FT,
   measureFlightPath,
-  type FlightPath,
+  type RecentPath,
 } from './arrival';
 import type { AirborneState, Sample } from './detectorState';
 import { isClimbingSteadily } from './liftOff';
@@ -52,13 +52,13 @@ export function offerAfterTakeOffIfDue(transition: Transition, airborne: Airborn
 function hasClimbedFromApproach(
   { state, settings }: Transition,
   airborne: AirborneState,
-  flightPath: FlightPath,
+  recentPath: RecentPath,
 ): boolean {
   const { phaseAltitudeFt, pendingGoAround } = airborne;
   if (phaseAltitudeFt === null || pendingGoAround) return false;
   return (
     hasClimbed(state.samples, phaseAltitudeFt, settings.goAroundClimbFt) &&
-    (state.phase === 'final' || hasDescendedOnBase(state.samples, flightPath, phaseAltitudeFt))
+    (state.phase === 'final' || hasDescendedOnBase(state.samples, recentPath, phaseAltitudeFt))
   );
 }
 
@@ -66,7 +66,7 @@ function hasClimbedFromApproach(
 function hasLeftApproach(
   { state }: Transition,
   airborne: AirborneState,
-  { sample, heightFt }: FlightPath,
+  { sample, heightFt }: RecentPath,
 ): boolean {
   const { approach, phaseAltitudeFt } = airborne;
   if (!approach || phaseAltitudeFt === null || airborne.pendingGoAround) return false;
@@ -100,23 +100,23 @@ function createApproach(
   return { lat, lon, distanceNm, offeredMs };
 }
 
-function updateApproach(transition: Transition, airborne: AirborneState, flightPath: FlightPath): void {
+function updateApproach(transition: Transition, airborne: AirborneState, recentPath: RecentPath): void {
   const { state, nowMs } = transition;
   const { approach } = airborne;
-  const { altitudeFt } = flightPath.sample;
-  const hasGoneAround = approach !== null && hasClimbedFromApproach(transition, airborne, flightPath);
-  if (approach && (hasGoneAround || hasLeftApproach(transition, airborne, flightPath))) {
+  const { altitudeFt } = recentPath.sample;
+  const hasGoneAround = approach !== null && hasClimbedFromApproach(transition, airborne, recentPath);
+  if (approach && (hasGoneAround || hasLeftApproach(transition, airborne, recentPath))) {
     // The aircraft may have passed one airfield on its way to a neighbouring one.
-    const airfield = hasGoneAround || state.phase === 'final' ? undefined : findCircuitAhead(flightPath);
+    const airfield = hasGoneAround || state.phase === 'final' ? undefined : findCircuitAhead(recentPath);
     airborne.approach = airfield ? createApproach(airfield, approach.offeredMs) : null;
     airborne.phaseAltitudeFt = altitudeFt;
     state.phase = 'approach';
     if (!airfield) transition.events.push({ type: 'approach-abandoned' });
-  } else if (approach && state.phase === 'approach' && isOnFinal(flightPath)) {
+  } else if (approach && state.phase === 'approach' && isOnFinal(recentPath)) {
     airborne.phaseAltitudeFt = altitudeFt;
     offerPhase(transition, 'final');
   } else if (state.phase !== 'final' && nowMs - (approach?.offeredMs ?? -Infinity) >= OFFER_TIMEOUT_MS) {
-    const airfield = findArrivalAirfield(transition, flightPath);
+    const airfield = findArrivalAirfield(transition, recentPath);
     if (!airfield) return;
     airborne.approach = createApproach(airfield, nowMs);
     airborne.phaseAltitudeFt = altitudeFt;
@@ -127,22 +127,22 @@ function updateApproach(transition: Transition, airborne: AirborneState, flightP
 function findEnRoutePhase(
   transition: Transition,
   airborne: AirborneState,
-  flightPath: FlightPath,
+  recentPath: RecentPath,
 ): 'afterTakeoff' | 'cruise' | 'descent' | null {
   const { state, settings } = transition;
-  const { altitudeFt } = flightPath.sample;
+  const { altitudeFt } = recentPath.sample;
   const changeFt = altitudeFt - (airborne.phaseAltitudeFt ?? altitudeFt);
   // The take-off was not observed.
   if (state.phase === 'ground') return isClimbingSteadily(state.samples) ? 'afterTakeoff' : 'cruise';
   if (state.phase === 'descent')
     return changeFt >= MIN_PHASE_ALTITUDE_CHANGE_FT && isLevel(transition) ? 'cruise' : null;
-  if (-changeFt >= MIN_PHASE_ALTITUDE_CHANGE_FT && flightPath.descentFpm >= settings.approachDescentFpm)
+  if (-changeFt >= MIN_PHASE_ALTITUDE_CHANGE_FT && recentPath.descentFpm >= settings.approachDescentFpm)
     return 'descent';
   if (state.phase === 'cruise') return null;
   const hasLeftCircuit =
     state.phase === 'afterTakeoff'
       ? altitudeFt - (airborne.groundAltitudeFt ?? 0) > settings.cruiseHeightFt
-      : flightPath.airfields.every(
+      : recentPath.airfields.every(
           ({ distanceNm, heightFt }) =>
             distanceNm > MAX_CIRCUIT_DISTANCE_NM || heightFt > MAX_CIRCUIT_HEIGHT_FT,
         );
@@ -153,14 +153,14 @@ function findEnRoutePhase(
 export function updatePhase(transition: Transition, airborne: AirborneState, sample: AltitudeSample): void {
   const { state } = transition;
   if (airborne.isAfterTakeOffPending || !isLookupDue(state.samples)) return;
-  const flightPath = measureFlightPath(transition, sample);
+  const recentPath = measureFlightPath(transition, sample);
   const selectAltitude = airborne.approach || state.phase === 'descent' ? Math.min : Math.max;
   airborne.phaseAltitudeFt = selectAltitude(airborne.phaseAltitudeFt ?? sample.altitudeFt, sample.altitudeFt);
-  airborne.heightFt = flightPath.heightFt;
+  airborne.heightFt = recentPath.heightFt;
   if (state.runwayAxis && getDistanceNm(state.runwayAxis, sample) > MAX_CIRCUIT_DISTANCE_NM)
     state.runwayAxis = null;
-  updateApproach(transition, airborne, flightPath);
-  const phase = airborne.approach ? null : findEnRoutePhase(transition, airborne, flightPath);
+  updateApproach(transition, airborne, recentPath);
+  const phase = airborne.approach ? null : findEnRoutePhase(transition, airborne, recentPath);
   if (!phase) return;
   airborne.phaseAltitudeFt = sample.altitudeFt;
   offerPhase(transition, phase);

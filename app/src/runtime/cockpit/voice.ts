@@ -6,7 +6,7 @@ import type { BaseRuntime } from '@/runtime/baseRuntime';
 /** A pause ends at the tick or fix that is nearest to its deadline. */
 const PAUSE_TOLERANCE_MS = 500;
 
-export interface Reading {
+export interface SpeechReading {
   utterances: readonly Utterance[];
   /** Silence after the last utterance. */
   pauseMs: number;
@@ -14,7 +14,7 @@ export interface Reading {
   onEnd: (outcome: 'finished' | 'failed') => void;
 }
 
-interface ActiveReading extends Reading {
+interface ActiveReading extends SpeechReading {
   spokenCount: number;
   /** Non-empty during the pause. */
   unsubscribers: (() => void)[];
@@ -38,7 +38,7 @@ export class Voice {
   }
 
   /** Replaces any earlier reading. Returns the function that cancels this one. */
-  startReading(reading: Reading): () => void {
+  startReading(reading: SpeechReading): () => void {
     const activeReading = { ...reading, spokenCount: 0, unsubscribers: [] };
     this.cancelReading();
     this.reading = activeReading;

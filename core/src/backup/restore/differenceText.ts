@@ -23,7 +23,7 @@ export function formatSwitch(isOn: boolean): string {
   return isOn ? 'On' : 'Off';
 }
 
-export function describeFlight(flight: Flight): string {
+export function describeFlightVersion(flight: Flight): string {
   const route = [getDepartureText(flight), getArrivalText(flight)].filter(Boolean).join(' → ');
   return [formatDate(flight.date), route || flight.tailNumber].filter(Boolean).join(' · ');
 }

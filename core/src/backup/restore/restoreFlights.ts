@@ -5,7 +5,7 @@ import { createLikelyDuplicateFinder, matchFlights } from '@chockmark/core/logbo
 import { type ReportProgress, forEachInBatches } from '@chockmark/core/progress';
 import isEqual from 'fast-deep-equal';
 
-import { describeFlight, listChangedValues } from './differenceText';
+import { describeFlightVersion, listChangedValues } from './differenceText';
 import { describeFlightValues } from './flightValues';
 import { filterLocalOnly, getId, matchRecords, type MergeCounts } from './matchRecords';
 import { findOverlappingFlights, isImported } from './overlappingFlights';
@@ -121,11 +121,11 @@ export async function compareFlights(
     const decision = decideVersion({ local, backup }, changedValues, context);
     const difference = {
       key: `flight/${local.id}`,
-      title: describeFlight(local),
+      title: describeFlightVersion(local),
       changedValues,
       advice:
         mergedFlights.length > 0
-          ? `The backup’s entry is merged, and also replaces ${mergedFlights.map(describeFlight).join(' and ')}.`
+          ? `The backup’s entry is merged, and also replaces ${mergedFlights.map(describeFlightVersion).join(' and ')}.`
           : undefined,
       ...(decision.source === 'backup' && mergedFlights.some(hasUnknownEdits) ? CONFLICT : decision),
     };

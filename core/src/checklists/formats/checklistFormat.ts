@@ -6,7 +6,7 @@ import type { ParsedFile } from './checklistImport';
 export const MAX_TEXT_FILE_BYTES = 2 * BYTES_PER_MEGABYTE;
 
 /** A file or pasted text. For pasted text, `fileName` and `bytes` are empty. */
-export interface ChecklistSource {
+export interface ChecklistInput {
   fileName: string;
   bytes: Uint8Array;
   /** Returns the content with LF line endings. Throws an InputError if it is not text. */
@@ -20,5 +20,5 @@ export interface ChecklistFormat {
   label: string;
   maxByteCount: number;
   /** Returns a reader if the content of `source` has this format, and otherwise null. */
-  findReader: (source: ChecklistSource) => ChecklistReader | null;
+  findReader: (source: ChecklistInput) => ChecklistReader | null;
 }

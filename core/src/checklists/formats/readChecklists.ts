@@ -6,7 +6,7 @@ import { assertFileSize, formatMegabytes } from '@chockmark/core/text/fileSize';
 import { type BinaryFileDescription, describeBinaryFile } from '@chockmark/core/text/fileType';
 import { countLineBreaks, normalizeLineEndings } from '@chockmark/core/text/lines';
 
-import { type ChecklistSource, MAX_TEXT_FILE_BYTES } from './checklistFormat';
+import { type ChecklistInput, MAX_TEXT_FILE_BYTES } from './checklistFormat';
 import { type ChecklistImport, completeImport, type ParsedFile } from './checklistImport';
 import { CHECKLIST_FORMATS, listChecklistFormats } from './formatRegistry';
 
@@ -68,7 +68,7 @@ export async function readChecklistText(rawText: string): Promise<ChecklistImpor
   );
 }
 
-async function readSource(source: ChecklistSource, reportProgress?: ReportProgress): Promise<ParsedFile> {
+async function readSource(source: ChecklistInput, reportProgress?: ReportProgress): Promise<ParsedFile> {
   for (const format of CHECKLIST_FORMATS) {
     const parseSource = format.findReader(source);
     if (!parseSource) continue;

@@ -39,7 +39,7 @@ export function createPool(databaseUrl: string, queryTimeoutMs = QUERY_TIMEOUT_M
 }
 
 /** Destroying the database ends `pool`. */
-export function createDatabase(pool: Pool): PostgresDatabase {
+export function createPostgresDatabase(pool: Pool): PostgresDatabase {
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 

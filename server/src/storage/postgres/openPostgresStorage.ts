@@ -3,7 +3,7 @@ import { type Migration, Migrator, sql } from 'kysely';
 import type { Pool } from 'pg';
 
 import {
-  createDatabase,
+  createPostgresDatabase,
   createPool,
   CURRENT_TIME,
   type PostgresDatabase,
@@ -25,7 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
 /** Applies pending migrations in one transaction. The migrator's lock serialises instances that start together. */
 async function migrateDatabase(databaseUrl: string): Promise<void> {
   // Updating a large table, or waiting for the instance that does, takes longer than the query timeout.
-  const database = createDatabase(createPool(databaseUrl, 0));
+  const database = createPostgresDatabase(createPool(databaseUrl, 0));
   const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest().finally(() => database.destroy());
   if (error) throw error;
@@ -38,7 +38,7 @@ export interface PostgresStorage extends ServerStorage {
 /** Connects to `databaseUrl` and applies pending migrations. */
 export async function openPostgresStorage(databaseUrl: string): Promise<PostgresStorage> {
   const pool = createPool(databaseUrl);
-  const database = createDatabase(pool);
+  const database = createPostgresDatabase(pool);
   try {
     await migrateDatabase(databaseUrl);
     const { secret } = await database.selectFrom('hash_key').select('secret').executeTakeFirstOrThrow();

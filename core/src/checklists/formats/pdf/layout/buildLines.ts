@@ -12,7 +12,7 @@ import { findBareMarker, findListMarker } from '@chockmark/core/checklists/forma
 import { findCountedLines } from '@chockmark/core/checklists/formats/text/scanLines';
 import { groupItems } from '@chockmark/core/groupItems';
 
-import { type Cell, groupRows, isMarkerCell, joinTexts, type Row, splitCells } from './rows';
+import { type Cell, groupRows, isMarkerCell, joinRunTexts, type Row, splitCells } from './rows';
 
 /** A row within one column. Its extent excludes a marker that has a cell of its own. */
 export interface PdfLine extends Extent, Decoration {
@@ -95,7 +95,7 @@ export function getMainStyle(runs: readonly TextRun[]): TextStyle {
 function createNumberingTest(rows: readonly Row[]): (row: Row) => boolean {
   const figureRows = rows
     .filter(({ phrases }) => /^\d/.test(phrases[0]?.text ?? ''))
-    .map((row) => ({ row, text: joinTexts(row.phrases) }));
+    .map((row) => ({ row, text: joinRunTexts(row.phrases) }));
   const countedRows = new Set([...findCountedLines(figureRows)].map(({ row }) => row));
   return (row) =>
     countedRows.has(row) ||
@@ -106,7 +106,7 @@ function createNumberingTest(rows: readonly Row[]): (row: Row) => boolean {
 /** `4.8.5` is never a figure, and `4.8` is none in front of a known title. */
 function hasSectionNumber({ phrases }: Row): boolean {
   const match = SECTION_NUMBER_PATTERN.exec(phrases[0]?.text ?? '');
-  return match !== null && (match[1] !== undefined || recognizePhase(joinTexts(phrases)) !== null);
+  return match !== null && (match[1] !== undefined || recognizePhase(joinRunTexts(phrases)) !== null);
 }
 
 function splitMarker(

@@ -7,7 +7,7 @@ import {
 import { getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { groupItems } from '@chockmark/core/groupItems';
 
-import { groupRows, isMarkerCell, joinTexts, type Row, splitCells } from './rows';
+import { groupRows, isMarkerCell, joinRunTexts, type Row, splitCells } from './rows';
 
 /** A vertical line between two columns, from the baseline `top` to the baseline `bottom`. */
 interface Gutter {
@@ -220,7 +220,9 @@ function splitHorizontally(phrases: readonly Phrase[], gutters: readonly Gutter[
       return true;
     const clearance = Math.min(baseline - upperBaseline, lowerBaseline - baseline);
     return (
-      rowPhrases.length === 1 && clearance > 1.2 * size && recognizeCategory(joinTexts(rowPhrases)) !== null
+      rowPhrases.length === 1 &&
+      clearance > 1.2 * size &&
+      recognizeCategory(joinRunTexts(rowPhrases)) !== null
     );
   });
   if (cutIndex === -1) return undefined;

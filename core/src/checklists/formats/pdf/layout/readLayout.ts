@@ -26,7 +26,7 @@ import { describeStyles, type PlacedParagraph, type StyledParagraph } from './de
 import { findColumns } from './findColumns';
 import { findTitles, getTitleText, type TitleRank } from './findTitles';
 import { type PageBody, removeMargins } from './removeMargins';
-import { joinTexts } from './rows';
+import { joinRunTexts } from './rows';
 
 const MIN_CONTENTS_ENTRY_COUNT = 3;
 
@@ -40,7 +40,7 @@ export async function readLayout(
     void skippedLines.push({ lineNumber: 0, pageNumber, text, reason });
   for (const { pageNumber, phrases, isDecoration } of pages) {
     if (phrases.length === 0) skipText(pageNumber, 'The whole page', 'Empty, or a picture without text');
-    if (isDecoration) skipText(pageNumber, joinTexts(phrases), 'Printed sideways');
+    if (isDecoration) skipText(pageNumber, joinRunTexts(phrases), 'Printed sideways');
   }
   const bodies = removeMargins(pages.filter(({ isDecoration }) => !isDecoration));
   for (const { pageNumber, headerTexts, footerTexts } of bodies) {

@@ -4,7 +4,7 @@ import { getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { isPageNumber, isRevisionLabel } from '@chockmark/core/checklists/formats/text/scanLines';
 import { groupItems } from '@chockmark/core/groupItems';
 
-import { groupRows, isMarkerCell, joinTexts, type Row } from './rows';
+import { groupRows, isMarkerCell, joinRunTexts, type Row } from './rows';
 
 export interface PageBody extends PdfPage {
   /** The text of the running header, row by row. */
@@ -36,10 +36,10 @@ export function removeMargins(pages: readonly PdfPage[]): PageBody[] {
   const countMarginRows = (rows: readonly Row[]): number => {
     let marginRowCount = 0;
     for (const [index, row] of rows.slice(0, MAX_MARGIN_ROW_COUNT).entries()) {
-      const text = joinTexts(row.phrases);
+      const text = joinRunTexts(row.phrases);
       const isLabel = isPageNumber(text) || row.phrases.some((phrase) => isRevisionLabel(phrase.text));
       const recurringPhrases = row.phrases.filter(isRecurring);
-      const recurringFraction = joinTexts(recurringPhrases).length / text.length;
+      const recurringFraction = joinRunTexts(recurringPhrases).length / text.length;
       // Of numbered titles at the top of several pages, only the number recurs.
       if (!isLabel && recurringFraction < 1 && recurringPhrases.every(isMarkerCell)) break;
       if (!isLabel && (recurringFraction < MIN_RECURRING_FRACTION || mayBeContent(row, text))) break;
@@ -58,8 +58,8 @@ export function removeMargins(pages: readonly PdfPage[]): PageBody[] {
     return {
       ...page,
       phrases: rows.flatMap(({ phrases }) => phrases),
-      headerTexts: headerRows.map(({ phrases }) => joinTexts(phrases)),
-      footerTexts: footerRows.map(({ phrases }) => joinTexts(phrases)),
+      headerTexts: headerRows.map(({ phrases }) => joinRunTexts(phrases)),
+      footerTexts: footerRows.map(({ phrases }) => joinRunTexts(phrases)),
     };
   });
 }

@@ -81,6 +81,6 @@ export function isMarkerCell({ text }: Pick<Cell, 'text'>): boolean {
   return MARKER_CELL_PATTERN.test(text);
 }
 
-export function joinTexts(parts: readonly { text: string }[]): string {
+export function joinRunTexts(parts: readonly { text: string }[]): string {
   return parts.map(({ text }) => text).join(' ');
 }
