@@ -1,4 +1,4 @@
-import { describeFlight, describeItems } from '@chockmark/core/backup/restore/differenceText';
+import { describeFlightVersion, describeItems } from '@chockmark/core/backup/restore/differenceText';
 import type { MergeCounts } from '@chockmark/core/backup/restore/matchRecords';
 import type { RestorePlan } from '@chockmark/core/backup/restore/restorePlan';
 import { formatCount } from '@chockmark/core/text/formatValues';
@@ -47,7 +47,7 @@ export function getSummaryRows(
       title: `${formatCount(flightChanges.skipped.length, 'flight')} left out`,
       description: [
         'An entry on this phone already covers the same flying:',
-        ...describeItems(flightChanges.skipped, describeFlight),
+        ...describeItems(flightChanges.skipped, describeFlightVersion),
       ].join('\n'),
     },
     { icon: 'airplane', title: 'Aircraft', ...describeCounts(counts.aircraft) },
