@@ -3,6 +3,11 @@
  * the flights; files that no flight refers to are removed on a later launch.
  */
 import { InputError } from '@chockmark/core/errors';
+import {
+  addAircraftQuestion,
+  findDependentLeg,
+  isAircraftRejected,
+} from '@chockmark/core/logbook/editing/aircraftQuestion';
 import type { FlightCorrection } from '@chockmark/core/logbook/editing/corrections';
 import { mergeFlights, type MergeOptions, orderForMerge } from '@chockmark/core/logbook/editing/mergeFlights';
 import { splitFlight, type SplitOptions } from '@chockmark/core/logbook/editing/splitFlight';
@@ -10,6 +15,7 @@ import { shiftTrackPoints } from '@chockmark/core/logbook/editing/typedTimes';
 import { type Flight, groundPositionSchema } from '@chockmark/core/logbook/flight';
 import { compareFlightsNewestFirst } from '@chockmark/core/logbook/flightTimes';
 import { applyNightCalculation } from '@chockmark/core/logbook/night/nightCalculation';
+import { addDays } from '@chockmark/core/time/calendarDate';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 import isDeepEqual from 'fast-deep-equal';
 
@@ -75,10 +81,17 @@ export async function saveFlight(runtime: LogbookRuntime, edited: EditedFlight):
   const points = await readShiftedTrack(runtime, edited);
   const trackPath = timeShiftMs ? await createTrackFile(runtime.services, points) : flight.trackPath;
   const saved = applyNightCalculation({ ...flight, trackPath }, points);
-  await commitFlightChange(runtime, async (reader) => ({
-    removed: stored ? [await readEditedFlight(reader, stored)] : [],
-    added: [saved],
-  }));
+  await commitFlightChange(runtime, async (reader) => {
+    if (!stored) return { removed: [], added: [saved] };
+    const current = await readEditedFlight(reader, stored);
+    const dependentLeg = isAircraftRejected(current, saved)
+      ? findDependentLeg(
+          current,
+          await readFlights(reader, { firstDate: current.date, lastDate: addDays(current.date, 1) }),
+        )
+      : null;
+    return { removed: [current], added: dependentLeg ? [saved, addAircraftQuestion(dependentLeg)] : [saved] };
+  });
   return saved;
 }
 
