@@ -1,9 +1,9 @@
 import type { ChecklistPhase, ItemContent } from '@chockmark/core/checklists/checklist';
+import { getFraction } from '@chockmark/core/statistics';
 import { foldText } from '@chockmark/core/text/foldText';
 
 import type { ImportedChecklist, ImportedItem } from './checklistImport';
 import { isPhaseName, type PhaseProposal, proposePhase, recognizePhase } from './proposePhase';
-import { getFraction } from './statistics';
 import { isBriefing } from './text/wording';
 
 export interface UnassignedChecklist {

@@ -1,9 +1,9 @@
 import type { ChecklistPhase } from '@chockmark/core/checklists/checklist';
 import { createLinkItem, normalizeTitle } from '@chockmark/core/checklists/links';
+import { getFraction } from '@chockmark/core/statistics';
 
 import type { ImportedChecklist, ImportedItem, ItemDoubt } from './checklistImport';
 import { isPhaseName, recognizePhase } from './proposePhase';
-import { getFraction } from './statistics';
 import { removeParentheses } from './text/parseLine';
 import { isCondition, isInstruction } from './text/wording';
 

@@ -2,7 +2,7 @@
 import { getAngleDifferenceDeg, getDistanceNm } from '@chockmark/core/geo/position';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
 
-import { getQuantile, type HeightSample, MAX_POINT_SPACING_MS, selectTrailing } from './trackSamples';
+import { findQuantile, type HeightSample, MAX_POINT_SPACING_MS, selectTrailing } from './trackSamples';
 
 /** The aircraft is established on final at the top, and has not begun to flare at the bottom. */
 export const FINAL_BAND = { topFt: 300, bottomFt: 100 };
@@ -52,7 +52,7 @@ export function measureFinal(samples: readonly HeightSample[]): FinalFigures | n
   if (lowSampleCount === samples.length) return null;
   const descent = samples.slice(-lowSampleCount - 1);
   const lowestFt =
-    getQuantile(
+    findQuantile(
       descent.map(({ heightFt }) => heightFt),
       0,
     ) ?? 0;
@@ -91,7 +91,7 @@ export function measureCircuitHeightFt(
     else if (sample.timestamp - (leg.at(-1)?.timestamp ?? 0) >= DOWNWIND.minSpacingMs) leg.push(sample);
     if (sample.timestamp - (leg[0] ?? sample).timestamp >= DOWNWIND.minDurationMs) lastDownwind = leg;
   }
-  const downwindHeightFt = getQuantile(
+  const downwindHeightFt = findQuantile(
     lastDownwind.map(({ heightFt }) => heightFt),
     0.75,
   );

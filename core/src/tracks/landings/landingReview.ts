@@ -17,7 +17,7 @@ import {
   addHeights,
   createTrackSamples,
   getCourseOffset,
-  getQuantile,
+  findQuantile,
   MAX_POINT_SPACING_MS,
   selectPeriod,
   selectTrailing,
@@ -76,7 +76,7 @@ function findMinimum<Item>(items: readonly Item[], getValue: (item: Item) => num
 /** A phone's altitude lags, and a touch-and-go climbs away soon, so the lower samples are the runway. */
 function getRunwayAltitudeFt(samples: readonly TrackSample[], rollStartMs: number): number | null {
   const roll = selectPeriod(samples, rollStartMs, rollStartMs + ROLL_DURATION_MS);
-  return getQuantile(
+  return findQuantile(
     roll.flatMap(({ altitudeFt }) => altitudeFt ?? []),
     0.3,
   );

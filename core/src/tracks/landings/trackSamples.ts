@@ -1,5 +1,6 @@
 import { getDistanceNm, getTrueBearingDeg, type Position, toRadians } from '@chockmark/core/geo/position';
 import { METERS_PER_FOOT, MPS_PER_KT } from '@chockmark/core/geo/units';
+import { getQuantile } from '@chockmark/core/statistics';
 import { MS_PER_HOUR } from '@chockmark/core/time/units';
 import type { TrackPoint } from '@chockmark/core/tracks/trackPoints';
 
@@ -76,7 +77,7 @@ export function addHeights(samples: readonly TrackSample[], runwayAltitudeFt: nu
   );
 }
 
-/** Returns the value below which the share `fraction` of `values` lies, or null if there are none. */
-export function getQuantile(values: readonly number[], fraction: number): number | null {
-  return [...values].sort((first, second) => first - second)[Math.floor(fraction * values.length)] ?? null;
+/** Returns null if `values` is empty. */
+export function findQuantile(values: readonly number[], fraction: number): number | null {
+  return values.length > 0 ? getQuantile(values, fraction) : null;
 }

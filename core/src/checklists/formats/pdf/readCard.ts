@@ -7,11 +7,11 @@ import {
 } from '@chockmark/core/checklists/formats/card/cardMetrics';
 import type { ParsedChecklist, ParsedFile } from '@chockmark/core/checklists/formats/checklistImport';
 import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
-import { getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { appendText } from '@chockmark/core/checklists/formats/text/joinWrappedLines';
 import { expandLigatures } from '@chockmark/core/checklists/formats/text/parseLine';
 import { PHASE_LABELS } from '@chockmark/core/checklists/phaseLabels';
 import { groupItems } from '@chockmark/core/groupItems';
+import { getQuantile } from '@chockmark/core/statistics';
 
 import { groupRows, type Row } from './layout/rows';
 import { getExtent, type PdfPage } from './pdfPage';

@@ -6,9 +6,9 @@ import {
   recognizeCategory,
   recognizePhase,
 } from '@chockmark/core/checklists/formats/proposePhase';
-import { findMode } from '@chockmark/core/checklists/formats/statistics';
 import { normalizeTitle } from '@chockmark/core/checklists/links';
 import { InputError } from '@chockmark/core/errors';
+import { findMode } from '@chockmark/core/statistics';
 
 import { getMarkerNumber, isNextNumber, type TextLine } from './parseLine';
 import { isBriefing, isCircumstance, isCondition, removeContinuationLabel } from './wording';

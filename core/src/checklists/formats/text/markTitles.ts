@@ -4,7 +4,7 @@ import {
   recognizeCategory,
   recognizePhase,
 } from '@chockmark/core/checklists/formats/proposePhase';
-import { getFraction } from '@chockmark/core/checklists/formats/statistics';
+import { getFraction } from '@chockmark/core/statistics';
 
 import {
   getMarkerNumber,

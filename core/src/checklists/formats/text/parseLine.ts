@@ -1,6 +1,6 @@
 import type { ItemContent } from '@chockmark/core/checklists/checklist';
 import type { SourceLine } from '@chockmark/core/checklists/formats/checklistImport';
-import { getFraction } from '@chockmark/core/checklists/formats/statistics';
+import { getFraction } from '@chockmark/core/statistics';
 
 import { collapseWhitespace, splitChallenge } from './splitChallenge';
 

@@ -2,8 +2,8 @@ import type { TableColumn } from '@chockmark/core/logbook/formats/import/logbook
 import { rankTargets } from '@chockmark/core/logbook/formats/import/proposeTargets';
 import { type ColumnTarget, TARGET_DEFINITIONS } from '@chockmark/core/logbook/formats/import/targets';
 import { type ReactElement, useState } from 'react';
-
 import { StyleSheet, View } from 'react-native';
+
 import { Badge } from '@/components/Badge';
 import { ChoiceSheet } from '@/components/modals/ChoiceSheet';
 import { ListRow } from '@/components/rows/ListRow';

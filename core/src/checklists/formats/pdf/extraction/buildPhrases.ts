@@ -1,6 +1,6 @@
 import type { Extent, Phrase, TextRun, TextStyle } from '@chockmark/core/checklists/formats/pdf/pdfPage';
-import { findMode } from '@chockmark/core/checklists/formats/statistics';
 import { LONG_LEADER } from '@chockmark/core/checklists/formats/text/splitChallenge';
+import { findMode } from '@chockmark/core/statistics';
 
 /** One glyph, whose `text` has several letters if it is a ligature. */
 export interface Character extends Extent {

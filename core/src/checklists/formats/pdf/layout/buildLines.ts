@@ -7,10 +7,10 @@ import {
   type TextStyle,
 } from '@chockmark/core/checklists/formats/pdf/pdfPage';
 import { recognizePhase } from '@chockmark/core/checklists/formats/proposePhase';
-import { findMode } from '@chockmark/core/checklists/formats/statistics';
 import { findBareMarker, findListMarker } from '@chockmark/core/checklists/formats/text/parseLine';
 import { findCountedLines } from '@chockmark/core/checklists/formats/text/scanLines';
 import { groupItems } from '@chockmark/core/groupItems';
+import { findMode } from '@chockmark/core/statistics';
 
 import { type Cell, groupRows, isMarkerCell, joinRunTexts, type Row, splitCells } from './rows';
 

@@ -4,7 +4,6 @@ import {
   getOverlap,
   type TextStyle,
 } from '@chockmark/core/checklists/formats/pdf/pdfPage';
-import { getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { appendText } from '@chockmark/core/checklists/formats/text/joinWrappedLines';
 import { normalizeCharacters, parseNotice } from '@chockmark/core/checklists/formats/text/parseLine';
 import {
@@ -13,6 +12,7 @@ import {
   splitChallenge,
 } from '@chockmark/core/checklists/formats/text/splitChallenge';
 import { hasOpenEnding, startsInLowerCase } from '@chockmark/core/checklists/formats/text/wording';
+import { getFraction, getQuantile } from '@chockmark/core/statistics';
 
 import { getMainStyle, type PdfLine } from './buildLines';
 import type { Cell } from './rows';

@@ -1,6 +1,6 @@
-import { findMode, getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { isUpperCase } from '@chockmark/core/checklists/formats/text/parseLine';
 import { groupItems } from '@chockmark/core/groupItems';
+import { findMode, getFraction, getQuantile } from '@chockmark/core/statistics';
 
 import type { PdfLine } from './buildLines';
 import type { ColumnMetrics, Paragraph } from './buildParagraphs';

@@ -4,8 +4,8 @@ import {
   recognizeCategory,
   recognizePhase,
 } from '@chockmark/core/checklists/formats/proposePhase';
-import { getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { groupItems } from '@chockmark/core/groupItems';
+import { getFraction, getQuantile } from '@chockmark/core/statistics';
 
 import { groupRows, isMarkerCell, joinRunTexts, type Row, splitCells } from './rows';
 

@@ -5,7 +5,6 @@ import {
   recognizeCategory,
   recognizePhase,
 } from '@chockmark/core/checklists/formats/proposePhase';
-import { findMode, getFraction, getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import {
   getMarkerNumber,
   parseNotice,
@@ -18,6 +17,7 @@ import {
   MAX_TITLE_WORD_COUNT,
 } from '@chockmark/core/checklists/formats/text/wording';
 import { groupItems } from '@chockmark/core/groupItems';
+import { findMode, getFraction, getQuantile } from '@chockmark/core/statistics';
 
 import type { StyledParagraph } from './describeStyles';
 

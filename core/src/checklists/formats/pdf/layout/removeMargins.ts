@@ -1,8 +1,8 @@
 import type { PdfPage } from '@chockmark/core/checklists/formats/pdf/pdfPage';
 import { isPhaseName, recognizeCategory } from '@chockmark/core/checklists/formats/proposePhase';
-import { getQuantile } from '@chockmark/core/checklists/formats/statistics';
 import { isPageNumber, isRevisionLabel } from '@chockmark/core/checklists/formats/text/scanLines';
 import { groupItems } from '@chockmark/core/groupItems';
+import { getQuantile } from '@chockmark/core/statistics';
 
 import { groupRows, isMarkerCell, joinRunTexts, type Row } from './rows';
 
