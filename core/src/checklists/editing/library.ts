@@ -40,8 +40,8 @@ export function putChecklist(library: Library, checklist: Checklist): Library {
 /** Like `putChecklist`, and the links in other checklists follow a changed title. */
 export function putEditedChecklist(library: Library, checklist: Checklist): Library {
   const stored = library.find(({ id }) => id === checklist.id);
-  const relinked = (stored ? renameLinks(library, stored, checklist.title) : library).map((other, index) =>
-    other === library[index] ? other : { ...other, sharedCode: null, updatedAt: checklist.updatedAt },
+  const relinked = (stored ? renameLinks(library, stored, checklist.title) : library).map((renamed, index) =>
+    renamed === library[index] ? renamed : { ...renamed, sharedCode: null, updatedAt: checklist.updatedAt },
   );
   return putChecklist(relinked, checklist);
 }
@@ -50,7 +50,9 @@ export function putEditedChecklist(library: Library, checklist: Checklist): Libr
 export function moveChecklist(library: Library, checklistId: string, offset: number): Library {
   const checklist = library.find(({ id }) => id === checklistId);
   if (!checklist) return library;
-  const group = library.filter((other) => isEmergencyChecklist(other) === isEmergencyChecklist(checklist));
+  const group = library.filter(
+    (candidate) => isEmergencyChecklist(candidate) === isEmergencyChecklist(checklist),
+  );
   const target = group[group.indexOf(checklist) + offset];
   return target ? moveElement(library, library.indexOf(checklist), library.indexOf(target)) : library;
 }

@@ -54,7 +54,9 @@ export function assignPhases(checklists: readonly UnassignedChecklist[]): Import
     const context: ChecklistContext = {
       previousPhase,
       nextPhase:
-        titlePhases.slice(index + 1).find((other) => other !== null && other !== 'reference') ?? null,
+        titlePhases
+          .slice(index + 1)
+          .find((laterPhase) => laterPhase !== null && laterPhase !== 'reference') ?? null,
       followsEmergencyGroup: isInEmergencyGroup(checklists[index - 1]),
       isOutsideFlightOrder,
     };

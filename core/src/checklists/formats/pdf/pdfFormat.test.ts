@@ -143,6 +143,22 @@ describe('layouts', () => {
     expect((await readPdf(bytes)).checklists.map(({ title }) => title)).toEqual(titles);
   });
 
+  it.each([
+    [
+      'item numbers at both ends',
+      '#Taxi\n1|Brakes|TEST|1\n2|Gyros|CHECK|2\n#Cruise\n1|Power|SET|1\n2|Speed|95 kt|2',
+    ],
+    [
+      'titles in the first column',
+      '#Taxi|Brakes|TEST\n|Gyros|CHECK\n#Cruise|Power|SET\n|Speed|95 kt\n#Descent|Fuel|ON\n|QNH|SET\n|Belts|ON\n#Final|Gear|DOWN\n|Flaps|SET\n|Trim|SET',
+    ],
+  ])('reads a table with %s', async (_name, page) => {
+    expect(formatOutline(await readPdf(createTablePdf(page))).slice(0, 2)).toEqual([
+      ['Taxi', 'Brakes=TEST', 'Gyros=CHECK'],
+      ['Cruise', 'Power=SET', 'Speed=95 kt'],
+    ]);
+  });
+
   it('reports a page that has no text', async () => {
     const { skippedLines } = await readPdf(createTablePdf('#Taxi\nBrakes|TEST', ''));
     expect(skippedLines).toMatchObject([{ pageNumber: 2, reason: expect.stringContaining('picture') }]);

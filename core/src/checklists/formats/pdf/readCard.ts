@@ -39,7 +39,7 @@ export function readCard(pages: readonly PdfPage[]): ParsedFile {
     const item = readItem(entry);
     if (title !== undefined && !entry.has(CARD_TEXT_COLORS.label)) {
       const phase = CHECKLIST_PHASES.find(
-        (other) => PHASE_LABELS[other] === entry.get(CARD_TEXT_COLORS.phase),
+        (candidate) => PHASE_LABELS[candidate] === entry.get(CARD_TEXT_COLORS.phase),
       );
       checklists.push({
         lineNumber,

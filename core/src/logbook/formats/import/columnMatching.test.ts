@@ -225,6 +225,12 @@ describe('home-made spreadsheets', () => {
       115,
       3,
     ],
+    [
+      'a simulator among the aircraft',
+      'Date,Type,Reg,Total,Ldg\n2025-05-03,C172,FNPT II,1.5,3\n2025-05-04,C172,VH-SIM,0.5,1',
+      30,
+      1,
+    ],
   ])('adds up a table with %s', async (_name, csv, blockMinutes, landingCount) => {
     expect((await planCsvImport(csv)).totals).toMatchObject({ blockMinutes, landingCount });
   });

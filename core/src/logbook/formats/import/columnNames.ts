@@ -18,7 +18,7 @@ const SPELLINGS: Record<string, string> = {
   place: 'airport airfield aerodrome ad af apt icao location ort flugplatz platz lieu terrain aeroport',
   departure: 'dep dept depart departed abflug',
   arrival: 'arr arrive arrived arrivee ankunft',
-  takeoff: 'takeoffs tko tkof starts decollage decollages',
+  takeoff: 'takeoffs tko tkof starts fluge fluganzahl decollage decollages',
   landing:
     'landings ldg ldgs lndg lndgs lnd land lands landung landungen atterrissage atterrissages att atterr atterro atterros',
   day: 'tag jour',

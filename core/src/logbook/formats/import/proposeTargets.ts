@@ -57,7 +57,7 @@ const VALUE_PREDICATES: readonly (readonly [Target, CellPredicate])[] = [
   ['blockMinutes', matchPattern(/^0?[0-4](?:[:h][0-5]\d(?::00)?|[.,]\d+)$/)],
   ['blockOff', matchPattern(/^\d\d?:\d\d/)],
   ['blockOn', matchPattern(/^\d\d?:\d\d/)],
-  ['landingCount', matchPattern(/^1?\d$/)],
+  ['landingCount', matchPattern(/^\d$/)],
 ];
 
 /** Logbooks divide these among several columns, whose values are added. */

@@ -7,6 +7,8 @@ import { type CsvTable, findCsvTable } from '@chockmark/core/csv/csvTable';
 import { isZeroCell, parseFlag } from './cellValues';
 import type { RowReader } from './rowReader';
 
+const SIMULATOR_NAME_PATTERN = /\b(?:sim(?:u|ulator|ulateur)?|fnpt|fstd|ffs|ftd|[ab]atd|alsim|redbird)\b/i;
+
 export interface StatedAircraft {
   tailNumber: string;
   type: string;
@@ -69,13 +71,17 @@ export function createAircraftReader(preambleRows: readonly CsvRow[]): (row: Row
     if (aircraftClass === null || aircraftClass === 'unsupported')
       row.retainCells('aircraftClass', 'engineType');
     row.retainCells('isComplex');
+    const type = row.getText('aircraftType') || (listed?.type ?? '');
+    // A registration such as VH-SIM is no simulator.
+    const hasSimulatorName =
+      !row.isOwnFormat && SIMULATOR_NAME_PATTERN.test(`${tailNumber.replace(/^\w\w?-\w+$/, '')} ${type}`);
     return {
       tailNumber,
-      type: row.getText('aircraftType') || (listed?.type ?? ''),
+      type,
       aircraftClass: aircraftClass ?? listed?.aircraftClass ?? null,
       tailwheel: row.getFlag('isTailwheel') ?? listed?.tailwheel ?? false,
       complex: row.getFlag('isComplex') ?? listed?.complex ?? false,
-      isSimulator: row.getFlag('isSimulator') ?? listed?.isSimulator ?? false,
+      isSimulator: row.getFlag('isSimulator') ?? listed?.isSimulator ?? hasSimulatorName,
       notes: listed?.notes ?? '',
     };
   };

@@ -12,7 +12,15 @@ import { findCountedLines } from '@chockmark/core/checklists/formats/text/scanLi
 import { groupItems } from '@chockmark/core/groupItems';
 import { findMode } from '@chockmark/core/statistics';
 
-import { type Cell, groupRows, isMarkerCell, joinRunTexts, type Row, splitCells } from './rows';
+import {
+  type Cell,
+  groupRows,
+  isMarkerCell,
+  joinRunTexts,
+  MAX_MARKER_GAP_EM,
+  type Row,
+  splitCells,
+} from './rows';
 
 /** A row within one column. Its extent excludes a marker that has a cell of its own. */
 export interface PdfLine extends Extent, Decoration {
@@ -111,7 +119,7 @@ function hasSectionNumber({ phrases }: Row): boolean {
 
 function splitMarker(
   phrases: readonly Phrase[],
-  isNumbered = true,
+  isNumbered?: boolean,
 ): {
   marker: string;
   markerLeft: number;
@@ -123,9 +131,9 @@ function splitMarker(
     second &&
     !first.isLeader &&
     isMarkerCell(first) &&
-    (isNumbered || !FIGURE_PATTERN.test(first.text)) &&
+    (isNumbered !== false || !FIGURE_PATTERN.test(first.text)) &&
     /[A-Za-z]/.test(second.text) &&
-    second.left - first.right < 4 * first.style.size;
+    (isNumbered === true || second.left - first.right < MAX_MARKER_GAP_EM * first.style.size);
   return {
     marker: isMarker ? first.text : '',
     markerLeft: first?.left ?? 0,

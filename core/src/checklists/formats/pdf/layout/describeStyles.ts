@@ -56,8 +56,10 @@ export function describeStyles(paragraphs: readonly PlacedParagraph[]): StyledPa
   return paragraphs.map((paragraph, index) => {
     const {
       column,
-      lines: [line],
+      lines: [firstLine, secondLine],
     } = paragraph;
+    // A wrapped response that is centred vertically starts above its numbered challenge.
+    const line = secondLine?.marker && firstLine.left > secondLine.cells[0].right ? secondLine : firstLine;
     const { font, size } = line.style;
     const sizeRatio =
       size / (columnSizes.get(column) ?? pageSizes.get(paragraph.pageNumber) ?? bodyStyle?.size ?? size);
@@ -74,7 +76,7 @@ export function describeStyles(paragraphs: readonly PlacedParagraph[]): StyledPa
       { weight: isBodyUpperCase ? 0 : 0.25, isPresent: CAPITALS_PATTERN.test(paragraph.text) },
     ];
     const previous = paragraphs[index - 1];
-    const pitch = line.baseline - (previous?.lines.at(-1)?.baseline ?? 0);
+    const pitch = firstLine.baseline - (previous?.lines.at(-1)?.baseline ?? 0);
     return {
       ...paragraph,
       styleKey: [getFontKey(line), Math.round(size), ...features.map(({ isPresent }) => isPresent)].join(),

@@ -26,7 +26,7 @@ import { describeStyles, type PlacedParagraph, type StyledParagraph } from './de
 import { findColumns } from './findColumns';
 import { findTitles, getTitleText, type TitleRank } from './findTitles';
 import { type PageBody, removeMargins } from './removeMargins';
-import { joinRunTexts } from './rows';
+import { joinRunTexts, removeTrailingMarkers } from './rows';
 
 const MIN_CONTENTS_ENTRY_COUNT = 3;
 
@@ -81,7 +81,7 @@ export async function readLayout(
 }
 
 function readParagraphs({ phrases, shapes, pageNumber }: PageBody): PlacedParagraph[] {
-  return findColumns(phrases).flatMap((columnPhrases) => {
+  return findColumns(removeTrailingMarkers(phrases)).flatMap((columnPhrases) => {
     const lines = buildLines(columnPhrases, shapes);
     const column = measureColumn(lines);
     return buildParagraphs(lines, column).map((paragraph) => ({ ...paragraph, pageNumber, column }));
@@ -143,7 +143,9 @@ function convertToTextLines(
       previous.challenge = appendText(previous.challenge, getTitleText(paragraph));
     } else if (rank) {
       lines.push({ ...layout, ...rank, kind: 'heading', challenge: getTitleText(paragraph), response: '' });
-      if (isTabular && /^\d+$/.test(response))
+      const firstCheck = findCheckBesideTitle(paragraph, paragraphs[index + 1]);
+      if (firstCheck) lines.push({ ...layout, ...firstCheck, followsBlankLine: false });
+      else if (isTabular && /^\d+$/.test(response))
         skippedLines.push({ lineNumber: index + 1, text: response, reason: 'A number beside a title' });
       else if (isTabular) appendNote(response);
     } else if (
@@ -160,6 +162,19 @@ function convertToTextLines(
     if (paragraph.remark) appendNote(paragraph.remark);
   });
   return lines;
+}
+
+/** A title in a table's first column shares its row with the first check, which is aligned with the `next` one. */
+function findCheckBesideTitle(
+  { lines, remark }: StyledParagraph,
+  next: StyledParagraph | undefined,
+): ItemContent | null {
+  const [, challengeCell, ...responseCells] = lines[0].cells;
+  if (!challengeCell || !next?.isTabular || responseCells.length === 0 || lines.length > 1 || remark)
+    return null;
+  return Math.abs(challengeCell.left - next.lines[0].left) < 1
+    ? { kind: 'check', challenge: challengeCell.text, response: joinRunTexts(responseCells) }
+    : null;
 }
 
 function continuesTitle(

@@ -30,7 +30,7 @@ export function removeMargins(pages: readonly PdfPage[]): PageBody[] {
   const isRecurring = ({ text, baseline }: Row['phrases'][number]): boolean => {
     const matches = phrasesByText
       .get(maskDigits(text))
-      ?.filter((other) => Math.abs(other.baseline - baseline) < 3);
+      ?.filter((candidate) => Math.abs(candidate.baseline - baseline) < 3);
     return new Set(matches?.map(({ pageIndex }) => pageIndex)).size >= minPageCount;
   };
   const countMarginRows = (rows: readonly Row[]): number => {

@@ -23,6 +23,10 @@ export interface Cell extends Extent {
 const MARKER_CELL_PATTERN =
   /^(?:\(?\d{1,3}(?:\.\d{1,2})*[a-z]?[.)]?|\(?[A-Za-z][.)]|[a-z]|[^A-Za-z\d¼-ÿ<>≤≥]{1,3})$/;
 const BASELINE_TOLERANCE_EM = 0.33;
+/** The widest gap between a marker and the text of its item. */
+export const MAX_MARKER_GAP_EM = 4;
+/** Fewer markers at the end of a page's rows may be responses or remarks. */
+const MIN_TRAILING_MARKER_COUNT = 4;
 
 export function groupRows(phrases: readonly Phrase[]): Row[] {
   const rows: Row[] = [];
@@ -31,7 +35,7 @@ export function groupRows(phrases: readonly Phrase[]): Row[] {
     const row = rows.at(-1);
     if (!row || baseline - row.baseline > BASELINE_TOLERANCE_EM * Math.min(row.size, style.size)) {
       rows.push({ baseline, size: style.size, phrases: [phrase] });
-    } else if (!row.phrases.some((other) => isOverprint(phrase, other))) {
+    } else if (!row.phrases.some((rowPhrase) => isOverprint(phrase, rowPhrase))) {
       row.phrases.push(phrase);
       row.size = Math.max(row.size, style.size);
     }
@@ -79,6 +83,26 @@ export function splitCells(phrases: readonly Phrase[], tabStops?: ReadonlySet<nu
 
 export function isMarkerCell({ text }: Pick<Cell, 'text'>): boolean {
   return MARKER_CELL_PATTERN.test(text);
+}
+
+/** Removes the checkboxes and the repeated item numbers that follow the responses of a page. */
+export function removeTrailingMarkers(phrases: readonly Phrase[]): readonly Phrase[] {
+  const markers = new Set(groupRows(phrases).flatMap((row) => row.phrases.filter(isTrailingMarker)));
+  return markers.size < MIN_TRAILING_MARKER_COUNT
+    ? phrases
+    : phrases.filter((phrase) => !markers.has(phrase));
+}
+
+function isTrailingMarker(
+  { text, right, style }: Phrase,
+  index: number,
+  rowPhrases: readonly Phrase[],
+): boolean {
+  if (!/^(?:\d\d?\.?|[□☐❏-❒])$/.test(text) || rowPhrases[index - 1]?.isLeader !== false) return false;
+  const next = rowPhrases[index + 1];
+  if (next && !isMarkerCell(next) && next.left - right < MAX_MARKER_GAP_EM * style.size) return false;
+  // A challenge, an optional leader and a response lie between an item number and its repetition.
+  return !/\d/.test(text) || [3, 4].some((offset) => rowPhrases[index - offset]?.text === text);
 }
 
 export function joinRunTexts(parts: readonly { text: string }[]): string {
