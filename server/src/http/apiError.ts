@@ -30,7 +30,7 @@ const MAIL_ERRORS: Record<MailFailure, [code: ErrorCode, message: string, field?
   ],
   mailbox_full: [
     'recipient_rejected',
-    'The recipient’s mailbox is full. Send it again later, or use another address.',
+    'The recipient’s mailbox is full. Send the log again later, or use another address.',
     'to',
   ],
   too_large: ['too_large', 'The log is too large for the mail server. Send fewer flights at once.', 'csv'],

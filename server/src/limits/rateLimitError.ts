@@ -11,7 +11,7 @@ const LIMIT_ERRORS: Record<RateLimitName, [code: ErrorCode, reason: string]> = {
   sharesOverall: ['server_busy', 'Too many checklists are being shared right now.'],
   unknownCodesPerClient: ['rate_limited', 'Too many wrong codes were tried from your network.'],
   mailPerClient: ['rate_limited', 'Too many logs were sent from your network.'],
-  hourlyMailPerClient: ['mail_deferred', 'Your network has reached its hourly limit for e-mail.'],
+  hourlyMailPerClient: ['mail_deferred', 'Your network has reached its hourly limit for logs.'],
   mailPerClientAndRecipient: ['mail_deferred', 'Your network has reached its daily limit for this address.'],
   mailPerRecipient: ['mail_deferred', 'This address has reached its daily limit for logs.'],
   mailOverall: ['mail_deferred', 'Too many logs are being sent right now.'],
