@@ -46,7 +46,7 @@ function countDifferentRouteEnds(first: Flight, second: Flight): number {
 }
 
 /** Of the files that show one flight, keeps the one with the fewest open questions. Returns the legs chronologically. */
-function removeRepeatedLegs(legs: readonly TrackedLeg[]): TrackedLeg[] {
+export function removeRepeatedLegs(legs: readonly TrackedLeg[]): TrackedLeg[] {
   const getNearbyFlights = indexByDate(legs.map(({ flight }) => flight));
   const keptFlights = new Set<Flight>();
   return [...legs]

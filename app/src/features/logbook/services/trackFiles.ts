@@ -12,6 +12,7 @@ import { addDays } from '@chockmark/core/time/calendarDate';
 import { MAX_TRACK_BYTE_COUNT, readTrackFile } from '@chockmark/core/tracks/files/readTrackFile';
 import {
   planTrackImport,
+  removeRepeatedLegs,
   type TrackedLeg,
   type TrackImportItem,
 } from '@chockmark/core/tracks/import/trackImportPlan';
@@ -108,7 +109,7 @@ export async function previewTrackFiles(
     throw new InputError(
       `These are ${files.length} files. Choose at most ${MAX_TRACK_FILE_COUNT} at a time.`,
     );
-  const legs: TrackedLeg[] = [];
+  const readFiles: { name: string; legs: TrackedLeg[] }[] = [];
   const rejectedFiles: TrackFilesPreview['rejectedFiles'] = [];
   for (const [index, file] of files.entries()) {
     const reportFileProgress = scaleProgress(
@@ -117,12 +118,21 @@ export async function previewTrackFiles(
       (index + 1) / files.length,
     );
     try {
-      legs.push(...(await readLegs(runtime, file, reportFileProgress)));
+      readFiles.push({ name: file.name, legs: await readLegs(runtime, file, reportFileProgress) });
     } catch (error) {
       rejectedFiles.push({ name: file.name, message: describeError(error) });
     }
     // Rejects again if the error was the cancellation.
     await reportFileProgress(1);
+  }
+  const legs = removeRepeatedLegs(readFiles.flatMap((file) => file.legs));
+  const keptLegs = new Set(legs);
+  for (const file of readFiles) {
+    if (!file.legs.some((leg) => keptLegs.has(leg)))
+      rejectedFiles.push({
+        name: file.name,
+        message: 'Another of these files shows a flight at the same time.',
+      });
   }
   const dates = [
     ...new Set(legs.flatMap(({ flight }) => [-1, 0, 1].map((dayCount) => addDays(flight.date, dayCount)))),
