@@ -128,6 +128,28 @@ describe('recording gaps', () => {
     ]);
   });
 
+  it('that hide a touch-and-go mark the flight, although the landing is tapped', () => {
+    const circuits = createCircuitScenario({ startTimeMs: getTimeMs('10:00'), touchAndGoCount: 1 });
+    const gapStartMs = circuits.events[1].timeMs - 60_000;
+    const replay = startReplay(
+      circuits.fixes.filter(({ timestamp }) => timestamp < gapStartMs),
+      context,
+    );
+    replay.applyAction({ type: 'tap', tapType: 'landing' }, circuits.events[2].timeMs);
+
+    expect(endRecording(replay)[0].reviewReasons).toContain('recording-gap');
+  });
+
+  it('from the taxi-out to the runway of a touch-and-go mark the flight', () => {
+    const circuits = createCircuitScenario({ startTimeMs: getTimeMs('10:00'), touchAndGoCount: 1 });
+    const [takeOff, touchAndGo] = circuits.events;
+    const remainingFixes = circuits.fixes.filter(
+      ({ timestamp }) => timestamp < takeOff.timeMs - 30_000 || timestamp > touchAndGo.timeMs,
+    );
+
+    expect(replayFixes(remainingFixes, context).flights[0].reviewReasons).not.toEqual([]);
+  });
+
   it('that end on short final keep the flight and its landing time', () => {
     expect(
       replayFixes([...getFixes('10:00', '10:01'), ...getFixes('10:28:47', '10:35')], context).flights,

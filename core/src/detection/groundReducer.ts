@@ -11,14 +11,13 @@ import { MAX_AIRFIELD_EXTENT_NM, updateRoadTravel } from './roadTravel';
 import { getRunwayOffset } from './runwayAxis';
 import { enterFlight, recordTakeOff } from './runwayEvents';
 import { getMeanSpeedKt, getRecentSamples, hasHeldFor, roundToFraction } from './sampleHistory';
-import { findLastFact, LEG_TIMEOUT_MS } from './timeline';
+import { findLastFact, LEG_TIMEOUT_MS, MIN_CIRCUIT_DURATION_MS } from './timeline';
 import { addFact, type Transition } from './transition';
 
 /** A car averages less than this along the straight line between two points. */
 const MIN_MEAN_FLIGHT_SPEED_KT = 50;
 /** Over a longer time, the mean speed of a real stop and a further flight can be as high. */
 const MAX_RECEIVER_FAULT_DURATION_MS = 20 * MS_PER_MINUTE;
-const MIN_CIRCUIT_DURATION_MS = 3 * MS_PER_MINUTE;
 /** Within this time at take-off speed, the fixes would have shown the lift-off of a tapped take-off. */
 const LIFT_OFF_TIMEOUT_MS = MS_PER_MINUTE;
 /** Holding points lie 30 to 40 m from the centre line of a small runway, and 75 to 90 m from that of another. */

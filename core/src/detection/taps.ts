@@ -10,6 +10,7 @@ import {
   type FactOf,
   findLastFact,
   LEG_TIMEOUT_MS,
+  MIN_CIRCUIT_DURATION_MS,
   SAME_EVENT_TOLERANCE_MS,
   type TapType,
   UNOBSERVED_LOCATION,
@@ -51,8 +52,16 @@ export function recordTap(transition: Transition, tapType: TapType): void {
   const odometerNm = getOdometerNm(transition, nowMs);
   const location = locateTap(transition, tapType);
   const timeMs = getLastObservationMs(state) ?? nowMs;
-  if (nowMs - timeMs > (tapType === 'take-off' ? MAX_TAXI_BACK_DURATION_MS : LEG_TIMEOUT_MS))
-    addFact(transition, { type: 'gap', timeMs, endMs: nowMs, odometerNm, mayHideLanding: false });
+  // A pilot who relied on the fixes may have missed their loss.
+  const mayHideLanding =
+    state.airborne !== null &&
+    timeMs === state.samples.at(-1)?.timeMs &&
+    nowMs - timeMs >= MIN_CIRCUIT_DURATION_MS;
+  if (
+    mayHideLanding ||
+    nowMs - timeMs > (tapType === 'take-off' ? MAX_TAXI_BACK_DURATION_MS : LEG_TIMEOUT_MS)
+  )
+    addFact(transition, { type: 'gap', timeMs, endMs: nowMs, odometerNm, mayHideLanding });
   // No fix may follow to trigger a delayed offer.
   if (tapType === 'take-off') transition.events.push({ type: 'phase-offered', phase: 'afterTakeoff' });
   if (tapType === 'landing' && state.airborne) state.airborne.evidence = null;

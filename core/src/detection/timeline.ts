@@ -10,6 +10,8 @@ export type TapType = (typeof TAP_TYPES)[number];
 export const MIN_PARKING_DURATION_MS = 7 * MS_PER_MINUTE;
 /** Exceeds the endurance of a light aircraft, so a fix after a longer gap belongs to another leg. */
 export const LEG_TIMEOUT_MS = 10 * MS_PER_HOUR;
+/** From one lift-off to the next touchdown. */
+export const MIN_CIRCUIT_DURATION_MS = 3 * MS_PER_MINUTE;
 /** A tap and a detection this close in time are the same event. A circuit takes longer. */
 export const SAME_EVENT_TOLERANCE_MS = 90_000;
 

@@ -4,6 +4,7 @@ import {
   type FactOf,
   getFactDurationMs,
   LEG_TIMEOUT_MS,
+  MIN_CIRCUIT_DURATION_MS,
   MIN_PARKING_DURATION_MS,
 } from '@chockmark/core/detection/timeline';
 import { MS_PER_MINUTE } from '@chockmark/core/time/units';
@@ -14,8 +15,6 @@ const MIN_BREAK_DURATION_MS = 30 * MS_PER_MINUTE;
 const MIN_BOARDING_DURATION_MS = 5 * MS_PER_MINUTE;
 /** Lining up and the take-off roll alone take this long. */
 const MIN_TAXI_OUT_DURATION_MS = MS_PER_MINUTE;
-/** One circuit, with lining up and vacating the runway. */
-const MIN_LOCAL_FLIGHT_DURATION_MS = 7 * MS_PER_MINUTE;
 
 export interface BlockOff {
   timeMs: number | null;
@@ -89,7 +88,7 @@ export function findTaxiOutGap(facts: readonly Fact[]): FactOf<'gap'> | undefine
     if (fact.type === 'movement' || fact.type === 'road') isTaxiing = fact.type === 'movement';
     if (fact.type !== 'gap' && fact.type !== 'standstill') continue;
     const durationMs = getFactDurationMs(fact);
-    if (fact.type === 'gap' && fact.mayHideLanding && isTaxiing && durationMs >= MIN_LOCAL_FLIGHT_DURATION_MS)
+    if (fact.type === 'gap' && fact.mayHideLanding && isTaxiing && durationMs >= MIN_CIRCUIT_DURATION_MS)
       return fact;
     if (durationMs >= MIN_BREAK_DURATION_MS) isTaxiing = false;
   }
