@@ -2,6 +2,7 @@ import { getDestination } from '@chockmark/core/geo/position';
 import { getLegs } from '@chockmark/core/recording/legs';
 import { replayFixes } from '@chockmark/core/recording/replayFixes';
 import { MS_PER_DAY } from '@chockmark/core/time/units';
+import { AIRCRAFT_PERFORMANCE } from '@chockmark/test/scenarios/aircraftPerformance';
 import { getEventTypes, getOfferedPhases, startReplay } from '@chockmark/test/scenarios/detectionResults';
 import { EDMA, EDML } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createScenarioContext } from '@chockmark/test/scenarios/scenarioContext';
@@ -141,13 +142,17 @@ describe('recording gaps', () => {
   });
 
   it('from the taxi-out to the runway of a touch-and-go mark the flight', () => {
-    const circuits = createCircuitScenario({ startTimeMs: getTimeMs('10:00'), touchAndGoCount: 1 });
+    const circuits = createCircuitScenario({
+      startTimeMs: getTimeMs('10:00'),
+      touchAndGoCount: 1,
+      aircraft: AIRCRAFT_PERFORMANCE.twin,
+    });
     const [takeOff, touchAndGo] = circuits.events;
     const remainingFixes = circuits.fixes.filter(
-      ({ timestamp }) => timestamp < takeOff.timeMs - 30_000 || timestamp > touchAndGo.timeMs,
+      ({ timestamp }) => timestamp < takeOff.timeMs - 30_000 || timestamp > touchAndGo.timeMs + 10_000,
     );
 
-    expect(replayFixes(remainingFixes, context).flights[0].reviewReasons).not.toEqual([]);
+    expect(replayFixes(remainingFixes, context).flights[0].reviewReasons).toEqual(['recording-gap']);
   });
 
   it('that end on short final keep the flight and its landing time', () => {

@@ -65,8 +65,6 @@ export function AirfieldPickerSheet({
           <AppList
             data={results}
             keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ItemSeparatorComponent={RowSeparator}
             renderItem={({ item }) => (
               <ListRow
