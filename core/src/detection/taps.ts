@@ -11,6 +11,7 @@ import {
   findLastFact,
   LEG_TIMEOUT_MS,
   MIN_CIRCUIT_DURATION_MS,
+  replaceFact,
   SAME_EVENT_TOLERANCE_MS,
   type TapType,
   UNOBSERVED_LOCATION,
@@ -101,5 +102,12 @@ export function correctTapTimes({ state, nowMs }: Transition, changeMs: number, 
     if (fact.type === 'tap' && (isImpossible || !hasJumped))
       state.timeline = replaceTap(state.timeline, fact, { ...fact, timeMs: fact.timeMs + changeMs });
     else earliestMs = fact.timeMs;
+  }
+  // A gap that `recordTap` added ends on the same wrong clock.
+  for (const fact of state.timeline) {
+    if (fact.type !== 'gap' || fact.endMs - nowMs <= SAME_EVENT_TOLERANCE_MS) continue;
+    const endMs = fact.endMs + changeMs;
+    const replacements = endMs - fact.timeMs >= MIN_CIRCUIT_DURATION_MS ? [{ ...fact, endMs }] : [];
+    state.timeline = replaceFact(state.timeline, fact, ...replacements);
   }
 }

@@ -101,6 +101,23 @@ function recordDay(steps) {
   return recording;
 }
 
+/** The clock jumps forward by a day seconds before the landing is tapped. */
+const CLOCK_JUMP_BEFORE_TAP = {
+  aircraft: 'twin',
+  seed: 1878122770,
+  reportsSpeed: false,
+  legs: [
+    {
+      isLocal: true,
+      parkedDurationS: 2400,
+      kill: null,
+      clockChange: { fraction: 0.746, shiftMs: 86400000, affectsFixes: true },
+      tapOffsetS: -60,
+      undoneTap: { fraction: 0.66, tapType: 'landing' },
+    },
+  ],
+};
+
 it('neither stops nor loses or doubles a flight on a day with kills, clock changes and taps', () => {
   const property = fc.property(dayArbitrary, (parameters) => {
     const { trueLegs, steps } = generateDay(parameters);
@@ -118,5 +135,5 @@ it('neither stops nor loses or doubles a flight on a day with kills, clock chang
       expect(needsReview(flight) || errorMs <= 120_000).toBe(true);
     });
   });
-  fc.assert(property, { numRuns: RUN_COUNT });
+  fc.assert(property, { numRuns: RUN_COUNT, examples: [[CLOCK_JUMP_BEFORE_TAP]] });
 });
