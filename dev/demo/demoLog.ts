@@ -20,6 +20,8 @@ const ARCHER = createTestAircraft({
   tailNumber: 'D-EKLM',
   type: 'Piper PA-28 Archer',
   lowWing: true,
+  speeds: { bestGlide: 76 },
+  glideRatio: 9,
   notes: 'Club aircraft, hangar 2. Oil between 6 and 7 quarts.',
 });
 const SKYHAWK = createTestAircraft({ tailNumber: 'D-ERWA', type: 'Cessna 172' });
