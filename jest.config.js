@@ -61,7 +61,11 @@ module.exports = {
         '/node_modules/react-native-reanimated/plugin/',
         '/node_modules/@react-native/babel-preset/',
       ],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/propertyTests.ts'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/setup/viewMocks.ts',
+        '<rootDir>/test/setup/propertyTests.ts',
+      ],
     },
   ],
 };

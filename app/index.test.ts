@@ -6,7 +6,6 @@ import { createManualClock, DEFAULT_START_TIME_MS } from '@chockmark/test/fakes/
 import { createNativeNotifications } from '@chockmark/test/fakes/nativeNotifications';
 import { EDMA, EDML } from '@chockmark/test/scenarios/scenarioAirfields';
 import { createParkedAircraft, driveTo, flyLeg } from '@chockmark/test/scenarios/scenarios';
-import '@chockmark/test/setup/viewMocks';
 import { createSeededStore, createTestAircraft } from '@chockmark/test/storage/seedDatabase';
 
 import { readFlights } from './src/storage/flightRepository';

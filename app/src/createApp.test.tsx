@@ -6,7 +6,6 @@ import { BackHandler, Linking } from 'react-native';
 
 import { createApp } from './createApp';
 import { STACK_SCREENS, TAB_SCREENS } from './navigation/screens';
-import '@chockmark/test/setup/viewMocks';
 
 // Components read the platform when their modules load.
 jest.mock('react-native', () => {

@@ -105,14 +105,16 @@ async function runRandomActions(page: Page, seed: number) {
     }
 
     // A recording that is still open stops after two minutes at rest, which logs its landings.
-    await callSimulator(page, 'skipTime', MS_PER_DAY);
-    await reloadApp(page, 0);
     await callSimulator(page, 'setSwitches', {
       isGpsLost: false,
       isAccuracyPoor: false,
       locationAccess: 'granted',
       isAppVisible: true,
     });
+    // The timeout starts at the first fix.
+    await callSimulator(page, 'advance', MS_PER_MINUTE);
+    await callSimulator(page, 'skipTime', MS_PER_DAY);
+    await reloadApp(page, 0);
     await callSimulator(page, 'advance', 3 * MS_PER_MINUTE);
     await expect.poll(() => checkState('expire', true)).toBeUndefined();
   } finally {
