@@ -3,7 +3,7 @@ import { getAirfieldLabel } from '@chockmark/core/airfields/airfieldName';
 import { MAX_AIRFIELD_NAME_LENGTH } from '@chockmark/core/airfields/userAirfield';
 import type { FlightLocation } from '@chockmark/core/logbook/editing/locations';
 import type { GroundPosition } from '@chockmark/core/logbook/flight';
-import { type ReactElement, startTransition, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -12,10 +12,13 @@ import { TextField } from '@/components/forms/TextField';
 import { ModalPanel } from '@/components/modals/ModalPanel';
 import { ListRow } from '@/components/rows/ListRow';
 import { useAirfieldIndex } from '@/runtime/hooks/useAirfieldIndex';
+import { useSearchText } from '@/utils/useSearchText';
 import { UserAirfieldSheet } from './UserAirfieldSheet';
 
 const MAX_RESULT_COUNT = 20;
 const NEARBY_COUNT = 3;
+/** About one row, because each keystroke replaces the rows outside the viewport unseen. */
+const DRAW_DISTANCE = 60;
 
 interface AirfieldPickerSheetProps {
   title: string;
@@ -42,14 +45,7 @@ export function AirfieldPickerSheet({
   onPick,
   onClose,
 }: AirfieldPickerSheetProps): ReactElement {
-  const index = useAirfieldIndex();
-  const [query, setQuery] = useState('');
   const [isAddingAirfield, setIsAddingAirfield] = useState(false);
-  const results = useMemo(() => {
-    if (query) return index?.search(query, MAX_RESULT_COUNT);
-    return position && index?.findNearest(position, NEARBY_COUNT).map(({ airfield }) => airfield);
-  }, [index, query, position]);
-
   const pickLocation = (location: FlightLocation): void => {
     onClose();
     onPick(location);
@@ -60,51 +56,39 @@ export function AirfieldPickerSheet({
   return (
     <>
       <ModalPanel presentation="sheet" title={title} hasOwnList onClose={onClose}>
-        <QueryField hasNoMatch={query !== '' && results?.length === 0} onChangeQuery={setQuery} />
-        <View style={styles.list}>
-          <AppList
-            data={results}
-            keyExtractor={({ id }) => id}
-            ItemSeparatorComponent={RowSeparator}
-            renderItem={({ item }) => (
-              <ListRow
-                title={getAirfieldLabel(item)}
-                description={describeAirfield(item)}
-                trailing={null}
-                onPress={() => pickAirfield(item)}
-              />
-            )}
-            ListFooterComponent={
-              <>
-                {query !== '' && !requiresCode && (
-                  <ListRow
-                    icon="form-textbox"
-                    title={`Use “${query}” without a code`}
-                    trailing={null}
-                    onPress={() => pickLocation({ ident: null, name: query, position: null })}
-                  />
-                )}
+        <AirfieldSearch
+          position={position}
+          onPick={pickAirfield}
+          renderFooter={(query) => (
+            <>
+              {query !== '' && !requiresCode && (
                 <ListRow
-                  icon="map-marker-plus-outline"
-                  title="Add unknown airfield"
-                  onPress={() => setIsAddingAirfield(true)}
+                  icon="form-textbox"
+                  title={`Use “${query}” without a code`}
+                  trailing={null}
+                  onPress={() => pickLocation({ ident: null, name: query, position: null })}
                 />
-                {removal && (
-                  <ListRow
-                    icon="map-marker-remove-outline"
-                    tone="error"
-                    title={removal.title}
-                    trailing={null}
-                    onPress={() => {
-                      onClose();
-                      removal.onPress();
-                    }}
-                  />
-                )}
-              </>
-            }
-          />
-        </View>
+              )}
+              <ListRow
+                icon="map-marker-plus-outline"
+                title="Add unknown airfield"
+                onPress={() => setIsAddingAirfield(true)}
+              />
+              {removal && (
+                <ListRow
+                  icon="map-marker-remove-outline"
+                  tone="error"
+                  title={removal.title}
+                  trailing={null}
+                  onPress={() => {
+                    onClose();
+                    removal.onPress();
+                  }}
+                />
+              )}
+            </>
+          )}
+        />
       </ModalPanel>
       {isAddingAirfield && (
         <UserAirfieldSheet
@@ -117,18 +101,56 @@ export function AirfieldPickerSheet({
   );
 }
 
+interface AirfieldSearchProps {
+  position: GroundPosition | null;
+  onPick: (airfield: Airfield) => void;
+  renderFooter: (query: string) => ReactElement;
+}
+
+/** Owns the query, so that a new one renders neither the sheet nor an unchanged row. */
+function AirfieldSearch({ position, onPick, renderFooter }: AirfieldSearchProps): ReactElement {
+  const index = useAirfieldIndex();
+  const [query, setQuery] = useState('');
+  const results = useMemo(() => {
+    if (query) return index?.search(query, MAX_RESULT_COUNT);
+    return position && index?.findNearest(position, NEARBY_COUNT).map(({ airfield }) => airfield);
+  }, [index, query, position]);
+  const renderAirfield = useCallback(
+    ({ item }: { item: Airfield }) => (
+      <ListRow
+        title={getAirfieldLabel(item)}
+        description={describeAirfield(item)}
+        trailing={null}
+        onPress={() => onPick(item)}
+      />
+    ),
+    [onPick],
+  );
+  return (
+    <>
+      <QueryField hasNoMatch={query !== '' && results?.length === 0} onChangeQuery={setQuery} />
+      <View style={styles.list}>
+        <AppList
+          data={results}
+          drawDistance={DRAW_DISTANCE}
+          keyExtractor={({ id }) => id}
+          ItemSeparatorComponent={RowSeparator}
+          renderItem={renderAirfield}
+          ListFooterComponent={renderFooter(query)}
+        />
+      </View>
+    </>
+  );
+}
+
 interface QueryFieldProps {
   hasNoMatch: boolean;
   onChangeQuery: (query: string) => void;
 }
 
-/** Owns the text, so that a keystroke renders only the field. The results follow in a transition. */
+/** Owns the text, so that a keystroke renders only the field. */
 function QueryField({ hasNoMatch, onChangeQuery }: QueryFieldProps): ReactElement {
-  const [text, setText] = useState('');
-  const changeText = (nextText: string): void => {
-    setText(nextText);
-    startTransition(() => onChangeQuery(nextText.trim()));
-  };
+  const [text, setText] = useSearchText(onChangeQuery);
   return (
     <TextField
       label="Code, name or town"
@@ -136,7 +158,7 @@ function QueryField({ hasNoMatch, onChangeQuery }: QueryFieldProps): ReactElemen
       autoCorrect={false}
       maxLength={MAX_AIRFIELD_NAME_LENGTH}
       value={text}
-      onChangeText={changeText}
+      onChangeText={setText}
       hint={hasNoMatch ? 'No airfield matches.' : undefined}
     />
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
@@ -6,6 +6,7 @@ import { AppIconButton } from '@/components/AppIconButton';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { createThemedStyles, useColors } from '@/theme/theme';
 import { TEXT_STYLES } from '@/theme/typography';
+import { useSearchText } from '@/utils/useSearchText';
 
 const MAX_QUERY_LENGTH = 80;
 
@@ -13,12 +14,7 @@ export function SearchField({ onChangeQuery }: { onChangeQuery: (query: string) 
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const [text, setText] = useState('');
-  // A keystroke shows a frame before its results. Not `useDeferredValue`: FlashList cannot take an interrupted render.
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => onChangeQuery(text.trim()));
-    return () => cancelAnimationFrame(frameId);
-  }, [text, onChangeQuery]);
+  const [text, setText] = useSearchText(onChangeQuery);
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <AppIcon name="magnify" color="mutedText" />
