@@ -56,6 +56,8 @@ test('imports a PDF, and loads its reader only then', async ({ page }) => {
   await expectTitles(page, 'Normal', ['Downwind']);
   await expectTitles(page, 'Emergency', ['Wing fire']);
   expect(await page.evaluate(() => 'pdfjsLib' in globalThis)).toBe(true);
+  // The polyfills replace Function.prototype.toString.
+  expect(await page.evaluate('String(() => 1)')).toBe('() => 1');
 });
 
 test('imports the printed kneeboard card unchanged', async ({ page, context }) => {
