@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { DOCUMENT_NAMES } from '@/constants/storageKeys';
-import type { Transaction } from './database';
+import type { Database, Transaction } from './database';
 import type { DocumentDefinition } from './recordCodec';
 import { updateRecords } from './records';
 
@@ -33,4 +33,20 @@ export function updateBackupReminder(
   return updateRecords(transaction, backupReminderDocument, ([state = INITIAL_BACKUP_REMINDER]) => [
     { ...state, ...getChanges(state) },
   ]);
+}
+
+export function dismissBackupReminder(database: Database, flightCount: number): Promise<void> {
+  return database.runTransaction((transaction) =>
+    updateBackupReminder(transaction, () => ({ dismissedCount: flightCount })),
+  );
+}
+
+/** After an undone import or a large deletion, counts above `flightCount` would postpone the reminder for years. */
+export function clampBackupReminder(database: Database, flightCount: number): Promise<void> {
+  return database.runTransaction((transaction) =>
+    updateBackupReminder(transaction, ({ backedUpCount, dismissedCount }) => ({
+      backedUpCount: Math.min(backedUpCount, flightCount),
+      dismissedCount: Math.min(dismissedCount, flightCount),
+    })),
+  );
 }

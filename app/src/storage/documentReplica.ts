@@ -104,7 +104,9 @@ export class DocumentReplica {
     this.storedPaths = retainedPaths;
 
     const generation = previousIndex.generation + 1;
-    const documents = { ...previousIndex.documents };
+    const documents = Object.fromEntries(
+      Object.entries(previousIndex.documents).filter(([name]) => !updates.has(name)),
+    );
     const yieldIfDue = createProgressReporter();
     for (const [updateIndex, [name, update]] of [...updates].entries()) {
       if (update) {
@@ -114,7 +116,7 @@ export class DocumentReplica {
           path,
           byteCount: await this.writeText(path, update.text),
         };
-      } else delete documents[name];
+      }
       await yieldIfDue(updateIndex / updates.size);
     }
     const index = { formatVersion: FORMAT_VERSION, generation, documents };
