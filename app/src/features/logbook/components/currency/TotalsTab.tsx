@@ -20,9 +20,9 @@ import { Section } from '@/components/Section';
 import { TotalsCards } from '@/components/TotalsCards';
 import { FigureTable } from '@/features/logbook/components/FigureTable';
 import { useAppNavigation } from '@/routes/routes';
-import { useSettings } from '@/runtime/hooks/useDatabase';
+import { useDatabaseState, useSettings } from '@/runtime/hooks/useDatabase';
 import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
-import { ALL_DATES } from '@/storage/flightRepository';
+import { ALL_DATES, selectMonthlyTotals } from '@/storage/flightRepository';
 import { readSelectedFlights } from '@/storage/flightSelection';
 import { createProgressReporter } from '@/utils/progressReporter';
 
@@ -117,7 +117,11 @@ export function TotalsTab(): ReactElement {
   // Starting totals have no dates, and lie before every entry.
   const addsStartingTotals = range.firstDate === null && hasStartingTotals(settings);
   const inclusionText = addsStartingTotals ? 'Included' : 'Not in these dates';
-  const isEmpty = breakdown?.totals.entryCount === 0 && !addsStartingTotals;
+  // The monthly totals give the sums of the whole log at once. The groups need every flight.
+  const monthlyTotals = useDatabaseState(selectMonthlyTotals);
+  const isWholeLog = range.firstDate === null && range.lastDate === null;
+  const totals = breakdown?.totals ?? (isWholeLog ? sumTotals(Object.values(monthlyTotals)) : null);
+  const isEmpty = totals?.entryCount === 0 && !addsStartingTotals;
   return (
     <>
       <RowGroup>
@@ -134,7 +138,6 @@ export function TotalsTab(): ReactElement {
           onPress={() => navigation.navigate('StartingTotals')}
         />
       </RowGroup>
-      {!breakdown && <ActivityIndicator aria-label="Adding up the log" />}
       {isEmpty && (
         <EmptyState
           icon="sigma"
@@ -142,9 +145,13 @@ export function TotalsTab(): ReactElement {
           message="Choose other dates, or enter your starting totals."
         />
       )}
-      {breakdown && !isEmpty && (
-        <BreakdownSections breakdown={breakdown} addsStartingTotals={addsStartingTotals} />
+      {totals && !isEmpty && (
+        <BreakdownSections
+          breakdown={breakdown ?? { totals, unassignedMinutes: 0, groupings: [] }}
+          addsStartingTotals={addsStartingTotals}
+        />
       )}
+      {!breakdown && <ActivityIndicator aria-label="Adding up the log" />}
       {isChoosingRange && (
         <DateRangeSheet range={range} onChange={setRange} onClose={() => setIsChoosingRange(false)} />
       )}
