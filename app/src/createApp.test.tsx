@@ -73,7 +73,9 @@ beforeEach(() => {
   jest.spyOn(console, 'warn').mockReset().mockImplementation();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
     backListeners.push(listener);
-    return { remove: () => (backListeners = backListeners.filter((other) => other !== listener)) };
+    return {
+      remove: () => (backListeners = backListeners.filter((backListener) => backListener !== listener)),
+    };
   });
 });
 

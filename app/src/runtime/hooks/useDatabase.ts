@@ -56,12 +56,15 @@ export function useChecklists(aircraftId: string | null): readonly Checklist[] |
   return useRecords(aircraftId === null ? null : getChecklistsDocument(aircraftId));
 }
 
+/** Returns the totals of all stored flights, without reading them. */
+export function useLoggedFlightTotals(): Totals {
+  const monthlyTotals = useDatabaseState(selectMonthlyTotals);
+  return useMemo(() => sumTotals(Object.values(monthlyTotals)), [monthlyTotals]);
+}
+
 /** Returns the totals of the whole log, including the starting totals. */
 export function useLogTotals(): Totals {
-  const subtotals = useDatabaseState(selectMonthlyTotals);
+  const totals = useLoggedFlightTotals();
   const settings = useSettings();
-  return useMemo(
-    () => addStartingTotals(sumTotals(Object.values(subtotals)), settings),
-    [subtotals, settings],
-  );
+  return useMemo(() => addStartingTotals(totals, settings), [totals, settings]);
 }

@@ -48,7 +48,7 @@ async function runStep(harness: OutboxHarness, step: Step) {
 
   const deletedMail = step.type === 'delete' ? mail : undefined;
   const expectedIds = mails
-    .filter((other) => other.status !== 'sent' && other !== deletedMail)
+    .filter((storedMail) => storedMail.status !== 'sent' && storedMail !== deletedMail)
     .map(({ id }) => id);
   expect(harness.getMails().map(({ id }) => id)).toEqual(expect.arrayContaining(expectedIds));
 

@@ -42,7 +42,7 @@ it('moves a checklist within its group, and keeps the order of all others', () =
       const checklist = library[seed % library.length];
       const getGroup = (list) =>
         list.filter(({ phase }) => (phase === 'emergency') === (checklist.phase === 'emergency'));
-      const getOthers = (list) => list.filter((other) => other !== checklist);
+      const getOthers = (list) => list.filter((candidate) => candidate !== checklist);
       const index = getGroup(library).indexOf(checklist);
       const moved = moveChecklist(library, checklist.id, offset);
       expect(getGroup(moved).indexOf(checklist)).toBe(

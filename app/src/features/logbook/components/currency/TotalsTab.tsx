@@ -20,9 +20,9 @@ import { Section } from '@/components/Section';
 import { TotalsCards } from '@/components/TotalsCards';
 import { FigureTable } from '@/features/logbook/components/FigureTable';
 import { useAppNavigation } from '@/routes/routes';
-import { useDatabaseState, useSettings } from '@/runtime/hooks/useDatabase';
+import { useLoggedFlightTotals, useSettings } from '@/runtime/hooks/useDatabase';
 import { useFlightQuery } from '@/runtime/hooks/useFlightQuery';
-import { ALL_DATES, selectMonthlyTotals } from '@/storage/flightRepository';
+import { ALL_DATES } from '@/storage/flightRepository';
 import { readSelectedFlights } from '@/storage/flightSelection';
 import { createProgressReporter } from '@/utils/progressReporter';
 
@@ -118,9 +118,9 @@ export function TotalsTab(): ReactElement {
   const addsStartingTotals = range.firstDate === null && hasStartingTotals(settings);
   const inclusionText = addsStartingTotals ? 'Included' : 'Not in these dates';
   // The monthly totals give the sums of the whole log at once. The groups need every flight.
-  const monthlyTotals = useDatabaseState(selectMonthlyTotals);
+  const logTotals = useLoggedFlightTotals();
   const isWholeLog = range.firstDate === null && range.lastDate === null;
-  const totals = breakdown?.totals ?? (isWholeLog ? sumTotals(Object.values(monthlyTotals)) : null);
+  const totals = breakdown?.totals ?? (isWholeLog ? logTotals : null);
   const isEmpty = totals?.entryCount === 0 && !addsStartingTotals;
   return (
     <>
